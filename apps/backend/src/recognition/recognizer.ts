@@ -1,0 +1,24 @@
+import type { DetectResponse, HandwritingLanguage, TextResponse } from "@margent/shared"
+
+/**
+ * The boundary between HTTP and recognition. `image` and `mask` are encoded files whose format
+ * and dimensions the caller has validated. Aborting `signal` drops work that has not started.
+ */
+export interface Recognizer {
+  detectMarks(image: Uint8Array, signal?: AbortSignal): Promise<Required<DetectResponse>>
+  recognizeExcerpt(image: Uint8Array, mask: Uint8Array, signal?: AbortSignal): Promise<TextResponse>
+  recognizeThought(
+    image: Uint8Array,
+    language: HandwritingLanguage,
+    signal?: AbortSignal
+  ): Promise<TextResponse>
+  close(): Promise<void>
+}
+
+/** The header of `fieldName` was valid, but its pixel data is truncated or corrupt. */
+export class ImageDecodeError extends Error {
+  constructor(readonly fieldName: "image" | "mask") {
+    super(`${fieldName} is truncated or corrupt and cannot be decoded`)
+    this.name = "ImageDecodeError"
+  }
+}
