@@ -1,0 +1,23 @@
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+import { vaultFiles } from "./vaultFiles"
+
+export const books = sqliteTable(
+  "books",
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    author: text(),
+    coverKind: text("cover_kind", { enum: ["preset", "custom"] }).notNull(),
+    presetCoverId: integer("preset_cover_id"),
+    /** A FileStore path. */
+    customCoverUri: text("custom_cover_uri"),
+    externalId: text("external_id"),
+    vaultFileId: text("vault_file_id").references(() => vaultFiles.id, { onDelete: "set null" }),
+    createdAt: text("created_at").notNull(),
+    updatedAt: text("updated_at").notNull(),
+  },
+  table => [index("books_vault_file_index").on(table.vaultFileId)]
+)
+
+export type Book = typeof books.$inferSelect

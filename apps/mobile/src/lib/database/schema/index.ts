@@ -1,0 +1,6 @@
+export * from "./books"
+export * from "./noteImages"
+export * from "./notes"
+export * from "./recognitionJobs"
+export * from "./settings"
+export * from "./vaultFiles"

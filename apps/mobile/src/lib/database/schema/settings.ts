@@ -1,0 +1,31 @@
+import type { HandwritingLanguage } from "@margent/shared"
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+import { vaultFiles } from "./vaultFiles"
+
+/** Has exactly one row. */
+export const settings = sqliteTable("settings", {
+  id: integer().primaryKey(),
+  installId: text("install_id").notNull(),
+  databaseCreatedAt: text("database_created_at").notNull(),
+  consentGiven: integer("consent_given", { mode: "boolean" }).notNull().default(false),
+  /** The server for which the reader answered the consent question, or null before the answer. */
+  consentServerUrl: text("consent_server_url"),
+  /** Overrides the build's server address. */
+  serverUrl: text("server_url"),
+  handwritingLang: text("handwriting_lang").$type<HandwritingLanguage>().notNull().default("mixed"),
+  defaultVaultFileId: text("default_vault_file_id").references(() => vaultFiles.id, {
+    onDelete: "set null",
+  }),
+  theme: text({ enum: ["system", "light", "dark"] })
+    .notNull()
+    .default("system"),
+  language: text({ enum: ["system", "en", "zh"] })
+    .notNull()
+    .default("system"),
+  lastBackupAt: text("last_backup_at"),
+  /** Set while a page picker is open, so that its result is recovered if Android kills the process. */
+  pendingCaptureBookId: text("pending_capture_book_id"),
+})
+
+export type Settings = typeof settings.$inferSelect

@@ -1,0 +1,69 @@
+import type { LucideIcon } from "lucide-react-native"
+import { create } from "zustand"
+
+export interface DialogChoice<Value extends string = string> {
+  value: Value
+  label: string
+  icon?: LucideIcon
+  variant?: "primary" | "destructive"
+}
+
+export interface DialogRequest<Value extends string = string> {
+  title: string
+  message?: string
+  choices: DialogChoice<Value>[]
+  /** Replaces "Cancel". */
+  cancelLabel?: string
+}
+
+export interface Dialog extends DialogRequest {
+  id: number
+  layout: "buttons" | "menu"
+  resolve: (value: string | null) => void
+}
+
+interface DialogState {
+  /** Remains set after closing, for the exit animation. */
+  dialog: Dialog | null
+  isOpen: boolean
+}
+
+export const useDialogStore = create<DialogState>(() => ({ dialog: null, isOpen: false }))
+
+export function closeDialog(value: string | null): void {
+  const { dialog } = useDialogStore.getState()
+  useDialogStore.setState({ isOpen: false })
+  dialog?.resolve(value)
+}
+
+function openDialog<Value extends string>(
+  layout: Dialog["layout"],
+  request: DialogRequest<Value>
+): Promise<Value | null> {
+  closeDialog(null)
+  return new Promise(resolve => {
+    useDialogStore.setState(({ dialog }) => ({
+      isOpen: true,
+      dialog: {
+        ...request,
+        id: (dialog?.id ?? 0) + 1,
+        layout,
+        resolve: value => resolve(value as Value | null),
+      },
+    }))
+  })
+}
+
+/** Asks a question in a sheet with one button per choice. Resolves to null if it is dismissed. */
+export function askChoice<Value extends string>(
+  request: DialogRequest<Value>
+): Promise<Value | null> {
+  return openDialog("buttons", request)
+}
+
+/** Shows a menu in a sheet with one row per choice. Resolves to null if it is dismissed. */
+export function showMenu<Value extends string>(
+  request: DialogRequest<Value>
+): Promise<Value | null> {
+  return openDialog("menu", request)
+}

@@ -1,0 +1,23 @@
+import type { Library } from "@/lib/library/library"
+import type { FileStore } from "@/services/fileStore"
+
+const EXTENSION_BY_DIRECTORY = { photos: "jpg", masks: "png", covers: "jpg" } as const
+
+export type ImageDirectory = keyof typeof EXTENSION_BY_DIRECTORY
+export const IMAGE_DIRECTORIES = Object.keys(EXTENSION_BY_DIRECTORY) as ImageDirectory[]
+
+/** Copies `sourceUri` into app storage under a new name, and returns its path. */
+export async function storeImage(
+  { files, createId }: Library,
+  directory: ImageDirectory,
+  sourceUri: string
+): Promise<string> {
+  const path = `${directory}/${createId()}.${EXTENSION_BY_DIRECTORY[directory]}`
+  await files.storeFile(sourceUri, path)
+  return path
+}
+
+/** Deletes files that no row refers to. Never rejects: `deleteOrphanedFiles` removes what remains. */
+export async function deleteStoredFiles(files: FileStore, paths: (string | null)[]): Promise<void> {
+  await Promise.allSettled(paths.filter(path => path !== null).map(path => files.deleteFile(path)))
+}

@@ -1,0 +1,1 @@
+export const mask = {} as const

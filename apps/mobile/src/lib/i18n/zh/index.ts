@@ -1,0 +1,27 @@
+import { backup } from "./backup"
+import { books } from "./books"
+import { capture } from "./capture"
+import { common } from "./common"
+import { editor } from "./editor"
+import { exporting } from "./exporting"
+import { mask } from "./mask"
+import { notes } from "./notes"
+import { recognition } from "./recognition"
+import { search } from "./search"
+import { settings } from "./settings"
+import { vault } from "./vault"
+
+export const zh = {
+  backup,
+  books,
+  capture,
+  common,
+  editor,
+  exporting,
+  mask,
+  notes,
+  recognition,
+  search,
+  settings,
+  vault,
+}

@@ -1,0 +1,4 @@
+import type { ChineseCatalog } from "../catalog"
+import type { search as english } from "../en/search"
+
+export const search: ChineseCatalog<typeof english> = {}

@@ -1,0 +1,2 @@
+export type MaskRouteParams =
+  { mode: "capture"; bookId: string; photoUris: string[] } | { mode: "edit"; noteId: string }

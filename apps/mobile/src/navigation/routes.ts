@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { MaskRouteParams } from "@/lib/mask/routeParams"
+
+export type TabParamList = {
+  Bookshelf: undefined
+  Search: undefined
+  Settings: undefined
+}
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  /** Without `bookId` the form adds a book. */
+  BookForm: { bookId?: string }
+  BookDetail: { bookId: string }
+  Mask: MaskRouteParams
+  NoteEditor: { noteId: string }
+  Server: undefined
+}
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,38 @@
+export interface StoredFile {
+  path: string
+  byteCount: number
+  modifiedAtMs: number
+}
+
+export interface FileReader {
+  byteCount: number
+  readBytes(offset: number, length: number): Promise<Uint8Array>
+  close(): void
+}
+
+export interface FileWriter {
+  writeBytes(bytes: Uint8Array): Promise<void>
+  /** Returns the URI of the finished file. */
+  close(): Promise<string>
+}
+
+/**
+ * App storage. A `path` is relative to the app's directory, which iOS relocates on updates, and is
+ * what the database stores. A `uri` is absolute and valid only while the process runs.
+ */
+export interface FileStore {
+  getUri(path: string): string
+  hasFile(path: string): boolean
+  /** Copies `sourceUri` to `path` and creates its parent directory. */
+  storeFile(sourceUri: string, path: string): Promise<void>
+  /** Does nothing if `path` does not exist. */
+  deleteFile(path: string): Promise<void>
+  /** Returns an empty array if `directory` does not exist. */
+  listFiles(directory: string): Promise<StoredFile[]>
+  /** Returns the URI of a temporary file. */
+  downloadFile(url: string, signal: AbortSignal): Promise<string>
+  openReader(uri: string): Promise<FileReader>
+  createTemporaryFile(fileName: string): Promise<FileWriter>
+  /** Does nothing if `uri` does not exist or is outside the app's cache. */
+  deleteTemporaryFile(uri: string): Promise<void>
+}
