@@ -1,0 +1,56 @@
+/** A position in pixels of an image. (0, 0) is the top left corner of the top left pixel. */
+export interface ImagePoint {
+  x: number
+  y: number
+}
+
+/** An axis-aligned rectangle in pixels of an image. */
+export interface ImageRectangle {
+  left: number
+  top: number
+  width: number
+  height: number
+}
+
+/** A position relative to a text line, in image pixels. */
+export interface LinePoint {
+  /** Distance along the centerline from its first point. */
+  offset: number
+  /** Distance from the centerline: positive below a horizontal line, left of a vertical one. */
+  depth: number
+}
+
+/** A part of a text line, as two `LinePoint` offsets. */
+export interface LineSpan {
+  start: number
+  end: number
+}
+
+/** A position in pixels of a straightened line. */
+export interface StripPoint {
+  column: number
+  row: number
+}
+
+/** A rectangle as fractions of an image's width and height. */
+export interface NormalizedRectangle {
+  x: number
+  y: number
+  w: number
+  h: number
+}
+
+export function getDistance(first: ImagePoint, second: ImagePoint): number {
+  return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2)
+}
+
+export function getBoundingRectangle(points: readonly ImagePoint[]): ImageRectangle {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity]
+  for (const { x, y } of points) {
+    left = Math.min(left, x)
+    top = Math.min(top, y)
+    right = Math.max(right, x)
+    bottom = Math.max(bottom, y)
+  }
+  return { left, top, width: right - left, height: bottom - top }
+}

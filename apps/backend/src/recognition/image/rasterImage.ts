@@ -1,0 +1,31 @@
+import sharp, { type Sharp } from "sharp"
+
+/** Row-major 8-bit pixels. In shared memory, they reach a worker thread without a copy. */
+export interface RasterImage<ChannelCount extends 1 | 3> {
+  data: Uint8Array
+  width: number
+  height: number
+  channels: ChannelCount
+}
+
+export type RgbImage = RasterImage<3>
+export type GreyImage = RasterImage<1>
+
+/** Starts a sharp pipeline on decoded pixels. */
+export function openRasterImage({ data, width, height, channels }: RasterImage<1 | 3>): Sharp {
+  return sharp(data, { raw: { width, height, channels } })
+}
+
+/** Runs `pipeline`, which must have no alpha channel, into shared memory. */
+export async function renderRasterImage<ChannelCount extends 1 | 3>(
+  pipeline: Sharp,
+  channels: ChannelCount
+): Promise<RasterImage<ChannelCount>> {
+  const { data, info } = await pipeline
+    .toColourspace(channels === 3 ? "srgb" : "b-w")
+    .raw({ depth: "uchar" })
+    .toBuffer({ resolveWithObject: true })
+  const sharedData = new Uint8Array(new SharedArrayBuffer(data.length))
+  sharedData.set(data)
+  return { data: sharedData, width: info.width, height: info.height, channels }
+}

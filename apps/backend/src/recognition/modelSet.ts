@@ -1,0 +1,46 @@
+import { join } from "node:path"
+
+export interface DetectorModel {
+  modelPath: string
+  /** Text probability above which a pixel belongs to the core of a line. */
+  pixelThreshold: number
+  /** Mean text probability below which a core is discarded. */
+  lineThreshold: number
+  /** A core is grown by its area times this ratio over its perimeter to cover the glyphs. */
+  unclipRatio: number
+}
+
+export interface RecognizerModel {
+  modelPath: string
+  /** PaddleOCR's inference.yml, or a text file with one character per line. */
+  dictionaryPath: string
+}
+
+/** "fast" reads print. "accurate" reads handwriting and doubtful print at a higher cost. */
+export type RecognizerName = "fast" | "accurate"
+
+/** Plain data, so that it can be sent to worker threads. */
+export interface ModelSet {
+  detector: DetectorModel
+  recognizers: Record<RecognizerName, RecognizerModel>
+}
+
+/** Describes PP-OCRv6 in `modelDirectory`, which holds one subdirectory per model repository. */
+export function getStandardModelSet(modelDirectory: string): ModelSet {
+  const getRecognizerModel = (repositoryName: string): RecognizerModel => ({
+    modelPath: join(modelDirectory, repositoryName, "inference.onnx"),
+    dictionaryPath: join(modelDirectory, repositoryName, "inference.yml"),
+  })
+  return {
+    detector: {
+      modelPath: join(modelDirectory, "PP-OCRv6_tiny_det_onnx", "inference.onnx"),
+      pixelThreshold: 0.2,
+      lineThreshold: 0.4,
+      unclipRatio: 1.4,
+    },
+    recognizers: {
+      fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
+      accurate: getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
+    },
+  }
+}

@@ -1,0 +1,25 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum)
+}
+
+export function getSum(values: ArrayLike<number>): number {
+  let sum = 0
+  for (let index = 0; index < values.length; index++) sum += values[index]
+  return sum
+}
+
+/** Returns 0 for empty `values`. */
+export function getMean(values: ArrayLike<number>): number {
+  return values.length === 0 ? 0 : getSum(values) / values.length
+}
+
+/** Returns the nearest-rank quantile at `fraction` (0 to 1), or 0 for empty `values`. */
+export function getQuantile(values: ArrayLike<number>, fraction: number): number {
+  if (values.length === 0) return 0
+  const sortedValues = Float64Array.from(values).sort()
+  return sortedValues[Math.round(fraction * (values.length - 1))]
+}
+
+export function getMedian(values: ArrayLike<number>): number {
+  return getQuantile(values, 0.5)
+}
