@@ -13,7 +13,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   /** Without `bookId` the form adds a book. */
   BookForm: { bookId?: string }
-  BookDetail: { bookId: string }
+  /** The list scrolls to `newNoteId`. */
+  BookDetail: { bookId: string; newNoteId?: string }
   Mask: MaskRouteParams
   NoteEditor: { noteId: string }
   Server: undefined

@@ -1,0 +1,59 @@
+import "./global.css"
+
+import { useFonts } from "expo-font"
+import { StatusBar } from "expo-status-bar"
+import { type ReactNode, useEffect, useState } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+
+import { LibraryProvider } from "@/components/app/LibraryProvider"
+import { i18n, resolveLanguage } from "@/lib/i18n/i18n"
+import { type Library, openLibrary } from "@/lib/library/library"
+import { FONT_ASSETS } from "@/lib/theme/fonts"
+import { RootNavigator } from "@/navigation/RootNavigator"
+import { DatabaseErrorScreen } from "@/screens/DatabaseErrorScreen"
+import type { Services } from "@/services/services"
+
+type OpenResult = { library: Library } | { error: unknown }
+
+function tryOpenLibrary(services: Services): OpenResult {
+  try {
+    return { library: openLibrary(services) }
+  } catch (error) {
+    // The language setting is in the database, so the explanation uses the system's.
+    void i18n.changeLanguage(resolveLanguage("system", services.system.getLanguageTags()))
+    return { error }
+  }
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [openResult, setOpenResult] = useState(() => tryOpenLibrary(services))
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
+  const isReady = areFontsLoaded || fontError !== null
+
+  useEffect(() => {
+    if (isReady) services.system.hideSplashScreen()
+  }, [isReady, services])
+
+  if (!isReady) return null
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          {"library" in openResult ? (
+            <LibraryProvider library={openResult.library}>
+              <RootNavigator />
+            </LibraryProvider>
+          ) : (
+            <DatabaseErrorScreen
+              error={openResult.error}
+              onRetry={() => setOpenResult(tryOpenLibrary(services))}
+            />
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,27 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query"
+import { type ReactNode, useEffect, useState } from "react"
+
+import { deleteOrphanedFiles } from "@/lib/files/orphanedFiles"
+import type { Library } from "@/lib/library/library"
+import { LibraryContext } from "@/lib/library/LibraryContext"
+
+interface LibraryProviderProps {
+  library: Library
+  children: ReactNode
+}
+
+export function LibraryProvider({ library, children }: LibraryProviderProps): ReactNode {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } })
+  )
+
+  useEffect(() => {
+    void deleteOrphanedFiles(library)
+  }, [library])
+
+  return (
+    <LibraryContext value={library}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </LibraryContext>
+  )
+}

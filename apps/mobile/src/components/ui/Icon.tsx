@@ -1,0 +1,21 @@
+import type { LucideIcon } from "lucide-react-native"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { type ColorToken, useColor } from "@/lib/theme/colors"
+
+interface IconProps {
+  icon: LucideIcon
+  color?: ColorToken
+  size?: number
+}
+
+/** Decorative: the text or control beside it carries the label. */
+export function Icon({ icon: Glyph, color = "foreground", size = 20 }: IconProps): ReactNode {
+  const strokeColor = useColor(color)
+  return (
+    <View aria-hidden>
+      <Glyph color={strokeColor} size={size} />
+    </View>
+  )
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react"
+import { Pressable, View } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/classNames"
+
+import { Text } from "./Text"
+
+interface SegmentedControlProps<Value extends string> {
+  /** Read by screen readers. */
+  label: string
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-muted">
+      {options.map(option => {
+        const isSelected = option.value === value
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 justify-center p-2 active:opacity-60"
+          >
+            {isSelected && (
+              <View className="absolute inset-[3px] rounded-[9px] border border-border bg-background" />
+            )}
+            <Text
+              variant="caption"
+              className={mergeClassNames("text-center", isSelected && "font-sans-semibold")}
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}

@@ -1,0 +1,49 @@
+import { Image, type ImageContentFit } from "expo-image"
+import ImageOff from "lucide-react-native/icons/image-off"
+import { type ReactNode, useState } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { useLibrary } from "@/lib/library/LibraryContext"
+
+import { Icon } from "./Icon"
+
+interface StoredImageProps {
+  /** A FileStore path. */
+  path: string
+  /** Omit it for a decorative image. */
+  label?: string
+  contentFit?: ImageContentFit
+  /** Shown if the file is missing or unreadable. */
+  placeholder?: ReactNode
+}
+
+/** An image from app storage that fills its parent. */
+export function StoredImage({
+  path,
+  label = "",
+  contentFit = "cover",
+  placeholder,
+}: StoredImageProps): ReactNode {
+  const { files } = useLibrary()
+  const [failedPath, setFailedPath] = useState<string | null>(null)
+
+  if (failedPath === path || !files.hasFile(path)) {
+    return (
+      <View className="absolute inset-0 items-center justify-center bg-muted">
+        {placeholder ?? <Icon icon={ImageOff} color="muted-foreground" />}
+      </View>
+    )
+  }
+  return (
+    <Image
+      source={{ uri: files.getUri(path) }}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      recyclingKey={path}
+      // A disk cache would keep a copy after the reader deletes the image.
+      cachePolicy="memory"
+      onError={() => setFailedPath(path)}
+      style={StyleSheet.absoluteFill}
+    />
+  )
+}

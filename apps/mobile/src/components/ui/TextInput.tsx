@@ -1,0 +1,29 @@
+import type { ComponentProps, ReactNode } from "react"
+import { TextInput as NativeTextInput } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/classNames"
+import { useColor } from "@/lib/theme/colors"
+
+import { MAX_FONT_SCALE } from "./Text"
+
+export type TextInputProps = ComponentProps<typeof NativeTextInput> & {
+  /** Read by screen readers. */
+  label: string
+}
+
+/** A themed input without a frame. `TextField` adds the frame, a visible label and an error. */
+export function TextInput({ label, className, ...props }: TextInputProps): ReactNode {
+  return (
+    <NativeTextInput
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={useColor("muted-foreground")}
+      cursorColor={useColor("thought-foreground")}
+      className={mergeClassNames(
+        "min-h-11 min-w-0 p-0 font-sans text-[16px] text-foreground outline-0 outline-solid",
+        className
+      )}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import { books, noteImages } from "@/lib/database/schema"
+import type { Library } from "@/lib/library/library"
+import { getSettings } from "@/lib/settings/repository"
+import type { Database } from "@/services/services"
+
+import { deleteStoredFiles, IMAGE_DIRECTORIES } from "./storedFiles"
+
+const MIN_ORPHAN_AGE_MS = 7 * 24 * 60 * 60 * 1000
+
+/** Returns the path of every photo, mask and cover that a row refers to. */
+export function listReferencedPaths(database: Database): string[] {
+  const images = database
+    .select({ photo: noteImages.localUri, mask: noteImages.maskUri })
+    .from(noteImages)
+    .all()
+  const covers = database.select({ cover: books.customCoverUri }).from(books).all()
+  return [...images, ...covers].flatMap(row => Object.values(row)).filter(path => path !== null)
+}
+
+/**
+ * Deletes files over seven days old that no row refers to. Files older than the database stay:
+ * they belong to a database that was lost, and can be the only copy of the reader's photos.
+ */
+export async function deleteOrphanedFiles({ database, files }: Library): Promise<void> {
+  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  const referencedPaths = new Set(listReferencedPaths(database))
+  const minTimeMs = Date.parse(getSettings(database).databaseCreatedAt)
+  const maxTimeMs = Date.now() - MIN_ORPHAN_AGE_MS
+
+  const orphans = listings
+    .flat()
+    .filter(file => !referencedPaths.has(file.path))
+    .filter(file => file.modifiedAtMs >= minTimeMs && file.modifiedAtMs < maxTimeMs)
+  await deleteStoredFiles(
+    files,
+    orphans.map(file => file.path)
+  )
+}

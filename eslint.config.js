@@ -1,0 +1,113 @@
+import { defineConfig, globalIgnores } from "eslint/config"
+import expoConfig from "eslint-config-expo/flat.js"
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"]
+
+const DEV_IMPORTS = {
+  regex: "(^|/)dev/|^@margent/(stand-ins|dev-backend|preview|samples|tools)|^@test/|^sql\\.js",
+  message: "Production code imports nothing from dev/ or test/.",
+}
+const DEVICE_IMPORTS = {
+  regex:
+    "^(expo-(background-task|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|linking|localization|network|sharing|splash-screen|sqlite|task-manager)|react-native-view-shot|@react-native-documents/picker|@/services/device)(/|$)",
+  message: "Only services/device/ imports a module that needs a device.",
+}
+const ICON_INDEX_IMPORT = {
+  regex: "^lucide-react-native$",
+  allowTypeImports: true,
+  message: "Import lucide-react-native/icons/NAME: the package index bundles every icon.",
+}
+const HTTP_IMPORTS = {
+  regex: "^(fastify|@fastify/)|/routes/",
+  message: "Recognition knows nothing of HTTP.",
+}
+
+function restrictImports(directory, patterns) {
+  return {
+    files: [`${directory}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, ...patterns] }] },
+  }
+}
+
+function restrictAppLayer(layer, higherLayers) {
+  const layerImports = {
+    regex: `^(@|(\\.\\./)+\\.\\.)/(${higherLayers.join("|")})/`,
+    message: "Imports run one way: screens, components, lib, service interfaces.",
+  }
+  return restrictImports(`apps/mobile/src/${layer}`, [
+    DEVICE_IMPORTS,
+    ICON_INDEX_IMPORT,
+    layerImports,
+  ])
+}
+
+export default defineConfig([
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/.cache",
+    "**/migrations",
+    "**/*-env.d.ts",
+    "test-results",
+    "playwright-report",
+  ]),
+  expoConfig,
+  {
+    rules: {
+      // TypeScript checks imports, and these rules parse every imported package again.
+      "import/default": "off",
+      "import/export": "off",
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+      "no-nested-ternary": "error",
+      "prefer-const": "error",
+    },
+  },
+  {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/ban-ts-comment": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+      "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    files: ["apps/mobile/src/**/*.{ts,tsx}"],
+    ignores: [...TEST_FILES, "**/presetCovers.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]",
+          message: "Use a color token from global.css.",
+        },
+        {
+          selector: "Identifier[name='__DEV__'], BinaryExpression > Literal[value='web']",
+          message:
+            "An entry point passes stand-ins in; the app does not switch on its environment.",
+        },
+      ],
+    },
+  },
+  restrictImports("{apps/backend,packages/*}/src", []),
+  restrictImports("apps/backend/src/recognition", [HTTP_IMPORTS]),
+  restrictImports("apps/mobile", []),
+  restrictImports("apps/mobile/src", [DEVICE_IMPORTS, ICON_INDEX_IMPORT]),
+  restrictAppLayer("components", ["screens"]),
+  restrictAppLayer("lib", ["screens", "components"]),
+  restrictAppLayer("services", ["screens", "components", "lib"]),
+  restrictImports("apps/mobile/src/services/device", []),
+])
