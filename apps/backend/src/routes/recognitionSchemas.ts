@@ -1,0 +1,69 @@
+import { detectResponseSchema, HANDWRITING_LANGUAGES, textResponseSchema } from "@margent/shared"
+import { z } from "zod"
+
+import { describeErrors, type ErrorCode } from "./apiError"
+
+const UPLOAD_ERROR_CODES: ErrorCode[] = [
+  "invalid_request",
+  "invalid_image",
+  "upload_too_large",
+  "too_many_parts",
+  "too_many_pixels",
+  "unsupported_media_type",
+  "unsupported_image_format",
+  "rate_limited",
+  "overloaded",
+  "timeout",
+]
+
+const fileSchema = z
+  .custom<Buffer>(Buffer.isBuffer, {
+    error: ({ input }) => `is ${input === undefined ? "missing" : "a text field"}, expected a file`,
+  })
+  .meta({ type: "string", format: "binary" })
+
+const imageSchema = fileSchema.describe("The page photo: JPEG, PNG or WebP.")
+
+const maskSchema = fileSchema.describe(
+  "A PNG with the aspect ratio of the image. White is selected; black or transparent is not."
+)
+
+const languageSchema = z
+  .enum(HANDWRITING_LANGUAGES, {
+    error: ({ input }) =>
+      `is ${JSON.stringify(input) ?? "missing"}, expected one of ${HANDWRITING_LANGUAGES.join(", ")}`,
+  })
+  .describe("The language of the handwriting.")
+
+export const detectRouteSchema = {
+  operationId: "detectMarks",
+  summary: "Finds the highlighted and underlined passages and the printed page number.",
+  consumes: ["multipart/form-data"],
+  body: z.object({ image: imageSchema }),
+  response: {
+    200: detectResponseSchema.describe("The marked passages. No boxes means no marks."),
+    ...describeErrors(UPLOAD_ERROR_CODES),
+  },
+}
+
+export const excerptRouteSchema = {
+  operationId: "recognizeExcerpt",
+  summary: "Reads the printed text inside the mask.",
+  consumes: ["multipart/form-data"],
+  body: z.object({ image: imageSchema, mask: maskSchema }),
+  response: {
+    200: textResponseSchema.describe("The text inside the mask, or an empty string."),
+    ...describeErrors([...UPLOAD_ERROR_CODES, "mask_mismatch"]),
+  },
+}
+
+export const thoughtRouteSchema = {
+  operationId: "recognizeThought",
+  summary: "Reads the handwriting on the page, without the printed text.",
+  consumes: ["multipart/form-data"],
+  body: z.object({ image: imageSchema, lang: languageSchema }),
+  response: {
+    200: textResponseSchema.describe("The handwriting, or an empty string."),
+    ...describeErrors(UPLOAD_ERROR_CODES),
+  },
+}

@@ -1,0 +1,55 @@
+import PQueue from "p-queue"
+
+import type { Limits } from "../config"
+import { ApiError } from "./apiError"
+
+/** A second request keeps a thread busy while the first is between two stages. */
+const REQUESTS_PER_THREAD = 2
+
+/**
+ * The fraction of the request time limit that may be spent waiting. Without it, an overloaded
+ * server would start every request just before its timeout and finish none.
+ */
+const MAX_WAIT_RATIO = 0.7
+
+export interface WorkQueue {
+  /**
+   * Takes a slot before the upload is read, which bounds the memory held by uploads.
+   * Returns the function that releases it.
+   */
+  acquireSlot(): () => void
+  /** Runs tasks in order of arrival. Aborting `signal` rejects at once and drops a waiting task. */
+  runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result>
+}
+
+export function createWorkQueue(threadCount: number, limits: Limits): WorkQueue {
+  const queue = new PQueue({ concurrency: threadCount * REQUESTS_PER_THREAD })
+  const maxWaitMs = Math.round(limits.maxRequestTimeMs * MAX_WAIT_RATIO)
+  let usedSlotCount = 0
+
+  return {
+    acquireSlot() {
+      if (usedSlotCount >= limits.maxQueueLength) {
+        const message = `queue is at its limit of ${limits.maxQueueLength} requests`
+        throw new ApiError("overloaded", message)
+      }
+      usedSlotCount += 1
+      return () => {
+        usedSlotCount -= 1
+      }
+    },
+
+    runTask(task, signal) {
+      const latestStartTime = performance.now() + maxWaitMs
+      return queue.add(
+        () => {
+          if (performance.now() > latestStartTime) {
+            throw new ApiError("overloaded", `queue wait exceeds the limit of ${maxWaitMs} ms`)
+          }
+          return task()
+        },
+        { signal }
+      )
+    },
+  }
+}
