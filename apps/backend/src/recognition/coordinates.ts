@@ -54,3 +54,13 @@ export function getBoundingRectangle(points: readonly ImagePoint[]): ImageRectan
   }
   return { left, top, width: right - left, height: bottom - top }
 }
+
+/** Returns where `rectangle` lies after its image is turned counterclockwise. */
+export function rotateCounterclockwise(
+  { x, y, w, h }: NormalizedRectangle,
+  quarterTurnCount: number
+): NormalizedRectangle {
+  if (quarterTurnCount === 0) return { x, y, w, h }
+  const rotatedRectangle = { x: y, y: Math.max(0, 1 - x - w), w: h, h: w }
+  return rotateCounterclockwise(rotatedRectangle, quarterTurnCount - 1)
+}

@@ -29,3 +29,12 @@ export async function renderRasterImage<ChannelCount extends 1 | 3>(
   sharedData.set(data)
   return { data: sharedData, width: info.width, height: info.height, channels }
 }
+
+export async function rotateRasterImage<ChannelCount extends 1 | 3>(
+  image: RasterImage<ChannelCount>,
+  clockwiseQuarterTurnCount: number
+): Promise<RasterImage<ChannelCount>> {
+  if (clockwiseQuarterTurnCount === 0) return image
+  const pipeline = openRasterImage(image).rotate(90 * clockwiseQuarterTurnCount)
+  return renderRasterImage(pipeline, image.channels)
+}

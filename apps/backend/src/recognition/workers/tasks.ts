@@ -1,10 +1,14 @@
+import { findPaintedSpans } from "../excerpt/paintedSpans"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
+import { orderLines } from "../layout/readingOrder"
 
 /** The functions that run in worker threads. Each takes cloneable input and the thread's models. */
 export const tasks = {
   runDetector,
   runRecognizer,
+  orderLines,
+  findPaintedSpans,
 }
 
 export type TaskName = keyof typeof tasks

@@ -1,0 +1,108 @@
+import type { LineSpan } from "../coordinates"
+import type { GreyImage } from "../image/rasterImage"
+import {
+  type FrameLine,
+  getOverlap,
+  getVerticalDistance,
+  mapToReadingFrame,
+} from "../layout/readingFrame"
+import { getLineFrame, getLineLength, type TextLine } from "../lines/textLine"
+import { clamp, getMean } from "../statistics"
+
+// All in line heights.
+const OFFSET_STEP = 0.125
+const DEPTH_STEP = 0.05
+/** Half the height of the glyphs, without the margin of the line. */
+const GLYPH_HALF_HEIGHT = 0.3
+/** A line with no neighbor is treated as if it had one at this distance. */
+const MAX_PITCH = 1.5
+
+/** A stroke up to this fraction of the way to the next line is an underline of the upper one. */
+const UNDERLINE_PITCH_RATIO = 0.64
+/** A span consists of positions with at least this score. */
+const MIN_POSITION_SCORE = 0.5
+/** A stroke that only grazes a line yields spans with a lower mean score. */
+const MIN_SPAN_SCORE = 0.88
+/** Low enough for a translucent or colored brush on black. */
+const MIN_PAINTED_VALUE = 64
+
+export interface PaintedSpansInput {
+  lines: TextLine[]
+  mask: GreyImage
+  /** The size of the image of `lines`. The mask is stretched over it. */
+  imageSize: { width: number; height: number }
+}
+
+/** Distances to the neighboring lines, in line heights. */
+interface LinePitches {
+  above: number
+  below: number
+}
+
+/** Returns, for each line, the spans that the painter meant to select. */
+export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
+  const frameLines = mapToReadingFrame(input.lines)
+  return input.lines.map((line, lineIndex) => {
+    const pitches = getPitches(frameLines[lineIndex], frameLines)
+    const stepSize = OFFSET_STEP * line.height
+    const scores = Array.from({ length: Math.ceil(getLineLength(line) / stepSize) }, (_, index) => {
+      const strokes = findStrokes(input, line, (index + 0.5) * stepSize)
+      return Math.max(0, ...strokes.map(stroke => scoreStroke(stroke, pitches)))
+    })
+    return findRuns(scores.map(score => score >= MIN_POSITION_SCORE))
+      .filter(({ start, end }) => getMean(scores.slice(start, end)) >= MIN_SPAN_SCORE)
+      .map(({ start, end }) => ({ start: start * stepSize, end: end * stepSize }))
+  })
+}
+
+function getPitches(line: FrameLine, lines: FrameLine[]): LinePitches {
+  const distances = lines
+    .filter(other => getOverlap(line, other) > 2 * line.height)
+    .map(other => getVerticalDistance(line, other) / line.height)
+  const getNearest = (values: number[]): number =>
+    Math.min(MAX_PITCH, ...values.filter(value => value > 2 * GLYPH_HALF_HEIGHT))
+  return { above: getNearest(distances.map(value => -value)), below: getNearest(distances) }
+}
+
+/** Returns the painted depth ranges across `line` at `offset`, in line heights. */
+function findStrokes(
+  { mask, imageSize }: PaintedSpansInput,
+  line: TextLine,
+  offset: number
+): LineSpan[] {
+  const { origin, direction } = getLineFrame(line, offset)
+  const halfStepCount = Math.round((2 * MAX_PITCH) / DEPTH_STEP)
+  const isPainted: boolean[] = []
+  for (let stepIndex = -halfStepCount; stepIndex < halfStepCount; stepIndex++) {
+    const depth = (stepIndex + 0.5) * DEPTH_STEP * line.height
+    const x = Math.floor(((origin.x - direction.y * depth) * mask.width) / imageSize.width)
+    const y = Math.floor(((origin.y + direction.x * depth) * mask.height) / imageSize.height)
+    const isInside = x >= 0 && x < mask.width && y >= 0 && y < mask.height
+    isPainted.push(isInside && mask.data[y * mask.width + x] >= MIN_PAINTED_VALUE)
+  }
+  return findRuns(isPainted).map(({ start, end }) => ({
+    start: (start - halfStepCount) * DEPTH_STEP,
+    end: (end - halfStepCount) * DEPTH_STEP,
+  }))
+}
+
+/** Returns 1 if the middle of `stroke` belongs to the line, else the covered part of its glyphs. */
+function scoreStroke({ start, end }: LineSpan, { above, below }: LinePitches): number {
+  const middle = (start + end) / 2
+  const isCentered =
+    middle > (UNDERLINE_PITCH_RATIO - 1) * above && middle <= UNDERLINE_PITCH_RATIO * below
+  if (isCentered && end > -GLYPH_HALF_HEIGHT) return 1
+  const coveredHeight = Math.min(end, GLYPH_HALF_HEIGHT) - Math.max(start, -GLYPH_HALF_HEIGHT)
+  return clamp(coveredHeight / (2 * GLYPH_HALF_HEIGHT), 0, 1)
+}
+
+/** Returns the index range of each run of true values. `end` is excluded. */
+function findRuns(flags: boolean[]): LineSpan[] {
+  const runs: LineSpan[] = []
+  for (let index = 0; index < flags.length; index++) {
+    if (!flags[index]) continue
+    if (index > 0 && flags[index - 1]) runs[runs.length - 1].end++
+    else runs.push({ start: index, end: index + 1 })
+  }
+  return runs
+}

@@ -1,0 +1,40 @@
+import { hasFullWidth } from "./characterClasses"
+
+/** From an ASCII character to its full-width form. */
+const FULL_WIDTH_CODE_OFFSET = 0xfee0
+
+/** Gives punctuation the width, and spaces the rules, of the script around them. */
+export function normalizeTypography(paragraph: string): string {
+  const hanCount = paragraph.match(/\p{Script=Han}/gu)?.length ?? 0
+  const latinWordCount = paragraph.match(/\p{Script=Latin}+/gu)?.length ?? 0
+  const text = hanCount > latinWordCount ? normalizeChinese(paragraph) : normalizeEnglish(paragraph)
+  return text
+    .replace(/^[,;:，。、；：！？）」』》]+/, "")
+    .replace(/[(（「『《“]+$/, "")
+    .replace(/ {2,}/g, " ")
+    .trim()
+}
+
+function normalizeChinese(paragraph: string): string {
+  const text = paragraph.replace(/ +/g, (spaces, index: number) => {
+    const neighbors = paragraph.charAt(index - 1) + paragraph.charAt(index + spaces.length)
+    return hasFullWidth(neighbors) || /[“”—…]/.test(neighbors) ? "" : spaces
+  })
+  return text
+    .replace(/\(([^()]*)\)/g, (match, content: string, index: number) =>
+      hasFullWidth(text.charAt(index - 1) + content) ? `（${content}）` : match
+    )
+    .replace(/[,;:!?]|\((?=[^()]*）)|(?<=（[^()]*)\)/g, (mark, index: number) =>
+      /[()]/.test(mark) || hasFullWidth(text.charAt(index - 1) + text.charAt(index + 1))
+        ? String.fromCharCode(mark.charCodeAt(0) + FULL_WIDTH_CODE_OFFSET)
+        : mark
+    )
+}
+
+function normalizeEnglish(paragraph: string): string {
+  return paragraph
+    .replace(/(?<!\p{Script=Han})[，；：！？）]/gu, mark => `${mark.normalize("NFKC")} `)
+    .replace(/（(?!\p{Script=Han})/gu, " (")
+    .replace(/ +(?=[,;)]|\.(?: [^.]|$))(?<!\. +)/g, "")
+    .replace(/(?<=\p{L}{2}[,;])(?=\p{Script=Latin})/gu, " ")
+}
