@@ -22,6 +22,7 @@ CREATE TABLE `note_images` (
 	`order` integer NOT NULL,
 	`mask_uri` text,
 	`detected_boxes` text DEFAULT '[]' NOT NULL,
+	`mask_selection` text,
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
