@@ -1,9 +1,26 @@
 import type { DetectedBox } from "@margent/shared"
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+import { z } from "zod"
 
 import { notes } from "./notes"
 
 export const MAX_IMAGES_PER_NOTE = 6
+
+const strokeSchema = z.object({
+  tool: z.enum(["paint", "erase"]),
+  /** A fraction of the image's long edge. */
+  width: z.number().positive().max(1),
+  /** Fractions of the image's width and height. A stroke can run past the image's edge. */
+  points: z.array(z.object({ x: z.number(), y: z.number() })).min(1),
+})
+export type Stroke = z.infer<typeof strokeSchema>
+
+/** The source of a mask: the boxes of the selected passages, then the strokes in order. */
+export const maskSelectionSchema = z.object({
+  passageIndexes: z.array(z.int().min(0)),
+  strokes: z.array(strokeSchema),
+})
+export type MaskSelection = z.infer<typeof maskSelectionSchema>
 
 export const noteImages = sqliteTable(
   "note_images",
@@ -24,6 +41,8 @@ export const noteImages = sqliteTable(
       .$type<DetectedBox[]>()
       .notNull()
       .default([]),
+    /** Null until the reader confirms a mask. Until then all of `detectedBoxes` are selected. */
+    maskSelection: text("mask_selection", { mode: "json" }).$type<MaskSelection>(),
   },
   table => [index("note_images_note_index").on(table.noteId, table.order)]
 )

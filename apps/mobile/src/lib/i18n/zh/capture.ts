@@ -1,4 +1,26 @@
 import type { ChineseCatalog } from "../catalog"
 import type { capture as english } from "../en/capture"
 
-export const capture: ChineseCatalog<typeof english> = {}
+export const capture: ChineseCatalog<typeof english> = {
+  cameraFailed: "无法打开相机。请重试，或从相册选择照片。",
+  libraryFailed: "无法打开相册，请重试。",
+  denied: {
+    title: "Margent 无法使用相机",
+    message: "相机权限已关闭。请在系统设置中开启后拍摄书页，或选择已有的照片。",
+    openSettings: "打开设置",
+    chooseFromLibrary: "从相册选择",
+  },
+  noteSaved: "笔记已保存",
+  notesSaved_other: "已保存 {{count}} 条笔记",
+  nextPage: "拍下一页",
+  import: {
+    title: "导入 {{photoCount}} 张照片",
+    message: "每张照片生成一条笔记，摘录区域之后仍可修改。",
+    useDetected: "全部使用检测到的划线",
+    reviewEach: "逐张确认",
+    progress: "正在导入第 {{position}} 张，共 {{total}} 张",
+    partlyFailed_other:
+      "已导入 {{importedCount}} 张，共 {{total}} 张。第 {{positions}} 张无法读取或保存。",
+    failed: "照片均未能导入。请确认手机还有可用空间。",
+  },
+}
