@@ -1,0 +1,31 @@
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated"
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"))
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest")
+)
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default
+)
+
+// Stores are module state, so a toast, dialog or selection would otherwise reach the next test.
+const mockStores = []
+jest.mock("zustand", () => {
+  const zustand = jest.requireActual("zustand")
+  function createTrackedStore(createState) {
+    const store = zustand.create(createState)
+    mockStores.push(store)
+    return store
+  }
+  return {
+    ...zustand,
+    create: createState => (createState ? createTrackedStore(createState) : createTrackedStore),
+  }
+})
+beforeEach(() => {
+  for (const store of mockStores) store.setState(store.getInitialState(), true)
+})
+
+setUpTests()
+configureReanimatedLogger({ level: ReanimatedLogLevel.error })

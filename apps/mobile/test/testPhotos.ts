@@ -1,0 +1,40 @@
+import type { FileStoreControls } from "@margent/stand-ins/fileStore"
+import type { MemoryFile } from "@margent/stand-ins/memoryFile"
+
+import {
+  type ImageFile,
+  type ImageProcessor,
+  limitSize,
+  type PixelSize,
+} from "@/services/imageProcessor"
+
+/** Returns a file that the test image processor accepts as an image: its size as JSON. */
+export function createTestPhoto({
+  width = 3000,
+  height = 4000,
+  name = "photo.jpg",
+} = {}): MemoryFile {
+  return { name, bytes: new TextEncoder().encode(JSON.stringify({ width, height })) }
+}
+
+/** Computes sizes only. It rejects any file that does not come from `createTestPhoto`. */
+export function createTestImageProcessor(files: FileStoreControls): ImageProcessor {
+  function readSize(uri: string): PixelSize {
+    return JSON.parse(new TextDecoder().decode(files.readFile(uri).bytes))
+  }
+
+  function saveImage(name: string, { width, height }: PixelSize): ImageFile {
+    return { width, height, uri: files.addTemporaryFile(createTestPhoto({ width, height, name })) }
+  }
+
+  return {
+    encodeJpeg: async (uri, maxEdgePx) =>
+      saveImage("image.jpg", limitSize(readSize(uri), maxEdgePx)),
+    async rotateImage(uri, quarterTurnCount) {
+      const size = readSize(uri)
+      const transposedSize = { width: size.height, height: size.width }
+      return saveImage("image.jpg", quarterTurnCount % 2 === 0 ? size : transposedSize)
+    },
+    captureView: async (_view, size) => saveImage("view.png", size),
+  }
+}

@@ -1,0 +1,30 @@
+import type { HapticKind, System } from "@/services/system"
+
+export interface SystemControls {
+  languageTags: string[]
+  appSettingsOpenCount: number
+  isSplashScreenVisible: boolean
+  readonly playedHaptics: HapticKind[]
+}
+
+export function createSystemStandIn(): { service: System; controls: SystemControls } {
+  const controls: SystemControls = {
+    languageTags: ["en-US"],
+    appSettingsOpenCount: 0,
+    isSplashScreenVisible: true,
+    playedHaptics: [],
+  }
+
+  const service: System = {
+    getLanguageTags: () => controls.languageTags,
+    async openAppSettings() {
+      controls.appSettingsOpenCount += 1
+    },
+    playHaptic: kind => void controls.playedHaptics.push(kind),
+    hideSplashScreen() {
+      controls.isSplashScreenVisible = false
+    },
+  }
+
+  return { service, controls }
+}
