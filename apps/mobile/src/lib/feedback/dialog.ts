@@ -67,3 +67,14 @@ export function showMenu<Value extends string>(
 ): Promise<Value | null> {
   return openDialog("menu", request)
 }
+
+export interface MenuAction extends Omit<DialogChoice, "value"> {
+  onPress: () => void
+}
+
+/** Shows a menu and calls `onPress` of the chosen action. */
+export async function showActionMenu(title: string, actions: MenuAction[]): Promise<void> {
+  const choices = actions.map((action, index) => ({ ...action, value: String(index) }))
+  const chosenIndex = await showMenu({ title, choices })
+  if (chosenIndex !== null) actions[Number(chosenIndex)].onPress()
+}
