@@ -1,0 +1,107 @@
+// Starts the backend, Expo for a phone and the browser preview. Arguments go to the backend.
+// HOST=127.0.0.1 keeps all three off the LAN.
+import { createRequire } from "node:module"
+import { fileURLToPath } from "node:url"
+
+import { exitWithError } from "@margent/backend/server"
+import { lanNetwork } from "lan-network"
+import { renderUnicodeCompact } from "uqr"
+
+import { assertPortIsFree } from "./launcher/ports"
+import { type NodeCommand, runProcessGroup } from "./launcher/processGroup"
+import { waitForBundle, waitForResponse } from "./launcher/readiness"
+
+const BACKEND_PORT = 8787
+const PHONE_PORT = 8081
+const PREVIEW_PORT = 8082
+
+const LOOPBACK_ADDRESS = "127.0.0.1"
+const BACKEND_URL = `http://${LOOPBACK_ADDRESS}:${BACKEND_PORT}`
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli")
+
+const isLoopbackOnly = process.env.HOST === LOOPBACK_ADDRESS
+const listenAddress = isLoopbackOnly ? LOOPBACK_ADDRESS : "0.0.0.0"
+
+/** Returns this computer's address as a phone sees it, found the way Expo finds it. */
+async function getLanAddress(): Promise<string> {
+  if (isLoopbackOnly) return LOOPBACK_ADDRESS
+  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork({ noDhcp: true })).address
+}
+
+function getDirectory(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url))
+}
+
+function getExpoEnvironment(serverUrl: string): NodeJS.ProcessEnv {
+  // These defaults let Expo start without internet, an account or a desktop.
+  const defaults = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" }
+  return { ...defaults, ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl }
+}
+
+function createCommands(lanAddress: string): NodeCommand[] {
+  const phoneHostFlag = isLoopbackOnly ? "--localhost" : "--lan"
+  return [
+    {
+      name: "backend",
+      directory: getDirectory("backend"),
+      nodeArguments: ["--import=tsx", "src/main.ts", ...process.argv.slice(2)],
+      environment: { ...process.env, HOST: listenAddress, PORT: String(BACKEND_PORT) },
+    },
+    {
+      name: "phone",
+      directory: getDirectory("../apps/mobile"),
+      nodeArguments: [EXPO_CLI_PATH, "start", "--go", phoneHostFlag, `--port=${PHONE_PORT}`],
+      environment: getExpoEnvironment(`http://${lanAddress}:${BACKEND_PORT}`),
+    },
+    {
+      name: "preview",
+      directory: getDirectory("preview"),
+      nodeArguments: [EXPO_CLI_PATH, "start", "--web", "--localhost", `--port=${PREVIEW_PORT}`],
+      environment: { ...getExpoEnvironment(BACKEND_URL), BROWSER: "none" },
+    },
+  ]
+}
+
+async function printBackendAddress(signal: AbortSignal): Promise<void> {
+  await waitForResponse(`${BACKEND_URL}/health`, signal)
+  console.log(`\nBackend ready: ${BACKEND_URL}\n`)
+}
+
+async function printPhoneAddress(lanAddress: string, signal: AbortSignal): Promise<void> {
+  await waitForResponse(`http://${LOOPBACK_ADDRESS}:${PHONE_PORT}/status`, signal)
+  const url = `exp://${lanAddress}:${PHONE_PORT}`
+  console.log(`\n${renderUnicodeCompact(url, { border: 2 })}`)
+  console.log(`Phone ready: ${url} (scan the code to open it in Expo Go)\n`)
+}
+
+async function printPreviewAddress(signal: AbortSignal): Promise<void> {
+  const isBuilt = await waitForBundle(`http://${LOOPBACK_ADDRESS}:${PREVIEW_PORT}`, signal)
+  const status = isBuilt ? "Preview ready" : "Preview failed to build; fix the error above and open"
+  console.log(`\n${status}: http://localhost:${PREVIEW_PORT}\n`)
+}
+
+async function main(): Promise<void> {
+  for (const port of [BACKEND_PORT, PHONE_PORT, PREVIEW_PORT]) {
+    await assertPortIsFree(port, [LOOPBACK_ADDRESS, listenAddress])
+  }
+  const lanAddress = await getLanAddress()
+
+  const controller = new AbortController()
+  const { signal } = controller
+  for (const signalName of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signalName, () => controller.abort())
+  }
+
+  console.log("Starting Margent. The preview's first build takes about a minute. Ctrl-C stops all.")
+  await Promise.all([
+    runProcessGroup(createCommands(lanAddress), signal, console.log),
+    // These reject only when `signal` aborts before a server is ready.
+    Promise.allSettled([
+      printBackendAddress(signal),
+      printPhoneAddress(lanAddress, signal),
+      printPreviewAddress(signal),
+    ]),
+  ])
+}
+
+main().catch(exitWithError)
