@@ -1,0 +1,77 @@
+import { splitAtCodeBlocks } from "./codeFences"
+import { escapeMarker } from "./escapeText"
+import { normalizeText } from "./normalizeText"
+
+/** The indentation, quote markers and list markers before a line's content. */
+const CONTAINER_PREFIX_PATTERN = /^(?:[ \t>]|(?:[-+*]|\d{1,9}[.)])[ \t])*?/
+
+const STRUCTURE_MARKER_PATTERNS = [
+  // Heading
+  /#(?=#{0,5}(?:[ \t]|$))/,
+  // Underline of a heading
+  /-(?=-*[ \t]*$)|=(?==*[ \t]*$)/,
+  // Thematic break, which separates notes
+  /-(?=(?:[ \t]*-){2,}[ \t]*$)|\*(?=(?:[ \t]*\*){2,}[ \t]*$)|_(?=(?:[ \t]*_){2,}[ \t]*$)/,
+  // Code fence
+  /`{3,}(?=[^`\n]*$)|~{3,}/,
+  // Link definition, which would turn "[sic]" in any excerpt of the file into a link
+  /\[(?!\^)(?=(?:\\[^]|[^[\]\\])*\]:)/,
+]
+
+const STRUCTURE_MARKER_SOURCE = STRUCTURE_MARKER_PATTERNS.map(({ source }) => source).join("|")
+const STRUCTURE_LINE_PATTERN = new RegExp(
+  `(${CONTAINER_PREFIX_PATTERN.source})(${STRUCTURE_MARKER_SOURCE})`,
+  "gm"
+)
+
+// Both patterns first match escapes and code spans, to skip them, and capture only an opener.
+const UNCLOSED_DELIMITER_PATTERN = /\\.|`[^`\n]+`|%%[^]*?%%|\$\$[^]*?\$\$|(%{2,}|\${2,})/g
+const HTML_OPENER_PATTERN = /\\.|`[^`\n]+`|<(!--|[!?]|[a-z][a-z\d-]*(?=[\s/>]|$))/gi
+
+const VOID_ELEMENT_NAMES = new Set(["br", "img", "wbr"])
+
+function escapeStructureLines(text: string): string {
+  return text.replace(
+    STRUCTURE_LINE_PATTERN,
+    (_match, prefix: string, marker: string) => prefix + escapeMarker(marker)
+  )
+}
+
+/** In Obsidian, an unclosed comment or math block extends to the end of the file. */
+function escapeUnclosedDelimiters(text: string): string {
+  return text.replace(UNCLOSED_DELIMITER_PATTERN, (match, opener: string | undefined) =>
+    opener ? escapeMarker(opener) : match
+  )
+}
+
+/** `opener` is the lowercase text after "<": an element name, "!--", "!" or "?". */
+function isHtmlClosed(opener: string, followingText: string): boolean {
+  if (opener === "!--") return followingText.includes("-->")
+  if (opener === "!" || opener === "?") return false
+  return VOID_ELEMENT_NAMES.has(opener) || new RegExp(`</${opener}>`, "i").test(followingText)
+}
+
+function escapeUnclosedHtml(text: string): string {
+  return text.replace(HTML_OPENER_PATTERN, (match, opener: string | undefined, offset: number) => {
+    if (!opener) return match
+    const followingText = text.slice(offset + match.length)
+    return isHtmlClosed(opener.toLowerCase(), followingText) ? match : `\\${match}`
+  })
+}
+
+/** An HTML block includes every line up to the next blank one, even an opening code fence. */
+function canEndInHtmlBlock(text: string): boolean {
+  return /<\/?[a-z]/i.test(text) && !text.endsWith("\n")
+}
+
+/** Keeps the reader's own Markdown, and escapes only what would affect the notes around it. */
+export function escapeThought(thought: string): string {
+  const segments = splitAtCodeBlocks(normalizeText(thought))
+  const escapedSegments = segments.map(({ text, isCode }, segmentIndex) => {
+    if (isCode) return text
+    const escapedText = escapeUnclosedHtml(escapeUnclosedDelimiters(escapeStructureLines(text)))
+    const precedesCode = segmentIndex < segments.length - 1
+    return precedesCode && canEndInHtmlBlock(text) ? `${escapedText}\n` : escapedText
+  })
+  return escapedSegments.join("\n")
+}
