@@ -63,6 +63,7 @@ CREATE TABLE `recognition_jobs` (
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`next_run_at` text NOT NULL,
 	`status` text NOT NULL,
+	`failure_reason` text,
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -75,6 +76,7 @@ CREATE TABLE `settings` (
 	`consent_given` integer DEFAULT false NOT NULL,
 	`consent_server_url` text,
 	`server_url` text,
+	`is_server_notice_shown` integer DEFAULT false NOT NULL,
 	`handwriting_lang` text DEFAULT 'mixed' NOT NULL,
 	`default_vault_file_id` text,
 	`theme` text DEFAULT 'system' NOT NULL,
