@@ -2,6 +2,20 @@ import { index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqli
 
 import { notes } from "./notes"
 
+/** `ServerErrorReason` documents the reasons that come from a request. */
+const FAILURE_REASONS = [
+  "unreachable",
+  "timeout",
+  "notMargent",
+  "serverError",
+  "invalidInput",
+  "rateLimited",
+  "refused",
+  "missingFile",
+  "storageError",
+] as const
+export type FailureReason = (typeof FAILURE_REASONS)[number]
+
 export const recognitionJobs = sqliteTable(
   "recognition_jobs",
   {
@@ -10,9 +24,12 @@ export const recognitionJobs = sqliteTable(
       .notNull()
       .references(() => notes.id, { onDelete: "cascade" }),
     kind: text({ enum: ["excerpt", "thought", "detect"] }).notNull(),
+    /** The number of retries, which excludes the first try. */
     attempts: integer().notNull().default(0),
     nextRunAt: text("next_run_at").notNull(),
     status: text({ enum: ["queued", "running", "done", "failed"] }).notNull(),
+    /** Why the latest try failed. It is also set on a job that waits for a retry. */
+    failureReason: text("failure_reason", { enum: FAILURE_REASONS }),
   },
   table => [
     uniqueIndex("recognition_jobs_note_kind_index").on(table.noteId, table.kind),
@@ -21,3 +38,4 @@ export const recognitionJobs = sqliteTable(
 )
 
 export type RecognitionJob = typeof recognitionJobs.$inferSelect
+export type JobKind = RecognitionJob["kind"]

@@ -13,6 +13,10 @@ export const settings = sqliteTable("settings", {
   consentServerUrl: text("consent_server_url"),
   /** Overrides the build's server address. */
   serverUrl: text("server_url"),
+  /** The reader was told at a capture that the build has no server address. */
+  isServerNoticeShown: integer("is_server_notice_shown", { mode: "boolean" })
+    .notNull()
+    .default(false),
   handwritingLang: text("handwriting_lang").$type<HandwritingLanguage>().notNull().default("mixed"),
   defaultVaultFileId: text("default_vault_file_id").references(() => vaultFiles.id, {
     onDelete: "set null",

@@ -1,0 +1,41 @@
+import type { TFunction } from "i18next"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Badge } from "@/components/ui/Badge"
+import type { Note } from "@/lib/database/schema"
+import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
+import type { BlockKind } from "@/lib/notes/blocks"
+import type { BlockProgress } from "@/lib/recognition/status"
+import { useBlockProgress } from "@/lib/recognition/useStatus"
+
+import { STATUS_APPEARANCES, type StatusAppearance } from "./statusAppearances"
+
+function getBadgeProps(
+  t: TFunction,
+  kind: BlockKind,
+  progress: BlockProgress
+): (StatusAppearance & { label: string }) | null {
+  const { state } = progress
+  switch (state) {
+    case "recognizing":
+    case "waiting":
+      return { ...STATUS_APPEARANCES[state], label: t(`recognition.status.${state}`) }
+    case "failed":
+      return { ...STATUS_APPEARANCES.failed, label: t(`recognition.failure.${progress.reason}`) }
+    case "noText":
+      return { ...STATUS_APPEARANCES.noText, label: t(`recognition.emptyResult.${kind}`) }
+    case "noMarks":
+      return { ...STATUS_APPEARANCES.noText, label: t("recognition.emptyResult.detect") }
+    default:
+      return null
+  }
+}
+
+/** Shows and announces a block's running job, failure or empty result. Otherwise renders nothing. */
+export function BlockStatusBadge({ note, kind }: { note: Note; kind: BlockKind }): ReactNode {
+  const { t } = useTranslation()
+  const badgeProps = getBadgeProps(t, kind, useBlockProgress(note, kind))
+  useAnnouncement(badgeProps?.label)
+  return badgeProps && <Badge {...badgeProps} />
+}

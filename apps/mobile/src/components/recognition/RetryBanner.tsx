@@ -1,0 +1,45 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/Button"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import { useDatabaseQuery, useLibraryMutation } from "@/lib/database/queries"
+import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
+import { countFailedNotes, retryFailedNotes } from "@/lib/recognition/rerun"
+import { useConsentPrompt } from "@/lib/recognition/useConsentPrompt"
+
+/** Offers "Retry all" while a book has notes whose recognition failed. */
+export function RetryBanner({ bookId }: { bookId: string }): ReactNode {
+  const { t } = useTranslation()
+  const { requestConsent } = useConsentPrompt()
+  const { mutate: retryNotes } = useLibraryMutation(retryFailedNotes)
+  const failedCount = useDatabaseQuery(["failedNoteCount", bookId], database =>
+    countFailedNotes(database, bookId)
+  )
+  const message = failedCount > 0 ? t("recognition.failedNotes", { count: failedCount }) : null
+  useAnnouncement(message)
+
+  async function retryAll(): Promise<void> {
+    if (await requestConsent()) retryNotes(bookId)
+  }
+
+  if (message === null) return null
+  return (
+    <View className="flex-row items-center gap-2 rounded-lg bg-destructive-surface py-1 pr-1 pl-3">
+      <Icon icon={CircleAlert} color="destructive-foreground" size={18} />
+      <Text variant="caption" color="destructive-foreground" className="flex-1">
+        {message}
+      </Text>
+      <Button
+        label={t("recognition.retryAll")}
+        variant="plain"
+        size="small"
+        className="max-w-[50%]"
+        onPress={retryAll}
+      />
+    </View>
+  )
+}

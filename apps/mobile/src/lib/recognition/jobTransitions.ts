@@ -1,0 +1,124 @@
+import { and, eq, gt, inArray, lte, min, notInArray, or, sql } from "drizzle-orm"
+
+import { type FailureReason, type RecognitionJob, recognitionJobs } from "@/lib/database/schema"
+import { getTimestamp } from "@/lib/database/timestamp"
+import type { Library } from "@/lib/library/library"
+import { updateBlock } from "@/lib/notes/blocks"
+import type { Database } from "@/services/services"
+
+import { enqueueJobs } from "./jobs"
+import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, UNANSWERED_REASONS } from "./rules"
+
+const IS_QUEUED = eq(recognitionJobs.status, "queued")
+const IS_RUNNING = eq(recognitionJobs.status, "running")
+const QUEUE_ORDER = [recognitionJobs.nextRunAt, sql`rowid`]
+
+function getTimestampAfter(delayMs: number): string {
+  return new Date(Date.now() + delayMs).toISOString()
+}
+
+/** Returns false if the job was canceled, replaced or deleted with its note. */
+export function updateJob(
+  database: Database,
+  jobId: string,
+  changes: Partial<RecognitionJob>
+): boolean {
+  const update = database.update(recognitionJobs).set(changes).where(eq(recognitionJobs.id, jobId))
+  return update.returning().all().length > 0
+}
+
+/** Marks the next due job as running and returns it, or null if none is due. */
+export function claimNextJob(database: Database): RecognitionJob | null {
+  const isDue = lte(recognitionJobs.nextRunAt, getTimestamp())
+  const isClockSetBack = gt(recognitionJobs.nextRunAt, getTimestampAfter(MAX_RETRY_DELAY_MS))
+  const job = database
+    .select()
+    .from(recognitionJobs)
+    .where(and(IS_QUEUED, or(isDue, isClockSetBack)))
+    .orderBy(...QUEUE_ORDER)
+    .limit(1)
+    .get()
+  if (!job) return null
+
+  database.transaction(transaction => {
+    updateJob(transaction, job.id, { status: "running" })
+    updateBlock(transaction, job.noteId, getBlockKind(job.kind), { status: "processing" })
+  })
+  return job
+}
+
+/**
+ * Queues every running job outside `activeJobIds` again without counting an attempt, and returns
+ * their count. Such a job was interrupted by a kill or by the loss of the network.
+ */
+export function releaseInterruptedJobs(database: Database, activeJobIds: string[]): number {
+  return database
+    .update(recognitionJobs)
+    .set({ status: "queued" })
+    .where(and(IS_RUNNING, notInArray(recognitionJobs.id, activeJobIds)))
+    .returning()
+    .all().length
+}
+
+/** Schedules the job's next retry, or fails it with its block. */
+export function recordFailure(
+  database: Database,
+  job: RecognitionJob,
+  failureReason: FailureReason
+): void {
+  const delayMs = getRetryDelayMs(job.attempts, failureReason)
+  if (delayMs !== null) {
+    const retry = { attempts: job.attempts + 1, nextRunAt: getTimestampAfter(delayMs) }
+    updateJob(database, job.id, { ...retry, status: "queued", failureReason })
+    return
+  }
+  database.transaction(transaction => {
+    if (!updateJob(transaction, job.id, { status: "failed", failureReason })) return
+    updateBlock(transaction, job.noteId, getBlockKind(job.kind), { status: "failed" })
+  })
+}
+
+/** Returns the time until the earliest queued job is due, or null if none is queued. */
+export function getNextRunDelayMs(database: Database): number | null {
+  const [{ nextRunAt }] = database
+    .select({ nextRunAt: min(recognitionJobs.nextRunAt) })
+    .from(recognitionJobs)
+    .where(IS_QUEUED)
+    .all()
+  return nextRunAt === null ? null : Math.max(0, Date.parse(nextRunAt) - Date.now())
+}
+
+export function listRunningJobIds(database: Database): string[] {
+  const jobs = database.select().from(recognitionJobs).where(IS_RUNNING).all()
+  return jobs.map(job => job.id)
+}
+
+/** Returns the running jobs and the first queued one. The queue has work when these change. */
+export function listLeadingJobIds(database: Database): string[] {
+  const queuedJobs = database
+    .select()
+    .from(recognitionJobs)
+    .where(IS_QUEUED)
+    .orderBy(...QUEUE_ORDER)
+    .limit(1)
+    .all()
+  return [...listRunningJobIds(database), ...queuedJobs.map(job => job.id)]
+}
+
+/** Returns the jobs that failed without an answer from the server. */
+export function listUnansweredJobs(database: Database): RecognitionJob[] {
+  const isUnanswered = inArray(recognitionJobs.failureReason, UNANSWERED_REASONS)
+  return database
+    .select()
+    .from(recognitionJobs)
+    .where(and(eq(recognitionJobs.status, "failed"), isUnanswered))
+    .all()
+}
+
+export function requeueUnansweredJobs(library: Library): void {
+  library.database.transaction(transaction => {
+    for (const job of listUnansweredJobs(transaction)) {
+      enqueueJobs({ ...library, database: transaction }, job.noteId, [job.kind])
+    }
+  })
+}

@@ -1,0 +1,173 @@
+import type { RecognitionJob } from "@/lib/database/schema"
+import type { Library } from "@/lib/library/library"
+import { checkHealth } from "@/lib/server/client"
+import { getConsentedServerUrl } from "@/lib/server/serverUrl"
+import type { Database } from "@/services/services"
+
+import { hasConsent } from "./consent"
+import { cancelAllJobs } from "./jobs"
+import {
+  claimNextJob,
+  getNextRunDelayMs,
+  listRunningJobIds,
+  listUnansweredJobs,
+  releaseInterruptedJobs,
+  requeueUnansweredJobs,
+} from "./jobTransitions"
+import { runJob } from "./runJob"
+
+const MAX_ACTIVE_JOBS = 2
+/** The pause after a database error, such as a full disk. */
+const ERROR_PAUSE_MS = 30_000
+
+interface ActiveJob {
+  controller: AbortController
+  completion: Promise<void>
+}
+
+/** Runs the jobs in the database. It holds only the requests in flight, so a kill loses nothing. */
+export class RecognitionQueue {
+  private readonly library: Library
+  private readonly activeJobs = new Map<string, ActiveJob>()
+  private readonly listeners = new Set<() => void>()
+  private startCount = 0
+  private isNetworkConnected = true
+  private timer?: ReturnType<typeof setTimeout>
+  private healthCheck?: AbortController
+  private unsubscribeFromNetwork?: () => void
+
+  constructor(library: Library) {
+    this.library = library
+  }
+
+  /** Calls `listener` after the queue has written, and when `isConnected` changes. */
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener)
+    return () => this.listeners.delete(listener)
+  }
+
+  isConnected = (): boolean => this.isNetworkConnected
+
+  /** The app and the background task can overlap, so the queue runs until each has called `stop`. */
+  start(): Promise<void> {
+    this.startCount += 1
+    this.unsubscribeFromNetwork ??= this.library.network.subscribe(() => void this.resume())
+    return this.resume()
+  }
+
+  stop(): void {
+    this.startCount -= 1
+    if (this.startCount > 0) return
+
+    this.unsubscribeFromNetwork?.()
+    this.unsubscribeFromNetwork = undefined
+    clearTimeout(this.timer)
+    this.healthCheck?.abort()
+    this.abortJobsExcept([])
+  }
+
+  /** For launch, return to the foreground and a network change: the server may be in reach again. */
+  async resume(): Promise<void> {
+    await this.wake()
+    if (await this.tryRequeueUnansweredJobs()) await this.wake()
+  }
+
+  /** Aborts the requests whose jobs are gone and starts the jobs that are due. Never rejects. */
+  async wake(): Promise<void> {
+    try {
+      const isConnected = await this.library.network.isConnected()
+      if (this.startCount > 0) this.dispatchJobs(isConnected)
+    } catch {
+      this.scheduleWake(ERROR_PAUSE_MS)
+    }
+  }
+
+  /** Resolves when no job is running or due. It does not wait for a retry. */
+  async waitUntilIdle(): Promise<void> {
+    while (this.activeJobs.size > 0) {
+      await Promise.all([...this.activeJobs.values()].map(job => job.completion))
+    }
+  }
+
+  private dispatchJobs(isConnected: boolean): void {
+    const { database } = this.library
+    if (isConnected !== this.isNetworkConnected) {
+      this.isNetworkConnected = isConnected
+      this.notifyListeners()
+    }
+
+    // An app update can change the build's server, which ends the consent without a write.
+    const canceledCount = hasConsent(this.library) ? 0 : database.transaction(cancelAllJobs)
+    const releasedCount = releaseInterruptedJobs(database, [...this.activeJobs.keys()])
+    this.abortJobsExcept(isConnected ? listRunningJobIds(database) : [])
+    const startedCount = isConnected ? this.startDueJobs() : 0
+
+    const canStartJob = isConnected && this.activeJobs.size < MAX_ACTIVE_JOBS
+    this.scheduleWake(canStartJob ? getNextRunDelayMs(database) : null)
+    if (canceledCount + releasedCount + startedCount > 0) this.notifyListeners()
+  }
+
+  private abortJobsExcept(jobIds: string[]): void {
+    for (const [jobId, { controller }] of this.activeJobs) {
+      if (!jobIds.includes(jobId)) controller.abort()
+    }
+  }
+
+  private startDueJobs(): number {
+    const previousCount = this.activeJobs.size
+    while (this.activeJobs.size < MAX_ACTIVE_JOBS) {
+      const job = claimNextJob(this.library.database)
+      if (!job) break
+      const controller = new AbortController()
+      const completion = this.processJob(job, controller.signal)
+      this.activeJobs.set(job.id, { controller, completion })
+    }
+    return this.activeJobs.size - previousCount
+  }
+
+  private async processJob(job: RecognitionJob, signal: AbortSignal): Promise<void> {
+    const [outcome] = await Promise.allSettled([runJob(this.library, job, signal)])
+    this.activeJobs.delete(job.id)
+    if (outcome.status === "rejected") return this.scheduleWake(ERROR_PAUSE_MS)
+
+    this.notifyListeners()
+    await this.wake()
+  }
+
+  private async tryRequeueUnansweredJobs(): Promise<boolean> {
+    this.healthCheck?.abort()
+    this.healthCheck = new AbortController()
+    try {
+      const serverUrl = getConsentedServerUrl(this.library)
+      if (this.startCount === 0 || serverUrl === null) return false
+      if (listUnansweredJobs(this.library.database).length === 0) return false
+
+      await checkHealth(this.library.network, serverUrl, this.healthCheck.signal)
+      requeueUnansweredJobs(this.library)
+      this.notifyListeners()
+      return true
+    } catch {
+      // The jobs stay failed, with their reason, until the next `resume` or "Retry all".
+      return false
+    }
+  }
+
+  private scheduleWake(delayMs: number | null): void {
+    clearTimeout(this.timer)
+    if (delayMs === null || this.startCount === 0) return
+    this.timer = setTimeout(() => void this.wake(), delayMs)
+  }
+
+  private notifyListeners(): void {
+    for (const listener of this.listeners) listener()
+  }
+}
+
+const queueByDatabase = new WeakMap<Database, RecognitionQueue>()
+
+/** Returns the database's one queue, which the open app and the background task share. */
+export function getQueue(library: Library): RecognitionQueue {
+  const queue = queueByDatabase.get(library.database) ?? new RecognitionQueue(library)
+  queueByDatabase.set(library.database, queue)
+  return queue
+}

@@ -1,0 +1,63 @@
+import ipaddr from "ipaddr.js"
+
+export type AddressProblem = "empty" | "malformed" | "credentials" | "insecure"
+
+export type ParsedAddress =
+  { isValid: true; url: string } | { isValid: false; problem: AddressProblem }
+
+/** Ranges that the internet does not route. Mesh VPNs assign addresses from `carrierGradeNat`. */
+const PRIVATE_IP_RANGES = ["private", "loopback", "linkLocal", "uniqueLocal", "carrierGradeNat"]
+
+/** The names are those for which iOS permits plain http: unqualified ones and `.local`. */
+function isPrivateHost(hostname: string): boolean {
+  const host = hostname.replace(/^\[|\]$/g, "")
+  if (ipaddr.isValid(host)) return PRIVATE_IP_RANGES.includes(ipaddr.process(host).range())
+  return !host.includes(".") || host.endsWith(".local")
+}
+
+/** Converts full-width characters, and removes the spaces that keyboards add at punctuation. */
+function normalizeInput(input: string): string {
+  return input
+    .normalize("NFKC")
+    .replaceAll("。", ".")
+    .split(/([.:/])/)
+    .map(part => part.trim())
+    .join("")
+}
+
+function parseHttpUrl(text: string): URL | null {
+  if (/\s/.test(text) || !/^https?:\/\//i.test(text) || !URL.canParse(text)) return null
+  const url = new URL(text)
+  // URL reads "192.168.1" as 192.168.0.1 and "020" as octal, which would name another device.
+  const isRewrittenIpv4 = ipaddr.IPv4.isValid(url.hostname) && !text.includes(url.hostname)
+  const isMistypedScheme = /^https?$/.test(url.hostname)
+  return isRewrittenIpv4 || isMistypedScheme ? null : url
+}
+
+/**
+ * Returns the base URL for a typed address, without a trailing slash. A missing scheme becomes
+ * http for a private host and https for any other.
+ */
+export function parseServerAddress(input: string): ParsedAddress {
+  const text = normalizeInput(input)
+  if (text === "") return { isValid: false, problem: "empty" }
+
+  const hasScheme = text.includes("://")
+  const url = parseHttpUrl(hasScheme ? text : `http://${text}`)
+  if (!url) return { isValid: false, problem: "malformed" }
+  if (url.username || url.password) return { isValid: false, problem: "credentials" }
+
+  if (url.protocol === "http:" && !isPrivateHost(url.hostname)) {
+    return hasScheme
+      ? { isValid: false, problem: "insecure" }
+      : parseServerAddress(`https://${text}`)
+  }
+  // An address copied from a check in the browser ends in the health endpoint.
+  const pathPrefix = url.pathname.replace(/(\/health)?\/*$/, "")
+  return { isValid: true, url: url.origin + pathPrefix }
+}
+
+/** Returns `serverUrl` without its scheme, for display. */
+export function formatServerName(serverUrl: string): string {
+  return serverUrl.replace(/^https?:\/\//, "")
+}
