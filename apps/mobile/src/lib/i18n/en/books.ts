@@ -1,1 +1,61 @@
-export const books = {} as const
+export const books = {
+  addBook: "Add book",
+  editBook: "Edit book",
+  lastNote: "Last note on p. {{page}}",
+  empty: {
+    title: "Add your first book",
+    message:
+      "Photograph a page. What you highlighted and what you wrote beside it become a Markdown note.",
+  },
+  deleteQuestion: "Delete “{{title}}”?",
+  deleteMessage_one:
+    "This deletes the book and its {{count}} note, photos included. Your vault files stay as they are.",
+  deleteMessage_other:
+    "This deletes the book and its {{count}} notes, photos included. Your vault files stay as they are.",
+  deleteBook: "Delete book",
+  deleted: "Book deleted",
+  form: {
+    title: "Title",
+    titlePlaceholder: "Title or ISBN",
+    author: "Author",
+    authorPlaceholder: "Optional",
+    cover: "Cover",
+    presetCover: "Cover {{number}}: {{name}}",
+    fromLibrary: "From library",
+    takePhoto: "Take a photo",
+    loadingCover: "Getting the cover",
+    coverDownloadFailed: "The cover couldn't be downloaded. Choose one below.",
+    discardQuestion: "Discard your changes?",
+    keepEditing: "Keep editing",
+    errors: {
+      titleRequired: "Enter the book's title.",
+      tooLong: "Use at most 200 characters.",
+    },
+  },
+  lookUp: {
+    action: "Look up",
+    searching: "Searching Open Library…",
+    resultCount_one: "{{count}} match from Open Library",
+    resultCount_other: "{{count}} matches from Open Library",
+    hideResults: "Hide results",
+    noResults: "No book found. Try the ISBN, or fill in the details yourself.",
+    offline: "You're offline. You can fill in the details yourself.",
+    noServer:
+      "Looking up books needs a server address in Settings. You can fill in the details yourself.",
+    failed: "The search didn't work. Try again, or fill in the details yourself.",
+  },
+  covers: {
+    sun: "red with a sun",
+    waves: "navy with waves",
+    pines: "green with pines",
+    dots: "yellow with dots",
+    rings: "purple with rings",
+    steps: "cream with steps",
+    moon: "black with a moon",
+    rain: "teal with rain",
+    arch: "pink with an arch",
+    diamonds: "burgundy with diamonds",
+    hills: "pale blue with hills",
+    checks: "olive with checks",
+  },
+} as const

@@ -1,4 +1,58 @@
 import type { ChineseCatalog } from "../catalog"
 import type { books as english } from "../en/books"
 
-export const books: ChineseCatalog<typeof english> = {}
+export const books: ChineseCatalog<typeof english> = {
+  addBook: "添加书籍",
+  editBook: "编辑书籍",
+  lastNote: "上次记到第 {{page}} 页",
+  empty: {
+    title: "添加你的第一本书",
+    message: "拍下书页，划线的句子和写在旁边的想法就会变成一条 Markdown 笔记。",
+  },
+  deleteQuestion: "删除《{{title}}》？",
+  deleteMessage_other: "这本书和其中的 {{count}} 条笔记（含照片）都会被删除。笔记库文件不受影响。",
+  deleteBook: "删除书籍",
+  deleted: "书籍已删除",
+  form: {
+    title: "书名",
+    titlePlaceholder: "书名或 ISBN",
+    author: "作者",
+    authorPlaceholder: "选填",
+    cover: "封面",
+    presetCover: "封面 {{number}}：{{name}}",
+    fromLibrary: "从相册选择",
+    takePhoto: "拍照",
+    loadingCover: "正在获取封面",
+    coverDownloadFailed: "封面下载失败，请在下方选择一个。",
+    discardQuestion: "放弃所做的更改？",
+    keepEditing: "继续编辑",
+    errors: {
+      titleRequired: "请输入书名。",
+      tooLong: "最多 200 个字符。",
+    },
+  },
+  lookUp: {
+    action: "查找",
+    searching: "正在搜索 Open Library…",
+    resultCount_other: "Open Library 中有 {{count}} 个结果",
+    hideResults: "收起结果",
+    noResults: "没有找到这本书。可以试试 ISBN，或手动填写。",
+    offline: "当前没有网络，你可以手动填写。",
+    noServer: "查找书籍需要先在设置中填写服务器地址。你也可以手动填写。",
+    failed: "搜索失败。请重试，或手动填写。",
+  },
+  covers: {
+    sun: "红色太阳",
+    waves: "深蓝波浪",
+    pines: "绿色松林",
+    dots: "黄色圆点",
+    rings: "紫色圆环",
+    steps: "米色阶梯",
+    moon: "黑色弯月",
+    rain: "青色细雨",
+    arch: "粉色拱门",
+    diamonds: "酒红菱形",
+    hills: "浅蓝山丘",
+    checks: "橄榄绿方格",
+  },
+}

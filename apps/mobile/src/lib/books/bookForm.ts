@@ -1,0 +1,48 @@
+import { MAX_TITLE_LENGTH } from "@margent/shared"
+import { z } from "zod"
+
+import type { Book } from "@/lib/database/schema"
+
+import { PRESET_COVERS } from "./presetCovers"
+
+/** A preset, an image in app storage, or a temporary image that saving copies there. */
+export type Cover =
+  | { kind: "preset"; presetCoverId: number }
+  | { kind: "stored"; path: string }
+  | { kind: "temporary"; uri: string }
+
+/** Keys under `books.form.errors` in the text catalog. */
+export type BookFormError = "titleRequired" | "tooLong"
+
+const singleLineSchema = z
+  .string()
+  .overwrite(text => text.replace(/\s+/g, " ").trim())
+  .max(MAX_TITLE_LENGTH, "tooLong" satisfies BookFormError)
+
+export const bookFormSchema = z.object({
+  title: singleLineSchema.min(1, "titleRequired" satisfies BookFormError),
+  author: singleLineSchema,
+  externalId: z.string().nullable(),
+  cover: z.custom<Cover>(),
+})
+export type BookFormValues = z.infer<typeof bookFormSchema>
+
+export function getBookCover(book: Pick<Book, "presetCoverId" | "customCoverUri">): Cover {
+  if (book.customCoverUri !== null) return { kind: "stored", path: book.customCoverUri }
+  return { kind: "preset", presetCoverId: book.presetCoverId ?? 1 }
+}
+
+export function getBookFormValues(book: Book): BookFormValues {
+  return {
+    title: book.title,
+    author: book.author ?? "",
+    externalId: book.externalId,
+    cover: getBookCover(book),
+  }
+}
+
+/** Cycles through the presets, so that a shelf varies although the reader chooses no cover. */
+export function createEmptyFormValues(bookCount: number): BookFormValues {
+  const presetCoverId = (bookCount % PRESET_COVERS.length) + 1
+  return { title: "", author: "", externalId: null, cover: { kind: "preset", presetCoverId } }
+}

@@ -1,0 +1,94 @@
+import { count, desc, eq, getTableColumns, max, sql } from "drizzle-orm"
+
+import { type Book, books, noteImages, notes } from "@/lib/database/schema"
+import { getTimestamp } from "@/lib/database/timestamp"
+import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
+import type { Library } from "@/lib/library/library"
+import type { Database } from "@/services/services"
+
+import type { BookFormValues, Cover } from "./bookForm"
+
+export interface ShelfBook extends Book {
+  noteCount: number
+}
+
+type CoverColumns = Pick<Book, "coverKind" | "presetCoverId" | "customCoverUri">
+
+export function getBook(database: Database, bookId: string): Book | null {
+  return database.select().from(books).where(eq(books.id, bookId)).get() ?? null
+}
+
+export function countBooks(database: Database): number {
+  return database.select({ bookCount: count() }).from(books).all()[0].bookCount
+}
+
+/** Returns all books, ordered by the latest change to the book or to one of its notes. */
+export function listShelfBooks(database: Database): ShelfBook[] {
+  const isInBook = eq(notes.bookId, books.id)
+  const noteCount = database.select({ value: count() }).from(notes).where(isInBook)
+  const lastNoteUpdate = database
+    .select({ value: max(notes.updatedAt) })
+    .from(notes)
+    .where(isInBook)
+  return database
+    .select({ ...getTableColumns(books), noteCount: sql<number>`${noteCount}` })
+    .from(books)
+    .orderBy(desc(sql`max(${books.updatedAt}, coalesce(${lastNoteUpdate}, ''))`))
+    .all()
+}
+
+async function storeCover(library: Library, cover: Cover): Promise<CoverColumns> {
+  if (cover.kind === "preset") {
+    return { coverKind: "preset", presetCoverId: cover.presetCoverId, customCoverUri: null }
+  }
+  const path = cover.kind === "stored" ? cover.path : await storeImage(library, "covers", cover.uri)
+  return { coverKind: "custom", presetCoverId: null, customCoverUri: path }
+}
+
+/** Inserts the book, or updates it if `bookId` exists. */
+export async function saveBook(
+  library: Library,
+  bookId: string,
+  values: BookFormValues
+): Promise<void> {
+  const { database, files } = library
+  const previousCoverPath = getBook(database, bookId)?.customCoverUri ?? null
+  const cover = await storeCover(library, values.cover)
+  const now = getTimestamp()
+  const columns = {
+    ...cover,
+    title: values.title,
+    author: values.author || null,
+    externalId: values.externalId,
+    updatedAt: now,
+  }
+  try {
+    database
+      .insert(books)
+      .values({ ...columns, id: bookId, createdAt: now })
+      .onConflictDoUpdate({ target: books.id, set: columns })
+      .run()
+  } finally {
+    const currentCoverPath = getBook(database, bookId)?.customCoverUri
+    const unusedPaths = [previousCoverPath, cover.customCoverUri].filter(
+      path => path !== currentCoverPath
+    )
+    await deleteStoredFiles(files, unusedPaths)
+  }
+}
+
+/** Deletes the book with its notes, jobs, images and files. */
+export async function deleteBook({ database, files }: Library, bookId: string): Promise<void> {
+  const coverPath = getBook(database, bookId)?.customCoverUri ?? null
+  const images = database
+    .select({ localUri: noteImages.localUri, maskUri: noteImages.maskUri })
+    .from(noteImages)
+    .innerJoin(notes, eq(notes.id, noteImages.noteId))
+    .where(eq(notes.bookId, bookId))
+    .all()
+  database.delete(books).where(eq(books.id, bookId)).run()
+  await deleteStoredFiles(files, [
+    coverPath,
+    ...images.flatMap(image => [image.localUri, image.maskUri]),
+  ])
+}

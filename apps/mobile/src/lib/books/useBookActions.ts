@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native"
+import Pencil from "lucide-react-native/icons/pencil"
+import Trash from "lucide-react-native/icons/trash"
+import { useTranslation } from "react-i18next"
+
+import { useLibraryMutation } from "@/lib/database/queries"
+import { askChoice, type MenuAction } from "@/lib/feedback/dialog"
+import { showToast } from "@/lib/feedback/toast"
+
+import { deleteBook, type ShelfBook } from "./repository"
+
+/** Returns a function that lists the Edit and Delete actions of a book's menu. */
+export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => MenuAction[] {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const deletion = useLibraryMutation(deleteBook, {
+    onSuccess: () => {
+      showToast(t("books.deleted"))
+      onDeleted?.()
+    },
+  })
+
+  async function confirmDeletion(book: ShelfBook): Promise<void> {
+    const choice = await askChoice({
+      title: t("books.deleteQuestion", { title: book.title }),
+      message: t("books.deleteMessage", { count: book.noteCount }),
+      choices: [{ value: "delete", label: t("books.deleteBook"), variant: "destructive" }],
+    })
+    if (choice === "delete") deletion.mutate(book.id)
+  }
+
+  return book => [
+    {
+      label: t("common.edit"),
+      icon: Pencil,
+      onPress: () => navigation.navigate("BookForm", { bookId: book.id }),
+    },
+    {
+      label: t("common.delete"),
+      icon: Trash,
+      variant: "destructive",
+      onPress: () => confirmDeletion(book),
+    },
+  ]
+}
