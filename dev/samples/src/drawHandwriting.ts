@@ -1,0 +1,81 @@
+import type { SKRSContext2D } from "@napi-rs/canvas"
+
+import { containsChinese, FONTS, setFont } from "./fonts"
+import type { NoteOptions, Point, PrintOptions, SymbolOptions } from "./types"
+
+const INK_COLOR = "#1f3c96"
+const NOTE_SIZE_EM = 1.5
+const NOTE_LINE_HEIGHT_EM = 1.15
+const STICKY_NOTE_PADDING_EM = 0.7
+const DEFAULT_ROTATION_DEGREES = -3
+
+/** Pen paths in em around the symbol's center. */
+// prettier-ignore
+const SYMBOL_PATHS = {
+  star: [[-0.6, 0.8], [0, -0.9], [0.55, 0.85], [-0.9, -0.25], [0.9, -0.3], [-0.7, 0.75]],
+  tick: [[-0.5, 0], [-0.15, 0.45], [0.7, -0.6]],
+  bracket: [[0.3, -2], [-0.1, -1.9], [-0.16, 0], [-0.08, 1.9], [0.3, 2]],
+}
+
+function getNoteCenter({ position = "bottom" }: NoteOptions, { margin }: PrintOptions): Point {
+  if (typeof position !== "string") return position
+  const marginCenters = {
+    top: { x: 0.5, y: 0.35 * margin.y },
+    bottom: { x: 0.5, y: 1 - 0.6 * margin.y },
+    left: { x: margin.x / 2, y: 0.4 },
+    right: { x: 1 - margin.x / 2, y: 0.4 },
+  }
+  return marginCenters[position]
+}
+
+/** Draws `note` and returns its corners in pixels of the sheet. */
+export function drawNote(context: SKRSContext2D, note: NoteOptions, page: PrintOptions): Point[] {
+  const { chineseHandwriting, englishHandwriting } = FONTS
+  const font = note.font ?? (containsChinese(note.text) ? chineseHandwriting : englishHandwriting)
+  const fontSize = note.fontSize ?? NOTE_SIZE_EM * page.fontSize
+  const center = getNoteCenter(note, page)
+  const lines = note.text.split("\n")
+  const pitch = NOTE_LINE_HEIGHT_EM * fontSize
+
+  context.save()
+  context.translate(center.x * page.width, center.y * page.height)
+  context.rotate(((note.rotationDegrees ?? DEFAULT_ROTATION_DEGREES) * Math.PI) / 180)
+  setFont(context, font, fontSize, lines.join(""))
+  const width = Math.max(...lines.map(line => context.measureText(line).width))
+  const height = lines.length * pitch
+  context.translate(-width / 2, -height / 2)
+  if (note.stickyNoteColor) {
+    const padding = STICKY_NOTE_PADDING_EM * fontSize
+    context.fillStyle = note.stickyNoteColor
+    context.fillRect(-padding, -padding, width + 2 * padding, height + 2 * padding)
+  }
+  context.fillStyle = note.color ?? INK_COLOR
+  for (const [index, line] of lines.entries()) context.fillText(line, 0, (index + 0.75) * pitch)
+  const { a, b, c, d, e, f } = context.getTransform()
+  context.restore()
+
+  const corners = [
+    { x: 0, y: 0 },
+    { x: width, y: 0 },
+    { x: width, y: height },
+    { x: 0, y: height },
+  ]
+  return corners.map(({ x, y }) => ({ x: a * x + c * y + e, y: b * x + d * y + f }))
+}
+
+export function drawSymbol(
+  context: SKRSContext2D,
+  symbol: SymbolOptions,
+  { width, height, fontSize }: PrintOptions
+): void {
+  context.save()
+  context.translate(symbol.x * width, symbol.y * height)
+  context.strokeStyle = symbol.color ?? INK_COLOR
+  context.lineWidth = 0.07 * fontSize
+  context.lineJoin = "round"
+  context.lineCap = "round"
+  context.beginPath()
+  for (const [x, y] of SYMBOL_PATHS[symbol.kind]) context.lineTo(x * fontSize, y * fontSize)
+  context.stroke()
+  context.restore()
+}

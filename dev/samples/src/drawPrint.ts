@@ -1,0 +1,70 @@
+import type { SKRSContext2D } from "@napi-rs/canvas"
+
+import { containsChinese, setFont } from "./fonts"
+import type { PrintOptions, SheetLine } from "./types"
+import { getTypeAreas } from "./typeset"
+
+/** Distance from the top of a word's box to its baseline. */
+const BASELINE_EM = { english: 0.76, chinese: 0.88 }
+const HEADER_SIZE_EM = 0.8
+const HEADER_DISTANCE_EM = 1.8
+/** Vertical text sets commas and periods in the top right corner of their square. */
+const VERTICAL_PUNCTUATION_SHIFT_EM = 0.5
+
+function drawLines(context: SKRSContext2D, lines: SheetLine[], options: PrintOptions): void {
+  const { fontSize } = options
+  const baseline = BASELINE_EM[containsChinese(options.text) ? "chinese" : "english"] * fontSize
+  for (const { words, isVertical } of lines) {
+    for (const { text, font, color, box } of words) {
+      const isShifted = isVertical && "，。、".includes(text)
+      const shift = isShifted ? VERTICAL_PUNCTUATION_SHIFT_EM * fontSize : 0
+      setFont(context, font, fontSize, text)
+      context.fillStyle = color
+      context.fillText(text, box.x + shift, box.y + baseline - shift)
+    }
+  }
+}
+
+function drawShowThrough(context: SKRSContext2D, lines: SheetLine[], options: PrintOptions): void {
+  // Two shifted copies look as diffuse as a blur filter, at a fraction of its cost.
+  for (const shiftEm of [0.4, 0.46]) {
+    const shift = shiftEm * options.fontSize
+    context.save()
+    context.globalAlpha = options.showThrough / 2
+    context.setTransform(-1, 0, 0, 1, options.width + shift, shift)
+    drawLines(context, lines, options)
+    context.restore()
+  }
+}
+
+function drawHeaders(context: SKRSContext2D, options: PrintOptions): void {
+  const { fontSize, pageNumber } = options
+  const distance = HEADER_DISTANCE_EM * fontSize
+  const drawLabel = (text: string, x: number, y: number, align: CanvasTextAlign): void => {
+    setFont(context, options.font, HEADER_SIZE_EM * fontSize, text)
+    context.textAlign = align
+    context.fillText(text, x, y)
+  }
+  context.save()
+  context.fillStyle = options.inkColor
+  for (const [pageIndex, { x, y, width, height }] of getTypeAreas(options).entries()) {
+    const headerY = y - distance
+    if (options.header) drawLabel(options.header, x + width / 2, headerY, "center")
+    if (options.hasHeaderRule) context.fillRect(x, headerY + 0.35 * fontSize, width, fontSize / 20)
+    if (pageNumber === null) continue
+    const numberY = options.pageNumberPosition === "top" ? headerY : y + height + 1.4 * distance
+    const isLeftPage = options.layout === "spread" ? pageIndex === 0 : pageNumber % 2 === 0
+    const label = String(pageNumber + pageIndex)
+    drawLabel(label, isLeftPage ? x : x + width, numberY, isLeftPage ? "left" : "right")
+  }
+  context.restore()
+}
+
+/** Draws the paper and all that is printed on it. */
+export function drawPrint(context: SKRSContext2D, lines: SheetLine[], options: PrintOptions): void {
+  context.fillStyle = options.paperColor
+  context.fillRect(0, 0, options.width, options.height)
+  if (options.showThrough > 0) drawShowThrough(context, lines, options)
+  drawLines(context, lines, options)
+  drawHeaders(context, options)
+}
