@@ -20,6 +20,8 @@ export interface NormalizedRect {
 export interface ZoomLayout {
   viewportSize: Size
   contentSize: Size
+  /** Defaults to `MAX_SCALE`. */
+  maxScale?: number
 }
 
 /** Scales the content around its center, then moves it by `x` and `y` points. */
@@ -38,9 +40,9 @@ export function fitSize(size: Size, bounds: Size): Size {
   }
 }
 
-function clampScale(scale: number): number {
+function clampScale(scale: number, layout: ZoomLayout): number {
   "worklet"
-  return Math.min(Math.max(scale, 1), MAX_SCALE)
+  return Math.min(Math.max(scale, 1), layout.maxScale ?? MAX_SCALE)
 }
 
 function clampOffset(offset: number, contentLength: number, viewportLength: number): number {
@@ -53,7 +55,7 @@ function clampOffset(offset: number, contentLength: number, viewportLength: numb
 export function clampTransform(transform: ZoomTransform, layout: ZoomLayout): ZoomTransform {
   "worklet"
   const { viewportSize, contentSize } = layout
-  const scale = clampScale(transform.scale)
+  const scale = clampScale(transform.scale, layout)
   return {
     scale,
     x: clampOffset(transform.x, contentSize.width * scale, viewportSize.width),
@@ -69,7 +71,7 @@ export function zoomAround(
   layout: ZoomLayout
 ): ZoomTransform {
   "worklet"
-  const scale = clampScale(transform.scale * scaleChange)
+  const scale = clampScale(transform.scale * scaleChange, layout)
   const appliedChange = scale / transform.scale
   const focalX = focalPoint.x - layout.viewportSize.width / 2
   const focalY = focalPoint.y - layout.viewportSize.height / 2
@@ -84,7 +86,7 @@ export function getTransformForRect(rect: NormalizedRect, layout: ZoomLayout): Z
   const { viewportSize, contentSize } = layout
   const widthScale = viewportSize.width / (rect.w * contentSize.width)
   const heightScale = viewportSize.height / (rect.h * contentSize.height)
-  const scale = clampScale(Math.min(widthScale, heightScale))
+  const scale = clampScale(Math.min(widthScale, heightScale), layout)
   const x = (0.5 - rect.x - rect.w / 2) * contentSize.width * scale
   const y = (0.5 - rect.y - rect.h / 2) * contentSize.height * scale
   return clampTransform({ scale, x, y }, layout)

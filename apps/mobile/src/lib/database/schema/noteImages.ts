@@ -41,7 +41,7 @@ export const noteImages = sqliteTable(
       .$type<DetectedBox[]>()
       .notNull()
       .default([]),
-    /** Null until the reader confirms a mask. Until then all of `detectedBoxes` are selected. */
+    /** Null selects all of `detectedBoxes`, as after a detect job. */
     maskSelection: text("mask_selection", { mode: "json" }).$type<MaskSelection>(),
   },
   table => [index("note_images_note_index").on(table.noteId, table.order)]

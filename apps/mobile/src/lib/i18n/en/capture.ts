@@ -1,6 +1,7 @@
 export const capture = {
   cameraFailed: "The camera couldn't be opened. Try again, or choose a photo from your library.",
   libraryFailed: "Your photos couldn't be opened. Try again.",
+  recoveryFailed: "Your last photo couldn't be recovered. Please take it again.",
   denied: {
     title: "Margent can't use the camera",
     message:

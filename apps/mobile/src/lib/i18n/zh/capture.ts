@@ -4,6 +4,7 @@ import type { capture as english } from "../en/capture"
 export const capture: ChineseCatalog<typeof english> = {
   cameraFailed: "无法打开相机。请重试，或从相册选择照片。",
   libraryFailed: "无法打开相册，请重试。",
+  recoveryFailed: "上一张照片未能恢复，请重新拍摄。",
   denied: {
     title: "Margent 无法使用相机",
     message: "相机权限已关闭。请在系统设置中开启后拍摄书页，或选择已有的照片。",

@@ -1,0 +1,94 @@
+import Check from "lucide-react-native/icons/check"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { KeyboardStickyView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Button } from "@/components/ui/Button"
+import { FieldError } from "@/components/ui/FieldError"
+import { READABLE_WIDTH_CLASSES } from "@/components/ui/Screen"
+import { Text } from "@/components/ui/Text"
+import { TextInput } from "@/components/ui/TextInput"
+import { type PageField, parsePageField } from "@/lib/mask/pageField"
+import { mergeClassNames } from "@/lib/theme/classNames"
+
+/** The caption lies within the input's top padding, which does not grow with the font size. */
+const MAX_CAPTION_FONT_SCALE = 1.2
+
+interface ConfirmBarProps {
+  pageField: PageField
+  onPageChange: (pageField: PageField) => void
+  isBusy: boolean
+  onConfirm: () => void
+}
+
+/** The page field and Confirm, which stay above the keyboard. */
+export function ConfirmBar({
+  pageField,
+  onPageChange,
+  isBusy,
+  onConfirm,
+}: ConfirmBarProps): ReactNode {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const [isFocused, setIsFocused] = useState(false)
+  const isInvalid = parsePageField(pageField) === null
+  const label = pageField.source === "photo" ? t("mask.pageFromPhoto") : t("mask.page")
+
+  const handleFocus = (): void => {
+    setIsFocused(true)
+    // From here on, a late detection result must not change the text under the cursor.
+    onPageChange(pageField)
+  }
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        className={mergeClassNames(READABLE_WIDTH_CLASSES, "gap-1.5 bg-background px-4 pt-2 pb-3")}
+      >
+        <FieldError message={isInvalid ? t("common.invalidPage") : undefined} />
+        <View className="flex-row items-center gap-3">
+          <View
+            className={mergeClassNames(
+              "w-34 rounded-lg border border-border",
+              isFocused && "border-foreground",
+              isInvalid && "border-destructive-foreground"
+            )}
+          >
+            <Text
+              aria-hidden
+              variant="caption"
+              color="muted-foreground"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+              className="pointer-events-none absolute top-1.5 right-0 left-3 text-[11px] leading-[15px]"
+            >
+              {label}
+            </Text>
+            <TextInput
+              label={label}
+              value={pageField.text}
+              onChangeText={text => onPageChange({ text, source: "typed" })}
+              onFocus={handleFocus}
+              onBlur={() => setIsFocused(false)}
+              placeholder={t("mask.pagePlaceholder")}
+              inputMode="numeric"
+              selectTextOnFocus
+              className="min-h-13.5 px-3 pt-5 pb-1 font-sans-semibold text-[18px]"
+            />
+          </View>
+          <Button
+            variant="primary"
+            icon={Check}
+            label={t("mask.confirm")}
+            isBusy={isBusy}
+            isDisabled={isInvalid}
+            onPress={onConfirm}
+            className="flex-1"
+          />
+        </View>
+      </View>
+    </KeyboardStickyView>
+  )
+}

@@ -1,0 +1,128 @@
+import { eq } from "drizzle-orm"
+
+import { type NoteImage, noteImages } from "@/lib/database/schema"
+import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
+import type { Library } from "@/lib/library/library"
+import { updateBlock } from "@/lib/notes/blocks"
+import { createNote, getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
+import { hasConsent } from "@/lib/recognition/consent"
+import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
+
+import type { MaskedPhoto } from "./maskDraft"
+import type { NotePage } from "./pageField"
+import { getStoredSelection } from "./passages"
+
+/** Where the excerpt comes from: a temporary mask PNG, a later detect job, or nowhere. */
+export type ExcerptSource = { kind: "mask"; pngUri: string } | { kind: "detect" | "none" }
+
+export interface ConfirmedMask extends MaskedPhoto {
+  excerptSource: ExcerptSource
+  page: NotePage
+}
+
+export interface StoredMask extends MaskedPhoto {
+  image: NoteImage
+  page: NotePage
+}
+
+type ImageColumns = Omit<NoteImage, "id" | "noteId" | "order">
+
+/**
+ * Stores the files, then calls `write` with a library whose database is an open transaction. The
+ * photo is stored unless `photoPath` already holds it. After a failure no new file remains.
+ */
+async function commitMask(
+  library: Library,
+  { photo, boxes, selection, excerptSource }: ConfirmedMask,
+  photoPath: string | null,
+  write: (transactionLibrary: Library, imageColumns: ImageColumns) => void
+): Promise<void> {
+  const newPaths: string[] = []
+  async function storeFile(directory: ImageDirectory, uri: string): Promise<string> {
+    const path = await storeImage(library, directory, uri)
+    newPaths.push(path)
+    return path
+  }
+
+  try {
+    const imageColumns: ImageColumns = {
+      localUri: photoPath ?? (await storeFile("photos", photo.uri)),
+      width: photo.width,
+      height: photo.height,
+      maskUri:
+        excerptSource.kind === "mask" ? await storeFile("masks", excerptSource.pngUri) : null,
+      detectedBoxes: boxes,
+      maskSelection: selection,
+    }
+    library.database.transaction(database => write({ ...library, database }, imageColumns))
+  } catch (error) {
+    await deleteStoredFiles(library.files, newPaths)
+    throw error
+  }
+}
+
+function scheduleExcerpt(library: Library, noteId: string, { kind }: ExcerptSource): void {
+  if (kind !== "none") return enqueueJobs(library, noteId, [kind === "mask" ? "excerpt" : "detect"])
+
+  cancelJobs(library.database, noteId, ["excerpt", "detect"])
+  // Without consent the excerpt stays pending, so that it is offered for recognition later.
+  if (hasConsent(library)) updateBlock(library.database, noteId, "excerpt", { status: "skipped" })
+}
+
+/** Creates a note with its image and jobs, and returns its id. */
+export async function createPhotoNote(
+  library: Library,
+  bookId: string,
+  mask: ConfirmedMask
+): Promise<string> {
+  const noteId = library.createId()
+  await commitMask(library, mask, null, (transactionLibrary, imageColumns) => {
+    const { database, createId } = transactionLibrary
+    createNote(database, { id: noteId, bookId, ...mask.page })
+    database
+      .insert(noteImages)
+      .values({ id: createId(), noteId, order: 0, ...imageColumns })
+      .run()
+    scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
+    enqueueJobs(transactionLibrary, noteId, ["thought"])
+  })
+  return noteId
+}
+
+/** Returns null if the note, its first image or that image's file does not exist. */
+export function readStoredMask({ database, files }: Library, noteId: string): StoredMask | null {
+  const note = getNote(database, noteId)
+  const image = listNoteImages(database, noteId).at(0)
+  if (!note || !image || !files.hasFile(image.localUri)) return null
+  return {
+    image,
+    photo: { uri: files.getUri(image.localUri), width: image.width, height: image.height },
+    boxes: image.detectedBoxes,
+    selection: getStoredSelection(image),
+    page: { page: note.page, pageSource: note.pageSource },
+  }
+}
+
+/** Replaces `storedMask` with `mask` and recognizes the excerpt again. */
+export async function updateNoteMask(
+  library: Library,
+  storedMask: StoredMask,
+  mask: ConfirmedMask
+): Promise<void> {
+  const { id: imageId, noteId, localUri, maskUri } = storedMask.image
+  const isRotated = mask.photo.uri !== storedMask.photo.uri
+  const photoPath = isRotated ? null : localUri
+
+  await commitMask(library, mask, photoPath, (transactionLibrary, imageColumns) => {
+    const { database } = transactionLibrary
+    database.update(noteImages).set(imageColumns).where(eq(noteImages.id, imageId)).run()
+    // An unchanged field must not overwrite a page that a detect job has set in the meantime.
+    updateNote(database, noteId, mask.page.page === storedMask.page.page ? {} : mask.page)
+    scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
+    // The result of a request for the replaced photo is dropped.
+    if (isRotated && getNote(database, noteId)?.thoughtStatus === "processing") {
+      enqueueJobs(transactionLibrary, noteId, ["thought"])
+    }
+  })
+  await deleteStoredFiles(library.files, isRotated ? [maskUri, localUri] : [maskUri])
+}

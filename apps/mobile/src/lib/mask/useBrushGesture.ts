@@ -1,0 +1,128 @@
+import { useEffect } from "react"
+import {
+  type ComposedGesture,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from "react-native-gesture-handler"
+import { type SharedValue, useSharedValue } from "react-native-reanimated"
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets"
+
+import type { Stroke } from "@/lib/database/schema"
+import {
+  mapViewportToContent,
+  type Point,
+  type ZoomLayout,
+  type ZoomTransform,
+} from "@/lib/zoom/zoomTransform"
+
+/** A finger that moves less than this taps; one that moves farther paints. */
+const TAP_SLOP_PT = 8
+/** Normalized. Closer touch points add nothing visible to a stroke. */
+const MIN_POINT_DISTANCE = 0.002
+/** Four decimals resolve a fifth of a pixel and keep the stored strokes short. */
+const COORDINATE_PRECISION = 10_000
+
+interface BrushGestureOptions {
+  layout: ZoomLayout
+  transform: SharedValue<ZoomTransform>
+  /** The rendered strokes. A finished stroke stays in `livePoints` until these change. */
+  strokes: Stroke[]
+  onStroke: (points: Point[]) => void
+  onTap: (point: Point, scale: number) => void
+}
+
+interface BrushGesture {
+  /** Belongs on the viewport, which is not transformed. */
+  brushGesture: ComposedGesture
+  /** The stroke under the finger. */
+  livePoints: SharedValue<Point[]>
+}
+
+function roundCoordinate(coordinate: number): number {
+  "worklet"
+  return Math.round(coordinate * COORDINATE_PRECISION) / COORDINATE_PRECISION
+}
+
+/** Collects normalized points on the UI thread, and calls React once per finished stroke or tap. */
+export function useBrushGesture({
+  layout,
+  transform,
+  strokes,
+  onStroke,
+  onTap,
+}: BrushGestureOptions): BrushGesture {
+  const livePoints = useSharedValue<Point[]>([])
+  const startPoint = useSharedValue<Point>({ x: 0, y: 0 })
+  const isPainting = useSharedValue(false)
+  // Stays set until the next first finger, so the finger that remains after a pinch paints nothing.
+  const isMultiTouch = useSharedValue(false)
+
+  const mapToImage = (viewportPoint: Point): Point => {
+    "worklet"
+    const { x, y } = mapViewportToContent(viewportPoint, transform.get(), layout)
+    return { x: roundCoordinate(x), y: roundCoordinate(y) }
+  }
+
+  const discardStroke = (): void => {
+    "worklet"
+    if (isPainting.get()) livePoints.set([])
+    isPainting.set(false)
+  }
+
+  const extendStroke = (viewportPoint: Point): void => {
+    "worklet"
+    if (!isPainting.get()) return
+    const points = livePoints.get()
+    const lastPoint = points[points.length - 1]
+    const point = mapToImage(viewportPoint)
+    const distance = Math.hypot(point.x - lastPoint.x, point.y - lastPoint.y)
+    if (distance >= MIN_POINT_DISTANCE) livePoints.set([...points, point])
+  }
+
+  const panGesture = usePanGesture({
+    testID: "brush",
+    minDistance: TAP_SLOP_PT,
+    onTouchesDown: ({ numberOfTouches }) => {
+      "worklet"
+      isMultiTouch.set(numberOfTouches > 1)
+      discardStroke()
+    },
+    onBegin: event => {
+      "worklet"
+      startPoint.set(mapToImage(event))
+    },
+    onActivate: event => {
+      "worklet"
+      if (isMultiTouch.get()) return
+      isPainting.set(true)
+      livePoints.set([startPoint.get()])
+      extendStroke(event)
+    },
+    onUpdate: extendStroke,
+    onDeactivate: ({ canceled }) => {
+      "worklet"
+      if (canceled) discardStroke()
+      if (isPainting.get()) scheduleOnRN(onStroke, livePoints.get())
+      isPainting.set(false)
+    },
+  })
+
+  const tapGesture = useTapGesture({
+    testID: "brush-tap",
+    maxDistance: TAP_SLOP_PT,
+    onActivate: event => {
+      "worklet"
+      if (!isMultiTouch.get()) scheduleOnRN(onTap, mapToImage(event), transform.get().scale)
+    },
+  })
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      "worklet"
+      if (!isPainting.get()) livePoints.set([])
+    })
+  }, [strokes, isPainting, livePoints])
+
+  return { brushGesture: useCompetingGestures(panGesture, tapGesture), livePoints }
+}

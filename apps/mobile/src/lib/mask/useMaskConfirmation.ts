@@ -1,0 +1,94 @@
+import { type ComponentRef, type RefObject, useRef } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, type View } from "react-native"
+
+import { deleteTemporaryFiles } from "@/lib/capture/preparePhoto"
+import { useLibraryMutation } from "@/lib/database/queries"
+import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
+import { hideToast, showErrorToast } from "@/lib/feedback/toast"
+import { useLibrary } from "@/lib/library/LibraryContext"
+
+import { getMaskBounds } from "./maskBounds"
+import type { MaskedPhoto } from "./maskDraft"
+import type { ExcerptSource } from "./repository"
+
+type ExcerptKind = ExcerptSource["kind"]
+
+interface MaskConfirmationOptions {
+  mask: MaskedPhoto
+  /** The view that shows `mask` in black and white. */
+  bitmapRef: RefObject<ComponentRef<typeof View> | null>
+  /** Whether the question about an empty mask offers "Find highlights later". */
+  canDetectLater: boolean
+  /** Resolves to the note's id. */
+  saveMask: (excerptSource: ExcerptSource) => Promise<string>
+  onSaved: (noteId: string) => void
+}
+
+interface MaskConfirmation {
+  confirmMask: () => Promise<void>
+  /** Stays true after a successful save, while the screen closes. */
+  isSaving: boolean
+}
+
+export function useMaskConfirmation({
+  mask: { photo, boxes, selection },
+  bitmapRef,
+  canDetectLater,
+  saveMask,
+  onSaved,
+}: MaskConfirmationOptions): MaskConfirmation {
+  const { t } = useTranslation()
+  const { files, images, system } = useLibrary()
+  // A second tap can arrive before the render that disables the button.
+  const isConfirmingRef = useRef(false)
+
+  async function saveWithPng(): Promise<string> {
+    if (!bitmapRef.current) throw new Error("bitmapRef is null; the mask view is not mounted")
+    const size = { width: photo.width, height: photo.height }
+    const { uri: pngUri } = await images.captureView(bitmapRef.current, size)
+    return saveMask({ kind: "mask", pngUri }).finally(() => deleteTemporaryFiles(files, [pngUri]))
+  }
+
+  const { mutate, isPending, isSuccess } = useLibraryMutation(
+    (_library, kind: ExcerptKind) => (kind === "mask" ? saveWithPng() : saveMask({ kind })),
+    {
+      onSuccess: noteId => {
+        system.playHaptic("success")
+        onSaved(noteId)
+      },
+      onError: () => {
+        isConfirmingRef.current = false
+        system.playHaptic("error")
+        showErrorToast(t("common.writeFailed"))
+      },
+    }
+  )
+
+  function askAboutEmptyMask(): Promise<ExcerptKind | null> {
+    const thoughtOnly = { value: "none", label: t("mask.empty.thoughtOnly") } as const
+    const detectLater = { value: "detect", label: t("mask.empty.detectLater") } as const
+    const choices: DialogChoice<ExcerptKind>[] = canDetectLater
+      ? [{ ...detectLater, variant: "primary" }, thoughtOnly]
+      : [{ ...thoughtOnly, variant: "primary" }]
+    return askChoice({
+      title: t("mask.empty.title"),
+      message: canDetectLater ? t("mask.empty.undetectedMessage") : t("mask.empty.message"),
+      choices,
+      cancelLabel: t("mask.keepMarking"),
+    })
+  }
+
+  async function confirmMask(): Promise<void> {
+    if (isConfirmingRef.current) return
+    isConfirmingRef.current = true
+    Keyboard.dismiss()
+    hideToast()
+    const isEmpty = getMaskBounds(boxes, selection, photo) === null
+    const kind = isEmpty ? await askAboutEmptyMask() : "mask"
+    if (kind === null) isConfirmingRef.current = false
+    else mutate(kind)
+  }
+
+  return { confirmMask, isSaving: isPending || isSuccess }
+}

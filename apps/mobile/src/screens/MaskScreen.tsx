@@ -1,0 +1,26 @@
+import { useIsFocused } from "@react-navigation/native"
+import { StatusBar } from "expo-status-bar"
+import type { ReactNode } from "react"
+import { ScopedTheme } from "uniwind"
+
+import { NewNoteMask } from "@/components/mask/NewNoteMask"
+import { StoredNoteMask } from "@/components/mask/StoredNoteMask"
+import { Screen } from "@/components/ui/Screen"
+import type { RootScreenProps } from "@/navigation/routes"
+
+/** Dark in both themes, so that the page is the brightest thing on the screen. */
+export function MaskScreen({ route: { params } }: RootScreenProps<"Mask">): ReactNode {
+  const isFocused = useIsFocused()
+  return (
+    <ScopedTheme theme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <Screen>
+        {params.mode === "capture" ? (
+          <NewNoteMask bookId={params.bookId} photoUris={params.photoUris} />
+        ) : (
+          <StoredNoteMask noteId={params.noteId} />
+        )}
+      </Screen>
+    </ScopedTheme>
+  )
+}
