@@ -1,9 +1,5 @@
-import { useDatabaseQuery } from "@/lib/database/queries"
-import { useLibrary } from "@/lib/library/LibraryContext"
-
-import { hasConsent } from "./consent"
+import { useConsentedServerUrl } from "@/lib/server/queries"
 
 export function useHasConsent(): boolean {
-  const library = useLibrary()
-  return useDatabaseQuery(["hasConsent"], () => hasConsent(library))
+  return useConsentedServerUrl() !== null
 }

@@ -19,6 +19,7 @@ export const recognition = {
     message_other: "Their photos will be sent to your server. Anything you typed stays as it is.",
     recognize_one: "Recognize {{count}} note",
     recognize_other: "Recognize {{count}} notes",
+    started: "Recognition continues in the background",
   },
   status: {
     recognizing: "Recognizing",

@@ -1,1 +1,52 @@
-export const settings = {} as const
+export const settings = {
+  version: "{{name}} · Version {{version}}",
+  recognition: {
+    title: "Recognition",
+    consent: "Recognize text in photos",
+    consentOn: "Page photos go to your recognition server and are not kept.",
+    consentOff: "No photo leaves this device. You type your notes by hand.",
+    pendingNotes_one: "Recognize {{count}} earlier note",
+    pendingNotes_other: "Recognize {{count}} earlier notes",
+    handwritingLanguage: "Handwriting language",
+    languages: { zh: "Chinese", en: "English", mixed: "Mixed" },
+  },
+  appearance: {
+    title: "Appearance",
+    theme: "Theme",
+    themes: { system: "System", light: "Light", dark: "Dark" },
+    language: "Language",
+    languages: { system: "System", en: "English", zh: "简体中文" },
+  },
+  server: {
+    title: "Server",
+    notSet: "No address yet",
+    address: "Server address",
+    placeholder: "margent.example.com",
+    hint: "This server reads your page photos and looks up books. For one on your own network, include its port, as in 192.168.1.20:8787.",
+    test: "Test connection",
+    useDefault: "Use the default server",
+    discardTitle: "Discard this address?",
+    problem: {
+      empty: "Enter the server's address.",
+      malformed: "Enter an address like margent.example.com or 192.168.1.20:8787.",
+      credentials: "Leave the user name and password out of the address.",
+      insecure:
+        "Start this address with https://. Plain http is only for a private IP address or a .local name.",
+    },
+    status: {
+      connected: "Connected",
+      offline: "Offline",
+      unreachable: "Not reachable",
+      notMargent: "Not a Margent server",
+      unhealthy: "Not ready",
+    },
+    explanation: {
+      connected: "A Margent server answered at this address.",
+      offline: "Connect to Wi-Fi or mobile data, then test again.",
+      unreachable:
+        "Nothing answered. Check the address and port, that the server is running, and that Margent may use your local network.",
+      notMargent: "Something else answered. Check the address and port.",
+      unhealthy: "The server answered with an error. Test again in a minute.",
+    },
+  },
+} as const

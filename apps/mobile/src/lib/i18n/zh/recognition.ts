@@ -18,6 +18,7 @@ export const recognition: ChineseCatalog<typeof english> = {
     title_other: "要识别之前的 {{count}} 条笔记吗？",
     message_other: "笔记的照片将发送到你的服务器。你输入过的内容保持不变。",
     recognize_other: "识别 {{count}} 条笔记",
+    started: "识别将在后台进行",
   },
   status: {
     recognizing: "正在识别",

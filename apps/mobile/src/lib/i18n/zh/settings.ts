@@ -1,4 +1,53 @@
 import type { ChineseCatalog } from "../catalog"
 import type { settings as english } from "../en/settings"
 
-export const settings: ChineseCatalog<typeof english> = {}
+export const settings: ChineseCatalog<typeof english> = {
+  version: "{{name}} · 版本 {{version}}",
+  recognition: {
+    title: "识别",
+    consent: "识别照片中的文字",
+    consentOn: "书页照片会发送到你的识别服务器，且不会被保留。",
+    consentOff: "照片不会离开本机，笔记由你手动输入。",
+    pendingNotes_other: "识别之前的 {{count}} 条笔记",
+    handwritingLanguage: "手写语言",
+    languages: { zh: "中文", en: "英文", mixed: "中英混合" },
+  },
+  appearance: {
+    title: "外观",
+    theme: "主题",
+    themes: { system: "跟随系统", light: "浅色", dark: "深色" },
+    language: "语言",
+    languages: { system: "跟随系统", en: "English", zh: "简体中文" },
+  },
+  server: {
+    title: "服务器",
+    notSet: "尚未填写地址",
+    address: "服务器地址",
+    placeholder: "margent.example.com",
+    hint: "此服务器用于识别书页照片和查找图书。如果它在你自己的网络中，请带上端口，例如 192.168.1.20:8787。",
+    test: "测试连接",
+    useDefault: "使用默认服务器",
+    discardTitle: "要放弃这个地址吗？",
+    problem: {
+      empty: "请输入服务器地址。",
+      malformed: "请输入类似 margent.example.com 或 192.168.1.20:8787 的地址。",
+      credentials: "地址中请不要包含用户名和密码。",
+      insecure: "此地址需以 https:// 开头。http 仅适用于内网 IP 地址或 .local 名称。",
+    },
+    status: {
+      connected: "已连接",
+      offline: "未联网",
+      unreachable: "无法连接",
+      notMargent: "不是 Margent 服务器",
+      unhealthy: "尚未就绪",
+    },
+    explanation: {
+      connected: "此地址上的 Margent 服务器已响应。",
+      offline: "请连接 Wi-Fi 或移动网络后再测试。",
+      unreachable:
+        "没有收到响应。请检查地址和端口，确认服务器正在运行，并已允许 Margent 访问本地网络。",
+      notMargent: "响应来自其他服务。请检查地址和端口。",
+      unhealthy: "服务器返回了错误。请稍后再测试。",
+    },
+  },
+}

@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useController, useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { askChoice } from "@/lib/feedback/dialog"
+
+import { useServerUrl } from "./queries"
+import { parseServerAddress } from "./serverAddress"
+
+export interface ServerForm {
+  address: string
+  /** The base URL that `address` stands for, or null if it is invalid. */
+  serverUrl: string | null
+  error: string | undefined
+  setAddress(address: string): void
+  /** Calls `onValid` with the base URL, or else sets `error`. */
+  submitForm(onValid: (serverUrl: string) => void): void
+}
+
+/** Holds the typed server address, and asks before the screen is left without saving it. */
+export function useServerForm(): ServerForm {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const savedUrl = useServerUrl()
+  const { control, setError, clearErrors } = useForm({ defaultValues: { address: savedUrl ?? "" } })
+  const { field, fieldState } = useController({ control, name: "address" })
+
+  const parsedAddress = parseServerAddress(field.value)
+  const serverUrl = parsedAddress.isValid ? parsedAddress.url : null
+  const isUnsaved = serverUrl === null ? field.value.trim() !== "" : serverUrl !== savedUrl
+
+  usePreventRemove(isUnsaved, async ({ data }) => {
+    const choice = await askChoice({
+      title: t("settings.server.discardTitle"),
+      choices: [{ value: "discard", label: t("common.discard"), variant: "destructive" }],
+    })
+    if (choice === "discard") navigation.dispatch(data.action)
+  })
+
+  function setAddress(address: string): void {
+    clearErrors()
+    field.onChange(address)
+  }
+
+  function submitForm(onValid: (serverUrl: string) => void): void {
+    if (parsedAddress.isValid) onValid(parsedAddress.url)
+    else setError("address", { message: t(`settings.server.problem.${parsedAddress.problem}`) })
+  }
+
+  return {
+    address: field.value,
+    serverUrl,
+    error: fieldState.error?.message,
+    setAddress,
+    submitForm,
+  }
+}

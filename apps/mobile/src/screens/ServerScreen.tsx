@@ -1,0 +1,97 @@
+import PlugZap from "lucide-react-native/icons/plug-zap"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, ScrollView, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+
+import { ConnectionResult } from "@/components/settings/ConnectionResult"
+import { Button } from "@/components/ui/Button"
+import { Header } from "@/components/ui/Header"
+import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
+import { Text } from "@/components/ui/Text"
+import { TextField } from "@/components/ui/TextField"
+import { useLibraryMutation } from "@/lib/database/queries"
+import { useLibrary } from "@/lib/library/LibraryContext"
+import { saveServerUrl } from "@/lib/recognition/consentChanges"
+import { useConsentSetting } from "@/lib/recognition/useConsentSetting"
+import { useConnectionTest } from "@/lib/server/queries"
+import { getDefaultServerUrl, getServerUrl } from "@/lib/server/serverUrl"
+import { useServerForm } from "@/lib/server/useServerForm"
+import { mergeClassNames } from "@/lib/theme/classNames"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function ServerScreen({ navigation }: RootScreenProps<"Server">): ReactNode {
+  const { t } = useTranslation()
+  const library = useLibrary()
+  const defaultUrl = getDefaultServerUrl(library)
+  const { address, serverUrl, error, setAddress, submitForm } = useServerForm()
+  const { setConsent } = useConsentSetting()
+  const { mutate: saveUrl } = useLibraryMutation(saveServerUrl)
+  const connectionTest = useConnectionTest()
+  const isTestCurrent = connectionTest.variables === serverUrl
+
+  function testAddress(): void {
+    Keyboard.dismiss()
+    submitForm(connectionTest.mutate)
+  }
+
+  async function askConsentAndLeave(): Promise<void> {
+    await setConsent(true)
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  function saveAddress(url: string): void {
+    if (url === getServerUrl(library)) navigation.goBack()
+    else saveUrl(url, { onSuccess: askConsentAndLeave })
+  }
+
+  return (
+    <Screen>
+      <Header title={t("settings.server.title")} />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={mergeClassNames(READABLE_WIDTH_CLASSES, "gap-4 px-4 py-2")}
+        >
+          <TextField
+            label={t("settings.server.address")}
+            placeholder={t("settings.server.placeholder")}
+            value={address}
+            error={error}
+            onChangeText={setAddress}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+          <Text variant="caption" color="muted-foreground">
+            {t("settings.server.hint")}
+          </Text>
+          <Button
+            label={t("settings.server.test")}
+            icon={PlugZap}
+            isBusy={isTestCurrent && connectionTest.isPending}
+            onPress={testAddress}
+          />
+          {isTestCurrent && connectionTest.isSuccess && (
+            <ConnectionResult status={connectionTest.data} />
+          )}
+          {defaultUrl !== null && defaultUrl !== serverUrl && (
+            <Button
+              label={t("settings.server.useDefault")}
+              variant="plain"
+              onPress={() => setAddress(defaultUrl)}
+            />
+          )}
+        </ScrollView>
+        <View className={mergeClassNames(READABLE_WIDTH_CLASSES, "px-4 py-3")}>
+          <Button
+            label={t("common.save")}
+            variant="primary"
+            onPress={() => submitForm(saveAddress)}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Screen>
+  )
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
+
+import { AppearanceSection } from "@/components/settings/AppearanceSection"
+import { AppVersion } from "@/components/settings/AppVersion"
+import { RecognitionSection } from "@/components/settings/RecognitionSection"
+import { TabHeader } from "@/components/ui/Header"
+import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Screen hasTabBar>
+      <ScrollView contentContainerClassName={READABLE_WIDTH_CLASSES}>
+        <TabHeader title={t("common.tabs.settings")} />
+        <View className="gap-5 px-4 pb-6">
+          <RecognitionSection />
+          <AppearanceSection />
+          <AppVersion />
+        </View>
+      </ScrollView>
+    </Screen>
+  )
+}
