@@ -1,4 +1,75 @@
 import type { ChineseCatalog } from "../catalog"
 import type { editor as english } from "../en/editor"
 
-export const editor: ChineseCatalog<typeof english> = {}
+export const editor: ChineseCatalog<typeof english> = {
+  position: "第 {{position}}/{{total}} 条",
+  previousNote: "上一条笔记",
+  nextNote: "下一条笔记",
+  menuTitle: "这条笔记",
+  editArea: "编辑摘录区域",
+  saved: "已保存",
+  excerpt: {
+    label: "摘录",
+    placeholder: "书中的原文",
+    save: "保存摘录",
+    rerun: "重新识别摘录",
+  },
+  thought: {
+    label: "想法",
+    placeholder: "写下你的想法",
+    save: "保存想法",
+    rerun: "重新识别想法",
+  },
+  suggestion: {
+    question: "要替换为识别出的文字吗？",
+    replace: "替换",
+    keep: "保留我的",
+    undo: "恢复我的文字",
+  },
+  unsaved: {
+    title: "要保存更改吗？",
+    excerpt: "摘录有尚未保存的更改。",
+    thought: "想法有尚未保存的更改。",
+    both: "摘录和想法都有尚未保存的更改。",
+    details: "页码或标签未能保存。",
+  },
+  page: {
+    label: "页码",
+    notChanged: "页码未更改。页码须为 1 到 9999 之间的数字。",
+  },
+  tags: {
+    label: "标签",
+    placeholder: "添加标签",
+    add: "添加标签 {{tag}}",
+    remove: "移除标签 {{tag}}",
+    numeric: "标签不能只有数字。请加上文字，例如“1984年”。",
+  },
+  preview: {
+    show: "显示 Markdown 预览",
+    hide: "隐藏 Markdown 预览",
+    unsaved: "预览中包含尚未保存的更改。",
+    empty: "没有文字的笔记不会被导出。",
+  },
+  photos: {
+    label: "书页照片",
+    position: "照片 {{position}}/{{total}}",
+    showNext: "{{position}}。查看下一张照片",
+    fullScreen: "全屏查看",
+    add: "添加照片",
+    adding: "正在添加照片",
+    takePhoto: "拍照",
+    fromLibrary: "从相册选择",
+    limit: "每条笔记最多 {{maxCount}} 张照片。请先移除一张再添加。",
+    unreadable_other: "有 {{count}} 张照片无法读取，未能添加。",
+    missing: "这张照片已不在手机上。",
+    remove: "移除照片",
+    removeTitle: "要移除这张照片吗？",
+    removeMessage: "笔记的文字保持不变。",
+    removeFirstMessage: "笔记的文字保持不变。之后将使用下一张照片进行识别。",
+  },
+  delete: {
+    action: "删除笔记",
+    title: "要删除这条笔记吗？",
+    message: "它的文字和照片将从这部手机上删除。你的笔记库不受影响。",
+  },
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import type { FieldName } from "@/lib/editor/editorForm"
+import { useEditorStore } from "@/lib/editor/editorStore"
+import { mergeClassNames } from "@/lib/theme/classNames"
+
+interface DetailFrameProps {
+  name: FieldName
+  isInvalid: boolean
+  className: string
+  children: ReactNode
+}
+
+/** The border of the page field or the tags field, which shows focus and errors. */
+export function DetailFrame({ name, isInvalid, className, children }: DetailFrameProps): ReactNode {
+  const isFocused = useEditorStore(state => state.focusedField === name)
+  return (
+    <View
+      className={mergeClassNames(
+        "flex-row items-center rounded-lg border border-border bg-card",
+        isFocused && "border-foreground",
+        isInvalid && "border-destructive-foreground",
+        className
+      )}
+    >
+      {children}
+    </View>
+  )
+}

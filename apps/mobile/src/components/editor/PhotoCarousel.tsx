@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { type LayoutChangeEvent, View } from "react-native"
+import Animated from "react-native-reanimated"
+
+import type { NoteImage } from "@/lib/database/schema"
+import { selectImage, useImageIndex } from "@/lib/editor/editorStore"
+import { usePager } from "@/lib/editor/usePager"
+import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
+
+import { ZoomablePhoto } from "./ZoomablePhoto"
+
+interface PhotoCarouselProps {
+  images: NoteImage[]
+  /** The area of image 0 to zoom to, or null for the whole page. */
+  focusBounds: NormalizedRect | null
+  onTap: () => void
+}
+
+function PhotoRow({
+  images,
+  focusBounds,
+  onTap,
+  viewportSize,
+}: PhotoCarouselProps & { viewportSize: Size }): ReactNode {
+  const visibleIndex = useImageIndex(images.length)
+  const pager = usePager({
+    pageIndex: visibleIndex,
+    pageCount: images.length,
+    pageWidth: viewportSize.width,
+    onPageChange: selectImage,
+  })
+  return (
+    <Animated.View style={[{ position: "absolute", flexDirection: "row" }, pager.rowStyle]}>
+      {images.map((image, imageIndex) => (
+        <View key={image.id} style={viewportSize}>
+          {/* A decoded photo takes 12 MB, so only the visible one and its neighbors load. */}
+          {Math.abs(imageIndex - visibleIndex) <= 1 && (
+            <ZoomablePhoto
+              image={image}
+              viewportSize={viewportSize}
+              focusBounds={imageIndex === 0 ? focusBounds : null}
+              pager={pager}
+              onTap={onTap}
+            />
+          )}
+        </View>
+      ))}
+    </Animated.View>
+  )
+}
+
+/** A note's photos, one at a time. Fills its parent. */
+export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
+  const { t } = useTranslation()
+  const [viewportSize, setViewportSize] = useState<Size | null>(null)
+
+  function measureViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout
+    if (width > 0 && height > 0) setViewportSize({ width, height })
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("editor.photos.label")}
+      onLayout={measureViewport}
+      className="flex-1 overflow-hidden"
+    >
+      {viewportSize && <PhotoRow {...props} viewportSize={viewportSize} />}
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { Keyboard, useWindowDimensions, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
+
+import type { NoteImage } from "@/lib/database/schema"
+import { getPhotoHeight } from "@/lib/editor/editorLayout"
+import { useEditorStore } from "@/lib/editor/editorStore"
+import { useImageActions } from "@/lib/editor/useImageActions"
+import { getExcerptBounds } from "@/lib/mask/maskBounds"
+import { mergeClassNames } from "@/lib/theme/classNames"
+
+import { PhotoCarousel } from "./PhotoCarousel"
+import { PhotoToolbar } from "./PhotoToolbar"
+
+interface PhotoPaneProps {
+  noteId: string
+  images: NoteImage[]
+  /** The pane is a column beside the blocks instead of a strip above them. */
+  isColumn: boolean
+}
+
+/** Does not scroll with the blocks, so the photo stays in view while the reader types. */
+export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNode {
+  const navigation = useNavigation()
+  const windowHeight = useWindowDimensions().height
+  const keyboardHeight = useKeyboardState(state => state.height)
+  const showsExcerptArea = useEditorStore(state => state.lastFocusedBlock === "excerpt")
+  const actions = useImageActions(noteId, images.length)
+  const excerptBounds = images.length > 0 ? getExcerptBounds(images[0]) : null
+
+  function openFullScreen(): void {
+    Keyboard.dismiss()
+    navigation.navigate("NotePhotos", { noteId })
+  }
+
+  return (
+    <View className={mergeClassNames(isColumn && "flex-1")}>
+      {images.length > 0 && (
+        <View
+          className={mergeClassNames(
+            "bg-muted",
+            isColumn && "mt-2 ml-4 flex-1 overflow-hidden rounded-lg"
+          )}
+          style={isColumn ? undefined : { height: getPhotoHeight(windowHeight, keyboardHeight) }}
+        >
+          <PhotoCarousel
+            images={images}
+            focusBounds={showsExcerptArea ? excerptBounds : null}
+            onTap={openFullScreen}
+          />
+        </View>
+      )}
+      {(isColumn || keyboardHeight === 0) && (
+        <PhotoToolbar noteId={noteId} images={images} actions={actions} />
+      )}
+    </View>
+  )
+}

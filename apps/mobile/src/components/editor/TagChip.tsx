@@ -1,0 +1,34 @@
+import type { LucideIcon } from "lucide-react-native"
+import type { ReactNode } from "react"
+import { Pressable, View } from "react-native"
+
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+
+interface TagChipProps {
+  tag: string
+  icon: LucideIcon
+  /** Read by screen readers. */
+  label: string
+  onPress: () => void
+}
+
+export function TagChip({ tag, icon, label, onPress }: TagChipProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      // The tags field keeps focus, because losing it would store its unfinished text as a tag.
+      onPointerDown={event => event.preventDefault()}
+      className="min-h-11 max-w-full min-w-11 justify-center active:opacity-50"
+    >
+      <View className="flex-row items-center gap-1 rounded-sm bg-muted py-1 pr-1.5 pl-2">
+        <Text variant="captionStrong" numberOfLines={1} className="shrink">
+          #{tag}
+        </Text>
+        <Icon icon={icon} color="muted-foreground" size={13} />
+      </View>
+    </Pressable>
+  )
+}

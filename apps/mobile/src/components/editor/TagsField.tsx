@@ -1,0 +1,69 @@
+import X from "lucide-react-native/icons/x"
+import type { ReactNode } from "react"
+import { useController, useFormContext } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { TextInput } from "@/components/ui/TextInput"
+import { useLibraryMutation } from "@/lib/database/queries"
+import type { Note } from "@/lib/database/schema"
+import type { EditorFields } from "@/lib/editor/editorForm"
+import { blurField, focusField } from "@/lib/editor/editorStore"
+import { useDetailCommits } from "@/lib/editor/useDetailCommits"
+import { isTagInputComplete } from "@/lib/tags/parseTags"
+import { removeNoteTag } from "@/lib/tags/repository"
+
+import { DetailFrame } from "./DetailFrame"
+import { TagChip } from "./TagChip"
+
+export function TagsField({ note }: { note: Note }): ReactNode {
+  const { t } = useTranslation()
+  const { clearErrors } = useFormContext<EditorFields>()
+  const { field, fieldState } = useController<EditorFields>({ name: "tagInput" })
+  const { commitTags } = useDetailCommits(note)
+  const { mutate: removeTag } = useLibraryMutation(({ database }, tag: string) =>
+    removeNoteTag(database, note.id, tag)
+  )
+
+  function changeText(text: string): void {
+    field.onChange(text)
+    clearErrors("tagInput")
+    if (isTagInputComplete(text)) commitTags()
+  }
+
+  function endEditing(): void {
+    blurField("tagInput")
+    commitTags()
+  }
+
+  return (
+    <DetailFrame
+      name="tagInput"
+      isInvalid={fieldState.invalid}
+      className="min-w-40 flex-1 flex-wrap gap-x-1.5 px-2.5"
+    >
+      {note.tags.map(tag => (
+        <TagChip
+          key={tag}
+          tag={tag}
+          icon={X}
+          label={t("editor.tags.remove", { tag })}
+          onPress={() => removeTag(tag)}
+        />
+      ))}
+      <TextInput
+        label={t("editor.tags.label")}
+        placeholder={t("editor.tags.placeholder")}
+        autoCapitalize="none"
+        returnKeyType="done"
+        // Enter adds the tag and keeps the keyboard open. In an empty field it closes the keyboard.
+        submitBehavior={field.value === "" ? "blurAndSubmit" : "submit"}
+        value={field.value}
+        onChangeText={changeText}
+        onSubmitEditing={commitTags}
+        onFocus={() => focusField("tagInput")}
+        onBlur={endEditing}
+        className="w-18 grow px-0.5"
+      />
+    </DetailFrame>
+  )
+}

@@ -1,0 +1,68 @@
+import Camera from "lucide-react-native/icons/camera"
+import Images from "lucide-react-native/icons/images"
+import { useTranslation } from "react-i18next"
+
+import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
+import { useLibraryMutation } from "@/lib/database/queries"
+import { MAX_IMAGES_PER_NOTE, type NoteImage } from "@/lib/database/schema"
+import { askChoice, showMenu } from "@/lib/feedback/dialog"
+import { showErrorToast } from "@/lib/feedback/toast"
+
+import { selectImage } from "./editorStore"
+import { addNoteImages, type RejectedPhotoCounts, removeNoteImage } from "./noteImages"
+
+export interface ImageActions {
+  addImages: () => Promise<void>
+  removeImage: (image: NoteImage) => Promise<void>
+  isAdding: boolean
+}
+
+export function useImageActions(noteId: string, imageCount: number): ImageActions {
+  const { t } = useTranslation()
+  const { takePhoto, pickPhotos } = usePhotoPicker()
+
+  function showLimitMessage(): void {
+    showErrorToast(t("editor.photos.limit", { maxCount: MAX_IMAGES_PER_NOTE }))
+  }
+
+  function reportRejectedPhotos({ unreadableCount, overLimitCount }: RejectedPhotoCounts): void {
+    if (overLimitCount > 0) showLimitMessage()
+    if (unreadableCount > 0)
+      showErrorToast(t("editor.photos.unreadable", { count: unreadableCount }))
+  }
+
+  const addition = useLibraryMutation(
+    (library, pickerUris: string[]) => addNoteImages(library, noteId, pickerUris),
+    { onSuccess: reportRejectedPhotos }
+  )
+  const removal = useLibraryMutation(removeNoteImage)
+
+  async function addImages(): Promise<void> {
+    const freeCount = MAX_IMAGES_PER_NOTE - imageCount
+    if (freeCount <= 0) return showLimitMessage()
+
+    const source = await showMenu({
+      title: t("editor.photos.add"),
+      choices: [
+        { value: "camera", label: t("editor.photos.takePhoto"), icon: Camera },
+        { value: "library", label: t("editor.photos.fromLibrary"), icon: Images },
+      ],
+    })
+    if (source === null) return
+    const pickerUris = await (source === "camera" ? takePhoto(freeCount) : pickPhotos(freeCount))
+    if (pickerUris.length === 0) return
+    addition.mutate(pickerUris, { onSuccess: () => selectImage(imageCount) })
+  }
+
+  async function removeImage(image: NoteImage): Promise<void> {
+    const hasSuccessor = image.order === 0 && imageCount > 1
+    const choice = await askChoice({
+      title: t("editor.photos.removeTitle"),
+      message: t(hasSuccessor ? "editor.photos.removeFirstMessage" : "editor.photos.removeMessage"),
+      choices: [{ value: "remove", label: t("editor.photos.remove"), variant: "destructive" }],
+    })
+    if (choice === "remove") removal.mutate(image.id)
+  }
+
+  return { addImages, removeImage, isAdding: addition.isPending }
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native"
+import Highlighter from "lucide-react-native/icons/highlighter"
+import Trash from "lucide-react-native/icons/trash"
+import { useTranslation } from "react-i18next"
+
+import { useLibraryMutation } from "@/lib/database/queries"
+import { askChoice, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
+import { deleteNotes } from "@/lib/notes/repository"
+
+/** Returns a function that shows the editor's options. */
+export function useNoteMenu(noteId: string, hasPhoto: boolean): () => Promise<void> {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const deletion = useLibraryMutation(deleteNotes)
+
+  async function confirmDeletion(): Promise<void> {
+    const choice = await askChoice({
+      title: t("editor.delete.title"),
+      message: t("editor.delete.message"),
+      choices: [{ value: "delete", label: t("common.delete"), variant: "destructive" }],
+    })
+    if (choice === "delete") deletion.mutate([noteId])
+  }
+
+  const editAreaAction: MenuAction = {
+    label: t("editor.editArea"),
+    icon: Highlighter,
+    onPress: () => navigation.navigate("Mask", { mode: "edit", noteId }),
+  }
+  const deleteAction: MenuAction = {
+    label: t("editor.delete.action"),
+    icon: Trash,
+    variant: "destructive",
+    onPress: confirmDeletion,
+  }
+  const actions = hasPhoto ? [editAreaAction, deleteAction] : [deleteAction]
+  return () => showActionMenu(t("editor.menuTitle"), actions)
+}
