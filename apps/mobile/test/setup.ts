@@ -1,4 +1,7 @@
+import { readFileSync } from "node:fs"
+
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated"
+import { Uniwind } from "uniwind"
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"))
 jest.mock("react-native-keyboard-controller", () =>
@@ -29,3 +32,11 @@ beforeEach(() => {
 
 setUpTests()
 configureReanimatedLogger({ level: ReanimatedLogLevel.error })
+
+// Only Metro compiles global.css, so the color tokens are registered here.
+const stylesheet = readFileSync(`${__dirname}/../src/global.css`, "utf8")
+for (const [, theme, declarations] of stylesheet.matchAll(/@variant (\w+) \{([^}]*)\}/g)) {
+  for (const [, name, value] of declarations.matchAll(/(--[\w-]+): (.+);/g)) {
+    Uniwind.updateCSSVariables(theme, { [name]: value })
+  }
+}

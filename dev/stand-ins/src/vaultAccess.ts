@@ -7,6 +7,7 @@ export interface VaultOptions {
   files?: Map<string, Uint8Array>
   /** Awaited after each change. */
   onChange?: (fileName: string, bytes: Uint8Array) => Promise<void>
+  onPick?: () => void
   /** Answers a picker for which no result is queued. */
   promptForFileName?: () => Promise<string | null>
 }
@@ -30,6 +31,7 @@ export interface VaultControls {
 export function createVaultStandIn({
   files = new Map(),
   onChange,
+  onPick,
   promptForFileName,
 }: VaultOptions = {}): { service: VaultAccess; controls: VaultControls } {
   const movedFileNames = new Set<string>()
@@ -73,6 +75,7 @@ export function createVaultStandIn({
       if (!fileName) return null
       if (!files.has(fileName)) await controls.writeFile(fileName, "")
       movedFileNames.delete(fileName)
+      onPick?.()
       return { displayName: fileName, bookmark: fileName }
     },
     getFileInfo: async bookmark => ({ byteCount: resolveBookmark(bookmark).length, bookmark }),

@@ -1,6 +1,9 @@
 import type { ComponentRef } from "react"
 import type { View } from "react-native"
 
+/** From 0 to 1. Keeps thin pen strokes sharp at a size that uploads quickly. */
+export const JPEG_QUALITY = 0.85
+
 export interface PixelSize {
   width: number
   height: number

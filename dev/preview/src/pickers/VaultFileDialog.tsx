@@ -1,0 +1,14 @@
+import { showPickerDialog } from "./PickerDialog"
+
+/** The app must refuse the last one, which is no Markdown file. */
+const FILE_NAMES = ["Reading notes.md", "Walden.md", "读书笔记.md", "Shopping list.txt"]
+
+export function promptForVaultFileName(): Promise<string | null> {
+  return showPickerDialog<string>("Vault", submit =>
+    FILE_NAMES.map(fileName => (
+      <button key={fileName} className="picker-button" onClick={() => submit(fileName)}>
+        {fileName}
+      </button>
+    ))
+  )
+}

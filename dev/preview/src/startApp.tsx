@@ -1,0 +1,38 @@
+import { registerRootComponent } from "expo"
+import { TextInput } from "react-native"
+
+import { App } from "@/App"
+
+import { type Automation, createAutomation } from "./automation"
+import { createPreviewDevice, type PreviewDevice } from "./device/previewDevice"
+
+declare global {
+  interface Window {
+    margent: Automation
+  }
+  interface WindowEventMap {
+    "margent-device": CustomEvent<PreviewDevice>
+  }
+}
+
+/**
+ * Runs the app on stand-ins. `?server=URL` replaces the build's server address. With `#paused` the
+ * first render waits for `window.margent.renderApp()`, so that a test can seed the library.
+ */
+export async function startApp(): Promise<void> {
+  // react-native-web lacks this method of React Native, which the bottom sheet calls.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
+
+  const serverUrl =
+    new URLSearchParams(location.search).get("server") ?? process.env.EXPO_PUBLIC_SERVER_URL
+  const device = await createPreviewDevice(serverUrl || null)
+
+  function renderApp(): void {
+    history.replaceState(null, "", location.pathname + location.search)
+    registerRootComponent(() => <App services={device.services} />)
+  }
+
+  window.margent = createAutomation(device, renderApp)
+  window.parent.dispatchEvent(new CustomEvent("margent-device", { detail: device }))
+  if (location.hash !== "#paused") renderApp()
+}

@@ -1,0 +1,93 @@
+import type { CDPSession, Locator, Page } from "@playwright/test"
+
+export interface Point {
+  x: number
+  y: number
+}
+
+const CENTER: Point = { x: 0.5, y: 0.5 }
+const MOVES_PER_SEGMENT = 8
+/** Above the 500 ms that React Native and Gesture Handler require. */
+const LONG_PRESS_DURATION_MS = 800
+/** The smaller distance of each finger from the focal point. */
+const MIN_PINCH_RADIUS_PX = 40
+
+function interpolatePoint(start: Point, end: Point, ratio: number): Point {
+  return { x: start.x + (end.x - start.x) * ratio, y: start.y + (end.y - start.y) * ratio }
+}
+
+/** Maps points from fractions of `target` to viewport pixels. */
+async function mapToViewport(target: Locator, points: Point[]): Promise<Point[]> {
+  // This also waits until the element has stopped moving.
+  await target.scrollIntoViewIfNeeded()
+  const box = await target.boundingBox()
+  if (!box) throw new Error(`target ${target} is not visible`)
+  return points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height }))
+}
+
+/** Sends real touch events. Points are fractions, from 0 to 1, of the target's width and height. */
+export class TouchDriver {
+  constructor(
+    private readonly page: Page,
+    private readonly session: CDPSession
+  ) {}
+
+  async tap(target: Locator, point = CENTER): Promise<void> {
+    await this.stroke(target, [point])
+  }
+
+  async longPress(target: Locator, point = CENTER): Promise<void> {
+    await this.dispatchEvent("touchStart", await mapToViewport(target, [point]))
+    await this.page.waitForTimeout(LONG_PRESS_DURATION_MS)
+    await this.dispatchEvent("touchEnd", [])
+  }
+
+  async stroke(target: Locator, points: Point[]): Promise<void> {
+    const path = await mapToViewport(target, points)
+    await this.moveFingers(path.map(point => [point]))
+  }
+
+  async swipe(target: Locator, direction: "left" | "right" | "up" | "down"): Promise<void> {
+    const ratios = direction === "right" || direction === "down" ? [0.15, 0.85] : [0.85, 0.15]
+    const axis = direction === "left" || direction === "right" ? "x" : "y"
+    await this.stroke(
+      target,
+      ratios.map(ratio => ({ ...CENTER, [axis]: ratio }))
+    )
+  }
+
+  /** Multiplies the distance between two fingers by `scale`. */
+  async pinch(target: Locator, scale: number, focalPoint = CENTER): Promise<void> {
+    const [{ x, y }] = await mapToViewport(target, [focalPoint])
+    const startRadius = MIN_PINCH_RADIUS_PX / Math.min(1, scale)
+    await this.moveFingers(
+      [startRadius, startRadius * scale].map(radius => [
+        { x: x - radius, y },
+        { x: x + radius, y },
+      ])
+    )
+  }
+
+  /** Each keyframe holds the position of every finger, in viewport pixels. */
+  async moveFingers([firstKeyframe, ...keyframes]: Point[][]): Promise<void> {
+    await this.dispatchEvent("touchStart", firstKeyframe)
+    let starts = firstKeyframe
+    for (const ends of keyframes) {
+      for (let moveCount = 1; moveCount <= MOVES_PER_SEGMENT; moveCount++) {
+        const ratio = moveCount / MOVES_PER_SEGMENT
+        const points = starts.map((start, index) => interpolatePoint(start, ends[index], ratio))
+        await this.dispatchEvent("touchMove", points)
+      }
+      starts = ends
+    }
+    await this.dispatchEvent("touchEnd", [])
+  }
+
+  private async dispatchEvent(
+    type: "touchStart" | "touchMove" | "touchEnd",
+    points: Point[]
+  ): Promise<void> {
+    const touchPoints = points.map((point, id) => ({ ...point, id }))
+    await this.session.send("Input.dispatchTouchEvent", { type, touchPoints })
+  }
+}
