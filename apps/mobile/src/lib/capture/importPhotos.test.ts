@@ -1,0 +1,77 @@
+import { createTestLibrary } from "@test/createTestLibrary"
+import { insertBook, insertNote } from "@test/factories"
+import { createTestPhoto } from "@test/testPhotos"
+import { TEST_SERVER_URL } from "@test/testServer"
+import { beforeEach, describe, expect, it, vi } from "vitest"
+
+import { noteImages, notes, recognitionJobs } from "@/lib/database/schema"
+import { saveConsent } from "@/lib/recognition/consentChanges"
+
+import { importPhotos } from "./importPhotos"
+
+const PHOTO = createTestPhoto({ width: 3000, height: 4000 })
+const UNREADABLE_PHOTO = { name: "broken.jpg", bytes: new Uint8Array([1, 2, 3]) }
+
+let library
+let bookId
+
+beforeEach(async () => {
+  library = await createTestLibrary()
+  bookId = insertBook(library.database).id
+  saveConsent(library, { serverUrl: TEST_SERVER_URL, isGiven: true })
+})
+
+function runImport(photos, onPhotoProcessed = () => {}) {
+  const pickerUris = photos.map(photo => library.controls.files.addTemporaryFile(photo))
+  return importPhotos(library, bookId, pickerUris, onPhotoProcessed)
+}
+
+function listRows(table) {
+  return library.database.select().from(table).all()
+}
+
+describe("importPhotos", () => {
+  it("queues a detect and a thought job for each photo", async () => {
+    await runImport([PHOTO, PHOTO])
+
+    expect(listRows(recognitionJobs).map(job => job.kind)).toEqual([
+      "detect",
+      "thought",
+      "detect",
+      "thought",
+    ])
+  })
+
+  it("limits the long edge to 2000 px", async () => {
+    await runImport([PHOTO])
+
+    expect(listRows(noteImages)).toMatchObject([{ width: 1500, height: 2000 }])
+  })
+
+  it("does not derive a page from the previous note", async () => {
+    insertNote(library.database, { bookId, page: 12 })
+
+    await runImport([PHOTO])
+
+    expect(listRows(notes).map(note => note.page)).toEqual([12, null])
+  })
+
+  it("returns the index of an unreadable photo and imports the others", async () => {
+    expect(await runImport([PHOTO, UNREADABLE_PHOTO, PHOTO])).toEqual([1])
+    expect(listRows(notes)).toHaveLength(2)
+  })
+
+  it("reports progress for an unreadable photo too", async () => {
+    const onPhotoProcessed = vi.fn()
+
+    await runImport([UNREADABLE_PHOTO, PHOTO], onPhotoProcessed)
+
+    expect(onPhotoProcessed).toHaveBeenCalledTimes(2)
+  })
+
+  it("deletes every temporary file", async () => {
+    await runImport([PHOTO, UNREADABLE_PHOTO])
+
+    expect(library.controls.files.listTemporaryUris()).toEqual([])
+  })
+})
