@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { LibraryProvider } from "@/components/app/LibraryProvider"
+import { deleteBlankNotes } from "@/lib/editor/blankNotes"
 import { i18n, resolveLanguage } from "@/lib/i18n/i18n"
 import { type Library, openLibrary } from "@/lib/library/library"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
@@ -19,7 +20,9 @@ type OpenResult = { library: Library } | { error: unknown }
 
 function tryOpenLibrary(services: Services): OpenResult {
   try {
-    return { library: openLibrary(services) }
+    const library = openLibrary(services)
+    deleteBlankNotes(library.database)
+    return { library }
   } catch (error) {
     // The language setting is in the database, so the explanation uses the system's.
     void i18n.changeLanguage(resolveLanguage("system", services.system.getLanguageTags()))

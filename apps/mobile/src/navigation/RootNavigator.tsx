@@ -9,6 +9,12 @@ import { SheetHost } from "@/components/ui/SheetHost"
 import { ToastHost } from "@/components/ui/ToastHost"
 import { useAppliedSettings } from "@/lib/settings/useAppliedSettings"
 import { useColor } from "@/lib/theme/colors"
+import { BookDetailScreen } from "@/screens/BookDetailScreen"
+import { BookFormScreen } from "@/screens/BookFormScreen"
+import { MaskScreen } from "@/screens/MaskScreen"
+import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
+import { NotePhotosScreen } from "@/screens/NotePhotosScreen"
+import { ServerScreen } from "@/screens/ServerScreen"
 
 import type { RootStackParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -45,6 +51,24 @@ export function RootNavigator(): ReactNode {
           screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="BookForm"
+            component={BookFormScreen}
+            options={{ animation: "slide_from_bottom" }}
+          />
+          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+          {/* The back swipe would intercept brush strokes. */}
+          <Stack.Screen name="Mask" component={MaskScreen} options={{ gestureEnabled: false }} />
+          {/* Only a swipe from the edge goes back, so that the carousel gets the others. */}
+          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+            <Stack.Screen
+              name="NotePhotos"
+              component={NotePhotosScreen}
+              options={{ animation: "fade" }}
+            />
+          </Stack.Group>
+          <Stack.Screen name="Server" component={ServerScreen} />
         </Stack.Navigator>
         <DialogHost />
       </SheetHost>

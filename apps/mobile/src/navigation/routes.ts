@@ -17,6 +17,7 @@ export type RootStackParamList = {
   BookDetail: { bookId: string; newNoteId?: string }
   Mask: MaskRouteParams
   NoteEditor: { noteId: string }
+  NotePhotos: { noteId: string }
   Server: undefined
 }
 

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query"
 import { type ReactNode, useEffect, useState } from "react"
 
+import { RecognitionProvider } from "@/components/recognition/RecognitionProvider"
 import { deleteOrphanedFiles } from "@/lib/files/orphanedFiles"
 import type { Library } from "@/lib/library/library"
 import { LibraryContext } from "@/lib/library/LibraryContext"
@@ -21,7 +22,9 @@ export function LibraryProvider({ library, children }: LibraryProviderProps): Re
 
   return (
     <LibraryContext value={library}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <RecognitionProvider>{children}</RecognitionProvider>
+      </QueryClientProvider>
     </LibraryContext>
   )
 }

@@ -13,6 +13,8 @@ interface StoredImageProps {
   /** Omit it for a decorative image. */
   label?: string
   contentFit?: ImageContentFit
+  /** Decodes every pixel, and not only as many as the view has. */
+  isZoomable?: boolean
   /** Shown if the file is missing or unreadable. */
   placeholder?: ReactNode
 }
@@ -22,6 +24,7 @@ export function StoredImage({
   path,
   label = "",
   contentFit = "cover",
+  isZoomable = false,
   placeholder,
 }: StoredImageProps): ReactNode {
   const { files } = useLibrary()
@@ -39,6 +42,7 @@ export function StoredImage({
       source={{ uri: files.getUri(path) }}
       accessibilityLabel={label}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       recyclingKey={path}
       // A disk cache would keep a copy after the reader deletes the image.
       cachePolicy="memory"

@@ -82,3 +82,11 @@ export async function deleteNotes({ database, files }: Library, noteIds: string[
     images.flatMap(image => [image.localUri, image.maskUri])
   )
 }
+
+export function moveNotes(database: Database, noteIds: string[], bookId: string): void {
+  database
+    .update(notes)
+    .set({ bookId, updatedAt: getTimestamp() })
+    .where(inArray(notes.id, noteIds))
+    .run()
+}

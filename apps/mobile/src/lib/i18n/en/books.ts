@@ -2,6 +2,7 @@ export const books = {
   addBook: "Add book",
   editBook: "Edit book",
   lastNote: "Last note on p. {{page}}",
+  readingNow: "Reading now",
   empty: {
     title: "Add your first book",
     message:
@@ -25,6 +26,7 @@ export const books = {
     takePhoto: "Take a photo",
     loadingCover: "Getting the cover",
     coverDownloadFailed: "The cover couldn't be downloaded. Choose one below.",
+    coverUnreadable: "That image couldn't be read. Try another one.",
     discardQuestion: "Discard your changes?",
     keepEditing: "Keep editing",
     errors: {
@@ -35,8 +37,8 @@ export const books = {
   lookUp: {
     action: "Look up",
     searching: "Searching Open Library…",
-    resultCount_one: "{{count}} match from Open Library",
-    resultCount_other: "{{count}} matches from Open Library",
+    found_one: "{{count}} match from Open Library",
+    found_other: "{{count}} matches from Open Library",
     hideResults: "Hide results",
     noResults: "No book found. Try the ISBN, or fill in the details yourself.",
     offline: "You're offline. You can fill in the details yourself.",

@@ -5,6 +5,7 @@ export const books: ChineseCatalog<typeof english> = {
   addBook: "添加书籍",
   editBook: "编辑书籍",
   lastNote: "上次记到第 {{page}} 页",
+  readingNow: "正在读",
   empty: {
     title: "添加你的第一本书",
     message: "拍下书页，划线的句子和写在旁边的想法就会变成一条 Markdown 笔记。",
@@ -24,6 +25,7 @@ export const books: ChineseCatalog<typeof english> = {
     takePhoto: "拍照",
     loadingCover: "正在获取封面",
     coverDownloadFailed: "封面下载失败，请在下方选择一个。",
+    coverUnreadable: "无法读取这张图片，请换一张。",
     discardQuestion: "放弃所做的更改？",
     keepEditing: "继续编辑",
     errors: {
@@ -34,7 +36,7 @@ export const books: ChineseCatalog<typeof english> = {
   lookUp: {
     action: "查找",
     searching: "正在搜索 Open Library…",
-    resultCount_other: "Open Library 中有 {{count}} 个结果",
+    found_other: "Open Library 中有 {{count}} 个结果",
     hideResults: "收起结果",
     noResults: "没有找到这本书。可以试试 ISBN，或手动填写。",
     offline: "当前没有网络，你可以手动填写。",

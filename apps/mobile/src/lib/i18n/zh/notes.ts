@@ -1,4 +1,36 @@
 import type { ChineseCatalog } from "../catalog"
 import type { notes as english } from "../en/notes"
 
-export const notes: ChineseCatalog<typeof english> = {}
+export const notes: ChineseCatalog<typeof english> = {
+  capture: "拍书页",
+  importPhotos: "导入照片",
+  typeNote: "手动输入笔记",
+  empty: {
+    title: "还没有笔记，拍一页吧",
+    message: "把书摊平，连同页边一起拍下整页。",
+  },
+  select: "选择",
+  selectAll: "全选",
+  selectNone: "全不选",
+  selectedCount: "已选 {{selectedCount}} 条",
+  delete: {
+    question_other: "删除 {{count}} 条笔记？",
+    message: "文字和照片将从这部手机中删除。笔记库文件不受影响。",
+    done_other: "已删除 {{count}} 条笔记",
+  },
+  move: {
+    action: "移动",
+    title: "移到另一本书",
+    noOtherBook: "目前只有这一本书。请先在书架上添加另一本。",
+    done: "已移到《{{title}}》",
+  },
+  merge: {
+    action: "合并",
+    question: "将 {{noteCount}} 条笔记合并为一条？",
+    message: "文字按页码顺序连接，所有标签和照片都会保留。",
+    done: "笔记已合并",
+    tooFewNotes: "请至少选择两条笔记。",
+    tooManyImages: "每条笔记最多 {{limit}} 张照片，所选笔记的照片超出了上限。",
+    unfinishedJob: "其中有笔记仍在识别，请等识别完成后再合并。",
+  },
+}

@@ -1,0 +1,100 @@
+import { Image } from "expo-image"
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import Svg, { Path, Rect } from "react-native-svg"
+
+import { StoredImage } from "@/components/ui/StoredImage"
+import { Text } from "@/components/ui/Text"
+import type { Cover } from "@/lib/books/bookForm"
+import { getCoverTitleLayout, TITLE_BOX } from "@/lib/books/coverTitle"
+import { COVER_SHADOW, COVER_VIEW_BOX, PRESET_COVERS, SPINE_COLORS } from "@/lib/books/presetCovers"
+
+const HEIGHT_RATIO = COVER_VIEW_BOX.height / COVER_VIEW_BOX.width
+const RADIUS_RATIO = 0.06
+/** On a narrower cover the title would be illegible. */
+const MIN_TITLED_WIDTH_PT = 64
+
+interface PresetArtworkProps {
+  presetCoverId: number
+  title: string
+  width: number
+}
+
+function PresetArtwork({ presetCoverId, title, width }: PresetArtworkProps): ReactNode {
+  const { backgroundColor, titleColor, patternColor, path, strokeWidth } =
+    PRESET_COVERS[presetCoverId - 1]
+  const { fontSize, lineHeight, maxLineCount } = getCoverTitleLayout(title, width)
+  const paint = strokeWidth
+    ? { fill: "none", stroke: patternColor, strokeWidth }
+    : { fill: patternColor }
+  return (
+    <>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${COVER_VIEW_BOX.width} ${COVER_VIEW_BOX.height}`}
+        preserveAspectRatio="none"
+      >
+        <Rect {...COVER_VIEW_BOX} fill={backgroundColor} />
+        <Path d={path} {...paint} />
+        <Rect width={7} height={COVER_VIEW_BOX.height} fill={SPINE_COLORS.shade} />
+        <Rect x={2} width={3} height={COVER_VIEW_BOX.height} fill={SPINE_COLORS.highlight} />
+      </Svg>
+      {width >= MIN_TITLED_WIDTH_PT && (
+        <Text
+          variant="title"
+          allowFontScaling={false}
+          numberOfLines={maxLineCount}
+          className="absolute"
+          style={{
+            left: TITLE_BOX.left * width,
+            top: TITLE_BOX.top * width,
+            width: TITLE_BOX.width * width,
+            color: titleColor,
+            fontSize,
+            lineHeight,
+          }}
+        >
+          {title}
+        </Text>
+      )}
+    </>
+  )
+}
+
+interface BookCoverProps {
+  cover: Cover
+  width: number
+  /** Set on a preset cover. */
+  title?: string
+}
+
+/** Decorative: the text beside it names the book. */
+export function BookCover({ cover, width, title = "" }: BookCoverProps): ReactNode {
+  return (
+    <View
+      aria-hidden
+      testID={cover.kind === "preset" ? `preset-cover-${cover.presetCoverId}` : "custom-cover"}
+      className="overflow-hidden"
+      style={{
+        width,
+        height: width * HEIGHT_RATIO,
+        borderRadius: width * RADIUS_RATIO,
+        boxShadow: COVER_SHADOW,
+      }}
+    >
+      {cover.kind === "preset" && (
+        <PresetArtwork presetCoverId={cover.presetCoverId} title={title} width={width} />
+      )}
+      {cover.kind === "stored" && <StoredImage path={cover.path} />}
+      {cover.kind === "temporary" && (
+        <Image
+          source={{ uri: cover.uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  )
+}

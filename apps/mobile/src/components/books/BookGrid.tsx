@@ -1,0 +1,85 @@
+import { FlashList } from "@shopify/flash-list"
+import type { ReactElement, ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable, useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Text } from "@/components/ui/Text"
+import { getBookCover } from "@/lib/books/bookForm"
+import type { ShelfBook } from "@/lib/books/repository"
+
+import { BookCover } from "./BookCover"
+
+const GAP_PT = 16
+const MIN_COLUMN_COUNT = 3
+const PREFERRED_COLUMN_WIDTH_PT = 150
+
+interface BookHandlers {
+  onOpen: (book: ShelfBook) => void
+  onShowMenu: (book: ShelfBook) => void
+}
+
+interface BookCellProps extends BookHandlers {
+  book: ShelfBook
+  coverWidth: number
+}
+
+function BookCell({ book, coverWidth, onOpen, onShowMenu }: BookCellProps): ReactNode {
+  const { t } = useTranslation()
+  const noteCount = t("common.noteCount", { count: book.noteCount })
+  return (
+    <Pressable
+      role="button"
+      aria-label={[book.title, book.author, noteCount].filter(Boolean).join(", ")}
+      accessibilityActions={[{ name: "longpress", label: t("common.moreOptions") }]}
+      onAccessibilityAction={() => onShowMenu(book)}
+      onPress={() => onOpen(book)}
+      onLongPress={() => onShowMenu(book)}
+      className="gap-2 px-2 pb-5 active:opacity-70"
+    >
+      <BookCover cover={getBookCover(book)} title={book.title} width={coverWidth} />
+      <View>
+        <Text variant="captionStrong" numberOfLines={2}>
+          {book.title}
+        </Text>
+        {book.author !== null && (
+          <Text
+            variant="caption"
+            color="muted-foreground"
+            numberOfLines={1}
+            className="text-[12px]"
+          >
+            {book.author}
+          </Text>
+        )}
+        <Text variant="caption" color="muted-foreground" className="text-[12px]">
+          {noteCount}
+        </Text>
+      </View>
+    </Pressable>
+  )
+}
+
+interface BookGridProps extends BookHandlers {
+  books: ShelfBook[]
+  header: ReactElement
+}
+
+export function BookGrid({ books, header, ...handlers }: BookGridProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const gridWidth = useWindowDimensions().width - insets.left - insets.right - GAP_PT
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / PREFERRED_COLUMN_WIDTH_PT))
+  const coverWidth = gridWidth / columnCount - GAP_PT
+  return (
+    <FlashList
+      data={books}
+      numColumns={columnCount}
+      keyExtractor={book => book.id}
+      renderItem={({ item }) => <BookCell book={item} coverWidth={coverWidth} {...handlers} />}
+      ListHeaderComponent={header}
+      // A book that moves to the front must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GAP_PT / 2 }}
+    />
+  )
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
+
+import { useNote } from "@/lib/notes/queries"
+
+import { NoteRow } from "./NoteRow"
+
+/** Lets the last row scroll clear of a toast. */
+const BOTTOM_PADDING_PT = 72
+
+function NoteListItem({ noteId }: { noteId: string }): ReactNode {
+  const navigation = useNavigation()
+  const note = useNote(noteId)
+  return (
+    note && <NoteRow note={note} onOpen={() => navigation.navigate("NoteEditor", { noteId })} />
+  )
+}
+
+interface NoteListProps {
+  noteIds: string[]
+  /** The list scrolls to this note. */
+  newNoteId?: string
+  header: ReactElement | null
+}
+
+export function NoteList({ noteIds, newNoteId, header }: NoteListProps): ReactNode {
+  const listRef = useRef<FlashListRef<string>>(null)
+  const [isLoaded, setIsLoaded] = useState(false)
+  const scrolledNoteIdRef = useRef<string>(undefined)
+
+  useEffect(() => {
+    if (!isLoaded || newNoteId === undefined || newNoteId === scrolledNoteIdRef.current) return
+    const index = noteIds.indexOf(newNoteId)
+    if (index < 0) return
+    scrolledNoteIdRef.current = newNoteId
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })
+  }, [isLoaded, newNoteId, noteIds])
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={noteIds}
+      keyExtractor={noteId => noteId}
+      renderItem={({ item }) => <NoteListItem noteId={item} />}
+      ListHeaderComponent={header}
+      onLoad={() => setIsLoaded(true)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: BOTTOM_PADDING_PT }}
+    />
+  )
+}

@@ -1,0 +1,106 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import type { BookSearchResult } from "@margent/shared"
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useEffect, useState } from "react"
+import { type Control, useForm, useFormState, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { deleteTemporaryFiles } from "@/lib/capture/preparePhoto"
+import { useLibraryMutation } from "@/lib/database/queries"
+import { askChoice } from "@/lib/feedback/dialog"
+import { useLibrary } from "@/lib/library/LibraryContext"
+import type { Database } from "@/services/services"
+
+import {
+  bookFormSchema,
+  type BookFormValues,
+  type Cover,
+  createEmptyFormValues,
+  getBookFormValues,
+} from "./bookForm"
+import { countBooks, getBook, saveBook } from "./repository"
+import { type CoverSource, useCoverLoader } from "./useCoverLoader"
+
+export interface BookForm {
+  control: Control<BookFormValues>
+  cover: Cover
+  isCoverLoading: boolean
+  isSaving: boolean
+  chooseCover: (cover: Cover) => void
+  loadCover: (source: CoverSource) => void
+  applySearchResult: (result: BookSearchResult) => void
+  submitForm: () => void
+}
+
+function getDefaultValues(database: Database, bookId: string): BookFormValues {
+  const book = getBook(database, bookId)
+  return book ? getBookFormValues(book) : createEmptyFormValues(countBooks(database))
+}
+
+function useDiscardPrompt(hasUnsavedChanges: boolean): void {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const choice = await askChoice({
+      title: t("books.form.discardQuestion"),
+      choices: [{ value: "discard", label: t("common.discard"), variant: "destructive" }],
+      cancelLabel: t("books.form.keepEditing"),
+    })
+    if (choice === "discard") navigation.dispatch(data.action)
+  })
+}
+
+/** The state of the Book Form. It leaves the screen after a successful save. */
+export function useBookForm(existingBookId?: string): BookForm {
+  const { database, files, createId } = useLibrary()
+  const navigation = useNavigation()
+  // The id is fixed before the first save, so a double tap writes one row.
+  const [bookId] = useState(() => existingBookId ?? createId())
+  const [defaultValues] = useState(() => getDefaultValues(database, bookId))
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues,
+    resolver: zodResolver(bookFormSchema),
+  })
+  const { isDirty } = useFormState({ control })
+  const cover = useWatch({ control, name: "cover" })
+
+  const setCover = (newCover: Cover): void => setValue("cover", newCover, { shouldDirty: true })
+  const coverLoader = useCoverLoader(setCover)
+  const save = useLibraryMutation((library, values: BookFormValues) =>
+    saveBook(library, bookId, values)
+  )
+
+  useDiscardPrompt(isDirty && !save.isSuccess)
+  useEffect(() => {
+    if (save.isSuccess) navigation.goBack()
+  }, [save.isSuccess, navigation])
+
+  const temporaryUri = cover.kind === "temporary" ? cover.uri : null
+  useEffect(() => {
+    if (temporaryUri !== null) return () => void deleteTemporaryFiles(files, [temporaryUri])
+  }, [temporaryUri, files])
+
+  function chooseCover(newCover: Cover): void {
+    coverLoader.cancelLoad()
+    setCover(newCover)
+  }
+
+  function applySearchResult({ title, author, externalId, coverUrl }: BookSearchResult): void {
+    const options = { shouldDirty: true, shouldValidate: true }
+    setValue("title", title, options)
+    setValue("externalId", externalId, options)
+    if (author !== null) setValue("author", author, options)
+    if (coverUrl !== null) coverLoader.loadCover({ url: coverUrl })
+  }
+
+  return {
+    control,
+    cover,
+    isCoverLoading: coverLoader.isLoading,
+    isSaving: save.isPending || save.isSuccess,
+    chooseCover,
+    loadCover: coverLoader.loadCover,
+    applySearchResult,
+    submitForm: handleSubmit(values => save.mutate(values)),
+  }
+}

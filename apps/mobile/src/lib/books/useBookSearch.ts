@@ -1,0 +1,39 @@
+import type { BookSearchResult } from "@margent/shared"
+import { useMutation } from "@tanstack/react-query"
+
+import { useLibrary } from "@/lib/library/LibraryContext"
+import { searchBooks } from "@/lib/server/client"
+import { ServerError } from "@/lib/server/serverError"
+
+type FailureStatus = "offline" | "noServer" | "failed"
+
+export interface BookSearch {
+  status: "idle" | "searching" | "found" | "noResults" | FailureStatus
+  results: BookSearchResult[]
+  startSearch: (title: string) => void
+  clearSearch: () => void
+}
+
+function getFailureStatus(error: Error): FailureStatus {
+  const reason = error instanceof ServerError ? error.reason : null
+  return reason === "offline" || reason === "noServer" ? reason : "failed"
+}
+
+/** A mutation and not a query, because only a tap may send the title. */
+export function useBookSearch(): BookSearch {
+  const library = useLibrary()
+  const search = useMutation({
+    networkMode: "always",
+    mutationFn: (title: string) => searchBooks(library, title),
+  })
+  const results = search.data ?? []
+
+  function getStatus(): BookSearch["status"] {
+    if (search.isIdle) return "idle"
+    if (search.isPending) return "searching"
+    if (search.isError) return getFailureStatus(search.error)
+    return results.length > 0 ? "found" : "noResults"
+  }
+
+  return { status: getStatus(), results, startSearch: search.mutate, clearSearch: search.reset }
+}
