@@ -10,39 +10,22 @@ import { Header } from "@/components/ui/Header"
 import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
 import { Text } from "@/components/ui/Text"
 import { TextField } from "@/components/ui/TextField"
-import { useLibraryMutation } from "@/lib/database/queries"
 import { useLibrary } from "@/lib/library/LibraryContext"
-import { saveServerUrl } from "@/lib/recognition/consentChanges"
-import { useConsentSetting } from "@/lib/recognition/useConsentSetting"
+import { useServerForm } from "@/lib/recognition/useServerForm"
 import { useConnectionTest } from "@/lib/server/queries"
-import { getDefaultServerUrl, getServerUrl } from "@/lib/server/serverUrl"
-import { useServerForm } from "@/lib/server/useServerForm"
+import { getDefaultServerUrl } from "@/lib/server/serverUrl"
 import { mergeClassNames } from "@/lib/theme/classNames"
-import type { RootScreenProps } from "@/navigation/routes"
 
-export function ServerScreen({ navigation }: RootScreenProps<"Server">): ReactNode {
+export function ServerScreen(): ReactNode {
   const { t } = useTranslation()
-  const library = useLibrary()
-  const defaultUrl = getDefaultServerUrl(library)
-  const { address, serverUrl, error, setAddress, submitForm } = useServerForm()
-  const { setConsent } = useConsentSetting()
-  const { mutate: saveUrl } = useLibraryMutation(saveServerUrl)
+  const defaultUrl = getDefaultServerUrl(useLibrary())
+  const { address, serverUrl, error, setAddress, submitForm, saveAddress } = useServerForm()
   const connectionTest = useConnectionTest()
   const isTestCurrent = connectionTest.variables === serverUrl
 
   function testAddress(): void {
     Keyboard.dismiss()
     submitForm(connectionTest.mutate)
-  }
-
-  async function askConsentAndLeave(): Promise<void> {
-    await setConsent(true)
-    if (navigation.isFocused()) navigation.goBack()
-  }
-
-  function saveAddress(url: string): void {
-    if (url === getServerUrl(library)) navigation.goBack()
-    else saveUrl(url, { onSuccess: askConsentAndLeave })
   }
 
   return (
@@ -85,11 +68,7 @@ export function ServerScreen({ navigation }: RootScreenProps<"Server">): ReactNo
           )}
         </ScrollView>
         <View className={mergeClassNames(READABLE_WIDTH_CLASSES, "px-4 py-3")}>
-          <Button
-            label={t("common.save")}
-            variant="primary"
-            onPress={() => submitForm(saveAddress)}
-          />
+          <Button label={t("common.save")} variant="primary" onPress={saveAddress} />
         </View>
       </KeyboardAvoidingView>
     </Screen>

@@ -24,8 +24,6 @@ export async function sendRequest(
   network: Network,
   { signal, ...request }: ServerRequest
 ): Promise<AxiosResponse<unknown>> {
-  if (!(await network.isConnected())) throw new ServerError("offline")
-
   // Android reports the timeout of axios as a network error, so this timer decides.
   const timeout = new AbortController()
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS)

@@ -10,7 +10,7 @@ export const recognition = {
     title: "No recognition server yet",
     message:
       "Margent needs a server to read the text in your photos. Add its address in Settings, or type your notes by hand.",
-    open: "Open Settings",
+    open: "Set up a server",
   },
   pendingNotes: {
     title_one: "Recognize {{count}} earlier note?",

@@ -12,7 +12,7 @@ export const recognition: ChineseCatalog<typeof english> = {
   noServer: {
     title: "尚未设置识别服务器",
     message: "Margent 需要通过服务器读取照片中的文字。请在“设置”中添加地址，或手动输入笔记。",
-    open: "打开设置",
+    open: "设置服务器",
   },
   pendingNotes: {
     title_other: "要识别之前的 {{count}} 条笔记吗？",

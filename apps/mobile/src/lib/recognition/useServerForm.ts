@@ -2,10 +2,13 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
+import { useLibraryMutation } from "@/lib/database/queries"
 import { askChoice } from "@/lib/feedback/dialog"
+import { useServerUrl } from "@/lib/server/queries"
+import { parseServerAddress } from "@/lib/server/serverAddress"
 
-import { useServerUrl } from "./queries"
-import { parseServerAddress } from "./serverAddress"
+import { saveServerUrl } from "./consentChanges"
+import { useConsentSetting } from "./useConsentSetting"
 
 export interface ServerForm {
   address: string
@@ -15,6 +18,8 @@ export interface ServerForm {
   setAddress(address: string): void
   /** Calls `onValid` with the base URL, or else sets `error`. */
   submitForm(onValid: (serverUrl: string) => void): void
+  /** Stores a valid address, asks for consent if it is new, and leaves the screen. */
+  saveAddress(): void
 }
 
 /** Holds the typed server address, and asks before the screen is left without saving it. */
@@ -22,6 +27,8 @@ export function useServerForm(): ServerForm {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const savedUrl = useServerUrl()
+  const { setConsent } = useConsentSetting()
+  const { mutate: saveUrl } = useLibraryMutation(saveServerUrl)
   const { control, setError, clearErrors } = useForm({ defaultValues: { address: savedUrl ?? "" } })
   const { field, fieldState } = useController({ control, name: "address" })
 
@@ -47,11 +54,24 @@ export function useServerForm(): ServerForm {
     else setError("address", { message: t(`settings.server.problem.${parsedAddress.problem}`) })
   }
 
+  async function askConsentAndLeave(): Promise<void> {
+    await setConsent(true)
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  function saveAddress(): void {
+    submitForm(url => {
+      if (url === savedUrl) navigation.goBack()
+      else saveUrl(url, { onSuccess: askConsentAndLeave })
+    })
+  }
+
   return {
     address: field.value,
     serverUrl,
     error: fieldState.error?.message,
     setAddress,
     submitForm,
+    saveAddress,
   }
 }
