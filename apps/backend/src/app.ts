@@ -69,6 +69,10 @@ export function createApp({
   app.register(recognitionRoutes, { recognizer, limits, threadCount: config.threadCount })
   app.register(bookRoutes, { bookCatalog })
 
+  app.addHook("onSend", async (_request, reply) => {
+    // A connection kept alive after its last response would hold up the shutdown.
+    if (!app.server.listening) reply.header("Connection", "close")
+  })
   app.addHook("onClose", () => recognizer.close())
   return app
 }

@@ -1,0 +1,87 @@
+import { describe, expect, it } from "vitest"
+
+import { createBlankImage, createForm, matchError, startTestApp } from "../test/testApp"
+
+const image = await createBlankImage().jpeg().toBuffer()
+
+async function encodeForm(fields) {
+  const message = new Response(createForm(fields))
+  return { headers: message.headers, bytes: Buffer.from(await message.arrayBuffer()) }
+}
+
+describe("multipart body", () => {
+  const sizeError = matchError(413, "upload_too_large", "upload exceeds the limit of 5000 bytes")
+
+  it("answers 413 to a Content-Length past the limit", async () => {
+    const { post } = await startTestApp({ environment: { MAX_UPLOAD_BYTES: "5000" } })
+
+    expect(await post("detect", { image: Buffer.alloc(3_000_000) })).toMatchObject(sizeError)
+  })
+
+  it("answers 413 when the files of a chunked upload add up to more than the limit", async () => {
+    const { post } = await startTestApp({ environment: { MAX_UPLOAD_BYTES: "5000" } })
+    const form = createForm({ image: Buffer.alloc(3000), mask: Buffer.alloc(3000) })
+    const { headers, body } = new Response(form)
+
+    expect(await post("excerpt", {}, { headers, body, duplex: "half" })).toMatchObject(sizeError)
+  })
+
+  it("answers 413 past the part limit", async () => {
+    const { post } = await startTestApp()
+    const entries = Array.from({ length: 8 }, (_, index) => [`field${index}`, "value"])
+
+    expect(await post("detect", { image, ...Object.fromEntries(entries) })).toMatchObject(
+      matchError(413, "too_many_parts", "upload exceeds the limit of 8 parts")
+    )
+  })
+
+  it("answers 400 to a repeated field", async () => {
+    const { post } = await startTestApp()
+    const body = createForm({ image })
+    body.append("image", new Blob([image]))
+
+    expect(await post("detect", {}, { body })).toMatchObject(
+      matchError(400, "invalid_request", "image must be given exactly once")
+    )
+  })
+
+  it("answers 400 to a body without its closing boundary", async () => {
+    const { post } = await startTestApp()
+    const { headers, bytes } = await encodeForm({ image })
+
+    expect(await post("detect", {}, { headers, body: bytes.subarray(0, -60) })).toMatchObject(
+      matchError(400, "invalid_request", expect.stringContaining("malformed or truncated"))
+    )
+  })
+
+  it("answers 400 to a Content-Type without a boundary", async () => {
+    const { post } = await startTestApp()
+    const headers = { "Content-Type": "multipart/form-data" }
+
+    expect(await post("detect", { image }, { headers })).toMatchObject(
+      matchError(400, "invalid_request", expect.stringContaining("Boundary not found"))
+    )
+  })
+
+  it.each([
+    ["JSON", { headers: { "Content-Type": "application/json" }, body: "{}" }],
+    ["a bare image", { headers: { "Content-Type": "image/jpeg" }, body: image }],
+    ["no body", { body: null }],
+  ])("answers 415 to %s", async (_name, options) => {
+    const { post } = await startTestApp()
+
+    expect(await post("detect", {}, options)).toMatchObject(
+      matchError(415, "unsupported_media_type", "Content-Type must be multipart/form-data")
+    )
+  })
+
+  it("answers 503 to an upload that stalls, so that the app retries it", async () => {
+    const { post } = await startTestApp({ environment: { MAX_REQUEST_TIME_MS: "100" } })
+    const { headers, bytes } = await encodeForm({ image })
+    const body = new ReadableStream({ start: stream => stream.enqueue(bytes.subarray(0, 200)) })
+
+    expect(await post("detect", {}, { headers, body, duplex: "half" })).toMatchObject(
+      matchError(503, "timeout", "request exceeds the time limit of 100 ms")
+    )
+  })
+})
