@@ -6,6 +6,7 @@ export interface StoredFile {
 
 export interface FileReader {
   byteCount: number
+  /** Reads share one file position, so await each before the next. */
   readBytes(offset: number, length: number): Promise<Uint8Array>
   close(): void
 }

@@ -13,7 +13,7 @@ export type Database = BaseSQLiteDatabase<"sync", unknown>
 
 /** All that the app needs from a device. The entry point passes an implementation to `App`. */
 export interface Services {
-  /** Opens the one connection, without migrating it. Throws if the file cannot be opened. */
+  /** Returns the same connection on each call, not migrated. Throws if the file cannot be opened. */
   openDatabase(): Database
   /** Returns a random nanoid. */
   createId(): string

@@ -19,7 +19,7 @@ export class VaultAccessError extends Error {
 export interface VaultAccess {
   /** False where the native modules are absent, as in Expo Go. */
   isAvailable(): boolean
-  /** Returns null if the picker is canceled. */
+  /** Returns null if canceled. Rejects with VaultAccessError if lasting access is not granted. */
   pickFile(): Promise<PickedVaultFile | null>
   getFileInfo(bookmark: string): Promise<VaultFileInfo>
   readBytes(bookmark: string, offset: number, length: number): Promise<Uint8Array>

@@ -1,0 +1,54 @@
+import { drizzle } from "drizzle-orm/expo-sqlite/driver"
+import {
+  openDatabaseSync,
+  type SQLiteBindParams,
+  type SQLiteDatabase,
+  type SQLiteExecuteSyncResult,
+  type SQLiteStatement,
+} from "expo-sqlite"
+
+import type { Database } from "../services"
+
+const DATABASE_NAME = "margent.db"
+
+type StatementResult = Pick<
+  SQLiteExecuteSyncResult<unknown>,
+  "changes" | "lastInsertRowId" | "getAllSync" | "getFirstSync"
+>
+
+function executeAndFinalize(
+  statement: SQLiteStatement,
+  method: "executeSync" | "executeForRawResultSync",
+  parameters: SQLiteBindParams
+): StatementResult {
+  try {
+    const result: StatementResult = statement[method]<object>(parameters)
+    const rows = result.getAllSync()
+    const { changes, lastInsertRowId } = result
+    return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] }
+  } finally {
+    statement.finalizeSync()
+  }
+}
+
+/**
+ * Returns the part of `connection` that Drizzle calls. Drizzle finalizes no statement and
+ * expo-sqlite retains each one, so on the connection itself every query would leak memory, and an
+ * unfinished cursor would keep its transaction open.
+ */
+function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
+  const prepareSync = (source: string) => ({
+    executeSync: (parameters: SQLiteBindParams) =>
+      executeAndFinalize(connection.prepareSync(source), "executeSync", parameters),
+    executeForRawResultSync: (parameters: SQLiteBindParams) =>
+      executeAndFinalize(connection.prepareSync(source), "executeForRawResultSync", parameters),
+  })
+  return { prepareSync } as SQLiteDatabase
+}
+
+export function openDeviceDatabase(): Database {
+  const connection = openDatabaseSync(DATABASE_NAME)
+  // Drafts are written on each keystroke. In this mode a commit does not wait for fsync.
+  connection.execSync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL")
+  return drizzle(createFinalizingClient(connection))
+}

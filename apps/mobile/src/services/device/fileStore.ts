@@ -1,0 +1,104 @@
+import { randomUUID } from "expo-crypto"
+import { Directory, File, FileMode, Paths } from "expo-file-system"
+
+import type { FileReader, FileStore } from "../fileStore"
+
+const TEMPORARY_DIRECTORY_NAME = "temporary"
+
+/** `uri` is a file URI or an Android document URI. */
+export function openFileReader(uri: string): FileReader {
+  const handle = new File(uri).open(FileMode.ReadOnly)
+  const byteCount = handle.size
+  if (byteCount === null) {
+    handle.close()
+    throw new Error(`file ${uri} is not seekable`)
+  }
+  return {
+    byteCount,
+    async readBytes(offset, length) {
+      handle.offset = offset
+      return handle.readBytes(length)
+    },
+    close: () => handle.close(),
+  }
+}
+
+function getStoredFile(path: string): File {
+  return new File(Paths.document, path)
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete()
+}
+
+export function createFileStore(): FileStore {
+  let isFirstAllocation = true
+
+  /** Each file gets its own directory, because a shared file must keep its name. */
+  function allocateTemporaryFile(fileName: string): File {
+    const rootDirectory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)
+    // Removes the exports and backups of earlier launches.
+    if (isFirstAllocation) deleteIfPresent(rootDirectory)
+    isFirstAllocation = false
+    const directory = new Directory(rootDirectory, randomUUID())
+    directory.create({ intermediates: true })
+    return new File(directory, fileName)
+  }
+
+  return {
+    getUri: path => getStoredFile(path).uri,
+    hasFile: path => getStoredFile(path).exists,
+    async storeFile(sourceUri, path) {
+      const destination = getStoredFile(path)
+      destination.parentDirectory.create({ intermediates: true, idempotent: true })
+      // An interrupted copy must leave no partial file at `path`.
+      const copy = allocateTemporaryFile("copy")
+      const copyDirectory = copy.parentDirectory
+      try {
+        await new File(sourceUri).copy(copy)
+        await copy.move(destination, { overwrite: true })
+      } finally {
+        deleteIfPresent(copyDirectory)
+      }
+    },
+    deleteFile: async path => deleteIfPresent(getStoredFile(path)),
+    async listFiles(directoryPath) {
+      const directory = new Directory(Paths.document, directoryPath)
+      if (!directory.exists) return []
+      return directory
+        .list()
+        .filter(entry => entry instanceof File)
+        .map(file => ({
+          path: `${directoryPath}/${file.name}`,
+          // Each of these is a blocking native call, which most callers need for few files.
+          get byteCount() {
+            return file.size
+          },
+          get modifiedAtMs() {
+            return file.lastModified ?? Date.now()
+          },
+        }))
+    },
+    async downloadFile(url, signal) {
+      const file = await File.downloadFileAsync(url, allocateTemporaryFile("download"), { signal })
+      return file.uri
+    },
+    openReader: async uri => openFileReader(uri),
+    async createTemporaryFile(fileName) {
+      const file = allocateTemporaryFile(fileName)
+      // iOS opens only a file that exists.
+      file.create()
+      const handle = file.open(FileMode.WriteOnly)
+      return {
+        writeBytes: bytes => handle.writeBytes(bytes),
+        async close() {
+          handle.close()
+          return file.uri
+        },
+      }
+    },
+    async deleteTemporaryFile(uri) {
+      if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri))
+    },
+  }
+}

@@ -1,0 +1,93 @@
+import { ImageManipulator } from "expo-image-manipulator"
+import { Platform } from "react-native"
+import { captureRef, releaseCapture } from "react-native-view-shot"
+import { beforeEach, expect, it, vi } from "vitest"
+
+import { imageProcessor } from "./imageProcessor"
+
+vi.mock("react-native", () => ({ Platform: {}, PixelRatio: { get: () => 3 } }))
+vi.mock("react-native-view-shot", () => ({ captureRef: vi.fn(), releaseCapture: vi.fn() }))
+vi.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: vi.fn() },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+}))
+
+const SIZE = { width: 1500, height: 2000 }
+const view = {}
+let image
+let context
+
+beforeEach(() => {
+  vi.clearAllMocks()
+  image = {
+    saveAsync: vi.fn(async ({ format }) => ({ uri: `file:///cache/result.${format}`, ...SIZE })),
+    release: vi.fn(),
+  }
+  context = {
+    rotate: vi.fn(() => context),
+    resize: vi.fn(() => context),
+    renderAsync: vi.fn(async () => image),
+    release: vi.fn(),
+  }
+  ImageManipulator.manipulate.mockReturnValue(context)
+  captureRef.mockResolvedValue("/tmp/capture.png")
+})
+
+it("encodes a photo as JPEG", async () => {
+  const result = await imageProcessor.encodeJpeg("file:///photo.heic", 2000)
+
+  expect(result).toEqual({ uri: "file:///cache/result.jpeg", ...SIZE })
+})
+
+it("limits both edges while decoding", async () => {
+  await imageProcessor.encodeJpeg("file:///photo.heic", 2000)
+
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///photo.heic", {
+    maxWidth: 2000,
+    maxHeight: 2000,
+  })
+})
+
+it("releases the bitmap when saving fails", async () => {
+  image.saveAsync.mockRejectedValue(new Error("ENOSPC"))
+
+  await expect(imageProcessor.encodeJpeg("file:///photo.jpg", 2000)).rejects.toThrow("ENOSPC")
+  expect(image.release).toHaveBeenCalledOnce()
+  expect(context.release).toHaveBeenCalledOnce()
+})
+
+it("converts quarter turns to degrees", async () => {
+  await imageProcessor.rotateImage("file:///photo.jpg", 3)
+
+  expect(context.rotate).toHaveBeenCalledWith(270)
+})
+
+it.each([
+  ["ios", { width: 500, height: 667 }],
+  ["android", SIZE],
+])("captures a view in the unit of %s", async (platform, expectedSize) => {
+  Platform.OS = platform
+
+  await imageProcessor.captureView(view, SIZE)
+
+  expect(captureRef).toHaveBeenCalledWith(view, { format: "png", ...expectedSize })
+})
+
+it.each(["/tmp/capture.png", "file:///tmp/capture.png"])(
+  "resizes capture %s to the exact size",
+  async capture => {
+    captureRef.mockResolvedValue(capture)
+
+    await imageProcessor.captureView(view, SIZE)
+
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///tmp/capture.png")
+    expect(context.resize).toHaveBeenCalledWith(SIZE)
+  }
+)
+
+it("deletes the capture when resizing fails", async () => {
+  context.renderAsync.mockRejectedValue(new Error("corrupt image"))
+
+  await expect(imageProcessor.captureView(view, SIZE)).rejects.toThrow("corrupt image")
+  expect(releaseCapture).toHaveBeenCalledWith("/tmp/capture.png")
+})

@@ -1,0 +1,84 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker"
+import { beforeEach, expect, it, vi } from "vitest"
+
+import { photoPicker } from "./photoPicker"
+
+vi.mock("expo-image-picker", () => ({
+  getPendingResultAsync: vi.fn(),
+  launchCameraAsync: vi.fn(),
+  launchImageLibraryAsync: vi.fn(),
+  requestCameraPermissionsAsync: vi.fn(),
+}))
+
+const CANCELED_RESULT = { canceled: true, assets: null }
+
+function createResult(...uris) {
+  return { canceled: false, assets: uris.map(uri => ({ uri })) }
+}
+
+beforeEach(() => {
+  vi.clearAllMocks()
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
+  launchCameraAsync.mockResolvedValue(CANCELED_RESULT)
+  launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT)
+})
+
+it("returns the captured photo", async () => {
+  launchCameraAsync.mockResolvedValue(createResult("file:///1.jpg"))
+
+  expect(await photoPicker.takePhoto()).toEqual({ status: "captured", uri: "file:///1.jpg" })
+})
+
+it("reports a canceled camera", async () => {
+  expect(await photoPicker.takePhoto()).toEqual({ status: "canceled" })
+})
+
+it("does not open the camera without permission", async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
+
+  expect(await photoPicker.takePhoto()).toEqual({ status: "denied" })
+  expect(launchCameraAsync).not.toHaveBeenCalled()
+})
+
+it("requests an ordered selection of up to maxCount photos", async () => {
+  await photoPicker.pickPhotos(50)
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: "images",
+    allowsMultipleSelection: true,
+    selectionLimit: 50,
+    orderedSelection: true,
+  })
+})
+
+it("returns no photos for a canceled library picker", async () => {
+  expect(await photoPicker.pickPhotos(1)).toEqual([])
+})
+
+it("opens no picker for a maxCount of 0", async () => {
+  await photoPicker.pickPhotos(0)
+
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled()
+})
+
+it("applies maxCount when the picker ignores it", async () => {
+  launchImageLibraryAsync.mockResolvedValue(createResult("file:///1", "file:///2", "file:///3"))
+
+  expect(await photoPicker.pickPhotos(2)).toEqual(["file:///1", "file:///2"])
+})
+
+it.each([
+  ["a photo", createResult("file:///1.jpg"), ["file:///1.jpg"]],
+  ["a cancellation", CANCELED_RESULT, []],
+  ["an error", { code: "ERR_FAILED", message: "failed" }, []],
+  ["nothing", null, []],
+])("converts a pending result that holds %s", async (_description, result, expectedUris) => {
+  getPendingResultAsync.mockResolvedValue(result)
+
+  expect(await photoPicker.getPendingPhotos()).toEqual(expectedUris)
+})

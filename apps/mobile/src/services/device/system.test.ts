@@ -1,0 +1,42 @@
+import { notificationAsync, selectionAsync } from "expo-haptics"
+import { preventAutoHideAsync } from "expo-splash-screen"
+import { expect, it, vi } from "vitest"
+
+import { createSystem } from "./system"
+
+vi.mock("expo-haptics", () => ({
+  NotificationFeedbackType: { Success: "success", Error: "error" },
+  notificationAsync: vi.fn(async () => {}),
+  selectionAsync: vi.fn(async () => {}),
+}))
+vi.mock("expo-linking", () => ({ openSettings: vi.fn() }))
+vi.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "zh-Hans-CN" }, { languageTag: "en-US" }],
+}))
+vi.mock("expo-splash-screen", () => ({ hide: vi.fn(), preventAutoHideAsync: vi.fn() }))
+
+it("keeps the splash screen visible", () => {
+  createSystem()
+
+  expect(preventAutoHideAsync).toHaveBeenCalled()
+})
+
+it("returns the language tags in order of preference", () => {
+  expect(createSystem().getLanguageTags()).toEqual(["zh-Hans-CN", "en-US"])
+})
+
+it.each(["success", "error"])("plays the %s haptic", kind => {
+  createSystem().playHaptic(kind)
+
+  expect(notificationAsync).toHaveBeenLastCalledWith(kind)
+})
+
+it("only logs a haptic that fails", async () => {
+  const error = new Error("no vibrator")
+  const warn = vi.spyOn(console, "warn").mockImplementationOnce(() => {})
+  selectionAsync.mockRejectedValueOnce(error)
+
+  createSystem().playHaptic("selection")
+
+  await vi.waitFor(() => expect(warn).toHaveBeenCalledWith(error))
+})

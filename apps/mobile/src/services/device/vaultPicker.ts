@@ -1,0 +1,27 @@
+import { VaultAccessError } from "../vaultAccess"
+
+export interface PickedDocument {
+  displayName: string
+  uri: string
+  /** Base64. */
+  bookmark: string
+}
+
+/** Picks the original file and requests lasting access. Returns null if the picker is canceled. */
+export async function pickDocumentInPlace(): Promise<PickedDocument | null> {
+  // Loaded on demand, because importing it throws in Expo Go.
+  const { errorCodes, isErrorWithCode, pick, releaseSecureAccess } =
+    await import("@react-native-documents/picker")
+  try {
+    const [document] = await pick({ mode: "open", requestLongTermAccess: true })
+    await releaseSecureAccess([document.uri])
+    // On Android this is also the result for a read-only file, which gives no write grant.
+    if (document.bookmarkStatus !== "success") {
+      throw new VaultAccessError(`lasting access was not granted: ${document.bookmarkError}`)
+    }
+    return { displayName: document.name ?? "", uri: document.uri, bookmark: document.bookmark }
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null
+    throw error
+  }
+}
