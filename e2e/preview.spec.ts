@@ -47,6 +47,17 @@ test("preview: encodes a rotated photo upright within the size limit", async ({ 
   expect(image).toMatchObject({ width: 1500, height: 2000 })
 })
 
+test("preview: starts in a second tab only after the first has closed", async ({ app, page }) => {
+  await app.open()
+  const secondPage = await page.context().newPage()
+
+  await secondPage.goto(page.url())
+  await expect(secondPage.getByText("open in another tab")).toBeVisible()
+  await page.close()
+
+  await expect(secondPage.getByRole("tablist")).toBeVisible()
+})
+
 test.describe("on a desktop", () => {
   test.use({ viewport: { width: 1280, height: 960 }, isMobile: false, hasTouch: false })
 

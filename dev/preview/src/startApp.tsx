@@ -5,6 +5,7 @@ import { App } from "@/App"
 
 import { type Automation, createAutomation } from "./automation"
 import { createPreviewDevice, type PreviewDevice } from "./device/previewDevice"
+import { acquireStorageLock } from "./device/storageLock"
 
 declare global {
   interface Window {
@@ -25,6 +26,7 @@ export async function startApp(): Promise<void> {
 
   const serverUrl =
     new URLSearchParams(location.search).get("server") ?? process.env.EXPO_PUBLIC_SERVER_URL
+  await acquireStorageLock()
   const device = await createPreviewDevice(serverUrl || null)
 
   function renderApp(): void {

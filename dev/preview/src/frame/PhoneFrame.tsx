@@ -43,7 +43,7 @@ export function PhoneFrame(): ReactNode {
           <h1>
             <mark>Margent</mark> preview
           </h1>
-          <p>The phone app on a simulated device. Its data stays in this browser.</p>
+          <p>The phone app on a simulated device. This browser stores its library.</p>
         </header>
         {device && <SwitchSection store={device.switches} />}
         {serverUrl && <BackendSection serverUrl={serverUrl} switches={device.switches} />}
