@@ -18,11 +18,10 @@ type StatementResult = Pick<
 
 function executeAndFinalize(
   statement: SQLiteStatement,
-  method: "executeSync" | "executeForRawResultSync",
-  parameters: SQLiteBindParams
+  execute: (statement: SQLiteStatement) => StatementResult
 ): StatementResult {
   try {
-    const result: StatementResult = statement[method]<object>(parameters)
+    const result = execute(statement)
     const rows = result.getAllSync()
     const { changes, lastInsertRowId } = result
     return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] }
@@ -39,9 +38,13 @@ function executeAndFinalize(
 function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
   const prepareSync = (source: string) => ({
     executeSync: (parameters: SQLiteBindParams) =>
-      executeAndFinalize(connection.prepareSync(source), "executeSync", parameters),
+      executeAndFinalize(connection.prepareSync(source), statement =>
+        statement.executeSync(parameters)
+      ),
     executeForRawResultSync: (parameters: SQLiteBindParams) =>
-      executeAndFinalize(connection.prepareSync(source), "executeForRawResultSync", parameters),
+      executeAndFinalize(connection.prepareSync(source), statement =>
+        statement.executeForRawResultSync(parameters)
+      ),
   })
   return { prepareSync } as SQLiteDatabase
 }
