@@ -51,7 +51,13 @@ export function RecognitionSection(): ReactNode {
         subtitle={t(
           hasConsent ? "settings.recognition.consentOn" : "settings.recognition.consentOff"
         )}
-        trailing={<Switch label={consentLabel} value={hasConsent} onChange={setConsent} />}
+        trailing={
+          <Switch
+            label={consentLabel}
+            value={hasConsent}
+            onChange={isOn => void setConsent(isOn)}
+          />
+        }
       />
       {hasConsent && <PendingNotesRow onPress={offerPendingNotes} />}
       <Row title={languageLabel}>

@@ -11,6 +11,7 @@ import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, UNANSWERED_REASONS }
 
 const IS_QUEUED = eq(recognitionJobs.status, "queued")
 const IS_RUNNING = eq(recognitionJobs.status, "running")
+const ID_COLUMN = { id: recognitionJobs.id }
 const QUEUE_ORDER = [recognitionJobs.nextRunAt, sql`rowid`]
 
 function getTimestampAfter(delayMs: number): string {
@@ -24,7 +25,7 @@ export function updateJob(
   changes: Partial<RecognitionJob>
 ): boolean {
   const update = database.update(recognitionJobs).set(changes).where(eq(recognitionJobs.id, jobId))
-  return update.returning().all().length > 0
+  return update.returning(ID_COLUMN).all().length > 0
 }
 
 /** Marks the next due job as running and returns it, or null if none is due. */
@@ -47,17 +48,9 @@ export function claimNextJob(database: Database): RecognitionJob | null {
   return job
 }
 
-/**
- * Queues every running job outside `activeJobIds` again without counting an attempt, and returns
- * their count. Such a job was interrupted by a kill or by the loss of the network.
- */
-export function releaseInterruptedJobs(database: Database, activeJobIds: string[]): number {
-  return database
-    .update(recognitionJobs)
-    .set({ status: "queued" })
-    .where(and(IS_RUNNING, notInArray(recognitionJobs.id, activeJobIds)))
-    .returning()
-    .all().length
+/** Queues a job again, without counting an attempt, after a kill or the loss of the network. */
+export function releaseJob(database: Database, jobId: string): void {
+  updateJob(database, jobId, { status: "queued" })
 }
 
 /** Schedules the job's next retry, or fails it with its block. */
@@ -89,14 +82,14 @@ export function getNextRunDelayMs(database: Database): number | null {
 }
 
 export function listRunningJobIds(database: Database): string[] {
-  const jobs = database.select().from(recognitionJobs).where(IS_RUNNING).all()
+  const jobs = database.select(ID_COLUMN).from(recognitionJobs).where(IS_RUNNING).all()
   return jobs.map(job => job.id)
 }
 
 /** Returns the running jobs and the first queued one. The queue has work when these change. */
 export function listLeadingJobIds(database: Database): string[] {
   const queuedJobs = database
-    .select()
+    .select(ID_COLUMN)
     .from(recognitionJobs)
     .where(IS_QUEUED)
     .orderBy(...QUEUE_ORDER)

@@ -11,7 +11,7 @@ import {
   getNextRunDelayMs,
   listRunningJobIds,
   listUnansweredJobs,
-  releaseInterruptedJobs,
+  releaseJob,
   requeueUnansweredJobs,
 } from "./jobTransitions"
 import { runJob } from "./runJob"
@@ -98,13 +98,16 @@ export class RecognitionQueue {
 
     // An app update can change the build's server, which ends the consent without a write.
     const canceledCount = hasConsent(this.library) ? 0 : database.transaction(cancelAllJobs)
-    const releasedCount = releaseInterruptedJobs(database, [...this.activeJobs.keys()])
-    this.abortJobsExcept(isConnected ? listRunningJobIds(database) : [])
-    const startedCount = isConnected ? this.startDueJobs() : 0
 
+    const runningJobIds = listRunningJobIds(database)
+    this.abortJobsExcept(isConnected ? runningJobIds : [])
+    const interruptedJobIds = runningJobIds.filter(jobId => !this.activeJobs.has(jobId))
+    for (const jobId of interruptedJobIds) releaseJob(database, jobId)
+
+    const startedCount = isConnected ? this.startDueJobs() : 0
     const canStartJob = isConnected && this.activeJobs.size < MAX_ACTIVE_JOBS
     this.scheduleWake(canStartJob ? getNextRunDelayMs(database) : null)
-    if (canceledCount + releasedCount + startedCount > 0) this.notifyListeners()
+    if (canceledCount + interruptedJobIds.length + startedCount > 0) this.notifyListeners()
   }
 
   private abortJobsExcept(jobIds: string[]): void {

@@ -94,8 +94,8 @@ function getFailureReason(error: unknown): FailureReason | null {
 }
 
 /**
- * Tries a claimed job once and stores the outcome. An interrupted job stays `running` for
- * `releaseInterruptedJobs`. Rejects only if the failure cannot be stored either.
+ * Tries a claimed job once and stores the outcome. An interrupted job stays `running` until the
+ * queue releases it. Rejects only if the failure cannot be stored either.
  */
 export async function runJob(
   library: Library,

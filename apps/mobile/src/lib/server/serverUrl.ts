@@ -1,3 +1,4 @@
+import type { Settings } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { getSettings } from "@/lib/settings/repository"
 
@@ -9,12 +10,16 @@ export function getDefaultServerUrl({ defaultServerUrl }: Library): string | nul
   return address.isValid ? address.url : null
 }
 
-export function getServerUrl(library: Library): string | null {
-  return getSettings(library.database).serverUrl ?? getDefaultServerUrl(library)
+export function getServerUrl(
+  library: Library,
+  settings: Settings = getSettings(library.database)
+): string | null {
+  return settings.serverUrl ?? getDefaultServerUrl(library)
 }
 
 /** Returns the current server if the reader has agreed to send photos to it, or else null. */
 export function getConsentedServerUrl(library: Library): string | null {
-  const { consentGiven, consentServerUrl } = getSettings(library.database)
-  return consentGiven && consentServerUrl === getServerUrl(library) ? consentServerUrl : null
+  const settings = getSettings(library.database)
+  const serverUrl = getServerUrl(library, settings)
+  return settings.consentGiven && settings.consentServerUrl === serverUrl ? serverUrl : null
 }
