@@ -1,12 +1,13 @@
 // Starts the backend, Expo for a phone and the browser preview. Arguments go to the backend.
-// HOST=127.0.0.1 keeps all three off the LAN.
+// HOST=127.0.0.1 keeps all three off the LAN; REACT_NATIVE_PACKAGER_HOSTNAME sets the LAN address.
 import { createRequire } from "node:module"
+import { networkInterfaces } from "node:os"
 import { fileURLToPath } from "node:url"
 
 import { exitWithError } from "@margent/backend/server"
-import { lanNetwork } from "lan-network"
 import { renderUnicodeCompact } from "uqr"
 
+import { findLanAddress } from "./launcher/lanAddress"
 import { assertPortIsFree } from "./launcher/ports"
 import { type NodeCommand, runProcessGroup } from "./launcher/processGroup"
 import { waitForBundle, waitForResponse } from "./launcher/readiness"
@@ -22,10 +23,10 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli")
 const isLoopbackOnly = process.env.HOST === LOOPBACK_ADDRESS
 const listenAddress = isLoopbackOnly ? LOOPBACK_ADDRESS : "0.0.0.0"
 
-/** Returns this computer's address as a phone sees it, found the way Expo finds it. */
-async function getLanAddress(): Promise<string> {
+function getLanAddress(): string {
   if (isLoopbackOnly) return LOOPBACK_ADDRESS
-  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork({ noDhcp: true })).address
+  const chosenAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME
+  return chosenAddress ?? findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS
 }
 
 function getDirectory(relativePath: string): string {
@@ -51,7 +52,10 @@ function createCommands(lanAddress: string): NodeCommand[] {
       name: "phone",
       directory: getDirectory("../apps/mobile"),
       nodeArguments: [EXPO_CLI_PATH, "start", "--go", phoneHostFlag, `--port=${PHONE_PORT}`],
-      environment: getExpoEnvironment(`http://${lanAddress}:${BACKEND_PORT}`),
+      environment: {
+        ...getExpoEnvironment(`http://${lanAddress}:${BACKEND_PORT}`),
+        REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+      },
     },
     {
       name: "preview",
@@ -84,7 +88,7 @@ async function main(): Promise<void> {
   for (const port of [BACKEND_PORT, PHONE_PORT, PREVIEW_PORT]) {
     await assertPortIsFree(port, [LOOPBACK_ADDRESS, listenAddress])
   }
-  const lanAddress = await getLanAddress()
+  const lanAddress = getLanAddress()
 
   const controller = new AbortController()
   const { signal } = controller
