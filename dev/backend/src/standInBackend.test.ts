@@ -91,6 +91,14 @@ describe("stand-in backend", () => {
     expect((await pendingResponse).status).toBe(503)
   })
 
+  it("reports its behavior over HTTP, even while it refuses", async () => {
+    backend.setBehavior({ kind: "refuse" })
+
+    const response = await fetch(`${backend.url}/stand-in/behavior`)
+
+    expect(await response.json()).toEqual({ kind: "refuse" })
+  })
+
   it("takes a behavior over HTTP", async () => {
     const body = JSON.stringify({ kind: "error", statusCode: 502 })
 

@@ -44,7 +44,7 @@ export function createStandInApp(
   onRequest?: (request: RecordedRequest) => void
 ): StandInControls & { app: FastifyInstance } {
   const responses = { ...DEFAULT_RESPONSES }
-  const { setBehavior, applyBehavior } = createBehaviorController()
+  const { getBehavior, setBehavior, applyBehavior } = createBehaviorController()
   // A phone and the preview reach the stand-in under different addresses.
   let latestOrigin = ""
 
@@ -63,7 +63,7 @@ export function createStandInApp(
   }
 
   const app = createDevApp({ recognizer, bookCatalog, config })
-  app.register(standInRoutes, { setBehavior })
+  app.register(standInRoutes, { getBehavior, setBehavior })
   app.addHook("preClose", async () => setBehavior({ kind: "refuse" }))
   app.addHook<{ Body?: UploadFields; Querystring: Record<string, string> }>(
     "preHandler",

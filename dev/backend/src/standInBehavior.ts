@@ -15,6 +15,8 @@ export const behaviorSchema = z.discriminatedUnion("kind", [
 export type StandInBehavior = z.infer<typeof behaviorSchema>
 
 export interface BehaviorController {
+  /** Returns the behavior of the endpoints that have none of their own. */
+  getBehavior(): StandInBehavior
   /**
    * Sets the behavior of the endpoint at `path`, or of every endpoint.
    * Requests that are being delayed there continue with the new behavior at once.
@@ -60,5 +62,5 @@ export function createBehaviorController(): BehaviorController {
     }
   }
 
-  return { setBehavior, applyBehavior }
+  return { getBehavior: () => defaultBehavior, setBehavior, applyBehavior }
 }

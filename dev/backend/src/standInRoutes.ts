@@ -16,12 +16,14 @@ const COVER_SVG = `
 const behaviorRequestSchema = behaviorSchema.and(z.object({ path: z.string().optional() }))
 
 /** The endpoints that only the stand-in has. Its behavior does not apply to them. */
-export const standInRoutes: FastifyPluginAsync<Pick<BehaviorController, "setBehavior">> = async (
+export const standInRoutes: FastifyPluginAsync<Omit<BehaviorController, "applyBehavior">> = async (
   app,
-  { setBehavior }
+  { getBehavior, setBehavior }
 ) => {
   // Every body is JSON, so `curl -d` works without a Content-Type header.
   app.addContentTypeParser("*", { parseAs: "string" }, app.getDefaultJsonParser("error", "error"))
+
+  app.get("/stand-in/behavior", async () => getBehavior())
 
   app.put<{ Body: z.infer<typeof behaviorRequestSchema> }>(
     "/stand-in/behavior",
