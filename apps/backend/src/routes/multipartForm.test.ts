@@ -1,13 +1,10 @@
+import fc from "fast-check"
 import { describe, expect, it } from "vitest"
 
-import { createBlankImage, createForm, matchError, startTestApp } from "../test/testApp"
+import { mutateBytes } from "../test/mutateBytes"
+import { createBlankImage, createForm, encodeForm, matchError, startTestApp } from "../test/testApp"
 
 const image = await createBlankImage().jpeg().toBuffer()
-
-async function encodeForm(fields) {
-  const message = new Response(createForm(fields))
-  return { headers: message.headers, bytes: Buffer.from(await message.arrayBuffer()) }
-}
 
 describe("multipart body", () => {
   const sizeError = matchError(413, "upload_too_large", "upload exceeds the limit of 5000 bytes")
@@ -73,6 +70,18 @@ describe("multipart body", () => {
     expect(await post("detect", {}, options)).toMatchObject(
       matchError(415, "unsupported_media_type", "Content-Type must be multipart/form-data")
     )
+  })
+
+  it("answers no 5xx to a mutated body", async () => {
+    const { post } = await startTestApp()
+    const smallImage = await createBlankImage(8, 8).png().toBuffer()
+    const { headers, bytes } = await encodeForm({ image: smallImage, lang: "en", mask: smallImage })
+
+    const property = fc.asyncProperty(mutateBytes(bytes), async body => {
+      expect((await post("excerpt", {}, { headers, body })).status).toBeLessThan(500)
+    })
+
+    await fc.assert(property, { numRuns: 500, endOnFailure: true })
   })
 
   it("answers 503 to an upload that stalls, so that the app retries it", async () => {

@@ -51,6 +51,11 @@ export function createForm(fields) {
   return form
 }
 
+export async function encodeForm(fields) {
+  const message = new Response(createForm(fields))
+  return { headers: message.headers, bytes: Buffer.from(await message.arrayBuffer()) }
+}
+
 export function postForm(baseUrl, endpoint, fields, options = {}) {
   const url = `${baseUrl}/recognize/${endpoint}`
   return fetchJson(url, { method: "POST", body: createForm(fields), ...options })
