@@ -8,10 +8,17 @@ interface Edges {
   bottom: number
 }
 
-/** Boxes of one line are at most this far apart, as a fraction of their height. */
-const MAX_GAP_RATIO = 0.6
+/** A vertical cut through a line, in image pixels. */
+interface Section {
+  x: number
+  top: number
+  bottom: number
+}
+
+/** Boxes of one line adjoin to within this fraction of their height. */
+const MAX_GAP_RATIO = 0.25
 /** Boxes of one line share at least this fraction of their height. */
-const MIN_OVERLAP_RATIO = 0.5
+const MIN_OVERLAP_RATIO = 0.3
 
 function getEdges({ x, y, w, h }: NormalizedRect, { width, height }: Size): Edges {
   return { left: x * width, top: y * height, right: (x + w) * width, bottom: (y + h) * height }
@@ -25,7 +32,7 @@ function areSideBySide(first: Edges, second: Edges): boolean {
   const height = Math.max(first.bottom - first.top, second.bottom - second.top)
   const gap = Math.max(first.left, second.left) - Math.min(first.right, second.right)
   const overlap = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top)
-  return gap <= height * MAX_GAP_RATIO && overlap >= height * MIN_OVERLAP_RATIO
+  return Math.abs(gap) <= height * MAX_GAP_RATIO && overlap >= height * MIN_OVERLAP_RATIO
 }
 
 function groupRows(boxes: Edges[]): Edges[][] {
@@ -37,15 +44,33 @@ function groupRows(boxes: Edges[]): Edges[][] {
   return rows
 }
 
+function getMaxAspectRatio(rows: Edges[][]): number {
+  const aspectRatios = rows.map(row =>
+    row.reduce((sum, box) => sum + (box.right - box.left) / (box.bottom - box.top), 0)
+  )
+  return Math.max(...aspectRatios)
+}
+
+/** Continues the slope from `inner` through `outer` to `x`. */
+function extrapolateSection(inner: Section | undefined, outer: Section, x: number): Section {
+  const slope = inner && inner.x !== outer.x ? (outer.top - inner.top) / (outer.x - inner.x) : 0
+  const offsetY = slope * (x - outer.x)
+  return { x, top: outer.top + offsetY, bottom: outer.bottom + offsetY }
+}
+
 /** Connects the centers of the boxes' top and bottom edges, which turns steps into a slope. */
 function traceRow(row: Edges[]): Point[] {
   const boxes = [...row].sort((first, second) => first.left - second.left)
-  const firstBox = boxes[0]
-  const lastBox = boxes[boxes.length - 1]
+  const centers = boxes.map(({ left, top, right, bottom }) => ({
+    x: (left + right) / 2,
+    top,
+    bottom,
+  }))
+  const lastIndex = boxes.length - 1
   const sections = [
-    { ...firstBox, x: firstBox.left },
-    ...boxes.map(box => ({ ...box, x: (box.left + box.right) / 2 })),
-    { ...lastBox, x: lastBox.right },
+    extrapolateSection(centers[1], centers[0], boxes[0].left),
+    ...centers,
+    extrapolateSection(centers[lastIndex - 1], centers[lastIndex], boxes[lastIndex].right),
   ]
   const topEdge = sections.map(({ x, top }) => ({ x, y: top }))
   const bottomEdge = sections.map(({ x, bottom }) => ({ x, y: bottom }))
@@ -54,12 +79,13 @@ function traceRow(row: Edges[]): Point[] {
 
 /**
  * Returns one polygon per text line, in image pixels. Detection covers a slanted line with a series
- * of short boxes, which would look like stairs. `boxes` are in reading order.
+ * of short boxes, whose own outline would be jagged. `boxes` are in reading order.
  */
 export function getLineOutlines(boxes: NormalizedRect[], imageSize: Size): Point[][] {
   const edges = boxes.map(box => getEdges(box, imageSize))
   const rows = groupRows(edges)
   const columns = groupRows(edges.map(transposeEdges))
-  if (rows.length <= columns.length) return rows.map(traceRow)
+  const isHorizontal = getMaxAspectRatio(rows) >= getMaxAspectRatio(columns)
+  if (isHorizontal) return rows.map(traceRow)
   return columns.map(column => traceRow(column).map(({ x, y }) => ({ x: y, y: x })))
 }
