@@ -1,0 +1,56 @@
+import { fileURLToPath } from "node:url"
+
+import { type InferenceSession, Tensor } from "onnxruntime-node"
+
+import type { RgbImage } from "../image/rasterImage"
+import type { Models } from "../inference/models"
+import type { TextLine } from "../lines/textLine"
+import { FEATURE_CHANNEL_COUNT, getMarkFeatures } from "./markFeatures"
+import { type MarkSpan, type MarkStep, segmentMarks } from "./markSpans"
+import { mapColumnToOffset, sampleMarkStrip, type UnderlineSide } from "./markStrip"
+
+/** Written by tools/training/marks. It reads pixels, so it serves every model set. */
+export const MARK_CLASSIFIER_PATH = fileURLToPath(new URL("markClassifier.onnx", import.meta.url))
+/** Strip columns for each output step of the classifier. */
+export const MARK_STEP_WIDTH_PX = 2
+
+export interface MarkedSpansInput {
+  image: RgbImage
+  lines: TextLine[]
+  underlineSide: UnderlineSide
+}
+
+export async function classifyMarkStrip(
+  strip: RgbImage,
+  session: InferenceSession
+): Promise<MarkStep[]> {
+  const shape = [1, FEATURE_CHANNEL_COUNT, strip.height, strip.width]
+  const { probabilities } = await session.run({ input: new Tensor(getMarkFeatures(strip), shape) })
+  const data = probabilities.data as Float32Array
+  const stepCount = probabilities.dims[3]
+  return Array.from({ length: stepCount }, (_, index) => ({
+    none: data[index],
+    highlight: data[stepCount + index],
+    underline: data[2 * stepCount + index],
+    rule: data[3 * stepCount + index],
+  }))
+}
+
+/** Returns, for each line, the spans that may be highlighted or underlined. */
+export async function findMarkedSpans(
+  { image, lines, underlineSide }: MarkedSpansInput,
+  models: Models
+): Promise<MarkSpan[][]> {
+  const session = await models.getClassifier(MARK_CLASSIFIER_PATH)
+  const spansByLine: MarkSpan[][] = []
+  for (const line of lines) {
+    const steps = await classifyMarkStrip(sampleMarkStrip(image, line, underlineSide), session)
+    const spans = segmentMarks(steps).map(span => ({
+      ...span,
+      start: mapColumnToOffset(line, span.start * MARK_STEP_WIDTH_PX),
+      end: mapColumnToOffset(line, span.end * MARK_STEP_WIDTH_PX),
+    }))
+    spansByLine.push(spans)
+  }
+  return spansByLine
+}

@@ -1,0 +1,117 @@
+import type { MarkClass } from "@margent/backend/recognition/marks/markSpans"
+import { drawMark } from "@margent/samples/drawMark"
+import { containsChinese } from "@margent/samples/fonts"
+import type { Random } from "@margent/samples/random"
+import type { MarkStyle, SheetLine, SheetRectangle } from "@margent/samples/types"
+import { getBoundingBox } from "@margent/samples/typeset"
+import type { SKRSContext2D } from "@napi-rs/canvas"
+
+import { PALETTES, pickColor } from "./colors"
+
+/** A part of a line with the class that the classifier must give it. */
+export interface LabelledBox {
+  line: SheetLine
+  box: SheetRectangle
+  markClass: MarkClass
+}
+
+/** The free space below a line's glyphs, as `MarkStyle.offset` values of an underline. */
+interface LineGap {
+  top: number
+  bottom: number
+}
+
+/** Returns the style of each stroke that one reader makes with one tool. */
+type Tool = () => MarkStyle
+
+function createHighlighter(random: Random): Tool {
+  const color = pickColor(random, PALETTES.highlighter, 18)
+  const opacity = random.getBoolean(0.35) ? random.getFloat(0.2, 0.45) : random.getFloat(0.45, 1)
+  const thickness = random.getFloat(0.6, 1.75)
+  return () => ({
+    kind: "highlight",
+    color,
+    opacity: opacity * random.getFloat(0.85, 1),
+    thickness: thickness * random.getFloat(0.85, 1.1),
+    offset: random.getFloat(-0.2, 0.25),
+    drift: random.getFloat(0, 0.22),
+    overshoot: 0,
+  })
+}
+
+function createUnderliner(random: Random, gap: LineGap): Tool {
+  const pen = {
+    color: pickColor(random, PALETTES.pen),
+    opacity: random.getFloat(0.6, 1),
+    thickness: 0.035 * 4 ** random.getFloat(),
+  }
+  const pencil = {
+    color: pickColor(random, PALETTES.pencil, 5),
+    opacity: random.getFloat(0.45, 1),
+    thickness: random.getFloat(0.05, 0.12),
+    isPencil: true,
+  }
+  const marker = {
+    color: pickColor(random, PALETTES.highlighter, 18),
+    opacity: random.getFloat(0.6, 1),
+    thickness: random.getFloat(0.12, 0.35),
+  }
+  const tool = random.pickItem([pen, pen, pen, pen, pencil, pencil, pencil, marker])
+  const isWavy = random.getBoolean(0.2)
+  const maxDrift = random.pickItem([0.03, 0.1, 0.2, 0.35])
+  return () => {
+    const offset = gap.top + random.getFloat() ** 1.5 * Math.min(0.6, 0.8 * (gap.bottom - gap.top))
+    // A careless stroke may cross its own line, but only touches the next one.
+    const drift = Math.min(random.getFloat(0, maxDrift), gap.bottom - offset)
+    return { ...tool, kind: "underline", isWavy, offset, drift, overshoot: 0 }
+  }
+}
+
+/** Returns the distance between lines in em. */
+export function getLinePitch([first, second]: SheetLine[]): number {
+  return first.isVertical
+    ? (first.box.x - second.box.x) / first.box.width
+    : (second.box.y - first.box.y) / first.box.height
+}
+
+function getLineGap(lines: SheetLine[]): LineGap {
+  const pitch = getLinePitch(lines)
+  return lines.some(line => containsChinese(line.text))
+    ? { top: -0.17, bottom: pitch - 1.1 }
+    : { top: -0.29, bottom: pitch - 0.95 }
+}
+
+/** Marks random passages of `lines` and returns their boxes. */
+export function drawRandomMarks(
+  context: SKRSContext2D,
+  lines: SheetLine[],
+  markableLines: SheetLine[],
+  random: Random
+): LabelledBox[] {
+  const createTool = (): Tool =>
+    random.getBoolean(0.36)
+      ? createHighlighter(random)
+      : createUnderliner(random, getLineGap(lines))
+  const maxUnmarkedWordCount = random.pickItem([6, 30, 50, 90])
+  const words = markableLines.flatMap(line => line.words)
+  const labels: LabelledBox[] = []
+
+  let tool = createTool()
+  let startIndex = random.getInteger(0, maxUnmarkedWordCount)
+  while (startIndex < words.length) {
+    const wordCount = random.getBoolean() ? random.getInteger(1, 6) : random.getInteger(6, 50)
+    const passage = new Set(words.slice(startIndex, startIndex + wordCount))
+    for (const line of markableLines) {
+      const markedWords = line.words.filter(word => passage.has(word))
+      if (markedWords.length === 0) continue
+      const box = getBoundingBox(markedWords)
+      const style = tool()
+      drawMark(context, box, line.isVertical, style, random)
+      if (random.getBoolean(0.08)) drawMark(context, box, line.isVertical, tool(), random)
+      labels.push({ line, box, markClass: style.kind })
+    }
+    startIndex += wordCount + random.getInteger(1, maxUnmarkedWordCount)
+    if (random.getBoolean(0.4)) tool = createTool()
+  }
+  return labels
+}
