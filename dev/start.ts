@@ -66,6 +66,11 @@ function createCommands(lanAddress: string): NodeCommand[] {
   ]
 }
 
+function printProcessOutput(line: string): void {
+  // Expo announces its address before the bundle is built; the functions below wait for it.
+  if (!line.includes("Waiting on ")) console.log(line)
+}
+
 async function printBackendAddress(signal: AbortSignal): Promise<void> {
   await waitForResponse(`${BACKEND_URL}/health`, signal)
   console.log(`\nBackend ready: ${BACKEND_URL}\n`)
@@ -98,7 +103,7 @@ async function main(): Promise<void> {
 
   console.log("Starting Margent. The preview's first build takes about a minute. Ctrl-C stops all.")
   await Promise.all([
-    runProcessGroup(createCommands(lanAddress), signal, console.log),
+    runProcessGroup(createCommands(lanAddress), signal, printProcessOutput),
     // These reject only when `signal` aborts before a server is ready.
     Promise.allSettled([
       printBackendAddress(signal),
