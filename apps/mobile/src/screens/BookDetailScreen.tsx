@@ -57,7 +57,9 @@ export function BookDetailScreen({ route, navigation }: RootScreenProps<"BookDet
               <IconButton
                 icon={Ellipsis}
                 label={t("common.moreOptions")}
-                onPress={() => showActionMenu(book.title, getBookActions({ ...book, noteCount }))}
+                onPress={() =>
+                  void showActionMenu(book.title, getBookActions({ ...book, noteCount }))
+                }
               />
             </>
           }

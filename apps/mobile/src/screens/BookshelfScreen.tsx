@@ -35,7 +35,7 @@ export function BookshelfScreen(): ReactNode {
           books={books}
           header={<LatestBookCard book={books[0]} />}
           onOpen={book => navigation.navigate("BookDetail", { bookId: book.id })}
-          onShowMenu={book => showActionMenu(book.title, getBookActions(book))}
+          onShowMenu={book => void showActionMenu(book.title, getBookActions(book))}
         />
       ) : (
         <EmptyShelf onAddBook={addBook} />

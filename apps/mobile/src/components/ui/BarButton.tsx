@@ -28,7 +28,7 @@ export function BarButton({
     <Pressable
       role="button"
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={mergeClassNames(
         "min-h-14 max-w-44 flex-1 items-center gap-1 pt-2.5 pb-1.5 active:opacity-50",
         isDisabled && "opacity-40"

@@ -68,7 +68,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={mergeClassNames(
         isSmall ? "min-h-11" : "min-h-13",
         isRaised && "pb-1",

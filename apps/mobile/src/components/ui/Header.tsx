@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 
@@ -60,11 +60,15 @@ export function Header({
   )
 }
 
+/** On a narrower screen the display size leaves no room for a button beside the title. */
+const MIN_DISPLAY_TITLE_WIDTH_PT = 350
+
 /** The large title of a tab. */
 export function TabHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH_PT
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-4 pb-3">
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant={isNarrow ? "title" : "display"} maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
       {trailing}

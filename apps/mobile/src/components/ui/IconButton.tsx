@@ -32,7 +32,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={mergeClassNames(
         "size-11 items-center justify-center rounded-lg active:opacity-50",
         isDisabled && "opacity-30",

@@ -48,7 +48,7 @@ export function Row({
       {onPress ? (
         <Pressable
           role="button"
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           className={mergeClassNames(LINE_CLASSES, "active:bg-muted")}
         >
           {line}

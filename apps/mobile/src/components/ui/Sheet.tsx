@@ -52,6 +52,7 @@ interface SheetProps {
 export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
+  const isDismissibleRef = useRef(false)
   const [isMounted, setIsMounted] = useState(isOpen)
   if (isOpen && !isMounted) setIsMounted(true)
 
@@ -60,15 +61,26 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
   useAnnouncement(isOpen ? title : null)
 
   useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss()
-      sheetRef.current?.expand()
-      return
+    if (!isOpen) return
+    Keyboard.dismiss()
+    sheetRef.current?.expand()
+    isDismissibleRef.current = true
+    return () => {
+      isDismissibleRef.current = false
     }
+  }, [isOpen])
+
+  useEffect(() => {
+    if (isOpen) return
     sheetRef.current?.close()
     const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration)
     return () => clearTimeout(timer)
   }, [isOpen])
+
+  // BottomSheet also reports the end of the exit animation, when the next dialog can be open.
+  function handleSheetClosed(): void {
+    if (isDismissibleRef.current) onClose()
+  }
 
   if (!isMounted) return null
   return (
@@ -93,7 +105,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
-          onClose={isOpen ? onClose : undefined}
+          onClose={handleSheetClosed}
         >
           <BottomSheetScrollView>
             <View

@@ -1,7 +1,7 @@
 export const books = {
   addBook: "Add book",
   editBook: "Edit book",
-  lastNote: "Last note on p. {{page}}",
+  lastNote: "Last note on p.\u00a0{{page}}",
   readingNow: "Reading now",
   empty: {
     title: "Add your first book",

@@ -1,0 +1,118 @@
+import { createTestLibrary } from "@test/createTestLibrary"
+import { insertBook, insertNote, insertNoteImage } from "@test/factories"
+import fc from "fast-check"
+import { beforeEach, describe, expect, it } from "vitest"
+
+import { recognitionJobs } from "@/lib/database/schema"
+
+import { getMergeRefusal, joinBlockTexts, mergeNotes } from "./mergeNotes"
+import { getNote, listNoteIds, listNoteImages, updateNote } from "./repository"
+
+describe("joinBlockTexts", () => {
+  it.each([
+    [["I wished", "to live."], "I wished to live."],
+    [["Simplify.", "Our life"], "Simplify.\n\nOur life"],
+    [["one-", "half"], "one-half"],
+    [["学而时", "习之"], "学而时习之"],
+    [["不亦说乎？", "有朋"], "不亦说乎？\n\n有朋"],
+    [["", "Simplify."], "Simplify."],
+  ])("joins excerpts %j as %j", (texts, expected) => {
+    expect(joinBlockTexts("excerpt", texts)).toBe(expected)
+  })
+
+  it("keeps each thought a paragraph of its own", () => {
+    expect(joinBlockTexts("thought", ["why", "so true"])).toBe("why\n\nso true")
+  })
+
+  it("changes nothing but white space", () => {
+    const removeWhiteSpace = text => text.replace(/\s/g, "")
+    fc.assert(
+      fc.property(fc.array(fc.string({ unit: "grapheme" })), texts => {
+        expect(removeWhiteSpace(joinBlockTexts("excerpt", texts))).toBe(
+          removeWhiteSpace(texts.join(""))
+        )
+      })
+    )
+  })
+})
+
+describe("mergeNotes", () => {
+  const noteIds = ["second", "first"]
+  const lastExportedAt = "2021-01-01T00:00:00.000Z"
+  let database
+
+  beforeEach(async () => {
+    database = (await createTestLibrary()).database
+    insertBook(database, { id: "book" })
+    insertNote(database, { id: "second", bookId: "book", page: 91, thoughtText: "Two" })
+    insertNote(database, { id: "first", bookId: "book", page: 90, thoughtText: "One" })
+  })
+
+  function mergeAfterChanges(firstChanges = {}, secondChanges = {}) {
+    updateNote(database, "first", firstChanges)
+    updateNote(database, "second", secondChanges)
+    mergeNotes(database, noteIds)
+    return getNote(database, "first")
+  }
+
+  it("keeps only the first note in page order", () => {
+    mergeAfterChanges()
+
+    expect(listNoteIds(database, "book")).toEqual(["first"])
+  })
+
+  it("joins the texts in page order", () => {
+    expect(mergeAfterChanges().thoughtText).toBe("One\n\nTwo")
+  })
+
+  it("keeps unsaved text as a draft", () => {
+    expect(mergeAfterChanges({}, { thoughtDraft: "Typed" }).thoughtDraft).toBe("One\n\nTyped")
+  })
+
+  it("marks both blocks as edited", () => {
+    expect(mergeAfterChanges()).toMatchObject({ isExcerptEdited: true, isThoughtEdited: true })
+  })
+
+  it("unites the tags", () => {
+    expect(mergeAfterChanges({ tags: ["work"] }, { tags: ["Work", "time"] }).tags).toEqual([
+      "work",
+      "time",
+    ])
+  })
+
+  it("numbers the images in page order", () => {
+    for (const noteId of noteIds) insertNoteImage(database, { id: `${noteId}-image`, noteId })
+
+    mergeAfterChanges()
+
+    expect(listNoteImages(database, "first")).toMatchObject([
+      { id: "first-image", order: 0 },
+      { id: "second-image", order: 1 },
+    ])
+  })
+
+  it("counts as appended if every part was", () => {
+    expect(mergeAfterChanges({ lastExportedAt }, { lastExportedAt })).toMatchObject({
+      lastExportedAt,
+      isChangedSinceExport: false,
+    })
+  })
+
+  it("counts as new if one part was not appended", () => {
+    expect(mergeAfterChanges({ lastExportedAt }).lastExportedAt).toBeNull()
+  })
+
+  it("is refused with seven images", () => {
+    for (let order = 0; order < 6; order += 1) insertNoteImage(database, { noteId: "first", order })
+    insertNoteImage(database, { noteId: "second" })
+
+    expect(getMergeRefusal(database, noteIds)).toBe("tooManyImages")
+  })
+
+  it("is refused with an unfinished job", () => {
+    const job = { id: "job", noteId: "second", kind: "thought", status: "queued", nextRunAt: "" }
+    database.insert(recognitionJobs).values(job).run()
+
+    expect(getMergeRefusal(database, noteIds)).toBe("unfinishedJob")
+  })
+})

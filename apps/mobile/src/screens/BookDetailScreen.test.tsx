@@ -1,0 +1,84 @@
+import { insertBook, insertNote } from "@test/factories"
+import { renderApp } from "@test/renderApp"
+import { fireEvent, screen } from "@testing-library/react-native"
+
+import { listNoteIds } from "@/lib/notes/repository"
+
+import { pressButton } from "./test/actions"
+
+const NOTES = [
+  {
+    id: "later",
+    page: 12,
+    excerptText: "Simplify.\nSecond line",
+    thoughtText: "\nHow?\nSecond line",
+  },
+  { id: "earlier", page: 5, excerptText: "The woods." },
+]
+
+async function openBook(notes = NOTES) {
+  const library = await renderApp(({ database }) => {
+    insertBook(database, { id: "book" })
+    for (const note of notes) insertNote(database, { bookId: "book", ...note })
+  })
+  await pressButton(/^Walden/)
+  return library
+}
+
+async function selectEarlierNote() {
+  await pressButton("Select")
+  await fireEvent.press(await screen.findByRole("checkbox", { name: /^p\. 5/ }))
+}
+
+it("asks for a photo when the book has no notes", async () => {
+  await openBook([])
+
+  expect(await screen.findByText("No notes yet — photograph a page")).toBeOnTheScreen()
+})
+
+it("shows the page, the first line of each block and the status in a row", async () => {
+  await openBook()
+
+  expect(await screen.findByRole("button", { name: /^p\. 12/ })).toHaveTextContent(
+    "p. 12Simplify.How?Done"
+  )
+})
+
+it("checks every row after Select all", async () => {
+  await openBook()
+  await pressButton("Select")
+
+  await pressButton("Select all")
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2)
+})
+
+it("deletes only the selected notes", async () => {
+  const { database } = await openBook()
+  await selectEarlierNote()
+
+  await pressButton("Delete")
+  await screen.findByText("Delete 1 note?")
+  await pressButton("Delete")
+
+  await screen.findByText("1 note deleted")
+  expect(listNoteIds(database, "book")).toEqual(["later"])
+})
+
+it("gives the reason for a refused merge", async () => {
+  await openBook()
+  await selectEarlierNote()
+
+  await pressButton("Merge")
+
+  expect(await screen.findByText("Select at least two notes to merge.")).toBeOnTheScreen()
+})
+
+it("explains that a move needs a second book", async () => {
+  await openBook()
+  await selectEarlierNote()
+
+  await pressButton("Move")
+
+  expect(await screen.findByText(/This is your only book/)).toBeOnTheScreen()
+})

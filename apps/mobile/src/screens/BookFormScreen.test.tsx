@@ -1,0 +1,113 @@
+import { renderApp } from "@test/renderApp"
+import { createTestPhoto } from "@test/testPhotos"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { sql } from "drizzle-orm"
+
+import { listShelfBooks } from "@/lib/books/repository"
+
+import { pressButton } from "./test/actions"
+
+async function openForm(title = "Walden", seedLibrary = undefined) {
+  const library = await renderApp(seedLibrary)
+  await pressButton("Add book")
+  await fireEvent.changeText(await screen.findByLabelText("Title"), title)
+  return library
+}
+
+async function saveForm() {
+  await pressButton("Save")
+  await screen.findByRole("button", { name: /0 notes$/ })
+}
+
+it.each([
+  ["blank", "  ", "Enter the book's title."],
+  ["201-character", "a".repeat(201), "Use at most 200 characters."],
+])("rejects a %s title", async (_, title, message) => {
+  await openForm(title)
+
+  await pressButton("Save")
+
+  expect(await screen.findByText(message)).toBeOnTheScreen()
+})
+
+it("collapses the white space of a pasted title", async () => {
+  const { database } = await openForm(" On\r\n Liberty ")
+
+  await saveForm()
+
+  expect(listShelfBooks(database)).toMatchObject([{ title: "On Liberty", author: null }])
+})
+
+it("asks before it discards typed text", async () => {
+  await openForm()
+
+  await pressButton("Cancel")
+  await pressButton("Keep editing")
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Walden")
+})
+
+it("keeps the typed text when the write fails", async () => {
+  const { database } = await openForm()
+  database.run(sql`PRAGMA query_only = ON`)
+
+  await pressButton("Save")
+
+  expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen()
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Walden")
+})
+
+it("leaves no temporary file after it saves a cover from the library", async () => {
+  const { controls } = await openForm()
+  controls.photos.enqueueResult([createTestPhoto()])
+  await pressButton("From library")
+  await screen.findByTestId("custom-cover", { hidden: true })
+
+  await saveForm()
+
+  await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
+})
+
+describe("metadata search", () => {
+  it("sends nothing before a tap on Look up", async () => {
+    const { controls } = await openForm()
+
+    expect(controls.server.requests).toEqual([])
+  })
+
+  it.each([
+    ["a pending request", () => new Promise(() => {}), /Searching/],
+    ["no result", () => ({ data: [] }), /No book found/],
+    ["HTTP 502", () => ({ status: 502 }), /The search didn't work/],
+  ])("reports %s", async (_, handler, message) => {
+    await openForm("Walden", ({ controls }) => controls.server.setHandler("/books/search", handler))
+
+    await pressButton("Look up")
+
+    expect(await screen.findByText(message)).toBeOnTheScreen()
+  })
+
+  it("allows manual entry after it reports that the device is offline", async () => {
+    const { database } = await openForm("Walden", ({ controls }) =>
+      controls.network.setConnected(false)
+    )
+    await pressButton("Look up")
+    await screen.findByText(/You're offline/)
+
+    await saveForm()
+
+    expect(listShelfBooks(database)).toMatchObject([{ title: "Walden" }])
+  })
+
+  it("keeps the author of a result whose cover is missing", async () => {
+    await openForm("Walden", ({ controls }) =>
+      controls.server.setHandler("/cover.jpg", () => ({ status: 404 }))
+    )
+    await pressButton("Look up")
+
+    await pressButton(/Thoreau/)
+
+    expect(await screen.findByText(/cover couldn't be downloaded/)).toBeOnTheScreen()
+    expect(screen.getByLabelText("Author")).toHaveDisplayValue("Henry David Thoreau")
+  })
+})

@@ -1,0 +1,5 @@
+import { fireEvent, screen } from "@testing-library/react-native"
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole("button", { name }))
+}

@@ -1,0 +1,118 @@
+import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
+
+import { expect, test } from "./support/fixtures"
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true })
+
+async function openFormWithTitle(page, title) {
+  await getButton(page, "Add book").tap()
+  await page.getByRole("textbox", { name: "Title" }).fill(title)
+}
+
+test("acceptance 1: an empty shelf shows the prompt and the Add button", async ({ app, page }) => {
+  await app.open()
+
+  await expect(page.getByRole("heading", { name: "Add your first book" })).toBeVisible()
+  await expect(getButton(page, "Add book")).toBeVisible()
+})
+
+test("acceptance 2: a book added with a preset cover appears on the shelf", async ({
+  app,
+  page,
+}) => {
+  await app.open()
+
+  await openFormWithTitle(page, "Walden")
+  await page.getByRole("radio", { name: "Cover 3:" }).tap()
+  await getButton(page, "Save").tap()
+
+  const book = getButton(page, "Walden, 0 notes")
+  await expect(book.getByText("0 notes")).toBeVisible()
+  await expect(book.getByTestId("preset-cover-3")).toBeVisible()
+})
+
+test("acceptance 12: deleting a book removes its notes and images", async ({
+  app,
+  page,
+  touch,
+}) => {
+  const notes = [1, 2, 3].map(page => ({ page, images: [{ photo: "english-highlight" }] }))
+  await app.open({ books: [{ title: "Walden", notes }] })
+  expect(await app.listStoredPaths()).toHaveLength(3)
+
+  await touch.longPress(getButton(page, "Walden, 3 notes"))
+  await getButton(page, "Delete").tap()
+  await expect(page.getByRole("dialog")).toContainText("3 notes")
+  await getButton(page, "Delete book").tap()
+
+  await expect(page.getByRole("heading", { name: "Add your first book" })).toBeVisible()
+  for (const tableName of ["books", "notes", "noteImages"]) {
+    expect(await app.readRows(tableName)).toEqual([])
+  }
+  expect(await app.listStoredPaths()).toEqual([])
+})
+
+test("books: a search result fills in the author and stores the cover", async ({ app, page }) => {
+  const [{ title, author, externalId }] = DEFAULT_RESPONSES.books
+  await app.open()
+
+  await openFormWithTitle(page, "walden")
+  await getButton(page, "Look up").tap()
+  await getButton(page, `${title} ${author}`).tap()
+  await expect(page.getByRole("radio", { checked: true })).toHaveCount(0)
+  await getButton(page, "Save").tap()
+
+  await expect(getButton(page, `${title}, ${author}, 0 notes`)).toBeVisible()
+  const [customCoverUri] = await app.listStoredPaths()
+  expect(await app.readRows("books")).toMatchObject([
+    { externalId, coverKind: "custom", customCoverUri },
+  ])
+})
+
+test("books: a photographed cover survives a restart", async ({ app, page }) => {
+  await app.open()
+  await openFormWithTitle(page, "Walden")
+  await app.enqueuePhotos("english-unmarked")
+  await getButton(page, "Take a photo").tap()
+  await expect(page.getByTestId("custom-cover")).toBeVisible()
+  await getButton(page, "Save").tap()
+  await getButton(page, "Walden, 0 notes").waitFor()
+
+  await app.restart()
+
+  await expect(getButton(page, "Walden, 0 notes").locator("img")).toHaveJSProperty(
+    "naturalHeight",
+    720
+  )
+})
+
+test("books: two notes merge into one passage", async ({ app, page }) => {
+  const notes = [
+    { page: 91, excerptText: "to live deliberately." },
+    { page: 90, excerptText: "I wished" },
+  ]
+  await app.open({ books: [{ title: "Walden", notes }] })
+  await getButton(page, "Walden, 2 notes").tap()
+
+  await getButton(page, "Select").tap()
+  await getButton(page, "Select all").tap()
+  await getButton(page, "Merge").tap()
+  await getButton(page.getByRole("dialog"), "Merge").tap()
+
+  await expect(page.getByRole("button", { name: /^p\. / })).toHaveText([
+    /p\. 90I wished to live deliberately\./,
+  ])
+})
+
+test("books: a note moves to another book", async ({ app, page, touch }) => {
+  await app.open({ books: [{ title: "Walden", notes: [{ page: 5 }] }, { title: "Essays" }] })
+  await getButton(page, "Walden, 1 note").tap()
+
+  await touch.longPress(page.getByRole("button", { name: "p. 5" }))
+  await getButton(page, "Move").tap()
+  await getButton(page, "Essays").tap()
+  await getButton(page, "Back").tap()
+
+  await expect(getButton(page, "Essays, 1 note")).toBeVisible()
+  await expect(getButton(page, "Walden, 0 notes")).toBeVisible()
+})
