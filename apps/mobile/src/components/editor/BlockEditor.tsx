@@ -67,7 +67,7 @@ export function BlockEditor({
             onBlur={() => blurField(kind)}
             textAlignVertical="top"
             className={mergeClassNames(
-              "field-sizing-content shrink",
+              "field-sizing-content shrink resize-none",
               TEXT_VARIANT_CLASSES[textVariant]
             )}
           />

@@ -38,7 +38,7 @@ export function NoteEditor({ note, noteIds, onOpenNote }: NoteEditorProps): Reac
         <View
           className={mergeClassNames("flex-1", hasTwoColumns ? "flex-row" : READABLE_WIDTH_CLASSES)}
         >
-          <PhotoPane noteId={note.id} images={images} isColumn={hasTwoColumns} />
+          {hasPhoto && <PhotoPane noteId={note.id} images={images} isColumn={hasTwoColumns} />}
           <View className="flex-1">
             {/* The fields stay mounted under the preview, to take recognition results. */}
             <View className="flex-1" style={{ display: isPreviewVisible ? "none" : "flex" }}>

@@ -6,7 +6,6 @@ import { useKeyboardState } from "react-native-keyboard-controller"
 import type { NoteImage } from "@/lib/database/schema"
 import { getPhotoHeight } from "@/lib/editor/editorLayout"
 import { useEditorStore } from "@/lib/editor/editorStore"
-import { useImageActions } from "@/lib/editor/useImageActions"
 import { getExcerptBounds } from "@/lib/mask/maskBounds"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
@@ -15,6 +14,7 @@ import { PhotoToolbar } from "./PhotoToolbar"
 
 interface PhotoPaneProps {
   noteId: string
+  /** At least one. */
   images: NoteImage[]
   /** The pane is a column beside the blocks instead of a strip above them. */
   isColumn: boolean
@@ -26,8 +26,7 @@ export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNo
   const windowHeight = useWindowDimensions().height
   const keyboardHeight = useKeyboardState(state => state.height)
   const showsExcerptArea = useEditorStore(state => state.lastFocusedBlock === "excerpt")
-  const actions = useImageActions(noteId, images.length)
-  const excerptBounds = images.length > 0 ? getExcerptBounds(images[0]) : null
+  const excerptBounds = getExcerptBounds(images[0])
 
   function openFullScreen(): void {
     Keyboard.dismiss()
@@ -36,24 +35,20 @@ export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNo
 
   return (
     <View className={mergeClassNames(isColumn && "flex-1")}>
-      {images.length > 0 && (
-        <View
-          className={mergeClassNames(
-            "bg-muted",
-            isColumn && "mt-2 ml-4 flex-1 overflow-hidden rounded-lg"
-          )}
-          style={isColumn ? undefined : { height: getPhotoHeight(windowHeight, keyboardHeight) }}
-        >
-          <PhotoCarousel
-            images={images}
-            focusBounds={showsExcerptArea ? excerptBounds : null}
-            onTap={openFullScreen}
-          />
-        </View>
-      )}
-      {(isColumn || keyboardHeight === 0) && (
-        <PhotoToolbar noteId={noteId} images={images} actions={actions} />
-      )}
+      <View
+        className={mergeClassNames(
+          "bg-muted",
+          isColumn && "mt-2 ml-4 flex-1 overflow-hidden rounded-lg"
+        )}
+        style={isColumn ? undefined : { height: getPhotoHeight(windowHeight, keyboardHeight) }}
+      >
+        <PhotoCarousel
+          images={images}
+          focusBounds={showsExcerptArea ? excerptBounds : null}
+          onTap={openFullScreen}
+        />
+      </View>
+      {(isColumn || keyboardHeight === 0) && <PhotoToolbar noteId={noteId} images={images} />}
     </View>
   )
 }

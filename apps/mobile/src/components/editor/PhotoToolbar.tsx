@@ -7,12 +7,11 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import { Spinner } from "@/components/ui/Spinner"
 import type { NoteImage } from "@/lib/database/schema"
 import { useImageIndex } from "@/lib/editor/editorStore"
-import type { ImageActions } from "@/lib/editor/useImageActions"
+import { useImageActions } from "@/lib/editor/useImageActions"
 
 import { PhotoPosition } from "./PhotoPosition"
 
@@ -21,26 +20,14 @@ const BUTTON_APPEARANCE = { color: "muted-foreground", iconSize: 20 } as const
 interface PhotoToolbarProps {
   noteId: string
   images: NoteImage[]
-  actions: ImageActions
 }
 
-export function PhotoToolbar({ noteId, images, actions }: PhotoToolbarProps): ReactNode {
+export function PhotoToolbar({ noteId, images }: PhotoToolbarProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const imageIndex = useImageIndex(images.length)
+  const actions = useImageActions(noteId, images.length)
 
-  if (images.length === 0) {
-    return (
-      <Button
-        label={t("editor.photos.add")}
-        icon={ImagePlus}
-        size="small"
-        isBusy={actions.isAdding}
-        onPress={actions.addImages}
-        className="mx-4 mb-1 self-start"
-      />
-    )
-  }
   return (
     <View className="flex-row items-center pt-1 pr-1 pl-4">
       <View className="flex-1 flex-row items-center gap-2">

@@ -39,7 +39,7 @@ export function TagsField({ note }: { note: Note }): ReactNode {
     <DetailFrame
       name="tagInput"
       isInvalid={fieldState.invalid}
-      className="min-w-40 flex-1 flex-wrap gap-x-1.5 px-2.5"
+      className="min-w-54 flex-1 flex-wrap gap-x-1.5 px-2.5"
     >
       {note.tags.map(tag => (
         <TagChip

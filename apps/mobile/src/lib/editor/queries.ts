@@ -5,7 +5,7 @@ import type { Note, NoteImage } from "@/lib/database/schema"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { getNote, listNoteIds, listNoteImages } from "@/lib/notes/repository"
 
-/** The draft columns are current only when the editor opens: a keystroke refreshes no query. */
+/** Shares no cache entry with the list's rows: a keystroke refreshes no query, so theirs lack drafts. */
 export function useEditorNote(noteId: string): Note | null {
   return useDatabaseQuery(["editorNote", noteId], database => getNote(database, noteId))
 }
