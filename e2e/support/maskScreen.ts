@@ -2,6 +2,7 @@ import type { Locator, Page } from "@playwright/test"
 
 import type { AppDriver } from "./appDriver"
 import type { PhotoSource } from "./photos"
+import type { Point, TouchDriver } from "./touchDriver"
 
 export function getMaskPhoto(page: Page): Locator {
   return page.getByRole("img", { name: "Photo of the page" })
@@ -20,4 +21,15 @@ export async function capturePage(
   await app.enqueuePhotos(photo)
   await tapButton(page, /^Capture/)
   await getMaskPhoto(page).waitFor()
+}
+
+/** Chromium ends a fast gesture with a fling, and the tap that stops a fling produces no click. */
+export function stopFling(page: Page): Promise<void> {
+  return page.getByRole("heading").tap()
+}
+
+/** `points` are normalized to the photo, at any zoom. */
+export async function drawStroke(page: Page, touch: TouchDriver, points: Point[]): Promise<void> {
+  await touch.stroke(getMaskPhoto(page), points)
+  await stopFling(page)
 }

@@ -1,4 +1,4 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw-square"
+import RotateCw from "lucide-react-native/icons/rotate-cw"
 import { type ComponentRef, type ReactNode, useReducer, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"

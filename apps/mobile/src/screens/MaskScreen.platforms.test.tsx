@@ -1,0 +1,36 @@
+import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
+import { createTestPhoto } from "@test/testPhotos"
+import { screen, waitFor } from "@testing-library/react-native"
+
+import { noteImages, notes } from "@/lib/database/schema"
+import { updateSettings } from "@/lib/settings/repository"
+
+import { drawStroke, LINE, openMask, pressButton, renderAppWithBook } from "./test/maskActions"
+
+it("turns a captured and painted page into a recognized note", async () => {
+  const { database } = await openMask()
+  await screen.findByText(/2 passages found/)
+
+  await drawStroke(LINE)
+  await pressButton("Confirm")
+
+  expect(await screen.findByRole("button", { name: "Next page" })).toBeOnTheScreen()
+  await waitFor(() =>
+    expect(database.select().from(notes).all()).toMatchObject([
+      { excerptText: DEFAULT_RESPONSES.excerpt.text, thoughtText: DEFAULT_RESPONSES.thought.text },
+    ])
+  )
+  expect(database.select().from(noteImages).get().maskSelection).toMatchObject({
+    passageIndexes: [0, 1],
+    strokes: [{ tool: "paint", points: LINE }],
+  })
+})
+
+it("opens a photo that was taken while the system killed the app", async () => {
+  await renderAppWithBook(({ database, controls }, book) => {
+    updateSettings(database, { pendingCaptureBookId: book.id })
+    controls.photos.pendingPhotos = [createTestPhoto()]
+  })
+
+  expect(await screen.findByText(/2 passages found/)).toBeOnTheScreen()
+})

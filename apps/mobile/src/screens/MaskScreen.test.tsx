@@ -1,0 +1,223 @@
+import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { State } from "react-native-gesture-handler"
+
+import { noteImages, notes, recognitionJobs } from "@/lib/database/schema"
+import { updateSettings } from "@/lib/settings/repository"
+
+import {
+  drawStroke,
+  LINE,
+  openMask,
+  pressButton,
+  renderAppWithBook,
+  tapPhoto,
+} from "./test/maskActions"
+
+const DETECT_PATH = "/recognize/detect"
+const PASSAGES_FOUND = /2 passages found/
+const EMPTY_MASK_QUESTION = "No excerpt area — save thought only?"
+
+async function openDetectedMask() {
+  const library = await openMask()
+  await screen.findByText(PASSAGES_FOUND)
+  return library
+}
+
+function openOfflineMask() {
+  return openMask(({ controls }) => controls.network.setConnected(false))
+}
+
+/** Returns a function that answers the detection request, with page 90. */
+async function openMaskWithPendingDetection() {
+  let resolveResponse
+  const response = new Promise(resolve => (resolveResponse = resolve))
+  await openMask(({ controls }) => controls.server.setHandler(DETECT_PATH, () => response))
+  await screen.findByText("Looking for highlights…")
+  return async () => {
+    resolveResponse({ data: { ...DEFAULT_RESPONSES.detect, pageNumber: 90 } })
+    await screen.findByText(PASSAGES_FOUND)
+  }
+}
+
+async function confirmAndWait() {
+  await pressButton("Confirm")
+  await screen.findByText("Note saved")
+}
+
+describe("without the camera permission", () => {
+  async function openDeniedSheet() {
+    const library = await renderAppWithBook(
+      ({ controls }) => (controls.photos.isCameraDenied = true)
+    )
+    await pressButton(/^Capture/)
+    return library
+  }
+
+  it("opens the system settings", async () => {
+    const { controls } = await openDeniedSheet()
+    await pressButton("Open Settings")
+    expect(controls.system.appSettingsOpenCount).toBe(1)
+  })
+
+  it("continues with a photo from the library", async () => {
+    await openDeniedSheet()
+    await pressButton("Choose from library")
+    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+})
+
+describe("detection", () => {
+  it("shows passages unchecked if they arrive after the first stroke", async () => {
+    const finishDetection = await openMaskWithPendingDetection()
+    await drawStroke()
+    await finishDetection()
+    expect(screen.getAllByRole("checkbox", { checked: false })).toHaveLength(2)
+  })
+
+  it("reports a page without highlights", async () => {
+    await openMask(({ controls }) =>
+      controls.server.setHandler(DETECT_PATH, () => ({ data: { boxes: [] } }))
+    )
+    expect(await screen.findByText(/^No highlights/)).toBeOnTheScreen()
+  })
+
+  it("can be retried after a failure", async () => {
+    const handleDetect = jest
+      .fn(() => ({ data: DEFAULT_RESPONSES.detect }))
+      .mockReturnValueOnce({ status: 500 })
+    await openMask(({ controls }) => controls.server.setHandler(DETECT_PATH, handleDetect))
+    await pressButton("Try again")
+    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+
+  it("starts when the network returns", async () => {
+    const { controls } = await openOfflineMask()
+    await screen.findByText(/^Offline/)
+    await act(async () => controls.network.setConnected(true))
+    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+
+  it("starts when the reader gives consent on the screen", async () => {
+    await openMask(({ database }) => updateSettings(database, { consentGiven: false }))
+    await pressButton("Turn on recognition")
+    await pressButton("Allow recognition")
+    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+})
+
+describe("brush", () => {
+  it("unchecks a tapped passage", async () => {
+    await openDetectedMask()
+    await tapPhoto({ x: 0.5, y: 0.61 })
+    expect(screen.getByRole("checkbox", { name: /^Our life is frittered/ })).not.toBeChecked()
+  })
+
+  it("discards a stroke that the system cancels", async () => {
+    await openDetectedMask()
+    await drawStroke(LINE, State.CANCELLED)
+    expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled()
+  })
+})
+
+describe("page field", () => {
+  it("takes the printed page number", async () => {
+    const finishDetection = await openMaskWithPendingDetection()
+    await finishDetection()
+    expect(screen.getByLabelText("Page · from photo")).toHaveDisplayValue("90")
+  })
+
+  it("keeps a typed page", async () => {
+    const finishDetection = await openMaskWithPendingDetection()
+    await fireEvent.changeText(screen.getByLabelText("Page"), "7")
+    await finishDetection()
+    expect(screen.getByLabelText("Page")).toHaveDisplayValue("7")
+  })
+
+  it("explains an invalid page and disables Confirm", async () => {
+    await openDetectedMask()
+    await fireEvent.changeText(screen.getByLabelText("Page"), "10000")
+    expect(screen.getByText("Enter a page from 1 to 9999.")).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled()
+  })
+})
+
+describe("Confirm", () => {
+  it("asks about a mask that was painted and wholly erased", async () => {
+    await openOfflineMask()
+    await drawStroke()
+    await fireEvent.press(screen.getByRole("radio", { name: "Erase" }))
+    await drawStroke()
+    await pressButton("Confirm")
+    expect(await screen.findByText(EMPTY_MASK_QUESTION)).toBeOnTheScreen()
+  })
+
+  it("queues a detect job for Find highlights later", async () => {
+    const { database } = await openOfflineMask()
+    await pressButton("Confirm")
+    await pressButton("Find highlights later")
+    await screen.findByText("Note saved")
+    expect(database.select().from(recognitionJobs).all()).toMatchObject([
+      { kind: "detect" },
+      { kind: "thought" },
+    ])
+  })
+
+  it("does not offer Find highlights later after a detection result", async () => {
+    await openDetectedMask()
+    await pressButton("Clear")
+    await pressButton("Confirm")
+    await screen.findByText(EMPTY_MASK_QUESTION)
+    expect(screen.queryByText("Find highlights later")).not.toBeOnTheScreen()
+  })
+
+  it("creates one note for two taps before a render", async () => {
+    const { database } = await openDetectedMask()
+    const { onClick } = screen.getByRole("button", { name: "Confirm" }).props
+    await act(async () => [onClick(), onClick()])
+    await screen.findByText("Note saved")
+    expect(database.select().from(notes).all()).toHaveLength(1)
+  })
+
+  it("keeps the strokes for another try after a failed write", async () => {
+    const { database, controls } = await openDetectedMask()
+    await drawStroke()
+    controls.files.failWritesAfter(1)
+    await pressButton("Confirm")
+    await screen.findByText(/couldn't be saved/)
+
+    controls.files.failWritesAfter(Infinity)
+    await confirmAndWait()
+
+    expect(database.select().from(noteImages).all()).toMatchObject([
+      { maskSelection: { strokes: [{ points: LINE }] } },
+    ])
+  })
+
+  it("deletes every temporary file, also of a rotation", async () => {
+    const { controls } = await openDetectedMask()
+    await pressButton("Rotate photo")
+    await screen.findByRole("button", { name: "Confirm", disabled: false })
+    await confirmAndWait()
+    await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
+  })
+})
+
+describe("Close", () => {
+  it("leaves an untouched mask at once and deletes the photo", async () => {
+    const { controls } = await openDetectedMask()
+    await pressButton("Close")
+    await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
+  })
+
+  it.each([
+    ["Keep marking", 1],
+    ["Discard", 0],
+  ])("asks after a stroke, and follows %s", async (choice, expectedScreenCount) => {
+    await openDetectedMask()
+    await drawStroke()
+    await pressButton("Close")
+    await pressButton(choice)
+    expect(screen.queryAllByText("Mark the excerpt")).toHaveLength(expectedScreenCount)
+  })
+})
