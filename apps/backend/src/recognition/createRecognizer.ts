@@ -1,8 +1,12 @@
+import { rotateCounterclockwise } from "./coordinates"
 import { readPaintedText } from "./excerpt/readPaintedText"
+import { recognizeThought } from "./handwriting/recognizeThought"
 import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"
+import { detectPassages } from "./marks/detectPassages"
 import type { Page } from "./page"
 import type { Recognizer } from "./recognizer"
+import { assembleText } from "./text/assembleText"
 import { createWorkerPool, type TaskRunner, type WorkerPoolOptions } from "./workers/workerPool"
 
 /** Resolves once the models are loaded. The calling thread only coordinates the workers. */
@@ -10,8 +14,17 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
   const pool = await createWorkerPool(options)
   return {
     async detectMarks(image, signal) {
-      await loadPage(image, pool.createRunner(signal))
-      return { boxes: [], text: "", pageNumber: null }
+      const runner = pool.createRunner(signal)
+      const page = await loadPage(image, runner)
+      const { selections, boxes } = await detectPassages(page, runner)
+      return {
+        boxes: boxes.map(box => ({
+          ...box,
+          ...rotateCounterclockwise(box, page.quarterTurnCount),
+        })),
+        text: assembleText(page, selections),
+        pageNumber: null,
+      }
     },
 
     async recognizeExcerpt(image, mask, signal) {
@@ -20,9 +33,9 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
       return { text: await readPaintedText(page, decodedMask, runner) }
     },
 
-    async recognizeThought(image, _language, signal) {
-      await loadPage(image, pool.createRunner(signal))
-      return { text: "" }
+    async recognizeThought(image, language, signal) {
+      const runner = pool.createRunner(signal)
+      return { text: await recognizeThought(await loadPage(image, runner), language, runner) }
     },
 
     close: pool.close,

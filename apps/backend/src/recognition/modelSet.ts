@@ -1,4 +1,5 @@
 import { join } from "node:path"
+import { fileURLToPath } from "node:url"
 
 export interface DetectorModel {
   modelPath: string
@@ -23,6 +24,8 @@ export type RecognizerName = "fast" | "accurate"
 export interface ModelSet {
   detector: DetectorModel
   recognizers: Record<RecognizerName, RecognizerModel>
+  /** Extends the fast recognizer's graph to tell handwriting from print. */
+  inkHeadPath: string
 }
 
 /** Describes PP-OCRv6 in `modelDirectory`, which holds one subdirectory per model repository. */
@@ -42,5 +45,6 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
       accurate: getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
     },
+    inkHeadPath: fileURLToPath(new URL("handwriting/inkHead.onnx", import.meta.url)),
   }
 }

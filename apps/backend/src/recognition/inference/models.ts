@@ -1,9 +1,9 @@
-import { readFile } from "node:fs/promises"
+import { readFileSync } from "node:fs"
 
 import { InferenceSession } from "onnxruntime-node"
-import { parse as parseYaml } from "yaml"
 
 import type { ModelSet, RecognizerName } from "../modelSet"
+import { readClassTexts } from "./dictionary"
 
 export interface LoadedRecognizer {
   session: InferenceSession
@@ -16,6 +16,8 @@ export interface Models {
   modelSet: ModelSet
   getDetector(): Promise<InferenceSession>
   getRecognizer(name: RecognizerName): Promise<LoadedRecognizer>
+  /** Protocol Buffers merges concatenated messages, so later files extend the first one's graph. */
+  getClassifier(...modelPaths: string[]): Promise<InferenceSession>
 }
 
 export function createModels(modelSet: ModelSet, threadCount: number): Models {
@@ -25,20 +27,23 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
   async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
     const { modelPath, dictionaryPath } = modelSet.recognizers[name]
     return {
-      session: await createSession(modelPath, threadCount),
-      classTexts: ["", ...(await readDictionary(dictionaryPath)), " "],
+      session: await createSession([modelPath], threadCount),
+      classTexts: await readClassTexts(dictionaryPath),
     }
   }
 
+  const classifiers: Record<string, Promise<InferenceSession>> = {}
+
   return {
     modelSet,
-    getDetector: () => (detector ??= createSession(modelSet.detector.modelPath, threadCount)),
+    getClassifier: (...paths) => (classifiers[paths.join()] ??= createSession(paths, threadCount)),
+    getDetector: () => (detector ??= createSession([modelSet.detector.modelPath], threadCount)),
     getRecognizer: name => (recognizers[name] ??= loadRecognizer(name)),
   }
 }
 
-function createSession(modelPath: string, threadCount: number): Promise<InferenceSession> {
-  return InferenceSession.create(modelPath, {
+function createSession(modelPaths: string[], threadCount: number): Promise<InferenceSession> {
+  return InferenceSession.create(Buffer.concat(modelPaths.map(path => readFileSync(path))), {
     intraOpNumThreads: threadCount,
     // A memory pattern is cached per input shape, and nearly every input has a new shape.
     enableMemPattern: false,
@@ -46,10 +51,4 @@ function createSession(modelPath: string, threadCount: number): Promise<Inferenc
     // Spinning threads would take cores from the other workers.
     extra: { session: { set_denormal_as_zero: "1", intra_op: { allow_spinning: "0" } } },
   })
-}
-
-async function readDictionary(dictionaryPath: string): Promise<string[]> {
-  const text = await readFile(dictionaryPath, "utf8")
-  if (!dictionaryPath.endsWith(".yml")) return text.replace(/\n$/, "").split("\n")
-  return parseYaml(text, { schema: "failsafe" }).PostProcess.character_dict
 }

@@ -3,6 +3,7 @@ import { Tensor } from "onnxruntime-node"
 import type { ImageRectangle } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import { findComponents } from "../lines/components"
+import { separateCores } from "../lines/separateCores"
 import type { TextLine } from "../lines/textLine"
 import { traceLine } from "../lines/traceLine"
 import { getMean } from "../statistics"
@@ -38,8 +39,12 @@ export async function runDetector(
 
   const xScale = region.width / width
   const yScale = region.height / height
-  return findComponents({ data, width, height }, pixelThreshold).flatMap(component => {
-    const indexes = Array.from(component)
+  const probabilities = { data, width, height }
+  const cores = findComponents(probabilities, pixelThreshold).flatMap(component =>
+    separateCores(component, probabilities, pixelThreshold)
+  )
+  return cores.flatMap(core => {
+    const indexes = Array.from(core)
     const score = getMean(indexes.map(index => data[index]))
     if (indexes.length < MIN_CORE_PIXEL_COUNT || score < lineThreshold) return []
     const pixels = indexes.map(index => ({

@@ -1,3 +1,4 @@
+import { isKnownWord } from "../handwriting/lexicon"
 import { hasFullWidth } from "./characterClasses"
 
 /** Appends the next line of a paragraph to `text`. */
@@ -14,5 +15,7 @@ export function joinWrappedLines(text: string, nextLine: string): string {
 
 /** Whether the hyphen between `head` and `tail` is the author's, as in "one-half". */
 function isCompound(head: string, tail: string): boolean {
-  return /\p{Ll}$/u.test(head) && /^\p{Lu}/u.test(tail)
+  if (/\p{Ll}$/u.test(head) && /^\p{Lu}/u.test(tail)) return true
+  if (isKnownWord((head + tail).toLowerCase())) return false
+  return isKnownWord(head.toLowerCase()) && isKnownWord(tail.toLowerCase())
 }

@@ -1,7 +1,10 @@
 import { findPaintedSpans } from "../excerpt/paintedSpans"
+import { classifyInk, findHandwrittenSpans } from "../handwriting/classifyInk"
+import { readHandwriting } from "../handwriting/readHandwriting"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
 import { orderLines } from "../layout/readingOrder"
+import { findMarkedSpans } from "../marks/classifyMarks"
 
 /** The functions that run in worker threads. Each takes cloneable input and the thread's models. */
 export const tasks = {
@@ -9,6 +12,10 @@ export const tasks = {
   runRecognizer,
   orderLines,
   findPaintedSpans,
+  findMarkedSpans,
+  classifyInk,
+  findHandwrittenSpans,
+  readHandwriting,
 }
 
 export type TaskName = keyof typeof tasks
