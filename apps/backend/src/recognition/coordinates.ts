@@ -40,6 +40,10 @@ export interface NormalizedRectangle {
   h: number
 }
 
+export function getSpanCenter({ start, end }: LineSpan): number {
+  return (start + end) / 2
+}
+
 export function getDistance(first: ImagePoint, second: ImagePoint): number {
   return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2)
 }

@@ -23,3 +23,14 @@ export function getQuantile(values: ArrayLike<number>, fraction: number): number
 export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5)
 }
+
+/** Returns the index range of each run of true values. `end` is excluded. */
+export function findRuns(flags: boolean[]): { start: number; end: number }[] {
+  const runs: { start: number; end: number }[] = []
+  for (let index = 0; index < flags.length; index++) {
+    if (!flags[index]) continue
+    if (index > 0 && flags[index - 1]) runs[runs.length - 1].end++
+    else runs.push({ start: index, end: index + 1 })
+  }
+  return runs
+}

@@ -7,7 +7,7 @@ import {
   mapToReadingFrame,
 } from "../layout/readingFrame"
 import { getLineFrame, getLineLength, type TextLine } from "../lines/textLine"
-import { clamp, getMean } from "../statistics"
+import { clamp, findRuns, getMean } from "../statistics"
 
 // All in line heights.
 const OFFSET_STEP = 0.125
@@ -94,15 +94,4 @@ function scoreStroke({ start, end }: LineSpan, { above, below }: LinePitches): n
   if (isCentered && end > -GLYPH_HALF_HEIGHT) return 1
   const coveredHeight = Math.min(end, GLYPH_HALF_HEIGHT) - Math.max(start, -GLYPH_HALF_HEIGHT)
   return clamp(coveredHeight / (2 * GLYPH_HALF_HEIGHT), 0, 1)
-}
-
-/** Returns the index range of each run of true values. `end` is excluded. */
-function findRuns(flags: boolean[]): LineSpan[] {
-  const runs: LineSpan[] = []
-  for (let index = 0; index < flags.length; index++) {
-    if (!flags[index]) continue
-    if (index > 0 && flags[index - 1]) runs[runs.length - 1].end++
-    else runs.push({ start: index, end: index + 1 })
-  }
-  return runs
 }

@@ -20,6 +20,11 @@ export interface RecognizedCharacter extends LineSpan {
   confidence: number
 }
 
+export interface DecodedCharacter extends RecognizedCharacter {
+  /** The offset along the line at which the recognizer emitted the character. */
+  peakOffset: number
+}
+
 /** Less probable classes cannot change a decoding. */
 const MIN_CANDIDATE_PROBABILITY = 1e-5
 /** No glyph is wider than its line is high, so it ends within half of that from its center. */
@@ -52,7 +57,7 @@ export function decodeBestPath(
   steps: CtcCandidate[][],
   stepSize: number,
   lineHeight: number
-): RecognizedCharacter[] {
+): DecodedCharacter[] {
   const peaks: RecognizedCharacter[] = []
   steps.forEach(([{ text, probability }], stepIndex) => {
     if (text === "") return
@@ -69,7 +74,7 @@ export function decodeBestPath(
 }
 
 /** CTC marks a character in one or two steps. Its glyph reaches halfway to each neighbor. */
-function widenPeaks(peaks: RecognizedCharacter[], maxHalfWidth: number): RecognizedCharacter[] {
+function widenPeaks(peaks: RecognizedCharacter[], maxHalfWidth: number): DecodedCharacter[] {
   const centers = peaks.map(({ start, end }) => (start + end) / 2)
   return peaks.map((peak, index) => {
     const center = centers[index]
@@ -77,6 +82,7 @@ function widenPeaks(peaks: RecognizedCharacter[], maxHalfWidth: number): Recogni
     const nextGap = index + 1 < peaks.length ? centers[index + 1] - center : undefined
     return {
       ...peak,
+      peakOffset: center,
       start: center - Math.min((previousGap ?? nextGap ?? Infinity) / 2, maxHalfWidth),
       end: center + Math.min((nextGap ?? previousGap ?? Infinity) / 2, maxHalfWidth),
     }

@@ -1,15 +1,15 @@
 import { Tensor } from "onnxruntime-node"
 
 import type { RgbImage } from "../image/rasterImage"
-import { sampleStrip, STRIP_HEIGHT_PX } from "../lines/strip"
+import { sampleStrip, type Strip, STRIP_HEIGHT_PX } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
 import type { RecognizerName } from "../modelSet"
 import {
   type CtcCandidate,
   type CtcOutput,
   decodeBestPath,
+  type DecodedCharacter,
   getTopCandidates,
-  type RecognizedCharacter,
 } from "./ctc"
 import type { LoadedRecognizer, Models } from "./models"
 
@@ -31,23 +31,30 @@ export interface RecognizerInput extends ReadingOptions {
 }
 
 export interface LineReading {
-  characters: RecognizedCharacter[]
+  characters: DecodedCharacter[]
   /** The candidates of each time step, the most probable first. Empty without `candidateCount`. */
   steps: CtcCandidate[][]
   /** Image pixels along the line per time step. */
   stepSize: number
 }
 
-export async function runRecognizer(
-  { image, line, recognizerName = "fast", widthScale, candidateCount }: RecognizerInput,
+export function runRecognizer(
+  { image, line, widthScale, ...options }: RecognizerInput,
   models: Models
 ): Promise<LineReading> {
-  const strip = sampleStrip(image, line, { widthScale })
+  return readStrip(sampleStrip(image, line, { widthScale }), models, options)
+}
+
+export async function readStrip(
+  strip: Strip,
+  models: Models,
+  { recognizerName = "fast", candidateCount }: Omit<ReadingOptions, "widthScale"> = {}
+): Promise<LineReading> {
   const output = await recognizeStrip(strip, await models.getRecognizer(recognizerName))
   const steps = getTopCandidates(output, candidateCount ?? 1)
   const stepSize = STEP_WIDTH_PX * strip.columnSize
   return {
-    characters: decodeBestPath(steps, stepSize, line.height),
+    characters: decodeBestPath(steps, stepSize, strip.line.height),
     steps: candidateCount ? steps : [],
     stepSize,
   }

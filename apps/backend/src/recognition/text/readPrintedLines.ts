@@ -1,14 +1,92 @@
+import type { LineSpan } from "../coordinates"
+import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
-import { readLines } from "../lines/readLines"
+import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
+import { getMean } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
+import { hasHan, joinCharacters } from "./characterClasses"
+import { findDoubtfulSpans } from "./doubtfulSpans"
+import { replaceSpan } from "./replaceSpan"
+import { restoreSpaces } from "./restoreSpaces"
+import { isTraditionalChinese } from "./traditionalChinese"
 
-/** Returns the printed characters of each line in `lineIndexes`. */
+/** A line with a lower mean confidence is show-through or part of a picture. */
+const MIN_LINE_CONFIDENCE = 0.55
+/** In line heights: the text on each side of a doubtful span that is read with it. */
+const CONTEXT_LENGTH = 1
+/** In line heights. The detector sometimes ends a line just before its last punctuation mark. */
+const END_EXTENSION = 0.2
+/** In line heights: how far two readings may disagree on the position of a glyph. */
+const POSITION_TOLERANCE = 0.3
+
+/**
+ * Returns the printed characters of each line in `lineIndexes`. The fast recognizer reads whole
+ * lines, and the accurate one, at twenty times the cost, only what is in doubt.
+ */
 export async function readPrintedLines(
-  page: Page,
+  { image, lines: pageLines }: Page,
   lineIndexes: readonly number[],
   runner: TaskRunner
 ): Promise<RecognizedCharacter[][]> {
-  const lines = lineIndexes.map(index => page.lines[index])
-  return (await readLines(page.image, lines, runner)).map(reading => reading.characters)
+  const lines = lineIndexes.map(index => pageLines[index])
+  const readings = await Promise.all(lines.map(line => readLineFast(image, line, runner)))
+  // The fast recognizer lacks many Traditional characters and confidently substitutes others.
+  const isTraditional = isTraditionalChinese(joinCharacters(readings.flat()))
+  return Promise.all(
+    lines.map((line, index) => {
+      const characters = readings[index]
+      const spans =
+        isTraditional && hasHan(joinCharacters(characters))
+          ? [{ start: -Infinity, end: Infinity }]
+          : findDoubtfulSpans(characters, 2 * CONTEXT_LENGTH * line.height)
+      return rereadSpans(image, line, characters, spans, runner)
+    })
+  )
+}
+
+async function readLineFast(
+  image: RgbImage,
+  line: TextLine,
+  runner: TaskRunner
+): Promise<RecognizedCharacter[]> {
+  const characters = await runner.run("readPrint", { image, line })
+  const meanConfidence = getMean(characters.map(character => character.confidence))
+  return meanConfidence < MIN_LINE_CONFIDENCE ? [] : restoreSpaces(characters)
+}
+
+async function rereadSpans(
+  image: RgbImage,
+  line: TextLine,
+  characters: RecognizedCharacter[],
+  spans: LineSpan[],
+  runner: TaskRunner
+): Promise<RecognizedCharacter[]> {
+  const rereadings = await Promise.all(spans.map(span => readSpan(image, line, span, runner)))
+  return spans.reduce(
+    (result, span, index) =>
+      replaceSpan(result, span, rereadings[index], POSITION_TOLERANCE * line.height),
+    characters
+  )
+}
+
+async function readSpan(
+  image: RgbImage,
+  line: TextLine,
+  span: LineSpan,
+  runner: TaskRunner
+): Promise<RecognizedCharacter[]> {
+  const extension = END_EXTENSION * line.height
+  const start = Math.max(span.start - CONTEXT_LENGTH * line.height, -extension)
+  const end = Math.min(span.end + CONTEXT_LENGTH * line.height, getLineLength(line) + extension)
+  const characters = await runner.run("readPrint", {
+    image,
+    line: sliceLine(line, { start, end }),
+    recognizerName: "accurate",
+  })
+  return restoreSpaces(characters).map(character => ({
+    ...character,
+    start: character.start + start,
+    end: character.end + start,
+  }))
 }

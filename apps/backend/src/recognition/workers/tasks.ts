@@ -5,11 +5,13 @@ import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
 import { orderLines } from "../layout/readingOrder"
 import { findMarkedSpans } from "../marks/classifyMarks"
+import { readPrint } from "../text/readPrint"
 
 /** The functions that run in worker threads. Each takes cloneable input and the thread's models. */
 export const tasks = {
   runDetector,
   runRecognizer,
+  readPrint,
   orderLines,
   findPaintedSpans,
   findMarkedSpans,

@@ -1,0 +1,43 @@
+import type { RecognizedCharacter } from "../inference/ctc"
+import type { Models } from "../inference/models"
+import { readStrip, type RecognizerInput } from "../inference/runRecognizer"
+import { sampleStrip } from "../lines/strip"
+import { findInkGaps } from "./inkGaps"
+
+/** Enough for the space to be listed beside the blank and two letters. */
+const CANDIDATE_COUNT = 4
+
+/** A character with the evidence that the recognizer dropped a space before it. */
+export interface PrintedCharacter extends RecognizedCharacter {
+  spaceProbability: number
+  /** The width of blank paper, in line heights. */
+  gapWidth: number
+}
+
+export async function readPrint(
+  { image, line, widthScale, recognizerName }: RecognizerInput,
+  models: Models
+): Promise<PrintedCharacter[]> {
+  const strip = sampleStrip(image, line, { widthScale })
+  const { characters, steps, stepSize } = await readStrip(strip, models, {
+    recognizerName,
+    candidateCount: CANDIDATE_COUNT,
+  })
+  const spaceProbabilities = steps.map(
+    candidates => candidates.find(({ text }) => text === " ")?.probability ?? 0
+  )
+  const gaps = findInkGaps(strip)
+  return characters.map((character, index) => {
+    const from = characters[Math.max(0, index - 1)].peakOffset
+    const to = character.peakOffset
+    const probabilities = spaceProbabilities.slice(from / stepSize, Math.ceil(to / stepSize))
+    const gapWidths = gaps
+      .filter(({ start, end }) => (start + end) / 2 > from && (start + end) / 2 <= to)
+      .map(({ start, end }) => (end - start) / line.height)
+    return {
+      ...character,
+      spaceProbability: Math.max(0, ...probabilities),
+      gapWidth: Math.max(0, ...gapWidths),
+    }
+  })
+}

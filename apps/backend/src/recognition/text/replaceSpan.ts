@@ -1,0 +1,34 @@
+import { getSpanCenter, type LineSpan } from "../coordinates"
+import type { RecognizedCharacter } from "../inference/ctc"
+
+/**
+ * Returns `characters` with those in `span` replaced by those of `rereading`, which also covers
+ * some text on both sides. Two readings place a glyph slightly differently, so the cuts are made
+ * at the neighbors of the span, where both readings have them within `tolerance` pixels.
+ */
+export function replaceSpan(
+  characters: readonly RecognizedCharacter[],
+  span: LineSpan,
+  rereading: readonly RecognizedCharacter[],
+  tolerance: number
+): RecognizedCharacter[] {
+  const head = characters.filter(character => getSpanCenter(character) < span.start)
+  const tail = characters.filter(character => getSpanCenter(character) > span.end)
+
+  function findCenterInRereading(neighbor: RecognizedCharacter | undefined): number | undefined {
+    if (!neighbor) return undefined
+    const getShift = (center: number): number => Math.abs(center - getSpanCenter(neighbor))
+    return rereading
+      .filter(({ text }) => text === neighbor.text)
+      .map(getSpanCenter)
+      .sort((first, second) => getShift(first) - getShift(second))
+      .find(center => getShift(center) <= tolerance)
+  }
+
+  const start = findCenterInRereading(head.at(-1)) ?? span.start
+  const end = findCenterInRereading(tail.at(0)) ?? span.end
+  const middle = rereading.filter(
+    character => getSpanCenter(character) > start && getSpanCenter(character) < end
+  )
+  return [...head, ...middle, ...tail]
+}

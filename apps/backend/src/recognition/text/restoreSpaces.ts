@@ -1,0 +1,79 @@
+import { getWordProbabilities } from "../handwriting/lexicon"
+import type { RecognizedCharacter } from "../inference/ctc"
+import { clamp, getSum } from "../statistics"
+import { joinCharacters } from "./characterClasses"
+import type { PrintedCharacter } from "./readPrint"
+import { splitWords } from "./selectWords"
+
+// Scores are in nats.
+/** In line heights: between the gap of two letters and that of two words. */
+const NEUTRAL_GAP_WIDTH = 0.12
+const SCORE_PER_GAP_WIDTH = 70
+const MIN_GAP_SCORE = -4
+const MAX_GAP_SCORE = 5
+const MIN_SPACE_PROBABILITY = 1e-4
+/** Low, so that word frequency alone never outweighs what is on the paper. */
+const WORD_FREQUENCY_WEIGHT = 0.25
+const UNKNOWN_WORD_SCORE = -4.5
+const UNKNOWN_LETTER_SCORE = -0.6
+const MAX_WORD_LENGTH = 40
+
+/** Inserts the spaces that the recognizer dropped. No other character changes. */
+export function restoreSpaces(characters: readonly PrintedCharacter[]): RecognizedCharacter[] {
+  const wordStartIndexes = splitWords(characters).flatMap(({ startIndex, endIndex }) =>
+    findWordStarts(characters.slice(startIndex, endIndex)).map(index => startIndex + index)
+  )
+  return characters.flatMap(({ text, confidence, start, end }, index) => {
+    const character = { text, confidence, start, end }
+    const space = { text: " ", confidence, start, end: start }
+    return wordStartIndexes.includes(index) ? [space, character] : [character]
+  })
+}
+
+/** Returns the inner word boundaries of the best-scoring segmentation of `characters`. */
+function findWordStarts(characters: PrintedCharacter[]): number[] {
+  const bestByLength = [{ score: 0, startIndexes: [] as number[] }]
+  for (let endIndex = 1; endIndex <= characters.length; endIndex++) {
+    let best = {
+      score: scoreWord(joinCharacters(characters.slice(0, endIndex))),
+      startIndexes: [] as number[],
+    }
+    for (let index = Math.max(1, endIndex - MAX_WORD_LENGTH); index < endIndex; index++) {
+      const prefix = bestByLength[index]
+      const score =
+        prefix.score +
+        scoreSpace(characters[index - 1], characters[index]) +
+        scoreWord(joinCharacters(characters.slice(index, endIndex)))
+      if (score > best.score) best = { score, startIndexes: [...prefix.startIndexes, index] }
+    }
+    bestByLength.push(best)
+  }
+  return bestByLength[characters.length].startIndexes
+}
+
+function scoreSpace(previous: PrintedCharacter, next: PrintedCharacter): number {
+  if (/[\p{Ps}\p{Pi}-]/u.test(previous.text) || /[\p{Pe}\p{Pf},.;:!?-]/u.test(next.text)) {
+    return -Infinity
+  }
+  const gapScore = SCORE_PER_GAP_WIDTH * (next.gapWidth - NEUTRAL_GAP_WIDTH)
+  return (
+    Math.log(Math.max(next.spaceProbability, MIN_SPACE_PROBABILITY)) +
+    clamp(gapScore, MIN_GAP_SCORE, MAX_GAP_SCORE)
+  )
+}
+
+function scoreWord(word: string): number {
+  const parts = word
+    .toLowerCase()
+    .replace(/^\p{P}+|\p{P}+$/gu, "")
+    .replace(/['’](s|t|d|m|ll|re|ve)$/, "")
+    .split("-")
+  return getSum(
+    parts.map(part => {
+      const probability = getWordProbabilities().get(part)
+      return probability
+        ? WORD_FREQUENCY_WEIGHT * Math.log(probability)
+        : UNKNOWN_WORD_SCORE + UNKNOWN_LETTER_SCORE * part.length
+    })
+  )
+}
