@@ -67,6 +67,31 @@ describe("without the camera permission", () => {
   })
 })
 
+describe("picker result", () => {
+  async function captureWithResult(takePhoto) {
+    await renderAppWithBook(({ photos }) =>
+      jest.spyOn(photos, "takePhoto").mockImplementation(takePhoto)
+    )
+    await pressButton(/^Capture/)
+  }
+
+  it("stays on the Bookshelf after a cancel", async () => {
+    await captureWithResult(async () => ({ status: "canceled" }))
+    expect(screen.getByRole("heading", { name: "Bookshelf" })).toBeOnTheScreen()
+  })
+
+  it("reports a camera that fails to open", async () => {
+    await captureWithResult(() => Promise.reject(new Error("no camera")))
+    expect(await screen.findByText(/^The camera couldn't be opened/)).toBeOnTheScreen()
+  })
+
+  it("reports an unreadable photo and closes the screen", async () => {
+    await captureWithResult(async () => ({ status: "captured", uri: "missing.jpg" }))
+    expect(await screen.findByText(/^That photo couldn't be read/)).toBeOnTheScreen()
+    expect(screen.queryByText("Mark the excerpt")).not.toBeOnTheScreen()
+  })
+})
+
 describe("detection", () => {
   it("shows passages unchecked if they arrive after the first stroke", async () => {
     const finishDetection = await openMaskWithPendingDetection()

@@ -76,7 +76,12 @@ export function MaskEditor({
   useLeavePrompt(canUndo(draft) || hasMorePhotos ? leavePrompt : null, isBusy)
 
   return (
-    <View className="flex-1" style={{ pointerEvents: isBusy ? "none" : "auto" }}>
+    // Not collapsable: a change of pointerEvents would otherwise reparent the view being captured.
+    <View
+      collapsable={false}
+      className="flex-1"
+      style={{ pointerEvents: isBusy ? "none" : "auto" }}
+    >
       <MaskHeader
         title={title}
         subtitle={statusText}

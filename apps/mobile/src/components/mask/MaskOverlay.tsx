@@ -21,6 +21,8 @@ const AnimatedPath = Animated.createAnimatedComponent(Path)
 const LAYER_STYLE: ViewStyle = { mixBlendMode: "multiply", backgroundColor: "white", opacity: 0.5 }
 const OUTLINE_WIDTH_PT = 1.25
 const DASH_LENGTH_PT = 4
+/** Lies outside the image. On iOS an empty path would give its native view an infinite frame. */
+const HIDDEN_POINTS = [{ x: -1, y: -1 }]
 
 interface PassagePathProps extends PathProps {
   passages: Passage[]
@@ -28,6 +30,7 @@ interface PassagePathProps extends PathProps {
 }
 
 function PassagePath({ passages, imageSize, ...pathProps }: PassagePathProps): ReactNode {
+  if (passages.length === 0) return null
   const outlines = passages.flatMap(passage => getLineOutlines(passage.boxes, imageSize))
   const polygons = outlines.map(outline => `M${outline.map(({ x, y }) => `${x} ${y}`).join(" ")}Z`)
   return <Path d={polygons.join("")} strokeLinejoin="round" {...pathProps} />
@@ -47,7 +50,10 @@ export function MaskOverlay({ mask, displaySize, brush, livePoints }: MaskOverla
   const outlineColor = useColor("excerpt-label")
   const pixelsPerPoint = photo.width / displaySize.width
   const passages = groupPassages(boxes)
-  const liveStrokeProps = useAnimatedProps(() => ({ d: formatPolyline(livePoints.get(), photo) }))
+  const liveStrokeProps = useAnimatedProps(() => {
+    const points = livePoints.get()
+    return { d: formatPolyline(points.length > 0 ? points : HIDDEN_POINTS, photo) }
+  })
 
   return (
     <View

@@ -63,7 +63,6 @@ export function useCapture(): Capture {
   function startCapture(bookId: string, openPicker: (maxCount: number) => Promise<string[]>): void {
     if (isPickerOpenRef.current) return
     isPickerOpenRef.current = true
-    // The previous note's toast would cover the brush tools.
     hideToast()
     trackPendingCapture(library.database, bookId, () => openPicker(MAX_IMPORT_PHOTO_COUNT))
       .finally(() => {

@@ -16,10 +16,9 @@ export function scaleBrushWidth(brush: Brush, imageSize: Size): number {
   return brush.width * Math.max(imageSize.width, imageSize.height)
 }
 
-/** Returns SVG path data through the normalized `points`, in the unit of `imageSize`. */
+/** Returns SVG path data through one or more normalized `points`, in the unit of `imageSize`. */
 export function formatPolyline(points: Point[], imageSize: Size): string {
   "worklet"
-  if (points.length === 0) return ""
   const coordinates = points.map(
     ({ x, y }) => `${(x * imageSize.width).toFixed(2)} ${(y * imageSize.height).toFixed(2)}`
   )

@@ -10,7 +10,7 @@ import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
 
 import type { MaskedPhoto } from "./maskDraft"
 import type { NotePage } from "./pageField"
-import { getStoredSelection } from "./passages"
+import { EMPTY_SELECTION, getStoredSelection } from "./passages"
 
 /** Where the excerpt comes from: a temporary mask PNG, a later detect job, or nowhere. */
 export type ExcerptSource = { kind: "mask"; pngUri: string } | { kind: "detect" | "none" }
@@ -52,7 +52,7 @@ async function commitMask(
       maskUri:
         excerptSource.kind === "mask" ? await storeFile("masks", excerptSource.pngUri) : null,
       detectedBoxes: boxes,
-      maskSelection: selection,
+      maskSelection: excerptSource.kind === "mask" ? selection : EMPTY_SELECTION,
     }
     library.database.transaction(database => write({ ...library, database }, imageColumns))
   } catch (error) {
