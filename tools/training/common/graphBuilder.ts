@@ -59,17 +59,24 @@ export class GraphBuilder {
   }
 
   encodeModel(): Uint8Array {
-    return ModelProto.encode({
-      irVersion: IR_VERSION,
-      opsetImport: [{ version: OPSET_VERSION }],
-      graph: {
-        name: "network",
-        node: this.nodes,
-        initializer: this.initializers,
-        input: this.inputs,
-        output: this.outputs,
-      },
-    }).finish()
+    const opsetImport = [{ version: OPSET_VERSION }]
+    const graph = this.getGraph()
+    return ModelProto.encode({ irVersion: IR_VERSION, opsetImport, graph }).finish()
+  }
+
+  /** Returns bytes that add this graph to any ONNX model to whose file they are appended. */
+  encodeExtension(): Uint8Array {
+    return ModelProto.encode({ graph: this.getGraph() }).finish()
+  }
+
+  private getGraph(): Onnx.IGraphProto {
+    return {
+      name: "network",
+      node: this.nodes,
+      initializer: this.initializers,
+      input: this.inputs,
+      output: this.outputs,
+    }
   }
 
   private addInitializer(tensor: Onnx.ITensorProto): string {

@@ -50,7 +50,7 @@ export function getParameters(
   ]
 }
 
-/** Returns the input of each layer, followed by the class probabilities. */
+/** Returns the input of each layer, followed by the class logits. */
 export function addForwardPass(
   graph: GraphBuilder,
   input: string,
@@ -66,9 +66,7 @@ export function addForwardPass(
       pads: [...layer.padding, ...layer.padding],
     })
     const isLast = layerIndex === layers.length - 1
-    activations.push(
-      isLast ? graph.addNode("Softmax", [sums], { axis: 1 }) : graph.addNode("Relu", [sums])
-    )
+    activations.push(isLast ? sums : graph.addNode("Relu", [sums]))
   })
   return activations
 }
@@ -84,6 +82,7 @@ export function encodeInferenceModel(
   const activations = addForwardPass(graph, input, layers, parameter =>
     graph.addFloats(getValues(parameter), parameter.shape)
   )
-  graph.addOutput("probabilities", activations[layers.length])
+  const logits = activations[layers.length]
+  graph.addOutput("probabilities", graph.addNode("Softmax", [logits], { axis: 1 }))
   return graph.encodeModel()
 }

@@ -4,13 +4,14 @@ import {
   encodeInferenceModel,
   getParameters,
   type Layer,
+  type Parameter,
   resolveShapes,
   type Shape,
   type ShapedLayer,
 } from "./network"
 import { encodeTrainingModel, getElementCount } from "./trainingGraph"
 
-const PEAK_LEARNING_RATE = 0.006
+const DEFAULT_LEARNING_RATE = 0.006
 const WARMUP_STEP_COUNT = 20
 const REPORT_INTERVAL_STEPS = 250
 
@@ -29,6 +30,8 @@ export interface TrainingOptions {
   layers: readonly Layer[]
   batchSize: number
   stepCount: number
+  /** The peak of the schedule, which falls linearly to 0. Longer runs need a lower one. */
+  learningRate?: number
   getBatch(stepIndex: number): Batch | Promise<Batch>
   /** A seeded source of uniform numbers from 0 to 1, for the initial weights. */
   random(): number
@@ -38,7 +41,15 @@ export interface TrainingOptions {
 
 /** Trains a fully convolutional classifier and returns it as an ONNX model. */
 export async function trainNetwork(options: TrainingOptions): Promise<Uint8Array> {
-  const { inputShape, batchSize, stepCount } = options
+  const layers = resolveShapes(options.layers, options.inputShape)
+  return encodeInferenceModel(layers, await trainParameters(options))
+}
+
+/** Returns a function that gives the trained values of each parameter. */
+export async function trainParameters(
+  options: TrainingOptions
+): Promise<(parameter: Parameter) => Float32Array> {
+  const { inputShape, batchSize, stepCount, learningRate = DEFAULT_LEARNING_RATE } = options
   const layers = resolveShapes(options.layers, inputShape)
   const { outputShape } = layers[layers.length - 1]
   const session = await createSession(encodeTrainingModel(layers, batchSize))
@@ -52,7 +63,7 @@ export async function trainNetwork(options: TrainingOptions): Promise<Uint8Array
       ...state,
       input: new Tensor(inputs, [batchSize, ...inputShape]),
       targets: new Tensor(targets, [batchSize, ...outputShape]),
-      learningRate: new Tensor(Float32Array.of(PEAK_LEARNING_RATE * schedule), []),
+      learningRate: new Tensor(Float32Array.of(learningRate * schedule), []),
     })
     for (const name of Object.keys(state)) state[name] = outputs[`next.${name}`]
     lossSum += Number(outputs.loss.data[0])
@@ -62,7 +73,7 @@ export async function trainNetwork(options: TrainingOptions): Promise<Uint8Array
     }
   }
   await session.release()
-  return encodeInferenceModel(layers, ({ name }) => state[name].data as Float32Array)
+  return ({ name }) => state[name].data as Float32Array
 }
 
 /** One thread keeps the order of floating-point sums, so that a seed determines the result. */

@@ -23,7 +23,8 @@ export function encodeTrainingModel(layers: ShapedLayer[], batchSize: number): U
     graph.addInput(name, shape)
   )
 
-  let gradient = addCrossEntropy(graph, activations[layers.length], targets)
+  const probabilities = graph.addNode("Softmax", [activations[layers.length]], { axis: 1 })
+  let gradient = addCrossEntropy(graph, probabilities, targets)
   for (const [layerIndex, layer] of [...layers.entries()].reverse()) {
     const [weights, biases] = getParameters(layer, layerIndex)
     const layerInput = activations[layerIndex]

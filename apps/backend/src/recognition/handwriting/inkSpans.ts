@@ -1,0 +1,81 @@
+import type { LineSpan } from "../coordinates"
+import { clamp, getMean } from "../statistics"
+
+/** The classifier's classes in output order. "other" is paper, drawings and show-through. */
+export const INK_CLASSES = ["other", "print", "handwriting"] as const
+
+export type InkClass = (typeof INK_CLASSES)[number]
+
+/** The probability of each class at one time step. */
+export type InkStep = Record<InkClass, number>
+
+/** A part of a line that is all print or all handwriting. */
+export interface InkSpan extends LineSpan {
+  inkClass: Exclude<InkClass, "other">
+  /** Mean probability of `inkClass` over the steps that hold text. */
+  confidence: number
+}
+
+/** Cost in nats of a change between print and handwriting: about one glyph of clear evidence. */
+const CLASS_CHANGE_COST = 4
+/** Caps the evidence of one step, because the classifier is overconfident on unfamiliar ink. */
+const PROBABILITY_FLOOR = 0.02
+/** A step holds text when its probability of "other" is below this. */
+const MAX_OTHER_PROBABILITY = 0.5
+/** The ink head transfers better from generated lines to photos than the pixel classifier. */
+const HEAD_WEIGHT = 0.6
+
+export function normalizeStep({ other, print, handwriting }: InkStep): InkStep {
+  const sum = other + print + handwriting
+  return { other: other / sum, print: print / sum, handwriting: handwriting / sum }
+}
+
+/** Returns the weighted geometric mean of the two networks' results. */
+export function combineSteps(pixelStep: InkStep, headStep: InkStep): InkStep {
+  const [other, print, handwriting] = INK_CLASSES.map(
+    inkClass => pixelStep[inkClass] ** (1 - HEAD_WEIGHT) * headStep[inkClass] ** HEAD_WEIGHT
+  )
+  return normalizeStep({ other, print, handwriting })
+}
+
+/** Splits a line into print and handwriting. `stepSize` is in image pixels. */
+export function segmentInk(steps: InkStep[], stepSize: number): InkSpan[] {
+  const stepClasses = decodeClasses(steps)
+  const runs: number[][] = []
+  steps.forEach((step, stepIndex) => {
+    if (step.other >= MAX_OTHER_PROBABILITY) return
+    const run = runs.at(-1)
+    if (run && stepClasses[run[0]] === stepClasses[stepIndex]) run.push(stepIndex)
+    else runs.push([stepIndex])
+  })
+  return runs.map(stepIndexes => {
+    const inkClass = stepClasses[stepIndexes[0]]
+    return {
+      inkClass,
+      start: stepIndexes[0] * stepSize,
+      end: (stepIndexes[stepIndexes.length - 1] + 1) * stepSize,
+      confidence: getMean(stepIndexes.map(index => steps[index][inkClass])),
+    }
+  })
+}
+
+/**
+ * Returns the Viterbi path. With two states it suffices to track the advantage of the best path
+ * that ends in handwriting over the best that ends in print.
+ */
+function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
+  let advantage = 0
+  const advantages = steps.map(({ other, print, handwriting }) => {
+    const uncertainty = other + PROBABILITY_FLOOR
+    const evidence = Math.log((handwriting + uncertainty) / (print + uncertainty))
+    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + evidence
+    return advantage
+  })
+
+  let isHandwriting = advantage > 0
+  const reversedClasses = advantages.toReversed().map(stepAdvantage => {
+    if (Math.abs(stepAdvantage) > CLASS_CHANGE_COST) isHandwriting = stepAdvantage > 0
+    return isHandwriting ? "handwriting" : "print"
+  })
+  return reversedClasses.reverse()
+}

@@ -1,0 +1,32 @@
+import type { HandwritingLanguage } from "@margent/shared"
+
+import type { Page } from "../page"
+import { hasLetterOrDigit } from "../text/characterClasses"
+import { joinWrappedLines } from "../text/joinWrappedLines"
+import { normalizeTypography } from "../text/typography"
+import type { TaskRunner } from "../workers/workerPool"
+import { findHandwriting } from "./findHandwriting"
+import { groupRemarks } from "./remarks"
+
+const MIN_READING_CONFIDENCE = 0.25
+
+/** Returns the handwritten remarks on `page`, one paragraph each. */
+export async function recognizeThought(
+  { image, lines }: Page,
+  language: HandwritingLanguage,
+  runner: TaskRunner
+): Promise<string> {
+  const handwrittenLines = await findHandwriting(image, lines, runner)
+  const readings = await Promise.all(
+    handwrittenLines.map(async line => {
+      const input = { image, line, language, recognizerName: "accurate" } as const
+      return { ...line, ...(await runner.run("readHandwriting", input)) }
+    })
+  )
+  const legibleLines = readings.filter(
+    ({ text, confidence }) => hasLetterOrDigit(text) && confidence >= MIN_READING_CONFIDENCE
+  )
+  return groupRemarks(legibleLines)
+    .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
+    .join("\n\n")
+}

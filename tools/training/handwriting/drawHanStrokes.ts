@@ -1,0 +1,134 @@
+import { readFileSync } from "node:fs"
+import { join } from "node:path"
+
+import { getMean } from "@margent/backend/recognition/statistics"
+import type { Random } from "@margent/samples/random"
+
+import { pickHanCharacter } from "./randomText"
+import { getJitter, type Scene, type SpanRenderer, strokeCurve } from "./scene"
+import { ASSET_DIRECTORY } from "./typefaces"
+
+/** The [x, y] points of a pen stroke, in em from the character's center. */
+type Stroke = number[][]
+
+/** The habits of one simulated writer. */
+interface WritingStyle {
+  size: number
+  aspectRatio: number
+  /** Slope of horizontal strokes. Most writers let them rise. */
+  rise: number
+  slant: number
+  penWidth: number
+  /** Scales all random displacement: about 0.5 for a neat hand and 1.5 for a hasty one. */
+  irregularity: number
+  /** Probability that the pen stays on the paper between two strokes. */
+  ligatureProbability: number
+  /** Probability that a corner point of a stroke is cut. */
+  shortcutProbability: number
+}
+
+/** Hanzi Writer's coordinates: y points up. */
+const UNITS_PER_EM = 1024
+const CENTER_UNITS = { x: 512, y: 388 }
+
+const strokesByCharacter = new Map<string, Stroke[]>()
+
+function getStrokes(character: string): Stroke[] {
+  const cachedStrokes = strokesByCharacter.get(character)
+  if (cachedStrokes) return cachedStrokes
+  const path = join(ASSET_DIRECTORY, "hanzi-writer-data", `${character}.json`)
+  const { medians }: { medians: Stroke[] } = JSON.parse(readFileSync(path, "utf8"))
+  const strokes = medians.map(median =>
+    median.map(([x, y]) => [
+      (x - CENTER_UNITS.x) / UNITS_PER_EM,
+      (CENTER_UNITS.y - y) / UNITS_PER_EM,
+    ])
+  )
+  strokesByCharacter.set(character, strokes)
+  return strokes
+}
+
+/** Returns a renderer that writes Chinese with a simulated pen, stroke by stroke. */
+export function createHanStrokeRenderer(scene: Scene, isVertical: boolean): SpanRenderer {
+  const { context, random } = scene
+  const style = pickWritingStyle(random)
+  const advanceEm = random.getFloat(0.78, random.getBoolean(0.2) ? 1.5 : 1.05)
+
+  return width => {
+    let x = 0
+    while (x < width) {
+      const size = style.size * (1 + getJitter(random, 0.08))
+      const advance = size * style.aspectRatio * (advanceEm + getJitter(random, 0.05))
+      context.save()
+      context.translate(x + advance / 2, getJitter(random, 1.6 * style.irregularity))
+      if (isVertical) context.rotate(-Math.PI / 2)
+      drawCharacter(scene, pickHanCharacter(random), { ...style, size })
+      context.restore()
+      x += advance
+    }
+    return x
+  }
+}
+
+function pickWritingStyle(random: Random): WritingStyle {
+  const isCursive = random.getBoolean(0.45)
+  return {
+    size: random.getFloat(28, 50),
+    aspectRatio: random.getFloat(0.75, 1.1),
+    rise: random.getFloat(-0.2, 0.1),
+    slant: getJitter(random, 0.08),
+    penWidth: random.getFloat(1.2, 3.5),
+    irregularity: random.getFloat(0.5, 1.5),
+    ligatureProbability: isCursive ? random.getFloat(0.2, 0.8) : 0.03,
+    shortcutProbability: isCursive ? random.getFloat(0.1, 0.5) : 0.1,
+  }
+}
+
+function drawCharacter({ context, random }: Scene, character: string, style: WritingStyle): void {
+  const warpPoint = createCharacterWarp(random, style)
+  const opacity = context.globalAlpha
+  let penPosition: number[] | undefined
+  for (const stroke of getStrokes(character)) {
+    const points = distortStroke(random, stroke, style).map(warpPoint)
+    if (penPosition && random.getBoolean(style.ligatureProbability)) {
+      const distance = Math.hypot(points[0][0] - penPosition[0], points[0][1] - penPosition[1])
+      if (distance < style.size / 2) points.unshift(penPosition)
+    }
+    context.lineWidth = style.penWidth * random.getFloat(0.8, 1.15)
+    context.globalAlpha = opacity * random.getFloat(0.8, 1)
+    strokeCurve(context, points)
+    penPosition = points.at(-1)
+  }
+}
+
+/** Returns a map from em to pixels that bends and shears a whole character. */
+function createCharacterWarp(random: Random, style: WritingStyle): (point: number[]) => number[] {
+  const jitter = (deviation: number): number => getJitter(random, deviation * style.irregularity)
+  const [xScale, yScale] = [style.aspectRatio + jitter(0.06), 1 + jitter(0.07)]
+  const [slant, rise] = [style.slant + jitter(0.05), style.rise + jitter(0.05)]
+  const bends = Array.from({ length: 6 }, () => jitter(0.17))
+  return ([x, y]) => {
+    const bentX = x + bends[0] * x * x + bends[1] * x * y + bends[2] * y * y
+    const bentY = y + bends[3] * x * x + bends[4] * x * y + bends[5] * y * y
+    return [xScale * bentX + slant * bentY, yScale * bentY + rise * bentX].map(
+      coordinate => coordinate * style.size
+    )
+  }
+}
+
+/** Moves, turns and scales `stroke` around its center, and drops the brush's entry hook. */
+function distortStroke(random: Random, stroke: Stroke, style: WritingStyle): Stroke {
+  const jitter = (deviation: number): number => getJitter(random, deviation * style.irregularity)
+  const penPoints = stroke.length > 3 && random.getBoolean(0.8) ? stroke.slice(1) : stroke
+  const keptPoints = penPoints.filter((_, index) => {
+    const isEnd = index === 0 || index === penPoints.length - 1
+    return isEnd || !random.getBoolean(style.shortcutProbability)
+  })
+  const [centerX, centerY] = [0, 1].map(axis => getMean(stroke.map(point => point[axis])))
+  const [shiftX, shiftY, angle] = [jitter(0.018), jitter(0.018), jitter(0.08)]
+  const scale = 1.03 + jitter(0.12)
+  return keptPoints.map(([x, y]) => [
+    centerX + shiftX + scale * (x - centerX - angle * (y - centerY)) + jitter(0.006),
+    centerY + shiftY + scale * (y - centerY + angle * (x - centerX)) + jitter(0.006),
+  ])
+}

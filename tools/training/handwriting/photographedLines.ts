@@ -1,0 +1,52 @@
+import { readFile } from "node:fs/promises"
+import { join } from "node:path"
+
+import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
+import { renderRasterImage } from "@margent/backend/recognition/image/rasterImage"
+import { clamp, getQuantile } from "@margent/backend/recognition/statistics"
+import { type Canvas, createCanvas, ImageData } from "@napi-rs/canvas"
+import sharp from "sharp"
+
+/** One entry of labels.json. */
+interface LineLabel {
+  file: string
+  page: string
+}
+
+/** Every tenth page is held out, so that no writer is on both sides. */
+const VALIDATION_PAGE_INTERVAL = 10
+/** Ink covers less than a third of a line, and its darkest part more than a hundredth. */
+const PAPER_QUANTILE = 0.65
+const INK_QUANTILE = 0.99
+const PIXEL_SAMPLING_INTERVAL = 13
+
+export async function loadPhotographedLines(
+  directory: string
+): Promise<Record<"training" | "validation", Canvas[]>> {
+  const labels: LineLabel[] = JSON.parse(await readFile(join(directory, "labels.json"), "utf8"))
+  const pages = [...new Set(labels.map(({ page }) => page))]
+  const training: Canvas[] = []
+  const validation: Canvas[] = []
+  for (const { file, page } of labels) {
+    const lines = pages.indexOf(page) % VALIDATION_PAGE_INTERVAL === 0 ? validation : training
+    lines.push(await extractInk(join(directory, file)))
+  }
+  return { training, validation }
+}
+
+/** Removes the paper. Otherwise its grain would tell handwriting from the generated print. */
+async function extractInk(path: string): Promise<Canvas> {
+  const image = await renderRasterImage(sharp(path), 1)
+  const densities = getInkDensity(image)
+  const sampledDensities = densities.filter((_, index) => index % PIXEL_SAMPLING_INTERVAL === 0)
+  const paperDensity = getQuantile(sampledDensities, PAPER_QUANTILE)
+  const inkDensity = getQuantile(sampledDensities, INK_QUANTILE)
+  const pixels = new Uint8ClampedArray(4 * densities.length)
+  densities.forEach((density, index) => {
+    const opacity = (density - paperDensity) / (inkDensity - paperDensity)
+    pixels[4 * index + 3] = 255 * clamp(opacity, 0, 1)
+  })
+  const canvas = createCanvas(image.width, image.height)
+  canvas.getContext("2d").putImageData(new ImageData(pixels, image.width, image.height), 0, 0)
+  return canvas
+}

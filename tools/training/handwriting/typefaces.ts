@@ -1,0 +1,76 @@
+import { existsSync, readdirSync } from "node:fs"
+import { join } from "node:path"
+import { fileURLToPath } from "node:url"
+
+import { GlobalFonts } from "@napi-rs/canvas"
+
+export const ASSET_DIRECTORY = fileURLToPath(new URL("assets/node_modules", import.meta.url))
+
+/** Family names, as the canvas knows them. */
+export interface Typefaces {
+  latinPrint: string[]
+  /** Families that also have Greek letters, operators and pinyin tone marks. */
+  extendedPrint: string[]
+  simplifiedPrint: string[]
+  traditionalPrint: string[]
+  latinHandwriting: string[]
+  chineseHandwriting: string[]
+}
+
+// prettier-ignore
+const FONTSOURCE_PACKAGES = {
+  latinPrint: [
+    "eb-garamond", "libre-baskerville", "crimson-text", "libre-caslon-text", "lora",
+    "old-standard-tt", "im-fell-english", "playfair-display", "roboto-slab", "open-sans", "lato",
+    "josefin-sans", "oswald", "andika",
+  ],
+  latinHandwriting: [
+    "caveat", "kalam", "homemade-apple", "reenie-beanie", "nothing-you-could-do",
+    "shadows-into-light", "indie-flower", "la-belle-aurore",
+  ],
+  chineseHandwriting: ["long-cang", "zhi-mang-xing", "liu-jian-mao-cao"],
+}
+
+// prettier-ignore
+const SYSTEM_FAMILIES = {
+  extendedPrint: [
+    "Nimbus Roman", "Nimbus Sans", "Nimbus Mono PS", "P052", "C059", "URW Bookman", "URW Gothic",
+    "CMU Serif",
+  ],
+  simplifiedPrint: [
+    "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL SungtiL GB", "AR PL UMing CN",
+    "AR PL KaitiM GB", "AR PL UKai CN", "WenQuanYi Micro Hei",
+  ],
+  traditionalPrint: [
+    "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL UMing CN", "cwTeXKai", "cwTeXFangSong",
+  ],
+}
+
+/** Throws when a family is missing, because the canvas would silently draw another one. */
+export function loadTypefaces(): Typefaces {
+  if (!existsSync(ASSET_DIRECTORY)) {
+    throw new Error(`${ASSET_DIRECTORY} is missing: run "npm ci" in its parent directory`)
+  }
+  const missingFamilies = Object.values(SYSTEM_FAMILIES)
+    .flat()
+    .filter(family => !GlobalFonts.has(family))
+  if (missingFamilies.length > 0) {
+    throw new Error(`missing system fonts ${missingFamilies.join(", ")}: see docs/recognition.md`)
+  }
+  const { latinPrint, latinHandwriting, chineseHandwriting } = FONTSOURCE_PACKAGES
+  return {
+    ...SYSTEM_FAMILIES,
+    latinPrint: latinPrint.map(name => registerFamily(name, "latin")),
+    latinHandwriting: latinHandwriting.map(name => registerFamily(name, "latin")),
+    chineseHandwriting: chineseHandwriting.map(name => registerFamily(name, "chinese-simplified")),
+  }
+}
+
+function registerFamily(packageName: string, subset: string): string {
+  const directory = join(ASSET_DIRECTORY, "@fontsource", packageName, "files")
+  const filePattern = new RegExp(`-${subset}-[347]00-\\w+\\.woff2$`)
+  for (const file of readdirSync(directory).filter(name => filePattern.test(name))) {
+    GlobalFonts.registerFromPath(join(directory, file), packageName)
+  }
+  return packageName
+}
