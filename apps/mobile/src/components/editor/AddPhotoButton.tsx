@@ -16,7 +16,7 @@ export function AddPhotoButton({ noteId }: { noteId: string }): ReactNode {
       size="small"
       isBusy={isAdding}
       onPress={addImages}
-      className="self-start"
+      className="mt-1.5 self-start"
     />
   )
 }

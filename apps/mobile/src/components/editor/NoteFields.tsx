@@ -17,10 +17,10 @@ export function NoteFields({ note, hasPhoto }: { note: Note; hasPhoto: boolean }
       ref={scrollViewRef}
       {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-3 px-4 pt-2 pb-4"
+      contentContainerClassName="px-4 pb-3"
     >
       {BLOCK_KINDS.map(kind => (
-        <View key={kind} onLayout={event => measureSection(kind, event)}>
+        <View key={kind} className="py-1.5" onLayout={event => measureSection(kind, event)}>
           <BlockEditor
             note={note}
             kind={kind}
@@ -29,7 +29,7 @@ export function NoteFields({ note, hasPhoto }: { note: Note; hasPhoto: boolean }
           />
         </View>
       ))}
-      <View onLayout={event => measureSection("details", event)}>
+      <View className="py-1.5" onLayout={event => measureSection("details", event)}>
         <NoteDetails note={note} />
       </View>
       {!hasPhoto && <AddPhotoButton noteId={note.id} />}

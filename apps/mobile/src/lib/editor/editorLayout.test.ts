@@ -24,11 +24,11 @@ describe("getPhotoHeight", () => {
 
 describe("getOffsetToReveal", () => {
   it.each([
-    ["keeps the offset for a visible field", { top: 150, height: 100 }, 100],
-    ["scrolls up to a field above the viewport", { top: 50, height: 100 }, 42],
-    ["scrolls down to a field below the viewport", { top: 400, height: 100 }, 208],
-    ["shows the top of a field that is too high", { top: 200, height: 500 }, 192],
-  ])("%s", (_behavior, field, expectedOffset) => {
-    expect(getOffsetToReveal(field, { top: 100, height: 300 })).toBe(expectedOffset)
+    ["keeps the offset for a visible section", { top: 150, height: 100 }, 100],
+    ["scrolls up to a section above the viewport", { top: 50, height: 100 }, 50],
+    ["scrolls down to a section below the viewport", { top: 400, height: 100 }, 200],
+    ["shows the top of a section that is too high", { top: 200, height: 500 }, 200],
+  ])("%s", (_behavior, section, expectedOffset) => {
+    expect(getOffsetToReveal(section, { top: 100, height: 300 })).toBe(expectedOffset)
   })
 })

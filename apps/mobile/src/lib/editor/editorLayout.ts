@@ -14,8 +14,6 @@ const MIN_WIDE_ASPECT_RATIO = 1.5
 const TOP_BARS_HEIGHT_PT = 100
 /** The photo's part of the height between the header and the keyboard. */
 const PHOTO_HEIGHT_RATIO = 0.32
-/** Between a focused field and the edges of the scroll view. */
-export const FIELD_MARGIN_PT = 8
 
 export function isWideLayout(windowSize: Size): boolean {
   return (
@@ -29,9 +27,8 @@ export function getPhotoHeight(windowHeight: number, keyboardHeight: number): nu
   return Math.round((windowHeight - TOP_BARS_HEIGHT_PT - keyboardHeight) * PHOTO_HEIGHT_RATIO)
 }
 
-/** Returns the nearest scroll offset that shows `field`, or its top if it is too high. */
-export function getOffsetToReveal(field: VerticalRange, viewport: VerticalRange): number {
-  const topAlignedOffset = field.top - FIELD_MARGIN_PT
-  const bottomAlignedOffset = field.top + field.height + FIELD_MARGIN_PT - viewport.height
-  return Math.max(0, Math.min(topAlignedOffset, Math.max(viewport.top, bottomAlignedOffset)))
+/** Returns the nearest scroll offset that shows `section`, or its top if it is too high. */
+export function getOffsetToReveal(section: VerticalRange, viewport: VerticalRange): number {
+  const bottomAlignedOffset = section.top + section.height - viewport.height
+  return Math.min(section.top, Math.max(viewport.top, bottomAlignedOffset))
 }

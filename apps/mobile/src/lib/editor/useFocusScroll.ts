@@ -3,12 +3,14 @@ import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from "react-nativ
 
 import type { BlockKind } from "@/lib/notes/blocks"
 
-import { FIELD_MARGIN_PT, getOffsetToReveal, type VerticalRange } from "./editorLayout"
+import { getOffsetToReveal } from "./editorLayout"
 import { useEditorStore } from "./editorStore"
 
-/** A direct child of the scroll view. The page and the tags share "details". */
+/** The scroll view's first children, without gaps. The page and the tags share "details". */
 type Section = BlockKind | "details"
 
+/** The padding and the border around a block's header and text. */
+const SECTION_INSET_PT = 14
 /** A block's header and two lines of text. */
 const MIN_FIELD_HEIGHT_PT = 112
 
@@ -29,24 +31,29 @@ export function useFocusScroll(
 ): FocusScroll {
   const offsetRef = useRef(0)
   const [viewportHeight, setViewportHeight] = useState(0)
-  const [ranges, setRanges] = useState<Partial<Record<Section, VerticalRange>>>({})
+  const [heights, setHeights] = useState({ excerpt: 0, thought: 0, details: 0 })
   const focusedSection = useEditorStore(({ focusedField }) =>
     focusedField === "page" || focusedField === "tagInput" ? "details" : focusedField
   )
-  const focusedRange = focusedSection && ranges[focusedSection]
 
   useEffect(() => {
-    if (!focusedRange || viewportHeight === 0) return
-    const y = getOffsetToReveal(focusedRange, { top: offsetRef.current, height: viewportHeight })
+    if (!focusedSection || viewportHeight === 0) return
+    const tops = {
+      excerpt: 0,
+      thought: heights.excerpt,
+      details: heights.excerpt + heights.thought,
+    }
+    const section = { top: tops[focusedSection], height: heights[focusedSection] }
+    const y = getOffsetToReveal(section, { top: offsetRef.current, height: viewportHeight })
     if (y !== offsetRef.current) scrollViewRef.current?.scrollTo({ y, animated: false })
-  }, [focusedRange, viewportHeight, scrollViewRef])
+  }, [focusedSection, heights, viewportHeight, scrollViewRef])
 
-  function measureSection(section: Section, { nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const range = { top: layout.y, height: layout.height }
-    setRanges(previousRanges => ({ ...previousRanges, [section]: range }))
+  function measureSection(section: Section, event: LayoutChangeEvent): void {
+    const { height } = event.nativeEvent.layout
+    setHeights(previousHeights => ({ ...previousHeights, [section]: height }))
   }
 
-  const fittingHeight = Math.max(viewportHeight - 2 * FIELD_MARGIN_PT, MIN_FIELD_HEIGHT_PT)
+  const fittingHeight = Math.max(viewportHeight - SECTION_INSET_PT, MIN_FIELD_HEIGHT_PT)
   return {
     scrollViewProps: {
       onLayout: event => setViewportHeight(event.nativeEvent.layout.height),

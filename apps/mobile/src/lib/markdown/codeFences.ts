@@ -10,21 +10,28 @@ const OPENING_FENCE_PATTERN = /^([ \t>]*)(`{3,}(?=[^`]*$)|~{3,})/
 const CLOSING_FENCE_PATTERN = /^([ \t>]*)(`{3,}|~{3,})[ \t]*$/
 
 /**
- * Returns null unless `lines[startIndex]` opens a block that keeps its indentation up to a closing
- * fence. Otherwise the end of a list item or quote could end the block at another line.
+ * Returns the end of the block that `lines[startIndex]` opens, or null if it opens none. Only a block
+ * that keeps its indentation counts as closed, because the end of a list item or quote also ends it.
  */
-function findClosingFence(lines: string[], startIndex: number): number | null {
+function findBlockEnd(
+  lines: string[],
+  startIndex: number
+): { endIndex: number; isClosed: boolean } | null {
   const opening = OPENING_FENCE_PATTERN.exec(lines[startIndex])
   if (!opening) return null
 
   const [, indentation, fence] = opening
   for (let lineIndex = startIndex + 1; lineIndex < lines.length; lineIndex++) {
     const line = lines[lineIndex]
-    if (!line.startsWith(indentation) && line !== indentation.trimEnd()) return null
+    if (!line.startsWith(indentation) && line !== indentation.trimEnd()) {
+      return { endIndex: lineIndex, isClosed: false }
+    }
     const closing = CLOSING_FENCE_PATTERN.exec(line)
-    if (closing?.[2].startsWith(fence)) return closing[1] === indentation ? lineIndex : null
+    if (closing?.[2].startsWith(fence)) {
+      return { endIndex: lineIndex + 1, isClosed: closing[1] === indentation }
+    }
   }
-  return null
+  return { endIndex: lines.length, isClosed: false }
 }
 
 /** Splits `markdown` into closed code blocks and the text between them. */
@@ -40,11 +47,13 @@ export function splitAtCodeBlocks(markdown: string): Segment[] {
   }
 
   for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {
-    const closingIndex = findClosingFence(lines, lineIndex)
-    if (closingIndex === null) continue
-    endSegment(lineIndex, false)
-    endSegment(closingIndex + 1, true)
-    lineIndex = closingIndex
+    const block = findBlockEnd(lines, lineIndex)
+    if (!block) continue
+    if (block.isClosed) {
+      endSegment(lineIndex, false)
+      endSegment(block.endIndex, true)
+    }
+    lineIndex = block.endIndex - 1
   }
   endSegment(lines.length, false)
   return segments

@@ -2,8 +2,8 @@ import { splitAtCodeBlocks } from "./codeFences"
 import { escapeMarker } from "./escapeText"
 import { normalizeText } from "./normalizeText"
 
-/** The indentation, quote markers and list markers before a line's content. */
-const CONTAINER_PREFIX_PATTERN = /^(?:[ \t>]|(?:[-+*]|\d{1,9}[.)])[ \t])*?/
+/** The indentation, quote markers and list markers of a line. The limit keeps matching linear. */
+const CONTAINER_PREFIX_PATTERN = /^(?:[ \t>]|(?:[-+*]|\d{1,9}[.)])[ \t]){0,64}?/
 
 const STRUCTURE_MARKER_PATTERNS = [
   // Heading
@@ -27,6 +27,7 @@ const STRUCTURE_LINE_PATTERN = new RegExp(
 // Both patterns first match escapes and code spans, to skip them, and capture only an opener.
 const UNCLOSED_DELIMITER_PATTERN = /\\.|`[^`\n]+`|%%[^]*?%%|\$\$[^]*?\$\$|(%{2,}|\${2,})/g
 const HTML_OPENER_PATTERN = /\\.|`[^`\n]+`|<(!--|[!?]|[a-z][a-z\d-]*(?=[\s/>]|$))/gi
+const HTML_CLOSER_PATTERN = /-->|<\/[a-z\d-]+>/gi
 
 const VOID_ELEMENT_NAMES = new Set(["br", "img", "wbr"])
 
@@ -44,18 +45,16 @@ function escapeUnclosedDelimiters(text: string): string {
   )
 }
 
-/** `opener` is the lowercase text after "<": an element name, "!--", "!" or "?". */
-function isHtmlClosed(opener: string, followingText: string): boolean {
-  if (opener === "!--") return followingText.includes("-->")
-  if (opener === "!" || opener === "?") return false
-  return VOID_ELEMENT_NAMES.has(opener) || new RegExp(`</${opener}>`, "i").test(followingText)
-}
-
 function escapeUnclosedHtml(text: string): string {
+  const closers = [...text.matchAll(HTML_CLOSER_PATTERN)]
+  const lastOffsetByCloser = new Map(closers.map(match => [match[0].toLowerCase(), match.index]))
+
   return text.replace(HTML_OPENER_PATTERN, (match, opener: string | undefined, offset: number) => {
-    if (!opener) return match
-    const followingText = text.slice(offset + match.length)
-    return isHtmlClosed(opener.toLowerCase(), followingText) ? match : `\\${match}`
+    const name = opener?.toLowerCase()
+    if (!name || VOID_ELEMENT_NAMES.has(name)) return match
+    const closerOffset = lastOffsetByCloser.get(name === "!--" ? "-->" : `</${name}>`)
+    const isClosed = closerOffset !== undefined && closerOffset >= offset + match.length
+    return isClosed ? match : `\\${match}`
   })
 }
 
