@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { createInterface } from "node:readline"
+import { setTimeout } from "node:timers"
 
 /** A process that has not ended this long after SIGTERM gets SIGKILL. */
 const STOP_TIMEOUT_MS = 5_000

@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from "node:timers"
+
 const PROGRESS_INTERVAL_BYTES = 10_000_000
 
 export interface DownloadOptions {
