@@ -5,6 +5,7 @@ import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"
 import { detectPassages } from "./marks/detectPassages"
 import type { Page } from "./page"
+import { readPageNumber } from "./pageNumber/readPageNumber"
 import type { Recognizer } from "./recognizer"
 import { assembleText } from "./text/assembleText"
 import { createWorkerPool, type TaskRunner, type WorkerPoolOptions } from "./workers/workerPool"
@@ -23,7 +24,7 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
           ...rotateCounterclockwise(box, page.quarterTurnCount),
         })),
         text: assembleText(page, selections),
-        pageNumber: null,
+        pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
       }
     },
 

@@ -88,6 +88,10 @@ export function getLineAngle({ centerline }: TextLine): number {
   return Math.atan2(last.y - first.y, last.x - first.x)
 }
 
+export function isVerticalLine(line: TextLine): boolean {
+  return Math.abs(Math.tan(getLineAngle(line))) > 1
+}
+
 export function getLineBounds(line: TextLine): ImageRectangle {
   const outline = line.centerline.flatMap(point => {
     const { offset } = mapImageToLine(line, point)

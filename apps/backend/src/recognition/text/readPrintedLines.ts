@@ -1,4 +1,4 @@
-import type { LineSpan } from "../coordinates"
+import { getSpanCenter, type LineSpan } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
@@ -30,19 +30,33 @@ export async function readPrintedLines(
   runner: TaskRunner
 ): Promise<RecognizedCharacter[][]> {
   const lines = lineIndexes.map(index => pageLines[index])
-  const readings = await Promise.all(lines.map(line => readLineFast(image, line, runner)))
+  const [allReadings, handwrittenSpans] = await Promise.all([
+    Promise.all(lines.map(line => readLineFast(image, line, runner))),
+    Promise.all(lines.map(line => runner.run("findHandwrittenSpans", { image, line }))),
+  ])
+  const readings = allReadings.map((reading, index) =>
+    removeSpans(reading, handwrittenSpans[index])
+  )
   // The fast recognizer lacks many Traditional characters and confidently substitutes others.
   const isTraditional = isTraditionalChinese(joinCharacters(readings.flat()))
   return Promise.all(
-    lines.map((line, index) => {
+    lines.map(async (line, index) => {
       const characters = readings[index]
       const spans =
         isTraditional && hasHan(joinCharacters(characters))
           ? [{ start: -Infinity, end: Infinity }]
           : findDoubtfulSpans(characters, 2 * CONTEXT_LENGTH * line.height)
-      return rereadSpans(image, line, characters, spans, runner)
+      const rereading = await rereadSpans(image, line, characters, spans, runner)
+      return removeSpans(rereading, handwrittenSpans[index])
     })
   )
+}
+
+function removeSpans(characters: RecognizedCharacter[], spans: LineSpan[]): RecognizedCharacter[] {
+  return characters.filter(character => {
+    const center = getSpanCenter(character)
+    return !spans.some(({ start, end }) => center >= start && center <= end)
+  })
 }
 
 async function readLineFast(

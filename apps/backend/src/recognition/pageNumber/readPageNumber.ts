@@ -1,0 +1,43 @@
+import { getLineLength, type TextLine } from "../lines/textLine"
+import type { Page } from "../page"
+import { joinCharacters } from "../text/characterClasses"
+import type { TaskRunner } from "../workers/workerPool"
+import { findCandidateLines } from "./candidateLines"
+import { parsePageNumber } from "./parsePageNumber"
+
+/** In line heights: four digits between two dashes. */
+const MAX_NUMBER_LENGTH = 4
+
+/**
+ * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
+ * longest line. Returns null unless exactly one number is found.
+ */
+export async function readPageNumber(
+  page: Page,
+  markedLineIndex: number | undefined,
+  runner: TaskRunner
+): Promise<number | null> {
+  if (page.lines.length === 0) return null
+  const lengths = page.lines.map(getLineLength)
+  const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
+  const results = await Promise.all(
+    findCandidateLines(page, lineIndex).map(index => readNumber(page, page.lines[index], runner))
+  )
+  const pageNumbers = [...new Set(results.filter(result => result !== null))]
+  return pageNumbers.length === 1 ? pageNumbers[0] : null
+}
+
+async function readNumber(
+  { image }: Page,
+  line: TextLine,
+  runner: TaskRunner
+): Promise<number | null> {
+  const characters = await runner.run("readPrint", { image, line })
+  const pageNumber = parsePageNumber(characters)
+  const isDoubtfulNumber =
+    pageNumber === null &&
+    getLineLength(line) <= MAX_NUMBER_LENGTH * line.height &&
+    /\d/.test(joinCharacters(characters))
+  if (!isDoubtfulNumber) return pageNumber
+  return parsePageNumber(await runner.run("readPrint", { image, line, recognizerName: "accurate" }))
+}
