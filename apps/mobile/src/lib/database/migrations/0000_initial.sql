@@ -47,6 +47,7 @@ CREATE TABLE `notes` (
 	`thought_suggestion` text,
 	`is_thought_edited` integer DEFAULT false NOT NULL,
 	`is_thought_result_empty` integer DEFAULT false NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL,
 	`last_exported_at` text,
 	`is_changed_since_export` integer DEFAULT false NOT NULL,
 	`created_at` text NOT NULL,
