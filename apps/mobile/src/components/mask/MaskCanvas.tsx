@@ -123,8 +123,12 @@ export function MaskCanvas({ bitmapRef, ...props }: MaskCanvasProps): ReactNode 
             />
           </View>
           <View className="absolute inset-0 bg-background">
-            {/* The key resets the zoom after a rotation. */}
-            <Viewport key={mask.photo.uri} viewportSize={viewportSize} {...props} />
+            {/* The key resets the zoom when the photo or the device rotates. */}
+            <Viewport
+              key={`${mask.photo.uri} ${viewportSize.width}`}
+              viewportSize={viewportSize}
+              {...props}
+            />
           </View>
         </>
       )}

@@ -19,7 +19,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path)
  * ignore the blend mode; the white background then lightens erased and untouched areas alike.
  */
 const LAYER_STYLE: ViewStyle = { mixBlendMode: "multiply", backgroundColor: "white", opacity: 0.5 }
-const OUTLINE_WIDTH_PT = 1.25
+const OUTLINE_WIDTH_PT = 1
 const DASH_LENGTH_PT = 4
 /** Lies outside the image. On iOS an empty path would give its native view an infinite frame. */
 const HIDDEN_POINTS = [{ x: -1, y: -1 }]
@@ -49,7 +49,9 @@ export function MaskOverlay({ mask, displaySize, brush, livePoints }: MaskOverla
   const colors: ToolColors = { paint: useColor("excerpt"), erase: "white" }
   const outlineColor = useColor("excerpt-label")
   const pixelsPerPoint = photo.width / displaySize.width
+  const outlineWidth = OUTLINE_WIDTH_PT * pixelsPerPoint
   const passages = groupPassages(boxes)
+  const selectedPassages = passages.filter(passage => isPassageSelected(passage, selection))
   const liveStrokeProps = useAnimatedProps(() => {
     const points = livePoints.get()
     return { d: formatPolyline(points.length > 0 ? points : HIDDEN_POINTS, photo) }
@@ -63,21 +65,22 @@ export function MaskOverlay({ mask, displaySize, brush, livePoints }: MaskOverla
       style={LAYER_STYLE}
     >
       <ImageSvg imageSize={photo}>
+        {/* The fill covers the inner half of the outline, which would cross the letters. */}
         <PassagePath
-          passages={passages.filter(passage => isPassageSelected(passage, selection))}
+          passages={selectedPassages}
           imageSize={photo}
-          fill={colors.paint}
+          fill="none"
           stroke={outlineColor}
-          strokeOpacity={0.6}
-          strokeWidth={OUTLINE_WIDTH_PT * pixelsPerPoint}
+          strokeWidth={2 * outlineWidth}
         />
+        <PassagePath passages={selectedPassages} imageSize={photo} fill={colors.paint} />
         <StrokePaths strokes={selection.strokes} imageSize={photo} colors={colors} />
         <PassagePath
           passages={passages.filter(passage => !isPassageSelected(passage, selection))}
           imageSize={photo}
           fill="none"
           stroke={outlineColor}
-          strokeWidth={OUTLINE_WIDTH_PT * pixelsPerPoint}
+          strokeWidth={outlineWidth}
           strokeDasharray={DASH_LENGTH_PT * pixelsPerPoint}
         />
       </ImageSvg>
