@@ -11,6 +11,7 @@ const TOOL_DEFAULTS = {
 }
 const DEFAULT_DRIFT_EM = 0.04
 const PATH_STEP_EM = 0.06
+const PENCIL_PASS_OPACITY = 0.75
 const PRESSURE_STOP_COUNT = 6
 
 /** Returns a smooth random function of the distance along a stroke in em, with values in -1–1. */
@@ -68,9 +69,10 @@ export function drawMark(
   }
   context.strokeStyle = pressure
   context.globalCompositeOperation = "multiply"
-  context.globalAlpha = style.isPencil ? 0.6 * opacity : opacity
+  context.globalAlpha = style.isPencil ? PENCIL_PASS_OPACITY * opacity : opacity
   context.lineWidth = thickness * em
   context.lineJoin = "round"
+  if (style.blur) context.filter = `blur(${style.blur * em}px)`
   context.beginPath()
   for (const { x, y } of createPath(-overshoot, length / em + overshoot, style, random)) {
     context.lineTo(x * em, y * em)

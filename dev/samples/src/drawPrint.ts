@@ -1,11 +1,13 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import { containsChinese, setFont } from "./fonts"
+import type { Random } from "./random"
 import type { PrintOptions, SheetLine } from "./types"
 import { getTypeAreas } from "./typeset"
 
 /** Distance from the top of a word's box to its baseline. */
 const BASELINE_EM = { english: 0.76, chinese: 0.88 }
+const SHOW_THROUGH_BLUR_RANGE_EM = [0.02, 0.09] as const
 const HEADER_SIZE_EM = 0.8
 const HEADER_DISTANCE_EM = 1.8
 /** Vertical text sets commas and periods in the top right corner of their square. */
@@ -25,16 +27,16 @@ function drawLines(context: SKRSContext2D, lines: SheetLine[], options: PrintOpt
   }
 }
 
-function drawShowThrough(context: SKRSContext2D, lines: SheetLine[], options: PrintOptions): void {
-  // Two shifted copies look as diffuse as a blur filter, at a fraction of its cost.
-  for (const shiftEm of [0.4, 0.46]) {
-    const shift = shiftEm * options.fontSize
-    context.save()
-    context.globalAlpha = options.showThrough / 2
-    context.setTransform(-1, 0, 0, 1, options.width + shift, shift)
-    drawLines(context, lines, options)
-    context.restore()
-  }
+/** Adds a faint, blurred mirror image of what the sheet holds. */
+function drawShowThrough(context: SKRSContext2D, options: PrintOptions, random: Random): void {
+  const shift = random.getFloat(0, options.lineHeight) * options.fontSize
+  context.save()
+  context.globalAlpha = options.showThrough
+  context.globalCompositeOperation = "darken"
+  context.filter = `blur(${random.getFloat(...SHOW_THROUGH_BLUR_RANGE_EM) * options.fontSize}px)`
+  context.setTransform(-1, 0, 0, 1, options.width, shift)
+  context.drawImage(context.canvas, 0, 0)
+  context.restore()
 }
 
 function drawHeaders(context: SKRSContext2D, options: PrintOptions): void {
@@ -61,10 +63,15 @@ function drawHeaders(context: SKRSContext2D, options: PrintOptions): void {
 }
 
 /** Draws the paper and all that is printed on it. */
-export function drawPrint(context: SKRSContext2D, lines: SheetLine[], options: PrintOptions): void {
+export function drawPrint(
+  context: SKRSContext2D,
+  lines: SheetLine[],
+  options: PrintOptions,
+  random: Random
+): void {
   context.fillStyle = options.paperColor
   context.fillRect(0, 0, options.width, options.height)
-  if (options.showThrough > 0) drawShowThrough(context, lines, options)
   drawLines(context, lines, options)
+  if (options.showThrough > 0) drawShowThrough(context, options, random)
   drawHeaders(context, options)
 }

@@ -104,7 +104,7 @@ export async function generatePage(options: PageOptions = {}): Promise<Generated
     .toSorted((first, second) => print.text.indexOf(first.text) - print.text.indexOf(second.text))
     .map(mark => ({ ...mark, boxes: findPassageBoxes(lines, print.text, mark.text) }))
 
-  drawPrint(context, lines, print)
+  drawPrint(context, lines, print, random)
   for (const mark of marks) {
     for (const box of mark.boxes) drawMark(context, box, print.layout === "vertical", mark, random)
   }

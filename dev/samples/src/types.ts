@@ -28,6 +28,8 @@ export interface MarkStyle {
   drift?: number
   /** Distance by which the stroke passes its first and last character. */
   overshoot?: number
+  /** Gaussian sigma of the stroke's edges. */
+  blur?: number
   isWavy?: boolean
   isPencil?: boolean
 }

@@ -41,15 +41,26 @@ function drawPanel(context: SKRSContext2D, lines: SheetLine[], random: Random): 
 
 /** Draws the faint trace of marks on the back of the sheet, which ignore this side's words. */
 function drawBleedThrough(context: SKRSContext2D, lines: SheetLine[], random: Random): void {
-  const isHighlighter = random.getBoolean(0.6)
-  const color = pickColor(random, isHighlighter ? PALETTES.highlighter : PALETTES.pen)
-  const thickness = isHighlighter ? random.getFloat(0.6, 1.2) : random.getFloat(0.1, 0.2)
-  const offset = random.getFloat(-0.8, 0.8)
-  for (const { box, isVertical } of lines.filter(() => random.getBoolean(0.4))) {
-    const opacity = random.getFloat(0.02, 0.08)
-    const overshoot = random.getFloat(-3, 1)
-    const style = { kind: "highlight", color, thickness, offset, opacity, overshoot } as const
-    drawMark(context, box, isVertical, { ...style, drift: 0.2 }, random)
+  const highlighter = {
+    color: pickColor(random, PALETTES.highlighter),
+    thickness: random.getFloat(0.6, 1.2),
+    opacity: random.getFloat(0.02, 0.08),
+    blur: 0.12,
+  }
+  const pen = {
+    color: pickColor(random, PALETTES.pen),
+    thickness: random.getFloat(0.07, 0.15),
+    opacity: random.getFloat(0.06, 0.2),
+    blur: random.getFloat(0.02, 0.06),
+  }
+  const tool = random.pickItem([highlighter, pen, pen])
+  for (const { box, isVertical } of lines.filter(() => random.getBoolean(0.5))) {
+    const path = {
+      offset: random.getFloat(-0.5, 0.6),
+      overshoot: random.getFloat(-3, 1),
+      drift: 0.2,
+    }
+    drawMark(context, box, isVertical, { kind: "underline", ...tool, ...path }, random)
   }
 }
 

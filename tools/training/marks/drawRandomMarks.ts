@@ -26,9 +26,11 @@ type Tool = () => MarkStyle
 
 function createHighlighter(random: Random): Tool {
   const color = pickColor(random, PALETTES.highlighter, 18)
-  const opacity = random.getBoolean(0.35) ? random.getFloat(0.2, 0.45) : random.getFloat(0.45, 1)
+  const opacity = random.getBoolean(0.35) ? random.getFloat(0.16, 0.45) : random.getFloat(0.45, 1)
   const thickness = random.getFloat(0.6, 1.75)
+  const blur = random.getBoolean(0.4) ? random.getFloat(0.03, 0.14) : 0
   return () => ({
+    blur,
     kind: "highlight",
     color,
     opacity: opacity * random.getFloat(0.85, 1),
@@ -47,8 +49,8 @@ function createUnderliner(random: Random, gap: LineGap): Tool {
   }
   const pencil = {
     color: pickColor(random, PALETTES.pencil, 5),
-    opacity: random.getFloat(0.45, 1),
-    thickness: random.getFloat(0.05, 0.12),
+    opacity: random.getFloat(0.5, 1),
+    thickness: random.getFloat(0.055, 0.12),
     isPencil: true,
   }
   const marker = {
@@ -58,9 +60,9 @@ function createUnderliner(random: Random, gap: LineGap): Tool {
   }
   const tool = random.pickItem([pen, pen, pen, pen, pencil, pencil, pencil, marker])
   const isWavy = random.getBoolean(0.2)
-  const maxDrift = random.pickItem([0.03, 0.1, 0.2, 0.35])
+  const maxDrift = random.pickItem([0.03, 0.1, 0.2, 0.3, 0.55])
   return () => {
-    const offset = gap.top + random.getFloat() ** 1.5 * Math.min(0.6, 0.8 * (gap.bottom - gap.top))
+    const offset = gap.top + random.getFloat() ** 1.5 * Math.min(0.75, 0.8 * (gap.bottom - gap.top))
     // A careless stroke may cross its own line, but only touches the next one.
     const drift = Math.min(random.getFloat(0, maxDrift), gap.bottom - offset)
     return { ...tool, kind: "underline", isWavy, offset, drift, overshoot: 0 }
@@ -89,7 +91,7 @@ export function drawRandomMarks(
   random: Random
 ): LabelledBox[] {
   const createTool = (): Tool =>
-    random.getBoolean(0.36)
+    random.getBoolean(0.33)
       ? createHighlighter(random)
       : createUnderliner(random, getLineGap(lines))
   const maxUnmarkedWordCount = random.pickItem([6, 30, 50, 90])

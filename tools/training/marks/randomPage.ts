@@ -1,13 +1,17 @@
 import { type Font, FONTS } from "@margent/samples/fonts"
 import type { Random } from "@margent/samples/random"
 import { TEXTS } from "@margent/samples/texts"
-import type { PageOptions, PhotoOptions, SpanOptions } from "@margent/samples/types"
+import type { NoteOptions, PageOptions, PhotoOptions, SpanOptions } from "@margent/samples/types"
 
 import { formatColor, PALETTES, pickColor } from "./colors"
 
 const ENGLISH_TOKENS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty]
   .join(" ")
-  .concat(" 1952 2010 (2,4) “Well,” LITTLE THE EEL ZELLE II. — and—then 7 [12] x=2 $1.30".repeat(3))
+  .concat(
+    " 1952 2010 (2,4) “Well,” LITTLE THE EEL ZELLE II. — and—then it—so we—all 7 [12] x=2 $1.30".repeat(
+      3
+    )
+  )
   .split(/\s/)
   .map(word => `${word} `)
 const CHINESE_TOKENS = [
@@ -23,6 +27,13 @@ const ENGLISH_EMPHASIS_FONTS = [
   FONTS.garamondItalic,
   FONTS.tinosBold,
   FONTS.sourceSansBold,
+]
+const NOTE_TEXTS = [
+  "compare with chapter two",
+  "minimum means more",
+  "Why?",
+  "这一句是全文的中心",
+  "比喻",
 ]
 const PARAGRAPH_COUNT = 6
 
@@ -47,6 +58,16 @@ function createSpan(random: Random, text: string, isChinese: boolean): SpanOptio
     text: text.slice(start, start + random.getInteger(5, 50)),
     font: isChinese ? pickChineseFont(random, [500, 800]) : random.pickItem(ENGLISH_EMPHASIS_FONTS),
     color: random.getBoolean() ? pickColor(random, PALETTES.coloredType, 25) : undefined,
+  }
+}
+
+function createNote(random: Random, fontSize: number): NoteOptions {
+  return {
+    text: random.pickItem(NOTE_TEXTS),
+    position: { x: random.getFloat(), y: random.getFloat() },
+    rotationDegrees: random.getFloat(-6, 6),
+    fontSize: random.getFloat(0.7, 1.4) * fontSize,
+    color: pickColor(random, [...PALETTES.pen, ...PALETTES.pencil]),
   }
 }
 
@@ -95,13 +116,16 @@ export function createPageOptions(random: Random): PageOptions {
     spans: Array.from({ length: random.getInteger(0, 5) }, () =>
       createSpan(random, text, isChinese)
     ),
-    showThrough: random.getBoolean(0.4) ? random.getFloat(0.04, 0.22) : 0,
+    showThrough: random.getBoolean(0.55) ? random.getFloat(0.05, 0.35) : 0,
     symbols: Array.from({ length: random.getInteger(0, 2) }, () => ({
       kind: random.pickItem(["star", "tick", "bracket"] as const),
       x: random.pickItem([0.06, 0.94]) + random.getFloat(-0.03, 0.03),
       y: random.getFloat(),
       color: pickColor(random, PALETTES.pen),
     })),
+    notes: Array.from({ length: random.pickItem([0, 0, 1, 3]) }, () =>
+      createNote(random, fontSize)
+    ),
     photo: createPhotoOptions(random, fontSize),
   }
 }

@@ -1,5 +1,5 @@
 import type { LineSpan } from "../coordinates"
-import { getMean, getSum } from "../statistics"
+import { getSum } from "../statistics"
 
 /** The classifier's classes in output order. "rule" is a printed line that runs on past the text. */
 export const MARK_CLASSES = ["none", "highlight", "underline", "rule"] as const
@@ -11,33 +11,61 @@ export type MarkStep = Record<MarkClass, number>
 
 export interface MarkSpan extends LineSpan {
   kind: "highlight" | "underline"
-  /** Mean probability that the span is marked. */
-  confidence: number
+  /** Whether the span is a mark beyond doubt, even if the page has no other. */
+  isCertain: boolean
 }
 
-const MAX_NONE_PROBABILITY = 0.5
-/** One line height. A run with more steps of a printed rule is that rule. */
+// Five steps are one line height, which is about one Chinese character or two letters.
+/** A pen that skips leaves a shorter gap than a word that is left out. */
+const MAX_GAP_STEP_COUNT = 3
+/** An underline with this many steps of a printed rule is that rule. */
 const MAX_RULE_STEP_COUNT = 5
+/** A span needs `stepCount` steps that are marked with at least `probability`. */
+const CANDIDATE_EVIDENCE = { stepCount: 4, probability: 0.8 }
+const CERTAIN_EVIDENCE = { stepCount: 6, probability: 0.97 }
 
-/** Returns the marked runs of `steps`, with `start` and `end` as step indexes. */
-export function segmentMarks(steps: MarkStep[]): MarkSpan[] {
+/** Returns the runs of marked steps, joined across short or doubtful gaps. */
+function findMarkedRuns(steps: MarkStep[]): LineSpan[] {
   const runs: LineSpan[] = []
-  steps.forEach((step, index) => {
-    if (step.none >= MAX_NONE_PROBABILITY) return
-    const run = runs.at(-1)
-    if (run?.end === index) run.end++
+  let gapStepCount = Infinity
+  steps.forEach(({ none }, index) => {
+    // 1 for a step that is surely unmarked, 0 for one that may be either.
+    const gapWeight = 2 * none - 1
+    if (gapWeight >= 0) {
+      gapStepCount += gapWeight
+      return
+    }
+    if (gapStepCount <= MAX_GAP_STEP_COUNT) runs[runs.length - 1].end = index + 1
     else runs.push({ start: index, end: index + 1 })
+    gapStepCount = 0
   })
   return runs
-    .filter(
-      ({ start, end }) =>
-        getSum(steps.slice(start, end).map(step => step.rule)) < MAX_RULE_STEP_COUNT
+}
+
+function hasEvidence(
+  steps: MarkStep[],
+  { stepCount, probability }: typeof CERTAIN_EVIDENCE
+): boolean {
+  return steps.filter(step => step.highlight + step.underline >= probability).length >= stepCount
+}
+
+/** Returns the marks along one line, with `start` and `end` as indexes into `steps`. */
+export function segmentMarks(steps: MarkStep[]): MarkSpan[] {
+  return findMarkedRuns(steps).flatMap(run => {
+    const runSteps = steps.slice(run.start, run.end)
+    const [, highlight, underline, rule] = MARK_CLASSES.map(markClass =>
+      getSum(runSteps.map(step => step[markClass]))
     )
-    .map(({ start, end }) => {
-      const [, highlight, underline] = MARK_CLASSES.map(markClass =>
-        getMean(steps.slice(start, end).map(step => step[markClass]))
-      )
-      const kind = highlight > underline ? "highlight" : "underline"
-      return { start, end, kind, confidence: highlight + underline }
-    })
+    const kind = highlight > underline ? "highlight" : "underline"
+    const isRule = kind === "underline" && rule >= MAX_RULE_STEP_COUNT
+    if (isRule || !hasEvidence(runSteps, CANDIDATE_EVIDENCE)) return []
+    return { ...run, kind, isCertain: hasEvidence(runSteps, CERTAIN_EVIDENCE) }
+  })
+}
+
+/** Keeps a doubtful span only on a page that has a certain mark of the same kind. */
+export function removeUnconfirmedSpans(spansByLine: MarkSpan[][]): MarkSpan[][] {
+  const certainSpans = spansByLine.flat().filter(span => span.isCertain)
+  const confirmedKinds = new Set(certainSpans.map(span => span.kind))
+  return spansByLine.map(spans => spans.filter(span => confirmedKinds.has(span.kind)))
 }
