@@ -1,4 +1,5 @@
 import { books, noteImages, notes } from "@/lib/database/schema"
+import { getSearchText } from "@/lib/search/searchText"
 
 let rowCount = 0
 
@@ -24,7 +25,12 @@ export function insertBook(database, values = {}) {
 }
 
 export function insertNote(database, values) {
-  const defaults = { ...createRowDefaults("note"), excerptStatus: "done", thoughtStatus: "done" }
+  const defaults = {
+    ...createRowDefaults("note"),
+    excerptStatus: "done",
+    thoughtStatus: "done",
+    searchText: getSearchText(values),
+  }
   return database
     .insert(notes)
     .values({ ...defaults, ...values })

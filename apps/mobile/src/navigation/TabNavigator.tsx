@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { ScreenErrorBoundary } from "@/components/app/ScreenErrorBoundary"
 import { usePendingCapture } from "@/lib/capture/usePendingCapture"
 import { BookshelfScreen } from "@/screens/BookshelfScreen"
+import { SearchScreen } from "@/screens/SearchScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
 
 import type { TabParamList } from "./routes"
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactNode {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Tab.Screen name="Bookshelf" component={BookshelfScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

@@ -4,12 +4,13 @@ import { books, type Note, type NoteImage, noteImages, notes } from "@/lib/datab
 import { getTimestamp } from "@/lib/database/timestamp"
 import { deleteStoredFiles } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
+import { getSearchText, SEARCHED_COLUMNS } from "@/lib/search/searchText"
 import type { Database } from "@/services/services"
 
 /** By page, with notes without a page last, then by creation. */
 export const PAGE_ORDER = [sql`${notes.page} nulls last`, asc(notes.createdAt), sql`${notes}.rowid`]
 
-export type NoteChanges = Partial<Omit<Note, "id" | "createdAt" | "updatedAt">>
+export type NoteChanges = Partial<Omit<Note, "id" | "searchText" | "createdAt" | "updatedAt">>
 
 export function getNote(database: Database, noteId: string): Note | null {
   return database.select().from(notes).where(eq(notes.id, noteId)).get() ?? null
@@ -52,14 +53,18 @@ export function createNote(
   const now = getTimestamp()
   database
     .insert(notes)
-    .values({ ...values, createdAt: now, updatedAt: now })
+    .values({ ...values, searchText: getSearchText(values), createdAt: now, updatedAt: now })
     .run()
 }
 
 export function updateNote(database: Database, noteId: string, changes: NoteChanges): void {
+  const isContentChanged = SEARCHED_COLUMNS.some(column => column in changes)
+  const searchText = isContentChanged
+    ? getSearchText({ ...getNote(database, noteId), ...changes })
+    : undefined
   database
     .update(notes)
-    .set({ ...changes, updatedAt: getTimestamp() })
+    .set({ ...changes, searchText, updatedAt: getTimestamp() })
     .where(eq(notes.id, noteId))
     .run()
 }

@@ -39,6 +39,8 @@ export const notes = sqliteTable(
     isThoughtEdited: defineFlag("is_thought_edited"),
     isThoughtResultEmpty: defineFlag("is_thought_result_empty"),
 
+    /** Derived from the texts and tags by `getSearchText`. */
+    searchText: text("search_text").notNull().default(""),
     lastExportedAt: text("last_exported_at"),
     isChangedSinceExport: defineFlag("is_changed_since_export"),
     createdAt: text("created_at").notNull(),

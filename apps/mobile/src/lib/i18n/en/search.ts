@@ -1,1 +1,13 @@
-export const search = {} as const
+export const search = {
+  label: "Search notes",
+  placeholder: "Words, tags, titles, authors",
+  clear: "Clear search",
+  recentNotes: "Recent notes",
+  resultCount_one: "{{count}} note found",
+  resultCount_other: "{{count}} notes found",
+  noResults: { title: "No notes found", message: "Try fewer words, or switch off a tag." },
+  noNotes: {
+    title: "Nothing to search yet",
+    message: "Once you have notes, find any of them here by a word you remember.",
+  },
+} as const

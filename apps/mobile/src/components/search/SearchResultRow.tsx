@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native"
+import PenLine from "lucide-react-native/icons/pen-line"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, Pressable, Text as NativeText, View } from "react-native"
+
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import { useNote } from "@/lib/notes/queries"
+import { createSnippet } from "@/lib/search/snippet"
+
+/** Goes inside a `Text`, whose font the matches inherit. */
+export function MarkedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
+  return createSnippet(text, terms).map((segment, index) =>
+    segment.isMatch ? (
+      <NativeText key={index} testID="search-match" className="bg-excerpt text-excerpt-label">
+        {segment.text}
+      </NativeText>
+    ) : (
+      segment.text
+    )
+  )
+}
+
+export function SearchResultRow({ noteId, terms }: { noteId: string; terms: string[] }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const note = useNote(noteId)
+  if (!note) return null
+
+  function openNote(): void {
+    Keyboard.dismiss()
+    navigation.navigate("NoteEditor", { noteId })
+  }
+
+  const { page, excerptText, thoughtText, tags } = note
+  return (
+    <Pressable
+      role="button"
+      onPress={openNote}
+      className="gap-1.5 border-t border-border px-4 py-3 active:bg-muted"
+    >
+      {excerptText !== "" && (
+        <View className="border-l-[3px] border-excerpt pl-3">
+          <Text variant="excerpt" numberOfLines={3}>
+            <MarkedText text={excerptText} terms={terms} />
+          </Text>
+        </View>
+      )}
+      {thoughtText !== "" && (
+        <View className="flex-row gap-1.5">
+          <View className="pt-[3px]">
+            <Icon icon={PenLine} color="thought-foreground" size={15} />
+          </View>
+          <Text variant="secondary" color="thought-foreground" numberOfLines={2} className="flex-1">
+            <MarkedText text={thoughtText} terms={terms} />
+          </Text>
+        </View>
+      )}
+      <View className="flex-row gap-3">
+        <Text variant="captionStrong">
+          {page === null ? t("common.noPage") : t("common.page", { page })}
+        </Text>
+        <Text variant="caption" color="muted-foreground" numberOfLines={1} className="flex-1">
+          <MarkedText text={tags.map(tag => `#${tag}`).join(" ")} terms={terms} />
+        </Text>
+      </View>
+    </Pressable>
+  )
+}

@@ -1,0 +1,38 @@
+import fc from "fast-check"
+import { expect, it } from "vitest"
+
+import { getSearchTerms } from "./searchText"
+import { createSnippet } from "./snippet"
+
+function formatSnippet(text, query) {
+  return createSnippet(text, getSearchTerms(query))
+    .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
+    .join("")
+}
+
+it.each([
+  ["Un Café noir", "cafe", "Un [Café] noir"],
+  ["cafe\u0301s", "cafe", "[cafe\u0301]s"],
+  ["ﬁne… day", "day fi", "[ﬁ]ne… [day]"],
+  ["😀我爱读书", "读", "😀我爱[读]书"],
+  ["One\n\nand one", "one", "[One] and [one]"],
+])("marks %j for %j as %j", (text, query, expected) => {
+  expect(formatSnippet(text, query)).toBe(expected)
+})
+
+it("starts at a word shortly before a late match", () => {
+  const text = "I went to the woods because I wished to live deliberately"
+
+  expect(formatSnippet(text, "deliberately")).toBe("…I wished to live [deliberately]")
+})
+
+it("marks a match for any query that is part of the text", () => {
+  const textArbitrary = fc.string({ unit: "grapheme", maxLength: 60, size: "max" })
+  fc.assert(
+    fc.property(textArbitrary, textArbitrary, textArbitrary, (before, query, after) => {
+      const terms = getSearchTerms(query)
+      fc.pre(terms.length > 0)
+      expect(createSnippet(before + query + after, terms).some(part => part.isMatch)).toBe(true)
+    })
+  )
+})

@@ -1,0 +1,46 @@
+import { insertBook, insertNote } from "@test/factories"
+import { renderApp } from "@test/renderApp"
+import { fireEvent, screen } from "@testing-library/react-native"
+
+import { pressButton } from "./test/actions"
+
+async function openSearch(excerptTexts) {
+  await renderApp(({ database }) => {
+    const bookId = insertBook(database).id
+    for (const excerptText of excerptTexts) insertNote(database, { bookId, excerptText })
+  })
+  await fireEvent.press(screen.getByRole("tab", { name: "Search" }))
+}
+
+const typeQuery = query => fireEvent.changeText(screen.getByLabelText("Search notes"), query)
+
+it("explains an empty library", async () => {
+  await openSearch([])
+
+  expect(await screen.findByText("Nothing to search yet")).toBeOnTheScreen()
+})
+
+it("marks the match in a result", async () => {
+  await openSearch(["Un Café noir"])
+
+  await typeQuery("cafe")
+
+  expect(await screen.findByTestId("search-match")).toHaveTextContent("Café")
+})
+
+it("reports a query without results", async () => {
+  await openSearch(["Simplify"])
+
+  await typeQuery("pond")
+
+  expect(await screen.findByText("No notes found")).toBeOnTheScreen()
+})
+
+it("returns to the recent notes when the query is cleared", async () => {
+  await openSearch(["Simplify"])
+  await typeQuery("pond")
+
+  await pressButton("Clear search")
+
+  expect(await screen.findByText("Recent notes")).toBeOnTheScreen()
+})

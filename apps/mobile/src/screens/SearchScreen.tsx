@@ -1,0 +1,34 @@
+import { type ReactNode, useDeferredValue, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { SearchField } from "@/components/search/SearchField"
+import { SearchResults } from "@/components/search/SearchResults"
+import { TagFilter } from "@/components/search/TagFilter"
+import { TabHeader } from "@/components/ui/Header"
+import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
+import { useLibraryTags } from "@/lib/search/queries"
+import { getSearchTerms } from "@/lib/search/searchText"
+import { mergeClassNames } from "@/lib/theme/classNames"
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation()
+  const [query, setQuery] = useState("")
+  const [chosenTags, setChosenTags] = useState<string[]>([])
+  const libraryTags = useLibraryTags()
+
+  const terms = getSearchTerms(useDeferredValue(query))
+  // A chosen tag can have been removed from its last note.
+  const tags = chosenTags.filter(tag => libraryTags.includes(tag))
+  const hasFilter = terms.length > 0 || tags.length > 0
+  return (
+    <Screen hasTabBar>
+      <View className={mergeClassNames("flex-1", READABLE_WIDTH_CLASSES)}>
+        <TabHeader title={t("common.tabs.search")} />
+        <SearchField query={query} onChange={setQuery} />
+        <TagFilter tags={libraryTags} selectedTags={tags} onChange={setChosenTags} />
+        <SearchResults filter={hasFilter ? { terms, tags } : null} />
+      </View>
+    </Screen>
+  )
+}
