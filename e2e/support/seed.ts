@@ -2,8 +2,6 @@ import type { RowsByTable, TableRow } from "@margent/preview/src/automation"
 import type { MemoryFile } from "@margent/stand-ins/memoryFile"
 import sharp from "sharp"
 
-import { getSearchText } from "@/lib/search/searchText"
-
 import { type PhotoSource, readPhoto } from "./photos"
 
 export interface ImageSeed extends Partial<TableRow<"noteImages">> {
@@ -79,13 +77,7 @@ export async function createSeedData({
     const noteId = columns.id ?? `note-${rows.notes.length + 1}`
     const timestamps = createTimestamps()
     const statuses = { excerptStatus: "done", thoughtStatus: "done" }
-    rows.notes.push({
-      id: noteId,
-      searchText: getSearchText(columns),
-      ...statuses,
-      ...timestamps,
-      ...columns,
-    })
+    rows.notes.push({ id: noteId, ...statuses, ...timestamps, ...columns })
 
     for (const [order, image] of images.entries()) await addImage({ noteId, order, ...image })
     for (const job of jobs) {

@@ -2,9 +2,11 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 
 import * as schema from "@/lib/database/schema"
 import { openLibrary } from "@/lib/library/library"
+import { getSearchText } from "@/lib/search/searchText"
 import { type SettingsChanges, updateSettings } from "@/lib/settings/repository"
 
 import type { PreviewDevice } from "./device/previewDevice"
+import { loadSampleLibrary } from "./sampleLibrary"
 
 type Schema = typeof schema
 export type TableName = {
@@ -18,6 +20,7 @@ export type RowsByTable = Partial<Record<TableName, Record<string, unknown>[]>>
 /** What end-to-end tests reach as `window.margent`. */
 export interface Automation extends PreviewDevice {
   renderApp(): void
+  loadSampleLibrary(): Promise<void>
   seedDatabase(rowsByTable: RowsByTable, settings: SettingsChanges): void
   readRows(tableName: TableName): unknown[]
 }
@@ -30,10 +33,14 @@ export function createAutomation(device: PreviewDevice, renderApp: () => void): 
   return {
     ...device,
     renderApp,
+    loadSampleLibrary: () => loadSampleLibrary(device.services),
     seedDatabase(rowsByTable, settings) {
       openLibrary(device.services).database.transaction(transaction => {
         for (const [tableName, rows] of Object.entries(rowsByTable)) {
-          for (const row of rows) transaction.insert(getTable(tableName)).values(row).run()
+          for (const row of rows) {
+            const values = tableName === "notes" ? { ...row, searchText: getSearchText(row) } : row
+            transaction.insert(getTable(tableName)).values(values).run()
+          }
         }
         if (Object.keys(settings).length > 0) updateSettings(transaction, settings)
       })

@@ -26,6 +26,12 @@ export function PhoneFrame(): ReactNode {
     return () => window.removeEventListener("margent-device", receiveDevice)
   }, [])
 
+  async function addSampleBooks(): Promise<void> {
+    const appWindow = iframeRef.current?.contentWindow
+    await appWindow?.margent.loadSampleLibrary()
+    appWindow?.location.reload()
+  }
+
   async function resetData(): Promise<void> {
     if (!confirm("Delete the preview's books, notes, photos and vault files?")) return
     iframeRef.current?.remove()
@@ -45,6 +51,7 @@ export function PhoneFrame(): ReactNode {
           </h1>
           <p>The phone app on a simulated device. This browser stores its library.</p>
         </header>
+        {device && <button onClick={addSampleBooks}>Load sample library</button>}
         {device && <SwitchSection store={device.switches} />}
         {serverUrl && <BackendSection serverUrl={serverUrl} switches={device.switches} />}
         {device && <OutputSections store={device.output} />}

@@ -1,0 +1,71 @@
+import type { DetectedBox } from "@margent/shared"
+
+import { getBook, saveBook } from "@/lib/books/repository"
+import { noteImages } from "@/lib/database/schema"
+import { storeImage } from "@/lib/files/storedFiles"
+import { type Library, openLibrary } from "@/lib/library/library"
+import { createNote, type NoteChanges } from "@/lib/notes/repository"
+import type { Services } from "@/services/services"
+
+import manifest from "../../samples/pages/manifest.json"
+import { readSamplePhoto, SAMPLE_PHOTOS } from "./pickers/samplePhotos"
+import { SAMPLE_BOOKS } from "./sampleBooks"
+
+type SamplePage = (typeof manifest)[number]
+
+function addNote({ database, createId }: Library, bookId: string, values: NoteChanges): string {
+  const id = createId()
+  createNote(database, { id, bookId, excerptStatus: "done", thoughtStatus: "done", ...values })
+  return id
+}
+
+function getMarkedBoxes({ marks }: SamplePage): DetectedBox[] {
+  return marks.flatMap(({ polygons, text }, passageIndex) =>
+    polygons.map((points, lineIndex) => {
+      const x = Math.min(...points.map(point => point.x))
+      const y = Math.min(...points.map(point => point.y))
+      const w = Math.max(...points.map(point => point.x)) - x
+      const h = Math.max(...points.map(point => point.y)) - y
+      return { x, y, w, h, passageIndex, text: lineIndex === 0 ? text : "" }
+    })
+  )
+}
+
+async function addPhotoNote(library: Library, bookId: string, pageName: string): Promise<void> {
+  const pageIndex = manifest.findIndex(page => page.name === pageName)
+  const page = manifest[pageIndex]
+  const { name, bytes } = await readSamplePhoto(SAMPLE_PHOTOS[pageIndex])
+  const writer = await library.files.createTemporaryFile(name)
+  await writer.writeBytes(bytes)
+  const localUri = await storeImage(library, "photos", await writer.close())
+  const noteId = addNote(library, bookId, {
+    page: page.pageNumber,
+    excerptText: page.markedText,
+    thoughtText: page.handwritingText,
+  })
+  const { width, height } = page
+  const image = { noteId, localUri, width, height, order: 0, detectedBoxes: getMarkedBoxes(page) }
+  library.database
+    .insert(noteImages)
+    .values({ id: library.createId(), ...image })
+    .run()
+}
+
+/** Adds the sample books that the library lacks. The app shows them after a restart. */
+export async function loadSampleLibrary(services: Services): Promise<void> {
+  const library = openLibrary(services)
+  for (const [index, book] of SAMPLE_BOOKS.entries()) {
+    const bookId = `sample-${index + 1}`
+    if (getBook(library.database, bookId)) continue
+
+    const { title, author, presetCoverId, notes, pageNames = [] } = book
+    await saveBook(library, bookId, {
+      title,
+      author,
+      externalId: null,
+      cover: { kind: "preset", presetCoverId },
+    })
+    for (const note of notes) addNote(library, bookId, note)
+    for (const pageName of pageNames) await addPhotoNote(library, bookId, pageName)
+  }
+}
