@@ -4,13 +4,8 @@ import { AppState } from "react-native"
 
 import { listNoteIds } from "@/lib/notes/repository"
 
-import {
-  getField,
-  pressButton,
-  renderEditor,
-  typeInField,
-  waitUntilEditorCloses,
-} from "./test/noteEditor"
+import { pressButton } from "./test/actions"
+import { getField, renderEditor, typeInField, waitUntilEditorCloses } from "./test/noteEditor"
 
 describe("the page", () => {
   it("saves on blur and changes neither block's savedAt", async () => {

@@ -1,14 +1,15 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 import { launchApp } from "@test/renderApp"
-import { screen, waitFor, within } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
+import { pressButton } from "./test/actions"
 import {
   getField,
   openFirstNote,
-  pressButton,
   renderEditor,
   typeInField,
   waitUntilEditorCloses,
+  waitUntilThoughtIsSaved,
 } from "./test/noteEditor"
 
 const RECOGNIZED_THOUGHT = DEFAULT_RESPONSES.thought.text
@@ -22,7 +23,7 @@ describe("saving", () => {
 
     await pressButton("Save thought")
 
-    await within(screen.getByTestId("thought-block")).findByText("Saved")
+    await waitUntilThoughtIsSaved()
     expect(screen.getByRole("button", { name: "Save excerpt" })).toBeOnTheScreen()
     expect(readNote()).toMatchObject({ excerptText: "Simplify.", thoughtText: "Typed thought" })
   })
@@ -37,6 +38,7 @@ describe("saving", () => {
     setReadOnly(false)
     await pressButton("Save thought")
 
+    await waitUntilThoughtIsSaved()
     expect(readNote().thoughtText).toBe("Typed")
   })
 
@@ -146,6 +148,7 @@ describe("a suggestion", () => {
 
     await pressButton("Replace")
 
+    await waitUntilThoughtIsSaved()
     expect(getField("Thought")).toHaveDisplayValue("Recognized")
     expect(readNote().thoughtText).toBe("Recognized")
   })

@@ -1,15 +1,13 @@
 import { insertBook, insertNote, insertNoteImage, storeTestFile } from "@test/factories"
 import { renderApp } from "@test/renderApp"
 import { TEST_SERVER_URL } from "@test/testServer"
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native"
 import { sql } from "drizzle-orm"
 
 import { getNote } from "@/lib/notes/repository"
 import { saveConsent } from "@/lib/recognition/consentChanges"
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }))
-}
+import { pressButton } from "./actions"
 
 export function getField(label) {
   return screen.getByLabelText(label)
@@ -28,6 +26,10 @@ export async function openFirstNote() {
 
 export async function waitUntilEditorCloses() {
   await waitFor(() => expect(screen.queryByLabelText("Excerpt", { hidden: true })).toBeNull())
+}
+
+export async function waitUntilThoughtIsSaved() {
+  await within(screen.getByTestId("thought-block")).findByText("Saved")
 }
 
 /** Opens the first of two notes, with consent given. */
