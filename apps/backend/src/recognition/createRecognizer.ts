@@ -3,6 +3,7 @@ import { readPaintedText } from "./excerpt/readPaintedText"
 import { recognizeThought } from "./handwriting/recognizeThought"
 import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"
+import { removeFacingPage } from "./layout/facingPage"
 import { detectPassages } from "./marks/detectPassages"
 import type { Page } from "./page"
 import { readPageNumber } from "./pageNumber/readPageNumber"
@@ -16,7 +17,7 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
   return {
     async detectMarks(image, signal) {
       const runner = pool.createRunner(signal)
-      const page = await loadPage(image, runner)
+      const page = removeFacingPage(await loadPage(image, runner))
       const { selections, boxes } = await detectPassages(page, runner)
       return {
         boxes: boxes.map(box => ({
@@ -31,7 +32,7 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
     async recognizeExcerpt(image, mask, signal) {
       const runner = pool.createRunner(signal)
       const [page, decodedMask] = await Promise.all([loadPage(image, runner), decodeMask(mask)])
-      return { text: await readPaintedText(page, decodedMask, runner) }
+      return { text: await readPaintedText(removeFacingPage(page), decodedMask, runner) }
     },
 
     async recognizeThought(image, language, signal) {

@@ -21,6 +21,8 @@ const MAX_PITCH = 1.5
 const UNDERLINE_PITCH_RATIO = 0.64
 /** A span consists of positions with at least this score. */
 const MIN_POSITION_SCORE = 0.5
+/** A span starts and ends at this score, so paint from the next line does not prolong it. */
+const MIN_END_SCORE = 0.85
 /** A stroke that only grazes a line yields spans with a lower mean score. */
 const MIN_SPAN_SCORE = 0.88
 /** Low enough for a translucent or colored brush on black. */
@@ -28,6 +30,8 @@ const MIN_PAINTED_VALUE = 64
 
 export interface PaintedSpansInput {
   lines: TextLine[]
+  /** A vertical column is underlined on its right, the side of the previous column. */
+  isVertical: boolean
   mask: GreyImage
   /** The size of the image of `lines`. The mask is stretched over it. */
   imageSize: { width: number; height: number }
@@ -43,15 +47,29 @@ interface LinePitches {
 export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
   const frameLines = mapToReadingFrame(input.lines)
   return input.lines.map((line, lineIndex) => {
-    const pitches = getPitches(frameLines[lineIndex], frameLines)
+    const { above, below } = getPitches(frameLines[lineIndex], frameLines)
+    const pitches = input.isVertical ? { above: below, below: above } : { above, below }
     const stepSize = OFFSET_STEP * line.height
     const scores = Array.from({ length: Math.ceil(getLineLength(line) / stepSize) }, (_, index) => {
       const strokes = findStrokes(input, line, (index + 0.5) * stepSize)
       return Math.max(0, ...strokes.map(stroke => scoreStroke(stroke, pitches)))
     })
-    return findRuns(scores.map(score => score >= MIN_POSITION_SCORE))
-      .filter(({ start, end }) => getMean(scores.slice(start, end)) >= MIN_SPAN_SCORE)
-      .map(({ start, end }) => ({ start: start * stepSize, end: end * stepSize }))
+    return selectRuns(scores).map(({ start, end }) => ({
+      start: start * stepSize,
+      end: end * stepSize,
+    }))
+  })
+}
+
+/** Returns the index ranges of `scores` that are painted, bridging dips where a stroke wobbles. */
+function selectRuns(scores: number[]): LineSpan[] {
+  const isEndScore = (score: number): boolean => score >= MIN_END_SCORE
+  return findRuns(scores.map(score => score >= MIN_POSITION_SCORE)).flatMap(run => {
+    const runScores = scores.slice(run.start, run.end)
+    if (!runScores.some(isEndScore)) return []
+    const start = run.start + runScores.findIndex(isEndScore)
+    const end = run.start + runScores.findLastIndex(isEndScore) + 1
+    return getMean(scores.slice(start, end)) >= MIN_SPAN_SCORE ? { start, end } : []
   })
 }
 
@@ -64,9 +82,9 @@ function getPitches(line: FrameLine, lines: FrameLine[]): LinePitches {
   return { above: getNearest(distances.map(value => -value)), below: getNearest(distances) }
 }
 
-/** Returns the painted depth ranges across `line` at `offset`, in line heights. */
+/** Returns the painted ranges across `line` at `offset`, in line heights toward its underline. */
 function findStrokes(
-  { mask, imageSize }: PaintedSpansInput,
+  { mask, imageSize, isVertical }: PaintedSpansInput,
   line: TextLine,
   offset: number
 ): LineSpan[] {
@@ -74,7 +92,7 @@ function findStrokes(
   const halfStepCount = Math.round((2 * MAX_PITCH) / DEPTH_STEP)
   const isPainted: boolean[] = []
   for (let stepIndex = -halfStepCount; stepIndex < halfStepCount; stepIndex++) {
-    const depth = (stepIndex + 0.5) * DEPTH_STEP * line.height
+    const depth = (stepIndex + 0.5) * DEPTH_STEP * line.height * (isVertical ? -1 : 1)
     const x = Math.floor(((origin.x - direction.y * depth) * mask.width) / imageSize.width)
     const y = Math.floor(((origin.y + direction.x * depth) * mask.height) / imageSize.height)
     const isInside = x >= 0 && x < mask.width && y >= 0 && y < mask.height

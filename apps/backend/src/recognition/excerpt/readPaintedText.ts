@@ -13,6 +13,7 @@ export async function readPaintedText(
 ): Promise<string> {
   const spansByLine = await runner.run("findPaintedSpans", {
     lines: page.lines,
+    isVertical: page.isVertical,
     mask: await rotateRasterImage(mask, page.quarterTurnCount),
     imageSize: { width: page.image.width, height: page.image.height },
   })

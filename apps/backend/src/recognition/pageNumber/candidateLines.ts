@@ -39,7 +39,7 @@ export function findCandidateLines(
   const nearIndexes = indexes.filter(
     index =>
       lines[index].height <= MAX_NUMBER_HEIGHT * height &&
-      bodyLines.some(line => getOverlap(line, lines[index]) > -MAX_MARGIN_DISTANCE * height)
+      bodyLines.some(line => isInSameMargins(line, lines[index]))
   )
   return [-1, 1].flatMap(direction => {
     const getDistance = (index: number): number =>
@@ -53,11 +53,15 @@ export function findCandidateLines(
   })
 }
 
+function isInSameMargins(bodyLine: FrameLine, line: FrameLine): boolean {
+  return getOverlap(bodyLine, line) > -MAX_MARGIN_DISTANCE * bodyLine.height
+}
+
 /** Returns how far `line` lies below (`direction` 1) or above (-1) the nearest body line. */
 function getDistanceFromBody(line: FrameLine, bodyLines: FrameLine[], direction: number): number {
   const getDistance = (other: FrameLine): number => direction * getVerticalDistance(other, line)
   const sortedLines = bodyLines
-    .filter(other => other !== line)
+    .filter(other => other !== line && isInSameMargins(other, line))
     .sort((first, second) => getDistance(first) - getDistance(second))
   if (sortedLines.length < 2) return sortedLines.length === 0 ? 0 : getDistance(sortedLines[0])
   // The outermost one may be a long running head beside the page number.

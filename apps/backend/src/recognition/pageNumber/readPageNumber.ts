@@ -1,4 +1,4 @@
-import { getLineLength, type TextLine } from "../lines/textLine"
+import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
 import { joinCharacters } from "../text/characterClasses"
 import type { TaskRunner } from "../workers/workerPool"
@@ -7,6 +7,8 @@ import { parsePageNumber } from "./parsePageNumber"
 
 /** In line heights: four digits between two dashes. */
 const MAX_NUMBER_LENGTH = 4
+/** In heights of a body line. The detector may mark only a speck of a lone digit. */
+const MIN_NUMBER_SIZE = 0.8
 
 /**
  * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
@@ -20,11 +22,21 @@ export async function readPageNumber(
   if (page.lines.length === 0) return null
   const lengths = page.lines.map(getLineLength)
   const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
+  const minSize = MIN_NUMBER_SIZE * page.lines[lineIndex].height
   const results = await Promise.all(
-    findCandidateLines(page, lineIndex).map(index => readNumber(page, page.lines[index], runner))
+    findCandidateLines(page, lineIndex).map(index =>
+      readNumber(page, enlargeLine(page.lines[index], minSize), runner)
+    )
   )
   const pageNumbers = [...new Set(results.filter(result => result !== null))]
   return pageNumbers.length === 1 ? pageNumbers[0] : null
+}
+
+function enlargeLine(line: TextLine, minSize: number): TextLine {
+  const length = getLineLength(line)
+  if (line.height >= minSize || length > MAX_NUMBER_LENGTH * line.height) return line
+  const margin = (minSize - line.height) / 2
+  return { ...sliceLine(line, { start: -margin, end: length + margin }), height: minSize }
 }
 
 async function readNumber(

@@ -5,6 +5,8 @@ import { getSum } from "../statistics"
 import { hasFullWidth, hasLetterOrDigit } from "./characterClasses"
 
 const MIN_WORD_COVERAGE_RATIO = 0.5
+/** Like punctuation after an English word, these go with the character before them. */
+const CLOSING_PUNCTUATION = /[，。、；：！？）」』》]/
 
 /** Indexes into a line's characters. `endIndex` is excluded. */
 export interface CharacterRange {
@@ -37,7 +39,9 @@ export function selectWords(
   const selections: TextSelection[] = []
   let isPreviousSelected = false
   for (const { startIndex, endIndex } of splitWords(characters)) {
-    const isSelected = isWordCovered(characters.slice(startIndex, endIndex), spans)
+    const isSelected: boolean = CLOSING_PUNCTUATION.test(characters[startIndex].text)
+      ? isPreviousSelected
+      : isWordCovered(characters.slice(startIndex, endIndex), spans)
     if (isSelected && isPreviousSelected) selections[selections.length - 1].endIndex = endIndex
     else if (isSelected) selections.push({ lineIndex, characters, startIndex, endIndex })
     isPreviousSelected = isSelected

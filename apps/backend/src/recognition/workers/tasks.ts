@@ -1,5 +1,6 @@
 import { findPaintedSpans } from "../excerpt/paintedSpans"
 import { classifyInk, findHandwrittenSpans } from "../handwriting/classifyInk"
+import { previewLine } from "../handwriting/previewLine"
 import { readHandwriting } from "../handwriting/readHandwriting"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
@@ -17,6 +18,7 @@ export const tasks = {
   findMarkedSpans,
   classifyInk,
   findHandwrittenSpans,
+  previewLine,
   readHandwriting,
 }
 

@@ -1,0 +1,27 @@
+import { getLineBounds } from "../lines/textLine"
+import type { Page } from "../page"
+import { getOverlap, getWidth, mapToReadingFrame } from "./readingFrame"
+
+/** Relative to the widest line. Less of a facing page than this holds no whole sentence. */
+const MAX_SLIVER_WIDTH_RATIO = 0.5
+/** In line heights: how near the photo's edge a cut line ends. */
+const MAX_EDGE_DISTANCE = 0.7
+
+/** Returns `page` without the cut lines of a facing page at the photo's left or right edge. */
+export function removeFacingPage<PageType extends Pick<Page, "lines" | "isVertical">>(
+  page: PageType & { image: { width: number } }
+): PageType {
+  if (page.isVertical) return page
+  const frameLines = mapToReadingFrame(page.lines)
+  const maxSliverWidth = MAX_SLIVER_WIDTH_RATIO * Math.max(...frameLines.map(getWidth))
+  const bodyLines = frameLines.filter(line => getWidth(line) > maxSliverWidth)
+  const lines = page.lines.filter((line, index) => {
+    const { left, width } = getLineBounds(line)
+    const edgeDistance = Math.min(left, page.image.width - left - width)
+    return (
+      edgeDistance > MAX_EDGE_DISTANCE * line.height ||
+      bodyLines.some(bodyLine => getOverlap(bodyLine, frameLines[index]) > 0)
+    )
+  })
+  return { ...page, lines }
+}
