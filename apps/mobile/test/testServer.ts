@@ -32,7 +32,7 @@ export interface TestServer {
   setHandler(path: string, handler: TestHandler): void
 }
 
-const DEFAULT_DATA_BY_PATH = {
+const DEFAULT_DATA_BY_PATH: Record<string, unknown> = {
   "/health": { service: "margent" },
   "/recognize/detect": DEFAULT_RESPONSES.detect,
   "/recognize/excerpt": DEFAULT_RESPONSES.excerpt,
@@ -68,7 +68,7 @@ export function createTestServer(): TestServer {
     } = await new Promise<TestResponse>((resolve, reject) => {
       signal?.addEventListener("abort", () => reject(new CanceledError()))
       handleRequest({
-        method: config.method.toUpperCase(),
+        method: (config.method ?? "get").toUpperCase(),
         url,
         path: url.pathname,
         headers: config.headers.toJSON(),
