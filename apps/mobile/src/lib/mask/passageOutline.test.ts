@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { describe, expect, it } from "vitest"
 
-import { getLineOutlines } from "./passageOutline"
+import { getLineOutlines, PADDING_RATIO } from "./passageOutline"
 import { rotateBox } from "./rotation"
 
 const IMAGE_EDGE_PX = 1000
@@ -22,12 +22,13 @@ function createLineBoxes(startY, slope, boxCount) {
 
 describe("getLineOutlines", () => {
   it("gives a slanted line straight edges", () => {
+    const expectedDistance = LINE_HEIGHT * IMAGE_EDGE_PX * (0.5 + PADDING_RATIO)
     fc.assert(
       fc.property(slopes, boxCounts, (slope, boxCount) => {
         const [outline] = getLineOutlines(createLineBoxes(0.3, slope, boxCount), IMAGE_SIZE)
         for (const { x, y } of outline) {
           const centerY = 0.3 * IMAGE_EDGE_PX + slope * x
-          expect(Math.abs(y - centerY)).toBeCloseTo((LINE_HEIGHT * IMAGE_EDGE_PX) / 2)
+          expect(Math.abs(y - centerY)).toBeCloseTo(expectedDistance)
         }
       })
     )

@@ -19,6 +19,8 @@ interface Section {
 const MAX_GAP_RATIO = 0.25
 /** Boxes of one line share at least this fraction of their height. */
 const MIN_OVERLAP_RATIO = 0.3
+/** Boxes are a little lower than their letters. An outline adds this fraction above and below. */
+export const PADDING_RATIO = 0.1
 
 function getEdges({ x, y, w, h }: NormalizedRect, { width, height }: Size): Edges {
   return { left: x * width, top: y * height, right: (x + w) * width, bottom: (y + h) * height }
@@ -51,6 +53,11 @@ function getMaxAspectRatio(rows: Edges[][]): number {
   return Math.max(...aspectRatios)
 }
 
+function getCenterSection({ left, top, right, bottom }: Edges): Section {
+  const padding = (bottom - top) * PADDING_RATIO
+  return { x: (left + right) / 2, top: top - padding, bottom: bottom + padding }
+}
+
 /** Continues the slope from `inner` through `outer` to `x`. */
 function extrapolateSection(inner: Section | undefined, outer: Section, x: number): Section {
   const slope = inner && inner.x !== outer.x ? (outer.top - inner.top) / (outer.x - inner.x) : 0
@@ -61,11 +68,7 @@ function extrapolateSection(inner: Section | undefined, outer: Section, x: numbe
 /** Connects the centers of the boxes' top and bottom edges, which turns steps into a slope. */
 function traceRow(row: Edges[]): Point[] {
   const boxes = [...row].sort((first, second) => first.left - second.left)
-  const centers = boxes.map(({ left, top, right, bottom }) => ({
-    x: (left + right) / 2,
-    top,
-    bottom,
-  }))
+  const centers = boxes.map(getCenterSection)
   const lastIndex = boxes.length - 1
   const sections = [
     extrapolateSection(centers[1], centers[0], boxes[0].left),
