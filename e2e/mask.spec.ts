@@ -3,7 +3,7 @@ import sharp from "sharp"
 
 import { findAccessibilityViolations } from "./support/accessibility"
 import { expect, test } from "./support/fixtures"
-import { capturePage, drawStroke, getMaskPhoto, stopFling, tapButton } from "./support/maskScreen"
+import { capturePage, drawStroke, getMaskPhoto, tapButton } from "./support/maskScreen"
 
 const [FIRST_BOX, , LAST_BOX] = DEFAULT_RESPONSES.detect.boxes
 const LINE = [
@@ -102,23 +102,18 @@ for (const [width, height, deviceScaleFactor] of [
 test("mask: fingers that land and lift one after another leave no stroke", async ({
   page,
   app,
-  context,
+  touch,
 }) => {
   await openMask(page, app)
-  const session = await context.newCDPSession(page)
-  const sendTouch = (type, ...touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints })
-  const getFirstFinger = x => ({ id: 0, x, y: 500 })
-  const getSecondFinger = x => ({ id: 1, x, y: 500 })
+  const getFingers = (...positions) => positions.map(x => ({ x, y: 500 }))
 
-  await sendTouch("touchStart", getFirstFinger(180))
-  for (const x of [160, 140]) await sendTouch("touchMove", getFirstFinger(x))
-  await sendTouch("touchStart", getFirstFinger(140), getSecondFinger(220))
-  for (const x of [260, 300]) await sendTouch("touchMove", getFirstFinger(140), getSecondFinger(x))
-  await sendTouch("touchEnd", getSecondFinger(300))
-  for (const x of [100, 60]) await sendTouch("touchMove", getFirstFinger(x))
-  await sendTouch("touchEnd")
-  await stopFling(page)
+  await touch.dispatchEvent("touchStart", getFingers(180))
+  for (const x of [160, 140]) await touch.dispatchEvent("touchMove", getFingers(x))
+  await touch.dispatchEvent("touchStart", getFingers(140, 220))
+  for (const x of [260, 300]) await touch.dispatchEvent("touchMove", getFingers(140, x))
+  await touch.dispatchEvent("touchEnd", [{ id: 1, x: 300, y: 500 }])
+  for (const x of [100, 60]) await touch.dispatchEvent("touchMove", getFingers(x))
+  await touch.liftFingers()
   await tapButton(page, "Confirm")
 
   await expect

@@ -23,13 +23,7 @@ export async function capturePage(
   await getMaskPhoto(page).waitFor()
 }
 
-/** Chromium ends a fast gesture with a fling, and the tap that stops a fling produces no click. */
-export function stopFling(page: Page): Promise<void> {
-  return page.getByRole("heading").tap()
-}
-
 /** `points` are normalized to the photo, at any zoom. */
 export async function drawStroke(page: Page, touch: TouchDriver, points: Point[]): Promise<void> {
   await touch.stroke(getMaskPhoto(page), points)
-  await stopFling(page)
 }

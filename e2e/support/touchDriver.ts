@@ -9,6 +9,8 @@ const CENTER: Point = { x: 0.5, y: 0.5 }
 const MOVES_PER_SEGMENT = 8
 /** Above the 500 ms that React Native and Gesture Handler require. */
 const LONG_PRESS_DURATION_MS = 800
+/** Fingers that rest this long start no fling. The tap that stops a fling produces no click. */
+const REST_DURATION_MS = 150
 /** The smaller distance of each finger from the focal point. */
 const MIN_PINCH_RADIUS_PX = 40
 
@@ -33,7 +35,8 @@ export class TouchDriver {
   ) {}
 
   async tap(target: Locator, point = CENTER): Promise<void> {
-    await this.stroke(target, [point])
+    await this.dispatchEvent("touchStart", await mapToViewport(target, [point]))
+    await this.dispatchEvent("touchEnd", [])
   }
 
   async longPress(target: Locator, point = CENTER): Promise<void> {
@@ -47,13 +50,14 @@ export class TouchDriver {
     await this.moveFingers(path.map(point => [point]))
   }
 
+  /** Ends in a fling. */
   async swipe(target: Locator, direction: "left" | "right" | "up" | "down"): Promise<void> {
     const ratios = direction === "right" || direction === "down" ? [0.15, 0.85] : [0.85, 0.15]
     const axis = direction === "left" || direction === "right" ? "x" : "y"
-    await this.stroke(
-      target,
-      ratios.map(ratio => ({ ...CENTER, [axis]: ratio }))
-    )
+    const points = ratios.map(ratio => ({ ...CENTER, [axis]: ratio }))
+    const path = await mapToViewport(target, points)
+    await this.dragFingers(path.map(point => [point]))
+    await this.dispatchEvent("touchEnd", [])
   }
 
   /** Multiplies the distance between two fingers by `scale`. */
@@ -69,7 +73,17 @@ export class TouchDriver {
   }
 
   /** Each keyframe holds the position of every finger, in viewport pixels. */
-  async moveFingers([firstKeyframe, ...keyframes]: Point[][]): Promise<void> {
+  async moveFingers(keyframes: Point[][]): Promise<void> {
+    await this.dragFingers(keyframes)
+    await this.liftFingers()
+  }
+
+  async liftFingers(): Promise<void> {
+    await this.page.waitForTimeout(REST_DURATION_MS)
+    await this.dispatchEvent("touchEnd", [])
+  }
+
+  private async dragFingers([firstKeyframe, ...keyframes]: Point[][]): Promise<void> {
     await this.dispatchEvent("touchStart", firstKeyframe)
     let starts = firstKeyframe
     for (const ends of keyframes) {
@@ -80,14 +94,14 @@ export class TouchDriver {
       }
       starts = ends
     }
-    await this.dispatchEvent("touchEnd", [])
   }
 
-  private async dispatchEvent(
+  /** A finger's `id` defaults to its index. "touchEnd" lifts the given fingers, or all of them. */
+  async dispatchEvent(
     type: "touchStart" | "touchMove" | "touchEnd",
-    points: Point[]
+    points: (Point & { id?: number })[]
   ): Promise<void> {
-    const touchPoints = points.map((point, id) => ({ ...point, id }))
+    const touchPoints = points.map((point, id) => ({ id, ...point }))
     await this.session.send("Input.dispatchTouchEvent", { type, touchPoints })
   }
 }

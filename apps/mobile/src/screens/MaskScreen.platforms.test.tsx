@@ -5,7 +5,8 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { noteImages, notes } from "@/lib/database/schema"
 import { updateSettings } from "@/lib/settings/repository"
 
-import { drawStroke, LINE, openMask, pressButton, renderAppWithBook } from "./test/maskActions"
+import { pressButton } from "./test/actions"
+import { drawStroke, LINE, openMask, renderAppWithBook } from "./test/maskActions"
 
 it("turns a captured and painted page into a recognized note", async () => {
   const { database } = await openMask()

@@ -5,14 +5,8 @@ import { State } from "react-native-gesture-handler"
 import { noteImages, notes, recognitionJobs } from "@/lib/database/schema"
 import { updateSettings } from "@/lib/settings/repository"
 
-import {
-  drawStroke,
-  LINE,
-  openMask,
-  pressButton,
-  renderAppWithBook,
-  tapPhoto,
-} from "./test/maskActions"
+import { pressButton } from "./test/actions"
+import { drawStroke, LINE, openMask, renderAppWithBook, tapPhoto } from "./test/maskActions"
 
 const DETECT_PATH = "/recognize/detect"
 const PASSAGES_FOUND = /2 passages found/

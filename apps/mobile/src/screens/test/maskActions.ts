@@ -8,6 +8,8 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { saveConsent } from "@/lib/recognition/consentChanges"
 
+import { pressButton } from "./actions"
+
 /** Has the test photo's aspect ratio, so the photo fills it. */
 const VIEWPORT_SIZE = { width: 300, height: 400 }
 
@@ -24,10 +26,6 @@ export function renderAppWithBook(prepare = undefined) {
     library.controls.photos.enqueueResult([createTestPhoto()])
     return prepare?.(library, book)
   })
-}
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 export async function layOutCanvas() {
