@@ -1,7 +1,6 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { createInterface } from "node:readline"
-import { setTimeout } from "node:timers"
 
 /** A process that has not ended this long after SIGTERM gets SIGKILL. */
 const STOP_TIMEOUT_MS = 5_000
@@ -39,10 +38,12 @@ export async function runProcessGroup(
 
   await Promise.race([firstExitMessage, once(signal, "abort")])
 
-  for (const { child } of processes) {
-    child.kill("SIGTERM")
-    setTimeout(() => child.kill("SIGKILL"), STOP_TIMEOUT_MS).unref()
-  }
+  for (const { child } of processes) child.kill("SIGTERM")
+  const killTimer = setTimeout(() => {
+    for (const { child } of processes) child.kill("SIGKILL")
+  }, STOP_TIMEOUT_MS)
   await Promise.all(exitMessages)
+  clearTimeout(killTimer)
+
   if (!signal.aborted) throw new Error(await firstExitMessage)
 }

@@ -12,6 +12,7 @@ import { afterAll, beforeAll, describe, expect, it } from "vitest"
 
 import { startBackendProcess } from "./backendProcess"
 
+const FALLBACK_ENTRY = { entry: "@margent/dev-backend/main", entryArguments: ["--models=fallback"] }
 const PAGE_SIZE = { width: 480, height: 160 }
 const WORDS = ["solitude", "economy", "village", "reading", "visitors", "spring"]
 
@@ -19,21 +20,6 @@ const mask = await createBlankImage(PAGE_SIZE.width, PAGE_SIZE.height).png().toB
 
 let backend
 let sandboxDirectory
-
-/** Starts the backend with `sandboxDirectory` as its working, home and temporary directory. */
-function startBackend() {
-  return startBackendProcess({
-    entry: "@margent/dev-backend/main",
-    entryArguments: ["--models", "fallback"],
-    workingDirectory: sandboxDirectory,
-    environment: {
-      HOME: sandboxDirectory,
-      TMPDIR: sandboxDirectory,
-      TSX_DISABLE_CACHE: "1",
-      THREAD_COUNT: "2",
-    },
-  })
-}
 
 async function createWordImage(word) {
   return (await generatePage({ ...PAGE_SIZE, text: word, fontSize: 40 })).image
@@ -45,7 +31,16 @@ function countLogLines({ logLines }, message) {
 
 beforeAll(async () => {
   sandboxDirectory = await mkdtemp(join(tmpdir(), "margent-backend-"))
-  backend = await startBackend()
+  backend = await startBackendProcess({
+    ...FALLBACK_ENTRY,
+    workingDirectory: sandboxDirectory,
+    environment: {
+      HOME: sandboxDirectory,
+      TMPDIR: sandboxDirectory,
+      TSX_DISABLE_CACHE: "1",
+      THREAD_COUNT: "2",
+    },
+  })
 })
 
 afterAll(async () => {
@@ -140,7 +135,8 @@ describe("mutated uploads", () => {
 describe("SIGTERM", () => {
   it("finishes the requests in flight and exits with code 0", async () => {
     const image = await createWordImage("reading")
-    const ownBackend = await startBackend()
+    const environment = { THREAD_COUNT: "1" }
+    const ownBackend = await startBackendProcess({ ...FALLBACK_ENTRY, environment })
     const pendingResponse = postForm(ownBackend.url, "excerpt", { image, mask })
     await waitUntil(() => countLogLines(ownBackend, "incoming request") === 1)
 

@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from "node:timers"
-
 const PROGRESS_INTERVAL_BYTES = 10_000_000
 
 export interface DownloadOptions {
@@ -16,9 +14,10 @@ export async function downloadFile(
   { maxBytes, idleTimeoutMs, onProgress }: DownloadOptions
 ): Promise<Buffer> {
   const controller = new AbortController()
-  const idleTimer = setTimeout(() => {
+  function abortIdleDownload(): void {
     controller.abort(new Error(`no data received for ${idleTimeoutMs} ms`))
-  }, idleTimeoutMs)
+  }
+  let idleTimer = setTimeout(abortIdleDownload, idleTimeoutMs)
 
   try {
     const response = await fetch(url, { signal: controller.signal })
@@ -28,7 +27,8 @@ export async function downloadFile(
     let receivedByteCount = 0
     let reportedByteCount = 0
     for await (const chunk of response.body) {
-      idleTimer.refresh()
+      clearTimeout(idleTimer)
+      idleTimer = setTimeout(abortIdleDownload, idleTimeoutMs)
       chunks.push(chunk)
       receivedByteCount += chunk.length
       if (receivedByteCount > maxBytes) throw new Error(`response exceeds ${maxBytes} bytes`)
