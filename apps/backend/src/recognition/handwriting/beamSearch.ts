@@ -1,7 +1,11 @@
 import type { CtcCandidate } from "../inference/ctc"
 import type { LanguageModel } from "./languageModel"
 
-const BEAM_WIDTH = 24
+const BEAM_WIDTH = 16
+/** Nats. A beam this far behind the best one does not recover. */
+const MAX_SCORE_GAP = 7
+/** Relative to a step's first candidate. The language model cannot make up for less. */
+const MIN_CANDIDATE_RATIO = 3e-4
 /** Weight of the language model's log probability against the recognizer's. */
 const LANGUAGE_WEIGHT = 0.5
 /** Nats per letter. Offsets the language model's cost, which would favor dropping words. */
@@ -40,7 +44,11 @@ const EMPTY_PREFIX: Prefix = {
 /** CTC prefix beam search. Returns the most probable texts of `steps` under `model`. */
 export function searchHypotheses(steps: CtcCandidate[][], model: LanguageModel): Hypothesis[] {
   let beams: Beam[] = [{ prefix: EMPTY_PREFIX, blankProbability: 1, characterProbability: 0 }]
-  for (const candidates of steps) beams = pruneBeams(advanceBeams(beams, candidates, model))
+  for (const step of steps) {
+    const minProbability = MIN_CANDIDATE_RATIO * step[0].probability
+    const candidates = step.filter(({ probability }) => probability >= minProbability)
+    beams = pruneBeams(advanceBeams(beams, candidates, model))
+  }
   return beams.map(({ prefix }) => ({
     text: prefix.text,
     languageScore: getFinishedScore(prefix, model),
@@ -82,8 +90,10 @@ function advanceBeams(beams: Beam[], candidates: CtcCandidate[], model: Language
 function pruneBeams(beams: Beam[]): Beam[] {
   const getScore = ({ prefix, blankProbability, characterProbability }: Beam): number =>
     Math.log(blankProbability + characterProbability) + prefix.languageScore
-  return beams
-    .map(beam => ({ beam, score: getScore(beam) }))
+  const scoredBeams = beams.map(beam => ({ beam, score: getScore(beam) }))
+  const bestScore = Math.max(...scoredBeams.map(({ score }) => score))
+  return scoredBeams
+    .filter(({ score }) => score >= bestScore - MAX_SCORE_GAP)
     .sort((first, second) => second.score - first.score)
     .slice(0, BEAM_WIDTH)
     .map(({ beam }) => beam)

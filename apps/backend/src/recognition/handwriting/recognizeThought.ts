@@ -19,8 +19,9 @@ export async function recognizeThought(
   const handwrittenLines = await findHandwriting(image, lines, runner)
   const readings = await Promise.all(
     handwrittenLines.map(async line => {
-      const input = { image, line, language, recognizerName: "accurate" } as const
-      return { ...line, ...(await runner.run("readHandwriting", input)) }
+      const preview = await runner.run("previewLine", { image, line })
+      const input = { image, ...preview, language, recognizerName: "accurate" } as const
+      return { ...preview.line, ...(await runner.run("readHandwriting", input)) }
     })
   )
   const legibleLines = readings.filter(

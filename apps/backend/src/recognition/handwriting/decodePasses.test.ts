@@ -1,0 +1,39 @@
+import fc from "fast-check"
+import { expect, it } from "vitest"
+
+import { decodePasses } from "./decodePasses"
+import { getEnglishModel } from "./languageModel"
+import { createSteps } from "./test/ctcSteps"
+
+function decodeText(...passes) {
+  return decodePasses(passes, getEnglishModel()).text
+}
+
+it("prefers an English word where a letter is doubtful", () => {
+  expect(decodeText(createSteps("mar", { q: 0.7, g: 0.3 }, "in"))).toBe("margin")
+})
+
+it("keeps an unknown word that was read with confidence", () => {
+  expect(decodeText(createSteps("Kierkegaar", { d: 0.999, t: 0.001 }))).toBe("Kierkegaard")
+})
+
+it("chooses between two words by the previous word", () => {
+  const doubtfulWord = ["c", { a: 0.5, u: 0.5 }, "p"]
+
+  expect(decodeText(createSteps("coffee ", ...doubtfulWord))).toBe("coffee cup")
+  expect(decodeText(createSteps("baseball ", ...doubtfulWord))).toBe("baseball cap")
+})
+
+it("follows the more certain of two passes", () => {
+  const passes = [createSteps("p. ", { 1: 0.6, 7: 0.4 }), createSteps("p. ", { 7: 0.95, 1: 0.05 })]
+
+  expect(decodeText(...passes)).toBe("p. 7")
+})
+
+it("returns certain characters unchanged", () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[a-cA-C1'?路人]{0,12}$/), text => {
+      expect(decodeText(createSteps(text))).toBe(text)
+    })
+  )
+})

@@ -1,0 +1,23 @@
+import type { CtcCandidate } from "../inference/ctc"
+import { getMean } from "../statistics"
+import { searchHypotheses } from "./beamSearch"
+import { getCtcLogLikelihood } from "./ctcLikelihood"
+import type { LanguageModel } from "./languageModel"
+
+export interface HandwritingReading {
+  text: string
+  /** The recognizer's probability of `text`, as a geometric mean per character. */
+  confidence: number
+}
+
+/** Returns the text that best explains all `passes` of the recognizer over one line. */
+export function decodePasses(passes: CtcCandidate[][][], model: LanguageModel): HandwritingReading {
+  const hypotheses = passes.flatMap(steps => searchHypotheses(steps, model))
+  const { text, logLikelihood } = hypotheses
+    .map(({ text, languageScore }) => {
+      const logLikelihood = getMean(passes.map(steps => getCtcLogLikelihood(steps, text)))
+      return { text, logLikelihood, score: logLikelihood + languageScore }
+    })
+    .reduce((best, hypothesis) => (hypothesis.score > best.score ? hypothesis : best))
+  return { text: text.trim(), confidence: Math.exp(logLikelihood / Math.max(1, text.length)) }
+}
