@@ -14,8 +14,9 @@ export const fallbackModelSet: ModelSet = {
     modelPath: modelPaths.detectionPath,
     pixelThreshold: 0.3,
     lineThreshold: 0.5,
-    unclipRatio: 1.6,
+    unclipRatio: 1.9,
   },
-  recognizers: { fast: recognizerModel, accurate: recognizerModel },
+  // There is only one recognizer, so the second reading differs by stretching narrow print.
+  recognizers: { fast: recognizerModel, accurate: { ...recognizerModel, printWidthScale: 1.4 } },
   inkHeadPath: fileURLToPath(new URL("fallbackInkHead.onnx", import.meta.url)),
 }

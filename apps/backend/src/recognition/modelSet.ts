@@ -15,6 +15,8 @@ export interface RecognizerModel {
   modelPath: string
   /** PaddleOCR's inference.yml, or a text file with one character per line. */
   dictionaryPath: string
+  /** The stretch along the line at which print is read. Defaults to 1. */
+  printWidthScale?: number
 }
 
 /** "fast" reads print. "accurate" reads handwriting and doubtful print at a higher cost. */

@@ -38,8 +38,8 @@ function isDoubtful(word: RecognizedCharacter[]): boolean {
   const unknownParts = (text.match(/[\p{L}\p{N}]{2,}|\p{N}/gu) ?? []).filter(
     part => !isKnownWord(part)
   )
-  // The fast recognizer reads the ligatures fi, fl and ff as a confident f.
-  if (unknownParts.some(part => part.includes("f"))) return true
+  // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
+  if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
   const minLetterConfidence =
     unknownParts.length > 0 ? MIN_UNKNOWN_WORD_CONFIDENCE : MIN_KNOWN_WORD_CONFIDENCE
   return word.some(

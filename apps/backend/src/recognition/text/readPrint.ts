@@ -15,9 +15,14 @@ export interface PrintedCharacter extends RecognizedCharacter {
 }
 
 export async function readPrint(
-  { image, line, widthScale, recognizerName }: RecognizerInput,
+  {
+    image,
+    line,
+    recognizerName = "fast",
+  }: Pick<RecognizerInput, "image" | "line" | "recognizerName">,
   models: Models
 ): Promise<PrintedCharacter[]> {
+  const widthScale = models.modelSet.recognizers[recognizerName].printWidthScale
   const strip = sampleStrip(image, line, { widthScale })
   const { characters, steps, stepSize } = await readStrip(strip, models, {
     recognizerName,

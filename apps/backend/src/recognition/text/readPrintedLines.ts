@@ -2,6 +2,7 @@ import { getSpanCenter, type LineSpan } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
+import type { RecognizerName } from "../modelSet"
 import type { Page } from "../page"
 import { getMean } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
@@ -19,6 +20,7 @@ const CONTEXT_LENGTH = 1
 const END_EXTENSION = 0.2
 /** In line heights: how far two readings may disagree on the position of a glyph. */
 const POSITION_TOLERANCE = 0.3
+const WHOLE_LINE: LineSpan = { start: -Infinity, end: Infinity }
 
 /**
  * Returns the printed characters of each line in `lineIndexes`. The fast recognizer reads whole
@@ -44,7 +46,7 @@ export async function readPrintedLines(
       const characters = readings[index]
       const spans =
         isTraditional && hasHan(joinCharacters(characters))
-          ? [{ start: -Infinity, end: Infinity }]
+          ? [WHOLE_LINE]
           : findDoubtfulSpans(characters, 2 * CONTEXT_LENGTH * line.height)
       const rereading = await rereadSpans(image, line, characters, spans, runner)
       return removeSpans(rereading, handwrittenSpans[index])
@@ -64,9 +66,9 @@ async function readLineFast(
   line: TextLine,
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const characters = await runner.run("readPrint", { image, line })
+  const characters = await readSpan(image, line, WHOLE_LINE, "fast", runner)
   const meanConfidence = getMean(characters.map(character => character.confidence))
-  return meanConfidence < MIN_LINE_CONFIDENCE ? [] : restoreSpaces(characters)
+  return meanConfidence < MIN_LINE_CONFIDENCE ? [] : characters
 }
 
 async function rereadSpans(
@@ -76,7 +78,9 @@ async function rereadSpans(
   spans: LineSpan[],
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const rereadings = await Promise.all(spans.map(span => readSpan(image, line, span, runner)))
+  const rereadings = await Promise.all(
+    spans.map(span => readSpan(image, line, span, "accurate", runner))
+  )
   return spans.reduce(
     (result, span, index) =>
       replaceSpan(result, span, rereadings[index], POSITION_TOLERANCE * line.height),
@@ -88,6 +92,7 @@ async function readSpan(
   image: RgbImage,
   line: TextLine,
   span: LineSpan,
+  recognizerName: RecognizerName,
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
   const extension = END_EXTENSION * line.height
@@ -96,7 +101,7 @@ async function readSpan(
   const characters = await runner.run("readPrint", {
     image,
     line: sliceLine(line, { start, end }),
-    recognizerName: "accurate",
+    recognizerName,
   })
   return restoreSpaces(characters).map(character => ({
     ...character,

@@ -67,7 +67,7 @@ function scoreWord(word: string): number {
     .toLowerCase()
     .replace(/^\p{P}+|\p{P}+$/gu, "")
     .replace(/['’](s|t|d|m|ll|re|ve)$/, "")
-    .split("-")
+    .split(/[-(/]/)
   return getSum(
     parts.map(part => {
       const probability = getWordProbabilities().get(part)
