@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
 
+import { hideToast } from "@/lib/feedback/toast"
 import { useNote } from "@/lib/notes/queries"
 
 import { NoteRow } from "./NoteRow"
@@ -12,9 +13,14 @@ const BOTTOM_PADDING_PT = 72
 function NoteListItem({ noteId }: { noteId: string }): ReactNode {
   const navigation = useNavigation()
   const note = useNote(noteId)
-  return (
-    note && <NoteRow note={note} onOpen={() => navigation.navigate("NoteEditor", { noteId })} />
-  )
+
+  function openNote(): void {
+    // "Next page" would cover the editor's fields.
+    hideToast()
+    navigation.navigate("NoteEditor", { noteId })
+  }
+
+  return note && <NoteRow note={note} onOpen={openNote} />
 }
 
 interface NoteListProps {

@@ -40,7 +40,7 @@ function TextSkeleton(): ReactNode {
 
 interface NoteRowProps {
   note: Note
-  onOpen: (noteId: string) => void
+  onOpen: () => void
 }
 
 export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
@@ -58,7 +58,7 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
       role={selectedNoteIds ? "checkbox" : "button"}
       aria-checked={selectedNoteIds?.has(note.id)}
       aria-label={[pageLabel, excerpt, thought, statusLabel].filter(Boolean).join(", ")}
-      onPress={() => (selectedNoteIds ? toggleNoteSelection(note.id) : onOpen(note.id))}
+      onPress={() => (selectedNoteIds ? toggleNoteSelection(note.id) : onOpen())}
       onLongPress={() => toggleNoteSelection(note.id)}
       className="flex-row gap-3 border-t border-border px-4 py-3 active:bg-muted"
     >

@@ -28,7 +28,7 @@ function ActionButton({ action }: { action: ToastAction }): ReactNode {
     <Pressable
       role="button"
       onPress={runAction}
-      className="-mr-2 min-h-11 max-w-[50%] justify-center px-2 active:opacity-60"
+      className="-mr-2 min-h-11 max-w-36 justify-center px-2 active:opacity-60"
     >
       <Text variant="label" color="background" className="underline">
         {action.label}
