@@ -87,6 +87,15 @@ CREATE TABLE `settings` (
 	FOREIGN KEY (`default_vault_file_id`) REFERENCES `vault_files`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
+CREATE TABLE `pending_appends` (
+	`id` text PRIMARY KEY NOT NULL,
+	`display_name` text NOT NULL,
+	`byte_offset` integer NOT NULL,
+	`text` text NOT NULL,
+	`note_ids` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `vault_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`display_name` text NOT NULL,
