@@ -1,11 +1,30 @@
-import { sqliteTable, text } from "drizzle-orm/sqlite-core"
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+const VAULT_FAILURE_REASONS = ["accessLost", "notUtf8", "tooLarge", "writeFailed"] as const
+export type VaultFailureReason = (typeof VAULT_FAILURE_REASONS)[number]
 
 export const vaultFiles = sqliteTable("vault_files", {
   id: text().primaryKey(),
   displayName: text("display_name").notNull(),
   bookmark: text().notNull(),
   lastWriteAt: text("last_write_at"),
-  lastError: text("last_error"),
+  lastError: text("last_error", { enum: VAULT_FAILURE_REASONS }),
+})
+
+/**
+ * A write-ahead journal: a row exists from before a write until its notes are marked as exported.
+ * It has no foreign key, because it must outlive the choice of its file.
+ */
+export const pendingAppends = sqliteTable("pending_appends", {
+  id: text().primaryKey(),
+  displayName: text("display_name").notNull(),
+  /** The size of the file before the write. */
+  byteOffset: integer("byte_offset").notNull(),
+  text: text().notNull(),
+  /** Empty for a test append. */
+  noteIds: text("note_ids", { mode: "json" }).$type<string[]>().notNull(),
+  createdAt: text("created_at").notNull(),
 })
 
 export type VaultFile = typeof vaultFiles.$inferSelect
+export type PendingAppend = typeof pendingAppends.$inferSelect
