@@ -30,7 +30,9 @@ it("appends nothing to a moved vault file", async () => {
   await controls.vault.writeFile("Reading.md", "old")
   controls.vault.setMoved("Reading.md", true)
 
-  await expect(vault.appendText("Reading.md", "new")).rejects.toThrow(VaultAccessError)
+  await expect(vault.appendBytes("Reading.md", Buffer.from("new"))).rejects.toThrow(
+    VaultAccessError
+  )
   expect(controls.vault.readText("Reading.md")).toBe("old")
 })
 
@@ -41,7 +43,7 @@ it("restores access to a moved vault file that is picked again", async () => {
   controls.vault.enqueuePick("Reading.md")
 
   const { bookmark } = await vault.pickFile()
-  await vault.appendText(bookmark, " new")
+  await vault.appendBytes(bookmark, Buffer.from(" new"))
 
   expect(controls.vault.readText("Reading.md")).toBe("old new")
 })

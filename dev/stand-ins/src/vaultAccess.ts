@@ -81,11 +81,11 @@ export function createVaultStandIn({
     getFileInfo: async bookmark => ({ byteCount: resolveBookmark(bookmark).length, bookmark }),
     readBytes: async (bookmark, offset, length) =>
       resolveBookmark(bookmark).slice(offset, offset + length),
-    async appendText(bookmark, text) {
+    async appendBytes(bookmark, bytes) {
       const oldBytes = resolveBookmark(bookmark)
       const byteLimit = nextAppendByteLimit
       nextAppendByteLimit = null
-      const newBytes = new TextEncoder().encode(text).subarray(0, byteLimit ?? undefined)
+      const newBytes = bytes.subarray(0, byteLimit ?? undefined)
       await controls.writeFile(bookmark, concatenateBytes([oldBytes, newBytes]))
       if (byteLimit !== null) throw new Error(`ENOSPC: append failed after ${byteLimit} bytes`)
     },

@@ -7,6 +7,7 @@ import { AppVersion } from "@/components/settings/AppVersion"
 import { RecognitionSection } from "@/components/settings/RecognitionSection"
 import { TabHeader } from "@/components/ui/Header"
 import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
+import { VaultSection } from "@/components/vault/VaultSection"
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollView contentContainerClassName={READABLE_WIDTH_CLASSES}>
         <TabHeader title={t("common.tabs.settings")} />
         <View className="gap-5 px-4 pb-6">
+          <VaultSection />
           <RecognitionSection />
           <AppearanceSection />
           <AppVersion />

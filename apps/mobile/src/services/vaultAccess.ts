@@ -23,6 +23,6 @@ export interface VaultAccess {
   pickFile(): Promise<PickedVaultFile | null>
   getFileInfo(bookmark: string): Promise<VaultFileInfo>
   readBytes(bookmark: string, offset: number, length: number): Promise<Uint8Array>
-  /** Appends `text` as UTF-8. */
-  appendText(bookmark: string, text: string): Promise<void>
+  /** After a VaultAccessError nothing is written. Any other error can follow a partial write. */
+  appendBytes(bookmark: string, bytes: Uint8Array): Promise<void>
 }

@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { RetryBanner } from "@/components/recognition/RetryBanner"
 import { Text } from "@/components/ui/Text"
+import { AppendNewNotesButton } from "@/components/vault/AppendNewNotesButton"
 import { getBookCover } from "@/lib/books/bookForm"
 import type { Book } from "@/lib/database/schema"
 
@@ -29,6 +30,7 @@ export function BookSummary({ book, noteCount }: BookSummaryProps): ReactNode {
           <Text variant="secondary" color="muted-foreground" numberOfLines={2}>
             {details.filter(Boolean).join(" · ")}
           </Text>
+          <AppendNewNotesButton book={book} />
         </View>
       </View>
       <RetryBanner bookId={book.id} />

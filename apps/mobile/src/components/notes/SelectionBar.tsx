@@ -1,13 +1,19 @@
+import Copy from "lucide-react-native/icons/copy"
+import FilePlus from "lucide-react-native/icons/file-plus"
 import FolderInput from "lucide-react-native/icons/folder-input"
 import Merge from "lucide-react-native/icons/merge"
+import Share from "lucide-react-native/icons/share"
 import Trash from "lucide-react-native/icons/trash"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { ExportSheet } from "@/components/export/ExportSheet"
 import { BarButton } from "@/components/ui/BarButton"
 import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
+import { useExportActions } from "@/lib/export/useExportActions"
+import { useDialogStore } from "@/lib/feedback/dialog"
 import { useSelectionActions } from "@/lib/notes/useSelectionActions"
 
 import { MoveSheet } from "./MoveSheet"
@@ -20,6 +26,9 @@ interface SelectionBarProps {
 export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
   const { t } = useTranslation()
   const { deleteSelection, mergeSelection, moveSelection } = useSelectionActions(noteIds)
+  const exportActions = useExportActions(book, noteIds)
+  const isDialogOpen = useDialogStore(state => state.isOpen)
+  const [isExportSheetOpen, setIsExportSheetOpen] = useState(false)
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false)
   const isEmpty = noteIds.length === 0
   return (
@@ -44,6 +53,24 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
       </View>
       <View className="flex-row justify-center">
         <BarButton
+          icon={Copy}
+          label={t("exporting.copy")}
+          isDisabled={isEmpty}
+          onPress={exportActions.copy.start}
+        />
+        <BarButton
+          icon={Share}
+          label={t("exporting.export")}
+          isDisabled={isEmpty}
+          onPress={() => setIsExportSheetOpen(true)}
+        />
+        <BarButton
+          icon={FilePlus}
+          label={t(exportActions.append.isRunning ? "vault.appending" : "vault.append")}
+          isDisabled={isEmpty || exportActions.append.isRunning}
+          onPress={exportActions.append.start}
+        />
+        <BarButton
           icon={Trash}
           label={t("common.delete")}
           color="destructive-foreground"
@@ -51,6 +78,13 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
           onPress={deleteSelection}
         />
       </View>
+      <ExportSheet
+        isOpen={isExportSheetOpen && !isDialogOpen}
+        book={book}
+        selectedIds={noteIds}
+        actions={exportActions}
+        onClose={() => setIsExportSheetOpen(false)}
+      />
       <MoveSheet
         isOpen={isMoveSheetOpen}
         sourceBookId={book.id}

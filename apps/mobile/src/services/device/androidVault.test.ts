@@ -32,7 +32,7 @@ it("uses the document URI as the bookmark", async () => {
 })
 
 it("appends after the old bytes even if the provider starts at offset 0", async () => {
-  await androidVault.appendText(file.uri, "读书")
+  await androidVault.appendBytes(file.uri, Buffer.from("读书"))
 
   expect(file.textSync()).toBe("old\n读书")
 })
@@ -48,7 +48,9 @@ it("reads a byte range", async () => {
 it("does not recreate a missing document", async () => {
   file.delete()
 
-  await expect(androidVault.appendText(file.uri, "new")).rejects.toThrow(VaultAccessError)
+  await expect(androidVault.appendBytes(file.uri, Buffer.from("new"))).rejects.toThrow(
+    VaultAccessError
+  )
   expect(file.exists).toBe(false)
 })
 
@@ -57,12 +59,14 @@ it("reports a revoked write grant as lost access", async () => {
     throw new Error("java.lang.SecurityException: Permission Denial")
   })
 
-  await expect(androidVault.appendText(file.uri, "new")).rejects.toThrow(VaultAccessError)
+  await expect(androidVault.appendBytes(file.uri, Buffer.from("new"))).rejects.toThrow(
+    VaultAccessError
+  )
 })
 
 it("closes the document after a failed write", async () => {
   vi.spyOn(FileHandle.prototype, "writeBytes").mockRejectedValueOnce(new Error("ENOSPC"))
 
-  await expect(androidVault.appendText(file.uri, "new")).rejects.toThrow("ENOSPC")
+  await expect(androidVault.appendBytes(file.uri, Buffer.from("new"))).rejects.toThrow("ENOSPC")
   expect(FileHandle.openCount).toBe(0)
 })

@@ -33,12 +33,12 @@ export const androidVault: VaultAccess = {
     const reader = openDocument(bookmark, openFileReader)
     return reader.readBytes(offset, length).finally(reader.close)
   },
-  async appendText(bookmark, text) {
+  async appendBytes(bookmark, bytes) {
     const handle = openDocument(bookmark, uri => new File(uri).open(FileMode.Append))
     try {
       // A provider can ignore the append flag and start at offset 0.
       if (handle.size) handle.offset = handle.size
-      await handle.writeBytes(new TextEncoder().encode(text))
+      await handle.writeBytes(bytes)
     } finally {
       handle.close()
     }

@@ -26,7 +26,7 @@ beforeEach(async () => {
   nativeModule = {
     getFileInfo: vi.fn(async () => FILE_INFO),
     readBytes: vi.fn(async () => new Uint8Array(2)),
-    appendText: vi.fn(async () => {}),
+    appendBytes: vi.fn(async () => {}),
   }
   bookmark = (await iosVault.pickFile()).bookmark
 })
@@ -38,9 +38,9 @@ it("is unavailable without the native module", () => {
 })
 
 it("appends through the picked file's bookmark", async () => {
-  await iosVault.appendText(bookmark, "new")
+  await iosVault.appendBytes(bookmark, Buffer.from("new"))
 
-  expect(nativeModule.appendText).toHaveBeenCalledExactlyOnceWith("original", "new")
+  expect(nativeModule.appendBytes).toHaveBeenCalledExactlyOnceWith("original", Buffer.from("new"))
 })
 
 it("reads through the picked file's bookmark", async () => {
@@ -54,8 +54,10 @@ it.each(["Archive/Reading.md", "Renamed.md", ".trash/Reading.md", ".Trash/Readin
   async relativePath => {
     changeFileInfo({ path: `${VAULT_PATH}/${relativePath}` })
 
-    await expect(iosVault.appendText(bookmark, "new")).rejects.toThrow(VaultAccessError)
-    expect(nativeModule.appendText).not.toHaveBeenCalled()
+    await expect(iosVault.appendBytes(bookmark, Buffer.from("new"))).rejects.toThrow(
+      VaultAccessError
+    )
+    expect(nativeModule.appendBytes).not.toHaveBeenCalled()
   }
 )
 
@@ -75,14 +77,14 @@ it("returns the renewed data of a stale bookmark", async () => {
 })
 
 it("reports ERR_VAULT_ACCESS as lost access", async () => {
-  nativeModule.appendText.mockRejectedValue({ code: "ERR_VAULT_ACCESS", message: "read-only" })
+  nativeModule.appendBytes.mockRejectedValue({ code: "ERR_VAULT_ACCESS", message: "read-only" })
 
-  await expect(iosVault.appendText(bookmark, "new")).rejects.toThrow(VaultAccessError)
+  await expect(iosVault.appendBytes(bookmark, Buffer.from("new"))).rejects.toThrow(VaultAccessError)
 })
 
 it("rethrows a write error unchanged", async () => {
   const error = new Error("No space left on device")
-  nativeModule.appendText.mockRejectedValue(error)
+  nativeModule.appendBytes.mockRejectedValue(error)
 
-  await expect(iosVault.appendText(bookmark, "new")).rejects.toBe(error)
+  await expect(iosVault.appendBytes(bookmark, Buffer.from("new"))).rejects.toBe(error)
 })

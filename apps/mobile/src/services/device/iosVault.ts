@@ -24,7 +24,7 @@ interface NativeFileInfo extends FileLocation {
 interface VaultFileModule {
   getFileInfo(bookmarkData: string): Promise<NativeFileInfo>
   readBytes(bookmarkData: string, offset: number, length: number): Promise<Uint8Array>
-  appendText(bookmarkData: string, text: string): Promise<void>
+  appendBytes(bookmarkData: string, bytes: Uint8Array): Promise<void>
 }
 
 function getModule(): VaultFileModule {
@@ -78,8 +78,8 @@ export const iosVault: VaultAccess = {
     const { bookmarkData } = await resolveBookmark(bookmark)
     return getModule().readBytes(bookmarkData, offset, length).catch(rethrowNativeError)
   },
-  async appendText(bookmark, text) {
+  async appendBytes(bookmark, bytes) {
     const { bookmarkData } = await resolveBookmark(bookmark)
-    await getModule().appendText(bookmarkData, text).catch(rethrowNativeError)
+    await getModule().appendBytes(bookmarkData, bytes).catch(rethrowNativeError)
   },
 }

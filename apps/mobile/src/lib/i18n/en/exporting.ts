@@ -1,1 +1,20 @@
-export const exporting = {} as const
+export const exporting = {
+  copy: "Copy",
+  export: "Export",
+  share: "Share",
+  shareFile: "Share as .md file",
+  copyToClipboard: "Copy to clipboard",
+  title_one: "Export {{count}} note",
+  title_other: "Export {{count}} notes",
+  skipped_one: "{{count}} empty note is left out",
+  skipped_other: "{{count}} empty notes are left out",
+  nothingToExport: "Nothing to export",
+  noText_one: "This note is empty. Add an excerpt or a thought first.",
+  noText_other: "These {{count}} notes are empty. Add an excerpt or a thought first.",
+  preview: "Markdown preview",
+  showMore: "Show more ({{hiddenCount}} left)",
+  copied_one: "{{count}} note copied",
+  copied_other: "{{count}} notes copied",
+  copyFailed: "The clipboard didn't accept the text. Share it as a file instead.",
+  shareFailed: "The file couldn't be shared. Check that your phone has free space, then try again.",
+} as const

@@ -1,4 +1,19 @@
 import type { ChineseCatalog } from "../catalog"
 import type { exporting as english } from "../en/exporting"
 
-export const exporting: ChineseCatalog<typeof english> = {}
+export const exporting: ChineseCatalog<typeof english> = {
+  copy: "复制",
+  export: "导出",
+  share: "分享",
+  shareFile: "分享 .md 文件",
+  copyToClipboard: "复制到剪贴板",
+  title_other: "导出 {{count}} 条笔记",
+  skipped_other: "已跳过 {{count}} 条空笔记",
+  nothingToExport: "没有可导出的内容",
+  noText_other: "这 {{count}} 条笔记还是空的，请先添加摘录或想法。",
+  preview: "Markdown 预览",
+  showMore: "显示更多（还有 {{hiddenCount}} 条）",
+  copied_other: "已复制 {{count}} 条笔记",
+  copyFailed: "无法复制到剪贴板，请改为分享文件。",
+  shareFailed: "无法分享文件。请确认手机还有存储空间，然后重试。",
+}

@@ -1,0 +1,97 @@
+import Copy from "lucide-react-native/icons/copy"
+import FilePlus from "lucide-react-native/icons/file-plus"
+import Share from "lucide-react-native/icons/share"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/Button"
+import { Sheet } from "@/components/ui/Sheet"
+import { Text } from "@/components/ui/Text"
+import type { Book } from "@/lib/database/schema"
+import { useExportableNoteIds } from "@/lib/export/queries"
+import type { ExportActions } from "@/lib/export/useExportActions"
+import { useAppendFile } from "@/lib/vault/queries"
+
+import { ExportPreview } from "./ExportPreview"
+
+interface ExportSheetProps {
+  isOpen: boolean
+  book: Book
+  selectedIds: string[]
+  actions: ExportActions
+  onClose: () => void
+}
+
+function ExportButtons({ book, actions }: Pick<ExportSheetProps, "book" | "actions">): ReactNode {
+  const { t } = useTranslation()
+  const file = useAppendFile(book.id)
+  return (
+    <View className="gap-2">
+      <Button
+        variant="primary"
+        icon={FilePlus}
+        label={t("vault.append")}
+        isBusy={actions.append.isRunning}
+        onPress={actions.append.start}
+      />
+      <Text variant="caption" color="muted-foreground" numberOfLines={2} className="text-center">
+        {file
+          ? t("vault.appendsTo", { fileName: file.displayName })
+          : t("vault.appendsAfterChoice")}
+      </Text>
+      <View className="flex-row flex-wrap gap-2 pt-1">
+        <Button
+          size="small"
+          icon={Share}
+          label={t("exporting.shareFile")}
+          onPress={actions.share.start}
+          className="grow"
+        />
+        <Button
+          size="small"
+          icon={Copy}
+          label={t("exporting.copyToClipboard")}
+          onPress={actions.copy.start}
+          className="grow"
+        />
+      </View>
+    </View>
+  )
+}
+
+export function ExportSheet({
+  isOpen,
+  book,
+  selectedIds,
+  actions,
+  onClose,
+}: ExportSheetProps): ReactNode {
+  const { t } = useTranslation()
+  const noteIds = useExportableNoteIds(book.id, selectedIds)
+  const skippedCount = selectedIds.length - noteIds.length
+
+  if (noteIds.length === 0) {
+    return (
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t("exporting.nothingToExport")}
+        message={t("exporting.noText", { count: skippedCount })}
+      >
+        <Button label={t("common.close")} onPress={onClose} />
+      </Sheet>
+    )
+  }
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("exporting.title", { count: noteIds.length })}
+      message={skippedCount > 0 ? t("exporting.skipped", { count: skippedCount }) : undefined}
+    >
+      <ExportPreview book={book} noteIds={noteIds} />
+      <ExportButtons book={book} actions={actions} />
+    </Sheet>
+  )
+}

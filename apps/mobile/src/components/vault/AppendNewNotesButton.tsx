@@ -1,0 +1,26 @@
+import FilePlus from "lucide-react-native/icons/file-plus"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/Button"
+import type { Book } from "@/lib/database/schema"
+import { useExclusiveAction } from "@/lib/export/useExclusiveAction"
+import { runAppendFlow } from "@/lib/vault/appendFlow"
+import { useNewNoteIds } from "@/lib/vault/queries"
+
+export function AppendNewNotesButton({ book }: { book: Book }): ReactNode {
+  const { t } = useTranslation()
+  const noteIds = useNewNoteIds(book.id)
+  const append = useExclusiveAction(library => runAppendFlow(library, book, noteIds))
+  if (noteIds.length === 0) return null
+  return (
+    <Button
+      size="small"
+      icon={FilePlus}
+      label={t("vault.appendNew", { count: noteIds.length })}
+      isBusy={append.isRunning}
+      onPress={append.start}
+      className="mt-2 max-w-full self-start"
+    />
+  )
+}

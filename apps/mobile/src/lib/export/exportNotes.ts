@@ -1,0 +1,55 @@
+import { and, eq, sql } from "drizzle-orm"
+
+import { type Book, notes } from "@/lib/database/schema"
+import type { Library } from "@/lib/library/library"
+import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
+import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
+import { getNotes } from "@/lib/notes/repository"
+import type { Database } from "@/services/services"
+
+import { getMarkdownFileName } from "./fileName"
+
+/** The number of notes that the Export Sheet formats when it opens. */
+export const INITIAL_PREVIEW_NOTE_COUNT = 10
+
+/** A block that matches is not empty, so SQLite can exclude nearly every note by itself. */
+const TEXT_GLOB = "*[!-~À-ӿ一-鿿]*"
+
+/** Returns the ids of a book's notes that an export skips. */
+export function listEmptyNoteIds(database: Database, bookId: string): string[] {
+  const { id, excerptText, thoughtText } = notes
+  const candidates = database
+    .select({ id, excerptText, thoughtText })
+    .from(notes)
+    .where(
+      and(
+        eq(notes.bookId, bookId),
+        sql`${excerptText} not glob ${TEXT_GLOB}`,
+        sql`${thoughtText} not glob ${TEXT_GLOB}`
+      )
+    )
+    .all()
+  return candidates.filter(note => !hasNoteText(note)).map(note => note.id)
+}
+
+export function excludeIds(ids: string[], excludedIds: string[]): string[] {
+  const excludedIdSet = new Set(excludedIds)
+  return ids.filter(id => !excludedIdSet.has(id))
+}
+
+export function formatExport(database: Database, book: Book, noteIds: string[]): string {
+  return formatBookMarkdown(book, getNotes(database, noteIds))
+}
+
+/** Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. */
+export async function shareExport(library: Library, book: Book, noteIds: string[]): Promise<void> {
+  const markdown = formatExport(library.database, book, noteIds)
+  const writer = await library.files.createTemporaryFile(getMarkdownFileName(book.title))
+  let uri: string
+  try {
+    await writer.writeBytes(new TextEncoder().encode(markdown))
+  } finally {
+    uri = await writer.close()
+  }
+  await library.sharing.shareFile(uri, "text/markdown")
+}

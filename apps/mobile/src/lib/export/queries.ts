@@ -1,0 +1,21 @@
+import { useDatabaseQuery } from "@/lib/database/queries"
+import type { Book } from "@/lib/database/schema"
+import { useNoteIds } from "@/lib/notes/queries"
+
+import { excludeIds, formatExport, listEmptyNoteIds } from "./exportNotes"
+
+/** Returns the selected notes that have text, in page order. A new selection runs no query. */
+export function useExportableNoteIds(bookId: string, selectedIds: string[]): string[] {
+  const orderedIds = useNoteIds(bookId)
+  const emptyIds = useDatabaseQuery(["emptyNoteIds", bookId], database =>
+    listEmptyNoteIds(database, bookId)
+  )
+  const exportableIds = new Set(excludeIds(selectedIds, emptyIds))
+  return orderedIds.filter(id => exportableIds.has(id))
+}
+
+export function useExportMarkdown(book: Book, noteIds: string[]): string {
+  return useDatabaseQuery(["exportMarkdown", book, noteIds], database =>
+    formatExport(database, book, noteIds)
+  )
+}

@@ -1,0 +1,92 @@
+import type { Book, Note, PendingAppend } from "@/lib/database/schema"
+import { shareNotes, showExportToast } from "@/lib/export/exportActions"
+import { showErrorToast } from "@/lib/feedback/toast"
+import { i18n } from "@/lib/i18n/i18n"
+import type { Library } from "@/lib/library/library"
+import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
+import { getNotes } from "@/lib/notes/repository"
+import { countUnfinishedNotes } from "@/lib/recognition/jobs"
+import type { Database } from "@/services/services"
+
+import { appendNotes, type AppendRequest } from "./append"
+import {
+  askAppendScope,
+  askAppendState,
+  confirmRetry,
+  confirmShareFallback,
+  confirmUnfinishedNotes,
+} from "./appendPrompts"
+import { chooseFile } from "./fileActions"
+import { commitPendingAppend, deletePendingAppend } from "./journal"
+import { getAppendTarget } from "./repository"
+
+/** Asks about notes that were appended before. Returns null if the reader cancels. */
+async function createRequest(book: Book, notes: Note[]): Promise<AppendRequest | null> {
+  const newNotes = notes.filter(note => note.lastExportedAt === null)
+  const exportedCount = notes.length - newNotes.length
+  const scope = exportedCount > 0 ? await askAppendScope(exportedCount, newNotes.length) : "new"
+  const includedNotes = scope === "all" ? notes : newNotes
+  return scope && { book, scope, noteIds: includedNotes.map(note => note.id) }
+}
+
+/** Returns false if the reader cancels. */
+async function resolveUnconfirmedAppend(
+  database: Database,
+  append: PendingAppend
+): Promise<boolean> {
+  const state = await askAppendState(append)
+  if (state === "complete") commitPendingAppend(database, append)
+  if (state === "absent") deletePendingAppend(database, append)
+  return state !== null
+}
+
+/** Repeats the append after each remedy. Returns the file's name, or null if the reader cancels. */
+async function appendWithRetries(library: Library, request: AppendRequest): Promise<string | null> {
+  const { database } = library
+  const chooseTargetFile = (): Promise<boolean> =>
+    chooseFile(library, getAppendTarget(database, request.book.id))
+  const retryIf = async (isResolved: boolean): Promise<string | null> =>
+    isResolved ? appendWithRetries(library, request) : null
+
+  const { file } = getAppendTarget(database, request.book.id)
+  if (!file) return retryIf(await chooseTargetFile())
+
+  const result = await appendNotes(library, file, request)
+  if (result.status === "appended") return file.displayName
+  if (result.status === "unconfirmed") {
+    return retryIf(await resolveUnconfirmedAppend(database, result.append))
+  }
+  library.system.playHaptic("error")
+  if (!(await confirmRetry(result.reason, file.displayName))) return null
+  return retryIf(result.reason === "writeFailed" || (await chooseTargetFile()))
+}
+
+/** Appends the notes with every question and message. Returns whether they reached the file. */
+export async function runAppendFlow(
+  library: Library,
+  book: Book,
+  noteIds: string[]
+): Promise<boolean> {
+  const { database, system, vault } = library
+  const notes = getNotes(database, noteIds).filter(hasNoteText)
+  if (notes.length === 0) {
+    showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
+    return false
+  }
+  if (!vault.isAvailable()) {
+    if (await confirmShareFallback()) await shareNotes(library, book, noteIds)
+    return false
+  }
+  const unfinishedCount = countUnfinishedNotes(database, noteIds)
+  if (unfinishedCount > 0 && !(await confirmUnfinishedNotes(unfinishedCount))) return false
+
+  const request = await createRequest(book, notes)
+  if (!request) return false
+  const fileName = await appendWithRetries(library, request)
+  if (fileName === null) return false
+
+  system.playHaptic("success")
+  const message = i18n.t("vault.appended", { count: request.noteIds.length, fileName })
+  showExportToast(message, noteIds.length - notes.length)
+  return true
+}

@@ -1,0 +1,73 @@
+import type { PendingAppend, VaultFailureReason } from "@/lib/database/schema"
+import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
+import { i18n } from "@/lib/i18n/i18n"
+
+import type { AppendRequest } from "./append"
+import { describeFailure } from "./fileActions"
+
+type AppendScope = AppendRequest["scope"]
+
+async function confirmAction(title: string, message: string, label: string): Promise<boolean> {
+  const choices: DialogChoice[] = [{ value: "confirm", label, variant: "primary" }]
+  return (await askChoice({ title, message, choices })) !== null
+}
+
+export function confirmShareFallback(): Promise<boolean> {
+  return confirmAction(
+    i18n.t("vault.unavailable.title"),
+    i18n.t("vault.unavailable.message"),
+    i18n.t("exporting.shareFile")
+  )
+}
+
+export function confirmUnfinishedNotes(count: number): Promise<boolean> {
+  return confirmAction(
+    i18n.t("vault.unfinished.title", { count }),
+    i18n.t("vault.unfinished.message"),
+    i18n.t("vault.unfinished.confirm")
+  )
+}
+
+export function confirmRetry(reason: VaultFailureReason, fileName: string): Promise<boolean> {
+  return confirmAction(
+    i18n.t(`vault.failures.${reason}.title`),
+    describeFailure(reason, fileName),
+    i18n.t(reason === "writeFailed" ? "common.tryAgain" : "vault.chooseFile")
+  )
+}
+
+export function askAppendScope(
+  exportedCount: number,
+  newCount: number
+): Promise<AppendScope | null> {
+  const choices: DialogChoice<AppendScope>[] =
+    newCount === 0
+      ? [{ value: "all", label: i18n.t("vault.repeated.again") }]
+      : [
+          {
+            value: "new",
+            label: i18n.t("vault.repeated.onlyNew", { count: newCount }),
+            variant: "primary",
+          },
+          { value: "all", label: i18n.t("vault.repeated.allAgain") },
+        ]
+  return askChoice({
+    title: i18n.t("vault.repeated.title", { count: exportedCount }),
+    message: i18n.t("vault.repeated.message"),
+    choices,
+  })
+}
+
+export function askAppendState(append: PendingAppend): Promise<"complete" | "absent" | null> {
+  return askChoice({
+    title: i18n.t("vault.unconfirmed.title"),
+    message: i18n.t("vault.unconfirmed.message", {
+      count: append.noteIds.length,
+      fileName: append.displayName,
+    }),
+    choices: [
+      { value: "complete", label: i18n.t("vault.unconfirmed.complete") },
+      { value: "absent", label: i18n.t("vault.repeated.again") },
+    ],
+  })
+}

@@ -1,0 +1,67 @@
+import type { VaultFailureReason } from "@/lib/database/schema"
+import { askChoice } from "@/lib/feedback/dialog"
+import { showErrorToast, showToast } from "@/lib/feedback/toast"
+import { i18n } from "@/lib/i18n/i18n"
+import type { Library } from "@/lib/library/library"
+import type { PickedVaultFile, VaultAccess } from "@/services/vaultAccess"
+
+import { appendTestLine } from "./append"
+import { decodeUtf8, isMarkdownFileName, MAX_FILE_MEGABYTES, readFileContent } from "./fileContent"
+import { savePickedFile, setTargetFile, type VaultTarget } from "./repository"
+import { UnsupportedFileError } from "./vaultError"
+
+export function describeFailure(reason: VaultFailureReason, fileName: string): string {
+  return i18n.t(`vault.failures.${reason}.message`, { fileName, limit: MAX_FILE_MEGABYTES })
+}
+
+/** Returns why the file cannot be chosen, or null if it can. */
+async function getRefusalMessage(
+  vault: VaultAccess,
+  { displayName, bookmark }: PickedVaultFile
+): Promise<string | null> {
+  if (!isMarkdownFileName(displayName)) return i18n.t("vault.notMarkdown")
+  try {
+    const { bytes } = await readFileContent(vault, bookmark)
+    decodeUtf8(bytes)
+    return null
+  } catch (error) {
+    if (error instanceof UnsupportedFileError) return describeFailure(error.reason, displayName)
+    throw error
+  }
+}
+
+/** Returns null if the picker is canceled, or after it has shown why the file is refused. */
+async function pickSupportedFile(vault: VaultAccess): Promise<PickedVaultFile | null> {
+  try {
+    const file = await vault.pickFile()
+    const refusalMessage = file && (await getRefusalMessage(vault, file))
+    if (refusalMessage === null) return file
+    showErrorToast(refusalMessage)
+  } catch {
+    showErrorToast(i18n.t("vault.pickFailed"))
+  }
+  return null
+}
+
+/** Opens the picker, and returns whether a file was stored for `target`. */
+export async function chooseFile(library: Library, target: VaultTarget): Promise<boolean> {
+  if (!library.vault.isAvailable()) {
+    showErrorToast(i18n.t("vault.unavailable.title"))
+    return false
+  }
+  const file = await pickSupportedFile(library.vault)
+  if (file) savePickedFile(library, target, file)
+  return file !== null
+}
+
+export async function testFile(library: Library, { file }: VaultTarget): Promise<void> {
+  if (!file) return
+  const result = await appendTestLine(library, file)
+  if (result.status === "failed") showErrorToast(describeFailure(result.reason, file.displayName))
+  else showToast(i18n.t("vault.testAppended", { fileName: file.displayName }))
+}
+
+export function removeChoice({ database }: Library, target: VaultTarget): void {
+  setTargetFile(database, target, null)
+  showToast(i18n.t("vault.choiceRemoved"))
+}

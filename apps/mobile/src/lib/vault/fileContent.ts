@@ -1,0 +1,63 @@
+import type { VaultAccess } from "@/services/vaultAccess"
+
+import { UnsupportedFileError } from "./vaultError"
+
+/** An append holds the whole file in memory. This is about 150,000 notes. */
+export const MAX_FILE_MEGABYTES = 50
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000
+
+export interface FileContent {
+  bytes: Uint8Array
+  /** Replaces the stored bookmark. */
+  bookmark: string
+}
+
+export function isMarkdownFileName(fileName: string): boolean {
+  return /\.(?:md|markdown)$/i.test(fileName)
+}
+
+export async function readFileContent(
+  vault: VaultAccess,
+  storedBookmark: string
+): Promise<FileContent> {
+  const { byteCount, bookmark } = await vault.getFileInfo(storedBookmark)
+  if (byteCount > MAX_FILE_BYTES) {
+    const message = `file has ${byteCount} bytes, expected at most ${MAX_FILE_BYTES}`
+    throw new UnsupportedFileError("tooLarge", message)
+  }
+  return { bytes: await vault.readBytes(bookmark, 0, byteCount), bookmark }
+}
+
+/** Returns the text without a BOM. Throws for any other encoding, which an append would corrupt. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  // UTF-16 without a BOM can be valid UTF-8, with a NUL byte beside each ASCII character.
+  if (bytes.includes(0)) throw new UnsupportedFileError("notUtf8", "file contains a NUL byte")
+  try {
+    // With `stream`, a last character that an interrupted write truncated is no error.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true })
+  } catch (cause) {
+    throw new UnsupportedFileError("notUtf8", "file is not valid UTF-8", { cause })
+  }
+}
+
+export function hasPrefix(bytes: Uint8Array, prefix: Uint8Array): boolean {
+  return prefix.every((byte, index) => byte === bytes[index])
+}
+
+/** Throws unless the file ends with `expectedBytes` and has grown by at least their length. */
+export async function verifyAppend(
+  vault: VaultAccess,
+  oldContent: FileContent,
+  expectedBytes: Uint8Array
+): Promise<void> {
+  const { byteCount, bookmark } = await vault.getFileInfo(oldContent.bookmark)
+  const { length } = expectedBytes
+  const minByteCount = oldContent.bytes.length + length
+  if (byteCount < minByteCount) {
+    throw new Error(`file has ${byteCount} bytes, expected at least ${minByteCount}`)
+  }
+  const lastBytes = await vault.readBytes(bookmark, byteCount - length, length)
+  if (!hasPrefix(lastBytes, expectedBytes)) {
+    throw new Error(`the last ${length} bytes of the file differ from the appended bytes`)
+  }
+}
