@@ -1,8 +1,15 @@
-import type { Book, PendingAppend, VaultFailureReason, VaultFile } from "@/lib/database/schema"
+import type {
+  Book,
+  Note,
+  PendingAppend,
+  VaultFailureReason,
+  VaultFile,
+} from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
 import type { Library } from "@/lib/library/library"
 import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
 import { getNotes } from "@/lib/notes/repository"
+import type { Database } from "@/services/services"
 import { VaultAccessError } from "@/services/vaultAccess"
 
 import { decodeUtf8, type FileContent, readFileContent, verifyAppend } from "./fileContent"
@@ -19,9 +26,8 @@ import { getFailureReason } from "./vaultError"
 
 export interface AppendRequest {
   book: Book
-  noteIds: string[]
-  /** "new" skips the notes that are marked as exported at the time of the write. */
-  scope: "new" | "all"
+  /** As the reader confirmed them. A note whose `lastExportedAt` has changed since is skipped. */
+  notes: Pick<Note, "id" | "lastExportedAt">[]
 }
 
 export type WriteResult = { status: "appended" } | { status: "failed"; reason: VaultFailureReason }
@@ -85,16 +91,22 @@ async function writeWithJournal(
   return { status: "appended" }
 }
 
+/** Reads the current text, and skips what a recovered or concurrent append has written. */
+function getUnwrittenNotes(database: Database, request: AppendRequest): Note[] {
+  const exportTimesById = new Map(request.notes.map(note => [note.id, note.lastExportedAt]))
+  return getNotes(database, [...exportTimesById.keys()])
+    .filter(hasNoteText)
+    .filter(note => note.lastExportedAt === exportTimesById.get(note.id))
+}
+
 /** After "appended", each requested note that has text is marked as exported. */
 export function appendNotes(
   library: Library,
   file: VaultFile,
-  { book, noteIds, scope }: AppendRequest
+  request: AppendRequest
 ): Promise<AppendResult> {
   return accessFile<AppendResult>(library, file, async content => {
-    const notes = getNotes(library.database, noteIds)
-      .filter(hasNoteText)
-      .filter(note => scope === "all" || note.lastExportedAt === null)
+    const notes = getUnwrittenNotes(library.database, request)
     if (notes.length === 0) return { status: "appended" }
 
     const includedIds = new Set(notes.map(note => note.id))
@@ -103,7 +115,7 @@ export function appendNotes(
     )
     if (unconfirmedAppend) return { status: "unconfirmed", append: unconfirmedAppend }
 
-    const text = formatNotesAppend(decodeUtf8(content.bytes), book, notes)
+    const text = formatNotesAppend(decodeUtf8(content.bytes), request.book, notes)
     return writeWithJournal(library, file, content, { text, noteIds: [...includedIds] })
   })
 }

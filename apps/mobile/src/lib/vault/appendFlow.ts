@@ -25,8 +25,7 @@ async function createRequest(book: Book, notes: Note[]): Promise<AppendRequest |
   const newNotes = notes.filter(note => note.lastExportedAt === null)
   const exportedCount = notes.length - newNotes.length
   const scope = exportedCount > 0 ? await askAppendScope(exportedCount, newNotes.length) : "new"
-  const includedNotes = scope === "all" ? notes : newNotes
-  return scope && { book, scope, noteIds: includedNotes.map(note => note.id) }
+  return scope && { book, notes: scope === "all" ? notes : newNotes }
 }
 
 /** Returns false if the reader cancels. */
@@ -86,7 +85,7 @@ export async function runAppendFlow(
   if (fileName === null) return false
 
   system.playHaptic("success")
-  const message = i18n.t("vault.appended", { count: request.noteIds.length, fileName })
+  const message = i18n.t("vault.appended", { count: request.notes.length, fileName })
   showExportToast(message, noteIds.length - notes.length)
   return true
 }

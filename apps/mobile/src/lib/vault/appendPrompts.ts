@@ -2,10 +2,9 @@ import type { PendingAppend, VaultFailureReason } from "@/lib/database/schema"
 import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
 import { i18n } from "@/lib/i18n/i18n"
 
-import type { AppendRequest } from "./append"
 import { describeFailure } from "./fileActions"
 
-type AppendScope = AppendRequest["scope"]
+type AppendScope = "new" | "all"
 
 async function confirmAction(title: string, message: string, label: string): Promise<boolean> {
   const choices: DialogChoice[] = [{ value: "confirm", label, variant: "primary" }]

@@ -1,5 +1,6 @@
 import type { PendingAppend, VaultFile } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
+import { getNotes } from "@/lib/notes/repository"
 
 import { decodeUtf8, hasPrefix, readFileContent, verifyAppend } from "./fileContent"
 import { commitPendingAppend, deletePendingAppend, listPendingAppends } from "./journal"
@@ -25,9 +26,9 @@ async function recoverAppend(
 ): Promise<void> {
   const content = await readFileContent(vault, file.bookmark)
   const state = getAppendState(content.bytes, append)
-  if (state === "unknown") return
-  if (state === "absent") {
-    deletePendingAppend(database, append)
+  if (state === "absent" || state === "unknown") {
+    const canDuplicateNotes = state === "unknown" && getNotes(database, append.noteIds).length > 0
+    if (!canDuplicateNotes) deletePendingAppend(database, append)
     return
   }
   if (state === "partial") {
