@@ -1,5 +1,6 @@
 import { rotateCounterclockwise } from "./coordinates"
 import { readPaintedText } from "./excerpt/readPaintedText"
+import { getWordProbabilities } from "./handwriting/lexicon"
 import { recognizeThought } from "./handwriting/recognizeThought"
 import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"
@@ -14,6 +15,8 @@ import { createWorkerPool, type TaskRunner, type WorkerPoolOptions } from "./wor
 /** Resolves once the models are loaded. The calling thread only coordinates the workers. */
 export async function createRecognizer(options: WorkerPoolOptions): Promise<Recognizer> {
   const pool = await createWorkerPool(options)
+  // Parsing the word list during a request would stall the calling thread.
+  getWordProbabilities()
   return {
     async detectMarks(image, signal) {
       const runner = pool.createRunner(signal)

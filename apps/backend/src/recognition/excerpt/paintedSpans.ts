@@ -6,11 +6,12 @@ import {
   getVerticalDistance,
   mapToReadingFrame,
 } from "../layout/readingFrame"
-import { getLineFrame, getLineLength, type TextLine } from "../lines/textLine"
+import { getLineFrame, getLineLength, type LineFrame, type TextLine } from "../lines/textLine"
 import { clamp, findRuns, getMean } from "../statistics"
 
 // All in line heights.
 const OFFSET_STEP = 0.125
+const COARSE_OFFSET_STEP = 0.3
 const DEPTH_STEP = 0.05
 /** Half the height of the glyphs, without the margin of the line. */
 const GLYPH_HALF_HEIGHT = 0.3
@@ -47,6 +48,7 @@ interface LinePitches {
 export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
   const frameLines = mapToReadingFrame(input.lines)
   return input.lines.map((line, lineIndex) => {
+    if (!isNearPaint(input, line)) return []
     const { above, below } = getPitches(frameLines[lineIndex], frameLines)
     const pitches = input.isVertical ? { above: below, below: above } : { above, below }
     const stepSize = OFFSET_STEP * line.height
@@ -59,6 +61,29 @@ export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
       end: end * stepSize,
     }))
   })
+}
+
+/** A coarse test that spares most lines of a page the full scan. */
+function isNearPaint(input: PaintedSpansInput, line: TextLine): boolean {
+  const length = getLineLength(line)
+  for (let offset = 0; offset < length; offset += COARSE_OFFSET_STEP * line.height) {
+    const frame = getLineFrame(line, offset)
+    for (let depth = -1; depth <= 1; depth += 2 * DEPTH_STEP) {
+      if (isPainted(input, frame, depth * line.height)) return true
+    }
+  }
+  return false
+}
+
+function isPainted(
+  { mask, imageSize }: PaintedSpansInput,
+  { origin, direction }: LineFrame,
+  depth: number
+): boolean {
+  const x = Math.floor(((origin.x - direction.y * depth) * mask.width) / imageSize.width)
+  const y = Math.floor(((origin.y + direction.x * depth) * mask.height) / imageSize.height)
+  const isInside = x >= 0 && x < mask.width && y >= 0 && y < mask.height
+  return isInside && mask.data[y * mask.width + x] >= MIN_PAINTED_VALUE
 }
 
 /** Returns the index ranges of `scores` that are painted, bridging dips where a stroke wobbles. */
@@ -83,22 +108,15 @@ function getPitches(line: FrameLine, lines: FrameLine[]): LinePitches {
 }
 
 /** Returns the painted ranges across `line` at `offset`, in line heights toward its underline. */
-function findStrokes(
-  { mask, imageSize, isVertical }: PaintedSpansInput,
-  line: TextLine,
-  offset: number
-): LineSpan[] {
-  const { origin, direction } = getLineFrame(line, offset)
+function findStrokes(input: PaintedSpansInput, line: TextLine, offset: number): LineSpan[] {
+  const frame = getLineFrame(line, offset)
   const halfStepCount = Math.round((2 * MAX_PITCH) / DEPTH_STEP)
-  const isPainted: boolean[] = []
+  const stepSize = DEPTH_STEP * line.height * (input.isVertical ? -1 : 1)
+  const flags: boolean[] = []
   for (let stepIndex = -halfStepCount; stepIndex < halfStepCount; stepIndex++) {
-    const depth = (stepIndex + 0.5) * DEPTH_STEP * line.height * (isVertical ? -1 : 1)
-    const x = Math.floor(((origin.x - direction.y * depth) * mask.width) / imageSize.width)
-    const y = Math.floor(((origin.y + direction.x * depth) * mask.height) / imageSize.height)
-    const isInside = x >= 0 && x < mask.width && y >= 0 && y < mask.height
-    isPainted.push(isInside && mask.data[y * mask.width + x] >= MIN_PAINTED_VALUE)
+    flags.push(isPainted(input, frame, (stepIndex + 0.5) * stepSize))
   }
-  return findRuns(isPainted).map(({ start, end }) => ({
+  return findRuns(flags).map(({ start, end }) => ({
     start: (start - halfStepCount) * DEPTH_STEP,
     end: (end - halfStepCount) * DEPTH_STEP,
   }))

@@ -21,8 +21,10 @@ export async function renderRasterImage<ChannelCount extends 1 | 3>(
   pipeline: Sharp,
   channels: ChannelCount
 ): Promise<RasterImage<ChannelCount>> {
+  pipeline.toColourspace("srgb")
+  // Green stands in for luminance, whose conversion takes longer than decoding a file.
+  if (channels === 1) pipeline.extractChannel("green")
   const { data, info } = await pipeline
-    .toColourspace(channels === 3 ? "srgb" : "b-w")
     .raw({ depth: "uchar" })
     .toBuffer({ resolveWithObject: true })
   const sharedData = new Uint8Array(new SharedArrayBuffer(data.length))

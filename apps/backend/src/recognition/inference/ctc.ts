@@ -1,13 +1,5 @@
 import type { LineSpan } from "../coordinates"
 
-/** A recognizer's output: row-major [stepCount x classTexts.length] probabilities. */
-export interface CtcOutput {
-  probabilities: Float32Array
-  stepCount: number
-  /** The text of each class. Class 0 is the blank, whose text is empty. */
-  classTexts: string[]
-}
-
 export interface CtcCandidate {
   /** One character, or empty for the blank. */
   text: string
@@ -25,32 +17,8 @@ export interface DecodedCharacter extends RecognizedCharacter {
   peakOffset: number
 }
 
-/** Less probable classes cannot change a decoding. */
-const MIN_CANDIDATE_PROBABILITY = 1e-5
 /** No glyph is wider than its line is high, so it ends within half of that from its center. */
 const MAX_HALF_WIDTH_IN_LINE_HEIGHTS = 0.45
-
-/** Returns up to `candidateCount` classes for each time step, the most probable first. */
-export function getTopCandidates(
-  { probabilities, stepCount, classTexts }: CtcOutput,
-  candidateCount: number
-): CtcCandidate[][] {
-  const classCount = classTexts.length
-  return Array.from({ length: stepCount }, (_, stepIndex) => {
-    const candidates: CtcCandidate[] = []
-    let threshold = MIN_CANDIDATE_PROBABILITY
-    for (let classIndex = 0; classIndex < classCount; classIndex++) {
-      const probability = probabilities[stepIndex * classCount + classIndex]
-      if (probability <= threshold) continue
-      const rank = candidates.findLastIndex(other => other.probability >= probability) + 1
-      candidates.splice(rank, 0, { text: classTexts[classIndex], probability })
-      if (candidates.length > candidateCount) candidates.pop()
-      if (candidates.length === candidateCount)
-        threshold = candidates[candidateCount - 1].probability
-    }
-    return candidates
-  })
-}
 
 /** Decodes the best path. `stepSize` and `lineHeight` are in image pixels. */
 export function decodeBestPath(

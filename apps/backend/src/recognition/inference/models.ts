@@ -4,6 +4,10 @@ import { InferenceSession } from "onnxruntime-node"
 
 import type { ModelSet, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
+import { appendTopClasses } from "./topClassesGraph"
+
+/** The most classes that a reading can list per time step. */
+const MAX_CANDIDATE_COUNT = 16
 
 export interface LoadedRecognizer {
   session: InferenceSession
@@ -26,8 +30,9 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
 
   async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
     const { modelPath, dictionaryPath } = modelSet.recognizers[name]
+    const model = appendTopClasses(readFileSync(modelPath), MAX_CANDIDATE_COUNT)
     return {
-      session: await createSession([modelPath], threadCount),
+      session: await createSession(model, threadCount),
       classTexts: await readClassTexts(dictionaryPath),
     }
   }
@@ -36,14 +41,19 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
 
   return {
     modelSet,
-    getClassifier: (...paths) => (classifiers[paths.join()] ??= createSession(paths, threadCount)),
-    getDetector: () => (detector ??= createSession([modelSet.detector.modelPath], threadCount)),
+    getClassifier: (...paths) =>
+      (classifiers[paths.join()] ??= createSession(
+        Buffer.concat(paths.map(path => readFileSync(path))),
+        threadCount
+      )),
+    getDetector: () =>
+      (detector ??= createSession(readFileSync(modelSet.detector.modelPath), threadCount)),
     getRecognizer: name => (recognizers[name] ??= loadRecognizer(name)),
   }
 }
 
-function createSession(modelPaths: string[], threadCount: number): Promise<InferenceSession> {
-  return InferenceSession.create(Buffer.concat(modelPaths.map(path => readFileSync(path))), {
+function createSession(model: Buffer, threadCount: number): Promise<InferenceSession> {
+  return InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
     // A memory pattern is cached per input shape, and nearly every input has a new shape.
     enableMemPattern: false,

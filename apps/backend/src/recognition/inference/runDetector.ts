@@ -6,7 +6,6 @@ import { findComponents } from "../lines/components"
 import { separateCores } from "../lines/separateCores"
 import type { TextLine } from "../lines/textLine"
 import { traceLine } from "../lines/traceLine"
-import { getMean } from "../statistics"
 import type { Models } from "./models"
 
 /** The detector's normalization, in its channel order: blue, green, red. */
@@ -44,13 +43,16 @@ export async function runDetector(
     separateCores(component, probabilities, pixelThreshold)
   )
   return cores.flatMap(core => {
-    const indexes = Array.from(core)
-    const score = getMean(indexes.map(index => data[index]))
-    if (indexes.length < MIN_CORE_PIXEL_COUNT || score < lineThreshold) return []
-    const pixels = indexes.map(index => ({
-      x: region.left + ((index % width) + 0.5) * xScale,
-      y: region.top + (Math.floor(index / width) + 0.5) * yScale,
-    }))
+    if (core.length < MIN_CORE_PIXEL_COUNT) return []
+    const pixels = { xs: new Float32Array(core.length), ys: new Float32Array(core.length) }
+    let probabilitySum = 0
+    for (let index = 0; index < core.length; index++) {
+      pixels.xs[index] = region.left + ((core[index] % width) + 0.5) * xScale
+      pixels.ys[index] = region.top + (Math.floor(core[index] / width) + 0.5) * yScale
+      probabilitySum += data[core[index]]
+    }
+    const score = probabilitySum / core.length
+    if (score < lineThreshold) return []
     return { ...traceLine(pixels, xScale * yScale, unclipRatio), score }
   })
 }

@@ -4,17 +4,14 @@ import type { RgbImage } from "../image/rasterImage"
 import { sampleStrip, type Strip, STRIP_HEIGHT_PX } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
 import type { RecognizerName } from "../modelSet"
-import {
-  type CtcCandidate,
-  type CtcOutput,
-  decodeBestPath,
-  type DecodedCharacter,
-  getTopCandidates,
-} from "./ctc"
+import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "./ctc"
 import type { LoadedRecognizer, Models } from "./models"
+import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "./topClassesGraph"
 
 /** Strip columns per CTC time step. */
 export const STEP_WIDTH_PX = 8
+/** Less probable classes cannot change a decoding. */
+const MIN_CANDIDATE_PROBABILITY = 1e-5
 
 export interface ReadingOptions {
   /** Defaults to "fast". */
@@ -50,8 +47,8 @@ export async function readStrip(
   models: Models,
   { recognizerName = "fast", candidateCount }: Omit<ReadingOptions, "widthScale"> = {}
 ): Promise<LineReading> {
-  const output = await recognizeStrip(strip, await models.getRecognizer(recognizerName))
-  const steps = getTopCandidates(output, candidateCount ?? 1)
+  const recognizer = await models.getRecognizer(recognizerName)
+  const steps = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
   const stepSize = STEP_WIDTH_PX * strip.columnSize
   return {
     characters: decodeBestPath(steps, stepSize, strip.line.height),
@@ -60,14 +57,27 @@ export async function readStrip(
   }
 }
 
-/** Returns all class probabilities for a `strip` that is `STRIP_HEIGHT_PX` high. */
-export async function recognizeStrip(
+/** Returns up to `candidateCount` classes for each time step, the most probable first. */
+async function recognizeSteps(
   strip: RgbImage,
-  { session, classTexts }: LoadedRecognizer
-): Promise<CtcOutput> {
-  const outputs = await session.run({ [session.inputNames[0]]: createInputTensor(strip) })
-  const { data, dims } = outputs[session.outputNames[0]]
-  return { probabilities: data as Float32Array, stepCount: dims[1], classTexts }
+  { session, classTexts }: LoadedRecognizer,
+  candidateCount: number
+): Promise<CtcCandidate[][]> {
+  const inputs = { [session.inputNames[0]]: createInputTensor(strip) }
+  const outputs = await session.run(inputs, [TOP_PROBABILITIES_NAME, TOP_CLASSES_NAME])
+  const probabilities = outputs[TOP_PROBABILITIES_NAME].data as Float32Array
+  const classIndexes = outputs[TOP_CLASSES_NAME].data as BigInt64Array
+  const [, stepCount, rankCount] = outputs[TOP_CLASSES_NAME].dims
+  return Array.from({ length: stepCount }, (_, stepIndex) => {
+    const candidates: CtcCandidate[] = []
+    for (let rank = 0; rank < Math.min(candidateCount, rankCount); rank++) {
+      const index = stepIndex * rankCount + rank
+      const probability = probabilities[index]
+      if (rank > 0 && probability <= MIN_CANDIDATE_PROBABILITY) break
+      candidates.push({ text: classTexts[Number(classIndexes[index])], probability })
+    }
+    return candidates
+  })
 }
 
 /** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */

@@ -15,7 +15,7 @@ import type { TaskRunner } from "../workers/workerPool"
 
 const SAMPLE_COUNT = 4
 /** In line heights: about three words. */
-const SAMPLE_LENGTH = 6
+const SAMPLE_LENGTH = 5
 /** Text that is read this well is not upside down, so the other direction needs no test. */
 const CERTAIN_READING_SCORE = 0.85
 /** Most photos are upright, so turning one needs a clearly better reading. */

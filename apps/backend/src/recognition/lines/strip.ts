@@ -4,6 +4,8 @@ import { getLineFrame, getLineLength, mapLineToImage, type TextLine } from "./te
 
 /** Input height of the PP-OCR recognizers. */
 export const STRIP_HEIGHT_PX = 48
+/** About 300 letters. A longer line is compressed, which bounds the memory of a recognizer. */
+const MAX_STRIP_WIDTH_PX = 4800
 
 /** A straightened line. Its middle row is the centerline. */
 export interface Strip extends RgbImage {
@@ -28,7 +30,7 @@ export function sampleStrip(
   { widthScale = 1, marginRowCount = 0 }: StripOptions = {}
 ): Strip {
   const rowSize = line.height / STRIP_HEIGHT_PX
-  const columnSize = rowSize / widthScale
+  const columnSize = Math.max(rowSize / widthScale, getLineLength(line) / MAX_STRIP_WIDTH_PX)
   const width = Math.max(1, Math.round(getLineLength(line) / columnSize))
   const height = STRIP_HEIGHT_PX + 2 * marginRowCount
   const data = new Uint8Array(width * height * 3)

@@ -1,5 +1,5 @@
 import type { ImagePoint } from "../coordinates"
-import { getMedian } from "../statistics"
+import { getMean, getMedian } from "../statistics"
 import { getLineLength, sliceLine, type TextLine } from "./textLine"
 
 /** A core whose length is below this multiple of its thickness has no direction of its own. */
@@ -7,32 +7,42 @@ const MIN_ELONGATION = 2
 /** Distance between centerline points, in core thicknesses. Shorter steps follow single glyphs. */
 const POINT_SPACING = 4
 
+/** The centers of pixels in image coordinates. A page has too many for one object each. */
+export interface PixelSet {
+  xs: Float32Array
+  ys: Float32Array
+}
+
 /**
  * Returns the line around a core: the narrow band that the detector marks along the middle of a
- * text line. `pixels` are the centers of the core's pixels, each of area `pixelArea`.
+ * text line. Each of its `pixels` has the area `pixelArea`.
  */
-export function traceLine(pixels: ImagePoint[], pixelArea: number, unclipRatio: number): TextLine {
+export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: number): TextLine {
+  const { xs, ys } = pixels
   const axis = getPrincipalAxis(pixels)
-  const offsets = pixels.map(({ x, y }) => x * axis.x + y * axis.y)
+  const offsets = xs.map((x, index) => x * axis.x + ys[index] * axis.y)
   const halfPixelSize = Math.sqrt(pixelArea) / 2
   const start = offsets.reduce((first, second) => Math.min(first, second)) - halfPixelSize
   const end = offsets.reduce((first, second) => Math.max(first, second)) + halfPixelSize
   const length = end - start
-  const meanThickness = (pixels.length * pixelArea) / length
+  const meanThickness = (xs.length * pixelArea) / length
 
   const binCount = Math.max(1, Math.round(length / (POINT_SPACING * meanThickness)))
   const binLength = length / binCount
-  const bins = Array.from({ length: binCount }, (): ImagePoint[] => [])
-  pixels.forEach((pixel, index) => {
-    bins[Math.floor((offsets[index] - start) / binLength)].push(pixel)
-  })
-  const filledBins = bins.filter(bin => bin.length > 0)
+  const bins = Array.from({ length: binCount }, () => ({ xSum: 0, ySum: 0, count: 0 }))
+  for (let index = 0; index < xs.length; index++) {
+    const bin = bins[Math.floor((offsets[index] - start) / binLength)]
+    bin.xSum += xs[index]
+    bin.ySum += ys[index]
+    bin.count++
+  }
+  const filledBins = bins.filter(bin => bin.count > 0)
 
-  const thickness = (getMedian(filledBins.map(bin => bin.length)) * pixelArea) / binLength
+  const thickness = (getMedian(filledBins.map(bin => bin.count)) * pixelArea) / binLength
   const margin = (length * thickness * unclipRatio) / (2 * (length + thickness))
   const height = thickness + 2 * margin
   const extension = binLength / 2 + margin
-  const centerline = filledBins.map(getCentroid)
+  const centerline = filledBins.map(bin => ({ x: bin.xSum / bin.count, y: bin.ySum / bin.count }))
   if (centerline.length === 1) {
     const [{ x, y }] = centerline
     const ends = [-extension, extension].map(step => ({
@@ -45,26 +55,19 @@ export function traceLine(pixels: ImagePoint[], pixelArea: number, unclipRatio: 
   return sliceLine(line, { start: -extension, end: getLineLength(line) + extension })
 }
 
-function getCentroid(points: ImagePoint[]): ImagePoint {
-  let xSum = 0
-  let ySum = 0
-  for (const { x, y } of points) {
-    xSum += x
-    ySum += y
-  }
-  return { x: xSum / points.length, y: ySum / points.length }
-}
-
-/** Returns the unit vector along which `points` spread most, pointing rightward or downward. */
-function getPrincipalAxis(points: ImagePoint[]): ImagePoint {
-  const centroid = getCentroid(points)
+/** Returns the unit vector along which the pixels spread most, pointing rightward or downward. */
+function getPrincipalAxis({ xs, ys }: PixelSet): ImagePoint {
+  const meanX = getMean(xs)
+  const meanY = getMean(ys)
   let xVariance = 0
   let yVariance = 0
   let covariance = 0
-  for (const { x, y } of points) {
-    xVariance += (x - centroid.x) ** 2
-    yVariance += (y - centroid.y) ** 2
-    covariance += (x - centroid.x) * (y - centroid.y)
+  for (let index = 0; index < xs.length; index++) {
+    const x = xs[index] - meanX
+    const y = ys[index] - meanY
+    xVariance += x * x
+    yVariance += y * y
+    covariance += x * y
   }
   const meanVariance = (xVariance + yVariance) / 2
   const anisotropy = Math.hypot((xVariance - yVariance) / 2, covariance)

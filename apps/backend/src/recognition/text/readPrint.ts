@@ -2,10 +2,14 @@ import type { RecognizedCharacter } from "../inference/ctc"
 import type { Models } from "../inference/models"
 import { readStrip, type RecognizerInput } from "../inference/runRecognizer"
 import { sampleStrip } from "../lines/strip"
+import { hasHan, joinCharacters } from "./characterClasses"
 import { findInkGaps } from "./inkGaps"
+import { convertToHalfWidth } from "./typography"
 
 /** Enough for the space to be listed beside the blank and two letters. */
 const CANDIDATE_COUNT = 4
+/** Below this, a bar or an underscore is a stroke of the reader's pen between two words. */
+const MIN_STROKE_CHARACTER_CONFIDENCE = 0.95
 
 /** A character with the evidence that the recognizer dropped a space before it. */
 export interface PrintedCharacter extends RecognizedCharacter {
@@ -31,6 +35,7 @@ export async function readPrint(
   const spaceProbabilities = steps.map(
     candidates => candidates.find(({ text }) => text === " ")?.probability ?? 0
   )
+  const isChinese = hasHan(joinCharacters(characters))
   const gaps = findInkGaps(strip)
   return characters.map((character, index) => {
     const from = characters[Math.max(0, index - 1)].peakOffset
@@ -41,8 +46,14 @@ export async function readPrint(
       .map(({ start, end }) => (end - start) / line.height)
     return {
       ...character,
+      text: getPrintedText(character, isChinese),
       spaceProbability: Math.max(0, ...probabilities),
       gapWidth: Math.max(0, ...gapWidths),
     }
   })
+}
+
+function getPrintedText({ text, confidence }: RecognizedCharacter, isChinese: boolean): string {
+  if (/[|_]/.test(text) && confidence < MIN_STROKE_CHARACTER_CONFIDENCE) return " "
+  return isChinese ? text : convertToHalfWidth(text)
 }

@@ -30,5 +30,20 @@ export function replaceSpan(
   const middle = rereading.filter(
     character => getSpanCenter(character) > start && getSpanCenter(character) < end
   )
-  return [...head, ...middle, ...tail]
+  // The accurate recognizer tends to skip the small punctuation of vertical columns.
+  const skippedMarks = characters
+    .slice(head.length, characters.length - tail.length)
+    .filter(
+      mark =>
+        /[，。、]/.test(mark.text) &&
+        middle.every(other => other.text === " " || getCenterDistance(other, mark) > 2 * tolerance)
+    )
+  const replacement = [...middle, ...skippedMarks].sort(
+    (first, second) => getSpanCenter(first) - getSpanCenter(second)
+  )
+  return [...head, ...replacement, ...tail]
+}
+
+function getCenterDistance(first: LineSpan, second: LineSpan): number {
+  return Math.abs(getSpanCenter(first) - getSpanCenter(second))
 }

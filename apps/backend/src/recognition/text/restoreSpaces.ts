@@ -7,7 +7,7 @@ import { splitWords } from "./selectWords"
 
 // Scores are in nats.
 /** In line heights: between the gap of two letters and that of two words. */
-const NEUTRAL_GAP_WIDTH = 0.12
+const NEUTRAL_GAP_WIDTH = 0.11
 const SCORE_PER_GAP_WIDTH = 70
 const MIN_GAP_SCORE = -4
 const MAX_GAP_SCORE = 5
@@ -17,6 +17,8 @@ const WORD_FREQUENCY_WEIGHT = 0.25
 const UNKNOWN_WORD_SCORE = -4.5
 const UNKNOWN_LETTER_SCORE = -0.6
 const MAX_WORD_LENGTH = 40
+/** Punctuation between two words, where English always has a space. */
+const SPACED_PUNCTUATION = /^(\p{L}{2}[,;]\p{L}|\p{Ll}{2}[.?!:]\p{Lu})$/u
 
 /** Inserts the spaces that the recognizer dropped. No other character changes. */
 export function restoreSpaces(characters: readonly PrintedCharacter[]): RecognizedCharacter[] {
@@ -42,7 +44,7 @@ function findWordStarts(characters: PrintedCharacter[]): number[] {
       const prefix = bestByLength[index]
       const score =
         prefix.score +
-        scoreSpace(characters[index - 1], characters[index]) +
+        scoreSpace(characters, index) +
         scoreWord(joinCharacters(characters.slice(index, endIndex)))
       if (score > best.score) best = { score, startIndexes: [...prefix.startIndexes, index] }
     }
@@ -51,7 +53,10 @@ function findWordStarts(characters: PrintedCharacter[]): number[] {
   return bestByLength[characters.length].startIndexes
 }
 
-function scoreSpace(previous: PrintedCharacter, next: PrintedCharacter): number {
+function scoreSpace(characters: PrintedCharacter[], index: number): number {
+  const context = joinCharacters(characters.slice(Math.max(0, index - 3), index + 1))
+  if (SPACED_PUNCTUATION.test(context)) return MAX_GAP_SCORE
+  const [previous, next] = characters.slice(index - 1, index + 1)
   if (/[\p{Ps}\p{Pi}-]/u.test(previous.text) || /[\p{Pe}\p{Pf},.;:!?-]/u.test(next.text)) {
     return -Infinity
   }

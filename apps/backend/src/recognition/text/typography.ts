@@ -31,10 +31,11 @@ function normalizeChinese(paragraph: string): string {
     )
 }
 
+/** Removes the space before closing punctuation, except within a spaced ellipsis. */
 function normalizeEnglish(paragraph: string): string {
-  return paragraph
-    .replace(/(?<!\p{Script=Han})[，；：！？）]/gu, mark => `${mark.normalize("NFKC")} `)
-    .replace(/（(?!\p{Script=Han})/gu, " (")
-    .replace(/ +(?=[,;)]|\.(?: [^.]|$))(?<!\. +)/g, "")
-    .replace(/(?<=\p{L}{2}[,;])(?=\p{Script=Latin})/gu, " ")
+  return paragraph.replace(/(?<!\.) (?=[,;)]|\.(?: [^.]|$))/g, "")
+}
+
+export function convertToHalfWidth(text: string): string {
+  return text.replace(/[\uff01-\uff5e]/g, character => character.normalize("NFKC"))
 }
