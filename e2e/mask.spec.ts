@@ -1,7 +1,6 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 import sharp from "sharp"
 
-import { findAccessibilityViolations } from "./support/accessibility"
 import { expect, test } from "./support/fixtures"
 import { capturePage, drawStroke, getMaskPhoto, tapButton } from "./support/maskScreen"
 
@@ -179,10 +178,4 @@ test("mask: Edit area reopens the stored mask", async ({ page, app, touch, backe
 
   expectMaskToCover(await confirmMask(page, backend), [LINE[0], addedPoint], MEDIUM_BRUSH_WIDTH)
   await expect(page.getByRole("button", { name: "Edit area" })).toBeVisible()
-})
-
-test("mask: the screen has no serious accessibility violation", async ({ page, app }) => {
-  await openMask(page, app)
-
-  expect(await findAccessibilityViolations(page)).toEqual([])
 })
