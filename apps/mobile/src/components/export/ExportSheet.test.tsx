@@ -1,10 +1,13 @@
 import { insertBook, insertNote } from "@test/factories"
 import { renderApp } from "@test/renderApp"
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import { pressButton } from "@/screens/test/actions"
 
 const NOTE = { page: 5, excerptText: "The woods." }
+
+/** A toast is outside the modal sheet, so queries treat it as hidden. */
+const findToast = text => screen.findByText(text, { includeHiddenElements: true })
 
 async function openExportSheet(notes) {
   const library = await renderApp(({ database }) => {
@@ -46,7 +49,7 @@ describe("with more notes than the preview shows at first", () => {
 
     await pressButton("Copy to clipboard")
 
-    await screen.findByText("12 notes copied")
+    await findToast("12 notes copied")
     expect(controls.sharing.clipboardText.match(/^### /gm)).toHaveLength(12)
   })
 })
@@ -57,7 +60,7 @@ it("explains a share that fails", async () => {
 
   await pressButton("Share as .md file")
 
-  expect(await screen.findByText(/The file couldn't be shared/)).toBeOnTheScreen()
+  expect(await findToast(/The file couldn't be shared/)).toBeOnTheScreen()
 })
 
 it("offers Share where the native modules are absent", async () => {
@@ -68,6 +71,5 @@ it("offers Share where the native modules are absent", async () => {
   await screen.findByText("Appending needs the installed app")
   await pressButton("Share as .md file")
 
-  await screen.findByRole("button", { name: "Append to vault", busy: false })
-  expect(controls.sharing.sharedFiles).toMatchObject([{ name: "Walden.md" }])
+  await waitFor(() => expect(controls.sharing.sharedFiles).toMatchObject([{ name: "Walden.md" }]))
 })

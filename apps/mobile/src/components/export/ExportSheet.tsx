@@ -23,9 +23,20 @@ interface ExportSheetProps {
   onClose: () => void
 }
 
-function ExportButtons({ book, actions }: Pick<ExportSheetProps, "book" | "actions">): ReactNode {
+function ExportButtons({
+  book,
+  actions,
+  onClose,
+}: Pick<ExportSheetProps, "book" | "actions" | "onClose">): ReactNode {
   const { t } = useTranslation()
   const file = useAppendFile(book.id)
+
+  // An append can ask questions, which open in a sheet of their own.
+  function closeAndAppend(): void {
+    onClose()
+    actions.append.start()
+  }
+
   return (
     <View className="gap-2">
       <Button
@@ -33,7 +44,7 @@ function ExportButtons({ book, actions }: Pick<ExportSheetProps, "book" | "actio
         icon={FilePlus}
         label={t("vault.append")}
         isBusy={actions.append.isRunning}
-        onPress={actions.append.start}
+        onPress={closeAndAppend}
       />
       <Text variant="caption" color="muted-foreground" numberOfLines={2} className="text-center">
         {file

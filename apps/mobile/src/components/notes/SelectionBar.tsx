@@ -13,7 +13,6 @@ import { BarButton } from "@/components/ui/BarButton"
 import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
 import { useExportActions } from "@/lib/export/useExportActions"
-import { useDialogStore } from "@/lib/feedback/dialog"
 import { useSelectionActions } from "@/lib/notes/useSelectionActions"
 
 import { MoveSheet } from "./MoveSheet"
@@ -27,7 +26,6 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
   const { t } = useTranslation()
   const { deleteSelection, mergeSelection, moveSelection } = useSelectionActions(noteIds)
   const exportActions = useExportActions(book, noteIds)
-  const isDialogOpen = useDialogStore(state => state.isOpen)
   const [isExportSheetOpen, setIsExportSheetOpen] = useState(false)
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false)
   const isEmpty = noteIds.length === 0
@@ -79,7 +77,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
         />
       </View>
       <ExportSheet
-        isOpen={isExportSheetOpen && !isDialogOpen}
+        isOpen={isExportSheetOpen}
         book={book}
         selectedIds={noteIds}
         actions={exportActions}

@@ -1,5 +1,4 @@
 import type { VaultFailureReason } from "@/lib/database/schema"
-import { askChoice } from "@/lib/feedback/dialog"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
