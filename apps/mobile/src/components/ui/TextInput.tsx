@@ -20,7 +20,8 @@ export function TextInput({ label, className, ...props }: TextInputProps): React
       placeholderTextColor={useColor("muted-foreground")}
       cursorColor={useColor("thought-foreground")}
       className={mergeClassNames(
-        "min-h-11 min-w-0 p-0 font-sans text-[16px] text-foreground outline-0 outline-solid",
+        // Not p-0: Uniwind makes it paddingLeft and paddingRight, which override a caller's px-*.
+        "min-h-11 min-w-0 px-0 py-0 font-sans text-[16px] text-foreground outline-0 outline-solid",
         className
       )}
       {...props}
