@@ -4,7 +4,7 @@ import Search from "lucide-react-native/icons/search"
 import Settings from "lucide-react-native/icons/settings"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Platform, View, type ViewProps } from "react-native"
 
 import { BarButton } from "@/components/ui/BarButton"
 
@@ -16,12 +16,18 @@ const TABS = {
   Settings: { icon: Settings, labelKey: "common.tabs.settings" },
 } as const
 
+/** The roles "tablist" and "tab" have no effect on iOS. */
+const ROLE_PROPS: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" }
+
 /** Replaces the navigator's tab bar, whose fixed height clips large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
+      // View flattening would move the tabs out of the view that has the role.
+      collapsable={false}
       className="flex-row justify-center border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom }}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { ActivityIndicator } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 
 import { type ColorToken, useColor } from "@/lib/theme/colors"
 
@@ -10,5 +10,10 @@ interface SpinnerProps {
 }
 
 export function Spinner({ label, color = "muted-foreground" }: SpinnerProps): ReactNode {
-  return <ActivityIndicator aria-label={label} aria-hidden={!label} color={useColor(color)} />
+  // The native ActivityIndicator ignores aria props, so a View carries them.
+  return (
+    <View accessible={Boolean(label)} role="progressbar" aria-label={label} aria-hidden={!label}>
+      <ActivityIndicator aria-hidden color={useColor(color)} />
+    </View>
+  )
 }

@@ -11,7 +11,8 @@ interface SwitchProps {
 export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       thumbColorClassName="accent-success-label"
