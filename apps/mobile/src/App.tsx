@@ -43,7 +43,8 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* On iOS, preloading can show the keyboard for a moment at launch. */}
+        <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           {"library" in openResult ? (
             <LibraryProvider library={openResult.library}>

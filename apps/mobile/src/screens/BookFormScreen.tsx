@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { View } from "react-native"
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { BookFields } from "@/components/books/BookFields"
 import { CoverField, CoverPreview } from "@/components/books/CoverField"
@@ -12,10 +13,14 @@ import { useBookForm } from "@/lib/books/useBookForm"
 import { mergeClassNames } from "@/lib/theme/classNames"
 import type { RootScreenProps } from "@/navigation/routes"
 
+/** Between the caret and the keyboard: the Save bar and the lower edge of the field. */
+const CARET_OFFSET_PT = 100
+
 export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm">): ReactNode {
   const { bookId } = route.params
   const { t } = useTranslation()
   const form = useBookForm(bookId)
+  const insets = useSafeAreaInsets()
   return (
     <Screen>
       <Header
@@ -30,19 +35,15 @@ export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm"
           />
         }
       />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={mergeClassNames(
-            "gap-4 px-4 pt-1 pb-4",
-            READABLE_WIDTH_CLASSES
-          )}
-        >
+      <KeyboardAwareScrollView bottomOffset={CARET_OFFSET_PT} keyboardShouldPersistTaps="handled">
+        <View className={mergeClassNames("gap-4 px-4 pt-1 pb-4", READABLE_WIDTH_CLASSES)}>
           <CoverPreview form={form} />
           <BookFields form={form} />
           <CoverField form={form} />
-        </ScrollView>
-        <View className={mergeClassNames("px-4 pt-2 pb-3", READABLE_WIDTH_CLASSES)}>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View className={mergeClassNames("bg-background px-4 pt-2 pb-3", READABLE_WIDTH_CLASSES)}>
           <Button
             variant="primary"
             label={t("common.save")}
@@ -50,7 +51,7 @@ export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm"
             onPress={form.submitForm}
           />
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardStickyView>
     </Screen>
   )
 }

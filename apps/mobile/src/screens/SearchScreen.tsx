@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 
 import { SearchField } from "@/components/search/SearchField"
 import { SearchResults } from "@/components/search/SearchResults"
@@ -23,12 +24,14 @@ export function SearchScreen(): ReactNode {
   const hasFilter = terms.length > 0 || tags.length > 0
   return (
     <Screen hasTabBar>
-      <View className={mergeClassNames("flex-1", READABLE_WIDTH_CLASSES)}>
-        <TabHeader title={t("common.tabs.search")} />
-        <SearchField query={query} onChange={setQuery} />
-        <TagFilter tags={libraryTags} selectedTags={tags} onChange={setChosenTags} />
-        <SearchResults filter={hasFilter ? { terms, tags } : null} />
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className={mergeClassNames("flex-1", READABLE_WIDTH_CLASSES)}>
+          <TabHeader title={t("common.tabs.search")} />
+          <SearchField query={query} onChange={setQuery} />
+          <TagFilter tags={libraryTags} selectedTags={tags} onChange={setChosenTags} />
+          <SearchResults filter={hasFilter ? { terms, tags } : null} />
+        </View>
+      </KeyboardAvoidingView>
     </Screen>
   )
 }
