@@ -68,6 +68,8 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      // Android otherwise fades each child separately, and the edge shows through the face.
+      needsOffscreenAlphaCompositing={isRaised}
       onPress={() => void onPress()}
       className={mergeClassNames(
         isSmall ? "min-h-11" : "min-h-13",
