@@ -179,6 +179,18 @@ test("vault: Test append adds a comment to the file chosen for a book", async ({
   expect(await app.readVaultText("Walden.md")).toMatch(/^\n<!-- Margent test \S+ -->\n$/)
 })
 
+test("vault: Settings shows an append that was made on another screen", async ({ app, page }) => {
+  await openSettings({ app, page }, { ...DEFAULT_FILE, books: [{ notes: NOTES }] })
+  await page.getByRole("tab", { name: "Bookshelf" }).tap()
+  await tapButton(page, /^Walden, /)
+
+  await tapButton(page, "Append 2 new notes")
+  await tapButton(page, "Back")
+  await page.getByRole("tab", { name: "Settings" }).tap()
+
+  await expect(page.getByText("Reading.md · written today")).toBeVisible()
+})
+
 test("vault: removing a choice leaves the file unchanged", async ({ app, page }) => {
   await openSettings({ app, page }, DEFAULT_FILE)
 

@@ -102,7 +102,7 @@ export function ExportSheet({
       message={skippedCount > 0 ? t("exporting.skipped", { count: skippedCount }) : undefined}
     >
       <ExportPreview book={book} noteIds={noteIds} />
-      <ExportButtons book={book} actions={actions} />
+      <ExportButtons book={book} actions={actions} onClose={onClose} />
     </Sheet>
   )
 }
