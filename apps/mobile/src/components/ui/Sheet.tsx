@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet"
 import { Portal } from "@gorhom/portal"
-import { type ReactNode, useEffect, useRef, useState } from "react"
+import { type ReactNode, useEffect, useId, useRef, useState } from "react"
 import { Keyboard, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -51,6 +51,8 @@ interface SheetProps {
 /** A modal bottom sheet as high as its content, which scrolls if it exceeds the screen. */
 export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets()
+  // PortalHost gives its children no keys, so a sheet would reuse the state of the previous one.
+  const sheetKey = useId()
   const sheetRef = useRef<BottomSheet>(null)
   const isDismissibleRef = useRef(false)
   const [isMounted, setIsMounted] = useState(isOpen)
@@ -86,6 +88,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
   return (
     <Portal>
       <View
+        key={sheetKey}
         role="dialog"
         aria-label={title}
         aria-modal={isOpen}
