@@ -18,8 +18,9 @@ const FEATURE_ROW_COUNT = FEATURE_CHANNEL_COUNT * MARK_STRIP_ROW_COUNT
 export const INPUT_SHAPE = [FEATURE_CHANNEL_COUNT, MARK_STRIP_ROW_COUNT, CROP_WIDTH_PX] as const
 
 /** Returns `sample` mirrored at random and scaled along the line, as near a book's spine. */
-function stretchSample({ strip, classIndexes }: LabelledStrip, random: Random): LabelledStrip {
-  const stepCount = Math.round(classIndexes.length * random.getFloat(0.7, 1.2))
+function stretchSample(sample: LabelledStrip, random: Random): LabelledStrip {
+  const { strip, classIndexes } = sample
+  const stepCount = Math.round(classIndexes.length * random.getFloat(0.6, 1.2))
   const isMirrored = random.getBoolean()
   const getSourceIndex = (index: number, length: number): number =>
     Math.floor(
@@ -35,6 +36,7 @@ function stretchSample({ strip, classIndexes }: LabelledStrip, random: Random): 
     }
   }
   return {
+    ...sample,
     strip: { ...strip, data, width },
     classIndexes: new Uint8Array(stepCount).map(
       (_, step) => classIndexes[getSourceIndex(step, stepCount)]
@@ -67,7 +69,7 @@ export function createBatch(samples: LabelledStrip[], random: Random): Batch {
   const targets = new Float32Array(samples.length * MARK_CLASSES.length * CROP_STEP_COUNT)
   samples.forEach((sample, sampleIndex) => {
     const { strip, classIndexes } = stretchSample(sample, random)
-    const features = getMarkFeatures(relightStrip(strip, random))
+    const features = getMarkFeatures(relightStrip(strip, random), sample.paperChroma)
     const stepCount = Math.min(CROP_STEP_COUNT, classIndexes.length)
     const firstStep = random.getInteger(0, classIndexes.length - stepCount)
     for (let row = 0; row < FEATURE_ROW_COUNT; row++) {

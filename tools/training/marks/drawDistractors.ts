@@ -106,7 +106,7 @@ export function drawDistractors(
   if (!isVertical && random.getBoolean(0.06)) drawPanel(context, lines, random)
   if (random.getBoolean(0.3)) drawBleedThrough(context, lines, random)
   if (random.getBoolean(0.3)) drawStain(context, isVertical ? box.width : box.height, random)
-  while (random.getBoolean(0.35)) drawCircle(context, random.pickItem(lines), random)
+  while (random.getBoolean(0.45)) drawCircle(context, random.pickItem(lines), random)
   context.restore()
   return labels
 }

@@ -8,6 +8,8 @@ import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import { PALETTES, pickColor } from "./colors"
 
+const FAR_UNDERLINE_GAP_RATIO = 0.58
+
 /** A part of a line with the class that the classifier must give it. */
 export interface LabelledBox {
   line: SheetLine
@@ -24,10 +26,13 @@ interface LineGap {
 /** Returns the style of each stroke that one reader makes with one tool. */
 type Tool = () => MarkStyle
 
-function createHighlighter(random: Random): Tool {
+function createHighlighter(random: Random, linePitch: number): Tool {
   const color = pickColor(random, PALETTES.highlighter, 18)
   const opacity = random.getBoolean(0.35) ? random.getFloat(0.16, 0.45) : random.getFloat(0.45, 1)
-  const thickness = random.getFloat(0.6, 1.75)
+  // Strokes as wide as the line pitch merge into one colored area.
+  const thickness = random.getBoolean(0.25)
+    ? 1.1 * Math.min(linePitch, 1.7)
+    : random.getFloat(0.55, 1.5)
   const blur = random.getBoolean(0.4) ? random.getFloat(0.03, 0.14) : 0
   return () => ({
     blur,
@@ -62,7 +67,9 @@ function createUnderliner(random: Random, gap: LineGap): Tool {
   const isWavy = random.getBoolean(0.2)
   const maxDrift = random.pickItem([0.03, 0.1, 0.2, 0.3, 0.55])
   return () => {
-    const offset = gap.top + random.getFloat() ** 1.5 * Math.min(0.75, 0.8 * (gap.bottom - gap.top))
+    const rise = tool === pen && random.getBoolean(0.12) ? random.getFloat(0, 0.3) : 0
+    const offset =
+      gap.top - rise + random.getFloat() ** 1.5 * Math.min(0.85, 0.85 * (gap.bottom - gap.top))
     // A careless stroke may cross its own line, but only touches the next one.
     const drift = Math.min(random.getFloat(0, maxDrift), gap.bottom - offset)
     return { ...tool, kind: "underline", isWavy, offset, drift, overshoot: 0 }
@@ -79,8 +86,20 @@ export function getLinePitch([first, second]: SheetLine[]): number {
 function getLineGap(lines: SheetLine[]): LineGap {
   const pitch = getLinePitch(lines)
   return lines.some(line => containsChinese(line.text))
-    ? { top: -0.17, bottom: pitch - 1.1 }
+    ? { top: -0.14, bottom: pitch - 1.1 }
     : { top: -0.29, bottom: pitch - 0.95 }
+}
+
+function getMarkClass({ kind, offset = 0 }: MarkStyle, gap: LineGap): MarkClass {
+  const isFar = offset > gap.top + FAR_UNDERLINE_GAP_RATIO * (gap.bottom - gap.top)
+  return kind === "underline" && isFar ? "farUnderline" : kind
+}
+
+/** Sometimes extends a stroke that ends with its line into the margin. */
+function addOvershoot(box: SheetRectangle, line: SheetLine, random: Random): SheetRectangle {
+  const isAtLineEnd = !line.isVertical && box.x + box.width > line.box.x + line.box.width - 1
+  if (!isAtLineEnd || random.getBoolean(0.7)) return box
+  return { ...box, width: box.width + random.getFloat(0, 2.2) * box.height }
 }
 
 /** Marks random passages of `lines` and returns their boxes. */
@@ -90,27 +109,31 @@ export function drawRandomMarks(
   markableLines: SheetLine[],
   random: Random
 ): LabelledBox[] {
+  const gap = getLineGap(lines)
   const createTool = (): Tool =>
     random.getBoolean(0.33)
-      ? createHighlighter(random)
-      : createUnderliner(random, getLineGap(lines))
+      ? createHighlighter(random, getLinePitch(lines))
+      : createUnderliner(random, gap)
   const maxUnmarkedWordCount = random.pickItem([6, 30, 50, 90])
+  const maxMarkedWordCount = random.pickItem([25, 50, 50, 120])
   const words = markableLines.flatMap(line => line.words)
   const labels: LabelledBox[] = []
 
   let tool = createTool()
   let startIndex = random.getInteger(0, maxUnmarkedWordCount)
   while (startIndex < words.length) {
-    const wordCount = random.getBoolean() ? random.getInteger(1, 6) : random.getInteger(6, 50)
+    const wordCount = random.getBoolean()
+      ? random.getInteger(1, 6)
+      : random.getInteger(6, maxMarkedWordCount)
     const passage = new Set(words.slice(startIndex, startIndex + wordCount))
     for (const line of markableLines) {
       const markedWords = line.words.filter(word => passage.has(word))
       if (markedWords.length === 0) continue
-      const box = getBoundingBox(markedWords)
+      const box = addOvershoot(getBoundingBox(markedWords), line, random)
       const style = tool()
       drawMark(context, box, line.isVertical, style, random)
       if (random.getBoolean(0.08)) drawMark(context, box, line.isVertical, tool(), random)
-      labels.push({ line, box, markClass: style.kind })
+      labels.push({ line, box, markClass: getMarkClass(style, gap) })
     }
     startIndex += wordCount + random.getInteger(1, maxUnmarkedWordCount)
     if (random.getBoolean(0.4)) tool = createTool()

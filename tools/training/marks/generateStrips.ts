@@ -8,6 +8,7 @@ import {
 import { MARK_STEP_WIDTH_PX } from "@margent/backend/recognition/marks/classifyMarks"
 import { MARK_CLASSES } from "@margent/backend/recognition/marks/markSpans"
 import { mapColumnToOffset, sampleMarkStrip } from "@margent/backend/recognition/marks/markStrip"
+import { type Chroma, estimatePaperChroma } from "@margent/backend/recognition/marks/paperColor"
 import { containsChinese } from "@margent/samples/fonts"
 import { generatePage } from "@margent/samples/generatePage"
 import { createRandom, type Random } from "@margent/samples/random"
@@ -19,12 +20,13 @@ import { drawRandomMarks, type LabelledBox } from "./drawRandomMarks"
 import { createPageOptions } from "./randomPage"
 
 /** The ranges, in em, of the detectors' line heights and of their centerlines' shift. */
-const LINE_HEIGHT_RANGE = [0.85, 1.55] as const
+const LINE_HEIGHT_RANGE = [0.85, 1.75] as const
 const SHIFT_RANGES = { english: [-0.12, 0.1], chinese: [-0.08, 0.16] } as const
 const CENTERLINE_STEP_EM = 2.5
 
 export interface LabelledStrip {
   strip: RgbImage
+  paperChroma: Chroma
   /** An index into MARK_CLASSES for each output step. */
   classIndexes: Uint8Array
 }
@@ -106,10 +108,18 @@ export async function generateStrips(seed: number): Promise<LabelledStrip[]> {
     },
   })
   const image = await developPhoto(page.image, random)
+  const paperChroma = estimatePaperChroma(
+    image,
+    sheetLines.map(line => simulateDetection(page, line, random))
+  )
   return [...sheetLines, ...sheetLines].map(sheetLine => {
     const line = simulateDetection(page, sheetLine, random)
     const strip = sampleMarkStrip(image, line, sheetLine.isVertical ? -1 : 1)
     const lineLabels = labels.filter(label => label.line === sheetLine)
-    return { strip, classIndexes: getClassIndexes(page, line, lineLabels, strip.width) }
+    return {
+      strip,
+      paperChroma,
+      classIndexes: getClassIndexes(page, line, lineLabels, strip.width),
+    }
   })
 }

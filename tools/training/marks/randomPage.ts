@@ -3,6 +3,7 @@ import type { Random } from "@margent/samples/random"
 import { TEXTS } from "@margent/samples/texts"
 import type { NoteOptions, PageOptions, PhotoOptions, SpanOptions } from "@margent/samples/types"
 
+import { SIMPLIFIED_CHARACTERS } from "../handwriting/randomText"
 import { formatColor, PALETTES, pickColor } from "./colors"
 
 const ENGLISH_TOKENS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty]
@@ -16,8 +17,9 @@ const ENGLISH_TOKENS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty]
   .map(word => `${word} `)
 const CHINESE_TOKENS = [
   ...(TEXTS.oldHome + TEXTS.haste + TEXTS.peachBlossomSpring).replaceAll("\n", ""),
+  ...SIMPLIFIED_CHARACTERS.filter((_, index) => index % 5 === 0),
   // Their bottom strokes resemble an underline.
-  ..."一二三上工土王且里量重直血皿並正生至立业丝亚旦".repeat(2),
+  ..."一二三上工土王且里量重直血皿並正生至立业丝亚旦起这道还建超豆查验监益直".repeat(5),
   ...["CPU", "100", "20%", "Web", "（", "）", "——", "、"],
 ]
 const ENGLISH_FONTS = [FONTS.literata, FONTS.garamond, FONTS.tinos, FONTS.tinos, FONTS.sourceSans]

@@ -10,8 +10,8 @@ import { trainClassifier } from "./trainClassifier"
 const { values: options } = parseArgs({
   options: {
     seed: { type: "string", default: "1" },
-    pages: { type: "string", default: "1200" },
-    steps: { type: "string", default: "8000" },
+    pages: { type: "string", default: "1800" },
+    steps: { type: "string", default: "15000" },
     output: { type: "string", default: MARK_CLASSIFIER_PATH },
   },
 })

@@ -18,6 +18,7 @@ const LAYERS: Layer[] = [
   { channelCount: MARK_CLASSES.length, kernel: [1, 3] },
 ]
 const BATCH_SIZE = 16
+const LEARNING_RATE = 0.003
 
 /** Returns the mark classifier as an ONNX model. */
 export function trainClassifier(
@@ -32,6 +33,7 @@ export function trainClassifier(
     layers: LAYERS,
     batchSize: BATCH_SIZE,
     stepCount,
+    learningRate: LEARNING_RATE,
     getBatch: () => createBatch(pickSamples(), random),
     random: random.getFloat,
     onProgress: (step, loss) => console.log(`Step ${step}/${stepCount}: loss ${loss.toFixed(4)}`),

@@ -6,7 +6,7 @@ import { readPrintedLines } from "../text/readPrintedLines"
 import { selectWords } from "../text/selectWords"
 import type { TaskRunner } from "../workers/workerPool"
 import { findPageMarks } from "./findPageMarks"
-import { alignToPunctuation, joinAcrossLineEnds } from "./passageEnds"
+import { alignToPunctuation, bridgeGaps } from "./passageEnds"
 import { getSelectionBoxes } from "./selectionBoxes"
 
 export interface DetectedPassages {
@@ -24,7 +24,7 @@ export async function detectPassages(page: Page, runner: TaskRunner): Promise<De
   const markedWords = lineIndexes.flatMap((lineIndex, index) =>
     selectWords(lineIndex, readings[index], spansByLine[lineIndex])
   )
-  const selections = joinAcrossLineEnds(markedWords).map(alignToPunctuation)
+  const selections = bridgeGaps(markedWords).map(alignToPunctuation)
   const boxes = groupPassages(page, selections).flatMap((passage, passageIndex) =>
     passage
       .flatMap(selection => getSelectionBoxes(page, selection))

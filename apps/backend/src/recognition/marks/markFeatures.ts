@@ -1,5 +1,6 @@
 import type { RgbImage } from "../image/rasterImage"
-import { getMedian, getSum } from "../statistics"
+import { getMedian } from "../statistics"
+import { type Chroma, getChroma, getMedianChroma } from "./paperColor"
 
 /** Darkness, redness and yellowness. */
 export const FEATURE_CHANNEL_COUNT = 3
@@ -7,8 +8,8 @@ export const FEATURE_CHANNEL_COUNT = 3
 const BLOCK_WIDTH_PX = 8
 /** Pixels at least this bright, relative to the brightest of their block, count as its paper. */
 const MIN_PAPER_BRIGHTNESS_RATIO = 0.93
-/** A highlighter only absorbs light, so the brightest blocks are the ones that it missed. */
-const UNMARKED_BLOCK_RATIO = 0.2
+/** The margins of a fully highlighted line still hold this many unmarked blocks. */
+const UNMARKED_BLOCK_COUNT = 3
 const BRIGHTNESS_RADIUS_BLOCKS = 2
 /** Differences from the paper, as ratios of its brightness, that give a feature of 1. */
 const UNIT_DARKNESS = 0.4
@@ -44,21 +45,25 @@ function getBackgroundColor({ data, width, height }: RgbImage, left: number): nu
   return sums.map(sum => Math.max(1, sum / pixelCount))
 }
 
-/** Returns the gain of each channel that makes unmarked paper grey. */
-function getWhiteBalance(backgroundColors: number[][]): number[] {
-  const paperColors = backgroundColors
-    .toSorted((first, second) => getSum(second) - getSum(first))
-    .slice(0, Math.ceil(UNMARKED_BLOCK_RATIO * backgroundColors.length))
-  return [0, 1, 2].map(channel => getMedian(paperColors.map(color => color[1] / color[channel])))
+/** Returns the paper's color in the light that falls on one line. */
+function getLocalPaperChroma(backgroundColors: number[][], pageChroma: Chroma): Chroma {
+  const getDeviation = ({ red, blue }: Chroma): number =>
+    Math.abs(red - pageChroma.red) + Math.abs(blue - pageChroma.blue)
+  const chromas = backgroundColors
+    .map(getChroma)
+    .sort((first, second) => getDeviation(first) - getDeviation(second))
+  return getMedianChroma(chromas.slice(0, UNMARKED_BLOCK_COUNT))
 }
 
 /** Returns the classifier's input planes, which are 0 on unmarked paper of any color and light. */
-export function getMarkFeatures(strip: RgbImage): Float32Array {
+export function getMarkFeatures(strip: RgbImage, paperChroma: Chroma): Float32Array {
   const { data, width, height } = strip
   const backgroundColors = Array.from({ length: Math.ceil(width / BLOCK_WIDTH_PX) }, (_, index) =>
     getBackgroundColor(strip, index * BLOCK_WIDTH_PX)
   )
-  const [redGain, , blueGain] = getWhiteBalance(backgroundColors)
+  const localChroma = getLocalPaperChroma(backgroundColors, paperChroma)
+  const redGain = Math.exp(-localChroma.red)
+  const blueGain = Math.exp(-localChroma.blue)
   const levels = backgroundColors.map(([red, green, blue]) =>
     Math.max(red * redGain, green, blue * blueGain)
   )

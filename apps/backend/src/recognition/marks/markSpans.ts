@@ -1,8 +1,11 @@
 import type { LineSpan } from "../coordinates"
 import { getSum } from "../statistics"
 
-/** The classifier's classes in output order. "rule" is a printed line that runs on past the text. */
-export const MARK_CLASSES = ["none", "highlight", "underline", "rule"] as const
+/**
+ * The classifier's classes in output order. A "farUnderline" lies nearer to the next line than to
+ * its own. A "rule" is the part of a printed line that runs on past the text.
+ */
+export const MARK_CLASSES = ["none", "highlight", "underline", "farUnderline", "rule"] as const
 
 export type MarkClass = (typeof MARK_CLASSES)[number]
 
@@ -13,12 +16,14 @@ export interface MarkSpan extends LineSpan {
   kind: "highlight" | "underline"
   /** Whether the span is a mark beyond doubt, even if the page has no other. */
   isCertain: boolean
+  /** Whether the stroke lies nearer to the next line than to its own. */
+  isFar: boolean
 }
 
 // Five steps are one line height, which is about one Chinese character or two letters.
 /** A pen that skips leaves a shorter gap than a word that is left out. */
 const MAX_GAP_STEP_COUNT = 3
-/** An underline with this many steps of a printed rule is that rule. */
+/** A stroke that leaves the strip and has this many steps of a printed rule is that rule. */
 const MAX_RULE_STEP_COUNT = 5
 /** A span needs `stepCount` steps that are marked with at least `probability`. */
 const CANDIDATE_EVIDENCE = { stepCount: 4, probability: 0.8 }
@@ -46,20 +51,26 @@ function hasEvidence(
   steps: MarkStep[],
   { stepCount, probability }: typeof CERTAIN_EVIDENCE
 ): boolean {
-  return steps.filter(step => step.highlight + step.underline >= probability).length >= stepCount
+  return steps.filter(step => 1 - step.none - step.rule >= probability).length >= stepCount
 }
 
 /** Returns the marks along one line, with `start` and `end` as indexes into `steps`. */
 export function segmentMarks(steps: MarkStep[]): MarkSpan[] {
   return findMarkedRuns(steps).flatMap(run => {
     const runSteps = steps.slice(run.start, run.end)
-    const [, highlight, underline, rule] = MARK_CLASSES.map(markClass =>
+    const [, highlight, underline, farUnderline, rule] = MARK_CLASSES.map(markClass =>
       getSum(runSteps.map(step => step[markClass]))
     )
-    const kind = highlight > underline ? "highlight" : "underline"
-    const isRule = kind === "underline" && rule >= MAX_RULE_STEP_COUNT
+    const kind = highlight > underline + farUnderline ? "highlight" : "underline"
+    const isOpenEnded = run.start === 0 || run.end === steps.length
+    const isRule = kind === "underline" && isOpenEnded && rule >= MAX_RULE_STEP_COUNT
     if (isRule || !hasEvidence(runSteps, CANDIDATE_EVIDENCE)) return []
-    return { ...run, kind, isCertain: hasEvidence(runSteps, CERTAIN_EVIDENCE) }
+    return {
+      ...run,
+      kind,
+      isCertain: hasEvidence(runSteps, CERTAIN_EVIDENCE),
+      isFar: farUnderline > underline + highlight,
+    }
   })
 }
 

@@ -51,8 +51,8 @@ export function sampleMarkStrip(
   return { data, width, height: MARK_STRIP_ROW_COUNT, channels: 3 }
 }
 
-/** Returns -1 for a position outside the image. */
-function getPixelIndex({ width, height }: RgbImage, x: number, y: number): number {
+/** Returns the index of a pixel's red value, or -1 for a position outside the image. */
+export function getPixelIndex({ width, height }: RgbImage, x: number, y: number): number {
   if (x < 0 || y < 0 || x >= width || y >= height) return -1
   return ((y | 0) * width + (x | 0)) * 3
 }

@@ -1,48 +1,61 @@
 import type { RecognizedCharacter } from "../inference/ctc"
 import type { TextSelection } from "../page"
-import { hasLetterOrDigit, isSentenceEnd } from "../text/characterClasses"
+import { hasHan, hasLetterOrDigit, isSentenceEnd } from "../text/characterClasses"
 
+// Gaps are in Latin letters, of which a Chinese character counts as two. `ratio` relates a gap to
+// the marked text on its two sides, so that neighboring keywords stay apart.
 /** A hand lifts early at the end of a line, above all where the page curves into the spine. */
-const MAX_SKIPPED_LETTER_COUNT = 4
-/** Relative to the marked letters on both lines, so that two keywords stay apart. */
-const MAX_SKIPPED_LETTER_RATIO = 0.3
+const MAX_GAP_AT_LINE_END = { letterCount: 12, ratio: 0.3 }
+/** A long underline is drawn in several strokes. */
+const MAX_GAP_IN_LINE = { letterCount: 2, ratio: 0.12 }
 
 const CLOSING_PUNCTUATION_PATTERN = /[，。、；：！？」』）》]/
 const FINAL_PUNCTUATION_PATTERN = /[。！？]/
 
 function countLetters(characters: RecognizedCharacter[]): number {
-  return characters.filter(({ text }) => hasLetterOrDigit(text)).length
+  const letters = characters.filter(({ text }) => hasLetterOrDigit(text))
+  return letters.length + letters.filter(({ text }) => hasHan(text)).length
 }
 
 export function getSelectedCharacters(selection: TextSelection): RecognizedCharacter[] {
   return selection.characters.slice(selection.startIndex, selection.endIndex)
 }
 
-/** Whether one sentence runs from `upper` into `lower` with only a few letters unmarked. */
-function isContinued(upper: TextSelection | undefined, lower: TextSelection | undefined): boolean {
-  if (!upper || lower?.lineIndex !== upper.lineIndex + 1) return false
-  const skipped = [
-    ...upper.characters.slice(upper.endIndex),
-    ...lower.characters.slice(0, lower.startIndex),
-  ]
-  const lastMarked = upper.characters[upper.endIndex - 1]
-  if ([lastMarked, ...skipped].some(({ text }) => isSentenceEnd(text))) return false
-  const markedCount = countLetters([upper, lower].flatMap(getSelectedCharacters))
-  return (
-    countLetters(skipped) <=
-    Math.min(MAX_SKIPPED_LETTER_COUNT, MAX_SKIPPED_LETTER_RATIO * markedCount)
-  )
+function getSkippedCharacters(previous: TextSelection, next: TextSelection): RecognizedCharacter[] {
+  return previous.lineIndex === next.lineIndex
+    ? next.characters.slice(previous.endIndex, next.startIndex)
+    : [
+        ...previous.characters.slice(previous.endIndex),
+        ...next.characters.slice(0, next.startIndex),
+      ]
 }
 
-/** Extends selections over the letters that a passage's strokes miss where it wraps. */
-export function joinAcrossLineEnds(selections: TextSelection[]): TextSelection[] {
-  return selections.map((selection, index) => ({
-    ...selection,
-    startIndex: isContinued(selections[index - 1], selection) ? 0 : selection.startIndex,
-    endIndex: isContinued(selection, selections[index + 1])
-      ? selection.characters.length
-      : selection.endIndex,
-  }))
+/** Whether one sentence runs from `previous` into `next` with only a few letters unmarked. */
+function isContinued(previous: TextSelection, next: TextSelection): boolean {
+  if (next.lineIndex > previous.lineIndex + 1) return false
+  const skipped = getSkippedCharacters(previous, next)
+  const lastMarked = previous.characters[previous.endIndex - 1]
+  if ([lastMarked, ...skipped].some(({ text }) => isSentenceEnd(text))) return false
+  const maxGap = next.lineIndex === previous.lineIndex ? MAX_GAP_IN_LINE : MAX_GAP_AT_LINE_END
+  const markedCount = countLetters([previous, next].flatMap(getSelectedCharacters))
+  return countLetters(skipped) <= Math.min(maxGap.letterCount, maxGap.ratio * markedCount)
+}
+
+/** Extends `selections`, which are in reading order, over what a passage's strokes miss. */
+export function bridgeGaps(selections: readonly TextSelection[]): TextSelection[] {
+  const bridged: TextSelection[] = []
+  for (const selection of selections) {
+    const previous = bridged.at(-1)
+    if (!previous || !isContinued(previous, selection)) {
+      bridged.push({ ...selection })
+    } else if (previous.lineIndex === selection.lineIndex) {
+      previous.endIndex = selection.endIndex
+    } else {
+      previous.endIndex = previous.characters.length
+      bridged.push({ ...selection, startIndex: 0 })
+    }
+  }
+  return bridged
 }
 
 /** Makes Chinese text start after the previous clause's punctuation and end with its full stop. */

@@ -1,0 +1,130 @@
+import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
+import { generatePage } from "@margent/samples/generatePage"
+import { renderMask } from "@margent/samples/renderMask"
+import { readManifest, readSamplePage } from "@margent/samples/samplePages"
+import { TEXTS } from "@margent/samples/texts"
+import type { MarkStyle, PageOptions } from "@margent/samples/types"
+import { afterAll, beforeAll, describe, expect, it } from "vitest"
+
+import { createRecognizer } from "../createRecognizer"
+import type { Recognizer } from "../recognizer"
+
+const PASSAGE = "contemplation of his most elevated and critical"
+const FIRST_PARAGRAPH = TEXTS.walden.split("\n")[0]
+const CHINESE_PASSAGE = "桃花谢了，有再开的时候。"
+
+let recognizer: Recognizer
+
+beforeAll(async () => {
+  recognizer = await createRecognizer({ modelSet: fallbackModelSet, threadCount: 1 })
+})
+afterAll(() => recognizer.close())
+
+async function detectMarks(options: PageOptions) {
+  const page = await generatePage({ width: 1100, height: 520, fontSize: 28, ...options })
+  return { page, ...(await recognizer.detectMarks(page.image)) }
+}
+
+function markPassage(kind: MarkStyle["kind"], style: Partial<MarkStyle> = {}): PageOptions {
+  return { marks: [{ kind, text: PASSAGE, ...style }] }
+}
+
+describe("sample pages", () => {
+  it.each(readManifest().map(entry => entry.name))("returns the marked text of %s", async name => {
+    const { image, markedText } = readSamplePage(name)
+    expect((await recognizer.detectMarks(image)).text).toBe(markedText)
+  })
+})
+
+describe("marked text", () => {
+  it.each<[string, PageOptions]>([
+    ["yellow highlighter", markPassage("highlight")],
+    ["pink highlighter", markPassage("highlight", { color: "#ff7ab8" })],
+    ["pale blue highlighter", markPassage("highlight", { color: "#66c8ff", opacity: 0.3 })],
+    ["dark green highlighter", markPassage("highlight", { color: "#3fae3f", opacity: 1 })],
+    [
+      "yellow highlighter on yellowed paper",
+      { ...markPassage("highlight"), paperColor: "#e6cf9c" },
+    ],
+    [
+      "highlighter in warm light and shadow",
+      { ...markPassage("highlight"), photo: { tint: [1, 0.88, 0.68], shadow: 0.45 } },
+    ],
+    [
+      "highlighter on all of the page",
+      {
+        text: FIRST_PARAGRAPH,
+        marks: [{ kind: "highlight", text: FIRST_PARAGRAPH, thickness: 1.6 }],
+      },
+    ],
+    ["a pen underline", markPassage("underline")],
+    ["an underline drawn with a ruler", markPassage("underline", { color: "#202020", drift: 0 })],
+    ["a pencil underline", markPassage("underline", { isPencil: true })],
+    ["a wavy underline", markPassage("underline", { isWavy: true })],
+    ["a marker underline", markPassage("underline", { color: "#ff9a3c", thickness: 0.25 })],
+    ["an underline below one word", { marks: [{ kind: "underline", text: "paltry" }] }],
+    [
+      "an underline in Chinese",
+      { text: TEXTS.haste, marks: [{ kind: "underline", text: CHINESE_PASSAGE }] },
+    ],
+  ])("returns the words marked by %s", async (_, options) => {
+    const { page, text } = await detectMarks(options)
+    expect(text).toBe(page.markedText)
+  })
+
+  it.each([
+    ["right", 0],
+    ["left", -1.22],
+  ])("returns the vertical text with a line on its %s side", async (_, offset) => {
+    const { page, text } = await detectMarks({
+      text: TEXTS.haste,
+      layout: "vertical",
+      width: 520,
+      height: 1100,
+      marks: [{ kind: "underline", text: "我不知道他们给了我多少日子", offset }],
+    })
+    expect(text).toBe(page.markedText)
+  })
+})
+
+describe("unmarked pages", () => {
+  it.each<[string, PageOptions]>([
+    ["a printed rule", { header: "WALDEN", hasHeaderRule: true, margin: { x: 0.12, y: 0.25 } }],
+    ["colored type", { spans: [{ text: PASSAGE, color: "#d9641e" }] }],
+    ["show-through", { showThrough: 0.25 }],
+    ["a finger", { photo: { hasFinger: true } }],
+    ["a yellow table", { photo: { zoom: 0.8, tableColor: "#e8d44a" } }],
+    ["a shadow in warm light", { photo: { tint: [1, 0.88, 0.68], shadow: 0.5 } }],
+    ["a star in the margin", { symbols: [{ kind: "star", x: 0.08, y: 0.4 }] }],
+    ["no text", { text: "" }],
+  ])("returns no box for a page with %s", async (_, options) => {
+    expect((await detectMarks(options)).boxes).toEqual([])
+  })
+})
+
+describe("boxes", () => {
+  it("numbers the passages in reading order", async () => {
+    const { boxes } = await detectMarks({
+      marks: [
+        { kind: "highlight", text: PASSAGE },
+        { kind: "underline", text: "I went to the woods" },
+      ],
+    })
+    const getPassageText = (passageIndex: number) =>
+      boxes
+        .filter(box => box.passageIndex === passageIndex && box.text !== "")
+        .map(box => box.text)
+        .join(" ")
+    expect([0, 1].map(getPassageText)).toEqual([PASSAGE, "I went to the woods"])
+  })
+
+  it("selects the marked text when painted on a slanted, curved page", async () => {
+    const { page, boxes } = await detectMarks({
+      ...markPassage("highlight"),
+      lineHeight: 1.3,
+      photo: { rotationDegrees: 7, curve: 0.05, zoom: 0.9 },
+    })
+    const excerpt = await recognizer.recognizeExcerpt(page.image, renderMask(page, { boxes }))
+    expect(excerpt.text).toBe(PASSAGE)
+  })
+})
