@@ -17,31 +17,44 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
   const pool = await createWorkerPool(options)
   // Parsing the word list during a request would stall the calling thread.
   getWordProbabilities()
+
+  async function runRequest<Result>(
+    signal: AbortSignal | undefined,
+    recognize: (runner: TaskRunner) => Promise<Result>
+  ): Promise<Result> {
+    const runner = pool.createRunner(signal)
+    try {
+      return await recognize(runner)
+    } finally {
+      runner.release()
+    }
+  }
+
   return {
-    async detectMarks(image, signal) {
-      const runner = pool.createRunner(signal)
-      const page = removeFacingPage(await loadPage(image, runner))
-      const { selections, boxes } = await detectPassages(page, runner)
-      return {
-        boxes: boxes.map(box => ({
-          ...box,
-          ...rotateCounterclockwise(box, page.quarterTurnCount),
-        })),
-        text: assembleText(page, selections),
-        pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
-      }
-    },
+    detectMarks: (image, signal) =>
+      runRequest(signal, async runner => {
+        const page = removeFacingPage(await loadPage(image, runner))
+        const { selections, boxes } = await detectPassages(page, runner)
+        return {
+          boxes: boxes.map(box => ({
+            ...box,
+            ...rotateCounterclockwise(box, page.quarterTurnCount),
+          })),
+          text: assembleText(page, selections),
+          pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
+        }
+      }),
 
-    async recognizeExcerpt(image, mask, signal) {
-      const runner = pool.createRunner(signal)
-      const [page, decodedMask] = await Promise.all([loadPage(image, runner), decodeMask(mask)])
-      return { text: await readPaintedText(removeFacingPage(page), decodedMask, runner) }
-    },
+    recognizeExcerpt: (image, mask, signal) =>
+      runRequest(signal, async runner => {
+        const [page, decodedMask] = await Promise.all([loadPage(image, runner), decodeMask(mask)])
+        return { text: await readPaintedText(removeFacingPage(page), decodedMask, runner) }
+      }),
 
-    async recognizeThought(image, language, signal) {
-      const runner = pool.createRunner(signal)
-      return { text: await recognizeThought(await loadPage(image, runner), language, runner) }
-    },
+    recognizeThought: (image, language, signal) =>
+      runRequest(signal, async runner => ({
+        text: await recognizeThought(await loadPage(image, runner), language, runner),
+      })),
 
     close: pool.close,
   }

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from "sharp"
 
-/** Row-major 8-bit pixels. In shared memory, they reach a worker thread without a copy. */
+/** Row-major 8-bit pixels. */
 export interface RasterImage<ChannelCount extends 1 | 3> {
   data: Uint8Array
   width: number
@@ -16,7 +16,7 @@ export function openRasterImage({ data, width, height, channels }: RasterImage<1
   return sharp(data, { raw: { width, height, channels } })
 }
 
-/** Runs `pipeline`, which must have no alpha channel, into shared memory. */
+/** Runs `pipeline`, which must have no alpha channel. */
 export async function renderRasterImage<ChannelCount extends 1 | 3>(
   pipeline: Sharp,
   channels: ChannelCount
@@ -27,9 +27,7 @@ export async function renderRasterImage<ChannelCount extends 1 | 3>(
   const { data, info } = await pipeline
     .raw({ depth: "uchar" })
     .toBuffer({ resolveWithObject: true })
-  const sharedData = new Uint8Array(new SharedArrayBuffer(data.length))
-  sharedData.set(data)
-  return { data: sharedData, width: info.width, height: info.height, channels }
+  return { data, width: info.width, height: info.height, channels }
 }
 
 export async function rotateRasterImage<ChannelCount extends 1 | 3>(

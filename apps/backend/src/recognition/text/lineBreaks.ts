@@ -43,7 +43,7 @@ export function classifyBreaks(
 }
 
 /** Returns the unselected text between two selections, on their own lines only. */
-function getSkippedText(previous: TextSelection, next: TextSelection): string {
+export function getSkippedText(previous: TextSelection, next: TextSelection): string {
   if (previous.lineIndex === next.lineIndex) {
     return joinCharacters(next.characters.slice(previous.endIndex, next.startIndex))
   }

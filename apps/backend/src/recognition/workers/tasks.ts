@@ -1,5 +1,6 @@
 import { findPaintedSpans } from "../excerpt/paintedSpans"
 import { classifyInk, findHandwrittenSpans } from "../handwriting/classifyInk"
+import { erasePrint } from "../handwriting/erasePrint"
 import { previewLine } from "../handwriting/previewLine"
 import { readHandwriting } from "../handwriting/readHandwriting"
 import { runDetector } from "../inference/runDetector"
@@ -18,6 +19,7 @@ export const tasks = {
   findMarkedSpans,
   classifyInk,
   findHandwrittenSpans,
+  erasePrint,
   previewLine,
   readHandwriting,
 }

@@ -22,7 +22,10 @@ type TaskTable = { [Name in TaskName]: (input: TaskInput<Name>, models: Models) 
 
 const { modelSet, modelName, inferenceThreadCount }: WorkerSettings = workerData
 const models = createModels(modelSet, inferenceThreadCount)
-await (modelName === "detector" ? models.getDetector() : models.getRecognizer(modelName))
+
+export async function loadModel(): Promise<void> {
+  await (modelName === "detector" ? models.getDetector() : models.getRecognizer(modelName))
+}
 
 /** A null `message` is a readiness probe. */
 export function runTask<Name extends TaskName>(message: TaskMessage<Name> | null): unknown {

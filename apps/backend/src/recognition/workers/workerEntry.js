@@ -1,7 +1,11 @@
-// A worker thread does not inherit the TypeScript loader of the main thread.
-import { register } from "tsx/esm/api"
+// A worker thread does not inherit the TypeScript loader of the main thread. The CommonJS loader
+// runs in the worker itself, whereas the ES module loader would add a thread and its memory.
+import { createRequire } from "node:module"
+
+import { register } from "tsx/cjs/api"
 
 register()
-const { runTask } = await import("./worker.ts")
+const { loadModel, runTask } = createRequire(import.meta.url)("./worker.ts")
+await loadModel()
 
 export default runTask

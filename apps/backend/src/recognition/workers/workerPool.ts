@@ -1,17 +1,26 @@
 import { Piscina } from "piscina"
 
 import type { ModelSet } from "../modelSet"
+import { createSharedImages } from "./sharedImages"
 import type { TaskInput, TaskName, TaskOutput } from "./tasks"
 import type { WorkerSettings } from "./worker"
+
+/** The default of 48 MB would be filled with garbage in every worker. */
+const YOUNG_GENERATION_SIZE_MB = 12
 
 /** Runs the tasks of one request in worker threads. */
 export interface TaskRunner {
   run<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<TaskOutput<Name>>
 }
 
+export interface RequestRunner extends TaskRunner {
+  /** Ends the request: drops its queued tasks and erases its images from shared memory. */
+  release(): void
+}
+
 export interface WorkerPool {
   /** Aborting `signal` drops the runner's queued tasks and rejects them with its reason. */
-  createRunner(signal?: AbortSignal): TaskRunner
+  createRunner(signal?: AbortSignal): RequestRunner
   close(): Promise<void>
 }
 
@@ -53,16 +62,31 @@ export async function createWorkerPool({
     return isAccurate ? pools.accurate : pools.general
   }
 
-  function createRunner(signal?: AbortSignal): TaskRunner {
+  const freeBuffers: SharedArrayBuffer[] = []
+
+  function createRunner(signal?: AbortSignal): RequestRunner {
+    const sharedImages = createSharedImages(freeBuffers)
     // Piscina's own signal option would terminate a busy worker and lose its loaded model.
     const abortFlag = new Uint8Array(new SharedArrayBuffer(1))
     signal?.addEventListener("abort", () => Atomics.store(abortFlag, 0, 1), { once: true })
+
+    function throwIfEnded(): void {
+      signal?.throwIfAborted()
+      if (abortFlag[0] === 1) throw new Error("The task's request has ended")
+    }
+
     return {
       async run(name, input) {
-        signal?.throwIfAborted()
-        const output = await selectPool(name, input).run({ name, input, abortFlag })
-        signal?.throwIfAborted()
+        throwIfEnded()
+        const message = { name, input: sharedImages.share(input), abortFlag }
+        const output = await selectPool(name, input).run(message)
+        throwIfEnded()
         return output
+      },
+
+      release() {
+        Atomics.store(abortFlag, 0, 1)
+        sharedImages.release()
       },
     }
   }
@@ -86,6 +110,7 @@ function startWorkers(workerCount: number, workerData: WorkerSettings): Piscina 
     minThreads: workerCount,
     maxThreads: workerCount,
     execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
     workerData,
   })
 }

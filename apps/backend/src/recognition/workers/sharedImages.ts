@@ -1,0 +1,46 @@
+import { MAX_IMAGE_EDGE_PX } from "@margent/shared"
+
+/** Holds any decoded photo. The part that is never written takes no physical memory. */
+const BUFFER_BYTE_COUNT = MAX_IMAGE_EDGE_PX * MAX_IMAGE_EDGE_PX * 3
+
+/** The shared memory of one request. */
+export interface SharedImages {
+  /** Returns `input` with the pixels of its images in shared memory. Each is copied only once. */
+  share(input: object): object
+  /** Erases the pixels and returns the buffers for reuse. */
+  release(): void
+}
+
+/**
+ * Shared buffers are reused through `freeBuffers`, because one is freed only after a full garbage
+ * collection in every thread that saw it, and its size does not prompt such a collection.
+ */
+export function createSharedImages(freeBuffers: SharedArrayBuffer[]): SharedImages {
+  const copies = new Map<Uint8Array, Uint8Array<SharedArrayBuffer>>()
+
+  function getSharedCopy(data: Uint8Array): Uint8Array {
+    let copy = copies.get(data)
+    if (!copy) {
+      const buffer = freeBuffers.pop() ?? new SharedArrayBuffer(BUFFER_BYTE_COUNT)
+      copy = new Uint8Array(buffer, 0, data.length)
+      copy.set(data)
+      copies.set(data, copy)
+    }
+    return copy
+  }
+
+  return {
+    share: input =>
+      Object.fromEntries(
+        Object.entries(input).map(([name, value]) => [
+          name,
+          value?.data instanceof Uint8Array ? { ...value, data: getSharedCopy(value.data) } : value,
+        ])
+      ),
+
+    release() {
+      for (const copy of copies.values()) freeBuffers.push(copy.fill(0).buffer)
+      copies.clear()
+    },
+  }
+}
