@@ -16,7 +16,7 @@ import { combineSteps, type InkStep, segmentInk } from "./inkSpans"
 /** Steps of context, or of blank paper, that a network gets before and after those it classifies. */
 const CONTEXT_STEP_COUNT = 4
 /** Below this probability of handwriting, the pixel classifier's result is final. */
-const MIN_CANDIDATE_PROBABILITY = 0.25
+const MIN_CANDIDATE_PROBABILITY = 0.1
 /** A printed word that is missing from an excerpt is worse than a handwritten one left in it. */
 const MIN_EXCLUSION_CONFIDENCE = 0.9
 /** In line heights. One glyph is too little evidence. */

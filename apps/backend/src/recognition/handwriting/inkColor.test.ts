@@ -2,8 +2,8 @@ import { expect, it } from "vitest"
 
 import { addColorEvidence, measureInkColors } from "./inkColor"
 
-const BLACK = { redness: 0, blueness: 0 }
-const RED = { redness: 0.6, blueness: 0 }
+const BLACK = { redness: 0, blueness: 0, darkness: 0 }
+const RED = { redness: 0.6, blueness: 0, darkness: 0 }
 
 /** Returns the revised probability of handwriting for an undecided step of `color`. */
 function classifyByColor({ penColor, color }) {

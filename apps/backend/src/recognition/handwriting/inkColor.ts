@@ -3,10 +3,11 @@ import { clamp } from "../statistics"
 import { INK_STEP_WIDTH_PX } from "./inkNetworks"
 import { type InkStep, normalizeStep } from "./inkSpans"
 
-/** The hue of ink against its paper: (0, 0) for black or grey, in any light. */
+/** Ink against its paper. Black and grey have no redness or blueness, in any light. */
 export interface InkColor {
   redness: number
   blueness: number
+  darkness: number
 }
 
 export interface ColoredSteps {
@@ -21,6 +22,8 @@ const MAX_PAPER_DENSITY = 0.2
 const SKIPPED_ROW_FRACTION = 0.25
 /** Keeps noise in faint ink from reading as a strong hue. */
 const ABSORBANCE_OFFSET = 0.3
+/** Darkness varies more than hue within one ink, with focus and pressure. */
+const DARKNESS_SCALE = 0.3
 /** Bandwidth of the kernel density estimate: about the spread of one pen's color. */
 const COLOR_BANDWIDTH = 0.07
 /** A color that is this rare in both classes is no evidence. */
@@ -56,7 +59,11 @@ export function measureInkColors(
       Math.log(paper[channel] / paper.count / (ink[channel] / ink.count))
     )
     const absorbance = Math.max(red, green, blue, 0) + ABSORBANCE_OFFSET
-    return { redness: (green - red) / absorbance, blueness: (green - blue) / absorbance }
+    return {
+      redness: (green - red) / absorbance,
+      blueness: (green - blue) / absorbance,
+      darkness: DARKNESS_SCALE * Math.log(absorbance),
+    }
   })
 }
 
@@ -90,10 +97,13 @@ function collectExamples(lines: ColoredSteps[], inkClass: "print" | "handwriting
   return examples.filter((_, index) => index % interval === 0)
 }
 
-function estimateDensity(examples: InkColor[], { redness, blueness }: InkColor): number {
+function estimateDensity(examples: InkColor[], { redness, blueness, darkness }: InkColor): number {
   let sum = 0
   for (const example of examples) {
-    const squaredDistance = (example.redness - redness) ** 2 + (example.blueness - blueness) ** 2
+    const squaredDistance =
+      (example.redness - redness) ** 2 +
+      (example.blueness - blueness) ** 2 +
+      (example.darkness - darkness) ** 2
     sum += Math.exp(-squaredDistance / (2 * COLOR_BANDWIDTH ** 2))
   }
   return sum / examples.length + DENSITY_FLOOR

@@ -1,5 +1,5 @@
 import type { LineSpan } from "../coordinates"
-import { clamp, getMean } from "../statistics"
+import { clamp, getMean, getSum } from "../statistics"
 
 /** The classifier's classes in output order. "other" is paper, drawings and show-through. */
 export const INK_CLASSES = ["other", "print", "handwriting"] as const
@@ -14,6 +14,8 @@ export interface InkSpan extends LineSpan {
   inkClass: Exclude<InkClass, "other">
   /** Mean probability of `inkClass` over the steps that hold text. */
   confidence: number
+  /** Log odds of handwriting against print, summed over the steps. */
+  evidence: number
 }
 
 /** Cost in nats of a change between print and handwriting: about one glyph of clear evidence. */
@@ -55,8 +57,14 @@ export function segmentInk(steps: InkStep[], stepSize: number): InkSpan[] {
       start: stepIndexes[0] * stepSize,
       end: (stepIndexes[stepIndexes.length - 1] + 1) * stepSize,
       confidence: getMean(stepIndexes.map(index => steps[index][inkClass])),
+      evidence: getSum(stepIndexes.map(index => getEvidence(steps[index]))),
     }
   })
+}
+
+function getEvidence({ other, print, handwriting }: InkStep): number {
+  const uncertainty = other + PROBABILITY_FLOOR
+  return Math.log((handwriting + uncertainty) / (print + uncertainty))
 }
 
 /**
@@ -65,10 +73,8 @@ export function segmentInk(steps: InkStep[], stepSize: number): InkSpan[] {
  */
 function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
   let advantage = 0
-  const advantages = steps.map(({ other, print, handwriting }) => {
-    const uncertainty = other + PROBABILITY_FLOOR
-    const evidence = Math.log((handwriting + uncertainty) / (print + uncertainty))
-    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + evidence
+  const advantages = steps.map(step => {
+    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step)
     return advantage
   })
 
