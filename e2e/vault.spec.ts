@@ -121,6 +121,17 @@ test("vault: a selection with appended notes can add only the new ones", async (
   expect(await app.readVaultText("Reading.md")).toBe([OLD_TEXT, HEADING, PAGE_12].join("\n"))
 })
 
+test("vault: a question replaces the Export Sheet", async ({ app, page }) => {
+  const notes = [{ ...NOTES[0], lastExportedAt: "2020-01-02T00:00:00.000Z" }]
+  await openBook({ app, page }, DEFAULT_FILE, { notes })
+  await selectAllAndTap(page, "Export")
+
+  await tapButton(page, "Append to vault")
+
+  await expect(page.getByText("Export 1 note")).not.toBeAttached()
+  await expect(page.getByRole("button", { name: "Append again" })).toBeInViewport({ ratio: 1 })
+})
+
 test("vault: a partial write is completed after a restart", async ({ app, page }) => {
   await openBook({ app, page }, DEFAULT_FILE)
   await page.evaluate(() => window.margent.controls.vault.failNextAppendAfter(50))
