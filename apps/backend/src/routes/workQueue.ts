@@ -3,8 +3,8 @@ import PQueue from "p-queue"
 import type { Limits } from "../config"
 import { ApiError } from "./apiError"
 
-/** A second request keeps a thread busy while the first is between two stages. */
-const REQUESTS_PER_THREAD = 2
+/** One request beyond the thread count keeps the threads busy while another is between stages. */
+const EXTRA_REQUEST_COUNT = 1
 
 /**
  * The fraction of the request time limit that may be spent waiting. Without it, an overloaded
@@ -23,7 +23,7 @@ export interface WorkQueue {
 }
 
 export function createWorkQueue(threadCount: number, limits: Limits): WorkQueue {
-  const queue = new PQueue({ concurrency: threadCount * REQUESTS_PER_THREAD })
+  const queue = new PQueue({ concurrency: threadCount + EXTRA_REQUEST_COUNT })
   const maxWaitMs = Math.round(limits.maxRequestTimeMs * MAX_WAIT_RATIO)
   let usedSlotCount = 0
 
