@@ -5,6 +5,8 @@ import { expect, it, vi } from "vitest"
 
 import { getNote } from "@/lib/notes/repository"
 
+import { appendTestLine } from "./append"
+import { getAppendTarget, savePickedFile } from "./repository"
 import { BOOK_MARKDOWN, createDiskFixture } from "./test/diskVault"
 
 const APPENDED_BYTES = Buffer.from(`\n${BOOK_MARKDOWN}`)
@@ -95,4 +97,19 @@ it("writes nothing if another program has edited the interrupted append", async 
   expect(await runAppend()).toMatchObject({ status: "unconfirmed" })
 
   expect(readText()).toBe(editedText)
+})
+
+it("keeps an interrupted append while another file of the same name is written", async () => {
+  const { library, database, path, runAppend, readText } = await createInterruptedFixture(
+    APPENDED_BYTES.length
+  )
+  const book = insertBook(database)
+  const bookmark = `${path}.other`
+  writeFileSync(bookmark, "Old text\n")
+  savePickedFile(library, { book, file: null }, { displayName: "Reading.md", bookmark })
+  await appendTestLine(library, getAppendTarget(database, book.id).file)
+
+  await runAppend()
+
+  expect(readText()).toBe(EXPECTED_TEXT)
 })

@@ -4,7 +4,7 @@ import { getNotes } from "@/lib/notes/repository"
 
 import { decodeUtf8, hasPrefix, readFileContent, verifyAppend } from "./fileContent"
 import { commitPendingAppend, deletePendingAppend, listPendingAppends } from "./journal"
-import { updateVaultFile } from "./repository"
+import { countFilesByName, updateVaultFile } from "./repository"
 
 /** "unknown" means that another program has changed the file since the append. */
 type AppendState = "complete" | "partial" | "absent" | "unknown"
@@ -26,6 +26,8 @@ async function recoverAppend(
 ): Promise<void> {
   const content = await readFileContent(vault, file.bookmark)
   const state = getAppendState(content.bytes, append)
+  // The journal identifies a file by its name, so the append may belong to the other file.
+  if (state !== "complete" && countFilesByName(database, file.displayName) > 1) return
   if (state === "absent" || state === "unknown") {
     const canDuplicateNotes = state === "unknown" && getNotes(database, append.noteIds).length > 0
     if (!canDuplicateNotes) deletePendingAppend(database, append)

@@ -23,6 +23,11 @@ export function getVaultFile(database: Database, fileId: string | null): VaultFi
   return database.select().from(vaultFiles).where(eq(vaultFiles.id, fileId)).get() ?? null
 }
 
+export function countFilesByName(database: Database, displayName: string): number {
+  return database.select().from(vaultFiles).where(eq(vaultFiles.displayName, displayName)).all()
+    .length
+}
+
 export function getDefaultFile(database: Database): VaultFile | null {
   return getVaultFile(database, getSettings(database).defaultVaultFileId)
 }
