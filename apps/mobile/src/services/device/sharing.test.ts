@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
 import { shareAsync } from "expo-sharing"
@@ -5,6 +6,8 @@ import { expect, it, vi } from "vitest"
 
 import { sharing } from "./sharing"
 
+vi.mock("expo", () => ({ isRunningInExpoGo: vi.fn(() => false) }))
+vi.mock("react-native", () => ({ Platform: { OS: "android" } }))
 vi.mock("expo-clipboard", () => ({ setStringAsync: vi.fn(async () => true) }))
 vi.mock("expo-document-picker", () => ({ getDocumentAsync: vi.fn() }))
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }))
@@ -37,4 +40,13 @@ it("returns null for a canceled document picker", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null })
 
   expect(await sharing.pickDocument()).toBeNull()
+})
+
+it("does not copy a picked document in Expo Go on Android", async () => {
+  isRunningInExpoGo.mockReturnValueOnce(true)
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null })
+
+  await sharing.pickDocument()
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false })
 })

@@ -1,6 +1,8 @@
+import { isRunningInExpoGo } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 
 import type { Sharing } from "../sharing"
 
@@ -11,8 +13,10 @@ export const sharing: Sharing = {
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
   async pickDocument() {
+    // In Expo Go on Android, the copy would be outside the directories that the app can read.
+    const copyToCacheDirectory = !(Platform.OS === "android" && isRunningInExpoGo())
     // No type filter: providers report several MIME types for one kind of file.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true })
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory })
     return assets?.[0].uri ?? null
   },
 }
