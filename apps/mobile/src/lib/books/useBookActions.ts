@@ -23,7 +23,10 @@ export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => Men
   async function confirmDeletion(book: ShelfBook): Promise<void> {
     const choice = await askChoice({
       title: t("books.deleteQuestion", { title: book.title }),
-      message: t("books.deleteMessage", { count: book.noteCount }),
+      message:
+        book.noteCount === 0
+          ? t("books.deleteEmptyMessage")
+          : t("books.deleteMessage", { count: book.noteCount }),
       choices: [{ value: "delete", label: t("books.deleteBook"), variant: "destructive" }],
     })
     if (choice === "delete") deletion.mutate(book.id)

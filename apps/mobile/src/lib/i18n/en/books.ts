@@ -13,6 +13,7 @@ export const books = {
     "This deletes the book and its {{count}} note, photos included. Your vault files stay as they are.",
   deleteMessage_other:
     "This deletes the book and its {{count}} notes, photos included. Your vault files stay as they are.",
+  deleteEmptyMessage: "This book has no notes.",
   deleteBook: "Delete book",
   deleted: "Book deleted",
   form: {

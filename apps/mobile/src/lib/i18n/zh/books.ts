@@ -12,6 +12,7 @@ export const books: ChineseCatalog<typeof english> = {
   },
   deleteQuestion: "删除《{{title}}》？",
   deleteMessage_other: "这本书和其中的 {{count}} 条笔记（含照片）都会被删除。笔记库文件不受影响。",
+  deleteEmptyMessage: "这本书还没有笔记。",
   deleteBook: "删除书籍",
   deleted: "书籍已删除",
   form: {
