@@ -6,9 +6,7 @@ import { hasConsent } from "@/lib/recognition/consent"
 import { refuseConnection, setConsent } from "@/lib/recognition/test/fixtures"
 import { getServerUrl } from "@/lib/server/serverUrl"
 
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }))
-}
+import { pressButton } from "./test/actions"
 
 async function typeAddress(address) {
   await fireEvent.changeText(screen.getByLabelText("Server address"), address)

@@ -10,6 +10,8 @@ import {
 } from "@/lib/recognition/test/fixtures"
 import { getSettings } from "@/lib/settings/repository"
 
+import { pressButton } from "./test/actions"
+
 async function openSettings(seedLibrary?) {
   const library = await renderApp(seedLibrary)
   await fireEvent.press(screen.getByRole("tab", { name: "Settings" }))
@@ -18,10 +20,6 @@ async function openSettings(seedLibrary?) {
 
 async function switchConsent(isOn) {
   await fireEvent(screen.getByLabelText("Recognize text in photos"), "valueChange", isOn)
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 async function selectOption(groupLabel, name) {

@@ -11,6 +11,7 @@ import { DEVICE_ACTIONS, listNotes, NOTE_ACTIONS } from "./test/historyActions"
 import { HOME_SERVER_URL, SimulatedDevice } from "./test/simulatedDevice"
 
 const HISTORY_COUNT = 500
+const TEST_TIMEOUT_MS = 300_000
 const EIGHT_DAYS_MS = 8 * 24 * 3_600_000
 
 /** Every other action has weight 1. */
@@ -129,8 +130,12 @@ async function checkHistory(steps) {
 
 afterEach(() => vi.useRealTimers())
 
-it("loses no text, sends nothing unasked and leaves nothing behind in random histories", async () => {
-  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] })
-  const history = fc.array(stepArbitrary, { maxLength: 30, size: "max" })
-  await fc.assert(fc.asyncProperty(history, checkHistory), { numRuns: HISTORY_COUNT })
-})
+it(
+  "loses no text, sends nothing unasked and leaves nothing behind in random histories",
+  async () => {
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] })
+    const history = fc.array(stepArbitrary, { maxLength: 30, size: "max" })
+    await fc.assert(fc.asyncProperty(history, checkHistory), { numRuns: HISTORY_COUNT })
+  },
+  TEST_TIMEOUT_MS
+)

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, min, notInArray, or, sql } from "drizzle-orm"
+import { and, eq, gt, inArray, lte, min, or, sql } from "drizzle-orm"
 
 import { type FailureReason, type RecognitionJob, recognitionJobs } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"

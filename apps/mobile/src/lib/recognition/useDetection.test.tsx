@@ -1,0 +1,73 @@
+import "@/lib/i18n/i18n"
+
+import { createTestLibrary } from "@test/createTestLibrary"
+import { createTestPhoto } from "@test/testPhotos"
+import { TEST_SERVER_URL } from "@test/testServer"
+import { act, renderHook, waitFor } from "@testing-library/react-native"
+
+import { LibraryProvider } from "@/components/app/LibraryProvider"
+import { useLibraryMutation } from "@/lib/database/queries"
+
+import { saveConsent } from "./consentChanges"
+import { enqueueJobs } from "./jobs"
+import { answerNever, insertPhotoNote, refuseConnection, setConsent } from "./test/fixtures"
+import { useDetection } from "./useDetection"
+
+const DETECT_PATH = "/recognize/detect"
+
+async function renderDetection(seedLibrary) {
+  const library = await createTestLibrary()
+  setConsent(library, true)
+  await seedLibrary(library)
+  const image = { uri: library.controls.files.addTemporaryFile(createTestPhoto()) }
+  const { result, unmount } = await renderHook(
+    () => ({ ...useDetection(image), saveAnswer: useLibraryMutation(saveConsent).mutate }),
+    { wrapper: ({ children }) => <LibraryProvider library={library}>{children}</LibraryProvider> }
+  )
+  const waitForStatus = status => waitFor(() => expect(result.current.status).toBe(status))
+  return { ...library.controls, result, unmount, waitForStatus }
+}
+
+const holdDetection = ({ controls }) => controls.server.setHandler(DETECT_PATH, answerNever)
+
+it("does not wait behind two running jobs", async () => {
+  const { server, waitForStatus } = await renderDetection(async library => {
+    enqueueJobs(library, (await insertPhotoNote(library)).id, ["excerpt", "thought"])
+    library.controls.server.setHandler("/recognize/excerpt", answerNever)
+    library.controls.server.setHandler("/recognize/thought", answerNever)
+  })
+  await waitForStatus("done")
+  expect(server.requests).toHaveLength(3)
+})
+
+it("aborts its request when consent ends", async () => {
+  const { server, result, waitForStatus } = await renderDetection(holdDetection)
+  await act(() => result.current.saveAnswer({ serverUrl: TEST_SERVER_URL, isGiven: false }))
+  await waitForStatus("off")
+  expect(server.requests[0].signal.aborted).toBe(true)
+})
+
+it("aborts its request when the screen closes", async () => {
+  const { server, unmount } = await renderDetection(holdDetection)
+  await unmount()
+  expect(server.requests[0].signal.aborted).toBe(true)
+})
+
+it("starts by itself when the network returns", async () => {
+  const { network, waitForStatus } = await renderDetection(({ controls }) =>
+    controls.network.setConnected(false)
+  )
+  await waitForStatus("offline")
+  await act(() => network.setConnected(true))
+  await waitForStatus("done")
+})
+
+it("runs again on retry after a failure", async () => {
+  const { server, result, waitForStatus } = await renderDetection(({ controls }) =>
+    controls.server.setHandler(DETECT_PATH, refuseConnection)
+  )
+  await waitForStatus("failed")
+  server.setHandler(DETECT_PATH, () => ({ data: { boxes: [] } }))
+  await act(() => result.current.retry())
+  await waitForStatus("done")
+})
