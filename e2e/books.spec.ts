@@ -1,11 +1,10 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
+import { getButton, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true })
-
 async function openFormWithTitle(page, title) {
-  await getButton(page, "Add book").tap()
+  await tapButton(page, "Add book")
   await page.getByRole("textbox", { name: "Title" }).fill(title)
 }
 
@@ -24,7 +23,7 @@ test("acceptance 2: a book added with a preset cover appears on the shelf", asyn
 
   await openFormWithTitle(page, "Walden")
   await page.getByRole("radio", { name: "Cover 3:" }).tap()
-  await getButton(page, "Save").tap()
+  await tapButton(page, "Save")
 
   const book = getButton(page, "Walden, 0 notes")
   await expect(book.getByText("0 notes")).toBeVisible()
@@ -41,9 +40,9 @@ test("acceptance 12: deleting a book removes its notes and images", async ({
   expect(await app.listStoredPaths()).toHaveLength(3)
 
   await touch.longPress(getButton(page, "Walden, 3 notes"))
-  await getButton(page, "Delete").tap()
+  await tapButton(page, "Delete")
   await expect(page.getByRole("dialog")).toContainText("3 notes")
-  await getButton(page, "Delete book").tap()
+  await tapButton(page, "Delete book")
 
   await expect(page.getByRole("heading", { name: "Add your first book" })).toBeVisible()
   for (const tableName of ["books", "notes", "noteImages"]) {
@@ -57,10 +56,10 @@ test("books: a search result fills in the author and stores the cover", async ({
   await app.open()
 
   await openFormWithTitle(page, "walden")
-  await getButton(page, "Look up").tap()
-  await getButton(page, `${title} ${author}`).tap()
+  await tapButton(page, "Look up")
+  await tapButton(page, `${title} ${author}`)
   await expect(page.getByRole("radio", { checked: true })).toHaveCount(0)
-  await getButton(page, "Save").tap()
+  await tapButton(page, "Save")
 
   await expect(getButton(page, `${title}, ${author}, 0 notes`)).toBeVisible()
   const [customCoverUri] = await app.listStoredPaths()
@@ -73,9 +72,9 @@ test("books: a photographed cover survives a restart", async ({ app, page }) => 
   await app.open()
   await openFormWithTitle(page, "Walden")
   await app.enqueuePhotos("english-unmarked")
-  await getButton(page, "Take a photo").tap()
+  await tapButton(page, "Take a photo")
   await expect(page.getByTestId("custom-cover")).toBeVisible()
-  await getButton(page, "Save").tap()
+  await tapButton(page, "Save")
   await getButton(page, "Walden, 0 notes").waitFor()
 
   await app.restart()
@@ -92,12 +91,12 @@ test("books: two notes merge into one passage", async ({ app, page }) => {
     { page: 90, excerptText: "I wished" },
   ]
   await app.open({ books: [{ title: "Walden", notes }] })
-  await getButton(page, "Walden, 2 notes").tap()
+  await tapButton(page, "Walden, 2 notes")
 
-  await getButton(page, "Select").tap()
-  await getButton(page, "Select all").tap()
-  await getButton(page, "Merge").tap()
-  await getButton(page.getByRole("dialog"), "Merge").tap()
+  await tapButton(page, "Select")
+  await tapButton(page, "Select all")
+  await tapButton(page, "Merge")
+  await tapButton(page.getByRole("dialog"), "Merge")
 
   await expect(page.getByRole("button", { name: /^p\. / })).toHaveText([
     /p\. 90I wished to live deliberately\./,
@@ -106,12 +105,12 @@ test("books: two notes merge into one passage", async ({ app, page }) => {
 
 test("books: a note moves to another book", async ({ app, page, touch }) => {
   await app.open({ books: [{ title: "Walden", notes: [{ page: 5 }] }, { title: "Essays" }] })
-  await getButton(page, "Walden, 1 note").tap()
+  await tapButton(page, "Walden, 1 note")
 
   await touch.longPress(page.getByRole("button", { name: "p. 5" }))
-  await getButton(page, "Move").tap()
-  await getButton(page, "Essays").tap()
-  await getButton(page, "Back").tap()
+  await tapButton(page, "Move")
+  await tapButton(page, "Essays")
+  await tapButton(page, "Back")
 
   await expect(getButton(page, "Essays, 1 note")).toBeVisible()
   await expect(getButton(page, "Walden, 0 notes")).toBeVisible()

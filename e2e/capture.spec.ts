@@ -1,8 +1,9 @@
 import { readSamplePage } from "@margent/samples/samplePages"
 import sharp from "sharp"
 
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { capturePage, drawStroke, getMaskPhoto, tapButton } from "./support/maskScreen"
+import { capturePage, drawStroke, getMaskPhoto } from "./support/maskScreen"
 import { BACKEND_URL } from "./support/servers"
 
 /** `polygon` runs along the line's top edge and back along its bottom edge. */

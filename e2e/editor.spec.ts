@@ -1,7 +1,8 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { drawStroke, tapButton } from "./support/maskScreen"
+import { drawStroke } from "./support/maskScreen"
 
 const SAVED_AT = "2020-01-02T00:00:00.000Z"
 const EXCERPT = "I went to the woods because I wished to live deliberately"

@@ -1,7 +1,7 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { tapButton } from "./support/maskScreen"
 
 const UNREADABLE_PHOTO = new Uint8Array([1, 2, 3])
 const RECOGNIZED_NOTE = {

@@ -1,8 +1,9 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 import sharp from "sharp"
 
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { capturePage, drawStroke, getMaskPhoto, tapButton } from "./support/maskScreen"
+import { capturePage, drawStroke, getMaskPhoto } from "./support/maskScreen"
 
 const [FIRST_BOX, , LAST_BOX] = DEFAULT_RESPONSES.detect.boxes
 const LINE = [

@@ -1,7 +1,8 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { capturePage, getMaskPhoto, tapButton } from "./support/maskScreen"
+import { capturePage, getMaskPhoto } from "./support/maskScreen"
 
 const THOUGHT = DEFAULT_RESPONSES.thought.text
 const THOUGHT_PATH = "/recognize/thought"

@@ -1,6 +1,6 @@
 import { findAccessibilityViolations } from "./support/accessibility"
+import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { tapButton } from "./support/maskScreen"
 
 const OLD_TEXT = "# Reading\n\nMy own 笔记.\n"
 const NOTES = [

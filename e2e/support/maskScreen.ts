@@ -1,15 +1,12 @@
 import type { Locator, Page } from "@playwright/test"
 
 import type { AppDriver } from "./appDriver"
+import { tapButton } from "./buttons"
 import type { PhotoSource } from "./photos"
 import type { Point, TouchDriver } from "./touchDriver"
 
 export function getMaskPhoto(page: Page): Locator {
   return page.getByRole("img", { name: "Photo of the page" })
-}
-
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).tap()
 }
 
 /** Taps Capture on the Bookshelf or on Book Detail, and waits for the Mask screen. */

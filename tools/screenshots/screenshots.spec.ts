@@ -3,8 +3,9 @@ import { join } from "node:path"
 
 import sharp from "sharp"
 
+import { tapButton } from "../../e2e/support/buttons"
 import { test } from "../../e2e/support/fixtures"
-import { capturePage, tapButton } from "../../e2e/support/maskScreen"
+import { capturePage } from "../../e2e/support/maskScreen"
 import { BACKEND_URL } from "../../e2e/support/servers"
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../../docs/images")

@@ -1,0 +1,9 @@
+import type { Locator, Page } from "@playwright/test"
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole("button", { name, exact: true })
+}
+
+export function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return getButton(scope, name).tap()
+}
