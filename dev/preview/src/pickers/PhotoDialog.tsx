@@ -58,8 +58,8 @@ function PhotoGrid({ maxCount, onSelect }: PhotoGridProps): ReactNode {
 }
 
 export async function promptForPhotos({ source, maxCount }: PhotoRequest): Promise<MemoryFile[]> {
-  const photos = await showPickerDialog<MemoryFile[]>(TITLE_BY_SOURCE[source], submit => (
-    <PhotoGrid maxCount={maxCount} onSelect={submit} />
+  const photos = await showPickerDialog<MemoryFile[]>(TITLE_BY_SOURCE[source], submitResult => (
+    <PhotoGrid maxCount={maxCount} onSelect={submitResult} />
   ))
   return photos ?? []
 }

@@ -8,7 +8,7 @@ import { createRoot } from "react-dom/client"
 /** Shows a modal dialog in place of a system picker. Resolves to null if it is canceled. */
 export function showPickerDialog<Result>(
   title: string,
-  renderContent: (submit: (result: Result | Promise<Result>) => void) => ReactNode
+  renderContent: (submitResult: (result: Result | Promise<Result>) => void) => ReactNode
 ): Promise<Result | null> {
   const dialog = document.body.appendChild(document.createElement("dialog"))
   dialog.className = "picker"
@@ -16,7 +16,7 @@ export function showPickerDialog<Result>(
   const root = createRoot(dialog)
 
   return new Promise(resolve => {
-    function submit(result: Result | Promise<Result> | null): void {
+    function submitResult(result: Result | Promise<Result> | null): void {
       dialog.close()
       resolve(result)
     }
@@ -31,9 +31,9 @@ export function showPickerDialog<Result>(
         <>
           <header>
             <h2>{title}</h2>
-            <button onClick={() => submit(null)}>Cancel</button>
+            <button onClick={() => submitResult(null)}>Cancel</button>
           </header>
-          {renderContent(submit)}
+          {renderContent(submitResult)}
         </>
       )
     )

@@ -20,11 +20,11 @@ export function useExclusiveAction<Variables = void>(
     isLockedRef.current = false
   }
 
-  function start(variables: Variables): void {
+  function startAction(variables: Variables): void {
     if (isLockedRef.current) return
     isLockedRef.current = true
     mutate(variables, { onSettled: releaseLock })
   }
 
-  return { start, isRunning: isPending }
+  return { start: startAction, isRunning: isPending }
 }

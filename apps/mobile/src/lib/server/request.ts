@@ -49,7 +49,7 @@ function getErrorReason(status: number): ServerErrorReason {
   return INVALID_INPUT_STATUSES.includes(status) ? "invalidInput" : "refused"
 }
 
-/** Whether `response` is a 4xx without the API's error body, as any other web server would send. */
+/** Whether `response` is a 4xx without the API's error body, as another web server would send. */
 export function isForeignClientError({ status, data }: AxiosResponse<unknown>): boolean {
   return status >= 400 && status < 500 && !errorResponseSchema.safeParse(data).success
 }
