@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 
+import { LibrarySection } from "@/components/backup/LibrarySection"
 import { AppearanceSection } from "@/components/settings/AppearanceSection"
 import { AppVersion } from "@/components/settings/AppVersion"
 import { RecognitionSection } from "@/components/settings/RecognitionSection"
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
           <VaultSection />
           <RecognitionSection />
           <AppearanceSection />
+          <LibrarySection />
           <AppVersion />
         </View>
       </ScrollView>

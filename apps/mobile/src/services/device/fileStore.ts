@@ -48,6 +48,7 @@ export function createFileStore(): FileStore {
   return {
     getUri: path => getStoredFile(path).uri,
     hasFile: path => getStoredFile(path).exists,
+    getAvailableByteCount: () => Paths.availableDiskSpace ?? Infinity,
     async storeFile(sourceUri, path) {
       const destination = getStoredFile(path)
       destination.parentDirectory.create({ intermediates: true, idempotent: true })

@@ -1,0 +1,50 @@
+import Archive from "lucide-react-native/icons/archive"
+import ArchiveRestore from "lucide-react-native/icons/archive-restore"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Icon } from "@/components/ui/Icon"
+import { Row } from "@/components/ui/Row"
+import { Section } from "@/components/ui/Section"
+import { formatByteCount } from "@/lib/backup/librarySize"
+import { useLibrarySize } from "@/lib/backup/queries"
+import { runTransfer } from "@/lib/backup/transferFlows"
+import { useExclusiveAction } from "@/lib/export/useExclusiveAction"
+import { showToast } from "@/lib/feedback/toast"
+import { useSettings } from "@/lib/settings/queries"
+
+import { TransferSheet } from "./TransferSheet"
+
+export function LibrarySection(): ReactNode {
+  const { t } = useTranslation()
+  const { lastBackupAt } = useSettings()
+  const { bookCount, noteCount, byteCount } = useLibrarySize()
+  const transfer = useExclusiveAction(runTransfer)
+
+  const isEmpty = bookCount === 0
+  const counts = t("backup.counts", {
+    books: t("backup.bookCount", { count: bookCount }),
+    notes: t("common.noteCount", { count: noteCount }),
+  })
+  const size = byteCount === undefined ? counts : `${counts} · ${formatByteCount(byteCount)}`
+  const footer =
+    lastBackupAt === null
+      ? t("backup.noBackup")
+      : t("backup.lastBackup", { date: new Date(lastBackupAt) })
+  return (
+    <Section title={t("backup.title")} footer={footer}>
+      <Row
+        title={t("backup.backup.action")}
+        subtitle={isEmpty ? t("backup.noBooks") : size}
+        leading={<Icon icon={Archive} />}
+        onPress={() => (isEmpty ? showToast(t("backup.addBookFirst")) : transfer.start("backup"))}
+      />
+      <Row
+        title={t("backup.restore.action")}
+        leading={<Icon icon={ArchiveRestore} />}
+        onPress={() => transfer.start("restore")}
+      />
+      <TransferSheet />
+    </Section>
+  )
+}

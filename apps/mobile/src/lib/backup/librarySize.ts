@@ -1,0 +1,45 @@
+import { count } from "drizzle-orm"
+
+import { countBooks } from "@/lib/books/repository"
+import { noteImages, notes } from "@/lib/database/schema"
+import { IMAGE_DIRECTORIES } from "@/lib/files/storedFiles"
+import type { FileStore } from "@/services/fileStore"
+import type { Database } from "@/services/services"
+
+import { createCheckpoint } from "./transfer"
+
+export interface LibraryCounts {
+  bookCount: number
+  noteCount: number
+  photoCount: number
+}
+
+export function getLibraryCounts(database: Database): LibraryCounts {
+  const [{ noteCount }] = database.select({ noteCount: count() }).from(notes).all()
+  const [{ photoCount }] = database.select({ photoCount: count() }).from(noteImages).all()
+  return { bookCount: countBooks(database), noteCount, photoCount }
+}
+
+/** Returns those of `paths` that exist, with their sizes. */
+export async function measureImages(
+  files: FileStore,
+  paths: string[],
+  signal?: AbortSignal
+): Promise<{ path: string; byteCount: number }[]> {
+  const yieldIfDue = createCheckpoint(signal)
+  const requestedPaths = new Set(paths)
+  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  const images = []
+  for (const file of listings.flat().filter(file => requestedPaths.has(file.path))) {
+    images.push({ path: file.path, byteCount: file.byteCount })
+    await yieldIfDue()
+  }
+  return images
+}
+
+/** Uses decimal units, like the storage settings of iOS and Android. */
+export function formatByteCount(byteCount: number): string {
+  const megabytes = Math.max(0.1, byteCount / 1e6)
+  if (Math.round(megabytes) >= 1000) return `${(megabytes / 1000).toFixed(1)} GB`
+  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`
+}

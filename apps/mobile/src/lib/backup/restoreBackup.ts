@@ -1,0 +1,121 @@
+import { listReferencedPaths } from "@/lib/files/orphanedFiles"
+import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
+import type { Library } from "@/lib/library/library"
+import type { FileReader, FileStore } from "@/services/fileStore"
+
+import { getLibraryCounts } from "./librarySize"
+import { assertDiskSpace } from "./limits"
+import { listManifestFiles, type Manifest } from "./manifest"
+import { mergeManifest, selectChanges, type StoredPaths } from "./mergeManifest"
+import { openBackup } from "./openBackup"
+import {
+  createProgressReporter,
+  readFile,
+  type ReportBytes,
+  sumByteCounts,
+  type TransferOptions,
+  writeTemporaryFile,
+} from "./transfer"
+import type { ZipEntry } from "./zip/listEntries"
+import { readEntry } from "./zip/readEntry"
+
+/** For the progress bar, the native copy of one image counts like extracting this many bytes. */
+const COPY_COST_BYTES = 50_000
+
+export interface RestoreSummary {
+  addedBookCount: number
+  addedNoteCount: number
+  updatedBookCount: number
+  updatedNoteCount: number
+}
+
+function extractEntry(
+  files: FileStore,
+  reader: FileReader,
+  entry: ZipEntry,
+  reportBytes: ReportBytes
+): Promise<string> {
+  return writeTemporaryFile(files, "image", writer =>
+    readEntry(reader, entry, async chunk => {
+      await writer.writeBytes(chunk)
+      await reportBytes(chunk.length)
+    })
+  )
+}
+
+function writeRows(library: Library, changes: Manifest, paths: StoredPaths): RestoreSummary {
+  const previousCounts = getLibraryCounts(library.database)
+  const { books, notes } = mergeManifest(library, changes, paths)
+  const counts = getLibraryCounts(library.database)
+  const addedBookCount = counts.bookCount - previousCounts.bookCount
+  const addedNoteCount = counts.noteCount - previousCounts.noteCount
+  return {
+    addedBookCount,
+    addedNoteCount,
+    updatedBookCount: books.length - addedBookCount,
+    updatedNoteCount: notes.length - addedNoteCount,
+  }
+}
+
+/** Moves the extracted images to new paths, writes the rows, and deletes the files left unused. */
+async function commitChanges(
+  library: Library,
+  changes: Manifest,
+  uriByName: Map<string, string>,
+  reportBytes: ReportBytes
+): Promise<RestoreSummary> {
+  const { database, files } = library
+  const previousPaths = listReferencedPaths(database)
+  const storedPaths: StoredPaths = new Map()
+  try {
+    for (const [name, uri] of uriByName) {
+      // The manifest's schema admits no other directory.
+      const directory = name.split("/")[0] as ImageDirectory
+      storedPaths.set(name, await storeImage(library, directory, uri))
+      await files.deleteTemporaryFile(uri)
+      await reportBytes(COPY_COST_BYTES)
+    }
+    return writeRows(library, changes, storedPaths)
+  } finally {
+    const referencedPaths = new Set(listReferencedPaths(database))
+    const paths = [...previousPaths, ...storedPaths.values()]
+    await deleteStoredFiles(
+      files,
+      paths.filter(path => !referencedPaths.has(path))
+    )
+  }
+}
+
+/** Adds what the library lacks or has in an older version. A rejection leaves the library unchanged. */
+export function restoreBackup(
+  library: Library,
+  uri: string,
+  options: TransferOptions = {}
+): Promise<RestoreSummary> {
+  const { database, files } = library
+  return readFile(files, uri, async reader => {
+    const { manifest, imageEntries } = await openBackup(reader, options.signal)
+    const changes = selectChanges(database, manifest)
+    const requiredNames = new Set(listManifestFiles(changes))
+    const requiredEntries = imageEntries.filter(entry => requiredNames.has(entry.name))
+    assertDiskSpace(files, sumByteCounts(requiredEntries))
+
+    const totalByteCount = sumByteCounts(imageEntries) + requiredNames.size * COPY_COST_BYTES
+    const reportBytes = createProgressReporter(totalByteCount, options)
+    const uriByName = new Map<string, string>()
+    try {
+      for (const entry of imageEntries) {
+        if (requiredNames.has(entry.name)) {
+          uriByName.set(entry.name, await extractEntry(files, reader, entry, reportBytes))
+        } else {
+          // Still verified: a reader who tries a backup on the same phone must learn of damage.
+          await readEntry(reader, entry, chunk => reportBytes(chunk.length))
+        }
+      }
+      return await commitChanges(library, changes, uriByName, reportBytes)
+    } catch (error) {
+      await Promise.allSettled([...uriByName.values()].map(uri => files.deleteTemporaryFile(uri)))
+      throw error
+    }
+  })
+}
