@@ -47,10 +47,10 @@ export async function startBackendProcess({
     exitCode.then(code => reject(new Error(`exit code ${code}: ${logLines.join("\n")}`)), reject)
   })
 
-  function stop(): Promise<number | null> {
+  function stopProcess(): Promise<number | null> {
     child.kill("SIGTERM")
     return exitCode
   }
 
-  return { url, processId: child.pid, logLines, stop }
+  return { url, processId: child.pid, logLines, stop: stopProcess }
 }

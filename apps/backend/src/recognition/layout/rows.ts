@@ -10,7 +10,9 @@ export interface Row extends FrameLine {
 const MAX_VERTICAL_STEP = 0.45
 const MAX_END_OVERLAP = 1.5
 const MAX_GAP = 6
-const MAX_NEIGHBOR_DISTANCE = 2.6
+const MAX_NEIGHBOR_DISTANCE = 4
+const MIN_COLUMN_WIDTH = 6
+const MAX_INDENT = 1.5
 /** A column gutter continues over at least this many further rows. */
 const MIN_GUTTER_ROW_COUNT = 2
 
@@ -39,15 +41,19 @@ function isContinuation(first: FrameLine, second: FrameLine, lines: readonly Fra
   if (second.right <= first.right) return false
   if (Math.abs(getVerticalDistance(first, second)) > MAX_VERTICAL_STEP * height) return false
 
-  const isNear = (line: FrameLine, rowCount: number): boolean =>
-    Math.abs(getVerticalDistance(second, line)) < rowCount * MAX_NEIGHBOR_DISTANCE * height
+  const isNear = (line: FrameLine): boolean =>
+    Math.abs(getVerticalDistance(second, line)) < MAX_NEIGHBOR_DISTANCE * height
   const isGapSpanned = lines.some(
-    line => line.left < first.right - height && line.right > second.left + height && isNear(line, 1)
+    line => line.left < first.right - height && line.right > second.left + height && isNear(line)
   )
   if (!isGapSpanned) return false
   // The spanning line may be a heading above two columns.
   const alignedLines = lines.filter(
-    line => line !== second && Math.abs(line.left - second.left) < 1.5 * height && isNear(line, 1.5)
+    line =>
+      line !== second &&
+      getWidth(line) > MIN_COLUMN_WIDTH * height &&
+      Math.abs(line.left - second.left) < MAX_INDENT * height &&
+      isNear(line)
   )
   return gap < 0 || alignedLines.length < MIN_GUTTER_ROW_COUNT
 }

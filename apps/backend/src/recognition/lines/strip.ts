@@ -1,6 +1,6 @@
-import type { ImagePoint, LinePoint, StripPoint } from "../coordinates"
+import type { LinePoint, StripPoint } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
-import { getLineFrame, getLineLength, mapLineToImage, type TextLine } from "./textLine"
+import { getLineFrame, getLineLength, type TextLine } from "./textLine"
 
 /** Input height of the PP-OCR recognizers. */
 export const STRIP_HEIGHT_PX = 48
@@ -48,10 +48,6 @@ export function sampleStrip(
 
 export function mapStripToLine(strip: Strip, { column, row }: StripPoint): LinePoint {
   return { offset: column * strip.columnSize, depth: (row - strip.height / 2) * strip.rowSize }
-}
-
-export function mapStripToImage(strip: Strip, point: StripPoint): ImagePoint {
-  return mapLineToImage(strip.line, mapStripToLine(strip, point))
 }
 
 function interpolatePixel(

@@ -5,7 +5,7 @@ import { hasFullWidth, hasLetterOrDigit, joinCharacters } from "./characterClass
 import { splitWords } from "./selectWords"
 
 // A word with a character below its threshold is read again.
-const MIN_KNOWN_WORD_CONFIDENCE = 0.5
+const MIN_KNOWN_WORD_CONFIDENCE = 0.75
 const MIN_PUNCTUATION_CONFIDENCE = 0.65
 const MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
 const MIN_FULL_WIDTH_CONFIDENCE = 0.9

@@ -65,16 +65,20 @@ function classifyBreakInBlock(
   // Lines between two neighbors are interlinear notes or specks.
   if (isDistant) return next.lineIndex - previous.lineIndex > 1 ? "passage" : "paragraph"
   const isSameRow = distance < upper.height / 2
-  if (isSameRow || !isSentenceEnd(joinCharacters(previous.characters))) return "line"
+  return !isSameRow && isParagraphEnd(lines, previous, next) ? "paragraph" : "line"
+}
 
-  const neighbors = getNeighborLines(lines, next.lineIndex, 2).filter(
-    line => getOverlap(line, lower) > 0
+/** Whether a sentence ends with a short line or before an indented one. */
+function isParagraphEnd(lines: FrameLine[], previous: TextSelection, next: TextSelection): boolean {
+  if (!isSentenceEnd(joinCharacters(previous.characters).trim())) return false
+  const [upperColumn, lowerColumn] = [previous, next].map(({ lineIndex }) =>
+    getNeighborLines(lines, lineIndex, 2).filter(line => getOverlap(line, lines[lineIndex]) > 0)
   )
-  const indent = lower.left - Math.min(...neighbors.map(line => line.left))
-  const shortfall = Math.max(...neighbors.map(line => line.right)) - upper.right
-  const isParagraphEnd =
-    indent > MIN_INDENT * lower.height || shortfall > MIN_LAST_LINE_SHORTFALL * upper.height
-  return isParagraphEnd ? "paragraph" : "line"
+  const upper = lines[previous.lineIndex]
+  const lower = lines[next.lineIndex]
+  const shortfall = Math.max(...upperColumn.map(line => line.right)) - upper.right
+  const indent = lower.left - Math.min(...lowerColumn.map(line => line.left))
+  return indent > MIN_INDENT * lower.height || shortfall > MIN_LAST_LINE_SHORTFALL * upper.height
 }
 
 function classifyBreakBetweenBlocks(
@@ -85,7 +89,7 @@ function classifyBreakBetweenBlocks(
   const bodyWidth = Math.min(getWidth(lines[previous.lineIndex]), getWidth(lines[next.lineIndex]))
   const skippedLines = lines.slice(previous.lineIndex + 1, next.lineIndex)
   const isContinued =
-    !isSentenceEnd(joinCharacters(previous.characters)) &&
+    !isParagraphEnd(lines, previous, next) &&
     skippedLines.length <= MAX_LINE_COUNT_BETWEEN_BLOCKS &&
     skippedLines.every(line => getWidth(line) < MIN_BODY_WIDTH_RATIO * bodyWidth)
   return isContinued ? "line" : "passage"

@@ -1,13 +1,16 @@
-import type { RecognizedCharacter } from "../inference/ctc"
+import { decodeBestPath, type RecognizedCharacter } from "../inference/ctc"
 import type { Models } from "../inference/models"
 import { readStrip, type RecognizerInput } from "../inference/runRecognizer"
 import { sampleStrip } from "../lines/strip"
+import { isVerticalLine } from "../lines/textLine"
 import { hasHan, joinCharacters } from "./characterClasses"
 import { findInkGaps } from "./inkGaps"
+import { restorePunctuation } from "./restorePunctuation"
+import { preferTraditional } from "./traditionalChinese"
 import { convertToHalfWidth } from "./typography"
 
-/** Enough for the space to be listed beside the blank and two letters. */
-const CANDIDATE_COUNT = 4
+/** Enough for a dropped space or punctuation mark to be listed. */
+const CANDIDATE_COUNT = 6
 /** Below this, a bar or an underscore is a stroke of the reader's pen between two words. */
 const MIN_STROKE_CHARACTER_CONFIDENCE = 0.95
 
@@ -18,20 +21,23 @@ export interface PrintedCharacter extends RecognizedCharacter {
   gapWidth: number
 }
 
+export interface PrintInput extends Pick<RecognizerInput, "image" | "line" | "recognizerName"> {
+  isTraditional?: boolean
+}
+
 export async function readPrint(
-  {
-    image,
-    line,
-    recognizerName = "fast",
-  }: Pick<RecognizerInput, "image" | "line" | "recognizerName">,
+  { image, line, recognizerName = "fast", isTraditional }: PrintInput,
   models: Models
 ): Promise<PrintedCharacter[]> {
   const widthScale = models.modelSet.recognizers[recognizerName].printWidthScale
   const strip = sampleStrip(image, line, { widthScale })
-  const { characters, steps, stepSize } = await readStrip(strip, models, {
+  const { steps, stepSize } = await readStrip(strip, models, {
     recognizerName,
     candidateCount: CANDIDATE_COUNT,
   })
+  const punctuatedSteps = isVerticalLine(line) ? restorePunctuation(steps) : steps
+  const preferredSteps = isTraditional ? punctuatedSteps.map(preferTraditional) : punctuatedSteps
+  const characters = decodeBestPath(preferredSteps, stepSize, line.height)
   const spaceProbabilities = steps.map(
     candidates => candidates.find(({ text }) => text === " ")?.probability ?? 0
   )

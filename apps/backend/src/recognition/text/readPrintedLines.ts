@@ -1,13 +1,13 @@
 import { getSpanCenter, type LineSpan } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
-import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
-import type { RecognizerName } from "../modelSet"
+import { getLineLength, isVerticalLine, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
 import { getMean } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
 import { hasHan, joinCharacters } from "./characterClasses"
 import { findDoubtfulSpans } from "./doubtfulSpans"
+import type { PrintInput } from "./readPrint"
 import { replaceSpan } from "./replaceSpan"
 import { restoreSpaces } from "./restoreSpaces"
 import { isTraditionalChinese } from "./traditionalChinese"
@@ -18,6 +18,7 @@ const MIN_LINE_CONFIDENCE = 0.55
 const CONTEXT_LENGTH = 1
 /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */
 const END_EXTENSION = 0.2
+const COLUMN_END_EXTENSION = 0.7
 /** In line heights: how far two readings may disagree on the position of a glyph. */
 const POSITION_TOLERANCE = 0.3
 const WHOLE_LINE: LineSpan = { start: -Infinity, end: Infinity }
@@ -48,7 +49,12 @@ export async function readPrintedLines(
         isTraditional && hasHan(joinCharacters(characters))
           ? [WHOLE_LINE]
           : findDoubtfulSpans(characters, 2 * CONTEXT_LENGTH * line.height)
-      const rereading = await rereadSpans(image, line, characters, spans, runner)
+      const rereading = await rereadSpans(
+        { image, line, recognizerName: "accurate", isTraditional },
+        characters,
+        spans,
+        runner
+      )
       return removeSpans(rereading, handwrittenSpans[index])
     })
   )
@@ -66,42 +72,37 @@ async function readLineFast(
   line: TextLine,
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const characters = await readSpan(image, line, WHOLE_LINE, "fast", runner)
+  const characters = await readSpan({ image, line }, WHOLE_LINE, runner)
   const meanConfidence = getMean(characters.map(character => character.confidence))
   return meanConfidence < MIN_LINE_CONFIDENCE ? [] : characters
 }
 
 async function rereadSpans(
-  image: RgbImage,
-  line: TextLine,
+  input: PrintInput,
   characters: RecognizedCharacter[],
   spans: LineSpan[],
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const rereadings = await Promise.all(
-    spans.map(span => readSpan(image, line, span, "accurate", runner))
-  )
+  const rereadings = await Promise.all(spans.map(span => readSpan(input, span, runner)))
   return spans.reduce(
     (result, span, index) =>
-      replaceSpan(result, span, rereadings[index], POSITION_TOLERANCE * line.height),
+      replaceSpan(result, span, rereadings[index], POSITION_TOLERANCE * input.line.height),
     characters
   )
 }
 
 async function readSpan(
-  image: RgbImage,
-  line: TextLine,
+  input: PrintInput,
   span: LineSpan,
-  recognizerName: RecognizerName,
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const extension = END_EXTENSION * line.height
+  const { line } = input
+  const extension = (isVerticalLine(line) ? COLUMN_END_EXTENSION : END_EXTENSION) * line.height
   const start = Math.max(span.start - CONTEXT_LENGTH * line.height, -extension)
   const end = Math.min(span.end + CONTEXT_LENGTH * line.height, getLineLength(line) + extension)
   const characters = await runner.run("readPrint", {
-    image,
+    ...input,
     line: sliceLine(line, { start, end }),
-    recognizerName,
   })
   return restoreSpaces(characters).map(character => ({
     ...character,

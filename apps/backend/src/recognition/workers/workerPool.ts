@@ -91,17 +91,17 @@ export async function createWorkerPool({
     }
   }
 
-  async function close(): Promise<void> {
+  async function closePools(): Promise<void> {
     await Promise.all(Object.values(pools).map(pool => pool.close()))
   }
 
   const probes = await Promise.allSettled(Object.values(pools).map(pool => pool.run(null)))
   const failedProbe = probes.find(probe => probe.status === "rejected")
   if (failedProbe) {
-    await close()
+    await closePools()
     throw failedProbe.reason
   }
-  return { createRunner, close }
+  return { createRunner, close: closePools }
 }
 
 function startWorkers(workerCount: number, workerData: WorkerSettings): Piscina {
