@@ -3,7 +3,7 @@ import { count } from "drizzle-orm"
 import { countBooks } from "@/lib/books/repository"
 import { noteImages, notes } from "@/lib/database/schema"
 import { IMAGE_DIRECTORIES } from "@/lib/files/storedFiles"
-import type { FileStore } from "@/services/fileStore"
+import type { FileStore, StoredFile } from "@/services/fileStore"
 import type { Database } from "@/services/services"
 
 import { createCheckpoint } from "./transfer"
@@ -20,6 +20,11 @@ export function getLibraryCounts(database: Database): LibraryCounts {
   return { bookCount: countBooks(database), noteCount, photoCount }
 }
 
+export async function listImageFiles(files: FileStore): Promise<StoredFile[]> {
+  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  return listings.flat()
+}
+
 /** Returns those of `paths` that exist, with their sizes. */
 export async function measureImages(
   files: FileStore,
@@ -28,9 +33,9 @@ export async function measureImages(
 ): Promise<{ path: string; byteCount: number }[]> {
   const yieldIfDue = createCheckpoint(signal)
   const requestedPaths = new Set(paths)
-  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  const storedFiles = await listImageFiles(files)
   const images = []
-  for (const file of listings.flat().filter(file => requestedPaths.has(file.path))) {
+  for (const file of storedFiles.filter(file => requestedPaths.has(file.path))) {
     images.push({ path: file.path, byteCount: file.byteCount })
     await yieldIfDue()
   }

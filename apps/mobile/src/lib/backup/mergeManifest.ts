@@ -7,26 +7,45 @@ import { listNoteImages } from "@/lib/notes/repository"
 import { getSearchText } from "@/lib/search/searchText"
 import type { Database } from "@/services/services"
 
+import { getLibraryCounts } from "./librarySize"
 import type { Manifest, ManifestBook, ManifestNote } from "./manifest"
 
 /** Maps the name of an extracted entry to its FileStore path. */
 export type StoredPaths = Map<string | null, string>
 
+export interface RestoreSummary {
+  addedBookCount: number
+  addedNoteCount: number
+  updatedBookCount: number
+  updatedNoteCount: number
+}
+
 function selectNewer<Item extends ManifestBook | ManifestNote>(
   database: Database,
   table: typeof books | typeof notes,
-  items: Item[]
+  items: Item[],
+  damagedIds: Set<string>
 ): Item[] {
   const rows = database.select({ id: table.id, updatedAt: table.updatedAt }).from(table).all()
   const updatedAtById = new Map(rows.map(row => [row.id, row.updatedAt]))
-  return items.filter(item => item.updatedAt > (updatedAtById.get(item.id) ?? ""))
+  return items.filter(({ id, updatedAt }) => {
+    const storedUpdatedAt = updatedAtById.get(id) ?? ""
+    return updatedAt > storedUpdatedAt || (updatedAt === storedUpdatedAt && damagedIds.has(id))
+  })
 }
 
-/** Returns the books and notes of `manifest` that the library lacks, or has in an older version. */
-export function selectChanges(database: Database, manifest: Manifest): Manifest {
+/**
+ * Returns the books and notes of `manifest` that the library lacks or has in an older version. For
+ * those in `damagedIds` the same version also counts as a change.
+ */
+export function selectChanges(
+  database: Database,
+  manifest: Manifest,
+  damagedIds: Set<string>
+): Manifest {
   return {
-    books: selectNewer(database, books, manifest.books),
-    notes: selectNewer(database, notes, manifest.notes),
+    books: selectNewer(database, books, manifest.books, damagedIds),
+    notes: selectNewer(database, notes, manifest.notes, damagedIds),
   }
 }
 
@@ -89,12 +108,25 @@ function replaceNote(
   }
 }
 
-/** Writes the missing and newer records of `manifest` in one transaction, and returns them. */
-export function mergeManifest(library: Library, manifest: Manifest, paths: StoredPaths): Manifest {
+/** Inserts or replaces the books and notes of `changes` in one transaction. */
+export function applyChanges(
+  library: Library,
+  changes: Manifest,
+  paths: StoredPaths
+): RestoreSummary {
   return library.database.transaction(database => {
-    const changes = selectChanges(database, manifest)
+    const previousCounts = getLibraryCounts(database)
     for (const book of changes.books) upsertBook(database, book, paths)
     for (const note of changes.notes) replaceNote({ ...library, database }, note, paths)
-    return changes
+
+    const counts = getLibraryCounts(database)
+    const addedBookCount = counts.bookCount - previousCounts.bookCount
+    const addedNoteCount = counts.noteCount - previousCounts.noteCount
+    return {
+      addedBookCount,
+      addedNoteCount,
+      updatedBookCount: changes.books.length - addedBookCount,
+      updatedNoteCount: changes.notes.length - addedNoteCount,
+    }
   })
 }

@@ -3,10 +3,10 @@ import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/
 import type { Library } from "@/lib/library/library"
 import type { FileReader, FileStore } from "@/services/fileStore"
 
-import { getLibraryCounts } from "./librarySize"
+import { findDamagedIds } from "./damagedRecords"
 import { assertDiskSpace } from "./limits"
-import { listManifestFiles, type Manifest } from "./manifest"
-import { mergeManifest, selectChanges, type StoredPaths } from "./mergeManifest"
+import { listManifestFiles } from "./manifest"
+import { applyChanges, type RestoreSummary, selectChanges, type StoredPaths } from "./mergeManifest"
 import { openBackup } from "./openBackup"
 import {
   createProgressReporter,
@@ -22,13 +22,6 @@ import { readEntry } from "./zip/readEntry"
 /** For the progress bar, the native copy of one image counts like extracting this many bytes. */
 const COPY_COST_BYTES = 50_000
 
-export interface RestoreSummary {
-  addedBookCount: number
-  addedNoteCount: number
-  updatedBookCount: number
-  updatedNoteCount: number
-}
-
 function extractEntry(
   files: FileStore,
   reader: FileReader,
@@ -43,26 +36,12 @@ function extractEntry(
   )
 }
 
-function writeRows(library: Library, changes: Manifest, paths: StoredPaths): RestoreSummary {
-  const previousCounts = getLibraryCounts(library.database)
-  const { books, notes } = mergeManifest(library, changes, paths)
-  const counts = getLibraryCounts(library.database)
-  const addedBookCount = counts.bookCount - previousCounts.bookCount
-  const addedNoteCount = counts.noteCount - previousCounts.noteCount
-  return {
-    addedBookCount,
-    addedNoteCount,
-    updatedBookCount: books.length - addedBookCount,
-    updatedNoteCount: notes.length - addedNoteCount,
-  }
-}
-
 /** Moves the extracted images to new paths, writes the rows, and deletes the files left unused. */
 async function commitChanges(
   library: Library,
-  changes: Manifest,
   uriByName: Map<string, string>,
-  reportBytes: ReportBytes
+  reportBytes: ReportBytes,
+  writeRows: (paths: StoredPaths) => RestoreSummary
 ): Promise<RestoreSummary> {
   const { database, files } = library
   const previousPaths = listReferencedPaths(database)
@@ -75,7 +54,7 @@ async function commitChanges(
       await files.deleteTemporaryFile(uri)
       await reportBytes(COPY_COST_BYTES)
     }
-    return writeRows(library, changes, storedPaths)
+    return writeRows(storedPaths)
   } finally {
     const referencedPaths = new Set(listReferencedPaths(database))
     const paths = [...previousPaths, ...storedPaths.values()]
@@ -95,7 +74,8 @@ export function restoreBackup(
   const { database, files } = library
   return readFile(files, uri, async reader => {
     const { manifest, imageEntries } = await openBackup(reader, options.signal)
-    const changes = selectChanges(database, manifest)
+    const damagedIds = await findDamagedIds(library, manifest)
+    const changes = selectChanges(database, manifest, damagedIds)
     const requiredNames = new Set(listManifestFiles(changes))
     const requiredEntries = imageEntries.filter(entry => requiredNames.has(entry.name))
     assertDiskSpace(files, sumByteCounts(requiredEntries))
@@ -112,7 +92,10 @@ export function restoreBackup(
           await readEntry(reader, entry, chunk => reportBytes(chunk.length))
         }
       }
-      return await commitChanges(library, changes, uriByName, reportBytes)
+      // Selects again, because recognition can update a note during the extraction.
+      return await commitChanges(library, uriByName, reportBytes, paths =>
+        applyChanges(library, selectChanges(database, changes, damagedIds), paths)
+      )
     } catch (error) {
       await Promise.allSettled([...uriByName.values()].map(uri => files.deleteTemporaryFile(uri)))
       throw error

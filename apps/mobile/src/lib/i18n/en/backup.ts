@@ -6,7 +6,7 @@ export const backup = {
   noBooks: "No books yet",
   addBookFirst: "There is nothing to back up yet. Add a book first.",
   noBackup: "No backup yet. Make one to keep your notes if you lose or replace this phone.",
-  lastBackup: "Last backup: {{date, datetime}}",
+  lastBackup: "Last backup: {{date, datetime(year: numeric; month: short; day: numeric)}}",
   done: "Done",
   backup: {
     action: "Back up",

@@ -8,7 +8,7 @@ export const backup: ChineseCatalog<typeof english> = {
   noBooks: "还没有书",
   addBookFirst: "还没有可备份的内容，请先添加一本书。",
   noBackup: "尚未备份。备份后，即使手机丢失或更换，笔记也能找回。",
-  lastBackup: "上次备份：{{date, datetime}}",
+  lastBackup: "上次备份：{{date, datetime(year: numeric; month: short; day: numeric)}}",
   done: "完成",
   backup: {
     action: "备份",

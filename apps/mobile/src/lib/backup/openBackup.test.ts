@@ -1,0 +1,172 @@
+import { createTestLibrary } from "@test/createTestLibrary"
+import fc from "fast-check"
+import { strToU8, unzipSync, zipSync } from "fflate"
+import { describe, expect, it } from "vitest"
+
+import { BackupError } from "./backupError"
+import { MANIFEST_FILE_NAME } from "./manifest"
+import {
+  createArchive,
+  createSmallLibrary,
+  editManifest,
+  PHOTO_BYTES,
+  PHOTO_PATH,
+  readContent,
+  restoreArchive,
+} from "./test/libraries"
+import { CHUNK_BYTES } from "./transfer"
+import { DIRECTORY_HEADER } from "./zip/records"
+
+const EMPTY_CONTENT = { books: [], notes: [], images: [], fileCount: 0 }
+
+const source = await createSmallLibrary()
+const archive = await createArchive(source)
+const entries = unzipSync(archive)
+
+function renameEntries(getName, content?) {
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, bytes]) => [getName(name), content ?? bytes])
+  )
+}
+
+/** Overwrites the start of a field in the central directory header of entry `name`. */
+function patchHeader(bytes, name, field, fieldBytes) {
+  const headerOffset = Buffer.from(bytes).lastIndexOf(name) - DIRECTORY_HEADER.byteCount
+  const patchedBytes = bytes.slice()
+  patchedBytes.set(fieldBytes, headerOffset + DIRECTORY_HEADER.fields[field])
+  return patchedBytes
+}
+
+const invertByte = index => archive.with(index, ~archive[index])
+const corruptPhotoArchive = invertByte(Buffer.from(archive).indexOf(PHOTO_BYTES))
+
+async function restoreIntoEmptyLibrary(bytes) {
+  const library = await createTestLibrary()
+  const error = await restoreArchive(library, bytes).then(
+    () => null,
+    error => error
+  )
+  return { error, content: readContent(library) }
+}
+
+describe("restores", () => {
+  it.each([
+    ["deflated photos", entries],
+    [
+      "a top directory and backslashes",
+      renameEntries(name => `备份/${name}`.replaceAll("/", "\\")),
+    ],
+    [
+      "macOS metadata",
+      {
+        ...renameEntries(
+          name => `__MACOSX/Margent/${name.replace(/[^/]+$/, "._$&")}`,
+          strToU8("metadata")
+        ),
+        ...renameEntries(name => `Margent/${name}`),
+        "Margent/.DS_Store": strToU8("metadata"),
+      },
+    ],
+  ])("an archive with %s", async (_, newEntries) => {
+    expect(await restoreIntoEmptyLibrary(zipSync(newEntries))).toEqual({
+      error: null,
+      content: readContent(source),
+    })
+  })
+
+  it("a photo of several chunks that contains zip signatures", async () => {
+    const photo = new Uint8Array(Buffer.alloc(2.5 * CHUNK_BYTES, archive))
+
+    const { content } = await restoreIntoEmptyLibrary(
+      await createArchive(await createSmallLibrary({ photo }))
+    )
+
+    expect(Buffer.compare(content.images[0].localUri, photo)).toBe(0)
+  })
+})
+
+describe("refuses", () => {
+  const addEntry = name => zipSync({ ...entries, [name]: strToU8("text") })
+
+  it.each([
+    ["an empty file", "notBackup", new Uint8Array()],
+    ["a text file", "notBackup", strToU8("## Walden\n".repeat(10))],
+    ["another zip", "notBackup", zipSync({ "manifest.json": strToU8("{}") })],
+    ["a partial download", "truncated", archive.slice(0, -10)],
+    [
+      "a removed photo",
+      "truncated",
+      zipSync({ [MANIFEST_FILE_NAME]: entries[MANIFEST_FILE_NAME] }),
+    ],
+    ["a changed photo byte", "corrupt", corruptPhotoArchive],
+    ["a manifest that is not JSON", "corrupt", addEntry(MANIFEST_FILE_NAME)],
+    [
+      "an entry above its declared size",
+      "corrupt",
+      patchHeader(zipSync(entries), PHOTO_PATH, "size", [1]),
+    ],
+    [
+      "version 2",
+      "newerVersion",
+      editManifest(archive, manifest => Object.assign(manifest, { version: 2, books: {} })),
+    ],
+    ["a parent path", "unsafePath", addEntry("photos/../../file")],
+    ["a parent path with backslashes", "unsafePath", addEntry("..\\file")],
+    ["an absolute path", "unsafePath", addEntry("/file")],
+    ["a drive letter", "unsafePath", addEntry("C:\\file")],
+    [
+      "over 4 GiB of content",
+      "backupTooLarge",
+      patchHeader(archive, PHOTO_PATH, "size", [254, 255, 255, 255]),
+    ],
+    [
+      "a manifest of 128 MiB",
+      "backupTooLarge",
+      patchHeader(archive, MANIFEST_FILE_NAME, "size", [0, 0, 0, 8]),
+    ],
+    ["encryption", "unsupportedZip", patchHeader(archive, MANIFEST_FILE_NAME, "flags", [1])],
+    ["LZMA", "unsupportedZip", patchHeader(archive, PHOTO_PATH, "method", [14])],
+  ])("%s as %s", async (_, reason, bytes) => {
+    expect(await restoreIntoEmptyLibrary(bytes)).toMatchObject({
+      error: { reason },
+      content: EMPTY_CONTENT,
+    })
+  })
+
+  it.each([
+    ["preset cover 13", ({ books }) => (books[0].cover.presetCoverId = 13)],
+    ["page 10000", ({ notes }) => (notes[0].page = 10000)],
+    [
+      "7 images",
+      ({ notes }) => (notes[0].images = Array(7).fill({ ...notes[0].images[0], file: null })),
+    ],
+    ["an unknown bookId", ({ notes }) => (notes[0].bookId = "unknown")],
+    ["a duplicate id", ({ books }) => books.push(books[0])],
+    [
+      "a file outside the image directories",
+      ({ notes }) => (notes[0].images[0].file = "../margent.db"),
+    ],
+    ["two references to one file", ({ notes }) => (notes[0].images[0].maskFile = PHOTO_PATH)],
+    ["a malformed timestamp", ({ notes }) => (notes[0].updatedAt = "tomorrow")],
+  ])("a manifest with %s", async (_, edit) => {
+    expect(await restoreIntoEmptyLibrary(editManifest(archive, edit))).toMatchObject({
+      error: { reason: "corrupt" },
+      content: EMPTY_CONTENT,
+    })
+  })
+
+  it("a corrupt photo that the library already has", async () => {
+    await expect(restoreArchive(source, corruptPhotoArchive)).rejects.toMatchObject({
+      reason: "corrupt",
+    })
+  })
+})
+
+it("restores everything or names a reason when any one byte is changed", async () => {
+  const property = fc.asyncProperty(fc.noBias(fc.nat(archive.length - 1)), async index => {
+    const { error, content } = await restoreIntoEmptyLibrary(invertByte(index))
+
+    expect(content).toEqual(error instanceof BackupError ? EMPTY_CONTENT : readContent(source))
+  })
+  await fc.assert(property)
+})
