@@ -3,13 +3,13 @@ import type { LanguageModel } from "./languageModel"
 
 const BEAM_WIDTH = 16
 /** Nats. A beam this far behind the best one does not recover. */
-const MAX_SCORE_GAP = 7
+const MAX_SCORE_GAP = 10
 /** Relative to a step's first candidate. The language model cannot make up for less. */
-const MIN_CANDIDATE_RATIO = 3e-4
+const MIN_CANDIDATE_RATIO = 2e-5
 /** Weight of the language model's log probability against the recognizer's. */
-const LANGUAGE_WEIGHT = 0.5
+const LANGUAGE_WEIGHT = 0.6
 /** Nats per letter. Offsets the language model's cost, which would favor dropping words. */
-const LETTER_BONUS = 0.8
+const LETTER_BONUS = 1.5
 
 export interface Hypothesis {
   text: string

@@ -17,6 +17,8 @@ import { combineSteps, type InkStep, segmentInk } from "./inkSpans"
 const CONTEXT_STEP_COUNT = 4
 /** Below this probability of handwriting, the pixel classifier's result is final. */
 const MIN_CANDIDATE_PROBABILITY = 0.1
+/** A line with more candidate steps than this may be neat handwriting throughout. */
+const WHOLE_LINE_CANDIDATE_RATIO = 0.15
 /** A printed word that is missing from an excerpt is worse than a handwritten one left in it. */
 const MIN_EXCLUSION_CONFIDENCE = 0.9
 /** In line heights. One glyph is too little evidence. */
@@ -77,6 +79,10 @@ export async function findHandwrittenSpans(
 }
 
 function findCandidateRanges(steps: InkStep[]): StepRange[] {
+  const candidates = steps.filter(({ handwriting }) => handwriting >= MIN_CANDIDATE_PROBABILITY)
+  if (candidates.length > WHOLE_LINE_CANDIDATE_RATIO * steps.length) {
+    return [{ startIndex: 0, endIndex: steps.length }]
+  }
   const ranges: StepRange[] = []
   steps.forEach(({ handwriting }, stepIndex) => {
     if (handwriting < MIN_CANDIDATE_PROBABILITY) return

@@ -31,7 +31,7 @@ export async function erasePrint({ image, printedLines }: ErasureInput): Promise
   )
   const paper = await renderRasterImage(openRasterImage(samples).resize(width, height, options), 1)
 
-  const data = new Uint8Array(new SharedArrayBuffer(image.data.length))
+  const data = new Uint8Array(image.data.length)
   for (let index = 0; index < width * height; index++) {
     const absorption = 1 - (greyImage.data[index] + 1) / (paper.data[index] + 1)
     const level = 255 * clamp(1 - CONTRAST_GAIN * (absorption - NOISE_ABSORPTION), 0, 1)

@@ -1,11 +1,17 @@
 import type { RgbImage } from "../image/rasterImage"
-import { sliceLine, type TextLine } from "../lines/textLine"
+import {
+  getLineFrame,
+  getLineLength,
+  mapImageToLine,
+  sliceLine,
+  type TextLine,
+} from "../lines/textLine"
 import { getMedian } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
 import type { LineInk } from "./classifyInk"
 import { detectRemainingLines } from "./detectRemainingLines"
 import { addColorEvidence } from "./inkColor"
-import { segmentInk } from "./inkSpans"
+import { type InkStep, segmentInk } from "./inkSpans"
 import { type Fragment, mergeFragments } from "./mergeFragments"
 
 // Evidence is in nats. One clearly handwritten letter gives about 7, and a Han character 12.
@@ -13,13 +19,16 @@ import { type Fragment, mergeFragments } from "./mergeFragments"
 const MIN_SEARCH_EVIDENCE = 10
 /** A page needs one line this clear before any weaker one counts. */
 const MIN_PAGE_EVIDENCE = 20
-const MIN_LINE_EVIDENCE = 10
+const MIN_LINE_EVIDENCE = 8
 /** Enough for a word that continues a handwritten line. */
 const MIN_FRAGMENT_EVIDENCE = 2
 /** Print that curves into the spine resembles handwriting, but continues a printed line. */
 const PRINTED_LINE_WEIGHT = 0.5
 /** In line heights. The recognizer expects some paper before and after the text. */
-const SPAN_PADDING = 0.15
+const SPAN_PADDING = 0.2
+/** In line heights. The detector often misses a short word at either end of a note. */
+const END_SEARCH_LENGTH = 3
+const PRINTED_STEP: InkStep = { other: 0, print: 1, handwriting: 0 }
 
 interface ClassifiedLine extends LineInk {
   line: TextLine
@@ -39,12 +48,17 @@ export async function findHandwriting(
   const usualHeight = getMedian(lines.map(line => line.height))
   const splitLines = (classifiedLines: ClassifiedLine[]): InkFragment[] =>
     classifiedLines.flatMap(line => splitLine(line, usualHeight))
-  const classifyLine = async (line: TextLine): Promise<ClassifiedLine> => ({
-    line,
-    ...(await runner.run("classifyInk", { image, line })),
-  })
+  const classifyLines = (
+    newLines: readonly TextLine[],
+    knownPrint: TextLine[]
+  ): Promise<ClassifiedLine[]> =>
+    Promise.all(
+      newLines.map(async line =>
+        markKnownPrint({ line, ...(await runner.run("classifyInk", { image, line })) }, knownPrint)
+      )
+    )
 
-  const pageLines = await Promise.all(lines.map(classifyLine))
+  const pageLines = await classifyLines(lines, [])
   if (splitLines(pageLines).every(({ evidence }) => evidence < MIN_SEARCH_EVIDENCE)) return []
 
   // A doubtful part of a printed line is erased too, or it would return as a line of its own.
@@ -52,13 +66,44 @@ export async function findHandwriting(
     ({ evidence, isInPrintedLine }) => isInPrintedLine && evidence < MIN_PAGE_EVIDENCE
   )
   const remainingLines = await detectRemainingLines(image, printedLines, runner)
-  const allLines = [...pageLines, ...(await Promise.all(remainingLines.map(classifyLine)))]
+  const allLines = [...pageLines, ...(await classifyLines(remainingLines, printedLines))]
   if (splitLines(allLines).every(({ evidence }) => evidence < MIN_PAGE_EVIDENCE)) return []
 
   const fragments = splitLines(addColorEvidence(allLines)).filter(
     ({ evidence }) => evidence >= MIN_FRAGMENT_EVIDENCE
   )
-  return mergeFragments(fragments).filter(({ evidence }) => evidence >= MIN_LINE_EVIDENCE)
+  const notes = mergeFragments(fragments).filter(({ evidence }) => evidence >= MIN_LINE_EVIDENCE)
+  const extendedLines = notes.filter(note => !note.isInPrintedLine).map(extendEnds)
+  const extensions = splitLines(await classifyLines(extendedLines, printedLines)).filter(
+    ({ evidence }) => evidence >= MIN_PAGE_EVIDENCE
+  )
+  return mergeFragments([...notes, ...extensions])
+}
+
+/** Print that a strip crosses at an angle or off center would pass for handwriting. */
+function markKnownPrint(classifiedLine: ClassifiedLine, printedLines: TextLine[]): ClassifiedLine {
+  const steps = classifiedLine.steps.map((step, stepIndex) => {
+    const { origin } = getLineFrame(
+      classifiedLine.line,
+      (stepIndex + 0.5) * classifiedLine.stepSize
+    )
+    const isOnPrint = printedLines.some(line => {
+      const { offset, depth } = mapImageToLine(line, origin)
+      const padding = SPAN_PADDING * line.height
+      return (
+        Math.abs(depth) < line.height / 2 &&
+        offset > padding &&
+        offset < getLineLength(line) - padding
+      )
+    })
+    return isOnPrint ? PRINTED_STEP : step
+  })
+  return { ...classifiedLine, steps }
+}
+
+function extendEnds(line: TextLine): TextLine {
+  const margin = END_SEARCH_LENGTH * line.height
+  return sliceLine(line, { start: -margin, end: getLineLength(line) + margin })
 }
 
 /** Lines thinner than `usualHeight` count less: most are specks, pinyin or cut-off print. */

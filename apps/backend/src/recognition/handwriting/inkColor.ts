@@ -1,7 +1,7 @@
 import type { RgbImage } from "../image/rasterImage"
 import { clamp } from "../statistics"
 import { INK_STEP_WIDTH_PX } from "./inkNetworks"
-import { type InkStep, normalizeStep } from "./inkSpans"
+import type { InkStep } from "./inkSpans"
 
 /** Ink against its paper. Black and grey have no redness or blueness, in any light. */
 export interface InkColor {
@@ -23,15 +23,18 @@ const SKIPPED_ROW_FRACTION = 0.25
 /** Keeps noise in faint ink from reading as a strong hue. */
 const ABSORBANCE_OFFSET = 0.3
 /** Darkness varies more than hue within one ink, with focus and pressure. */
-const DARKNESS_SCALE = 0.3
+const DARKNESS_SCALE = 0.1
 /** Bandwidth of the kernel density estimate: about the spread of one pen's color. */
-const COLOR_BANDWIDTH = 0.07
+const COLOR_BANDWIDTH = 0.05
 /** A color that is this rare in both classes is no evidence. */
 const DENSITY_FLOOR = 0.01
 const MIN_EXAMPLE_PROBABILITY = 0.9
 const MAX_EXAMPLE_COUNT = 48
-/** In nats per step. Color settles doubtful shapes, but does not overrule clear ones. */
-const MAX_COLOR_EVIDENCE = 3
+/** In nats per step. Print's color says little, because a second pen may be black. */
+const MIN_COLOR_EVIDENCE = -1.5
+const MAX_COLOR_EVIDENCE = 4.5
+/** How often the networks are wrong although certain, as on very neat handwriting. */
+const SHAPE_ERROR_RATE = 0.04
 
 export function measureInkColors(
   { data, width, height }: RgbImage,
@@ -76,9 +79,11 @@ export function addColorEvidence<Line extends ColoredSteps>(lines: Line[]): Line
   function reviseStep(step: InkStep, color: InkColor | null): InkStep {
     if (!color) return step
     const ratio = estimateDensity(penColors, color) / estimateDensity(printColors, color)
-    const evidence = clamp(Math.log(ratio), -MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE)
-    // A drawn sign has the color of the pen too, so "other" keeps its odds against handwriting.
-    return normalizeStep({ ...step, print: step.print / Math.exp(evidence) })
+    const evidence = clamp(Math.log(ratio), MIN_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE)
+    const odds =
+      (Math.exp(evidence) * (step.handwriting + SHAPE_ERROR_RATE)) / (step.print + SHAPE_ERROR_RATE)
+    const print = (1 - step.other) / (1 + odds)
+    return { other: step.other, print, handwriting: odds * print }
   }
 
   return lines.map(line => ({

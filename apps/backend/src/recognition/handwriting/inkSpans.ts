@@ -20,24 +20,22 @@ export interface InkSpan extends LineSpan {
 
 /** Cost in nats of a change between print and handwriting: about one glyph of clear evidence. */
 const CLASS_CHANGE_COST = 4
+/** Share of a handwritten line's mean evidence that each step gets, so that neat words stay in. */
+const HANDWRITTEN_LINE_BIAS = 0.5
 /** Caps the evidence of one step, because the classifier is overconfident on unfamiliar ink. */
 const PROBABILITY_FLOOR = 0.02
 /** A step holds text when its probability of "other" is below this. */
 const MAX_OTHER_PROBABILITY = 0.5
 /** The ink head transfers better from generated lines to photos than the pixel classifier. */
-const HEAD_WEIGHT = 0.6
-
-export function normalizeStep({ other, print, handwriting }: InkStep): InkStep {
-  const sum = other + print + handwriting
-  return { other: other / sum, print: print / sum, handwriting: handwriting / sum }
-}
+const HEAD_WEIGHT = 0.7
 
 /** Returns the weighted geometric mean of the two networks' results. */
 export function combineSteps(pixelStep: InkStep, headStep: InkStep): InkStep {
   const [other, print, handwriting] = INK_CLASSES.map(
     inkClass => pixelStep[inkClass] ** (1 - HEAD_WEIGHT) * headStep[inkClass] ** HEAD_WEIGHT
   )
-  return normalizeStep({ other, print, handwriting })
+  const sum = other + print + handwriting
+  return { other: other / sum, print: print / sum, handwriting: handwriting / sum }
 }
 
 /** Splits a line into print and handwriting. `stepSize` is in image pixels. */
@@ -72,9 +70,10 @@ function getEvidence({ other, print, handwriting }: InkStep): number {
  * that ends in handwriting over the best that ends in print.
  */
 function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
+  const bias = HANDWRITTEN_LINE_BIAS * Math.max(0, getMean(steps.map(getEvidence)))
   let advantage = 0
   const advantages = steps.map(step => {
-    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step)
+    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step) + bias
     return advantage
   })
 

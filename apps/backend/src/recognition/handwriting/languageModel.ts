@@ -9,7 +9,7 @@ export interface LanguageModel {
 }
 
 /** Names, abbreviations and misspellings, which are scored by their spelling alone. */
-const UNKNOWN_WORD_PROBABILITY = 0.03
+const UNKNOWN_WORD_PROBABILITY = 0.002
 /** The rest goes to the word's own frequency, since the list holds only common pairs. */
 const BIGRAM_WEIGHT = 0.6
 /** The list gives contractions a nominal count far below their frequency in notes. */

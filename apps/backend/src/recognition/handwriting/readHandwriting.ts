@@ -17,7 +17,7 @@ import { restrictCandidates } from "./stepCandidates"
 const STROKE_PITCH_PX = 18
 const MIN_WIDTH_SCALE = 0.8
 const MAX_WIDTH_SCALE = 3.5
-const CANDIDATE_COUNT = 12
+const CANDIDATE_COUNT = 16
 /** A reading at least this confident needs no second pass. */
 const MIN_SINGLE_PASS_CONFIDENCE = 0.9
 /** The second pass also sees long ascenders and descenders, and at full contrast. */

@@ -8,7 +8,10 @@ import type { TaskRunner } from "../workers/workerPool"
 import { findHandwriting } from "./findHandwriting"
 import { groupRemarks } from "./remarks"
 
+/** Less confident readings are scribbles, or writing in a script that `language` excludes. */
 const MIN_READING_CONFIDENCE = 0.25
+/** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
+const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
 
 /** Returns the handwritten remarks on `page`, one paragraph each. */
 export async function recognizeThought(
@@ -29,5 +32,6 @@ export async function recognizeThought(
   )
   return groupRemarks(legibleLines)
     .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
+    .filter(text => REMARK_PATTERN.test(text))
     .join("\n\n")
 }
