@@ -47,6 +47,15 @@ it("omits the install id, the server address and vault access", async () => {
   expect(manifest).not.toContain(getSettings(database).installId)
 })
 
+it("gives an entry the same flags in its local header and in the central directory", async () => {
+  const archive = Buffer.from(await createArchive(await createSmallLibrary()))
+
+  const localFlags = archive.readUint16LE(archive.lastIndexOf("PK\x03\x04") + 6)
+  const directoryFlags = archive.readUint16LE(archive.lastIndexOf("PK\x01\x02") + 8)
+
+  expect(directoryFlags).toBe(localFlags)
+})
+
 it("counts an image whose file is missing", async () => {
   const library = await createSmallLibrary()
   await library.files.deleteFile(PHOTO_PATH)
@@ -54,7 +63,7 @@ it("counts an image whose file is missing", async () => {
   expect(await createBackup(library)).toMatchObject({ missingFileCount: 1 })
 })
 
-it("refuses a library that exceeds a zip without ZIP64", async () => {
+it("refuses a library that is too large to restore", async () => {
   const library = await createSmallLibrary()
   vi.spyOn(library.files, "listFiles").mockResolvedValueOnce([
     { path: PHOTO_PATH, byteCount: MAX_CONTENT_BYTES },

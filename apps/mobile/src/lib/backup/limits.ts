@@ -2,12 +2,12 @@ import type { FileStore } from "@/services/fileStore"
 
 import { BackupError } from "./backupError"
 
-/** fflate writes no ZIP64, so an archive must stay below 4 GiB, headers included. */
-export const MAX_CONTENT_BYTES = 4_000_000_000
-/** An entry count of 65,535 marks a ZIP64 archive. */
-export const MAX_ENTRY_COUNT = 65_534
+/** About 60,000 page photos. */
+export const MAX_CONTENT_BYTES = 32_000_000_000
+/** The zip's central directory is held in memory. */
+export const MAX_ENTRY_COUNT = 150_000
 /** Above `MAX_CONTENT_BYTES`, because an archiver can add metadata files. */
-export const MAX_UNPACKED_BYTES = 2 ** 32
+export const MAX_UNPACKED_BYTES = 33_000_000_000
 /** The manifest is parsed in memory. A note with a photo takes about 2 kB. */
 export const MAX_MANIFEST_BYTES = 100_000_000
 /** Stays free for the database and the system. */

@@ -1,4 +1,5 @@
 import { createTestLibrary } from "@test/createTestLibrary"
+import { readFixture } from "@test/fixtures/readFixture"
 import fc from "fast-check"
 import { strToU8, unzipSync, zipSync } from "fflate"
 import { describe, expect, it } from "vitest"
@@ -37,6 +38,15 @@ function patchHeader(bytes, name, field, fieldBytes) {
   return patchedBytes
 }
 
+/** Adds eight entries that declare 4 GiB each. */
+function createOversizedArchive() {
+  const names = Array.from({ length: 8 }, (_, index) => `large-${index}`)
+  const largeEntries = Object.fromEntries(names.map(name => [name, new Uint8Array()]))
+  let bytes = zipSync({ ...entries, ...largeEntries })
+  for (const name of names) bytes = patchHeader(bytes, name, "size", [254, 255, 255, 255])
+  return bytes
+}
+
 const invertByte = index => archive.with(index, ~archive[index])
 const corruptPhotoArchive = invertByte(Buffer.from(archive).indexOf(PHOTO_BYTES))
 
@@ -71,6 +81,16 @@ describe("restores", () => {
     expect(await restoreIntoEmptyLibrary(zipSync(newEntries))).toEqual({
       error: null,
       content: readContent(source),
+    })
+  })
+
+  // The fixture is the version 1 backup, repacked with `zip -r -fz`.
+  it("a ZIP64 archive", async () => {
+    const { content } = await restoreIntoEmptyLibrary(readFixture("version1/backup.zip"))
+
+    expect(await restoreIntoEmptyLibrary(readFixture("zip64.zip"))).toEqual({
+      error: null,
+      content,
     })
   })
 
@@ -114,11 +134,7 @@ describe("refuses", () => {
     ["a parent path with backslashes", "unsafePath", addEntry("..\\file")],
     ["an absolute path", "unsafePath", addEntry("/file")],
     ["a drive letter", "unsafePath", addEntry("C:\\file")],
-    [
-      "over 4 GiB of content",
-      "backupTooLarge",
-      patchHeader(archive, PHOTO_PATH, "size", [254, 255, 255, 255]),
-    ],
+    ["34 GB of content", "backupTooLarge", createOversizedArchive()],
     [
       "a manifest of 128 MiB",
       "backupTooLarge",

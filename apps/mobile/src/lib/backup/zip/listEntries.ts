@@ -18,7 +18,7 @@ import {
 const MAX_COMMENT_BYTES = 0xffff
 const MAX_TAIL_BYTES = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMMENT_BYTES
 /** Holds the largest backup after macOS has added a metadata entry for each file. */
-const MAX_DIRECTORY_BYTES = 32_000_000
+const MAX_DIRECTORY_BYTES = 64_000_000
 const ENCRYPTION_FLAG = 1
 const ZIP64_EXTRA_ID = 1
 /** A 32-bit field with this value is stored in the ZIP64 extra field. */
@@ -87,7 +87,10 @@ function parseZip64Values(view: DataView, start: number, end: number): number[] 
   return []
 }
 
-function parseHeader(view: DataView, offset: number): { entry: ZipEntry; endOffset: number } {
+export function parseDirectoryHeader(
+  view: DataView,
+  offset: number
+): { entry: ZipEntry; endOffset: number } {
   assertRecord(view, offset, DIRECTORY_HEADER)
   const { fields } = DIRECTORY_HEADER
   const getUint16 = (field: number): number => view.getUint16(offset + field, true)
@@ -129,7 +132,7 @@ export async function listEntries(reader: FileReader): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = []
   let headerOffset = 0
   while (headerOffset < directory.byteLength) {
-    const { entry, endOffset } = parseHeader(directory, headerOffset)
+    const { entry, endOffset } = parseDirectoryHeader(directory, headerOffset)
     entries.push(entry)
     headerOffset = endOffset
   }

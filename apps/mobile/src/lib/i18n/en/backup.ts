@@ -55,9 +55,9 @@ export const backup = {
     unsafePath:
       "This zip has files that point outside it, so it isn't safe. Choose the original backup.",
     backupTooLarge:
-      "This file unpacks to more than a backup can hold: 4 GB in all, or 100 MB of notes.",
+      "This file unpacks to more than a backup can hold: 32 GB in all, or 100 MB of notes.",
     libraryTooLarge:
-      "One backup holds up to 4 GB, 65,000 files and 100 MB of notes. Remove photos you no longer need, then try again.",
+      "One backup holds up to 32 GB, 150,000 files and 100 MB of notes. Remove photos you no longer need, then try again.",
     diskFull: "Your phone doesn't have enough free space. Free some, then try again.",
     unknown:
       "A file couldn't be read or written. Check that your phone has free space, then try again.",

@@ -48,9 +48,9 @@ export const backup: ChineseCatalog<typeof english> = {
       "此压缩包设有密码，或使用了 Margent 不支持的压缩方式。请选择原始备份，或用标准设置重新压缩。",
     newerVersion: "此备份来自更新版本的 Margent。请更新应用后再试。",
     unsafePath: "此压缩包中有文件指向包外的位置，并不安全。请选择原始备份。",
-    backupTooLarge: "此文件解压后超出了备份的上限：总计 4 GB，其中笔记 100 MB。",
+    backupTooLarge: "此文件解压后超出了备份的上限：总计 32 GB，其中笔记 100 MB。",
     libraryTooLarge:
-      "一个备份最多容纳 4 GB、65,000 个文件和 100 MB 笔记。请移除不再需要的照片后重试。",
+      "一个备份最多容纳 32 GB、150,000 个文件和 100 MB 笔记。请移除不再需要的照片后重试。",
     diskFull: "手机可用空间不足。请清理空间后重试。",
     unknown: "无法读取或写入文件。请确认手机还有可用空间，然后重试。",
   },
