@@ -78,6 +78,14 @@ it("removes the temporary files of an earlier launch", async () => {
   expect(oldFile.exists).toBe(false)
 })
 
+it("removes an earlier launch's backup before it measures the free space", async () => {
+  const oldFile = await writeTemporaryFile(files, "backup.zip")
+
+  createFileStore().getAvailableByteCount()
+
+  expect(oldFile.exists).toBe(false)
+})
+
 it("deletes a temporary file in the cache", async () => {
   const file = createCacheFile("picked.jpg", "pixels")
 

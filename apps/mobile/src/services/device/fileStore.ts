@@ -32,15 +32,18 @@ function deleteIfPresent(entry: File | Directory): void {
 }
 
 export function createFileStore(): FileStore {
-  let isFirstAllocation = true
+  let hasStaleFiles = true
+
+  /** Removes the exports, backups and interrupted restores of earlier launches, once. */
+  function deleteStaleFiles(): void {
+    if (hasStaleFiles) deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME))
+    hasStaleFiles = false
+  }
 
   /** Each file gets its own directory, because a shared file must keep its name. */
   function allocateTemporaryFile(fileName: string): File {
-    const rootDirectory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)
-    // Removes the exports and backups of earlier launches.
-    if (isFirstAllocation) deleteIfPresent(rootDirectory)
-    isFirstAllocation = false
-    const directory = new Directory(rootDirectory, randomUUID())
+    deleteStaleFiles()
+    const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID())
     directory.create({ intermediates: true })
     return new File(directory, fileName)
   }
@@ -48,7 +51,11 @@ export function createFileStore(): FileStore {
   return {
     getUri: path => getStoredFile(path).uri,
     hasFile: path => getStoredFile(path).exists,
-    getAvailableByteCount: () => Paths.availableDiskSpace ?? Infinity,
+    getAvailableByteCount() {
+      deleteStaleFiles()
+      // iOS returns null if it cannot read the volume's attributes.
+      return Paths.availableDiskSpace ?? Infinity
+    },
     async storeFile(sourceUri, path) {
       const destination = getStoredFile(path)
       destination.parentDirectory.create({ intermediates: true, idempotent: true })
