@@ -1,0 +1,105 @@
+import { createTestLibrary } from "@test/createTestLibrary"
+import { launchApp } from "@test/renderApp"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+
+import { createArchive, createSmallLibrary, PHOTO_PATH } from "@/lib/backup/test/libraries"
+import { getSettings, updateSettings } from "@/lib/settings/repository"
+import { pressButton } from "@/screens/test/actions"
+
+async function openSettings(library, tabName = "Settings") {
+  await launchApp(library)
+  await fireEvent.press(await screen.findByRole("tab", { name: tabName }))
+  return library
+}
+
+/** Blocks the reading of photos until the returned function is called. */
+function pauseReading({ files }) {
+  const { openReader } = files
+  let resumeReading
+  const resumption = new Promise(resolve => (resumeReading = resolve))
+  files.openReader = uri => resumption.then(() => openReader(uri))
+  return () => act(async () => resumeReading())
+}
+
+async function restoreDocument(document) {
+  const library = await openSettings(await createTestLibrary())
+  library.controls.sharing.enqueueDocument(document)
+  await pressButton("Restore from a backup")
+  return library
+}
+
+it("shows the counts and the size", async () => {
+  await openSettings(await createSmallLibrary({ photo: new Uint8Array(12_000_000) }))
+  expect(await screen.findByText("1 book, 1 note · 12 MB")).toBeOnTheScreen()
+})
+
+it("explains that an empty library has nothing to back up", async () => {
+  await openSettings(await createTestLibrary())
+  await pressButton(/^Back up/)
+  expect(await screen.findByText(/nothing to back up/)).toBeOnTheScreen()
+})
+
+it("keeps only the latest backup among the temporary files", async () => {
+  const { controls } = await openSettings(await createSmallLibrary())
+  await pressButton(/^Back up/)
+  await screen.findByText(/^Last backup/)
+
+  await pressButton(/^Back up/)
+
+  await waitFor(() => expect(controls.sharing.sharedFiles).toHaveLength(2))
+  expect(controls.files.listTemporaryUris()).toHaveLength(1)
+})
+
+it("neither shares nor records a canceled backup", async () => {
+  const library = await openSettings(await createSmallLibrary())
+  const resumeReading = pauseReading(library)
+  await pressButton(/^Back up/)
+
+  await pressButton("Cancel")
+  await resumeReading()
+
+  expect(await screen.findByText("Backup canceled")).toBeOnTheScreen()
+  expect(library.controls.sharing.sharedFiles).toEqual([])
+  expect(getSettings(library.database).lastBackupAt).toBeNull()
+})
+
+it("reports images that a backup lacks", async () => {
+  const { files } = await openSettings(await createSmallLibrary())
+  await files.deleteFile(PHOTO_PATH)
+  await pressButton(/^Back up/)
+  expect(await screen.findByText("Backed up without 1 image")).toBeOnTheScreen()
+})
+
+it("reports a full disk", async () => {
+  const { controls } = await openSettings(await createSmallLibrary())
+  controls.files.failWritesAfter(0)
+  await pressButton(/^Back up/)
+  expect(await screen.findByText(/doesn't have enough free space/)).toBeOnTheScreen()
+})
+
+it("lists what a restore added", async () => {
+  await restoreDocument({
+    name: "backup.zip",
+    bytes: await createArchive(await createSmallLibrary()),
+  })
+  expect(await screen.findByText("1 book added\n1 note added")).toBeOnTheScreen()
+})
+
+it("deletes the picker's copy of a refused file", async () => {
+  const { controls } = await restoreDocument({ name: "photo.jpg", bytes: new Uint8Array(100) })
+  await screen.findByText(/isn't a Margent backup/)
+  expect(controls.files.listTemporaryUris()).toEqual([])
+})
+
+it("returns to Settings when the picker is canceled", async () => {
+  await restoreDocument(null)
+  expect(await screen.findByRole("button", { name: "Restore from a backup" })).toBeOnTheScreen()
+})
+
+it("formats the date of the last backup in the reader's language", async () => {
+  const library = await createSmallLibrary()
+  const lastBackupAt = new Date(2026, 2, 9, 12).toISOString()
+  updateSettings(library.database, { language: "zh", lastBackupAt })
+  await openSettings(library, "设置")
+  expect(await screen.findByText("上次备份：2026年3月9日")).toBeOnTheScreen()
+})
