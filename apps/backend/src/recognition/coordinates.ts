@@ -26,12 +26,6 @@ export interface LineSpan {
   end: number
 }
 
-/** A position in pixels of a straightened line. */
-export interface StripPoint {
-  column: number
-  row: number
-}
-
 /** A rectangle as fractions of an image's width and height. */
 export interface NormalizedRectangle {
   x: number

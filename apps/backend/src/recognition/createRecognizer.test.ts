@@ -159,9 +159,9 @@ describe("page number", () => {
     expect((await recognizer.detectMarks(page.image)).pageNumber).toBe(options.pageNumber)
   })
 
-  it("is that of the marked page on a spread", async () => {
+  it.each([0.12, 0.03])("is that of the marked page on a spread with margins of %d", async x => {
     const marks = [{ kind: "highlight", text: "suck out all the marrow of life" }]
-    const spread = { layout: "spread", width: 1500, pageNumber: 90, marks }
+    const spread = { layout: "spread", width: 1500, margin: { x, y: 0.12 }, pageNumber: 90, marks }
     const page = await generatePage({ ...numberedPage, ...spread })
 
     expect((await recognizer.detectMarks(page.image)).pageNumber).toBe(91)

@@ -1,4 +1,3 @@
-import type { LinePoint, StripPoint } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import { getLineFrame, getLineLength, type TextLine } from "./textLine"
 
@@ -19,20 +18,18 @@ export interface Strip extends RgbImage {
 export interface StripOptions {
   /** Stretches the text along the line. */
   widthScale?: number
-  /** Rows added above and below the `STRIP_HEIGHT_PX` rows that cover `line.height`. */
-  marginRowCount?: number
 }
 
 /** Samples `line` bilinearly. Positions outside `image` repeat its border. */
 export function sampleStrip(
   image: RgbImage,
   line: TextLine,
-  { widthScale = 1, marginRowCount = 0 }: StripOptions = {}
+  { widthScale = 1 }: StripOptions = {}
 ): Strip {
   const rowSize = line.height / STRIP_HEIGHT_PX
   const columnSize = Math.max(rowSize / widthScale, getLineLength(line) / MAX_STRIP_WIDTH_PX)
   const width = Math.max(1, Math.round(getLineLength(line) / columnSize))
-  const height = STRIP_HEIGHT_PX + 2 * marginRowCount
+  const height = STRIP_HEIGHT_PX
   const data = new Uint8Array(width * height * 3)
   for (let column = 0; column < width; column++) {
     const { origin, direction } = getLineFrame(line, (column + 0.5) * columnSize)
@@ -44,10 +41,6 @@ export function sampleStrip(
     }
   }
   return { data, width, height, channels: 3, line, columnSize, rowSize }
-}
-
-export function mapStripToLine(strip: Strip, { column, row }: StripPoint): LinePoint {
-  return { offset: column * strip.columnSize, depth: (row - strip.height / 2) * strip.rowSize }
 }
 
 function interpolatePixel(

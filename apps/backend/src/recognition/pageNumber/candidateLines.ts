@@ -19,6 +19,7 @@ const MAX_GUTTER_WIDTH = 2
 const MAX_NUMBER_HEIGHT = 1.45
 /** A running head stands further from the text than its lines from each other. */
 const MIN_HEAD_DISTANCE = 1.3
+const MIN_NUMBER_DISTANCE = 0.7
 const MAX_CANDIDATE_COUNT_PER_EDGE = 5
 
 /** Returns the indexes of the lines above and below the text of the page that holds `lineIndex`. */
@@ -45,7 +46,8 @@ export function findCandidateLines(
     const getDistance = (index: number): number =>
       getDistanceFromBody(lines[index], bodyLines, direction)
     const isOutside = (index: number): boolean =>
-      getDistance(index) > (bodyLines.includes(lines[index]) ? MIN_HEAD_DISTANCE : 1) * height
+      getDistance(index) >
+      (bodyLines.includes(lines[index]) ? MIN_HEAD_DISTANCE : MIN_NUMBER_DISTANCE) * height
     return nearIndexes
       .filter(isOutside)
       .sort((first, second) => getDistance(second) - getDistance(first))
@@ -65,7 +67,9 @@ function getDistanceFromBody(line: FrameLine, bodyLines: FrameLine[], direction:
     .sort((first, second) => getDistance(first) - getDistance(second))
   if (sortedLines.length < 2) return sortedLines.length === 0 ? 0 : getDistance(sortedLines[0])
   // The outermost one may be a long running head beside the page number.
-  return getDistance(sortedLines[getOverlap(sortedLines[0], line) > 0 ? 0 : 1])
+  const [outerLine, innerLine] = sortedLines
+  const isBesideHead = getOverlap(outerLine, line) <= 0 && !bodyLines.includes(line)
+  return getDistance(isBesideHead ? innerLine : outerLine)
 }
 
 /** Returns the full lines of the column of `anchorLine` and of the other columns of its page. */

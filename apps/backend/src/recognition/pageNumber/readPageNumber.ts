@@ -1,4 +1,4 @@
-import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
+import { getLineCenter, getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
 import { joinCharacters } from "../text/characterClasses"
 import type { TaskRunner } from "../workers/workerPool"
@@ -12,7 +12,7 @@ const MIN_NUMBER_SIZE = 0.8
 
 /**
  * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
- * longest line. Returns null unless exactly one number is found.
+ * longest line. Returns null when no number or conflicting ones are found.
  */
 export async function readPageNumber(
   page: Page,
@@ -23,13 +23,18 @@ export async function readPageNumber(
   const lengths = page.lines.map(getLineLength)
   const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
   const minSize = MIN_NUMBER_SIZE * page.lines[lineIndex].height
+  const markedX = getLineCenter(page.lines[lineIndex]).x
+  const getDistance = (line: TextLine): number => Math.abs(getLineCenter(line).x - markedX)
   const results = await Promise.all(
-    findCandidateLines(page, lineIndex).map(index =>
-      readNumber(page, enlargeLine(page.lines[index], minSize), runner)
-    )
+    findCandidateLines(page, lineIndex)
+      .map(index => enlargeLine(page.lines[index], minSize))
+      .sort((first, second) => getDistance(first) - getDistance(second))
+      .map(line => readNumber(page, line, runner))
   )
-  const pageNumbers = [...new Set(results.filter(result => result !== null))]
-  return pageNumbers.length === 1 ? pageNumbers[0] : null
+  const numbers = [...new Set(results.filter(result => result !== null))]
+  // The pages of a tightly bound spread look like two columns, but have consecutive numbers.
+  const isSpread = numbers.length === 2 && Math.abs(numbers[0] - numbers[1]) === 1
+  return numbers.length === 1 || isSpread ? numbers[0] : null
 }
 
 function enlargeLine(line: TextLine, minSize: number): TextLine {

@@ -1,7 +1,7 @@
 import { getSpanCenter, type LineSpan } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
-import { getLineLength, isVerticalLine, sliceLine, type TextLine } from "../lines/textLine"
+import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
 import { getMean } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
@@ -18,7 +18,6 @@ const MIN_LINE_CONFIDENCE = 0.55
 const CONTEXT_LENGTH = 1
 /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */
 const END_EXTENSION = 0.2
-const COLUMN_END_EXTENSION = 0.7
 /** In line heights: how far two readings may disagree on the position of a glyph. */
 const POSITION_TOLERANCE = 0.3
 const WHOLE_LINE: LineSpan = { start: -Infinity, end: Infinity }
@@ -97,7 +96,7 @@ async function readSpan(
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
   const { line } = input
-  const extension = (isVerticalLine(line) ? COLUMN_END_EXTENSION : END_EXTENSION) * line.height
+  const extension = END_EXTENSION * line.height
   const start = Math.max(span.start - CONTEXT_LENGTH * line.height, -extension)
   const end = Math.min(span.end + CONTEXT_LENGTH * line.height, getLineLength(line) + extension)
   const characters = await runner.run("readPrint", {
