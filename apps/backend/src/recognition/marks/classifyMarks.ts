@@ -22,7 +22,7 @@ export interface MarkedSpansInput {
   paperChroma: Chroma
 }
 
-export async function classifyMarkStrip(
+async function classifyMarkStrip(
   strip: RgbImage,
   paperChroma: Chroma,
   session: InferenceSession

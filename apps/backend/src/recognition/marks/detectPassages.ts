@@ -6,7 +6,7 @@ import { readPrintedLines } from "../text/readPrintedLines"
 import { selectWords } from "../text/selectWords"
 import type { TaskRunner } from "../workers/workerPool"
 import { findPageMarks } from "./findPageMarks"
-import { alignToPunctuation, bridgeGaps } from "./passageEnds"
+import { alignToPunctuation, bridgeGaps, hasMultipleLetters } from "./passageEnds"
 import { getSelectionBoxes } from "./selectionBoxes"
 
 export interface DetectedPassages {
@@ -25,10 +25,11 @@ export async function detectPassages(page: Page, runner: TaskRunner): Promise<De
     selectWords(lineIndex, readings[index], spansByLine[lineIndex])
   )
   const selections = bridgeGaps(markedWords).map(alignToPunctuation)
-  const boxes = groupPassages(page, selections).flatMap((passage, passageIndex) =>
+  const passages = groupPassages(page, selections).filter(hasMultipleLetters)
+  const boxes = passages.flatMap((passage, passageIndex) =>
     passage
       .flatMap(selection => getSelectionBoxes(page, selection))
       .map(box => ({ ...box, passageIndex }))
   )
-  return { selections, boxes }
+  return { selections: passages.flat(), boxes }
 }

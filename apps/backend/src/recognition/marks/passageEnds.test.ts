@@ -2,7 +2,12 @@ import { describe, expect, it } from "vitest"
 
 import type { TextSelection } from "../page"
 import { joinCharacters } from "../text/characterClasses"
-import { alignToPunctuation, getSelectedCharacters, bridgeGaps } from "./passageEnds"
+import {
+  alignToPunctuation,
+  bridgeGaps,
+  getSelectedCharacters,
+  hasMultipleLetters,
+} from "./passageEnds"
 import { parseSelection } from "./test/parseSelection"
 
 function getText(selection: TextSelection) {
@@ -52,6 +57,16 @@ describe("bridgeGaps", () => {
       parseSelection("[wished to live]", 2),
     ]
     expect(bridgeGaps(selections)).toEqual(selections)
+  })
+})
+
+describe("hasMultipleLetters", () => {
+  it("rejects a lone letter", () => {
+    expect(hasMultipleLetters([parseSelection("[l.]")])).toBe(false)
+  })
+
+  it("accepts one Chinese character", () => {
+    expect(hasMultipleLetters([parseSelection("[路]")])).toBe(true)
   })
 })
 

@@ -1,6 +1,7 @@
 import type { RecognizedCharacter } from "../inference/ctc"
 import type { TextSelection } from "../page"
-import { hasHan, hasLetterOrDigit, isSentenceEnd } from "../text/characterClasses"
+import { hasHan, hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../text/characterClasses"
+import { getSkippedText } from "../text/lineBreaks"
 
 // Gaps are in Latin letters, of which a Chinese character counts as two. `ratio` relates a gap to
 // the marked text on its two sides, so that neighboring keywords stay apart.
@@ -12,33 +13,28 @@ const MAX_GAP_IN_LINE = { letterCount: 2, ratio: 0.12 }
 const CLOSING_PUNCTUATION_PATTERN = /[，。、；：！？」』）》]/
 const FINAL_PUNCTUATION_PATTERN = /[。！？]/
 
-function countLetters(characters: RecognizedCharacter[]): number {
-  const letters = characters.filter(({ text }) => hasLetterOrDigit(text))
-  return letters.length + letters.filter(({ text }) => hasHan(text)).length
+function countLetters(text: string): number {
+  const letters = [...text].filter(hasLetterOrDigit)
+  return letters.length + letters.filter(hasHan).length
 }
 
 export function getSelectedCharacters(selection: TextSelection): RecognizedCharacter[] {
   return selection.characters.slice(selection.startIndex, selection.endIndex)
 }
 
-function getSkippedCharacters(previous: TextSelection, next: TextSelection): RecognizedCharacter[] {
-  return previous.lineIndex === next.lineIndex
-    ? next.characters.slice(previous.endIndex, next.startIndex)
-    : [
-        ...previous.characters.slice(previous.endIndex),
-        ...next.characters.slice(0, next.startIndex),
-      ]
+function countSelectedLetters(selections: TextSelection[]): number {
+  return countLetters(joinCharacters(selections.flatMap(getSelectedCharacters)))
 }
 
 /** Whether one sentence runs from `previous` into `next` with only a few letters unmarked. */
 function isContinued(previous: TextSelection, next: TextSelection): boolean {
   if (next.lineIndex > previous.lineIndex + 1) return false
-  const skipped = getSkippedCharacters(previous, next)
+  const skippedText = getSkippedText(previous, next)
   const lastMarked = previous.characters[previous.endIndex - 1]
-  if ([lastMarked, ...skipped].some(({ text }) => isSentenceEnd(text))) return false
+  if ([lastMarked.text, ...skippedText].some(isSentenceEnd)) return false
   const maxGap = next.lineIndex === previous.lineIndex ? MAX_GAP_IN_LINE : MAX_GAP_AT_LINE_END
-  const markedCount = countLetters([previous, next].flatMap(getSelectedCharacters))
-  return countLetters(skipped) <= Math.min(maxGap.letterCount, maxGap.ratio * markedCount)
+  const markedCount = countSelectedLetters([previous, next])
+  return countLetters(skippedText) <= Math.min(maxGap.letterCount, maxGap.ratio * markedCount)
 }
 
 /** Extends `selections`, which are in reading order, over what a passage's strokes miss. */
@@ -56,6 +52,11 @@ export function bridgeGaps(selections: readonly TextSelection[]): TextSelection[
     }
   }
   return bridged
+}
+
+/** A lone letter is the hook of a bracket or a speck that was read as text. */
+export function hasMultipleLetters(passage: TextSelection[]): boolean {
+  return countSelectedLetters(passage) > 1
 }
 
 /** Makes Chinese text start after the previous clause's punctuation and end with its full stop. */

@@ -5,6 +5,7 @@ import type { Page, TextSelection } from "../page"
 import { clamp } from "../statistics"
 import { joinCharacters } from "../text/characterClasses"
 import { splitWords } from "../text/selectWords"
+import { getSelectedCharacters } from "./passageEnds"
 
 // All in line heights.
 const BOX_HALF_HEIGHT = 0.4
@@ -76,7 +77,7 @@ function getSpanText(characters: RecognizedCharacter[], span: LineSpan): string 
 /** Returns adjoining boxes, in reading order, that cover `selection` and no other text. */
 export function getSelectionBoxes(page: PageGeometry, selection: TextSelection): TextBox[] {
   const line = page.lines[selection.lineIndex]
-  const characters = selection.characters.slice(selection.startIndex, selection.endIndex)
+  const characters = getSelectedCharacters(selection)
   const span = { start: characters[0].start, end: characters[characters.length - 1].end }
   return splitSpan(line, span, page.isVertical ? "x" : "y")
     .map(part => ({ ...getSpanRectangle(page, line, part), text: getSpanText(characters, part) }))
