@@ -4,6 +4,7 @@ export interface SystemControls {
   languageTags: string[]
   appSettingsOpenCount: number
   isSplashScreenVisible: boolean
+  isKeptAwake: boolean
   readonly playedHaptics: HapticKind[]
 }
 
@@ -12,6 +13,7 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
     languageTags: ["en-US"],
     appSettingsOpenCount: 0,
     isSplashScreenVisible: true,
+    isKeptAwake: false,
     playedHaptics: [],
   }
 
@@ -21,6 +23,9 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
       controls.appSettingsOpenCount += 1
     },
     playHaptic: kind => void controls.playedHaptics.push(kind),
+    setKeepAwake(isEnabled) {
+      controls.isKeptAwake = isEnabled
+    },
     hideSplashScreen() {
       controls.isSplashScreenVisible = false
     },

@@ -5,5 +5,7 @@ export interface System {
   getLanguageTags(): string[]
   openAppSettings(): Promise<void>
   playHaptic(kind: HapticKind): void
+  /** While `isEnabled`, the screen does not lock by itself, which would suspend the app. */
+  setKeepAwake(isEnabled: boolean): void
   hideSplashScreen(): void
 }

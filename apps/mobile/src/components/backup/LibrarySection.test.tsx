@@ -63,6 +63,19 @@ it("neither shares nor records a canceled backup", async () => {
   expect(getSettings(library.database).lastBackupAt).toBeNull()
 })
 
+it("keeps the screen awake only during a transfer", async () => {
+  const library = await openSettings(await createSmallLibrary())
+  const resumeReading = pauseReading(library)
+  await pressButton(/^Back up/)
+  await screen.findByText("Backing up your library")
+  expect(library.controls.system.isKeptAwake).toBe(true)
+
+  await resumeReading()
+
+  await screen.findByText(/^Last backup/)
+  expect(library.controls.system.isKeptAwake).toBe(false)
+})
+
 it("reports images that a backup lacks", async () => {
   const { files } = await openSettings(await createSmallLibrary())
   await files.deleteFile(PHOTO_PATH)

@@ -7,7 +7,8 @@ import { updateSettings } from "@/lib/settings/repository"
 
 import { BackupError } from "./backupError"
 import { createBackup } from "./createBackup"
-import { restoreBackup, type RestoreSummary } from "./restoreBackup"
+import type { RestoreSummary } from "./mergeManifest"
+import { restoreBackup } from "./restoreBackup"
 import type { TransferOptions } from "./transfer"
 import { type TransferKind, useTransferStore } from "./transferStore"
 
@@ -62,6 +63,7 @@ async function pickAndRestore(library: Library, options: TransferOptions): Promi
 export async function runTransfer(library: Library, kind: TransferKind): Promise<void> {
   const controller = new AbortController()
   useTransferStore.setState({ kind, controller, progress: 0, isSheetOpen: true })
+  library.system.setKeepAwake(true)
   const runFlow = kind === "backup" ? shareBackup : pickAndRestore
   try {
     await runFlow(library, {
@@ -78,6 +80,7 @@ export async function runTransfer(library: Library, kind: TransferKind): Promise
       void showNotice(i18n.t(`backup.${kind}.failed`), message)
     }
   } finally {
+    library.system.setKeepAwake(false)
     useTransferStore.setState({ controller: null, isSheetOpen: false })
   }
 }

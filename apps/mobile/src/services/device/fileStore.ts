@@ -27,7 +27,7 @@ function getStoredFile(path: string): File {
   return new File(Paths.document, path)
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()
 }
 

@@ -2,15 +2,20 @@ import { isRunningInExpoGo } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
 import { shareAsync } from "expo-sharing"
-import { expect, it, vi } from "vitest"
+import { beforeEach, expect, it, vi } from "vitest"
 
 import { sharing } from "./sharing"
+import { createAppDirectories, Directory, Paths } from "./test/expoFileSystem"
 
 vi.mock("expo", () => ({ isRunningInExpoGo: vi.fn(() => false) }))
 vi.mock("react-native", () => ({ Platform: { OS: "android" } }))
 vi.mock("expo-clipboard", () => ({ setStringAsync: vi.fn(async () => true) }))
 vi.mock("expo-document-picker", () => ({ getDocumentAsync: vi.fn() }))
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }))
+vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
+vi.mock("expo-crypto", () => import("node:crypto"))
+
+beforeEach(createAppDirectories)
 
 it("copies text", async () => {
   await sharing.copyText("## Walden")
@@ -49,4 +54,14 @@ it("does not copy a picked document in Expo Go on Android", async () => {
   await sharing.pickDocument()
 
   expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false })
+})
+
+it("deletes the copies of earlier picks", async () => {
+  const directory = new Directory(Paths.cache, "DocumentPicker")
+  directory.create()
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null })
+
+  await sharing.pickDocument()
+
+  expect(directory.exists).toBe(false)
 })

@@ -1,4 +1,5 @@
 import { notificationAsync, selectionAsync } from "expo-haptics"
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { preventAutoHideAsync } from "expo-splash-screen"
 import { expect, it, vi } from "vitest"
 
@@ -8,6 +9,10 @@ vi.mock("expo-haptics", () => ({
   NotificationFeedbackType: { Success: "success", Error: "error" },
   notificationAsync: vi.fn(async () => {}),
   selectionAsync: vi.fn(async () => {}),
+}))
+vi.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: vi.fn(async () => {}),
+  deactivateKeepAwake: vi.fn(async () => {}),
 }))
 vi.mock("expo-linking", () => ({ openSettings: vi.fn() }))
 vi.mock("expo-localization", () => ({
@@ -39,4 +44,13 @@ it("only logs a haptic that fails", async () => {
   createSystem().playHaptic("selection")
 
   await vi.waitFor(() => expect(warn).toHaveBeenCalledWith(error))
+})
+
+it.each([
+  [true, activateKeepAwakeAsync],
+  [false, deactivateKeepAwake],
+])("sets keep-awake to %s", (isEnabled, expectedFunction) => {
+  createSystem().setKeepAwake(isEnabled)
+
+  expect(expectedFunction).toHaveBeenCalledOnce()
 })

@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics"
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { openSettings } from "expo-linking"
 import { getLocales } from "expo-localization"
 import { hide, preventAutoHideAsync } from "expo-splash-screen"
@@ -18,6 +19,10 @@ export function createSystem(): System {
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     openAppSettings: openSettings,
     playHaptic: kind => void HAPTIC_BY_KIND[kind]().catch(console.warn),
+    setKeepAwake(isEnabled) {
+      const request = isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()
+      request.catch(console.warn)
+    },
     hideSplashScreen: hide,
   }
 }
