@@ -61,7 +61,7 @@ export function DialogHost(): ReactNode {
         </View>
         <Button
           label={dialog.cancelLabel ?? t("common.cancel")}
-          variant={isMenu ? "secondary" : "plain"}
+          variant={isMenu || dialog.choices.length === 0 ? "secondary" : "plain"}
           onPress={cancelDialog}
         />
       </View>
