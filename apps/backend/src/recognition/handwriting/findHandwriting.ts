@@ -19,6 +19,8 @@ import { type Fragment, mergeFragments } from "./mergeFragments"
 const MIN_SEARCH_EVIDENCE = 10
 /** A page needs one line this clear before any weaker one counts. */
 const MIN_PAGE_EVIDENCE = 20
+/** The same for a line of the second detection, which also finds remnants of distorted print. */
+const MIN_EXTRA_LINE_EVIDENCE = 36
 const MIN_LINE_EVIDENCE = 8
 /** Enough for a word that continues a handwritten line. */
 const MIN_FRAGMENT_EVIDENCE = 2
@@ -48,6 +50,8 @@ export async function findHandwriting(
   const usualHeight = getMedian(lines.map(line => line.height))
   const splitLines = (classifiedLines: ClassifiedLine[]): InkFragment[] =>
     classifiedLines.flatMap(line => splitLine(line, usualHeight))
+  const hasEvidence = (classifiedLines: ClassifiedLine[], minEvidence: number): boolean =>
+    splitLines(classifiedLines).some(({ evidence }) => evidence >= minEvidence)
   const classifyLines = (
     newLines: readonly TextLine[],
     knownPrint: TextLine[]
@@ -59,23 +63,25 @@ export async function findHandwriting(
     )
 
   const pageLines = await classifyLines(lines, [])
-  if (splitLines(pageLines).every(({ evidence }) => evidence < MIN_SEARCH_EVIDENCE)) return []
+  if (!hasEvidence(pageLines, MIN_SEARCH_EVIDENCE)) return []
 
   // A doubtful part of a printed line is erased too, or it would return as a line of its own.
   const printedLines = splitLines(addColorEvidence(pageLines)).filter(
     ({ evidence, isInPrintedLine }) => isInPrintedLine && evidence < MIN_PAGE_EVIDENCE
   )
   const remainingLines = await detectRemainingLines(image, printedLines, runner)
-  const allLines = [...pageLines, ...(await classifyLines(remainingLines, printedLines))]
-  if (splitLines(allLines).every(({ evidence }) => evidence < MIN_PAGE_EVIDENCE)) return []
+  const extraLines = await classifyLines(remainingLines, printedLines)
+  const hasHandwriting =
+    hasEvidence(pageLines, MIN_PAGE_EVIDENCE) || hasEvidence(extraLines, MIN_EXTRA_LINE_EVIDENCE)
+  if (!hasHandwriting) return []
 
-  const fragments = splitLines(addColorEvidence(allLines)).filter(
+  const fragments = splitLines(addColorEvidence([...pageLines, ...extraLines])).filter(
     ({ evidence }) => evidence >= MIN_FRAGMENT_EVIDENCE
   )
   const notes = mergeFragments(fragments).filter(({ evidence }) => evidence >= MIN_LINE_EVIDENCE)
   const extendedLines = notes.filter(note => !note.isInPrintedLine).map(extendEnds)
   const extensions = splitLines(await classifyLines(extendedLines, printedLines)).filter(
-    ({ evidence }) => evidence >= MIN_PAGE_EVIDENCE
+    ({ evidence, isInPrintedLine }) => !isInPrintedLine && evidence >= MIN_PAGE_EVIDENCE
   )
   return mergeFragments([...notes, ...extensions])
 }

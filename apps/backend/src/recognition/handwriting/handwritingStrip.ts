@@ -1,12 +1,15 @@
 import type { RgbImage } from "../image/rasterImage"
 import { sampleStrip, type Strip } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
-import { clamp } from "../statistics"
+import { clamp, getQuantile } from "../statistics"
 import { convertToGrey, getInkDensity } from "./inkDensity"
 
 /** A row enters a stroke above the first ink density and leaves it below the second. */
 const STROKE_START_DENSITY = 0.3
 const STROKE_END_DENSITY = 0.22
+/** Letters span many rows. A row with far more strokes than this quantile is a dotted rule. */
+const LETTER_ROW_QUANTILE = 0.88
+const MAX_STROKE_COUNT_RATIO = 1.35
 
 /** Returns the strip of `line` as black ink on white, so that pencil reads as well as pen. */
 export function sampleInkStrip(image: RgbImage, line: TextLine, widthScale: number): Strip {
@@ -21,7 +24,7 @@ export function sampleInkStrip(image: RgbImage, line: TextLine, widthScale: numb
 /** Returns the mean distance in columns between strokes, on the row that crosses the most. */
 export function measureStrokePitch(strip: RgbImage): number {
   const densities = getInkDensity(convertToGrey(strip))
-  let maxStrokeCount = 1
+  const strokeCounts: number[] = []
   for (let rowStart = 0; rowStart < densities.length; rowStart += strip.width) {
     let strokeCount = 0
     let isInStroke = false
@@ -30,7 +33,8 @@ export function measureStrokePitch(strip: RgbImage): number {
       isInStroke = density > (wasInStroke ? STROKE_END_DENSITY : STROKE_START_DENSITY)
       if (isInStroke && !wasInStroke) strokeCount++
     }
-    maxStrokeCount = Math.max(maxStrokeCount, strokeCount)
+    strokeCounts.push(strokeCount)
   }
-  return strip.width / maxStrokeCount
+  const countLimit = MAX_STROKE_COUNT_RATIO * getQuantile(strokeCounts, LETTER_ROW_QUANTILE)
+  return strip.width / Math.max(1, Math.min(Math.max(...strokeCounts), countLimit))
 }

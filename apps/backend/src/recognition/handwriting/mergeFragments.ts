@@ -2,7 +2,6 @@ import {
   getLineCenter,
   getLineLength,
   mapImageToLine,
-  mapLineToImage,
   sliceLine,
   type TextLine,
 } from "../lines/textLine"

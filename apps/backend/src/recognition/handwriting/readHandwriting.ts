@@ -16,7 +16,7 @@ import { restrictCandidates } from "./stepCandidates"
 /** Strip columns between pen strokes. Unstretched letters are often narrower than a CTC step. */
 const STROKE_PITCH_PX = 18
 const MIN_WIDTH_SCALE = 0.8
-const MAX_WIDTH_SCALE = 3.5
+const MAX_WIDTH_SCALE = 2.8
 const CANDIDATE_COUNT = 16
 /** A reading at least this confident needs no second pass. */
 const MIN_SINGLE_PASS_CONFIDENCE = 0.9
