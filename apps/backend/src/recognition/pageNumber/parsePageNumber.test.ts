@@ -11,6 +11,7 @@ it.each([
   ["— 12 —", {}, 12],
   ["第45页", {}, 45],
   ["90 Walden", { 2: WIDE_GAP }, 90],
+  ["90   Walden", { 4: WIDE_GAP }, 90],
   ["Where I Lived 91", { 13: WIDE_GAP }, 91],
   ["故乡 | 17", {}, 17],
 ])("reads the page number of %s", (text, overrides, expected) => {
@@ -22,6 +23,7 @@ it.each([
   ["a chapter heading", "Chapter 2", { 7: WIDE_GAP }],
   ["a section number", "2.3 Economy", { 3: WIDE_GAP }],
   ["a doubtful digit", "90", { 1: { confidence: 0.5 } }],
+  ["a line of the text", "算着，八千多8000", { 6: WIDE_GAP }],
   ["zero", "0", {}],
   ["five digits", "12345", {}],
 ])("returns null for %s", (_, text, overrides) => {

@@ -13,6 +13,8 @@ const MIN_GAP_RATIO = 1.6
 const NUMBER_ALONE = /^[-–—·•|[\s]*(?:page|第)?\s*(\d{1,4})\s*[页頁]?[-–—·•|\]\s]*$/di
 const NUMBER_AT_START = /^(\d{1,4})\s*([|/·•]?)\s*[^\d\s.,)、]/d
 const NUMBER_AT_END = /[^\d\s|/·•.,]\s*([|/·•]?)\s*(\d{1,4})$/d
+/** A running head is a title, not a sentence. */
+const BODY_PUNCTUATION = /[，。；;]/
 const NUMBERED_HEADING = /\b(chapter|part|book|section|figure|table|lesson|unit)\s*\d+$/i
 
 /** Returns the number of a line that is a page number, alone or beside a running head. */
@@ -33,6 +35,7 @@ function findDigitRange(characters: readonly PrintedCharacter[]): [number, numbe
   const text = characters.map(character => character.text[0]).join("")
   const aloneMatch = NUMBER_ALONE.exec(text)
   if (aloneMatch) return aloneMatch.indices?.[1]
+  if (BODY_PUNCTUATION.test(text)) return undefined
 
   const startMatch = NUMBER_AT_START.exec(text)
   const startRange = startMatch?.indices?.[1]
@@ -40,16 +43,20 @@ function findDigitRange(characters: readonly PrintedCharacter[]): [number, numbe
 
   const endMatch = NUMBERED_HEADING.test(text) ? null : NUMBER_AT_END.exec(text)
   const endRange = endMatch?.indices?.[2]
-  if (endRange && (endMatch[1] || hasWideGap(characters, endRange[0] - 1))) return endRange
+  if (endRange && (endMatch[1] || hasWideGap(characters, endRange[0]))) return endRange
   return undefined
 }
 
-/** Whether a wide gap precedes the character at `index` or the next one. Either may be a space. */
+/** Whether the first glyph from `index` on follows a wide gap. */
 function hasWideGap(characters: readonly PrintedCharacter[], index: number): boolean {
-  const getGapWidth = (gapIndex: number): number =>
-    Math.max(...characters.slice(gapIndex, gapIndex + 2).map(character => character.gapWidth))
-  const wordSpaceWidths = [...characters.keys()]
-    .filter(otherIndex => characters[otherIndex].text === " " && otherIndex !== index)
-    .map(getGapWidth)
-  return getGapWidth(index) >= Math.max(MIN_GAP_WIDTH, MIN_GAP_RATIO * getMedian(wordSpaceWidths))
+  const glyphIndexes = [...characters.keys()].filter(other => characters[other].text !== " ")
+  const gaps = glyphIndexes.slice(1).map((glyphIndex, previousIndex) => {
+    const parts = characters.slice(glyphIndexes[previousIndex] + 1, glyphIndex + 1)
+    const width = Math.max(...parts.map(part => part.gapWidth))
+    return { glyphIndex, width, isSpace: parts.length > 1 }
+  })
+  const gap = gaps.find(({ glyphIndex }) => glyphIndex >= index)
+  const wordSpaces = gaps.filter(other => other.isSpace && other !== gap)
+  const minWidth = MIN_GAP_RATIO * getMedian(wordSpaces.map(space => space.width))
+  return gap !== undefined && gap.width >= Math.max(MIN_GAP_WIDTH, minWidth)
 }
