@@ -44,8 +44,16 @@ describe("segmentMarks", () => {
     expect(segmentPattern("..UUUUUUUUUUUURRRRRR..")).toMatchObject([{ start: 2, end: 20 }])
   })
 
+  it("reports color that runs on through the margin as uncertain", () => {
+    expect(segmentPattern("....HHHHHHHHHH")).toMatchObject([{ isCertain: false }])
+  })
+
+  it("reports a clear stroke with two ends as certain", () => {
+    expect(segmentPattern(".HHHHHHHHHH.")).toMatchObject([{ isCertain: true }])
+  })
+
   it("reports a run of low probability as uncertain", () => {
-    expect(segmentPattern("uuuuuuuuuu")).toMatchObject([{ isCertain: false }])
+    expect(segmentPattern(".uuuuuuuuuu.")).toMatchObject([{ isCertain: false }])
   })
 })
 

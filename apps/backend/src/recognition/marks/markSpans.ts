@@ -68,7 +68,8 @@ export function segmentMarks(steps: MarkStep[]): MarkSpan[] {
     return {
       ...run,
       kind,
-      isCertain: hasEvidence(runSteps, CERTAIN_EVIDENCE),
+      // Color that runs on through the margin may be the shadow of the spine.
+      isCertain: !isOpenEnded && hasEvidence(runSteps, CERTAIN_EVIDENCE),
       isFar: farUnderline > underline + highlight,
     }
   })
