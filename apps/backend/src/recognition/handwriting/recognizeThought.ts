@@ -9,7 +9,7 @@ import { findHandwriting } from "./findHandwriting"
 import { groupRemarks } from "./remarks"
 
 /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
-const MIN_READING_CONFIDENCE = 0.25
+const MIN_READING_CONFIDENCE = 0.15
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
 
