@@ -11,6 +11,7 @@ it.each([
     "八千多8,000日子old home",
   ],
   ["removes the space before an English semicolon", "like ants ; though", "like ants; though"],
+  ["adds the space after a comma between words", "so dear,nor (x,y)", "so dear, nor (x,y)"],
   ["keeps a spaced ellipsis", "so dear . . . nor", "so dear . . . nor"],
   ["drops the previous clause's comma", "，走的人多了", "走的人多了"],
 ])("%s", (_, text, expected) => {

@@ -31,9 +31,11 @@ function normalizeChinese(paragraph: string): string {
     )
 }
 
-/** Removes the space before closing punctuation, except within a spaced ellipsis. */
+/** No space precedes closing punctuation, except in an ellipsis. One follows a comma between words. */
 function normalizeEnglish(paragraph: string): string {
-  return paragraph.replace(/(?<!\.) (?=[,;)]|\.(?: [^.]|$))/g, "")
+  return paragraph
+    .replace(/(?<!\.) (?=[,;)]|\.(?: [^.]|$))/g, "")
+    .replace(/(?<=\p{L}{2}[,;])(?=\p{Script=Latin})/gu, " ")
 }
 
 export function convertToHalfWidth(text: string): string {
