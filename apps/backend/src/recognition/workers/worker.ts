@@ -6,7 +6,7 @@ import { type TaskInput, type TaskName, tasks } from "./tasks"
 
 export interface WorkerSettings {
   modelSet: ModelSet
-  /** The model that is loaded before the worker accepts tasks. */
+  /** The model to load at startup. Others load on first use. */
   modelName: "detector" | RecognizerName
   inferenceThreadCount: number
 }
@@ -23,13 +23,14 @@ type TaskTable = { [Name in TaskName]: (input: TaskInput<Name>, models: Models) 
 const { modelSet, modelName, inferenceThreadCount }: WorkerSettings = workerData
 const models = createModels(modelSet, inferenceThreadCount)
 
-export async function loadModel(): Promise<void> {
+async function loadModel(): Promise<void> {
   await (modelName === "detector" ? models.getDetector() : models.getRecognizer(modelName))
 }
 
-/** A null `message` is a readiness probe. */
+/** A null `message` loads the model. As a task, its failure rejects and does not end the worker. */
 export function runTask<Name extends TaskName>(message: TaskMessage<Name> | null): unknown {
-  if (message === null || Atomics.load(message.abortFlag, 0) === 1) return undefined
+  if (message === null) return loadModel()
+  if (Atomics.load(message.abortFlag, 0) === 1) return undefined
   const taskTable: TaskTable = tasks
   return taskTable[message.name](message.input, models)
 }

@@ -5,7 +5,6 @@ import { createRequire } from "node:module"
 import { register } from "tsx/cjs/api"
 
 register()
-const { loadModel, runTask } = createRequire(import.meta.url)("./worker.ts")
-await loadModel()
+const { runTask } = createRequire(import.meta.url)("./worker.ts")
 
 export default runTask

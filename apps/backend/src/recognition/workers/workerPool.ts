@@ -95,11 +95,14 @@ export async function createWorkerPool({
     await Promise.all(Object.values(pools).map(pool => pool.close()))
   }
 
-  const probes = await Promise.allSettled(Object.values(pools).map(pool => pool.run(null)))
-  const failedProbe = probes.find(probe => probe.status === "rejected")
-  if (failedProbe) {
+  // A worker takes one task at a time, so each gets one of these.
+  const loads = await Promise.allSettled(
+    Object.values(pools).flatMap(pool => pool.threads.map(() => pool.run(null)))
+  )
+  const failedLoad = loads.find(load => load.status === "rejected")
+  if (failedLoad) {
     await closePools()
-    throw failedProbe.reason
+    throw failedLoad.reason
   }
   return { createRunner, close: closePools }
 }
