@@ -51,7 +51,11 @@ export function PhoneFrame(): ReactNode {
           </h1>
           <p>The phone app on a simulated device. This browser stores its library.</p>
         </header>
-        {device && <button onClick={addSampleBooks}>Load sample library</button>}
+        {device && (
+          <button className="preview-samples" onClick={addSampleBooks}>
+            Load sample library
+          </button>
+        )}
         {device && <SwitchSection store={device.switches} />}
         {serverUrl && <BackendSection serverUrl={serverUrl} switches={device.switches} />}
         {device && <OutputSections store={device.output} />}

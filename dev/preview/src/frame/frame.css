@@ -135,3 +135,12 @@
   color: #a3242a;
   font-weight: 600;
 }
+
+.preview-samples {
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: #ffcb3d;
+  color: #231a00;
+  font-weight: 600;
+  cursor: pointer;
+}
