@@ -2,7 +2,7 @@ import { MAX_IMAGE_EDGE_PX } from "@margent/shared"
 import sharp from "sharp"
 
 import { ImageDecodeError } from "../recognizer"
-import { type GreyImage, renderRasterImage, type RgbImage } from "./rasterImage"
+import { type GreyImage, type RasterImage, renderRasterImage, type RgbImage } from "./rasterImage"
 
 // The operation cache of libvips would keep photos in memory after their request.
 sharp.cache(false)
@@ -10,26 +10,33 @@ sharp.cache(false)
 /** Phone cameras write JPEG files that raise warnings, so only errors reject a file. */
 const INPUT_OPTIONS = { autoOrient: true, failOn: "error" } as const
 
-/** Decodes a photo as a viewer shows it: EXIF orientation applied, transparency as white. */
-export async function decodeImage(file: Uint8Array): Promise<RgbImage> {
+interface DecodeOptions<ChannelCount extends 1 | 3> {
+  fieldName: ImageDecodeError["fieldName"]
+  /** Replaces transparency. */
+  background: string
+  channels: ChannelCount
+}
+
+async function decodeFile<ChannelCount extends 1 | 3>(
+  file: Uint8Array,
+  { fieldName, background, channels }: DecodeOptions<ChannelCount>
+): Promise<RasterImage<ChannelCount>> {
   try {
     const pipeline = sharp(file, INPUT_OPTIONS)
-      .flatten({ background: "white" })
+      .flatten({ background })
       .resize(MAX_IMAGE_EDGE_PX, MAX_IMAGE_EDGE_PX, { fit: "inside", withoutEnlargement: true })
-    return await renderRasterImage(pipeline, 3)
+    return await renderRasterImage(pipeline, channels)
   } catch {
-    throw new ImageDecodeError("image")
+    throw new ImageDecodeError(fieldName)
   }
 }
 
+/** Decodes a photo as a viewer shows it: EXIF orientation applied, transparency as white. */
+export function decodeImage(file: Uint8Array): Promise<RgbImage> {
+  return decodeFile(file, { fieldName: "image", background: "white", channels: 3 })
+}
+
 /** Decodes a mask in which light pixels are painted, and dark or transparent ones are not. */
-export async function decodeMask(file: Uint8Array): Promise<GreyImage> {
-  try {
-    const pipeline = sharp(file, INPUT_OPTIONS)
-      .flatten({ background: "black" })
-      .resize(MAX_IMAGE_EDGE_PX, MAX_IMAGE_EDGE_PX, { fit: "inside", withoutEnlargement: true })
-    return await renderRasterImage(pipeline, 1)
-  } catch {
-    throw new ImageDecodeError("mask")
-  }
+export function decodeMask(file: Uint8Array): Promise<GreyImage> {
+  return decodeFile(file, { fieldName: "mask", background: "black", channels: 1 })
 }
