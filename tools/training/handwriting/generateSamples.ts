@@ -6,7 +6,7 @@ import {
   renderRasterImage,
 } from "@margent/backend/recognition/image/rasterImage"
 import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
-import { clamp } from "@margent/backend/recognition/statistics"
+import { clampNumber } from "@margent/backend/recognition/statistics"
 import type { Random } from "@margent/samples/random"
 import sharp from "sharp"
 
@@ -87,7 +87,7 @@ function bendLine(levels: Uint8Array, random: Random): Uint8Array {
   for (let column = 0; column < SAMPLE_WIDTH_PX; column++) {
     const shift = amplitude * Math.sin(frequency * column + phase)
     for (let row = 0; row < STRIP_HEIGHT_PX; row++) {
-      const sourceRow = clamp(row + shift, 0, STRIP_HEIGHT_PX - 1)
+      const sourceRow = clampNumber(row + shift, 0, STRIP_HEIGHT_PX - 1)
       const upper = levels[Math.floor(sourceRow) * SAMPLE_WIDTH_PX + column]
       const lower = levels[Math.ceil(sourceRow) * SAMPLE_WIDTH_PX + column]
       bentLevels[row * SAMPLE_WIDTH_PX + column] = upper + (lower - upper) * (sourceRow % 1)
@@ -105,7 +105,7 @@ async function simulateCamera(sheet: GreyImage, random: Random): Promise<GreyIma
 
   const noiseAmplitude = 10 * random.getFloat() ** 2
   const data = sensorImage.data.map(level =>
-    clamp(level + random.getFloat(-noiseAmplitude, noiseAmplitude), 0, 255)
+    clampNumber(level + random.getFloat(-noiseAmplitude, noiseAmplitude), 0, 255)
   )
   const processor = openRasterImage({ ...sensorImage, data })
   if (random.getBoolean(0.4)) processor.sharpen({ sigma: random.getFloat(0.6, 2) })

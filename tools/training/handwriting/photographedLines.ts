@@ -3,7 +3,7 @@ import { join } from "node:path"
 
 import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
 import { renderRasterImage } from "@margent/backend/recognition/image/rasterImage"
-import { clamp, getQuantile } from "@margent/backend/recognition/statistics"
+import { clampNumber, getQuantile } from "@margent/backend/recognition/statistics"
 import { type Canvas, createCanvas, ImageData } from "@napi-rs/canvas"
 import sharp from "sharp"
 
@@ -44,7 +44,7 @@ async function extractInk(path: string): Promise<Canvas> {
   const pixels = new Uint8ClampedArray(4 * densities.length)
   densities.forEach((density, index) => {
     const opacity = (density - paperDensity) / (inkDensity - paperDensity)
-    pixels[4 * index + 3] = 255 * clamp(opacity, 0, 1)
+    pixels[4 * index + 3] = 255 * clampNumber(opacity, 0, 1)
   })
   const canvas = createCanvas(image.width, image.height)
   canvas.getContext("2d").putImageData(new ImageData(pixels, image.width, image.height), 0, 0)

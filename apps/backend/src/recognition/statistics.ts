@@ -1,4 +1,4 @@
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum)
 }
 

@@ -7,7 +7,7 @@ import {
   mapToReadingFrame,
 } from "../layout/readingFrame"
 import { getLineFrame, getLineLength, type LineFrame, type TextLine } from "../lines/textLine"
-import { clamp, findRuns, getMean } from "../statistics"
+import { clampNumber, findRuns, getMean } from "../statistics"
 
 // All in line heights.
 const OFFSET_STEP = 0.125
@@ -129,5 +129,5 @@ function scoreStroke({ start, end }: LineSpan, { above, below }: LinePitches): n
     middle > (UNDERLINE_PITCH_RATIO - 1) * above && middle <= UNDERLINE_PITCH_RATIO * below
   if (isCentered && end > -GLYPH_HALF_HEIGHT) return 1
   const coveredHeight = Math.min(end, GLYPH_HALF_HEIGHT) - Math.max(start, -GLYPH_HALF_HEIGHT)
-  return clamp(coveredHeight / (2 * GLYPH_HALF_HEIGHT), 0, 1)
+  return clampNumber(coveredHeight / (2 * GLYPH_HALF_HEIGHT), 0, 1)
 }

@@ -1,6 +1,6 @@
 import { openRasterImage, renderRasterImage, type RgbImage } from "../image/rasterImage"
 import { getLineFrame, getLineLength, type TextLine } from "../lines/textLine"
-import { clamp } from "../statistics"
+import { clampNumber } from "../statistics"
 import { convertToGrey } from "./inkDensity"
 
 /** Pixels per sample of the paper level. */
@@ -34,7 +34,7 @@ export async function erasePrint({ image, printedLines }: ErasureInput): Promise
   const data = new Uint8Array(image.data.length)
   for (let index = 0; index < width * height; index++) {
     const absorption = 1 - (greyImage.data[index] + 1) / (paper.data[index] + 1)
-    const level = 255 * clamp(1 - CONTRAST_GAIN * (absorption - NOISE_ABSORPTION), 0, 1)
+    const level = 255 * clampNumber(1 - CONTRAST_GAIN * (absorption - NOISE_ABSORPTION), 0, 1)
     for (let channel = 0; channel < 3; channel++) data[3 * index + channel] = level
   }
   const inkImage = { ...image, data }
@@ -49,8 +49,8 @@ function eraseLine({ data, width, height }: RgbImage, line: TextLine): void {
   for (let offset = 0; offset <= length; offset += increment) {
     const { origin, direction } = getLineFrame(line, offset)
     for (let depth = -line.height / 2; depth <= line.height / 2; depth += increment) {
-      const x = clamp(Math.floor(origin.x - direction.y * depth), 0, width - 1)
-      const y = clamp(Math.floor(origin.y + direction.x * depth), 0, height - 1)
+      const x = clampNumber(Math.floor(origin.x - direction.y * depth), 0, width - 1)
+      const y = clampNumber(Math.floor(origin.y + direction.x * depth), 0, height - 1)
       for (let channel = 0; channel < 3; channel++) data[3 * (y * width + x) + channel] = 255
     }
   }

@@ -1,7 +1,7 @@
 import type { RgbImage } from "../image/rasterImage"
 import { sampleStrip, type Strip } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
-import { clamp, getQuantile } from "../statistics"
+import { clampNumber, getQuantile } from "../statistics"
 import { convertToGrey, getInkDensity } from "./inkDensity"
 
 /** A row enters a stroke above the first ink density and leaves it below the second. */
@@ -16,7 +16,7 @@ export function sampleInkStrip(image: RgbImage, line: TextLine, widthScale: numb
   const strip = sampleStrip(image, line, { widthScale })
   const densities = getInkDensity(convertToGrey(strip))
   for (let index = 0; index < strip.data.length; index++) {
-    strip.data[index] = 255 * clamp(1 - densities[Math.floor(index / 3)], 0, 1)
+    strip.data[index] = 255 * clampNumber(1 - densities[Math.floor(index / 3)], 0, 1)
   }
   return strip
 }

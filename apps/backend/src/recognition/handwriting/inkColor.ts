@@ -1,5 +1,5 @@
 import type { RgbImage } from "../image/rasterImage"
-import { clamp } from "../statistics"
+import { clampNumber } from "../statistics"
 import { INK_STEP_WIDTH_PX } from "./inkNetworks"
 import type { InkStep } from "./inkSpans"
 
@@ -79,7 +79,7 @@ export function addColorEvidence<Line extends ColoredSteps>(lines: Line[]): Line
   function reviseStep(step: InkStep, color: InkColor | null): InkStep {
     if (!color) return step
     const ratio = estimateDensity(penColors, color) / estimateDensity(printColors, color)
-    const evidence = clamp(Math.log(ratio), MIN_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE)
+    const evidence = clampNumber(Math.log(ratio), MIN_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE)
     const odds =
       (Math.exp(evidence) * (step.handwriting + SHAPE_ERROR_RATE)) / (step.print + SHAPE_ERROR_RATE)
     const print = (1 - step.other) / (1 + odds)

@@ -1,5 +1,5 @@
 import type { LineSpan } from "../coordinates"
-import { clamp, getMean, getSum } from "../statistics"
+import { clampNumber, getMean, getSum } from "../statistics"
 
 /** The classifier's classes in output order. "other" is paper, drawings and show-through. */
 export const INK_CLASSES = ["other", "print", "handwriting"] as const
@@ -73,7 +73,8 @@ function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
   const bias = HANDWRITTEN_LINE_BIAS * Math.max(0, getMean(steps.map(getEvidence)))
   let advantage = 0
   const advantages = steps.map(step => {
-    advantage = clamp(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step) + bias
+    advantage =
+      clampNumber(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step) + bias
     return advantage
   })
 

@@ -6,7 +6,7 @@ import type { Models } from "../inference/models"
 import { readStrip } from "../inference/runRecognizer"
 import { sampleStrip, type Strip } from "../lines/strip"
 import type { RecognizerName } from "../modelSet"
-import { clamp } from "../statistics"
+import { clampNumber } from "../statistics"
 import { decodePasses, type HandwritingReading } from "./decodePasses"
 import { measureStrokePitch, sampleInkStrip } from "./handwritingStrip"
 import { getEnglishModel } from "./languageModel"
@@ -46,7 +46,7 @@ export async function readHandwriting(
   if (isChinese && language !== "en") return addPass(plainStrip)
 
   const strokePitch = measureStrokePitch(plainStrip)
-  const widthScale = clamp(STROKE_PITCH_PX / strokePitch, MIN_WIDTH_SCALE, MAX_WIDTH_SCALE)
+  const widthScale = clampNumber(STROKE_PITCH_PX / strokePitch, MIN_WIDTH_SCALE, MAX_WIDTH_SCALE)
   const reading = await addPass(sampleStrip(image, line, { widthScale }))
   if (reading.confidence >= MIN_SINGLE_PASS_CONFIDENCE) return reading
   const tallLine = { ...line, height: SECOND_PASS_HEIGHT_SCALE * line.height }

@@ -1,6 +1,6 @@
 import type { ImagePoint } from "../coordinates"
 import { getLineAngle, getLineLength, type TextLine } from "../lines/textLine"
-import { clamp } from "../statistics"
+import { clampNumber } from "../statistics"
 
 /**
  * A line in the reading frame: the image rotated so that text runs along x and later lines lie
@@ -65,6 +65,6 @@ function interpolateY({ points }: FrameLine, x: number): number {
   while (index < points.length - 1 && points[index].x < x) index++
   const from = points[index - 1]
   const to = points[index]
-  const fraction = to.x === from.x ? 0.5 : clamp((x - from.x) / (to.x - from.x), 0, 1)
+  const fraction = to.x === from.x ? 0.5 : clampNumber((x - from.x) / (to.x - from.x), 0, 1)
   return from.y + (to.y - from.y) * fraction
 }

@@ -2,7 +2,7 @@ import { getBoundingRectangle, type LineSpan, type NormalizedRectangle } from ".
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getLineFrame, type TextLine } from "../lines/textLine"
 import type { Page, TextSelection } from "../page"
-import { clamp } from "../statistics"
+import { clampNumber } from "../statistics"
 import { joinCharacters } from "../text/characterClasses"
 import { splitWords } from "../text/selectWords"
 import { getSelectedCharacters } from "./passageEnds"
@@ -57,8 +57,8 @@ function getSpanRectangle(
       ]
   const { left, top, width, height } = getBoundingRectangle(
     corners.map(({ x, y }) => ({
-      x: clamp(x / image.width, 0, 1),
-      y: clamp(y / image.height, 0, 1),
+      x: clampNumber(x / image.width, 0, 1),
+      y: clampNumber(y / image.height, 0, 1),
     }))
   )
   return { x: left, y: top, w: width, h: height }

@@ -1,6 +1,6 @@
 import { getWordProbabilities } from "../handwriting/lexicon"
 import type { RecognizedCharacter } from "../inference/ctc"
-import { clamp, getSum } from "../statistics"
+import { clampNumber, getSum } from "../statistics"
 import { joinCharacters } from "./characterClasses"
 import type { PrintedCharacter } from "./readPrint"
 import { splitWords } from "./selectWords"
@@ -63,7 +63,7 @@ function scoreSpace(characters: PrintedCharacter[], index: number): number {
   const gapScore = SCORE_PER_GAP_WIDTH * (next.gapWidth - NEUTRAL_GAP_WIDTH)
   return (
     Math.log(Math.max(next.spaceProbability, MIN_SPACE_PROBABILITY)) +
-    clamp(gapScore, MIN_GAP_SCORE, MAX_GAP_SCORE)
+    clampNumber(gapScore, MIN_GAP_SCORE, MAX_GAP_SCORE)
   )
 }
 
