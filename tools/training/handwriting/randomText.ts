@@ -1,4 +1,4 @@
-import { getWordProbabilities } from "@margent/backend/recognition/handwriting/lexicon"
+import { getWordProbabilities } from "@margent/backend/recognition/handwriting/reading/lexicon"
 import type { Random } from "@margent/samples/random"
 
 /** Returns the characters of a double-byte encoding whose lead byte is in the given range. */

@@ -1,6 +1,6 @@
 import { rotateCounterclockwise } from "./coordinates"
 import { readPaintedText } from "./excerpt/readPaintedText"
-import { getWordProbabilities } from "./handwriting/lexicon"
+import { getWordProbabilities } from "./handwriting/reading/lexicon"
 import { recognizeThought } from "./handwriting/recognizeThought"
 import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"

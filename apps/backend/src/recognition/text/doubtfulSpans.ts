@@ -1,5 +1,5 @@
 import type { LineSpan } from "../coordinates"
-import { isKnownWord } from "../handwriting/lexicon"
+import { isKnownWord } from "../handwriting/reading/lexicon"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { hasFullWidth, hasLetterOrDigit, joinCharacters } from "./characterClasses"
 import { splitWords } from "./selectWords"

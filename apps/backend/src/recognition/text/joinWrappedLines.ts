@@ -1,4 +1,4 @@
-import { isKnownWord } from "../handwriting/lexicon"
+import { isKnownWord } from "../handwriting/reading/lexicon"
 import { hasFullWidth } from "./characterClasses"
 
 /** Appends the next line of a paragraph to `text`. */

@@ -1,4 +1,4 @@
-import type { CtcCandidate } from "../inference/ctc"
+import type { CtcCandidate } from "../../inference/ctc"
 import type { LanguageModel } from "./languageModel"
 
 const BEAM_WIDTH = 16

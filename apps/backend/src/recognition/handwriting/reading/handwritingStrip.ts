@@ -1,8 +1,8 @@
-import type { RgbImage } from "../image/rasterImage"
-import { sampleStrip, type Strip } from "../lines/strip"
-import type { TextLine } from "../lines/textLine"
-import { clampNumber, getQuantile } from "../statistics"
-import { convertToGrey, getInkDensity } from "./inkDensity"
+import type { RgbImage } from "../../image/rasterImage"
+import { sampleStrip, type Strip } from "../../lines/strip"
+import type { TextLine } from "../../lines/textLine"
+import { clampNumber, getQuantile } from "../../statistics"
+import { convertToGrey, getInkDensity } from "../inkDensity"
 
 /** A row enters a stroke above the first ink density and leaves it below the second. */
 const STROKE_START_DENSITY = 0.3

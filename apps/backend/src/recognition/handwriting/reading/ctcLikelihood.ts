@@ -1,5 +1,5 @@
-import type { CtcCandidate } from "../inference/ctc"
-import { getSum } from "../statistics"
+import type { CtcCandidate } from "../../inference/ctc"
+import { getSum } from "../../statistics"
 
 /** Stands in for the probability of a class that is not among a step's candidates. */
 const MISSING_CLASS_PROBABILITY = 1e-5

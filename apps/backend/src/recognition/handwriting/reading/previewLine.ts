@@ -1,9 +1,9 @@
-import type { RgbImage } from "../image/rasterImage"
-import type { Models } from "../inference/models"
-import { readStrip } from "../inference/runRecognizer"
-import { isVerticalLine, reverseLine, type TextLine } from "../lines/textLine"
-import { getSum } from "../statistics"
-import { hasHan, hasLetterOrDigit } from "../text/characterClasses"
+import type { RgbImage } from "../../image/rasterImage"
+import type { Models } from "../../inference/models"
+import { readStrip } from "../../inference/runRecognizer"
+import { isVerticalLine, reverseLine, type TextLine } from "../../lines/textLine"
+import { getSum } from "../../statistics"
+import { hasHan, hasLetterOrDigit } from "../../text/characterClasses"
 import { sampleInkStrip } from "./handwritingStrip"
 
 /** Between the best scales for Chinese and for Latin handwriting. */

@@ -1,8 +1,8 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
-import type { CtcCandidate } from "../inference/ctc"
-import { getSum } from "../statistics"
-import { hasLetterOrDigit } from "../text/characterClasses"
+import type { CtcCandidate } from "../../inference/ctc"
+import { getSum } from "../../statistics"
+import { hasLetterOrDigit } from "../../text/characterClasses"
 
 const ENGLISH_CHARACTER = /^[A-Za-z0-9 .,;:!?'"()&+=/%$£€#@<>—-]$/
 const CHINESE_CHARACTER = /^[\p{Script=Han}，。、；：？！“”（）《》「」…·]$/u

@@ -1,5 +1,5 @@
-import type { CtcCandidate } from "../inference/ctc"
-import { getMean } from "../statistics"
+import type { CtcCandidate } from "../../inference/ctc"
+import { getMean } from "../../statistics"
 import { searchHypotheses } from "./beamSearch"
 import { getCtcLogLikelihood } from "./ctcLikelihood"
 import type { LanguageModel } from "./languageModel"
