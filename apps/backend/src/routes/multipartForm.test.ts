@@ -15,10 +15,12 @@ describe("multipart body", () => {
     expect(await post("detect", { image: Buffer.alloc(3_000_000) })).toMatchObject(sizeError)
   })
 
-  it("answers 413 when the files of a chunked upload add up to more than the limit", async () => {
+  it.each([
+    ["the sum of its files", { image: Buffer.alloc(3000), mask: Buffer.alloc(3000) }],
+    ["a text field", { image, mask: image, comment: "a".repeat(6000) }],
+  ])("answers 413 to a chunked upload that exceeds the limit with %s", async (_name, fields) => {
     const { post } = await startTestApp({ environment: { MAX_UPLOAD_BYTES: "5000" } })
-    const form = createForm({ image: Buffer.alloc(3000), mask: Buffer.alloc(3000) })
-    const { headers, body } = new Response(form)
+    const { headers, body } = new Response(createForm(fields))
 
     expect(await post("excerpt", {}, { headers, body, duplex: "half" })).toMatchObject(sizeError)
   })

@@ -1,11 +1,12 @@
 import { once } from "node:events"
+import type { Readable } from "node:stream"
 
 import { errorCodes, type FastifyRequest } from "fastify"
 
 import { ApiError } from "./apiError"
 
 /** The app sends at most two parts. */
-export const MAX_PART_COUNT = 8
+const MAX_PART_COUNT = 8
 
 /** The longest value of the only text field, `lang`, has five bytes. */
 const MAX_TEXT_FIELD_BYTES = 64
@@ -20,10 +21,14 @@ export async function readMultipartForm(
   signal: AbortSignal
 ): Promise<Form> {
   if (!request.isMultipart()) throw new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()
-  assertUploadSize(Number(request.headers["content-length"] ?? 0), maxBytes)
+  if (Number(request.headers["content-length"]) > maxBytes) throw createSizeError(maxBytes)
 
   try {
-    return await Promise.race([readParts(request, maxBytes), rejectOnAbort(signal)])
+    return await Promise.race([
+      readParts(request),
+      rejectOnByteLimit(request.raw, maxBytes),
+      rejectOnAbort(signal),
+    ])
   } catch (error) {
     // Many clients read no response before their upload has ended, so discard the rest of it.
     request.raw.unpipe().resume()
@@ -31,39 +36,36 @@ export async function readMultipartForm(
   }
 }
 
-async function readParts(request: FastifyRequest, maxBytes: number): Promise<Form> {
+async function readParts(request: FastifyRequest): Promise<Form> {
   const limits = { parts: MAX_PART_COUNT, fieldSize: MAX_TEXT_FIELD_BYTES, fileSize: Infinity }
   const form: Form = {}
-  let byteCount = 0
-
-  async function readFile(file: AsyncIterable<Buffer>): Promise<Buffer> {
-    const chunks: Buffer[] = []
-    for await (const chunk of file) {
-      byteCount += chunk.length
-      assertUploadSize(byteCount, maxBytes)
-      chunks.push(chunk)
-    }
-    return Buffer.concat(chunks)
-  }
-
   for await (const part of request.parts({ limits })) {
     if (part.fieldname in form) {
       throw new ApiError("invalid_request", `${part.fieldname} must be given exactly once`)
     }
-    form[part.fieldname] = part.type === "file" ? await readFile(part.file) : part.value
+    form[part.fieldname] = part.type === "file" ? await part.toBuffer() : part.value
   }
   return form
 }
 
-function assertUploadSize(byteCount: number, maxBytes: number): void {
-  if (byteCount > maxBytes) {
-    throw new ApiError("upload_too_large", `upload exceeds the limit of ${maxBytes} bytes`)
-  }
+/** A chunked upload has no Content-Length, and the parser limits only single parts. */
+function rejectOnByteLimit(body: Readable, maxBytes: number): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    let byteCount = 0
+    body.on("data", (chunk: Buffer) => {
+      byteCount += chunk.length
+      if (byteCount > maxBytes) reject(createSizeError(maxBytes))
+    })
+  })
 }
 
 async function rejectOnAbort(signal: AbortSignal): Promise<never> {
   await once(signal, "abort")
   throw signal.reason
+}
+
+function createSizeError(maxBytes: number): ApiError {
+  return new ApiError("upload_too_large", `upload exceeds the limit of ${maxBytes} bytes`)
 }
 
 function convertParserError(error: unknown, request: FastifyRequest): ApiError {

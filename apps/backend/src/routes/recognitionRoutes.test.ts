@@ -40,6 +40,7 @@ describe("recognition routes", () => {
     ["mask is missing, expected a file", "excerpt", { image }],
     ["lang is missing, expected one of zh, en, mixed", "thought", { image }],
     ['lang is "fr", expected one of zh, en, mixed', "thought", { image, lang: "fr" }],
+    ["lang is a file, expected one of zh, en, mixed", "thought", { image, lang: image }],
   ])("answers 400: %s", async (message, endpoint, fields) => {
     const { post } = await startTestApp()
 

@@ -28,10 +28,15 @@ const maskSchema = fileSchema.describe(
   "A PNG with the aspect ratio of the image. White is selected; black or transparent is not."
 )
 
+function describeTextField(value: unknown): string {
+  if (value === undefined) return "missing"
+  return Buffer.isBuffer(value) ? "a file" : JSON.stringify(value)
+}
+
 const languageSchema = z
   .enum(HANDWRITING_LANGUAGES, {
     error: ({ input }) =>
-      `is ${JSON.stringify(input) ?? "missing"}, expected one of ${HANDWRITING_LANGUAGES.join(", ")}`,
+      `is ${describeTextField(input)}, expected one of ${HANDWRITING_LANGUAGES.join(", ")}`,
   })
   .describe("The language of the handwriting.")
 
