@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/Section"
 import { formatByteCount } from "@/lib/backup/librarySize"
 import { useLibrarySize } from "@/lib/backup/queries"
 import { runTransfer } from "@/lib/backup/transferFlows"
-import { useExclusiveAction } from "@/lib/export/useExclusiveAction"
+import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { showToast } from "@/lib/feedback/toast"
 import { useSettings } from "@/lib/settings/queries"
 

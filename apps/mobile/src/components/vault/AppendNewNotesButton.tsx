@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
-import { useExclusiveAction } from "@/lib/export/useExclusiveAction"
+import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 import { useNewNoteIds } from "@/lib/vault/queries"
 

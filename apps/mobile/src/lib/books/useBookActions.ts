@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice, type MenuAction } from "@/lib/feedback/dialog"
+import { confirmAction, type MenuAction } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 
 import { deleteBook, type ShelfBook } from "./repository"
@@ -21,15 +21,16 @@ export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => Men
   })
 
   async function confirmDeletion(book: ShelfBook): Promise<void> {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("books.deleteQuestion", { title: book.title }),
       message:
         book.noteCount === 0
           ? t("books.deleteEmptyMessage")
           : t("books.deleteMessage", { count: book.noteCount }),
-      choices: [{ value: "delete", label: t("books.deleteBook"), variant: "destructive" }],
+      confirmLabel: t("books.deleteBook"),
+      variant: "destructive",
     })
-    if (choice === "delete") deletion.mutate(book.id)
+    if (isConfirmed) deletion.mutate(book.id)
   }
 
   return book => [

@@ -1,9 +1,9 @@
 import type { Book } from "@/lib/database/schema"
+import { type ExclusiveAction, useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { exitSelectionMode } from "@/lib/notes/selection"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 
 import { copyNotes, shareNotes } from "./exportActions"
-import { type ExclusiveAction, useExclusiveAction } from "./useExclusiveAction"
 
 export type ExportActions = Record<"copy" | "share" | "append", ExclusiveAction>
 

@@ -61,6 +61,27 @@ export function askChoice<Value extends string>(
   return openDialog("buttons", request)
 }
 
+interface ConfirmRequest extends Omit<DialogRequest, "choices"> {
+  confirmLabel: string
+  /** Defaults to "primary". */
+  variant?: DialogChoice["variant"]
+}
+
+/** Asks a question with one button besides Cancel, and resolves to whether that one is pressed. */
+export async function confirmAction({
+  confirmLabel,
+  variant = "primary",
+  ...request
+}: ConfirmRequest): Promise<boolean> {
+  const choices = [{ value: "confirm", label: confirmLabel, variant }]
+  return (await askChoice({ ...request, choices })) !== null
+}
+
+/** Shows a message in a sheet, whose only button has `cancelLabel`. */
+export function showNotice(request: Required<Omit<DialogRequest, "choices">>): void {
+  void askChoice({ ...request, choices: [] })
+}
+
 /** Shows a menu in a sheet with one row per choice. Resolves to null if it is dismissed. */
 export function showMenu<Value extends string>(
   request: DialogRequest<Value>

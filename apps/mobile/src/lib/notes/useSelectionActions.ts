@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
 import { type Book, MAX_IMAGES_PER_NOTE } from "@/lib/database/schema"
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
@@ -37,12 +37,13 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
   })
 
   async function deleteSelection(): Promise<void> {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("notes.delete.question", { count }),
       message: t("notes.delete.message"),
-      choices: [{ value: "delete", label: t("common.delete"), variant: "destructive" }],
+      confirmLabel: t("common.delete"),
+      variant: "destructive",
     })
-    if (choice === "delete") deletion.mutate()
+    if (isConfirmed) deletion.mutate()
   }
 
   async function mergeSelection(): Promise<void> {
@@ -51,12 +52,12 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
       showErrorToast(t(`notes.merge.${refusal}`, { limit: MAX_IMAGES_PER_NOTE }))
       return
     }
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("notes.merge.question", { noteCount: count }),
       message: t("notes.merge.message"),
-      choices: [{ value: "merge", label: t("notes.merge.action"), variant: "primary" }],
+      confirmLabel: t("notes.merge.action"),
     })
-    if (choice === "merge") merge.mutate()
+    if (isConfirmed) merge.mutate()
   }
 
   return { deleteSelection, mergeSelection, moveSelection: move.mutate }

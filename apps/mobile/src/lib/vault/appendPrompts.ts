@@ -1,38 +1,33 @@
 import type { PendingAppend, VaultFailureReason } from "@/lib/database/schema"
-import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
+import { askChoice, confirmAction, type DialogChoice } from "@/lib/feedback/dialog"
 import { i18n } from "@/lib/i18n/i18n"
 
 import { describeFailure } from "./fileActions"
 
 type AppendScope = "new" | "all"
 
-async function confirmAction(title: string, message: string, label: string): Promise<boolean> {
-  const choices: DialogChoice[] = [{ value: "confirm", label, variant: "primary" }]
-  return (await askChoice({ title, message, choices })) !== null
-}
-
 export function confirmShareFallback(): Promise<boolean> {
-  return confirmAction(
-    i18n.t("vault.unavailable.title"),
-    i18n.t("vault.unavailable.message"),
-    i18n.t("exporting.shareFile")
-  )
+  return confirmAction({
+    title: i18n.t("vault.unavailable.title"),
+    message: i18n.t("vault.unavailable.message"),
+    confirmLabel: i18n.t("exporting.shareFile"),
+  })
 }
 
 export function confirmUnfinishedNotes(count: number): Promise<boolean> {
-  return confirmAction(
-    i18n.t("vault.unfinished.title", { count }),
-    i18n.t("vault.unfinished.message"),
-    i18n.t("vault.unfinished.confirm")
-  )
+  return confirmAction({
+    title: i18n.t("vault.unfinished.title", { count }),
+    message: i18n.t("vault.unfinished.message"),
+    confirmLabel: i18n.t("vault.unfinished.confirm"),
+  })
 }
 
 export function confirmRetry(reason: VaultFailureReason, fileName: string): Promise<boolean> {
-  return confirmAction(
-    i18n.t(`vault.failures.${reason}.title`),
-    describeFailure(reason, fileName),
-    i18n.t(reason === "writeFailed" ? "common.tryAgain" : "vault.chooseFile")
-  )
+  return confirmAction({
+    title: i18n.t(`vault.failures.${reason}.title`),
+    message: describeFailure(reason, fileName),
+    confirmLabel: i18n.t(reason === "writeFailed" ? "common.tryAgain" : "vault.chooseFile"),
+  })
 }
 
 export function askAppendScope(
