@@ -16,11 +16,8 @@ test("preview: keeps a write that a reload follows at once", async ({ app, page 
   expect(await app.readRows("settings")).toMatchObject([{ theme: "dark" }])
 })
 
-test("preview: keeps stored and vault files across a reload", async ({ app }) => {
-  await app.open({
-    books: [{ notes: [{ images: [{ photo: "english-highlight" }] }] }],
-    vaultFiles: [{ displayName: "Reading.md", content: "读书\n" }],
-  })
+test("preview: keeps a stored file across a reload", async ({ app }) => {
+  await app.open({ books: [{ notes: [{ images: [{ photo: "english-highlight" }] }] }] })
 
   await app.restart()
 
@@ -29,6 +26,13 @@ test("preview: keeps stored and vault files across a reload", async ({ app }) =>
     width,
     height,
   })
+})
+
+test("preview: keeps a vault file across a reload", async ({ app }) => {
+  await app.open({ vaultFiles: [{ displayName: "Reading.md", content: "读书\n" }] })
+
+  await app.restart()
+
   expect(await app.readVaultText("Reading.md")).toBe("读书\n")
 })
 

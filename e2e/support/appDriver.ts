@@ -9,8 +9,8 @@ import { createSeedData, type LibrarySeed } from "./seed"
 
 const LOAD_TIMEOUT_MS = 60_000
 
-export interface OpenOptions extends LibrarySeed {
-  /** The reader's answer for this server. Without it the first capture asks. */
+interface OpenOptions extends LibrarySeed {
+  /** The stored consent for this server. Without it the first capture asks. */
   consent?: boolean
   settings?: Partial<TableRow<"settings">>
   switches?: Partial<Switches>
@@ -22,7 +22,7 @@ export interface OpenOptions extends LibrarySeed {
 export class AppDriver {
   constructor(
     private readonly page: Page,
-    readonly serverUrl: string
+    private readonly serverUrl: string
   ) {}
 
   /** Seeds the library, then starts the app. Call it once per test. */
