@@ -18,7 +18,7 @@ describe("createApp", () => {
     expect((await fetchJson(`${url}/health`)).body).toEqual({ service: "margent" })
   })
 
-  it("answers an unknown path in the error shape", async () => {
+  it("returns the API's error body for an unknown path", async () => {
     const { url } = await startTestApp()
 
     expect(await fetchJson(`${url}/notes`)).toMatchObject(
@@ -26,7 +26,7 @@ describe("createApp", () => {
     )
   })
 
-  it("answers a malformed path in the error shape", async () => {
+  it("returns the API's error body for a malformed path", async () => {
     const { url } = await startTestApp()
 
     expect(await fetchJson(`${url}/%zz`)).toMatchObject(
@@ -41,21 +41,43 @@ describe("createApp", () => {
 
     expect(response.headers.has("Access-Control-Allow-Origin")).toBe(false)
   })
+})
 
-  it("finishes a request in flight before it closes the recognizer", async () => {
+describe("shutdown", () => {
+  /** Returns an API that has stopped listening and still has one pending detection. */
+  async function startClosingApp() {
     const { recognizer, calls } = createBlockingRecognizer()
     const { app, post } = await startTestApp({ recognizer })
     const pendingResponse = post("detect", { image })
     await waitUntil(() => calls.length === 1)
-
     const pendingClose = app.close()
     await waitUntil(() => !app.server.listening)
-    expect(recognizer.close).not.toHaveBeenCalled()
-    calls[0].finish()
+    return { recognizer, call: calls[0], pendingResponse, pendingClose }
+  }
+
+  it("finishes a request in flight", async () => {
+    const { call, pendingResponse } = await startClosingApp()
+
+    call.finish()
 
     expect((await pendingResponse).status).toBe(200)
+  })
+
+  it("closes a connection after its last response", async () => {
+    const { call, pendingResponse } = await startClosingApp()
+
+    call.finish()
+
     expect((await pendingResponse).headers.get("Connection")).toBe("close")
+  })
+
+  it("closes the recognizer only after the last request", async () => {
+    const { recognizer, call, pendingClose } = await startClosingApp()
+    expect(recognizer.close).not.toHaveBeenCalled()
+
+    call.finish()
     await pendingClose
+
     expect(recognizer.close).toHaveBeenCalled()
   })
 })

@@ -18,7 +18,7 @@ import { formatValidationErrors, sendError, sendNotFound } from "./routes/errorH
 import { healthRoutes } from "./routes/healthRoutes"
 import { recognitionRoutes } from "./routes/recognitionRoutes"
 
-/** How long the rest of a refused upload is read and discarded, so the client gets the refusal. */
+/** How long the rest of a rejected upload is read and discarded, so the client gets the error. */
 const UPLOAD_DRAIN_TIME_MS = 10_000
 
 export interface AppOptions {
@@ -70,7 +70,7 @@ export function createApp({
   app.register(bookRoutes, { bookCatalog })
 
   app.addHook("onSend", async (_request, reply) => {
-    // A connection kept alive after its last response would hold up the shutdown.
+    // A connection kept alive after its last response would delay the shutdown.
     if (!app.server.listening) reply.header("Connection", "close")
   })
   app.addHook("onClose", () => recognizer.close())

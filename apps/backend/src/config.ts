@@ -10,7 +10,7 @@ const DEFAULT_MODEL_DIRECTORY = fileURLToPath(new URL("../../../models", import.
 /** Each thread loads its own copy of the models, so memory grows with the thread count. */
 const MAX_DEFAULT_THREAD_COUNT = 8
 
-/** Leaves time to connect and to deliver the refusal before the app's own timeout. */
+/** Leaves time to connect and to deliver the error response before the app's own timeout. */
 const RESPONSE_MARGIN_MS = 5_000
 
 const positiveIntegerSchema = z.coerce.number().int().positive()

@@ -5,8 +5,7 @@ import { MAX_PAGE_NUMBER, MIN_PAGE_NUMBER } from "./limits"
 export const INSTALL_ID_HEADER = "X-Install-Id"
 
 export const HANDWRITING_LANGUAGES = ["zh", "en", "mixed"] as const
-export const handwritingLanguageSchema = z.enum(HANDWRITING_LANGUAGES)
-export type HandwritingLanguage = z.infer<typeof handwritingLanguageSchema>
+export type HandwritingLanguage = (typeof HANDWRITING_LANGUAGES)[number]
 
 const normalizedCoordinateSchema = z.number().min(0).max(1)
 
@@ -36,7 +35,7 @@ export type DetectResponse = z.infer<typeof detectResponseSchema>
 export const textResponseSchema = z.object({ text: z.string() })
 export type TextResponse = z.infer<typeof textResponseSchema>
 
-export const bookSearchResultSchema = z.object({
+const bookSearchResultSchema = z.object({
   externalId: z.string(),
   title: z.string(),
   author: z.string().nullable(),

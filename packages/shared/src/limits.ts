@@ -6,5 +6,5 @@ export const MAX_PAGE_NUMBER = 9999
 
 export const MAX_TITLE_LENGTH = 200
 
-/** The app aborts a request after this time, so the backend must answer or refuse before it. */
+/** The app aborts a request after this time, so the backend must respond before it. */
 export const REQUEST_TIMEOUT_MS = 30_000

@@ -5,7 +5,7 @@ export interface BookCatalog {
   searchBooks(query: string): Promise<BookSearchResult[]>
 }
 
-/** The catalog gave no usable answer. The message is logged, so it never holds the query. */
+/** The catalog sent no usable response. The message is logged, so it never holds the query. */
 export class BookCatalogError extends Error {
   constructor(message: string) {
     super(message)

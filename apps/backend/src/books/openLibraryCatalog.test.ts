@@ -45,8 +45,8 @@ describe("Open Library results", () => {
   })
 
   it.each([
-    ["answered HTTP 429", sendStatus(429)],
-    ["answered in an unexpected format", (_request, response) => response.end("<html>")],
+    ["returned HTTP 429", sendStatus(429)],
+    ["returned an unexpected format", (_request, response) => response.end("<html>")],
     ["is unreachable", request => request.socket.destroy()],
   ])("reports that Open Library %s", async (reason, handleRequest) => {
     const { searchBooks } = await startCatalog(handleRequest)
@@ -140,7 +140,7 @@ describe("Open Library rate limit", () => {
     expect(fetchSpy).toHaveBeenCalledTimes(2 * requestCount)
   })
 
-  it("refuses a search that would wait more than ten seconds", async () => {
+  it("rejects a search that would wait more than ten seconds", async () => {
     const { searches } = startSearches(12)
 
     await expect(searches.at(-1)).rejects.toThrow("10 searches wait for Open Library's rate limit")

@@ -12,12 +12,12 @@ const ANONYMOUS_REQUESTS_PER_SECOND = 1
 const IDENTIFIED_REQUESTS_PER_SECOND = 3
 const APPLICATION_NAME = "Margent/1.0"
 
-/** A search that would wait longer than this for the rate limit is refused at once. */
+/** A search that would wait longer than this for the rate limit is rejected at once. */
 const MAX_WAIT_SECONDS = 10
 const DEFAULT_TIMEOUT_MS = 8_000
 const MAX_RESULT_COUNT = 10
 const MAX_CACHED_QUERY_COUNT = 1_000
-const CACHE_LIFETIME_MS = 60 * 60 * 1000
+const CACHE_TTL_MS = 60 * 60 * 1000
 
 const workSchema = z.object({
   key: z.string(),
@@ -43,7 +43,7 @@ export function createOpenLibraryCatalog(options: OpenLibraryOptions): BookCatal
 
   const cache = new LRUCache<string, BookSearchResult[], BookQuery>({
     max: MAX_CACHED_QUERY_COUNT,
-    ttl: CACHE_LIFETIME_MS,
+    ttl: CACHE_TTL_MS,
     ttlAutopurge: true,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleValue, { context: query }) => {
@@ -79,13 +79,13 @@ async function fetchBooks(
       headers: { "User-Agent": userAgent, Accept: "application/json" },
       signal,
     })
-    if (!response.ok) throw new BookCatalogError(`Open Library answered HTTP ${response.status}`)
+    if (!response.ok) throw new BookCatalogError(`Open Library returned HTTP ${response.status}`)
     return searchResponseSchema.parse(await response.json()).docs.flatMap(convertWork)
   } catch (error) {
     if (error instanceof BookCatalogError) throw error
     if (signal.aborted) throw new BookCatalogError(`Open Library timed out after ${timeoutMs} ms`)
     if (error instanceof TypeError) throw new BookCatalogError("Open Library is unreachable")
-    throw new BookCatalogError("Open Library answered in an unexpected format")
+    throw new BookCatalogError("Open Library returned an unexpected format")
   }
 }
 

@@ -40,11 +40,18 @@ async function writeModelFile(path, content) {
 
 describe("ensureModelFiles", () => {
   it("downloads a missing file at its pinned revision", async () => {
-    const { ensureFile, listFiles, requests } = await startModelHub()
+    const { ensureFile, requests } = await startModelHub()
 
     await ensureFile()
 
     expect(requests[0].url.pathname).toBe("/PaddlePaddle/detector/resolve/abc123/inference.onnx")
+  })
+
+  it("leaves no temporary file after a download", async () => {
+    const { ensureFile, listFiles } = await startModelHub()
+
+    await ensureFile()
+
     expect(await listFiles()).toEqual(["detector", "detector/inference.onnx"])
   })
 

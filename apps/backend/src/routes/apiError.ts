@@ -1,6 +1,6 @@
 import { errorResponseSchema } from "@margent/shared"
 
-export const STATUS_BY_ERROR_CODE = {
+const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_image: 400,
   mask_mismatch: 400,
@@ -19,7 +19,7 @@ export const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE
 
-/** A refusal whose `message` is sent to the client. */
+/** An error whose `message` is sent to the client. */
 export class ApiError extends Error {
   readonly statusCode: number
 
@@ -37,7 +37,7 @@ const ERROR_CONTENT = { "application/json": { schema: errorResponseSchema.meta({
 
 type ErrorResponseSchemas = Record<number, { description: string; content: typeof ERROR_CONTENT }>
 
-/** Returns the response schemas of a route that refuses with `errorCodes`, by HTTP status. */
+/** Returns the response schemas of a route that can fail with `errorCodes`, by HTTP status. */
 export function describeErrors(errorCodes: ErrorCode[]): ErrorResponseSchemas {
   const schemas: ErrorResponseSchemas = {}
   for (const statusCode of new Set(errorCodes.map(code => STATUS_BY_ERROR_CODE[code]))) {

@@ -20,7 +20,7 @@ describe("GET /books/search", () => {
     ["two titles", "title=a&title=b", "title must be given exactly once"],
     ["a blank title", "title=%20", "title is empty"],
     ["a long title", `title=${"a".repeat(201)}`, "title exceeds the limit of 200 characters"],
-  ])("answers 400 to %s", async (_name, query, message) => {
+  ])("returns 400 for %s", async (_name, query, message) => {
     const { url } = await startTestApp()
 
     const response = await fetchJson(`${url}/books/search?${query}`)
@@ -28,7 +28,7 @@ describe("GET /books/search", () => {
     expect(response).toMatchObject(matchError(400, "invalid_request", message))
   })
 
-  it("answers 502 when the catalog fails", async () => {
+  it("returns 502 when the catalog fails", async () => {
     const searchBooks = () => Promise.reject(new BookCatalogError("Open Library is unreachable"))
     const { url } = await startTestApp({ bookCatalog: { searchBooks } })
 

@@ -14,7 +14,7 @@ import { ApiError } from "./apiError"
 /** Equals the delay of the app's first retry. */
 const RETRY_AFTER_SECONDS = 5
 
-/** Answers any error in the API's error shape. */
+/** Sends any error as the API's error body. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = convertToApiError(error)
 

@@ -9,7 +9,7 @@ export const healthRoutes: FastifyPluginAsyncZod = async app => {
       logLevel: "silent",
       schema: {
         operationId: "getHealth",
-        summary: "Identifies the service. It answers once the models are loaded.",
+        summary: "Identifies the service. It responds once the models are loaded.",
         response: { 200: healthResponseSchema.describe("The service is ready.") },
       },
     },

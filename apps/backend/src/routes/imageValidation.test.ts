@@ -20,7 +20,7 @@ describe("image validation", () => {
     ["GIF", () => createBlankImage().gif().toBuffer()],
     ["TIFF", () => createBlankImage().tiff().toBuffer()],
     ["AVIF", () => createBlankImage().avif().toBuffer()],
-  ])("answers 415 to %s", async (_format, createFile) => {
+  ])("returns 415 for %s", async (_format, createFile) => {
     const { post } = await startTestApp()
 
     expect(await post("detect", { image: await createFile() })).toMatchObject(
@@ -28,7 +28,7 @@ describe("image validation", () => {
     )
   })
 
-  it("answers 400 to an empty file", async () => {
+  it("returns 400 for an empty file", async () => {
     const { post } = await startTestApp()
 
     expect(await post("excerpt", { image, mask: Buffer.alloc(0) })).toMatchObject(
@@ -36,7 +36,7 @@ describe("image validation", () => {
     )
   })
 
-  it("answers 400 to a truncated header", async () => {
+  it("returns 400 for a truncated header", async () => {
     const { post } = await startTestApp()
 
     expect(await post("detect", { image: image.subarray(0, 40) })).toMatchObject(
@@ -44,7 +44,7 @@ describe("image validation", () => {
     )
   })
 
-  it("answers 413 past the pixel limit without calling the recognizer", async () => {
+  it("returns 413 past the pixel limit without calling the recognizer", async () => {
     const { post, recognizer } = await startTestApp({ environment: { MAX_IMAGE_PIXELS: "29999" } })
 
     expect(await post("detect", { image })).toMatchObject(
@@ -55,7 +55,7 @@ describe("image validation", () => {
 })
 
 describe("mask validation", () => {
-  it("answers 400 to another aspect ratio", async () => {
+  it("returns 400 for another aspect ratio", async () => {
     const { post } = await startTestApp()
     const mask = await createBlankImage(80, 60).png().toBuffer()
 
@@ -66,10 +66,10 @@ describe("mask validation", () => {
 
   it("compares with the image's size after EXIF orientation", async () => {
     const { post } = await startTestApp()
-    const sidewaysImage = createBlankImage(200, 150).withMetadata({ orientation: 6 })
+    const rotatedImage = createBlankImage(200, 150).withMetadata({ orientation: 6 })
     const mask = await createBlankImage(150, 200).png().toBuffer()
 
-    const response = await post("excerpt", { image: await sidewaysImage.jpeg().toBuffer(), mask })
+    const response = await post("excerpt", { image: await rotatedImage.jpeg().toBuffer(), mask })
 
     expect(response.status).toBe(200)
   })

@@ -9,7 +9,7 @@ const image = await createBlankImage().jpeg().toBuffer()
 describe("multipart body", () => {
   const sizeError = matchError(413, "upload_too_large", "upload exceeds the limit of 5000 bytes")
 
-  it("answers 413 to a Content-Length past the limit", async () => {
+  it("returns 413 for a Content-Length past the limit", async () => {
     const { post } = await startTestApp({ environment: { MAX_UPLOAD_BYTES: "5000" } })
 
     expect(await post("detect", { image: Buffer.alloc(3_000_000) })).toMatchObject(sizeError)
@@ -18,14 +18,14 @@ describe("multipart body", () => {
   it.each([
     ["the sum of its files", { image: Buffer.alloc(3000), mask: Buffer.alloc(3000) }],
     ["a text field", { image, mask: image, comment: "a".repeat(6000) }],
-  ])("answers 413 to a chunked upload that exceeds the limit with %s", async (_name, fields) => {
+  ])("returns 413 for a chunked upload that exceeds the limit with %s", async (_name, fields) => {
     const { post } = await startTestApp({ environment: { MAX_UPLOAD_BYTES: "5000" } })
     const { headers, body } = new Response(createForm(fields))
 
     expect(await post("excerpt", {}, { headers, body, duplex: "half" })).toMatchObject(sizeError)
   })
 
-  it("answers 413 past the part limit", async () => {
+  it("returns 413 past the part limit", async () => {
     const { post } = await startTestApp()
     const entries = Array.from({ length: 8 }, (_, index) => [`field${index}`, "value"])
 
@@ -34,7 +34,7 @@ describe("multipart body", () => {
     )
   })
 
-  it("answers 400 to a repeated field", async () => {
+  it("returns 400 for a repeated field", async () => {
     const { post } = await startTestApp()
     const body = createForm({ image })
     body.append("image", new Blob([image]))
@@ -44,7 +44,7 @@ describe("multipart body", () => {
     )
   })
 
-  it("answers 400 to a body without its closing boundary", async () => {
+  it("returns 400 for a body without its closing boundary", async () => {
     const { post } = await startTestApp()
     const { headers, bytes } = await encodeForm({ image })
 
@@ -53,7 +53,7 @@ describe("multipart body", () => {
     )
   })
 
-  it("answers 400 to a Content-Type without a boundary", async () => {
+  it("returns 400 for a Content-Type without a boundary", async () => {
     const { post } = await startTestApp()
     const headers = { "Content-Type": "multipart/form-data" }
 
@@ -66,7 +66,7 @@ describe("multipart body", () => {
     ["JSON", { headers: { "Content-Type": "application/json" }, body: "{}" }],
     ["a bare image", { headers: { "Content-Type": "image/jpeg" }, body: image }],
     ["no body", { body: null }],
-  ])("answers 415 to %s", async (_name, options) => {
+  ])("returns 415 for %s", async (_name, options) => {
     const { post } = await startTestApp()
 
     expect(await post("detect", {}, options)).toMatchObject(
@@ -74,7 +74,7 @@ describe("multipart body", () => {
     )
   })
 
-  it("answers no 5xx to a mutated body", async () => {
+  it("returns no 5xx for a mutated body", async () => {
     const { post } = await startTestApp()
     const smallImage = await createBlankImage(8, 8).png().toBuffer()
     const { headers, bytes } = await encodeForm({ image: smallImage, lang: "en", mask: smallImage })
@@ -86,7 +86,7 @@ describe("multipart body", () => {
     await fc.assert(property, { numRuns: 500, endOnFailure: true })
   })
 
-  it("answers 503 to an upload that stalls, so that the app retries it", async () => {
+  it("returns 503 for an upload that stalls, so that the app retries it", async () => {
     const { post } = await startTestApp({ environment: { MAX_REQUEST_TIME_MS: "100" } })
     const { headers, bytes } = await encodeForm({ image })
     const body = new ReadableStream({ start: stream => stream.enqueue(bytes.subarray(0, 200)) })

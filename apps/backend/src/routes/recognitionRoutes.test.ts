@@ -41,13 +41,13 @@ describe("recognition routes", () => {
     ["lang is missing, expected one of zh, en, mixed", "thought", { image }],
     ['lang is "fr", expected one of zh, en, mixed', "thought", { image, lang: "fr" }],
     ["lang is a file, expected one of zh, en, mixed", "thought", { image, lang: image }],
-  ])("answers 400: %s", async (message, endpoint, fields) => {
+  ])("returns 400: %s", async (message, endpoint, fields) => {
     const { post } = await startTestApp()
 
     expect(await post(endpoint, fields)).toMatchObject(matchError(400, "invalid_request", message))
   })
 
-  it("answers 400 when the pixel data cannot be decoded", async () => {
+  it("returns 400 when the pixel data cannot be decoded", async () => {
     const error = new ImageDecodeError("mask")
     const recognizer = createFakeRecognizer({ recognizeExcerpt: () => Promise.reject(error) })
     const { post } = await startTestApp({ recognizer })
@@ -57,7 +57,7 @@ describe("recognition routes", () => {
     expect(response).toMatchObject(matchError(400, "invalid_image", error.message))
   })
 
-  it("answers 500 without the message of an unexpected error", async () => {
+  it("returns 500 without the message of an unexpected error", async () => {
     const recognizer = createFakeRecognizer({ detectMarks: () => Promise.reject(new Error("x")) })
     const { post } = await startTestApp({ recognizer })
 

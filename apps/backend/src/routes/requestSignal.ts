@@ -6,7 +6,7 @@ import { ApiError } from "./apiError"
 
 /**
  * Returns a signal that aborts when the client disconnects or `timeoutMs` has passed.
- * Fastify's `request.signal` does not fit uploads: it aborts as soon as the body has been read.
+ * Fastify's `request.signal` is unusable for uploads: it aborts as soon as the body has been read.
  */
 export function createRequestSignal(reply: FastifyReply, timeoutMs: number): AbortSignal {
   const controller = new AbortController()

@@ -39,7 +39,7 @@ describe("work queue", () => {
     expect(task).not.toHaveBeenCalled()
   })
 
-  it("refuses a task that has waited for most of the request time limit", async () => {
+  it("rejects a task that has waited for most of the request time limit", async () => {
     const result = createBusyQueue(7_001).runTask(vi.fn(), new AbortController().signal)
 
     await Promise.all([

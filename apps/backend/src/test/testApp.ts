@@ -66,7 +66,7 @@ export async function fetchJson(url, options = {}) {
   return { status: response.status, headers: response.headers, body: await response.json() }
 }
 
-/** Returns the expected value of a refusal, for `toMatchObject`. */
+/** Returns the expected value of an error response, for `toMatchObject`. */
 export function matchError(status, code, message) {
   return { status, body: { error: { code, message } } }
 }
