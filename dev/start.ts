@@ -25,11 +25,11 @@ const listenAddress = isLoopbackOnly ? LOOPBACK_ADDRESS : "0.0.0.0"
 
 function getLanAddress(): string {
   if (isLoopbackOnly) return LOOPBACK_ADDRESS
-  const chosenAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME
-  return chosenAddress ?? findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS
+  const configuredAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME
+  return configuredAddress ?? findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS
 }
 
-function getDirectory(relativePath: string): string {
+function resolveDirectory(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url))
 }
 
@@ -44,13 +44,18 @@ function createCommands(lanAddress: string): NodeCommand[] {
   return [
     {
       name: "backend",
-      directory: getDirectory("backend"),
+      directory: resolveDirectory("backend"),
       nodeArguments: ["--import=tsx", "src/main.ts", ...process.argv.slice(2)],
-      environment: { ...process.env, HOST: listenAddress, PORT: String(BACKEND_PORT) },
+      environment: {
+        LOG_LEVEL: "warn",
+        ...process.env,
+        HOST: listenAddress,
+        PORT: String(BACKEND_PORT),
+      },
     },
     {
       name: "phone",
-      directory: getDirectory("../apps/mobile"),
+      directory: resolveDirectory("../apps/mobile"),
       nodeArguments: [EXPO_CLI_PATH, "start", "--go", phoneHostFlag, `--port=${PHONE_PORT}`],
       environment: {
         ...getExpoEnvironment(`http://${lanAddress}:${BACKEND_PORT}`),
@@ -59,7 +64,7 @@ function createCommands(lanAddress: string): NodeCommand[] {
     },
     {
       name: "preview",
-      directory: getDirectory("preview"),
+      directory: resolveDirectory("preview"),
       nodeArguments: [EXPO_CLI_PATH, "start", "--web", "--localhost", `--port=${PREVIEW_PORT}`],
       environment: { ...getExpoEnvironment(BACKEND_URL), BROWSER: "none" },
     },

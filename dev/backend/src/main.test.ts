@@ -8,7 +8,7 @@ import { createBlankImage, matchError, postForm, waitUntil } from "@margent/back
 import { generatePage } from "@margent/samples/generatePage"
 import fc from "fast-check"
 import sharp from "sharp"
-import { afterAll, beforeAll, describe, expect, it } from "vitest"
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest"
 
 import { startBackendProcess } from "./backendProcess"
 
@@ -98,7 +98,7 @@ describe("unusual images", () => {
     }
   })
 
-  it.each(["jpeg", "png", "webp"])("answers 400 to half of a %s file", async format => {
+  it.each(["jpeg", "png", "webp"])("returns 400 for half of a %s file", async format => {
     const image = await createWordImage("economy")
     const file = await sharp(image).toFormat(format).toBuffer()
 
@@ -115,7 +115,7 @@ describe("unusual images", () => {
 describe("mutated uploads", () => {
   const endpointArbitrary = fc.constantFrom("detect", "excerpt", "thought")
 
-  it.each(["jpeg", "png", "webp"])("answers no 5xx to a mutated %s file", async format => {
+  it.each(["jpeg", "png", "webp"])("returns no 5xx for a mutated %s file", async format => {
     const image = await createWordImage("village")
     const file = await sharp(image).resize(120).toFormat(format).toBuffer()
 
@@ -136,11 +136,12 @@ describe("SIGTERM", () => {
   it("finishes the requests in flight and exits with code 0", async () => {
     const image = await createWordImage("reading")
     const environment = { THREAD_COUNT: "1" }
-    const ownBackend = await startBackendProcess({ ...FALLBACK_ENTRY, environment })
-    const pendingResponse = postForm(ownBackend.url, "excerpt", { image, mask })
-    await waitUntil(() => countLogLines(ownBackend, "incoming request") === 1)
+    const closingBackend = await startBackendProcess({ ...FALLBACK_ENTRY, environment })
+    onTestFinished(closingBackend.stop)
+    const pendingResponse = postForm(closingBackend.url, "excerpt", { image, mask })
+    await waitUntil(() => countLogLines(closingBackend, "incoming request") === 1)
 
-    const exitCode = await ownBackend.stop()
+    const exitCode = await closingBackend.stop()
 
     expect((await pendingResponse).body).toEqual({ text: "reading" })
     expect(exitCode).toBe(0)

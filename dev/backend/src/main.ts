@@ -20,7 +20,7 @@ async function main(): Promise<void> {
   }
 
   // A phone reaches the development backend over the LAN.
-  const config = parseConfig({ HOST: "0.0.0.0", LOG_LEVEL: "warn", ...process.env })
+  const config = parseConfig({ HOST: "0.0.0.0", ...process.env })
   if (options["stand-in"]) return startServer(createStandInApp(config).app, config)
 
   const modelSet =

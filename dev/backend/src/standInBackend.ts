@@ -5,12 +5,8 @@ import { type HandwritingLanguage, INSTALL_ID_HEADER } from "@margent/shared"
 import type { FastifyInstance } from "fastify"
 
 import { createDevApp } from "./devApp"
-import {
-  type BehaviorController,
-  createBehaviorController,
-  type StandInBehavior,
-} from "./standInBehavior"
-import { DEFAULT_RESPONSES, type StandInResponses } from "./standInResponses"
+import { type BehaviorController, createBehaviorController } from "./standInBehavior"
+import { DEFAULT_RESPONSES } from "./standInResponses"
 import { standInRoutes } from "./standInRoutes"
 
 interface UploadFields {
@@ -26,10 +22,7 @@ export interface RecordedRequest extends UploadFields {
   installId?: string
 }
 
-interface StandInControls extends Pick<BehaviorController, "setBehavior"> {
-  /** Replaces the given fixed answers and keeps the others. */
-  setResponses(responses: Partial<StandInResponses>): void
-}
+type StandInControls = Pick<BehaviorController, "setBehavior">
 
 export interface StandInBackend extends StandInControls {
   url: string
@@ -38,25 +31,24 @@ export interface StandInBackend extends StandInControls {
   close(): Promise<void>
 }
 
-/** Builds the real HTTP layer around fixed answers. */
+/** Builds the real HTTP layer around fixed responses. */
 export function createStandInApp(
   config: Config,
   onRequest?: (request: RecordedRequest) => void
 ): StandInControls & { app: FastifyInstance } {
-  const responses = { ...DEFAULT_RESPONSES }
   const { getBehavior, setBehavior, applyBehavior } = createBehaviorController()
   // A phone and the preview reach the stand-in under different addresses.
   let latestOrigin = ""
 
   const recognizer: Recognizer = {
-    detectMarks: async () => responses.detect,
-    recognizeExcerpt: async () => responses.excerpt,
-    recognizeThought: async () => responses.thought,
+    detectMarks: async () => DEFAULT_RESPONSES.detect,
+    recognizeExcerpt: async () => DEFAULT_RESPONSES.excerpt,
+    recognizeThought: async () => DEFAULT_RESPONSES.thought,
     close: async () => {},
   }
   const bookCatalog: BookCatalog = {
     searchBooks: async () =>
-      responses.books.map(book => ({
+      DEFAULT_RESPONSES.books.map(book => ({
         ...book,
         coverUrl: book.coverUrl && new URL(book.coverUrl, latestOrigin).href,
       })),
@@ -79,20 +71,17 @@ export function createStandInApp(
     }
   )
 
-  return { app, setBehavior, setResponses: changes => Object.assign(responses, changes) }
+  return { app, setBehavior }
 }
 
 /** Starts a stand-in backend for one test or test worker, on an ephemeral loopback port. */
-export async function startStandInBackend({
-  behavior = { kind: "respond" },
-}: { behavior?: StandInBehavior } = {}): Promise<StandInBackend> {
+export async function startStandInBackend(): Promise<StandInBackend> {
   const requests: RecordedRequest[] = []
   const config = parseConfig({ LOG_LEVEL: "error" })
-  const { app, ...controls } = createStandInApp(config, request => requests.push(request))
-  controls.setBehavior(behavior)
+  const { app, setBehavior } = createStandInApp(config, request => requests.push(request))
   // A browser keeps connections open that would delay the end of the test.
   app.addHook("preClose", async () => app.server.closeAllConnections())
 
   const url = await app.listen({ host: "127.0.0.1", port: 0 })
-  return { ...controls, url, requests, close: () => app.close() }
+  return { url, requests, setBehavior, close: () => app.close() }
 }

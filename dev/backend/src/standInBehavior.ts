@@ -11,7 +11,7 @@ export const behaviorSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("error"), statusCode: z.int().min(400).max(599) }),
 ])
 
-/** `refuse` closes the connection without an HTTP answer. */
+/** `refuse` closes the connection without an HTTP response. */
 export type StandInBehavior = z.infer<typeof behaviorSchema>
 
 export interface BehaviorController {
@@ -22,7 +22,7 @@ export interface BehaviorController {
    * Requests that are being delayed there continue with the new behavior at once.
    */
   setBehavior(behavior: StandInBehavior, path?: string): void
-  /** Delays, refuses or fails the request. It leaves `reply` unsent if the route should answer. */
+  /** Delays, refuses or fails the request. It leaves `reply` unsent if the route should respond. */
   applyBehavior(path: string, reply: FastifyReply): Promise<void>
 }
 
@@ -56,7 +56,7 @@ export function createBehaviorController(): BehaviorController {
     } else if (behavior.kind === "refuse") {
       reply.hijack().raw.destroy()
     } else if (behavior.kind === "error") {
-      const message = `the stand-in backend is set to answer HTTP ${behavior.statusCode}`
+      const message = `the stand-in backend is set to return HTTP ${behavior.statusCode}`
       const body: ErrorResponse = { error: { code: "stand_in_error", message } }
       await reply.code(behavior.statusCode).send(body)
     }

@@ -1,6 +1,6 @@
 import type { BookSearchResult, DetectResponse, TextResponse } from "@margent/shared"
 
-export interface StandInResponses {
+interface StandInResponses {
   detect: Required<DetectResponse>
   excerpt: TextResponse
   thought: TextResponse

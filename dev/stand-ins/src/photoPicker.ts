@@ -15,13 +15,11 @@ export interface PhotoPickerControls {
   isCameraDenied: boolean
   /** The result of a picker during which Android killed the process. */
   pendingPhotos: MemoryFile[]
-  /** Every picker that was opened. */
-  readonly requests: PhotoRequest[]
   /** Queues the result of one camera or library picker. An empty array cancels it. */
   enqueueResult(photos: MemoryFile[]): void
 }
 
-/** `promptForPhotos` answers a picker for which no result is queued. */
+/** `promptForPhotos` is called for a picker that has no queued result. */
 export function createPhotoPickerStandIn(
   files: FileStoreControls,
   promptForPhotos: PhotoPrompt = async () => []
@@ -30,12 +28,10 @@ export function createPhotoPickerStandIn(
   const controls: PhotoPickerControls = {
     isCameraDenied: false,
     pendingPhotos: [],
-    requests: [],
     enqueueResult: photos => void queuedResults.push(photos),
   }
 
   async function openPicker(request: PhotoRequest): Promise<string[]> {
-    controls.requests.push(request)
     const photos = queuedResults.shift() ?? (await promptForPhotos(request))
     return photos.slice(0, request.maxCount).map(files.addTemporaryFile)
   }

@@ -1,11 +1,10 @@
-import type { HapticKind, System } from "@/services/system"
+import type { System } from "@/services/system"
 
 export interface SystemControls {
   languageTags: string[]
   appSettingsOpenCount: number
   isSplashScreenVisible: boolean
   isKeptAwake: boolean
-  readonly playedHaptics: HapticKind[]
 }
 
 export function createSystemStandIn(): { service: System; controls: SystemControls } {
@@ -14,7 +13,6 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
     appSettingsOpenCount: 0,
     isSplashScreenVisible: true,
     isKeptAwake: false,
-    playedHaptics: [],
   }
 
   const service: System = {
@@ -22,7 +20,7 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
     async openAppSettings() {
       controls.appSettingsOpenCount += 1
     },
-    playHaptic: kind => void controls.playedHaptics.push(kind),
+    playHaptic() {},
     setKeepAwake(isEnabled) {
       controls.isKeptAwake = isEnabled
     },

@@ -8,7 +8,7 @@ export interface VaultOptions {
   /** Awaited after each change. */
   onChange?: (fileName: string, bytes: Uint8Array) => Promise<void>
   onPick?: () => void
-  /** Answers a picker for which no result is queued. */
+  /** Called for a picker that has no queued result. */
   promptForFileName?: () => Promise<string | null>
 }
 

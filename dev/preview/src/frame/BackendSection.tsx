@@ -5,8 +5,8 @@ import { type StoreApi, useStore } from "zustand"
 import type { Switches } from "../device/switches"
 
 const BEHAVIORS = [
-  { label: "Answers", behavior: { kind: "respond" } },
-  { label: "Answers after 5 s", behavior: { kind: "delay", delayMs: 5_000 } },
+  { label: "Responds", behavior: { kind: "respond" } },
+  { label: "Responds after 5 s", behavior: { kind: "delay", delayMs: 5_000 } },
   { label: "Times out", behavior: { kind: "delay", delayMs: 60_000 } },
   { label: "Refuses connections", behavior: { kind: "refuse" } },
   { label: "Fails with HTTP 400", behavior: { kind: "error", statusCode: 400 } },

@@ -142,5 +142,4 @@
   background: #ffcb3d;
   color: #231a00;
   font-weight: 600;
-  cursor: pointer;
 }

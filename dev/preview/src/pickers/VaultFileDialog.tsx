@@ -1,6 +1,6 @@
 import { showPickerDialog } from "./PickerDialog"
 
-/** The app must refuse the last one, which is no Markdown file. */
+/** The app must reject the last one, which is not a Markdown file. */
 const FILE_NAMES = ["Reading notes.md", "Walden.md", "读书笔记.md", "Shopping list.txt"]
 
 export function promptForVaultFileName(): Promise<string | null> {
