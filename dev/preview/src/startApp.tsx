@@ -1,3 +1,5 @@
+import "./nativeControls.css"
+
 import { registerRootComponent } from "expo"
 import { TextInput } from "react-native"
 
