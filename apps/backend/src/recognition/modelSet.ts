@@ -17,6 +17,10 @@ export interface RecognizerModel {
   dictionaryPath: string
   /** The stretch along the line at which print is read. Defaults to 1. */
   printWidthScale?: number
+  /** The strip height at which Chinese print is read. Defaults to that of other text. */
+  hanStripHeight?: number
+  /** Whether the large 1x1 convolutions, which must have no stride or groups, run in 8 bits. */
+  isQuantized?: boolean
 }
 
 /** "fast" reads print. "accurate" reads handwriting and doubtful print at a higher cost. */
@@ -45,7 +49,11 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
     },
     recognizers: {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
-      accurate: getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
+      accurate: {
+        ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
+        hanStripHeight: 32,
+        isQuantized: true,
+      },
     },
     inkHeadPath: fileURLToPath(new URL("handwriting/inkHead.onnx", import.meta.url)),
   }

@@ -4,7 +4,10 @@ import { InferenceSession } from "onnxruntime-node"
 
 import type { ModelSet, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
-import { appendTopClasses } from "./topClassesGraph"
+import { decodeModel, encodeModel } from "./graph/onnxModel"
+import { quantizeConvolutions } from "./graph/quantization"
+import { addTopClasses } from "./graph/topClasses"
+import { allowVariableHeight } from "./graph/variableHeight"
 
 /** The most classes that a reading can list per time step. */
 const MAX_CANDIDATE_COUNT = 16
@@ -29,10 +32,13 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
   const recognizers: Partial<Record<RecognizerName, Promise<LoadedRecognizer>>> = {}
 
   async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
-    const { modelPath, dictionaryPath } = modelSet.recognizers[name]
-    const model = appendTopClasses(readFileSync(modelPath), MAX_CANDIDATE_COUNT)
+    const { modelPath, dictionaryPath, isQuantized } = modelSet.recognizers[name]
+    const model = decodeModel(readFileSync(modelPath))
+    allowVariableHeight(model)
+    addTopClasses(model, MAX_CANDIDATE_COUNT)
+    if (isQuantized) quantizeConvolutions(model)
     return {
-      session: await createSession(model, threadCount),
+      session: await createSession(encodeModel(model), threadCount),
       classTexts: await readClassTexts(dictionaryPath),
     }
   }
@@ -52,7 +58,7 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
   }
 }
 
-function createSession(model: Buffer, threadCount: number): Promise<InferenceSession> {
+function createSession(model: Uint8Array, threadCount: number): Promise<InferenceSession> {
   return InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
     // A memory pattern is cached per input shape, and nearly every input has a new shape.

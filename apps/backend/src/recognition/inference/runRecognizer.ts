@@ -1,12 +1,12 @@
 import { Tensor } from "onnxruntime-node"
 
 import type { RgbImage } from "../image/rasterImage"
-import { sampleStrip, type Strip, STRIP_HEIGHT_PX } from "../lines/strip"
+import { sampleStrip, type Strip } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
 import type { RecognizerName } from "../modelSet"
 import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "./ctc"
 import type { LoadedRecognizer, Models } from "./models"
-import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "./topClassesGraph"
+import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "./graph/topClasses"
 
 /** Strip columns per CTC time step. */
 export const STEP_WIDTH_PX = 8
@@ -81,16 +81,16 @@ async function recognizeSteps(
 }
 
 /** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */
-function createInputTensor({ data, width }: RgbImage): Tensor {
+function createInputTensor({ data, width, height }: RgbImage): Tensor {
   const paddedWidth = (Math.ceil(width / STEP_WIDTH_PX) + 1) * STEP_WIDTH_PX
-  const values = new Float32Array(3 * STRIP_HEIGHT_PX * paddedWidth)
+  const values = new Float32Array(3 * height * paddedWidth)
   for (let plane = 0; plane < 3; plane++) {
-    for (let row = 0; row < STRIP_HEIGHT_PX; row++) {
-      const rowStart = (plane * STRIP_HEIGHT_PX + row) * paddedWidth
+    for (let row = 0; row < height; row++) {
+      const rowStart = (plane * height + row) * paddedWidth
       for (let column = 0; column < width; column++) {
         values[rowStart + column] = data[(row * width + column) * 3 + 2 - plane] / 127.5 - 1
       }
     }
   }
-  return new Tensor("float32", values, [1, 3, STRIP_HEIGHT_PX, paddedWidth])
+  return new Tensor("float32", values, [1, 3, height, paddedWidth])
 }

@@ -18,18 +18,19 @@ export interface Strip extends RgbImage {
 export interface StripOptions {
   /** Stretches the text along the line. */
   widthScale?: number
+  /** The number of rows. */
+  height?: number
 }
 
 /** Samples `line` bilinearly. Positions outside `image` repeat its border. */
 export function sampleStrip(
   image: RgbImage,
   line: TextLine,
-  { widthScale = 1 }: StripOptions = {}
+  { widthScale = 1, height = STRIP_HEIGHT_PX }: StripOptions = {}
 ): Strip {
-  const rowSize = line.height / STRIP_HEIGHT_PX
+  const rowSize = line.height / height
   const columnSize = Math.max(rowSize / widthScale, getLineLength(line) / MAX_STRIP_WIDTH_PX)
   const width = Math.max(1, Math.round(getLineLength(line) / columnSize))
-  const height = STRIP_HEIGHT_PX
   const data = new Uint8Array(width * height * 3)
   for (let column = 0; column < width; column++) {
     const { origin, direction } = getLineFrame(line, (column + 0.5) * columnSize)

@@ -23,14 +23,19 @@ export interface PrintedCharacter extends RecognizedCharacter {
 
 export interface PrintInput extends Pick<RecognizerInput, "image" | "line" | "recognizerName"> {
   isTraditional?: boolean
+  /** Whether all glyphs are wide, so that a smaller strip still gives each several time steps. */
+  isFullWidth?: boolean
 }
 
 export async function readPrint(
-  { image, line, recognizerName = "fast", isTraditional }: PrintInput,
+  { image, line, recognizerName = "fast", isTraditional, isFullWidth }: PrintInput,
   models: Models
 ): Promise<PrintedCharacter[]> {
-  const widthScale = models.modelSet.recognizers[recognizerName].printWidthScale
-  const strip = sampleStrip(image, line, { widthScale })
+  const { printWidthScale, hanStripHeight } = models.modelSet.recognizers[recognizerName]
+  const strip = sampleStrip(image, line, {
+    widthScale: printWidthScale,
+    height: isFullWidth ? hanStripHeight : undefined,
+  })
   const { steps, stepSize } = await readStrip(strip, models, {
     recognizerName,
     candidateCount: CANDIDATE_COUNT,
