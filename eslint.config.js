@@ -9,7 +9,7 @@ const DEV_IMPORTS = {
 }
 const DEVICE_IMPORTS = {
   regex:
-    "^(expo-(background-task|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|keep-awake|linking|localization|network|sharing|splash-screen|sqlite|task-manager)|react-native-view-shot|@react-native-documents/picker|@/services/device)(/|$)",
+    "^(expo-(background-task|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|keep-awake|linking|localization|network|sharing|splash-screen|sqlite|task-manager)|react-native-view-shot|@react-native-documents/picker|.*/services/device|\\./device)(/|$)",
   message: "Only services/device/ imports a module that needs a device.",
 }
 const ICON_INDEX_IMPORT = {
@@ -30,16 +30,12 @@ function restrictImports(directory, patterns) {
   }
 }
 
-function restrictAppLayer(layer, higherLayers) {
+function restrictAppLayer(layer, higherLayers, patterns = [DEVICE_IMPORTS, ICON_INDEX_IMPORT]) {
   const layerImports = {
-    regex: `^(@|(\\.\\./)+\\.\\.)/(${higherLayers.join("|")})/`,
+    regex: `^(@/|(\\.\\./)+)(${higherLayers.join("|")})/`,
     message: "Imports run one way: screens, components, lib, service interfaces.",
   }
-  return restrictImports(`apps/mobile/src/${layer}`, [
-    DEVICE_IMPORTS,
-    ICON_INDEX_IMPORT,
-    layerImports,
-  ])
+  return restrictImports(`apps/mobile/src/${layer}`, [...patterns, layerImports])
 }
 
 export default defineConfig([
@@ -109,5 +105,5 @@ export default defineConfig([
   restrictAppLayer("components", ["screens"]),
   restrictAppLayer("lib", ["screens", "components"]),
   restrictAppLayer("services", ["screens", "components", "lib"]),
-  restrictImports("apps/mobile/src/services/device", []),
+  restrictAppLayer("services/device", ["screens", "components", "lib"], []),
 ])
