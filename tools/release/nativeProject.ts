@@ -9,13 +9,13 @@ const PREBUILD_INPUTS = ["app.json", "package.json", "assets", "locales", "modul
 
 function runExpoProgram(
   program: "cli" | "autolinking",
-  args: string[],
+  programArguments: string[],
   projectDirectory: string
 ): string {
   const programPath = createRequire(join(APP_DIRECTORY, "package.json")).resolve(
     `expo/bin/${program}`
   )
-  return execFileSync(process.execPath, [programPath, ...args], {
+  return execFileSync(process.execPath, [programPath, ...programArguments], {
     cwd: projectDirectory,
     env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     encoding: "utf8",

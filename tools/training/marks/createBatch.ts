@@ -45,17 +45,17 @@ function stretchSample(sample: LabelledStrip, random: Random): LabelledStrip {
 }
 
 /** Returns `strip` under mixed light, whose color changes along the line as at a shadow's edge. */
-function relightStrip(strip: RgbImage, random: Random): RgbImage {
+function applyMixedLighting(strip: RgbImage, random: Random): RgbImage {
   const warmth = random.getFloat(-1, 1) ** 3 * 0.12
   const exposure = random.getFloat(-0.12, 0.12)
-  const changes = [warmth / 2, random.getFloat(-0.015, 0.015), -warmth]
+  const channelGains = [warmth / 2, random.getFloat(-0.015, 0.015), -warmth]
   const edgeColumn = random.getFloat(0, strip.width)
   const edgeWidth = random.getFloat(8, 80)
   const rowLength = strip.width * 3
   const data = new Uint8ClampedArray(strip.data.length)
   for (let rowOffset = 0; rowOffset < rowLength; rowOffset++) {
-    const side = Math.tanh((Math.floor(rowOffset / 3) - edgeColumn) / edgeWidth)
-    const gain = 0.9 * (1 + side * (exposure + changes[rowOffset % 3]))
+    const edgeWeight = Math.tanh((Math.floor(rowOffset / 3) - edgeColumn) / edgeWidth)
+    const gain = 0.9 * (1 + edgeWeight * (exposure + channelGains[rowOffset % 3]))
     for (let index = rowOffset; index < data.length; index += rowLength) {
       data[index] = strip.data[index] * gain
     }
@@ -69,7 +69,7 @@ export function createBatch(samples: LabelledStrip[], random: Random): Batch {
   const targets = new Float32Array(samples.length * MARK_CLASSES.length * CROP_STEP_COUNT)
   samples.forEach((sample, sampleIndex) => {
     const { strip, classIndexes } = stretchSample(sample, random)
-    const features = getMarkFeatures(relightStrip(strip, random), sample.paperChroma)
+    const features = getMarkFeatures(applyMixedLighting(strip, random), sample.paperChroma)
     const stepCount = Math.min(CROP_STEP_COUNT, classIndexes.length)
     const firstStep = random.getInteger(0, classIndexes.length - stepCount)
     for (let row = 0; row < FEATURE_ROW_COUNT; row++) {
@@ -78,8 +78,8 @@ export function createBatch(samples: LabelledStrip[], random: Random): Batch {
       inputs.set(values, (sampleIndex * FEATURE_ROW_COUNT + row) * CROP_WIDTH_PX)
     }
     for (let step = 0; step < stepCount; step++) {
-      const plane = sampleIndex * MARK_CLASSES.length + classIndexes[firstStep + step]
-      targets[plane * CROP_STEP_COUNT + step] = 1
+      const planeIndex = sampleIndex * MARK_CLASSES.length + classIndexes[firstStep + step]
+      targets[planeIndex * CROP_STEP_COUNT + step] = 1
     }
   })
   return { inputs, targets }

@@ -8,6 +8,7 @@ import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import { PALETTES, pickColor } from "./colors"
 
+/** An underline past this fraction of the line gap is nearer to the next line than to its own. */
 const FAR_UNDERLINE_GAP_RATIO = 0.58
 
 /** A part of a line with the class that the classifier must give it. */
@@ -24,9 +25,9 @@ interface LineGap {
 }
 
 /** Returns the style of each stroke that one reader makes with one tool. */
-type Tool = () => MarkStyle
+type StyleGenerator = () => MarkStyle
 
-function createHighlighter(random: Random, linePitch: number): Tool {
+function createHighlightGenerator(random: Random, linePitch: number): StyleGenerator {
   const color = pickColor(random, PALETTES.highlighter, 18)
   const opacity = random.getBoolean(0.35) ? random.getFloat(0.16, 0.45) : random.getFloat(0.45, 1)
   // Strokes as wide as the line pitch merge into one colored area.
@@ -46,7 +47,7 @@ function createHighlighter(random: Random, linePitch: number): Tool {
   })
 }
 
-function createUnderliner(random: Random, gap: LineGap): Tool {
+function createUnderlineGenerator(random: Random, gap: LineGap): StyleGenerator {
   const pen = {
     color: pickColor(random, PALETTES.pen),
     opacity: random.getFloat(0.6, 1),
@@ -70,7 +71,7 @@ function createUnderliner(random: Random, gap: LineGap): Tool {
     const rise = tool === pen && random.getBoolean(0.12) ? random.getFloat(0, 0.3) : 0
     const offset =
       gap.top - rise + random.getFloat() ** 1.5 * Math.min(0.85, 0.85 * (gap.bottom - gap.top))
-    // A careless stroke may cross its own line, but only touches the next one.
+    // A drifting stroke may cross its own line, but only touches the next one.
     const drift = Math.min(random.getFloat(0, maxDrift), gap.bottom - offset)
     return { ...tool, kind: "underline", isWavy, offset, drift, overshoot: 0 }
   }
@@ -110,16 +111,16 @@ export function drawRandomMarks(
   random: Random
 ): LabelledBox[] {
   const gap = getLineGap(lines)
-  const createTool = (): Tool =>
+  const createStyleGenerator = (): StyleGenerator =>
     random.getBoolean(0.33)
-      ? createHighlighter(random, getLinePitch(lines))
-      : createUnderliner(random, gap)
+      ? createHighlightGenerator(random, getLinePitch(lines))
+      : createUnderlineGenerator(random, gap)
   const maxUnmarkedWordCount = random.pickItem([6, 30, 50, 90])
   const maxMarkedWordCount = random.pickItem([25, 50, 50, 120])
   const words = markableLines.flatMap(line => line.words)
   const labels: LabelledBox[] = []
 
-  let tool = createTool()
+  let generateStyle = createStyleGenerator()
   let startIndex = random.getInteger(0, maxUnmarkedWordCount)
   while (startIndex < words.length) {
     const wordCount = random.getBoolean()
@@ -130,13 +131,13 @@ export function drawRandomMarks(
       const markedWords = line.words.filter(word => passage.has(word))
       if (markedWords.length === 0) continue
       const box = addOvershoot(getBoundingBox(markedWords), line, random)
-      const style = tool()
+      const style = generateStyle()
       drawMark(context, box, line.isVertical, style, random)
-      if (random.getBoolean(0.08)) drawMark(context, box, line.isVertical, tool(), random)
+      if (random.getBoolean(0.08)) drawMark(context, box, line.isVertical, generateStyle(), random)
       labels.push({ line, box, markClass: getMarkClass(style, gap) })
     }
     startIndex += wordCount + random.getInteger(1, maxUnmarkedWordCount)
-    if (random.getBoolean(0.4)) tool = createTool()
+    if (random.getBoolean(0.4)) generateStyle = createStyleGenerator()
   }
   return labels
 }

@@ -31,17 +31,17 @@ export interface LabelledStrip {
   classIndexes: Uint8Array
 }
 
-/** Returns the photo position `along` em from the start of `box` and `across` em from its axis. */
+/** Returns the photo position `offsetEm` from the start of `box` and `shiftEm` from its axis. */
 function projectBoxPoint(
   page: GeneratedPage,
   { box, isVertical }: Pick<SheetLine, "box" | "isVertical">,
-  along: number,
-  across: number
+  offsetEm: number,
+  shiftEm: number
 ): ImagePoint {
   const { x, y } = page.projectPoint(
     isVertical
-      ? { x: box.x + (0.5 + across) * box.width, y: box.y + along * box.width }
-      : { x: box.x + along * box.height, y: box.y + (0.5 + across) * box.height }
+      ? { x: box.x + (0.5 + shiftEm) * box.width, y: box.y + offsetEm * box.width }
+      : { x: box.x + offsetEm * box.height, y: box.y + (0.5 + shiftEm) * box.height }
   )
   return { x: x * page.width, y: y * page.height }
 }
@@ -58,8 +58,8 @@ function simulateDetection(page: GeneratedPage, line: SheetLine, random: Random)
   const [minShift, maxShift] = SHIFT_RANGES[containsChinese(line.text) ? "chinese" : "english"]
   const shift = random.getFloat(minShift, maxShift)
   const centerline = Array.from({ length: stepCount + 1 }, (_, index) => {
-    const along = start + (length * index) / stepCount
-    return projectBoxPoint(page, line, along, shift + random.getFloat(-0.05, 0.05))
+    const offsetEm = start + (length * index) / stepCount
+    return projectBoxPoint(page, line, offsetEm, shift + random.getFloat(-0.05, 0.05))
   })
   const em = getDistance(projectBoxPoint(page, line, 0, 0), projectBoxPoint(page, line, 0, 1))
   return { centerline, height: random.getFloat(...LINE_HEIGHT_RANGE) * em }
@@ -73,7 +73,8 @@ function getClassIndexes(
 ): Uint8Array {
   const spans = labels.map(({ box, markClass, line: { isVertical } }) => {
     const [start, end] = [0, getLengthEm(box, isVertical)].map(
-      along => mapImageToLine(line, projectBoxPoint(page, { box, isVertical }, along, 0)).offset
+      offsetEm =>
+        mapImageToLine(line, projectBoxPoint(page, { box, isVertical }, offsetEm, 0)).offset
     )
     return { start, end, markClass }
   })
@@ -87,9 +88,9 @@ function getClassIndexes(
 }
 
 /** Decodes `jpeg` with the sharpening that phone cameras apply. */
-function developPhoto(jpeg: Buffer, random: Random): Promise<RgbImage> {
-  const edge = random.getBoolean() ? 0 : -random.getFloat(0, 0.3)
-  const kernel = [edge, edge, edge, edge, 1 - 8 * edge, edge, edge, edge, edge]
+function decodeSharpenedPhoto(jpeg: Buffer, random: Random): Promise<RgbImage> {
+  const neighborWeight = random.getBoolean() ? 0 : -random.getFloat(0, 0.3)
+  const kernel = new Array<number>(9).fill(neighborWeight).with(4, 1 - 8 * neighborWeight)
   return renderRasterImage(sharp(jpeg).convolve({ width: 3, height: 3, kernel, scale: 1 }), 3)
 }
 
@@ -107,7 +108,7 @@ export async function generateStrips(seed: number): Promise<LabelledStrip[]> {
       labels.push(...drawRandomMarks(context, lines, markableLines, random))
     },
   })
-  const image = await developPhoto(page.image, random)
+  const image = await decodeSharpenedPhoto(page.image, random)
   const paperChroma = estimatePaperChroma(
     image,
     sheetLines.map(line => simulateDetection(page, line, random))

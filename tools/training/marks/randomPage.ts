@@ -6,13 +6,12 @@ import type { NoteOptions, PageOptions, PhotoOptions, SpanOptions } from "@marge
 import { SIMPLIFIED_CHARACTERS } from "../handwriting/randomText"
 import { formatColor, PALETTES, pickColor } from "./colors"
 
+/** Digits, capitals and dashes are rare in the sample texts, and have horizontal strokes. */
+const EXTRA_ENGLISH_TEXT =
+  " 1952 2010 (2,4) “Well,” LITTLE THE EEL ZELLE II. — and—then it—so we—all 7 [12] x=2 $1.30"
 const ENGLISH_TOKENS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty]
   .join(" ")
-  .concat(
-    " 1952 2010 (2,4) “Well,” LITTLE THE EEL ZELLE II. — and—then it—so we—all 7 [12] x=2 $1.30".repeat(
-      3
-    )
-  )
+  .concat(EXTRA_ENGLISH_TEXT.repeat(3))
   .split(/\s/)
   .map(word => `${word} `)
 const CHINESE_TOKENS = [

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict"
 import { writeFile } from "node:fs/promises"
 import { parseArgs } from "node:util"
 
@@ -16,10 +17,22 @@ const { values: options } = parseArgs({
   },
 })
 
-console.log(`Generating ${options.pages} pages`)
+function parsePositiveInteger(name: "seed" | "pages" | "steps"): number {
+  const value = Number(options[name])
+  assert(
+    Number.isInteger(value) && value > 0,
+    `--${name} is "${options[name]}", expected a positive integer`
+  )
+  return value
+}
+
+const random = createRandom(parsePositiveInteger("seed"))
+const pageCount = parsePositiveInteger("pages")
+const stepCount = parsePositiveInteger("steps")
+
+console.log(`Generating ${pageCount} pages`)
 const samples: LabelledStrip[] = []
-for (let pageSeed = 0; pageSeed < Number(options.pages); pageSeed++) {
+for (let pageSeed = 0; pageSeed < pageCount; pageSeed++) {
   samples.push(...(await generateStrips(pageSeed)))
 }
-const random = createRandom(Number(options.seed))
-await writeFile(options.output, await trainClassifier(samples, Number(options.steps), random))
+await writeFile(options.output, await trainClassifier(samples, stepCount, random))
