@@ -93,6 +93,21 @@ test("capture: Next page opens the camera and continues the page numbers", async
   await expect(page.getByRole("textbox", { name: "Page" })).toHaveValue("13")
 })
 
+test("capture: a photo that was open on Mask during a kill becomes a note", async ({
+  page,
+  app,
+}) => {
+  await app.open({ books: [{}], consent: true })
+  await capturePage(page, app)
+
+  await app.restart()
+  await tapButton(page, "Continue")
+  await expect(page.getByText("2 passages found")).toBeVisible()
+  await tapButton(page, "Confirm")
+
+  await expect.poll(() => app.readRows("notes")).toMatchObject([{ excerptStatus: "done" }])
+})
+
 test("capture: a large rotated photo is stored as an upright JPEG without metadata", async ({
   page,
   app,

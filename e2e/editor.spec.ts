@@ -10,8 +10,8 @@ const THOUGHT = "An experiment"
 const MARKED_IMAGE = { detectedBoxes: [{ x: 0.15, y: 0.35, w: 0.7, h: 0.06, text: EXCERPT }] }
 
 async function openFirstNote(page) {
-  await page.getByRole("button", { name: /^Walden/ }).tap()
-  await page.getByRole("button", { name: /^p\. 90/ }).tap()
+  await tapButton(page, /^Walden/)
+  await tapButton(page, /^p\. 90/)
   await expect(getField(page, "Excerpt")).toBeVisible()
 }
 
@@ -73,7 +73,7 @@ test("acceptance 11: adding a seventh image is blocked with a message", async ({
   expect(await app.readRows("noteImages")).toHaveLength(6)
 })
 
-test("editor: unsaved text survives a kill and comes back as unsaved", async ({ app, page }) => {
+test("editor: unsaved text survives a kill and is restored as unsaved", async ({ app, page }) => {
   await openEditor({ app, page })
   await getField(page, "Thought").fill("Half a sent")
 
@@ -89,7 +89,7 @@ test("editor: going to the next note offers to save", async ({ app, page }) => {
   await getField(page, "Excerpt").fill("Corrected")
 
   await tapButton(page, "Next note")
-  await page.getByRole("dialog").getByRole("button", { name: "Save" }).tap()
+  await tapButton(page.getByRole("dialog"), "Save")
 
   await expect(getField(page, "Thought")).toHaveValue("The next note")
   expect((await readNote(app)).excerptText).toBe("Corrected")
@@ -198,7 +198,7 @@ test("editor: an added photo can be removed again", async ({ app, page }) => {
   await expect(page.getByText("Photo 2 of 2")).toBeVisible()
 
   await tapButton(page, "Remove photo")
-  await page.getByRole("dialog").getByRole("button", { name: "Remove photo" }).tap()
+  await tapButton(page.getByRole("dialog"), "Remove photo")
 
   await expect(page.getByText("Photo 1 of 1")).toBeVisible()
   expect(await app.listStoredPaths()).toEqual(initialPaths)

@@ -55,3 +55,18 @@ test("import: a review stores the confirmed photos and not the skipped one", asy
   await expect(page.getByText("2 notes saved")).toBeVisible()
   expect(await app.readRows("notes")).toHaveLength(2)
 })
+
+test("import: the photos that remain after a kill become one note each", async ({ page, app }) => {
+  await importPhotos(page, app, ["english-highlight", "english-unmarked", "english-underline"])
+  await tapButton(page, "Review each photo")
+  await expect(page.getByText("2 passages found")).toBeVisible()
+  await tapButton(page, "Confirm")
+  await expect(page.getByRole("heading", { name: "Photo 2 of 3" })).toBeVisible()
+
+  await app.restart()
+  await tapButton(page.getByRole("dialog", { name: /^2 unsaved photos/ }), "Continue")
+  await tapButton(page, "Use detected highlights for all")
+
+  await expect(page.getByText("2 notes saved")).toBeVisible()
+  expect(await app.readRows("notes")).toHaveLength(3)
+})

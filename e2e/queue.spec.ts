@@ -2,7 +2,7 @@ import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
 import { tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
-import { capturePage, getMaskPhoto } from "./support/maskScreen"
+import { capturePage, drawStroke } from "./support/maskScreen"
 
 const THOUGHT = DEFAULT_RESPONSES.thought.text
 const THOUGHT_PATH = "/recognize/thought"
@@ -24,7 +24,7 @@ test("acceptance 5: an offline capture waits for a connection, then finishes by 
 }) => {
   await app.open({ books: [{}], consent: true, switches: { isOffline: true } })
   await capturePage(page, app)
-  await touch.stroke(getMaskPhoto(page), [
+  await drawStroke(page, touch, [
     { x: 0.2, y: 0.3 },
     { x: 0.8, y: 0.3 },
   ])

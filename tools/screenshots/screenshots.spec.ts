@@ -50,7 +50,7 @@ test("write the screenshots", async ({ app, page }) => {
   await page.getByText("2 passages found").waitFor()
   await takeScreenshot()
 
-  await app.restart()
+  await tapButton(page, "Close")
   await tapButton(page, /^Walden/)
   await takeScreenshot()
   await tapButton(page, /^p\. 90/)

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 
 import { ScreenErrorBoundary } from "@/components/app/ScreenErrorBoundary"
-import { usePendingCapture } from "@/lib/capture/usePendingCapture"
+import { useCaptureRecovery } from "@/lib/capture/useCaptureRecovery"
 import { BookshelfScreen } from "@/screens/BookshelfScreen"
 import { SearchScreen } from "@/screens/SearchScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
@@ -13,7 +13,7 @@ import { TabBar } from "./TabBar"
 const Tab = createBottomTabNavigator<TabParamList>()
 
 export function TabNavigator(): ReactNode {
-  usePendingCapture()
+  useCaptureRecovery()
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}

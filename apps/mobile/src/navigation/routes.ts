@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
-import type { MaskRouteParams } from "@/lib/mask/routeParams"
+import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 
 export type TabParamList = {
   Bookshelf: undefined
@@ -15,7 +15,8 @@ export type RootStackParamList = {
   BookForm: { bookId?: string }
   /** The list scrolls to `newNoteId`. */
   BookDetail: { bookId: string; newNoteId?: string }
-  Mask: MaskRouteParams
+  /** `photos` holds at least one photo, all of one book. */
+  Mask: { mode: "capture"; photos: UnsavedPhoto[] } | { mode: "edit"; noteId: string }
   NoteEditor: { noteId: string }
   NotePhotos: { noteId: string }
   Server: undefined

@@ -1,4 +1,5 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
+import { launchApp } from "@test/renderApp"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 
@@ -22,7 +23,7 @@ function openOfflineMask() {
   return openMask(({ controls }) => controls.network.setConnected(false))
 }
 
-/** Returns a function that answers the detection request, with page 90. */
+/** Returns a function that responds to the detection request, with page 90. */
 async function openMaskWithPendingDetection() {
   let resolveResponse
   const response = new Promise(resolve => (resolveResponse = resolve))
@@ -34,7 +35,15 @@ async function openMaskWithPendingDetection() {
   }
 }
 
-async function confirmAndWait() {
+async function rotatePhoto() {
+  const getPhotoUri = () => screen.getByLabelText("Photo of the page").props.source[0].uri
+  const previousUri = getPhotoUri()
+  await pressButton("Rotate photo")
+  await waitFor(() => expect(getPhotoUri()).not.toBe(previousUri))
+  await screen.findByRole("button", { name: "Confirm", disabled: false })
+}
+
+async function saveNote() {
   await pressButton("Confirm")
   await screen.findByText("Note saved")
 }
@@ -206,7 +215,7 @@ describe("Confirm", () => {
     await screen.findByText(/couldn't be saved/)
 
     controls.files.failWritesAfter(Infinity)
-    await confirmAndWait()
+    await saveNote()
 
     expect(database.select().from(noteImages).all()).toMatchObject([
       { maskSelection: { strokes: [{ points: LINE }] } },
@@ -215,28 +224,62 @@ describe("Confirm", () => {
 
   it("deletes every temporary file, also of a rotation", async () => {
     const { controls } = await openDetectedMask()
-    await pressButton("Rotate photo")
-    await screen.findByRole("button", { name: "Confirm", disabled: false })
-    await confirmAndWait()
+    await rotatePhoto()
+    await saveNote()
     await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
   })
 })
 
 describe("Close", () => {
-  it("leaves an untouched mask at once and deletes the photo", async () => {
-    const { controls } = await openDetectedMask()
+  it("deletes an untouched photo without a question", async () => {
+    const { files } = (await openDetectedMask()).controls
     await pressButton("Close")
-    await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
+    await waitFor(() => expect([...files.listPaths(), ...files.listTemporaryUris()]).toEqual([]))
   })
 
   it.each([
-    ["Keep marking", 1],
-    ["Discard", 0],
-  ])("asks after a stroke, and follows %s", async (choice, expectedScreenCount) => {
+    ["a stroke", () => drawStroke()],
+    ["a rotation", rotatePhoto],
+    ["a typed page", () => fireEvent.changeText(screen.getByLabelText("Page"), "7")],
+  ])("asks first after %s", async (_name, changeMask) => {
+    await openDetectedMask()
+    await changeMask()
+    await pressButton("Close")
+    expect(await screen.findByText("Discard this page?")).toBeOnTheScreen()
+  })
+
+  it.each([
+    ["stays after", "Keep marking", 1],
+    ["closes the screen after", "Discard", 0],
+  ])("%s %s", async (_outcome, choice, expectedScreenCount) => {
     await openDetectedMask()
     await drawStroke()
     await pressButton("Close")
     await pressButton(choice)
     expect(screen.queryAllByText("Mark the excerpt")).toHaveLength(expectedScreenCount)
+  })
+})
+
+describe("after a kill", () => {
+  async function restartOnMask() {
+    const library = await openDetectedMask()
+    await screen.unmount()
+    await launchApp(library)
+    return library
+  }
+
+  it("reopens the photo on Continue", async () => {
+    await restartOnMask()
+    await pressButton("Continue")
+    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+
+  it.each([
+    ["deletes", "Discard", 0],
+    ["keeps", "Ask me next time", 1],
+  ])("%s the photo on %s", async (_outcome, choice, expectedFileCount) => {
+    const { controls } = await restartOnMask()
+    await pressButton(choice)
+    expect(controls.files.listPaths()).toHaveLength(expectedFileCount)
   })
 })

@@ -19,7 +19,7 @@ export function MaskScreen({ route: { params } }: RootScreenProps<"Mask">): Reac
       {isFocused && <StatusBar style="light" />}
       <Screen>
         {params.mode === "capture" ? (
-          <NewNoteMask bookId={params.bookId} photoUris={params.photoUris} />
+          <NewNoteMask photos={params.photos} />
         ) : (
           <StoredNoteMask noteId={params.noteId} />
         )}

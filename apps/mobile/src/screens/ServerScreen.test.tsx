@@ -6,7 +6,7 @@ import { hasConsent } from "@/lib/recognition/consent"
 import { refuseConnection, setConsent } from "@/lib/recognition/test/fixtures"
 import { getServerUrl } from "@/lib/server/serverUrl"
 
-import { pressButton } from "./test/actions"
+import { pressButton, pressTab } from "./test/actions"
 
 async function typeAddress(address) {
   await fireEvent.changeText(screen.getByLabelText("Server address"), address)
@@ -14,7 +14,7 @@ async function typeAddress(address) {
 
 async function openServerScreen(seedLibrary?) {
   const library = await renderApp(seedLibrary)
-  await fireEvent.press(screen.getByRole("tab", { name: "Settings" }))
+  await pressTab("Settings")
   await pressButton(/^Server/)
   return library
 }

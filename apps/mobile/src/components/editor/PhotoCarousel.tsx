@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { type LayoutChangeEvent, View } from "react-native"
+import { View } from "react-native"
 import Animated from "react-native-reanimated"
 
 import type { NoteImage } from "@/lib/database/schema"
 import { selectImage, useImageIndex } from "@/lib/editor/editorStore"
 import { usePager } from "@/lib/editor/usePager"
+import { useViewportSize } from "@/lib/zoom/useViewportSize"
 import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 
 import { ZoomablePhoto } from "./ZoomablePhoto"
@@ -53,13 +54,7 @@ function PhotoRow({
 /** A note's photos, one at a time. Fills its parent. */
 export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation()
-  const [viewportSize, setViewportSize] = useState<Size | null>(null)
-
-  function measureViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const { width, height } = layout
-    if (width > 0 && height > 0) setViewportSize({ width, height })
-  }
-
+  const { viewportSize, measureViewport } = useViewportSize()
   return (
     <View
       accessible

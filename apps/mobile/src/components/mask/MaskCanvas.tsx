@@ -1,7 +1,7 @@
 import { Image } from "expo-image"
-import { type ComponentRef, type Dispatch, type ReactNode, type Ref, useState } from "react"
+import type { ComponentRef, Dispatch, ReactNode, Ref } from "react"
 import { useTranslation } from "react-i18next"
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-handler"
 import Animated from "react-native-reanimated"
 
@@ -10,6 +10,7 @@ import type { Brush } from "@/lib/mask/brush"
 import type { MaskAction, MaskedPhoto } from "@/lib/mask/maskDraft"
 import { findTappedPassage, groupPassages, isPassageSelected } from "@/lib/mask/passages"
 import { useBrushGesture } from "@/lib/mask/useBrushGesture"
+import { useViewportSize } from "@/lib/zoom/useViewportSize"
 import { useZoom } from "@/lib/zoom/useZoom"
 import { fitSize, type Point, type Size } from "@/lib/zoom/zoomTransform"
 
@@ -103,13 +104,8 @@ function Viewport({ mask, brush, dispatch, viewportSize }: ViewportProps): React
 
 /** The photo with its mask. One finger paints or taps a passage; two fingers zoom and pan. */
 export function MaskCanvas({ bitmapRef, ...props }: MaskCanvasProps): ReactNode {
-  const [viewportSize, setViewportSize] = useState<Size | null>(null)
+  const { viewportSize, measureViewport } = useViewportSize()
   const { mask } = props
-
-  const measureViewport = ({ nativeEvent }: LayoutChangeEvent): void => {
-    const { width, height } = nativeEvent.layout
-    if (width > 0 && height > 0) setViewportSize({ width, height })
-  }
 
   return (
     <View testID="mask-canvas" className="flex-1 overflow-hidden" onLayout={measureViewport}>

@@ -35,10 +35,10 @@ interface MaskEditorProps {
   leavePrompt: LeavePrompt
   /** Shows `leavePrompt` even if the mask is unchanged. */
   hasMorePhotos?: boolean
-  /** Resolves to the note's id. */
-  saveMask: (mask: ConfirmedMask) => Promise<string>
-  onSaved: (noteId: string) => void
+  saveMask: (mask: ConfirmedMask) => Promise<void>
+  onSaved: () => void
   onSkip?: () => void
+  onDiscard?: () => void
 }
 
 /** Edits the mask and the page number of one photo. */
@@ -51,13 +51,15 @@ export function MaskEditor({
   saveMask,
   onSaved,
   onSkip,
+  onDiscard,
 }: MaskEditorProps): ReactNode {
   const { t } = useTranslation()
   const bitmapRef = useRef<ComponentRef<typeof View>>(null)
   const [draft, dispatch] = useReducer(reduceMaskDraft, initialMask, createMaskDraft)
   const [brush, setBrush] = useState(DEFAULT_BRUSH)
   const [touchedPageField, setTouchedPageField] = useState<PageField | null>(null)
-  const pageField = touchedPageField ?? suggestPageField(initialPage, draft.printedPage)
+  const suggestedPageField = suggestPageField(initialPage, draft.printedPage)
+  const pageField = touchedPageField ?? suggestedPageField
 
   const detection = usePassageDetection(draft, dispatch)
   const statusText = describeDetection(t, detection.status, draft)
@@ -73,7 +75,13 @@ export function MaskEditor({
     onSaved,
   })
   const isBusy = isRotating || isSaving
-  useLeavePrompt(canUndo(draft) || hasMorePhotos ? leavePrompt : null, isBusy)
+  const hasChanges =
+    canUndo(draft) || draft.quarterTurnCount > 0 || pageField.text !== suggestedPageField.text
+  useLeavePrompt({
+    prompt: hasChanges || hasMorePhotos ? leavePrompt : null,
+    isBlocked: isBusy,
+    onDiscard,
+  })
 
   return (
     // Not collapsable: a change of pointerEvents would otherwise reparent the view being captured.

@@ -36,7 +36,7 @@ export function StoredNoteMask({ noteId }: { noteId: string }): ReactNode {
       initialMask={storedMask}
       initialPage={storedMask.page}
       leavePrompt={{ title: t("mask.leave.editTitle"), message: t("mask.leave.editMessage") }}
-      saveMask={mask => updateNoteMask(library, storedMask, mask).then(() => noteId)}
+      saveMask={mask => updateNoteMask(library, storedMask, mask)}
       onSaved={() => navigation.dispatch(StackActions.popTo("NoteEditor", { noteId }))}
     />
   )

@@ -12,7 +12,7 @@ import {
   setConsent,
 } from "@/lib/recognition/test/fixtures"
 
-async function insertUnansweredJob(library) {
+async function insertNetworkFailure(library) {
   setConsent(library, true)
   enqueueJobs(library, (await insertPhotoNote(library)).id, ["thought"])
   library.database.update(recognitionJobs).set({ status: "failed", failureReason: "timeout" }).run()
@@ -26,15 +26,15 @@ beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockClear()
 })
 
-describe("a job that failed without an answer", () => {
+describe("a job that failed without a response", () => {
   it("runs again at launch", async () => {
-    const library = await renderApp(insertUnansweredJob)
+    const library = await renderApp(insertNetworkFailure)
     await waitFor(() => expect(listJobs(library)).toMatchObject([{ status: "done" }]))
   })
 
   it("runs again on return to the foreground", async () => {
     const library = await renderApp(async library => {
-      await insertUnansweredJob(library)
+      await insertNetworkFailure(library)
       library.controls.server.setHandler("/health", refuseConnection)
     })
     await waitFor(() => expect(listRequestPaths(library)).toEqual(["/health"]))

@@ -3,10 +3,12 @@ import { count, desc, eq, getTableColumns, max, sql } from "drizzle-orm"
 import { type Book, books, noteImages, notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
+import { deleteUnsavedPhotosOfBook } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
 import type { Database } from "@/services/services"
 
-import type { BookFormValues, Cover } from "./bookForm"
+import type { BookFormValues } from "./bookForm"
+import type { Cover } from "./cover"
 
 export interface ShelfBook extends Book {
   noteCount: number
@@ -91,4 +93,5 @@ export async function deleteBook({ database, files }: Library, bookId: string): 
     coverPath,
     ...images.flatMap(image => [image.localUri, image.maskUri]),
   ])
+  await deleteUnsavedPhotosOfBook(files, bookId)
 }

@@ -5,19 +5,19 @@ import { useEffect, useState } from "react"
 import { type Control, useForm, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { deleteTemporaryFiles } from "@/lib/capture/preparePhoto"
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { Database } from "@/services/services"
 
 import {
   bookFormSchema,
   type BookFormValues,
-  type Cover,
   createEmptyFormValues,
   getBookFormValues,
 } from "./bookForm"
+import type { Cover } from "./cover"
 import { countBooks, getBook, saveBook } from "./repository"
 import { type CoverSource, useCoverLoader } from "./useCoverLoader"
 
@@ -41,12 +41,13 @@ function useDiscardPrompt(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation()
   const navigation = useNavigation()
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("books.form.discardQuestion"),
-      choices: [{ value: "discard", label: t("common.discard"), variant: "destructive" }],
+      confirmLabel: t("common.discard"),
+      variant: "destructive",
       cancelLabel: t("books.form.keepEditing"),
     })
-    if (choice === "discard") navigation.dispatch(data.action)
+    if (isConfirmed) navigation.dispatch(data.action)
   })
 }
 

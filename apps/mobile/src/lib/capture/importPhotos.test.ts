@@ -1,11 +1,11 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { TEST_SERVER_URL } from "@test/testServer"
 import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { noteImages, notes, recognitionJobs } from "@/lib/database/schema"
-import { saveConsent } from "@/lib/recognition/consentChanges"
+import { listUnsavedPhotos, storeUnsavedPhotos } from "@/lib/files/unsavedPhotos"
+import { setConsent } from "@/lib/recognition/test/fixtures"
 
 import { importPhotos } from "./importPhotos"
 
@@ -18,12 +18,16 @@ let bookId
 beforeEach(async () => {
   library = await createTestLibrary()
   bookId = insertBook(library.database).id
-  saveConsent(library, { serverUrl: TEST_SERVER_URL, isGiven: true })
+  setConsent(library, true)
 })
 
-function runImport(photos, onPhotoProcessed = () => {}) {
+async function runImport(photos, onPhotoProcessed = () => {}) {
   const pickerUris = photos.map(photo => library.controls.files.addTemporaryFile(photo))
-  return importPhotos(library, bookId, pickerUris, onPhotoProcessed)
+  return importPhotos(
+    library,
+    await storeUnsavedPhotos(library, bookId, pickerUris),
+    onPhotoProcessed
+  )
 }
 
 function listRows(table) {
@@ -67,6 +71,21 @@ describe("importPhotos", () => {
     await runImport([UNREADABLE_PHOTO, PHOTO], onPhotoProcessed)
 
     expect(onPhotoProcessed).toHaveBeenCalledTimes(2)
+  })
+
+  it.each([
+    ["an imported", PHOTO],
+    ["an unreadable", UNREADABLE_PHOTO],
+  ])("does not keep %s photo for the next launch", async (_name, photo) => {
+    await runImport([photo])
+
+    expect(await listUnsavedPhotos(library.files)).toEqual([])
+  })
+
+  it("keeps a photo for the next launch if the disk becomes full", async () => {
+    await runImport([PHOTO, PHOTO], () => library.controls.files.failWritesAfter(0))
+
+    expect(await listUnsavedPhotos(library.files)).toHaveLength(1)
   })
 
   it("deletes every temporary file", async () => {

@@ -1,24 +1,30 @@
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
+import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
 import { NO_PAGE } from "@/lib/mask/pageField"
 import { EMPTY_SELECTION } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
 
-import { deleteTemporaryFiles, preparePhoto } from "./preparePhoto"
+import { preparePhoto } from "./preparePhoto"
 
-export const MAX_IMPORT_PHOTO_COUNT = 50
-
-async function importPhoto(library: Library, bookId: string, pickerUri: string): Promise<void> {
-  const photo = await preparePhoto(library, pickerUri)
+/** Deletes an unreadable photo. One whose note cannot be written is kept for the next launch. */
+async function importPhoto(library: Library, unsavedPhoto: UnsavedPhoto): Promise<void> {
+  const { files } = library
+  const photo = await preparePhoto(library, unsavedPhoto.uri).catch(async (error: unknown) => {
+    await deleteUnsavedPhotos(files, [unsavedPhoto])
+    throw error
+  })
   try {
-    await createPhotoNote(library, bookId, {
+    await createPhotoNote(library, unsavedPhoto, {
       photo,
       boxes: [],
       selection: EMPTY_SELECTION,
       excerptSource: { kind: "detect" },
       page: NO_PAGE,
     })
+    await deleteUnsavedPhotos(files, [unsavedPhoto])
   } finally {
-    await deleteTemporaryFiles(library.files, [photo.uri])
+    await deleteTemporaryFiles(files, [photo.uri])
   }
 }
 
@@ -28,14 +34,13 @@ async function importPhoto(library: Library, bookId: string, pickerUri: string):
  */
 export async function importPhotos(
   library: Library,
-  bookId: string,
-  pickerUris: string[],
+  photos: UnsavedPhoto[],
   onPhotoProcessed: () => void
 ): Promise<number[]> {
   const failedIndexes: number[] = []
-  for (const [photoIndex, pickerUri] of pickerUris.entries()) {
+  for (const [photoIndex, photo] of photos.entries()) {
     try {
-      await importPhoto(library, bookId, pickerUri)
+      await importPhoto(library, photo)
     } catch {
       failedIndexes.push(photoIndex)
     }

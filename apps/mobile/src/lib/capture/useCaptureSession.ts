@@ -3,11 +3,13 @@ import { useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
+import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { getNextPage, type NotePage } from "@/lib/mask/pageField"
 import type { ImageFile } from "@/services/imageProcessor"
 
-import { deleteTemporaryFiles, preparePhoto } from "./preparePhoto"
+import { preparePhoto } from "./preparePhoto"
 import { useCapture } from "./useCapture"
 
 interface PreparedPage {
@@ -15,16 +17,20 @@ interface PreparedPage {
   initialPage: NotePage
 }
 
+type PhotoOutcome = "saved" | "skipped"
+
 interface CaptureSession {
   photoIndex: number
   /** Null while the current photo is being prepared. */
   preparedPage: PreparedPage | null
-  /** Opens the next photo, or Book Detail after the last. `noteId` is null for a skipped photo. */
-  finishPhoto: (noteId: string | null) => void
+  /** Opens the next photo, or Book Detail after the last. */
+  finishPhoto: (outcome: PhotoOutcome) => void
+  /** Deletes the photos that are not finished. */
+  discardPhotos: () => void
 }
 
-/** Steps through a picker's photos, and deletes their temporary files. */
-export function useCaptureSession(bookId: string, photoUris: string[]): CaptureSession {
+/** Iterates over the photos of one book. Each stays recoverable until it is finished or discarded. */
+export function useCaptureSession(photos: UnsavedPhoto[]): CaptureSession {
   const { t } = useTranslation()
   const library = useLibrary()
   const navigation = useNavigation()
@@ -32,6 +38,7 @@ export function useCaptureSession(bookId: string, photoUris: string[]): CaptureS
   const [photoIndex, setPhotoIndex] = useState(0)
   const [preparedPage, setPreparedPage] = useState<PreparedPage | null>(null)
   const [noteIds, setNoteIds] = useState<string[]>([])
+  const { bookId, noteId, uri } = photos[photoIndex]
 
   function showSavedNotes(savedNoteIds: string[]): void {
     navigation.dispatch(
@@ -43,37 +50,37 @@ export function useCaptureSession(bookId: string, photoUris: string[]): CaptureS
     showToast(message, { label: t("capture.nextPage"), onPress: () => capturePage(bookId) })
   }
 
-  function finishPhoto(noteId: string | null): void {
-    const savedNoteIds = noteId === null ? noteIds : [...noteIds, noteId]
-    if (photoIndex === photoUris.length - 1) return showSavedNotes(savedNoteIds)
+  function finishPhoto(outcome: PhotoOutcome): void {
+    void deleteUnsavedPhotos(library.files, [photos[photoIndex]])
+    const savedNoteIds = outcome === "saved" ? [...noteIds, noteId] : noteIds
+    if (photoIndex === photos.length - 1) return showSavedNotes(savedNoteIds)
     setNoteIds(savedNoteIds)
     setPreparedPage(null)
     setPhotoIndex(photoIndex + 1)
   }
 
+  function discardPhotos(): void {
+    void deleteUnsavedPhotos(library.files, photos)
+  }
+
   const showPhoto = useEffectEvent((photo: ImageFile | null) => {
     if (photo) return setPreparedPage({ photo, initialPage: getNextPage(library.database, bookId) })
-    finishPhoto(null)
+    finishPhoto("skipped")
     const position = photoIndex + 1
     showErrorToast(
-      photoUris.length === 1 ? t("mask.unreadable") : t("mask.unreadableSkipped", { position })
+      photos.length === 1 ? t("mask.unreadable") : t("mask.unreadableSkipped", { position })
     )
   })
 
-  const pickerUri = photoUris[photoIndex]
   useEffect(() => {
     let isCurrent = true
-    const preparation = preparePhoto(library, pickerUri).catch(() => null)
+    const preparation = preparePhoto(library, uri).catch(() => null)
     void preparation.then(photo => isCurrent && showPhoto(photo))
     return () => {
       isCurrent = false
       void preparation.then(photo => photo && deleteTemporaryFiles(library.files, [photo.uri]))
     }
-  }, [library, pickerUri])
+  }, [library, uri])
 
-  useEffect(() => {
-    return () => void deleteTemporaryFiles(library.files, photoUris)
-  }, [library, photoUris])
-
-  return { photoIndex, preparedPage, finishPhoto }
+  return { photoIndex, preparedPage, finishPhoto, discardPhotos }
 }

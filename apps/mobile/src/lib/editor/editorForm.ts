@@ -16,7 +16,7 @@ export function formatPageField(page: number | null): string {
   return page === null ? "" : String(page)
 }
 
-/** A draft that outlived the process comes back as unsaved text. */
+/** A stored draft is restored as unsaved text. */
 export function getInitialFields(note: Note): EditorFields {
   return {
     excerpt: note.excerptDraft ?? note.excerptText,

@@ -1,12 +1,10 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote, insertNoteImage, storeTestFile } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { TEST_SERVER_URL } from "@test/testServer"
 import { beforeEach, describe, expect, it } from "vitest"
 
-import { recognitionJobs } from "@/lib/database/schema"
 import { deleteNotes, getNote, listNoteImages } from "@/lib/notes/repository"
-import { saveConsent } from "@/lib/recognition/consentChanges"
+import { listJobs, setConsent } from "@/lib/recognition/test/fixtures"
 import { enqueueJobs } from "@/lib/recognition/jobs"
 
 import { addNoteImages, removeNoteImage } from "./noteImages"
@@ -92,11 +90,9 @@ describe("removeNoteImage", () => {
     images = [0, 1, 2].map(order =>
       insertNoteImage(library.database, { noteId, order, maskUri: `masks/${order}.png` })
     )
-    saveConsent(library, { serverUrl: TEST_SERVER_URL, isGiven: true })
+    setConsent(library, true)
     enqueueJobs(library, noteId, ["thought"])
   })
-
-  const listJobs = () => library.database.select().from(recognitionJobs).all()
 
   it("keeps the order consecutive", async () => {
     await removeNoteImage(library, images[0].id)
@@ -129,12 +125,12 @@ describe("removeNoteImage", () => {
   it("cancels the jobs of image 0", async () => {
     await removeNoteImage(library, images[0].id)
 
-    expect(listJobs()).toEqual([])
+    expect(listJobs(library)).toEqual([])
   })
 
   it("keeps the jobs if a reference image is removed", async () => {
     await removeNoteImage(library, images[1].id)
 
-    expect(listJobs()).toHaveLength(1)
+    expect(listJobs(library)).toHaveLength(1)
   })
 })

@@ -1,8 +1,9 @@
 import { and, eq, gt, sql } from "drizzle-orm"
 
-import { deleteTemporaryFiles, preparePhoto } from "@/lib/capture/preparePhoto"
+import { preparePhoto } from "@/lib/capture/preparePhoto"
 import { MAX_IMAGES_PER_NOTE, type NoteImage, noteImages } from "@/lib/database/schema"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_KINDS, updateBlock } from "@/lib/notes/blocks"
 import { listNoteImages, updateNote } from "@/lib/notes/repository"

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
 import { useLibraryMutation } from "@/lib/database/queries"
 import { MAX_IMAGES_PER_NOTE, type NoteImage } from "@/lib/database/schema"
-import { askChoice, showMenu } from "@/lib/feedback/dialog"
+import { confirmAction, showMenu } from "@/lib/feedback/dialog"
 import { showErrorToast } from "@/lib/feedback/toast"
 
 import { selectImage } from "./editorStore"
@@ -27,8 +27,9 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
 
   function reportRejectedPhotos({ unreadableCount, overLimitCount }: RejectedPhotoCounts): void {
     if (overLimitCount > 0) showLimitMessage()
-    if (unreadableCount > 0)
+    if (unreadableCount > 0) {
       showErrorToast(t("editor.photos.unreadable", { count: unreadableCount }))
+    }
   }
 
   const addition = useLibraryMutation(
@@ -56,12 +57,13 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
 
   async function removeImage(image: NoteImage): Promise<void> {
     const hasSuccessor = image.order === 0 && imageCount > 1
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("editor.photos.removeTitle"),
       message: t(hasSuccessor ? "editor.photos.removeFirstMessage" : "editor.photos.removeMessage"),
-      choices: [{ value: "remove", label: t("editor.photos.remove"), variant: "destructive" }],
+      confirmLabel: t("editor.photos.remove"),
+      variant: "destructive",
     })
-    if (choice === "remove") removal.mutate(image.id)
+    if (isConfirmed) removal.mutate(image.id)
   }
 
   return { addImages, removeImage, isAdding: addition.isPending }

@@ -18,8 +18,8 @@ function getUnsavedSubject(unsavedBlocks: BlockKind[]): BlockKind | "both" | "de
 }
 
 /**
- * Asks Save, Discard or Cancel before any navigation removes the screen. For a way out that keeps
- * the screen, it returns the same check, which resolves to true if the reader can leave.
+ * Asks Save, Discard or Cancel before any navigation removes the screen. For a switch to another
+ * note, it returns the same check, which resolves to true if the reader can leave.
  */
 export function useLeaveGuard(note: Note): () => Promise<boolean> {
   const { t } = useTranslation()
@@ -43,7 +43,7 @@ export function useLeaveGuard(note: Note): () => Promise<boolean> {
     })
     if (choice === null) return false
     if (choice === "discard") {
-      // If this write fails, the drafts come back later. The reader can leave in either case.
+      // If this write fails, the drafts are restored later. The reader can leave in either case.
       tryWrite(database => unsavedBlocks.forEach(kind => discardDraft(database, note.id, kind)))
       return true
     }

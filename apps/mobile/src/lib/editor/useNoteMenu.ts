@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
+import { confirmAction, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import { deleteNotes } from "@/lib/notes/repository"
 
 /** Returns a function that shows the editor's options. */
@@ -14,12 +14,13 @@ export function useNoteMenu(noteId: string, hasPhoto: boolean): () => Promise<vo
   const deletion = useLibraryMutation(deleteNotes)
 
   async function confirmDeletion(): Promise<void> {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("editor.delete.title"),
       message: t("editor.delete.message"),
-      choices: [{ value: "delete", label: t("common.delete"), variant: "destructive" }],
+      confirmLabel: t("common.delete"),
+      variant: "destructive",
     })
-    if (choice === "delete") deletion.mutate([noteId])
+    if (isConfirmed) deletion.mutate([noteId])
   }
 
   const editAreaAction: MenuAction = {

@@ -3,7 +3,7 @@ import type { Library } from "@/lib/library/library"
 import { getSettings } from "@/lib/settings/repository"
 import type { Database } from "@/services/services"
 
-import { deleteStoredFiles, IMAGE_DIRECTORIES } from "./storedFiles"
+import { deleteStoredFiles, listImageFiles } from "./storedFiles"
 
 const MIN_ORPHAN_AGE_MS = 7 * 24 * 60 * 60 * 1000
 
@@ -22,13 +22,12 @@ export function listReferencedPaths(database: Database): string[] {
  * they belong to a database that was lost, and can be the only copy of the reader's photos.
  */
 export async function deleteOrphanedFiles({ database, files }: Library): Promise<void> {
-  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  const imageFiles = await listImageFiles(files)
   const referencedPaths = new Set(listReferencedPaths(database))
   const minTimeMs = Date.parse(getSettings(database).databaseCreatedAt)
   const maxTimeMs = Date.now() - MIN_ORPHAN_AGE_MS
 
-  const orphans = listings
-    .flat()
+  const orphans = imageFiles
     .filter(file => !referencedPaths.has(file.path))
     .filter(file => file.modifiedAtMs >= minTimeMs && file.modifiedAtMs < maxTimeMs)
   await deleteStoredFiles(

@@ -1,10 +1,16 @@
 import type { Library } from "@/lib/library/library"
-import type { FileStore } from "@/services/fileStore"
+import type { FileStore, StoredFile } from "@/services/fileStore"
 
 const EXTENSION_BY_DIRECTORY = { photos: "jpg", masks: "png", covers: "jpg" } as const
 
 export type ImageDirectory = keyof typeof EXTENSION_BY_DIRECTORY
 export const IMAGE_DIRECTORIES = Object.keys(EXTENSION_BY_DIRECTORY) as ImageDirectory[]
+
+/** Returns every stored photo, mask and cover. */
+export async function listImageFiles(files: FileStore): Promise<StoredFile[]> {
+  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
+  return listings.flat()
+}
 
 /** Copies `sourceUri` into app storage under a new name, and returns its path. */
 export async function storeImage(

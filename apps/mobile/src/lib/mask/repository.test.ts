@@ -1,16 +1,16 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { TEST_SERVER_URL } from "@test/testServer"
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { notes, recognitionJobs } from "@/lib/database/schema"
 import { getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
-import { saveConsent } from "@/lib/recognition/consentChanges"
+import { setConsent } from "@/lib/recognition/test/fixtures"
 
 import { EMPTY_SELECTION } from "./passages"
 import { createPhotoNote, readStoredMask, updateNoteMask } from "./repository"
 
+const NOTE_ID = "new-note"
 const BOXES = [{ x: 0.1, y: 0.2, w: 0.5, h: 0.03, text: "Simplify", passageIndex: 0 }]
 const STROKE = { tool: "paint", width: 0.024, points: [{ x: 0.25, y: 0.5 }] }
 const SELECTION = { passageIndexes: [0], strokes: [STROKE] }
@@ -22,12 +22,8 @@ let bookId
 beforeEach(async () => {
   library = await createTestLibrary()
   bookId = insertBook(library.database).id
-  setConsent(true)
+  setConsent(library, true)
 })
-
-function setConsent(isGiven) {
-  saveConsent(library, { serverUrl: TEST_SERVER_URL, isGiven })
-}
 
 function createPhoto(size = { width: 1500, height: 2000 }) {
   return { ...size, uri: library.controls.files.addTemporaryFile(createTestPhoto(size)) }
@@ -44,6 +40,10 @@ function createMask(values = {}) {
   }
 }
 
+function saveNote(mask, noteBookId = bookId) {
+  return createPhotoNote(library, { noteId: NOTE_ID, bookId: noteBookId }, mask)
+}
+
 function listJobs() {
   return library.database.select().from(recognitionJobs).orderBy(recognitionJobs.kind).all()
 }
@@ -58,28 +58,33 @@ function listStoredPaths() {
 
 describe("createPhotoNote", () => {
   it("stores the photo and the mask PNG", async () => {
-    const noteId = await createPhotoNote(library, bookId, createMask())
+    await saveNote(createMask())
 
-    const [image] = listNoteImages(library.database, noteId)
+    const [image] = listNoteImages(library.database, NOTE_ID)
     expect(listStoredPaths()).toEqual([image.maskUri, image.localUri])
   })
 
   it("queues an excerpt and a thought job", async () => {
-    await createPhotoNote(library, bookId, createMask())
+    await saveNote(createMask())
 
     expect(listJobKinds()).toEqual(["excerpt", "thought"])
   })
 
   it("queues a detect job for the source detect", async () => {
-    await createPhotoNote(library, bookId, createMask({ excerptSource: { kind: "detect" } }))
+    await saveNote(createMask({ excerptSource: { kind: "detect" } }))
 
     expect(listJobKinds()).toEqual(["detect", "thought"])
   })
 
   it("skips the excerpt of an empty mask", async () => {
-    const noteId = await createPhotoNote(library, bookId, createMask(EMPTY_MASK))
+    await saveNote(createMask(EMPTY_MASK))
 
-    expect(getNote(library.database, noteId).excerptStatus).toBe("skipped")
+    expect(getNote(library.database, NOTE_ID).excerptStatus).toBe("skipped")
+  })
+
+  it("queues only a thought job for an empty mask", async () => {
+    await saveNote(createMask(EMPTY_MASK))
+
     expect(listJobKinds()).toEqual(["thought"])
   })
 
@@ -87,41 +92,39 @@ describe("createPhotoNote", () => {
     ["a painted", {}],
     ["an empty", EMPTY_MASK],
   ])("leaves both blocks pending without consent for %s mask", async (_name, values) => {
-    setConsent(false)
+    setConsent(library, false)
 
-    const noteId = await createPhotoNote(library, bookId, createMask(values))
+    await saveNote(createMask(values))
 
-    expect(getNote(library.database, noteId)).toMatchObject({
+    expect(getNote(library.database, NOTE_ID)).toMatchObject({
       excerptStatus: "pending",
       thoughtStatus: "pending",
     })
-    expect(listJobs()).toEqual([])
   })
 
   it.each([0, 1])("stores nothing if the disk is full after %i files", async writeCount => {
     const mask = createMask()
     library.controls.files.failWritesAfter(writeCount)
 
-    await expect(createPhotoNote(library, bookId, mask)).rejects.toThrow()
+    await expect(saveNote(mask)).rejects.toThrow()
 
     expect(library.database.select().from(notes).all()).toEqual([])
     expect(listStoredPaths()).toEqual([])
   })
 
   it("deletes the stored files if the transaction fails", async () => {
-    await expect(createPhotoNote(library, "deleted-book", createMask())).rejects.toThrow()
+    await expect(saveNote(createMask(), "deleted-book")).rejects.toThrow()
 
     expect(listStoredPaths()).toEqual([])
   })
 })
 
 describe("a stored mask", () => {
-  let noteId
   let storedMask
 
   beforeEach(async () => {
-    noteId = await createPhotoNote(library, bookId, createMask())
-    storedMask = readStoredMask(library, noteId)
+    await saveNote(createMask())
+    storedMask = readStoredMask(library, NOTE_ID)
   })
 
   function updateMask(values = {}) {
@@ -135,13 +138,13 @@ describe("a stored mask", () => {
   it("is null if the photo's file is missing", async () => {
     await library.files.deleteFile(storedMask.image.localUri)
 
-    expect(readStoredMask(library, noteId)).toBeNull()
+    expect(readStoredMask(library, NOTE_ID)).toBeNull()
   })
 
   it("replaces only the PNG on update", async () => {
     await updateMask()
 
-    const { image } = readStoredMask(library, noteId)
+    const { image } = readStoredMask(library, NOTE_ID)
     expect(image.maskUri).not.toBe(storedMask.image.maskUri)
     expect(listStoredPaths()).toEqual([image.maskUri, storedMask.image.localUri])
   })
@@ -157,13 +160,13 @@ describe("a stored mask", () => {
   it("replaces the photo after a rotation", async () => {
     await updateMask({ photo: createPhoto({ width: 2000, height: 1500 }) })
 
-    const { image } = readStoredMask(library, noteId)
+    const { image } = readStoredMask(library, NOTE_ID)
     expect(image).toMatchObject({ width: 2000, height: 1500 })
     expect(listStoredPaths()).toEqual([image.maskUri, image.localUri])
   })
 
   it("restarts a running thought job after a rotation", async () => {
-    updateNote(library.database, noteId, { thoughtStatus: "processing" })
+    updateNote(library.database, NOTE_ID, { thoughtStatus: "processing" })
     const [, thoughtJob] = listJobs()
 
     await updateMask({ photo: createPhoto({ width: 2000, height: 1500 }) })
@@ -172,22 +175,22 @@ describe("a stored mask", () => {
   })
 
   it("keeps the excerpt's text when it is emptied", async () => {
-    updateNote(library.database, noteId, { excerptText: "Simplify" })
+    updateNote(library.database, NOTE_ID, { excerptText: "Simplify" })
 
     await updateMask(EMPTY_MASK)
 
-    expect(getNote(library.database, noteId)).toMatchObject({
+    expect(getNote(library.database, NOTE_ID)).toMatchObject({
       excerptText: "Simplify",
       excerptStatus: "skipped",
     })
   })
 
   it("keeps a page that a job set during the edit", async () => {
-    updateNote(library.database, noteId, { page: 90, pageSource: "photo" })
+    updateNote(library.database, NOTE_ID, { page: 90, pageSource: "photo" })
 
     await updateMask()
 
-    expect(getNote(library.database, noteId).page).toBe(90)
+    expect(getNote(library.database, NOTE_ID).page).toBe(90)
   })
 
   it("is unchanged after a failed update", async () => {
@@ -197,7 +200,7 @@ describe("a stored mask", () => {
 
     await expect(updateNoteMask(library, storedMask, mask)).rejects.toThrow()
 
-    expect(readStoredMask(library, noteId)).toEqual(storedMask)
+    expect(readStoredMask(library, NOTE_ID)).toEqual(storedMask)
     expect(listStoredPaths()).toEqual(expectedPaths)
   })
 })

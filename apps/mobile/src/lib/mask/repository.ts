@@ -69,13 +69,12 @@ function scheduleExcerpt(library: Library, noteId: string, { kind }: ExcerptSour
   if (hasConsent(library)) updateBlock(library.database, noteId, "excerpt", { status: "skipped" })
 }
 
-/** Creates a note with its image and jobs, and returns its id. */
+/** Creates a note with its image and jobs. */
 export async function createPhotoNote(
   library: Library,
-  bookId: string,
+  { noteId, bookId }: { noteId: string; bookId: string },
   mask: ConfirmedMask
-): Promise<string> {
-  const noteId = library.createId()
+): Promise<void> {
   await commitMask(library, mask, null, (transactionLibrary, imageColumns) => {
     const { database, createId } = transactionLibrary
     createNote(database, { id: noteId, bookId, ...mask.page })
@@ -86,7 +85,6 @@ export async function createPhotoNote(
     scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
     enqueueJobs(transactionLibrary, noteId, ["thought"])
   })
-  return noteId
 }
 
 /** Returns null if the note, its first image or that image's file does not exist. */

@@ -1,30 +1,43 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
 
 export interface LeavePrompt {
   title: string
   message: string
 }
 
-/** Asks before the reader goes back, unless `prompt` is null. `isBlocked` refuses without asking. */
-export function useLeavePrompt(prompt: LeavePrompt | null, isBlocked: boolean): void {
+interface LeavePromptOptions {
+  /** Null lets the reader leave without a question. */
+  prompt: LeavePrompt | null
+  /** Prevents leaving without a question. */
+  isBlocked?: boolean
+  /** Unlike an effect's cleanup, it is not called when Android destroys the activity. */
+  onDiscard?: () => void
+}
+
+/** Handles every navigation that closes the Mask screen without saving. */
+export function useLeavePrompt({ prompt, isBlocked, onDiscard }: LeavePromptOptions): void {
   const { t } = useTranslation()
   const navigation = useNavigation()
 
-  async function confirmLeaving(): Promise<boolean> {
-    if (isBlocked || !prompt) return false
-    const choice = await askChoice({
+  async function confirmDiscard(): Promise<boolean> {
+    if (isBlocked) return false
+    if (!prompt) return true
+    return confirmAction({
       ...prompt,
-      choices: [{ value: "discard", label: t("common.discard"), variant: "destructive" }],
+      confirmLabel: t("common.discard"),
+      variant: "destructive",
       cancelLabel: t("mask.keepMarking"),
     })
-    return choice === "discard"
   }
 
-  usePreventRemove(prompt !== null || isBlocked, async ({ data: { action } }) => {
+  usePreventRemove(true, async ({ data: { action } }) => {
     // The Mask screen dispatches POP_TO itself once its work is saved or skipped.
-    if (action.type === "POP_TO" || (await confirmLeaving())) navigation.dispatch(action)
+    if (action.type === "POP_TO") return navigation.dispatch(action)
+    if (!(await confirmDiscard())) return
+    onDiscard?.()
+    navigation.dispatch(action)
   })
 }

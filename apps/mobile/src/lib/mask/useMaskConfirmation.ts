@@ -2,10 +2,10 @@ import { type ComponentRef, type RefObject, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, type View } from "react-native"
 
-import { deleteTemporaryFiles } from "@/lib/capture/preparePhoto"
 import { useLibraryMutation } from "@/lib/database/queries"
 import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
 import { hideToast, showErrorToast } from "@/lib/feedback/toast"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
 import { getMaskBounds } from "./maskBounds"
@@ -20,9 +20,8 @@ interface MaskConfirmationOptions {
   bitmapRef: RefObject<ComponentRef<typeof View> | null>
   /** Whether the question about an empty mask offers "Find highlights later". */
   canDetectLater: boolean
-  /** Resolves to the note's id. */
-  saveMask: (excerptSource: ExcerptSource) => Promise<string>
-  onSaved: (noteId: string) => void
+  saveMask: (excerptSource: ExcerptSource) => Promise<void>
+  onSaved: () => void
 }
 
 interface MaskConfirmation {
@@ -43,7 +42,7 @@ export function useMaskConfirmation({
   // A second tap can arrive before the render that disables the button.
   const isConfirmingRef = useRef(false)
 
-  async function saveWithPng(): Promise<string> {
+  async function saveWithPng(): Promise<void> {
     if (!bitmapRef.current) throw new Error("bitmapRef is null; the mask view is not mounted")
     const size = { width: photo.width, height: photo.height }
     const { uri: pngUri } = await images.captureView(bitmapRef.current, size)
@@ -53,9 +52,9 @@ export function useMaskConfirmation({
   const { mutate, isPending, isSuccess } = useLibraryMutation(
     (_library, kind: ExcerptKind) => (kind === "mask" ? saveWithPng() : saveMask({ kind })),
     {
-      onSuccess: noteId => {
+      onSuccess: () => {
         system.playHaptic("success")
-        onSaved(noteId)
+        onSaved()
       },
       onError: () => {
         isConfirmingRef.current = false

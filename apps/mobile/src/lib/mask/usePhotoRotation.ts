@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query"
 import { type Dispatch, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 
-import { deleteTemporaryFiles } from "@/lib/capture/preparePhoto"
 import { showErrorToast } from "@/lib/feedback/toast"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { ImageFile } from "@/services/imageProcessor"
 

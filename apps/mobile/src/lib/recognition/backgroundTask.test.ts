@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest"
 import { runBackgroundRecognition } from "./backgroundTask"
 import { enqueueJobs } from "./jobs"
 import {
-  answerNever,
+  withholdResponse,
   holdRequests,
   insertPhotoNote,
   listJobs,
@@ -30,7 +30,7 @@ describe("runBackgroundRecognition", () => {
 
   it("aborts its request when the task expires", async () => {
     const { library, server } = await createQueueFixture()
-    server.setHandler(THOUGHT_PATH, answerNever)
+    server.setHandler(THOUGHT_PATH, withholdResponse)
     const expiration = new AbortController()
     const task = runBackgroundRecognition(library.services, expiration.signal)
     await advanceTime(0)

@@ -7,7 +7,7 @@ import { updateBlock } from "@/lib/notes/blocks"
 import type { Database } from "@/services/services"
 
 import { enqueueJobs } from "./jobs"
-import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, UNANSWERED_REASONS } from "./rules"
+import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, NETWORK_FAILURE_REASONS } from "./rules"
 
 const IS_QUEUED = eq(recognitionJobs.status, "queued")
 const IS_RUNNING = eq(recognitionJobs.status, "running")
@@ -98,19 +98,19 @@ export function listLeadingJobIds(database: Database): string[] {
   return [...listRunningJobIds(database), ...queuedJobs.map(job => job.id)]
 }
 
-/** Returns the jobs that failed without an answer from the server. */
-export function listUnansweredJobs(database: Database): RecognitionJob[] {
-  const isUnanswered = inArray(recognitionJobs.failureReason, UNANSWERED_REASONS)
+/** Returns the jobs that failed without a response from the server. */
+export function listNetworkFailures(database: Database): RecognitionJob[] {
+  const isNetworkFailure = inArray(recognitionJobs.failureReason, NETWORK_FAILURE_REASONS)
   return database
     .select()
     .from(recognitionJobs)
-    .where(and(eq(recognitionJobs.status, "failed"), isUnanswered))
+    .where(and(eq(recognitionJobs.status, "failed"), isNetworkFailure))
     .all()
 }
 
-export function requeueUnansweredJobs(library: Library): void {
+export function requeueNetworkFailures(library: Library): void {
   library.database.transaction(transaction => {
-    for (const job of listUnansweredJobs(transaction)) {
+    for (const job of listNetworkFailures(transaction)) {
       enqueueJobs({ ...library, database: transaction }, job.noteId, [job.kind])
     }
   })

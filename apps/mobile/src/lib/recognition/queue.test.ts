@@ -5,7 +5,7 @@ import { enqueueJobs } from "./jobs"
 import { claimNextJob } from "./jobTransitions"
 import { RecognitionQueue } from "./queue"
 import {
-  answerNever,
+  withholdResponse,
   holdRequests,
   insertPhotoNote,
   listJobs,
@@ -16,7 +16,7 @@ import { advanceTime, createQueueFixture } from "./test/queueFixture"
 
 const THOUGHT_PATH = "/recognize/thought"
 const HOUR_MS = 3_600_000
-const answerText = () => ({ data: { text: "Recognized" } })
+const createTextResponse = () => ({ data: { text: "Recognized" } })
 
 async function startWithHandler(handler) {
   const fixture = await createQueueFixture()
@@ -27,20 +27,27 @@ async function startWithHandler(handler) {
 
 describe("scheduling", () => {
   it("marks the block processing when its job starts", async () => {
-    const { readNote } = await startWithHandler(answerNever)
+    const { readNote } = await startWithHandler(withholdResponse)
     expect(readNote().thoughtStatus).toBe("processing")
   })
 
-  it("runs at most two requests at once", async () => {
+  async function startFourJobs() {
     const { library, startQueue } = await createQueueFixture()
     for (let index = 0; index < 3; index += 1) {
       enqueueJobs(library, (await insertPhotoNote(library)).id, ["thought"])
     }
     const responders = holdRequests(library, THOUGHT_PATH)
     await startQueue()
-    expect(responders).toHaveLength(2)
+    return responders
+  }
 
-    responders[0](answerText())
+  it("runs at most two requests at once", async () => {
+    expect(await startFourJobs()).toHaveLength(2)
+  })
+
+  it("starts the next request when one completes", async () => {
+    const responders = await startFourJobs()
+    responders[0](createTextResponse())
     await advanceTime(0)
     expect(responders).toHaveLength(3)
   })
@@ -61,13 +68,13 @@ describe("scheduling", () => {
     expect(server.requests).toHaveLength(1)
   })
 
-  it("continues once a database that refused writes accepts them again", async () => {
+  it("continues once a read-only database is writable again", async () => {
     const { library, database, server, readNote, startQueue } = await createQueueFixture()
     const responders = holdRequests(library, THOUGHT_PATH)
     await startQueue()
     database.run(sql`PRAGMA query_only = ON`)
-    server.setHandler(THOUGHT_PATH, answerText)
-    responders[0](answerText())
+    server.setHandler(THOUGHT_PATH, createTextResponse)
+    responders[0](createTextResponse())
     await advanceTime(HOUR_MS)
 
     database.run(sql`PRAGMA query_only = OFF`)
@@ -91,7 +98,7 @@ describe("retries", () => {
   it.each([
     ["serverError", () => ({ status: 503 })],
     ["unreachable", refuseConnection],
-    ["timeout", answerNever],
+    ["timeout", withholdResponse],
   ])("end in a failed block with reason %s", async (failureReason, handler) => {
     const { library, readNote } = await startWithHandler(handler)
     await advanceTime(HOUR_MS)
@@ -122,13 +129,13 @@ describe("offline", () => {
   })
 
   it("uses no attempt for the request that it interrupts", async () => {
-    const { library, network } = await startWithHandler(answerNever)
+    const { library, network } = await startWithHandler(withholdResponse)
     network.setConnected(false)
     await advanceTime(0)
     expect(listJobs(library)).toMatchObject([{ status: "queued", attempts: 0 }])
   })
 
-  it("ends with the job running by itself", async () => {
+  it("runs the job when the network returns", async () => {
     const { network, readNote, startQueue } = await createQueueFixture()
     network.setConnected(false)
     await startQueue()
@@ -139,38 +146,38 @@ describe("offline", () => {
 })
 
 describe("after a network change", () => {
-  async function failThenChangeNetwork(failingHandler, healthHandler) {
+  async function getStatusAfterNetworkChange(failingHandler, healthHandler) {
     const { server, network, readNote } = await startWithHandler(failingHandler)
     await advanceTime(HOUR_MS)
-    server.setHandler(THOUGHT_PATH, answerText)
+    server.setHandler(THOUGHT_PATH, createTextResponse)
     if (healthHandler) server.setHandler("/health", healthHandler)
     network.setConnected(true)
     await advanceTime(0)
     return readNote().thoughtStatus
   }
 
-  it("a job that failed without an answer runs again", async () => {
-    expect(await failThenChangeNetwork(refuseConnection)).toBe("done")
+  it("a job that failed without a response runs again", async () => {
+    expect(await getStatusAfterNetworkChange(refuseConnection)).toBe("done")
   })
 
   it("a job stays failed while the health check fails", async () => {
-    expect(await failThenChangeNetwork(refuseConnection, refuseConnection)).toBe("failed")
+    expect(await getStatusAfterNetworkChange(refuseConnection, refuseConnection)).toBe("failed")
   })
 
-  it("a job that failed with an HTTP answer stays failed", async () => {
-    expect(await failThenChangeNetwork(() => ({ status: 500 }))).toBe("failed")
+  it("a job that failed with an HTTP response stays failed", async () => {
+    expect(await getStatusAfterNetworkChange(() => ({ status: 500 }))).toBe("failed")
   })
 })
 
-describe("the end of consent", () => {
+describe("revoking consent", () => {
   it("aborts the request in flight", async () => {
-    const { library, queue, server } = await startWithHandler(answerNever)
+    const { library, queue, server } = await startWithHandler(withholdResponse)
     setConsent(library, false)
     await queue.wake()
     expect(server.requests[0].signal.aborted).toBe(true)
   })
 
-  it("through a new address in the build cancels the jobs without a request", async () => {
+  it("by a new address in the build cancels the jobs without a request", async () => {
     const { library, server } = await createQueueFixture()
     await new RecognitionQueue({ ...library, defaultServerUrl: "https://other.test" }).start()
     await advanceTime(0)

@@ -10,15 +10,15 @@ import {
   claimNextJob,
   getNextRunDelayMs,
   listRunningJobIds,
-  listUnansweredJobs,
+  listNetworkFailures,
   releaseJob,
-  requeueUnansweredJobs,
+  requeueNetworkFailures,
 } from "./jobTransitions"
 import { runJob } from "./runJob"
 
 const MAX_ACTIVE_JOBS = 2
-/** The pause after a database error, such as a full disk. */
-const ERROR_PAUSE_MS = 30_000
+/** The delay after a database error, such as a full disk. */
+const ERROR_BACKOFF_MS = 30_000
 
 interface ActiveJob {
   controller: AbortController
@@ -66,19 +66,19 @@ export class RecognitionQueue {
     this.abortJobsExcept([])
   }
 
-  /** For launch, return to the foreground and a network change: the server may be in reach again. */
+  /** For launch, return to the foreground and a network change: the server may be reachable again. */
   async resume(): Promise<void> {
     await this.wake()
-    if (await this.tryRequeueUnansweredJobs()) await this.wake()
+    if (await this.tryRequeueNetworkFailures()) await this.wake()
   }
 
-  /** Aborts the requests whose jobs are gone and starts the jobs that are due. Never rejects. */
+  /** Aborts the requests of deleted jobs and starts the jobs that are due. Never rejects. */
   async wake(): Promise<void> {
     try {
       const isConnected = await this.library.network.isConnected()
       if (this.startCount > 0) this.dispatchJobs(isConnected)
     } catch {
-      this.scheduleWake(ERROR_PAUSE_MS)
+      this.scheduleWake(ERROR_BACKOFF_MS)
     }
   }
 
@@ -131,22 +131,22 @@ export class RecognitionQueue {
   private async processJob(job: RecognitionJob, signal: AbortSignal): Promise<void> {
     const [outcome] = await Promise.allSettled([runJob(this.library, job, signal)])
     this.activeJobs.delete(job.id)
-    if (outcome.status === "rejected") return this.scheduleWake(ERROR_PAUSE_MS)
+    if (outcome.status === "rejected") return this.scheduleWake(ERROR_BACKOFF_MS)
 
     this.notifyListeners()
     await this.wake()
   }
 
-  private async tryRequeueUnansweredJobs(): Promise<boolean> {
+  private async tryRequeueNetworkFailures(): Promise<boolean> {
     this.healthCheck?.abort()
     this.healthCheck = new AbortController()
     try {
       const serverUrl = getConsentedServerUrl(this.library)
       if (this.startCount === 0 || serverUrl === null) return false
-      if (listUnansweredJobs(this.library.database).length === 0) return false
+      if (listNetworkFailures(this.library.database).length === 0) return false
 
       await checkHealth(this.library.network, serverUrl, this.healthCheck.signal)
-      requeueUnansweredJobs(this.library)
+      requeueNetworkFailures(this.library)
       this.notifyListeners()
       return true
     } catch {

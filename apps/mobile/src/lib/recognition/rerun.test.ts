@@ -36,7 +36,7 @@ describe("retryFailedNotes", () => {
     expect(listJobs(library)).toMatchObject([{ noteId, kind: "thought" }])
   })
 
-  it("leaves out a block that the reader has written by hand", async () => {
+  it("omits a block with typed text", async () => {
     const values = { thoughtStatus: "failed", thoughtText: "Typed", isThoughtEdited: true }
     const { library, bookId } = await createQueueFixture([], values)
     retryFailedNotes(library, bookId)

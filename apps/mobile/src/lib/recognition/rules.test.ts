@@ -37,7 +37,7 @@ describe("resolveDetectionResult", () => {
     expect({ ...BLOCK, ...changes }).toMatchObject({ status: "skipped", text: "Old" })
   })
 
-  it("joins the boxes' texts if the answer has no text", () => {
+  it("joins the boxes' texts if the response has no text", () => {
     const boxes = [{ text: "First" }, { text: "Second" }]
     expect(resolveDetectionResult(BLOCK, { boxes }).text).toBe("First\nSecond")
   })

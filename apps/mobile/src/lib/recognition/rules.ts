@@ -6,9 +6,13 @@ import type { BlockKind, NoteBlock } from "@/lib/notes/blocks"
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000]
 export const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS)
 
-/** The Margent server gave no answer, so the job can succeed on another network. */
-export const UNANSWERED_REASONS: FailureReason[] = ["unreachable", "timeout", "notMargent"]
-const RETRYABLE_REASONS: FailureReason[] = [...UNANSWERED_REASONS, "serverError", "storageError"]
+/** The Margent server sent no response, so the job can succeed on another network. */
+export const NETWORK_FAILURE_REASONS: FailureReason[] = ["unreachable", "timeout", "notMargent"]
+const RETRYABLE_REASONS: FailureReason[] = [
+  ...NETWORK_FAILURE_REASONS,
+  "serverError",
+  "storageError",
+]
 
 /** Returns the delay before the next try of a job with `attempts` retries, or null if it fails. */
 export function getRetryDelayMs(attempts: number, reason: FailureReason): number | null {

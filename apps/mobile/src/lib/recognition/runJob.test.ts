@@ -9,7 +9,7 @@ import { enqueueJobs } from "./jobs"
 import { holdRequests, listJobs } from "./test/fixtures"
 import { advanceTime, createQueueFixture } from "./test/queueFixture"
 
-/** Runs an excerpt job, calls `interrupt` during its request, then answers "Recognized". */
+/** Runs an excerpt job, calls `interrupt` during its request, then responds with "Recognized". */
 async function interruptExcerptJob(interrupt) {
   const fixture = await createQueueFixture(["excerpt"])
   const responders = holdRequests(fixture.library, "/recognize/excerpt")

@@ -18,12 +18,12 @@ export type BlockProgress = Failure | { state: CommonState | "noMarks" | "skippe
 export type NoteStatus =
   Failure | { state: CommonState | "suggestion" | "unsaved" | "changed" | "appended" }
 
-/** A failure no longer needs attention once the reader has written the block by hand. */
+/** A failure no longer needs attention once the reader has typed the block's text. */
 export function hasUnresolvedFailure(block: NoteBlock): boolean {
-  return block.status === "failed" && !isWrittenByHand(block)
+  return block.status === "failed" && !hasTypedText(block)
 }
 
-function isWrittenByHand(block: NoteBlock): boolean {
+function hasTypedText(block: NoteBlock): boolean {
   return block.isEdited && block.text !== ""
 }
 
@@ -63,6 +63,6 @@ export function getNoteStatus(note: Note, queueState: QueueState): NoteStatus {
   if (blocks.some(block => block.draft !== null)) return { state: "unsaved" }
   if (note.isChangedSinceExport) return { state: "changed" }
   if (note.lastExportedAt !== null) return { state: "appended" }
-  if (hasState("notRecognized") && !blocks.some(isWrittenByHand)) return { state: "notRecognized" }
+  if (hasState("notRecognized") && !blocks.some(hasTypedText)) return { state: "notRecognized" }
   return { state: blocks.some(block => block.text !== "") ? "done" : "noText" }
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { formatServerName } from "@/lib/server/serverAddress"
 import { getServerUrl } from "@/lib/server/serverUrl"
@@ -27,25 +27,25 @@ export function useConsentPrompt(): ConsentPrompt {
   const { mutateAsync: saveAnswer } = useLibraryMutation(saveConsent)
 
   async function offerServerSetup(): Promise<void> {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("recognition.noServer.title"),
       message: t("recognition.noServer.message"),
-      choices: [{ value: "open", label: t("recognition.noServer.open"), variant: "primary" }],
+      confirmLabel: t("recognition.noServer.open"),
       cancelLabel: t("recognition.notNow"),
     })
     updateSettings({ isServerNoticeShown: true })
-    if (choice === "open") navigation.navigate("Server")
+    if (isConfirmed) navigation.navigate("Server")
   }
 
   async function askForServer(serverUrl: string): Promise<void> {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("recognition.consent.title"),
       message: t("recognition.consent.message", { server: formatServerName(serverUrl) }),
-      choices: [{ value: "allow", label: t("recognition.consent.allow"), variant: "primary" }],
+      confirmLabel: t("recognition.consent.allow"),
       cancelLabel: t("recognition.notNow"),
     })
     // A failed write shows a toast and leaves consent off.
-    await Promise.allSettled([saveAnswer({ serverUrl, isGiven: choice === "allow" })])
+    await Promise.allSettled([saveAnswer({ serverUrl, isGiven: isConfirmed })])
   }
 
   async function requestConsent(): Promise<boolean> {

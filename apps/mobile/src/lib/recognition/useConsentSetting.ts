@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { getServerUrl } from "@/lib/server/serverUrl"
@@ -31,14 +31,13 @@ export function useConsentSetting(): ConsentSetting {
     const count = countPendingNotes(library.database)
     if (count === 0) return
 
-    const label = t("recognition.pendingNotes.recognize", { count })
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("recognition.pendingNotes.title", { count }),
       message: t("recognition.pendingNotes.message", { count }),
-      choices: [{ value: "recognize", label, variant: "primary" }],
+      confirmLabel: t("recognition.pendingNotes.recognize", { count }),
       cancelLabel: t("recognition.notNow"),
     })
-    if (choice === "recognize") recognizeNotes()
+    if (isConfirmed) recognizeNotes()
   }
 
   async function setConsent(isGiven: boolean): Promise<void> {

@@ -17,7 +17,7 @@ export interface Detection {
 
 /**
  * Detects the marks in `image` for the open Mask screen, outside the job queue. It starts again by
- * itself when the network returns. Pass null while the photo is being prepared.
+ * itself when the network returns. For null it sends no request.
  */
 export function useDetection(image: { uri: string } | null): Detection {
   const library = useLibrary()

@@ -3,7 +3,7 @@ import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { useLibraryMutation } from "@/lib/database/queries"
-import { askChoice } from "@/lib/feedback/dialog"
+import { confirmAction } from "@/lib/feedback/dialog"
 import { useServerUrl } from "@/lib/server/queries"
 import { parseServerAddress } from "@/lib/server/serverAddress"
 
@@ -37,11 +37,12 @@ export function useServerForm(): ServerForm {
   const isUnsaved = serverUrl === null ? field.value.trim() !== "" : serverUrl !== savedUrl
 
   usePreventRemove(isUnsaved, async ({ data }) => {
-    const choice = await askChoice({
+    const isConfirmed = await confirmAction({
       title: t("settings.server.discardTitle"),
-      choices: [{ value: "discard", label: t("common.discard"), variant: "destructive" }],
+      confirmLabel: t("common.discard"),
+      variant: "destructive",
     })
-    if (choice === "discard") navigation.dispatch(data.action)
+    if (isConfirmed) navigation.dispatch(data.action)
   })
 
   function setAddress(address: string): void {

@@ -6,7 +6,7 @@ import axios from "axios"
 import { afterEach, describe, expect, it, onTestFinished, vi } from "vitest"
 
 import {
-  answerNever,
+  withholdResponse,
   listRequestPaths,
   refuseConnection,
   setConsent,
@@ -30,13 +30,13 @@ async function createClient(options = {}) {
 afterEach(() => vi.useRealTimers())
 
 describe("an upload", () => {
-  it("carries the install id", async () => {
+  it("includes the install id", async () => {
     const { library, server, uploadPhoto } = await createClient()
     await uploadPhoto()
     expect(server.requests[0].headers["X-Install-Id"]).toBe(getSettings(library.database).installId)
   })
 
-  it("carries the handwriting language", async () => {
+  it("includes the handwriting language", async () => {
     const { library, server, uploadPhoto } = await createClient()
     updateSettings(library.database, { handwritingLang: "zh" })
     await uploadPhoto()
@@ -80,7 +80,7 @@ describe("an upload", () => {
   it("times out after 30 s", async () => {
     const { server, uploadPhoto } = await createClient()
     vi.useFakeTimers()
-    server.setHandler(THOUGHT_PATH, answerNever)
+    server.setHandler(THOUGHT_PATH, withholdResponse)
     const onError = vi.fn()
     uploadPhoto().catch(onError)
 
@@ -97,7 +97,7 @@ describe("an upload", () => {
   })
 })
 
-describe("the health gate", () => {
+describe("the health check", () => {
   it("precedes every upload over plain http", async () => {
     const { library, uploadPhoto } = await createClient(HOME_SERVER)
     await uploadPhoto()
@@ -112,7 +112,7 @@ describe("the health gate", () => {
   })
 
   it.each([{ data: { service: "printer" } }, { status: 404, data: "Not Found" }])(
-    "sends no photo to a device that answers %j",
+    "sends no photo to a device that responds with %j",
     async response => {
       const { library, server, uploadPhoto } = await createClient(HOME_SERVER)
       server.setHandler("/health", () => response)

@@ -18,13 +18,13 @@ import { isForeignClientError, parseResponse, sendRequest } from "./request"
 import { ServerError } from "./serverError"
 import { getConsentedServerUrl, getServerUrl } from "./serverUrl"
 
-/** Resolves if `serverUrl` answers as a Margent server. */
+/** Resolves if `serverUrl` responds as a Margent server. */
 export async function checkHealth(
   network: Network,
   serverUrl: string,
   signal?: AbortSignal
 ): Promise<void> {
-  // The parameter bypasses the system's HTTP cache, which could answer for an earlier network.
+  // The parameter bypasses the system's HTTP cache, which can hold a response from another network.
   const params = { time: Date.now() }
   const response = await sendRequest(network, { url: `${serverUrl}/health`, params, signal })
   if (isForeignClientError(response)) throw new ServerError("notMargent")

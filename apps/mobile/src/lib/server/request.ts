@@ -19,7 +19,7 @@ export interface ServerRequest extends Pick<
   signal?: AbortSignal
 }
 
-/** Resolves with any HTTP answer. Rejects with a ServerError, or with the reason of `signal`. */
+/** Resolves with any HTTP response. Rejects with a ServerError, or with the reason of `signal`. */
 export async function sendRequest(
   network: Network,
   { signal, ...request }: ServerRequest

@@ -31,8 +31,8 @@ function parseHttpUrl(text: string): URL | null {
   // URL reads "192.168.1" as 192.168.0.1 and "020" as octal, which would name another device.
   const isRewrittenIpv4 = ipaddr.IPv4.isValid(url.hostname) && !text.includes(url.hostname)
   const isMistypedScheme = /^https?$/.test(url.hostname)
-  const hasStrayCharacter = /[^\w.:[\]-]/.test(url.hostname)
-  return isRewrittenIpv4 || isMistypedScheme || hasStrayCharacter ? null : url
+  const hasInvalidCharacter = /[^\w.:[\]-]/.test(url.hostname)
+  return isRewrittenIpv4 || isMistypedScheme || hasInvalidCharacter ? null : url
 }
 
 /**

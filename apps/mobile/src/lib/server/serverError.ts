@@ -5,11 +5,11 @@ export type ServerErrorReason =
   | "noConsent"
   /** The device has no network. */
   | "offline"
-  /** The connection failed without an HTTP answer. */
+  /** The connection failed without an HTTP response. */
   | "unreachable"
-  /** No HTTP answer came within REQUEST_TIMEOUT_MS. */
+  /** No HTTP response arrived within REQUEST_TIMEOUT_MS. */
   | "timeout"
-  /** Something else answered, such as a router or a captive portal. */
+  /** Another server responded, such as a router or a captive portal. */
   | "notMargent"
   /** HTTP 5xx. */
   | "serverError"

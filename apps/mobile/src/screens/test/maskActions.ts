@@ -1,12 +1,11 @@
 import { insertBook } from "@test/factories"
 import { renderApp } from "@test/renderApp"
 import { createTestPhoto } from "@test/testPhotos"
-import { TEST_SERVER_URL } from "@test/testServer"
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
-import { saveConsent } from "@/lib/recognition/consentChanges"
+import { setConsent } from "@/lib/recognition/test/fixtures"
 
 import { pressButton } from "./actions"
 
@@ -22,7 +21,7 @@ export const LINE = [
 export function renderAppWithBook(prepare = undefined) {
   return renderApp(library => {
     const book = insertBook(library.database)
-    saveConsent(library, { serverUrl: TEST_SERVER_URL, isGiven: true })
+    setConsent(library, true)
     library.controls.photos.enqueueResult([createTestPhoto()])
     return prepare?.(library, book)
   })

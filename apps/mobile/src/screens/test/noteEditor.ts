@@ -1,11 +1,10 @@
 import { insertBook, insertNote, insertNoteImage, storeTestFile } from "@test/factories"
 import { renderApp } from "@test/renderApp"
-import { TEST_SERVER_URL } from "@test/testServer"
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native"
 import { sql } from "drizzle-orm"
 
 import { getNote } from "@/lib/notes/repository"
-import { saveConsent } from "@/lib/recognition/consentChanges"
+import { setConsent } from "@/lib/recognition/test/fixtures"
 
 import { pressButton } from "./actions"
 
@@ -44,7 +43,7 @@ export async function renderEditor({ imageCount = 1, ...noteValues } = {}) {
     for (let order = 0; order < imageCount; order++) {
       await storeTestFile(files, insertNoteImage(database, { noteId, order }).localUri)
     }
-    saveConsent(seededLibrary, { serverUrl: TEST_SERVER_URL, isGiven: true })
+    setConsent(seededLibrary, true)
   })
   await openFirstNote()
   return {

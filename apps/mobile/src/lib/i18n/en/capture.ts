@@ -2,6 +2,14 @@ export const capture = {
   cameraFailed: "The camera couldn't be opened. Try again, or choose a photo from your library.",
   libraryFailed: "Your photos couldn't be opened. Try again.",
   recoveryFailed: "Your last photo couldn't be recovered. Please take it again.",
+  interrupted: {
+    title_one: "Unsaved photo for “{{bookTitle}}”",
+    title_other: "{{count}} unsaved photos for “{{bookTitle}}”",
+    message_one: "Margent closed before this photo became a note.",
+    message_other: "Margent closed before these photos became notes.",
+    resume: "Continue",
+    later: "Ask me next time",
+  },
   denied: {
     title: "Margent can't use the camera",
     message:

@@ -5,6 +5,12 @@ export const capture: ChineseCatalog<typeof english> = {
   cameraFailed: "无法打开相机。请重试，或从相册选择照片。",
   libraryFailed: "无法打开相册，请重试。",
   recoveryFailed: "上一张照片未能恢复，请重新拍摄。",
+  interrupted: {
+    title_other: "有 {{count}} 张“{{bookTitle}}”的照片尚未保存",
+    message_other: "Margent 上次关闭时，照片还没有生成笔记。",
+    resume: "继续",
+    later: "下次再说",
+  },
   denied: {
     title: "Margent 无法使用相机",
     message: "相机权限已关闭。请在系统设置中开启后拍摄书页，或选择已有的照片。",

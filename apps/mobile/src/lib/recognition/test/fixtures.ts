@@ -29,7 +29,7 @@ export function listRequestPaths({ controls }) {
   return controls.server.requests.map(request => request.path)
 }
 
-export function answerNever() {
+export function withholdResponse() {
   return new Promise(() => {})
 }
 

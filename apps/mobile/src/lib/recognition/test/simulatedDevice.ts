@@ -1,29 +1,21 @@
 import { createTestLibrary } from "@test/createTestLibrary"
+import { insertBook } from "@test/factories"
 import { vi } from "vitest"
 
+import { notes } from "@/lib/database/schema"
 import { deleteOrphanedFiles } from "@/lib/files/orphanedFiles"
 
 import { listLeadingJobIds } from "../jobTransitions"
 import { RecognitionQueue } from "../queue"
+import { ExpectedState } from "./expectedState"
 
 export const HOME_SERVER_URL = "http://192.168.1.20:8787"
+export const BOOK_IDS = ["first-book", "second-book"]
 const UPLOAD_PATHS = ["/recognize/detect", "/recognize/excerpt", "/recognize/thought"]
 
-/**
- * A phone with the real queue and database, and a server that holds each upload until a history
- * answers it. `expected` is what the reader has done, recorded independently of the database.
- */
+/** The real queue and database, with a server that holds each upload until a step responds. */
 export class SimulatedDevice {
-  expected = {
-    serverUrl: HOME_SERVER_URL,
-    hasConsent: false,
-    /** By note id: the columns that only the reader may change. */
-    typedColumns: new Map(),
-    /** By note id: the blocks whose recognition was requested and not canceled. */
-    requestedBlocks: new Map(),
-    /** Files of captures that a kill interrupted, which a launch removes after seven days. */
-    interruptedPaths: new Set(),
-  }
+  expected = new ExpectedState(HOME_SERVER_URL)
   /** "home", "foreign" (the home server's address is another device) or "offline". */
   networkName = "home"
   forbiddenRequests = []
@@ -32,8 +24,9 @@ export class SimulatedDevice {
   static async create() {
     const device = new SimulatedDevice()
     device.library = await createTestLibrary({ defaultServerUrl: HOME_SERVER_URL })
+    for (const id of BOOK_IDS) insertBook(device.library.database, { id })
     const { server } = device.library.controls
-    server.setHandler("/health", request => device.answerHealthCheck(request))
+    server.setHandler("/health", request => device.handleHealthCheck(request))
     for (const path of UPLOAD_PATHS) server.setHandler(path, request => device.holdUpload(request))
     await device.launchApp()
     return device
@@ -64,6 +57,10 @@ export class SimulatedDevice {
     this.leadingJobIds = leadingJobIds
   }
 
+  listNotes() {
+    return this.library.database.select().from(notes).all()
+  }
+
   listOpenUploads() {
     return this.uploads.filter(upload => !upload.request.signal.aborted)
   }
@@ -85,7 +82,7 @@ export class SimulatedDevice {
     if (!isAllowed) this.forbiddenRequests.push(`${url} without consent`)
   }
 
-  answerHealthCheck(request) {
+  handleHealthCheck(request) {
     this.checkConsent(request)
     return this.isForeignHost(request) ? { status: 404 } : { data: { service: "margent" } }
   }

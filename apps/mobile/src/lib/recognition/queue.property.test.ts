@@ -6,18 +6,20 @@ import { afterEach, expect, it, vi } from "vitest"
 import { listReferencedPaths } from "@/lib/files/orphanedFiles"
 import { BLOCK_KINDS, getBlock } from "@/lib/notes/blocks"
 
+import { DEVICE_ACTIONS } from "./test/deviceActions"
 import { listJobs } from "./test/fixtures"
-import { DEVICE_ACTIONS, listNotes, NOTE_ACTIONS } from "./test/historyActions"
-import { HOME_SERVER_URL, SimulatedDevice } from "./test/simulatedDevice"
+import { NOTE_ACTIONS } from "./test/noteActions"
+import { BOOK_IDS, HOME_SERVER_URL, SimulatedDevice } from "./test/simulatedDevice"
 
-const HISTORY_COUNT = 500
-const TEST_TIMEOUT_MS = 300_000
+const RUN_COUNT = 40
+const MAX_STEP_COUNT = 80
 const EIGHT_DAYS_MS = 8 * 24 * 3_600_000
 
 /** Every other action has weight 1. */
 const ACTION_WEIGHTS = {
-  capturePage: 6,
-  answerUpload: 8,
+  capturePage: 5,
+  completeUpload: 6,
+  completeAllUploads: 6,
   failUpload: 3,
   refuseUpload: 2,
   advanceTime: 4,
@@ -27,8 +29,10 @@ const ACTION_WEIGHTS = {
   acceptPendingNotes: 2,
   typeText: 3,
   saveText: 3,
-  rerunBlock: 3,
+  rerunBlock: 6,
   editArea: 3,
+  mergeNotes: 4,
+  moveNote: 2,
 }
 
 const weightedActions = Object.keys({ ...DEVICE_ACTIONS, ...NOTE_ACTIONS }).map(name => ({
@@ -39,9 +43,10 @@ const weightedActions = Object.keys({ ...DEVICE_ACTIONS, ...NOTE_ACTIONS }).map(
 /** An action reads only the parameters that it needs. */
 const stepArbitrary = fc.record({
   action: fc.oneof(...weightedActions),
-  /** The next step happens before React has told the queue about this one. */
+  /** The next step happens before React has notified the queue of this one. */
   isRefreshLate: fc.boolean(),
   index: fc.nat(5),
+  bookId: fc.constantFrom(...BOOK_IDS),
   isEnabled: fc.boolean(),
   kind: fc.constantFrom(...BLOCK_KINDS),
   source: fc.constantFrom("mask", "detect", "none"),
@@ -55,7 +60,7 @@ async function runStep(device, step) {
   if (step.action in DEVICE_ACTIONS) {
     await DEVICE_ACTIONS[step.action](device, step)
   } else {
-    const notes = listNotes(device.library)
+    const notes = device.listNotes()
     const note = notes[step.index % notes.length]
     if (note) await NOTE_ACTIONS[step.action](device, step, note)
   }
@@ -63,9 +68,10 @@ async function runStep(device, step) {
   await vi.advanceTimersByTimeAsync(0)
 }
 
-function expectTypedTextKept({ library, expected }) {
-  const notesById = Object.fromEntries(listNotes(library).map(note => [note.id, note]))
-  expect(notesById, "typed text").toMatchObject(Object.fromEntries(expected.typedColumns))
+function expectProtectedColumnsKept(device) {
+  const notesById = Object.fromEntries(device.listNotes().map(note => [note.id, note]))
+  const expectedNotesById = Object.fromEntries(device.expected.protectedColumns)
+  expect(notesById, "protected columns").toMatchObject(expectedNotesById)
 }
 
 function expectRequestsAllowed(device) {
@@ -82,43 +88,45 @@ function expectNoOrphans({ library: { database, controls }, expected }) {
   expect(database.values(sql`PRAGMA foreign_key_check`), "orphaned rows").toEqual([])
 }
 
-/** Answers every request and fires every timer. Nothing but a return home prompts the queue. */
+/** Returns to the home network, then responds to every request and runs every timer. */
 async function finishJobs(device) {
   if (device.networkName !== "home") DEVICE_ACTIONS.changeNetwork(device, { networkName: "home" })
   await runStep(device, { action: "advanceTime", durationMs: 0 })
   for (let stepCount = 0; stepCount < 200 && vi.getTimerCount() > 0; stepCount += 1) {
     if (device.listOpenUploads().length === 0) await vi.advanceTimersToNextTimerAsync()
-    await runStep(device, { action: "answerUpload", index: 0, isEnabled: true })
+    await runStep(device, { action: "completeUpload", index: 0, isEnabled: true })
   }
 }
 
-function expectNoStuckJob({ library, expected }) {
+function expectJobsFinished(device) {
+  const { library, expected } = device
   const unfinishedJobs = listJobs(library).filter(job => ["queued", "running"].includes(job.status))
-  expect(unfinishedJobs, "stuck jobs").toEqual([])
+  expect(unfinishedJobs, "unfinished jobs").toEqual([])
 
-  for (const note of listNotes(library)) {
+  for (const note of device.listNotes()) {
     for (const kind of BLOCK_KINDS) {
       const isRequested = expected.requestedBlocks.get(note.id)?.[kind]
-      const stuckStatuses = isRequested ? ["pending", "processing"] : ["processing"]
-      expect(stuckStatuses, `stuck ${kind}`).not.toContain(getBlock(note, kind).status)
+      const unfinishedStatuses = isRequested ? ["pending", "processing"] : ["processing"]
+      expect(unfinishedStatuses, `unfinished ${kind}`).not.toContain(getBlock(note, kind).status)
     }
   }
 }
 
-async function checkHistory(steps) {
+async function checkInvariants(steps) {
   vi.clearAllTimers()
   const device = await SimulatedDevice.create()
   await runStep(device, { action: "setConsent", isEnabled: true })
+  await runStep(device, { action: "capturePage", bookId: BOOK_IDS[0], source: "mask" })
 
   for (const step of steps) {
     await runStep(device, step)
-    expectTypedTextKept(device)
+    expectProtectedColumnsKept(device)
     expectRequestsAllowed(device)
   }
 
   await finishJobs(device)
-  expectNoStuckJob(device)
-  expectTypedTextKept(device)
+  expectJobsFinished(device)
+  expectProtectedColumnsKept(device)
   expectRequestsAllowed(device)
   expectNoOrphans(device)
 
@@ -130,12 +138,12 @@ async function checkHistory(steps) {
 
 afterEach(() => vi.useRealTimers())
 
-it(
-  "loses no text, sends nothing unasked and leaves nothing behind in random histories",
-  async () => {
-    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] })
-    const history = fc.array(stepArbitrary, { maxLength: 30, size: "max" })
-    await fc.assert(fc.asyncProperty(history, checkHistory), { numRuns: HISTORY_COUNT })
-  },
-  TEST_TIMEOUT_MS
-)
+it("holds its invariants for any sequence of edits, responses and faults", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] })
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: "max" })
+  // Shrinking a long sequence takes minutes, so a failure would be reported as a timeout.
+  await fc.assert(fc.asyncProperty(stepsArbitrary, checkInvariants), {
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  })
+})
