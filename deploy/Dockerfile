@@ -6,7 +6,7 @@ COPY .npmrc package.json package-lock.json ./
 COPY apps/backend/package.json apps/backend/
 COPY packages/shared/package.json packages/shared/
 RUN --mount=type=cache,target=/root/.npm \
-    npm ci --omit=dev --workspace=apps/backend --ignore-scripts --no-audit --no-fund
+    npm ci --omit=dev --workspace=apps/backend --no-audit --no-fund
 
 COPY apps/backend apps/backend
 COPY packages/shared packages/shared
