@@ -3,13 +3,8 @@ import { z } from "zod"
 
 import type { Book } from "@/lib/database/schema"
 
+import { type Cover, getBookCover } from "./cover"
 import { PRESET_COVERS } from "./presetCovers"
-
-/** A preset, an image in app storage, or a temporary image that saving copies there. */
-export type Cover =
-  | { kind: "preset"; presetCoverId: number }
-  | { kind: "stored"; path: string }
-  | { kind: "temporary"; uri: string }
 
 /** Keys under `books.form.errors` in the text catalog. */
 export type BookFormError = "titleRequired" | "tooLong"
@@ -26,11 +21,6 @@ export const bookFormSchema = z.object({
   cover: z.custom<Cover>(),
 })
 export type BookFormValues = z.infer<typeof bookFormSchema>
-
-export function getBookCover(book: Pick<Book, "presetCoverId" | "customCoverUri">): Cover {
-  if (book.customCoverUri !== null) return { kind: "stored", path: book.customCoverUri }
-  return { kind: "preset", presetCoverId: book.presetCoverId ?? 1 }
-}
 
 export function getBookFormValues(book: Book): BookFormValues {
   return {

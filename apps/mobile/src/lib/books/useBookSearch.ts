@@ -1,5 +1,6 @@
 import type { BookSearchResult } from "@margent/shared"
 import { useMutation } from "@tanstack/react-query"
+import { useEffect, useRef } from "react"
 
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { searchBooks } from "@/lib/server/client"
@@ -22,11 +23,26 @@ function getFailureStatus(error: Error): FailureStatus {
 /** A mutation and not a query, because only a tap may send the title. */
 export function useBookSearch(): BookSearch {
   const library = useLibrary()
+  const controllerRef = useRef<AbortController>(null)
   const search = useMutation({
     networkMode: "always",
-    mutationFn: (title: string) => searchBooks(library, title),
+    mutationFn: ({ title, signal }: { title: string; signal: AbortSignal }) =>
+      searchBooks(library, title, signal),
   })
   const results = search.data ?? []
+
+  useEffect(() => () => controllerRef.current?.abort(), [])
+
+  function startSearch(title: string): void {
+    controllerRef.current?.abort()
+    controllerRef.current = new AbortController()
+    search.mutate({ title, signal: controllerRef.current.signal })
+  }
+
+  function clearSearch(): void {
+    controllerRef.current?.abort()
+    search.reset()
+  }
 
   function getStatus(): BookSearch["status"] {
     if (search.isIdle) return "idle"
@@ -35,5 +51,5 @@ export function useBookSearch(): BookSearch {
     return results.length > 0 ? "found" : "noResults"
   }
 
-  return { status: getStatus(), results, startSearch: search.mutate, clearSearch: search.reset }
+  return { status: getStatus(), results, startSearch, clearSearch }
 }

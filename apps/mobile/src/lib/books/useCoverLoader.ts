@@ -5,7 +5,7 @@ import { preparePhoto } from "@/lib/capture/preparePhoto"
 import { showErrorToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
-import type { Cover } from "./bookForm"
+import type { Cover } from "./cover"
 
 /** Sharp on a tablet's shelf, and small enough for a list to decode. */
 const MAX_COVER_EDGE_PX = 720

@@ -1,0 +1,12 @@
+import type { Book } from "@/lib/database/schema"
+
+/** A preset, an image in app storage, or a temporary image that saving copies there. */
+export type Cover =
+  | { kind: "preset"; presetCoverId: number }
+  | { kind: "stored"; path: string }
+  | { kind: "temporary"; uri: string }
+
+export function getBookCover(book: Pick<Book, "presetCoverId" | "customCoverUri">): Cover {
+  if (book.customCoverUri !== null) return { kind: "stored", path: book.customCoverUri }
+  return { kind: "preset", presetCoverId: book.presetCoverId ?? 1 }
+}
