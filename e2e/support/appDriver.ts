@@ -112,6 +112,8 @@ export class AppDriver {
   }
 
   private waitForFirstScreen(): Promise<void> {
-    return this.page.getByRole("tablist").waitFor({ state: "attached", timeout: LOAD_TIMEOUT_MS })
+    return this.page
+      .getByRole("tablist", { includeHidden: true })
+      .waitFor({ state: "attached", timeout: LOAD_TIMEOUT_MS })
   }
 }
