@@ -25,6 +25,8 @@ export interface Batch {
   targets: Float32Array
 }
 
+export type ParameterReader = (parameter: Parameter) => Float32Array
+
 export interface TrainingOptions {
   inputShape: Shape
   layers: readonly Layer[]
@@ -32,7 +34,8 @@ export interface TrainingOptions {
   stepCount: number
   /** The peak of the schedule, which falls linearly to 0. Longer runs need a lower one. */
   learningRate?: number
-  getBatch(stepIndex: number): Batch | Promise<Batch>
+  /** `getValues` gives the current parameters, for targets that depend on the network's output. */
+  getBatch(stepIndex: number, getValues: ParameterReader): Batch | Promise<Batch>
   /** A seeded source of uniform numbers from 0 to 1, for the initial weights. */
   random(): number
   /** Receives the mean cross-entropy since the previous report. */
@@ -46,18 +49,17 @@ export async function trainNetwork(options: TrainingOptions): Promise<Uint8Array
 }
 
 /** Returns a function that gives the trained values of each parameter. */
-export async function trainParameters(
-  options: TrainingOptions
-): Promise<(parameter: Parameter) => Float32Array> {
+export async function trainParameters(options: TrainingOptions): Promise<ParameterReader> {
   const { inputShape, batchSize, stepCount, learningRate = DEFAULT_LEARNING_RATE } = options
   const layers = resolveShapes(options.layers, inputShape)
   const { outputShape } = layers[layers.length - 1]
   const session = await createSession(encodeTrainingModel(layers, batchSize))
   const state = createInitialState(layers, options.random)
+  const getValues: ParameterReader = ({ name }) => state[name].data as Float32Array
 
   let lossSum = 0
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const { inputs, targets } = await options.getBatch(stepIndex)
+    const { inputs, targets } = await options.getBatch(stepIndex, getValues)
     const schedule = Math.min((stepIndex + 1) / WARMUP_STEP_COUNT, 1 - stepIndex / stepCount)
     const outputs = await session.run({
       ...state,
@@ -73,7 +75,7 @@ export async function trainParameters(
     }
   }
   await session.release()
-  return ({ name }) => state[name].data as Float32Array
+  return getValues
 }
 
 /** One thread keeps the order of floating-point sums, so that a seed determines the result. */

@@ -21,6 +21,8 @@ export interface RecognizerModel {
   hanStripHeight?: number
   /** Whether the large 1x1 convolutions, which must have no stride or groups, run in 8 bits. */
   isQuantized?: boolean
+  /** Extends the graph with a second output, trained on Latin handwriting. */
+  latinHeadPath?: string
 }
 
 /** "fast" reads print. "accurate" reads handwriting and doubtful print at a higher cost. */

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs"
 
 import { InferenceSession } from "onnxruntime-node"
 
-import type { ModelSet, RecognizerName } from "../modelSet"
+import type { ModelSet, RecognizerModel, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
 import { decodeModel, encodeModel } from "./graph/onnxModel"
 import { quantizeConvolutions } from "./graph/quantization"
@@ -32,14 +32,10 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
   const recognizers: Partial<Record<RecognizerName, Promise<LoadedRecognizer>>> = {}
 
   async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
-    const { modelPath, dictionaryPath, isQuantized } = modelSet.recognizers[name]
-    const model = decodeModel(readFileSync(modelPath))
-    allowVariableHeight(model)
-    addTopClasses(model, MAX_CANDIDATE_COUNT)
-    if (isQuantized) quantizeConvolutions(model)
+    const recognizer = modelSet.recognizers[name]
     return {
-      session: await createSession(encodeModel(model), threadCount),
-      classTexts: await readClassTexts(dictionaryPath),
+      session: await createSession(prepareRecognizer(recognizer), threadCount),
+      classTexts: await readClassTexts(recognizer.dictionaryPath),
     }
   }
 
@@ -56,6 +52,20 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
       (detector ??= createSession(readFileSync(modelSet.detector.modelPath), threadCount)),
     getRecognizer: name => (recognizers[name] ??= loadRecognizer(name)),
   }
+}
+
+/** Returns the ONNX model of a recognizer with all edits and extensions of its graph. */
+export function prepareRecognizer({
+  modelPath,
+  isQuantized,
+  latinHeadPath,
+}: RecognizerModel): Uint8Array {
+  const model = decodeModel(readFileSync(modelPath))
+  allowVariableHeight(model)
+  addTopClasses(model, MAX_CANDIDATE_COUNT)
+  if (isQuantized) quantizeConvolutions(model)
+  const file = encodeModel(model)
+  return latinHeadPath ? Buffer.concat([file, readFileSync(latinHeadPath)]) : file
 }
 
 function createSession(model: Uint8Array, threadCount: number): Promise<InferenceSession> {

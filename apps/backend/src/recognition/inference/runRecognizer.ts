@@ -81,7 +81,7 @@ async function recognizeSteps(
 }
 
 /** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */
-function createInputTensor({ data, width, height }: RgbImage): Tensor {
+export function createInputTensor({ data, width, height }: RgbImage): Tensor {
   const paddedWidth = (Math.ceil(width / STEP_WIDTH_PX) + 1) * STEP_WIDTH_PX
   const values = new Float32Array(3 * height * paddedWidth)
   for (let plane = 0; plane < 3; plane++) {
