@@ -1,14 +1,12 @@
 import { readFileSync } from "node:fs"
 
 import { findAccessibilityViolations } from "./support/accessibility"
-import { getButton, tapButton } from "./support/buttons"
+import { getButton, openTab, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 
 const FIXTURE_URL = new URL("../apps/mobile/test/fixtures/version1/backup.zip", import.meta.url)
 const BACKUP_BYTES = new Uint8Array(readFileSync(FIXTURE_URL))
 const BOOKS = [{ title: "Walden", notes: [{ page: 5, excerptText: "Simplify.", images: [{}] }] }]
-
-const openTab = (page, name) => page.getByRole("tab", { name }).tap()
 
 async function startRestore(page, app, bytes) {
   await openTab(page, "Settings")
@@ -34,6 +32,7 @@ test("backup: a deleted book is restored with its note and photo", async ({ page
   const expectedPhoto = await app.readStoredFile("photos/image-1.jpg")
   await openTab(page, "Settings")
   await tapButton(page, /^Back up/)
+  await tapButton(page, "Save file")
   await expect(page.getByText(/^Last backup/)).toBeVisible()
   const [backup] = await app.readSharedFiles()
   await openTab(page, "Bookshelf")

@@ -6,6 +6,7 @@ const PACKAGES_TO_TRANSFORM = [
   "@react-native",
   "@react-navigation",
   "@shopify/flash-list",
+  "client-zip",
   "expo",
   "lucide-react-native",
   "nanoid",
@@ -40,4 +41,6 @@ module.exports = {
     createProject("android", getAndroidPreset(), "*.platforms.test.tsx"),
   ],
   testTimeout: 60_000,
+  // A worker holds over 1 GB by its last file, and can take longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5_000,
 }

@@ -7,3 +7,7 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
 export function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   return getButton(scope, name).tap()
 }
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole("tab", { name }).tap()
+}

@@ -10,13 +10,15 @@ export interface SharedFile extends MemoryFile {
 export interface SharingOptions {
   onCopy?: (text: string) => void
   onShare?: (file: SharedFile) => void
-  /** Answers a document picker for which no result is queued. */
+  /** Called for a document picker that has no queued result. */
   promptForDocument?: () => Promise<MemoryFile | null>
 }
 
 export interface SharingControls {
   clipboardText: string
   isClipboardFailing: boolean
+  isSaveDialogCanceled: boolean
+  /** The files that were shared or saved. */
   readonly sharedFiles: SharedFile[]
   /** Queues the result of one document picker. Null cancels it. */
   enqueueDocument(document: MemoryFile | null): void
@@ -30,8 +32,15 @@ export function createSharingStandIn(
   const controls: SharingControls = {
     clipboardText: "",
     isClipboardFailing: false,
+    isSaveDialogCanceled: false,
     sharedFiles: [],
     enqueueDocument: document => void queuedDocuments.push(document),
+  }
+
+  async function shareFile(uri: string, mimeType: string): Promise<void> {
+    const file = { ...files.readFile(uri), mimeType }
+    controls.sharedFiles.push(file)
+    onShare?.(file)
   }
 
   const service: Sharing = {
@@ -42,10 +51,12 @@ export function createSharingStandIn(
       controls.clipboardText = text
       onCopy?.(text)
     },
-    async shareFile(uri, mimeType) {
-      const file = { ...files.readFile(uri), mimeType }
-      controls.sharedFiles.push(file)
-      onShare?.(file)
+    shareFile,
+    canSaveFile: () => true,
+    async saveFile(uri, mimeType) {
+      if (controls.isSaveDialogCanceled) return false
+      await shareFile(uri, mimeType)
+      return true
     },
     async pickDocument() {
       const document =

@@ -1,14 +1,15 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { launchApp } from "@test/renderApp"
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { createArchive, createSmallLibrary, PHOTO_PATH } from "@/lib/backup/test/libraries"
+import { closeDialog } from "@/lib/feedback/dialog"
 import { getSettings, updateSettings } from "@/lib/settings/repository"
-import { pressButton } from "@/screens/test/actions"
+import { pressButton, pressTab } from "@/screens/test/actions"
 
 async function openSettings(library, tabName = "Settings") {
   await launchApp(library)
-  await fireEvent.press(await screen.findByRole("tab", { name: tabName }))
+  await pressTab(tabName)
   return library
 }
 
@@ -21,12 +22,20 @@ function pauseReading({ files }) {
   return () => act(async () => resumeReading())
 }
 
+async function saveBackup() {
+  await pressButton(/^Back up/)
+  await pressButton("Save file")
+}
+
 async function restoreDocument(document) {
   const library = await openSettings(await createTestLibrary())
   library.controls.sharing.enqueueDocument(document)
   await pressButton("Restore from a backup")
   return library
 }
+
+// An open dialog keeps its mutation pending, and React Query's timer for it keeps Jest running.
+afterEach(() => act(async () => closeDialog(null)))
 
 it("shows the counts and the size", async () => {
   await openSettings(await createSmallLibrary({ photo: new Uint8Array(12_000_000) }))
@@ -41,10 +50,10 @@ it("explains that an empty library has nothing to back up", async () => {
 
 it("keeps only the latest backup among the temporary files", async () => {
   const { controls } = await openSettings(await createSmallLibrary())
-  await pressButton(/^Back up/)
+  await saveBackup()
   await screen.findByText(/^Last backup/)
 
-  await pressButton(/^Back up/)
+  await saveBackup()
 
   await waitFor(() => expect(controls.sharing.sharedFiles).toHaveLength(2))
   expect(controls.files.listTemporaryUris()).toHaveLength(1)
@@ -63,6 +72,40 @@ it("neither shares nor records a canceled backup", async () => {
   expect(getSettings(library.database).lastBackupAt).toBeNull()
 })
 
+it("records no backup after a canceled save dialog", async () => {
+  const { controls, database } = await openSettings(await createSmallLibrary())
+  controls.sharing.isSaveDialogCanceled = true
+
+  await saveBackup()
+  await pressButton("Cancel")
+
+  await screen.findByText("Backup canceled")
+  expect(getSettings(database).lastBackupAt).toBeNull()
+})
+
+describe("after the share sheet has closed", () => {
+  let library
+
+  beforeEach(async () => {
+    library = await openSettings(await createSmallLibrary())
+    await pressButton(/^Back up/)
+    await pressButton("Share")
+  })
+
+  it("records the backup if the reader confirms it", async () => {
+    await pressButton("Yes, it's saved")
+
+    expect(await screen.findByText(/^Last backup/)).toBeOnTheScreen()
+  })
+
+  it("records no backup if the reader does not confirm it", async () => {
+    await pressButton("Not yet")
+
+    await screen.findByText("Your backup is ready")
+    expect(getSettings(library.database).lastBackupAt).toBeNull()
+  })
+})
+
 it("keeps the screen awake only during a transfer", async () => {
   const library = await openSettings(await createSmallLibrary())
   const resumeReading = pauseReading(library)
@@ -72,14 +115,14 @@ it("keeps the screen awake only during a transfer", async () => {
 
   await resumeReading()
 
-  await screen.findByText(/^Last backup/)
+  await screen.findByText("Your backup is ready")
   expect(library.controls.system.isKeptAwake).toBe(false)
 })
 
 it("reports images that a backup lacks", async () => {
   const { files } = await openSettings(await createSmallLibrary())
   await files.deleteFile(PHOTO_PATH)
-  await pressButton(/^Back up/)
+  await saveBackup()
   expect(await screen.findByText("Backed up without 1 image")).toBeOnTheScreen()
 })
 

@@ -6,9 +6,11 @@ import { useTranslation } from "react-i18next"
 import { Icon } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
 import { Section } from "@/components/ui/Section"
+import { Spinner } from "@/components/ui/Spinner"
 import { formatByteCount } from "@/lib/backup/librarySize"
 import { useLibrarySize } from "@/lib/backup/queries"
 import { runTransfer } from "@/lib/backup/transferFlows"
+import { useTransferStore } from "@/lib/backup/transferStore"
 import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { showToast } from "@/lib/feedback/toast"
 import { useSettings } from "@/lib/settings/queries"
@@ -20,6 +22,7 @@ export function LibrarySection(): ReactNode {
   const { lastBackupAt } = useSettings()
   const { bookCount, noteCount, byteCount } = useLibrarySize()
   const transfer = useExclusiveAction(runTransfer)
+  const isBackingUp = useTransferStore(state => state.kind === "backup") && transfer.isRunning
 
   const isEmpty = bookCount === 0
   const counts = t("backup.counts", {
@@ -37,6 +40,7 @@ export function LibrarySection(): ReactNode {
         title={t("backup.backup.action")}
         subtitle={isEmpty ? t("backup.noBooks") : size}
         leading={<Icon icon={Archive} />}
+        trailing={isBackingUp && <Spinner />}
         onPress={() => (isEmpty ? showToast(t("backup.addBookFirst")) : transfer.start("backup"))}
       />
       <Row

@@ -6,7 +6,6 @@ import { vaultFiles } from "@/lib/database/schema"
 import { getSettings, updateSettings } from "@/lib/settings/repository"
 
 import { createBackup } from "./createBackup"
-import { formatByteCount } from "./librarySize"
 import { MAX_CONTENT_BYTES } from "./limits"
 import { MANIFEST_FILE_NAME } from "./manifest"
 import { createArchive, createSmallLibrary, PHOTO_PATH } from "./test/libraries"
@@ -96,12 +95,4 @@ it("leaves no file after an abort", async () => {
   await expect(createBackup(library, options)).rejects.toThrow("aborted")
 
   expect(library.controls.files.listTemporaryUris()).toEqual([])
-})
-
-it.each([
-  [20_000, "0.1 MB"],
-  [41_300_000, "41 MB"],
-  [999_900_000, "1.0 GB"],
-])("formats %d bytes as %s", (byteCount, expected) => {
-  expect(formatByteCount(byteCount)).toBe(expected)
 })

@@ -11,12 +11,14 @@ import {
 import { getTimestamp } from "@/lib/database/timestamp"
 import { getMarkdownFileName } from "@/lib/export/fileName"
 import { listReferencedPaths } from "@/lib/files/orphanedFiles"
+import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
+import type { FileStore } from "@/services/fileStore"
 import type { Database } from "@/services/services"
 
 import { BackupError } from "./backupError"
-import { measureImages } from "./librarySize"
+import { type ImageSize, measureImages } from "./librarySize"
 import { assertDiskSpace, MAX_CONTENT_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./limits"
 import { bookSchema, MANIFEST_FILE_NAME, MANIFEST_HEADER, noteSchema } from "./manifest"
 import { type GetEntryName, toManifestBook, toManifestNote } from "./rowsToManifest"
@@ -25,7 +27,7 @@ import {
   createProgressReporter,
   sumByteCounts,
   type TransferOptions,
-  writeTemporaryFile,
+  withFileReader,
 } from "./transfer"
 import { writeZip, type ZipSource } from "./zip/writeZip"
 
@@ -71,7 +73,13 @@ function readSnapshot(database: Database): Snapshot {
 
 function createTextSource(name: string, text: string): ZipSource {
   const bytes = new TextEncoder().encode(text)
-  return { name, bytes, byteCount: bytes.length }
+  return { name, byteCount: bytes.length, readContent: async () => bytes }
+}
+
+function createImageSource(files: FileStore, { path, byteCount }: ImageSize): ZipSource {
+  const readContent = (): Promise<Uint8Array> =>
+    withFileReader(files, files.getUri(path), reader => reader.readBytes(0, reader.byteCount))
+  return { name: path, byteCount, readContent }
 }
 
 /** Validates each record as a restore does, so that no backup is written that would be refused. */
@@ -140,7 +148,7 @@ export async function createBackup(
   const sources = [
     manifest,
     ...(await createMarkdownSources(snapshot, signal)),
-    ...images.map(image => ({ ...image, name: image.path })),
+    ...images.map(image => createImageSource(files, image)),
   ]
 
   const byteCount = sumByteCounts(sources)
@@ -157,7 +165,7 @@ export async function createBackup(
   assertDiskSpace(files, byteCount)
 
   const uri = await writeTemporaryFile(files, getBackupFileName(new Date()), writer =>
-    writeZip(files, writer, sources, createProgressReporter(byteCount, options))
+    writeZip(writer, sources, createProgressReporter(byteCount, options))
   )
   return { uri, missingFileCount: snapshot.paths.length - images.length }
 }

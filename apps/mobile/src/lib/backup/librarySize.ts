@@ -2,7 +2,7 @@ import { count } from "drizzle-orm"
 
 import { countBooks } from "@/lib/books/repository"
 import { noteImages, notes } from "@/lib/database/schema"
-import { IMAGE_DIRECTORIES } from "@/lib/files/storedFiles"
+import { listImageFiles } from "@/lib/files/storedFiles"
 import type { FileStore, StoredFile } from "@/services/fileStore"
 import type { Database } from "@/services/services"
 
@@ -20,17 +20,14 @@ export function getLibraryCounts(database: Database): LibraryCounts {
   return { bookCount: countBooks(database), noteCount, photoCount }
 }
 
-export async function listImageFiles(files: FileStore): Promise<StoredFile[]> {
-  const listings = await Promise.all(IMAGE_DIRECTORIES.map(directory => files.listFiles(directory)))
-  return listings.flat()
-}
+export type ImageSize = Pick<StoredFile, "path" | "byteCount">
 
 /** Returns those of `paths` that exist, with their sizes. */
 export async function measureImages(
   files: FileStore,
   paths: string[],
   signal?: AbortSignal
-): Promise<{ path: string; byteCount: number }[]> {
+): Promise<ImageSize[]> {
   const yieldIfDue = createCheckpoint(signal)
   const requestedPaths = new Set(paths)
   const storedFiles = await listImageFiles(files)

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm"
 import { getBook } from "@/lib/books/repository"
 import { books, type Note, noteImages, notes } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
-import { listNoteImages } from "@/lib/notes/repository"
+import { getNote, listNoteImages } from "@/lib/notes/repository"
 import { getSearchText } from "@/lib/search/searchText"
 import type { Database } from "@/services/services"
 
@@ -24,28 +24,28 @@ function selectNewer<Item extends ManifestBook | ManifestNote>(
   database: Database,
   table: typeof books | typeof notes,
   items: Item[],
-  damagedIds: Set<string>
+  repairableIds: Set<string>
 ): Item[] {
   const rows = database.select({ id: table.id, updatedAt: table.updatedAt }).from(table).all()
   const updatedAtById = new Map(rows.map(row => [row.id, row.updatedAt]))
   return items.filter(({ id, updatedAt }) => {
     const storedUpdatedAt = updatedAtById.get(id) ?? ""
-    return updatedAt > storedUpdatedAt || (updatedAt === storedUpdatedAt && damagedIds.has(id))
+    return updatedAt > storedUpdatedAt || (updatedAt === storedUpdatedAt && repairableIds.has(id))
   })
 }
 
 /**
  * Returns the books and notes of `manifest` that the library lacks or has in an older version. For
- * those in `damagedIds` the same version also counts as a change.
+ * those in `repairableIds` the same version also counts as a change.
  */
 export function selectChanges(
   database: Database,
   manifest: Manifest,
-  damagedIds: Set<string>
+  repairableIds: Set<string>
 ): Manifest {
   return {
-    books: selectNewer(database, books, manifest.books, damagedIds),
-    notes: selectNewer(database, notes, manifest.notes, damagedIds),
+    books: selectNewer(database, books, manifest.books, repairableIds),
+    notes: selectNewer(database, notes, manifest.notes, repairableIds),
   }
 }
 
@@ -84,15 +84,29 @@ function toNoteRow({ excerpt, thought, images, ...note }: ManifestNote): Note {
   return { ...row, searchText: getSearchText(row) }
 }
 
+/** An append does not change `updatedAt`, so the stored note can have been appended after `row`. */
+function keepLaterExport(row: Note, storedNote: Note | null): Note {
+  if (!storedNote?.lastExportedAt) return row
+  if (storedNote.lastExportedAt <= (row.lastExportedAt ?? "")) return row
+  const isTextChanged =
+    row.excerptText !== storedNote.excerptText || row.thoughtText !== storedNote.thoughtText
+  return {
+    ...row,
+    lastExportedAt: storedNote.lastExportedAt,
+    isChangedSinceExport: storedNote.isChangedSinceExport || isTextChanged,
+  }
+}
+
 function replaceNote(
   { database, createId }: Library,
   note: ManifestNote,
   paths: StoredPaths
 ): void {
+  const row = keepLaterExport(toNoteRow(note), getNote(database, note.id))
   const previousImages = listNoteImages(database, note.id)
   // The cascade also deletes the note's jobs, so the queue drops their results.
   database.delete(notes).where(eq(notes.id, note.id)).run()
-  database.insert(notes).values(toNoteRow(note)).run()
+  database.insert(notes).values(row).run()
 
   for (const [order, { file, maskFile, ...image }] of note.images.entries()) {
     // After a merge of notes, another note can have an image with this id.

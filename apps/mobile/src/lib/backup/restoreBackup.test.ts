@@ -4,7 +4,7 @@ import { strToU8 } from "fflate"
 import { describe, expect, it } from "vitest"
 
 import { getBook } from "@/lib/books/repository"
-import { books, recognitionJobs, vaultFiles } from "@/lib/database/schema"
+import { books, notes, recognitionJobs, vaultFiles } from "@/lib/database/schema"
 import { getNote, updateNote } from "@/lib/notes/repository"
 
 import {
@@ -105,6 +105,18 @@ describe("merging", () => {
     expect(getBook(database, "book")).toMatchObject({ title: "Walden II", vaultFileId: "file" })
   })
 
+  it("keeps a replaced note marked as appended", async () => {
+    const library = await createSmallLibrary()
+    library.database.update(notes).set({ lastExportedAt: LATER }).run()
+
+    await restoreArchive(library, newerArchive)
+
+    expect(getNote(library.database, "note")).toMatchObject({
+      lastExportedAt: LATER,
+      isChangedSinceExport: true,
+    })
+  })
+
   it("keeps a photo that the newer backup lacks", async () => {
     const source = await createNewerLibrary()
     await source.files.deleteFile(PHOTO_PATH)
@@ -115,7 +127,7 @@ describe("merging", () => {
     expect(readContent(library).images).toMatchObject([{ localUri: PHOTO_BYTES }])
   })
 
-  it("restores the lost photo of an unchanged note", async () => {
+  it("restores the missing photo of an unchanged note", async () => {
     const library = await createSmallLibrary()
     const archive = await createArchive(library)
     await library.files.deleteFile(PHOTO_PATH)

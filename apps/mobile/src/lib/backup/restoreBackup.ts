@@ -1,20 +1,20 @@
 import { listReferencedPaths } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
+import { deleteTemporaryFiles, writeTemporaryFile } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import type { FileReader, FileStore } from "@/services/fileStore"
 
-import { findDamagedIds } from "./damagedRecords"
 import { assertDiskSpace } from "./limits"
 import { listManifestFiles } from "./manifest"
 import { applyChanges, type RestoreSummary, selectChanges, type StoredPaths } from "./mergeManifest"
 import { openBackup } from "./openBackup"
+import { findRepairableIds } from "./repairableRecords"
 import {
   createProgressReporter,
-  readFile,
   type ReportBytes,
   sumByteCounts,
   type TransferOptions,
-  writeTemporaryFile,
+  withFileReader,
 } from "./transfer"
 import type { ZipEntry } from "./zip/listEntries"
 import { readEntry } from "./zip/readEntry"
@@ -72,10 +72,10 @@ export function restoreBackup(
   options: TransferOptions = {}
 ): Promise<RestoreSummary> {
   const { database, files } = library
-  return readFile(files, uri, async reader => {
+  return withFileReader(files, uri, async reader => {
     const { manifest, imageEntries } = await openBackup(reader, options.signal)
-    const damagedIds = await findDamagedIds(library, manifest)
-    const changes = selectChanges(database, manifest, damagedIds)
+    const repairableIds = await findRepairableIds(library, manifest)
+    const changes = selectChanges(database, manifest, repairableIds)
     const requiredNames = new Set(listManifestFiles(changes))
     const requiredEntries = imageEntries.filter(entry => requiredNames.has(entry.name))
     assertDiskSpace(files, sumByteCounts(requiredEntries))
@@ -88,16 +88,16 @@ export function restoreBackup(
         if (requiredNames.has(entry.name)) {
           uriByName.set(entry.name, await extractEntry(files, reader, entry, reportBytes))
         } else {
-          // Still verified: a reader who tries a backup on the same phone must learn of damage.
+          // Still verified, so that a restore on the same phone detects a corrupt backup.
           await readEntry(reader, entry, chunk => reportBytes(chunk.length))
         }
       }
       // Selects again, because recognition can update a note during the extraction.
       return await commitChanges(library, uriByName, reportBytes, paths =>
-        applyChanges(library, selectChanges(database, changes, damagedIds), paths)
+        applyChanges(library, selectChanges(database, changes, repairableIds), paths)
       )
     } catch (error) {
-      await Promise.allSettled([...uriByName.values()].map(uri => files.deleteTemporaryFile(uri)))
+      await deleteTemporaryFiles(files, [...uriByName.values()])
       throw error
     }
   })

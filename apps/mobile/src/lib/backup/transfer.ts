@@ -1,4 +1,4 @@
-import type { FileReader, FileStore, FileWriter } from "@/services/fileStore"
+import type { FileReader, FileStore } from "@/services/fileStore"
 
 /** Hermes interprets the checksum loop, so a larger chunk would delay touches. */
 export const CHUNK_BYTES = 128 * 1024
@@ -46,7 +46,7 @@ export function sumByteCounts(items: readonly { byteCount: number }[]): number {
 }
 
 /** Calls `read` with a reader of `uri`, and closes the reader afterwards. */
-export async function readFile<Result>(
+export async function withFileReader<Result>(
   files: FileStore,
   uri: string,
   read: (reader: FileReader) => Promise<Result>
@@ -57,20 +57,4 @@ export async function readFile<Result>(
   } finally {
     reader.close()
   }
-}
-
-/** Returns the URI of a temporary file that `write` has filled. A failure leaves no file. */
-export async function writeTemporaryFile(
-  files: FileStore,
-  fileName: string,
-  write: (writer: FileWriter) => Promise<void>
-): Promise<string> {
-  const writer = await files.createTemporaryFile(fileName)
-  try {
-    await write(writer)
-  } catch (error) {
-    await files.deleteTemporaryFile(await writer.close())
-    throw error
-  }
-  return writer.close()
 }

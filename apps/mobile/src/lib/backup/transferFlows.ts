@@ -1,40 +1,47 @@
 import { getTimestamp } from "@/lib/database/timestamp"
-import { askChoice } from "@/lib/feedback/dialog"
+import { showNotice } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
+import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
 import { updateSettings } from "@/lib/settings/repository"
 
 import { BackupError } from "./backupError"
 import { createBackup } from "./createBackup"
+import { exportBackup } from "./exportBackup"
 import type { RestoreSummary } from "./mergeManifest"
 import { restoreBackup } from "./restoreBackup"
 import type { TransferOptions } from "./transfer"
 import { type TransferKind, useTransferStore } from "./transferStore"
 
-async function showNotice(
-  title: string,
-  message: string,
-  label: string = i18n.t("common.close")
-): Promise<void> {
-  useTransferStore.setState({ isSheetOpen: false })
-  await askChoice({ title, message, choices: [], cancelLabel: label })
+function closeProgressSheet({ system }: Library): void {
+  system.setKeepAwake(false)
+  useTransferStore.setState({ controller: null, isSheetOpen: false })
 }
 
-async function shareBackup(library: Library, options: TransferOptions): Promise<void> {
-  const { database, files, sharing } = library
-  const { sharedUri } = useTransferStore.getState()
-  if (sharedUri !== null) await files.deleteTemporaryFile(sharedUri)
+async function runBackupFlow(library: Library, options: TransferOptions): Promise<void> {
+  const { database, files, sharing, system } = library
+  const { backupUri } = useTransferStore.getState()
+  if (backupUri !== null) await files.deleteTemporaryFile(backupUri)
 
   const { uri, missingFileCount } = await createBackup(library, options)
-  useTransferStore.setState({ sharedUri: uri, isSheetOpen: false, progress: 1 })
-  await sharing.shareFile(uri, "application/zip")
+  useTransferStore.setState({ backupUri: uri, progress: 1 })
+  closeProgressSheet(library)
+  if (!(await exportBackup(sharing, uri))) {
+    showToast(i18n.t("backup.backup.canceled"))
+    return
+  }
+
   updateSettings(database, { lastBackupAt: getTimestamp() })
-  if (missingFileCount > 0) {
-    void showNotice(
-      i18n.t("backup.missingFiles.title", { count: missingFileCount }),
-      i18n.t("backup.missingFiles.message")
-    )
+  system.playHaptic("success")
+  if (missingFileCount === 0) {
+    showToast(i18n.t("backup.saved"))
+  } else {
+    showNotice({
+      title: i18n.t("backup.missingFiles.title", { count: missingFileCount }),
+      message: i18n.t("backup.missingFiles.message"),
+      cancelLabel: i18n.t("common.close"),
+    })
   }
 }
 
@@ -46,16 +53,19 @@ function describeSummary(summary: RestoreSummary): string {
     .join("\n")
 }
 
-async function pickAndRestore(library: Library, options: TransferOptions): Promise<void> {
+async function runRestoreFlow(library: Library, options: TransferOptions): Promise<void> {
   const uri = await library.sharing.pickDocument()
   if (uri === null) return
   try {
     const description = describeSummary(await restoreBackup(library, uri, options))
     library.system.playHaptic("success")
-    const title = i18n.t(description ? "backup.summary.title" : "backup.unchanged.title")
-    void showNotice(title, description || i18n.t("backup.unchanged.message"), i18n.t("backup.done"))
+    showNotice({
+      title: i18n.t(description ? "backup.summary.title" : "backup.unchanged.title"),
+      message: description || i18n.t("backup.unchanged.message"),
+      cancelLabel: i18n.t("backup.done"),
+    })
   } finally {
-    await Promise.allSettled([library.files.deleteTemporaryFile(uri)])
+    await deleteTemporaryFiles(library.files, [uri])
   }
 }
 
@@ -64,7 +74,7 @@ export async function runTransfer(library: Library, kind: TransferKind): Promise
   const controller = new AbortController()
   useTransferStore.setState({ kind, controller, progress: 0, isSheetOpen: true })
   library.system.setKeepAwake(true)
-  const runFlow = kind === "backup" ? shareBackup : pickAndRestore
+  const runFlow = kind === "backup" ? runBackupFlow : runRestoreFlow
   try {
     await runFlow(library, {
       signal: controller.signal,
@@ -76,11 +86,13 @@ export async function runTransfer(library: Library, kind: TransferKind): Promise
     } else {
       const reason = error instanceof BackupError ? error.reason : "unknown"
       library.system.playHaptic("error")
-      const message = i18n.t("backup.failure", { reason: i18n.t(`backup.errors.${reason}`) })
-      void showNotice(i18n.t(`backup.${kind}.failed`), message)
+      showNotice({
+        title: i18n.t(`backup.${kind}.failed`),
+        message: i18n.t("backup.failure", { reason: i18n.t(`backup.errors.${reason}`) }),
+        cancelLabel: i18n.t("common.close"),
+      })
     }
   } finally {
-    library.system.setKeepAwake(false)
-    useTransferStore.setState({ controller: null, isSheetOpen: false })
+    closeProgressSheet(library)
   }
 }

@@ -10,7 +10,7 @@ interface TransferState {
   progress: number
   controller: AbortController | null
   /** Kept until the next backup: on Android the receiving app reads it after the share sheet closes. */
-  sharedUri: string | null
+  backupUri: string | null
 }
 
 export const useTransferStore = create<TransferState>(() => ({
@@ -18,7 +18,7 @@ export const useTransferStore = create<TransferState>(() => ({
   isSheetOpen: false,
   progress: 0,
   controller: null,
-  sharedUri: null,
+  backupUri: null,
 }))
 
 export function cancelTransfer(): void {

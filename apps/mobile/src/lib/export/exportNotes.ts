@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm"
 
 import { type Book, notes } from "@/lib/database/schema"
+import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
 import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
@@ -44,12 +45,8 @@ export function formatExport(database: Database, book: Book, noteIds: string[]):
 /** Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. */
 export async function shareExport(library: Library, book: Book, noteIds: string[]): Promise<void> {
   const markdown = formatExport(library.database, book, noteIds)
-  const writer = await library.files.createTemporaryFile(getMarkdownFileName(book.title))
-  let uri: string
-  try {
-    await writer.writeBytes(new TextEncoder().encode(markdown))
-  } finally {
-    uri = await writer.close()
-  }
+  const uri = await writeTemporaryFile(library.files, getMarkdownFileName(book.title), writer =>
+    writer.writeBytes(new TextEncoder().encode(markdown))
+  )
   await library.sharing.shareFile(uri, "text/markdown")
 }

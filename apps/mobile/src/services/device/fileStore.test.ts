@@ -63,7 +63,7 @@ it("writes a temporary file in chunks", async () => {
   expect([file.name, file.textSync()]).toEqual(["论语 #1.md", "学而时习之"])
 })
 
-it("keeps two temporary files with the same name apart", async () => {
+it("does not overwrite a temporary file of the same name", async () => {
   const firstFile = await writeTemporaryFile(files, "Walden.md", ["first"])
   await writeTemporaryFile(files, "Walden.md", ["second"])
 
@@ -92,6 +92,14 @@ it("deletes a temporary file in the cache", async () => {
   await files.deleteTemporaryFile(file.uri)
 
   expect(file.exists).toBe(false)
+})
+
+it("deletes the directory that it created for a temporary file", async () => {
+  const file = await writeTemporaryFile(files, "image")
+
+  await files.deleteTemporaryFile(file.uri)
+
+  expect(file.parentDirectory.exists).toBe(false)
 })
 
 it("does not delete a stored file as a temporary one", async () => {

@@ -106,7 +106,10 @@ export function createFileStore(): FileStore {
       }
     },
     async deleteTemporaryFile(uri) {
-      if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri))
+      if (!uri.startsWith(Paths.cache.uri)) return
+      const file = new File(uri)
+      const hasOwnDirectory = file.parentDirectory.parentDirectory.name === TEMPORARY_DIRECTORY_NAME
+      deleteIfPresent(hasOwnDirectory ? file.parentDirectory : file)
     },
   }
 }

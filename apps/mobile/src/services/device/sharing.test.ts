@@ -1,19 +1,34 @@
+import { saveDocuments } from "@react-native-documents/picker"
 import { isRunningInExpoGo } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { sharing } from "./sharing"
-import { createAppDirectories, Directory, Paths } from "./test/expoFileSystem"
+import {
+  createAppDirectories,
+  createCacheFile,
+  Directory,
+  File,
+  Paths,
+} from "./test/expoFileSystem"
 
 vi.mock("expo", () => ({ isRunningInExpoGo: vi.fn(() => false) }))
-vi.mock("react-native", () => ({ Platform: { OS: "android" } }))
+vi.mock("react-native", () => ({ Platform: {} }))
 vi.mock("expo-clipboard", () => ({ setStringAsync: vi.fn(async () => true) }))
 vi.mock("expo-document-picker", () => ({ getDocumentAsync: vi.fn() }))
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }))
 vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
 vi.mock("expo-crypto", () => import("node:crypto"))
+vi.mock("@react-native-documents/picker", () => ({
+  saveDocuments: vi.fn(async () => [{ error: null }]),
+  errorCodes: { OPERATION_CANCELED: "OPERATION_CANCELED" },
+  isErrorWithCode: error => "code" in error,
+}))
+
+const saveBackup = () => sharing.saveFile("file:///backup.zip", "application/zip")
 
 beforeEach(createAppDirectories)
 
@@ -35,7 +50,41 @@ it("shares a file with its MIME type", async () => {
   expect(shareAsync).toHaveBeenCalledWith("file:///Walden.md", { mimeType: "text/markdown" })
 })
 
-it("returns the URI of a picked document", async () => {
+it("cannot save a file in Expo Go", () => {
+  isRunningInExpoGo.mockReturnValueOnce(true)
+
+  expect(sharing.canSaveFile()).toBe(false)
+})
+
+it("saves a copy under the file's name", async () => {
+  await saveBackup()
+
+  expect(saveDocuments).toHaveBeenLastCalledWith({
+    sourceUris: ["file:///backup.zip"],
+    fileName: "backup.zip",
+    mimeType: "application/zip",
+    copy: true,
+  })
+})
+
+it("returns true for a saved file", async () => {
+  expect(await saveBackup()).toBe(true)
+})
+
+it("returns false for a canceled save dialog", async () => {
+  saveDocuments.mockRejectedValueOnce({ code: "OPERATION_CANCELED" })
+
+  expect(await saveBackup()).toBe(false)
+})
+
+it("rejects if the result of a save has an error", async () => {
+  saveDocuments.mockResolvedValueOnce([{ error: "No data was copied" }])
+
+  await expect(saveBackup()).rejects.toThrow("No data was copied")
+})
+
+it("returns the picker's copy of a document on iOS", async () => {
+  Platform.OS = "ios"
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: "file:///backup.zip" }] })
 
   expect(await sharing.pickDocument()).toBe("file:///backup.zip")
@@ -47,8 +96,19 @@ it("returns null for a canceled document picker", async () => {
   expect(await sharing.pickDocument()).toBeNull()
 })
 
-it("does not copy a picked document in Expo Go on Android", async () => {
-  isRunningInExpoGo.mockReturnValueOnce(true)
+it("copies a picked document itself on Android", async () => {
+  Platform.OS = "android"
+  const original = createCacheFile("backup.zip", "content")
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: original.uri }] })
+
+  const uri = await sharing.pickDocument()
+  original.delete()
+
+  expect(new File(uri).textSync()).toBe("content")
+})
+
+it("disables the picker's blocking copy on Android", async () => {
+  Platform.OS = "android"
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null })
 
   await sharing.pickDocument()

@@ -1,11 +1,12 @@
 import { isRunningInExpoGo } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
-import { Directory, Paths } from "expo-file-system"
+import { Directory, File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
 
 import type { Sharing } from "../sharing"
+import { runPickerDialog } from "./documentPicker"
 import { deleteIfPresent } from "./fileStore"
 
 /** Where expo-document-picker puts its copies, in the cache. */
@@ -17,13 +18,31 @@ export const sharing: Sharing = {
     if (!isCopied) throw new Error(`clipboard rejected text of length ${text.length}`)
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  canSaveFile: () => !isRunningInExpoGo(),
+  async saveFile(uri, mimeType) {
+    const results = await runPickerDialog(({ saveDocuments }) =>
+      saveDocuments({ sourceUris: [uri], fileName: new File(uri).name, mimeType, copy: true })
+    )
+    if (results === null) return false
+    const [{ error }] = results
+    if (error) throw new Error(`file ${uri} was not saved: ${error}`)
+    return true
+  },
   async pickDocument() {
-    // In Expo Go on Android, the copy would be outside the directories that the app can read.
-    const copyToCacheDirectory = !(Platform.OS === "android" && isRunningInExpoGo())
+    const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME)
     // A restore that was killed has left its copy.
-    deleteIfPresent(new Directory(Paths.cache, PICKER_DIRECTORY_NAME))
+    deleteIfPresent(directory)
+    // On Android the picker copies on the main thread, which a large file would block until an ANR.
+    const copyToCacheDirectory = Platform.OS !== "android"
     // No type filter: providers report several MIME types for one kind of file.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory })
-    return assets?.[0].uri ?? null
+    if (!assets) return null
+    if (copyToCacheDirectory) return assets[0].uri
+
+    // A provider's own file is not always seekable.
+    directory.create()
+    const copy = new File(directory, "document")
+    await new File(assets[0].uri).copy(copy)
+    return copy.uri
   },
 }

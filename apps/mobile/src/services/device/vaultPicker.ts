@@ -1,4 +1,5 @@
 import { VaultAccessError } from "../vaultAccess"
+import { runPickerDialog } from "./documentPicker"
 
 export interface PickedDocument {
   displayName: string
@@ -8,11 +9,8 @@ export interface PickedDocument {
 }
 
 /** Picks the original file and requests lasting access. Returns null if the picker is canceled. */
-export async function pickDocumentInPlace(): Promise<PickedDocument | null> {
-  // Loaded on demand, because importing it throws in Expo Go.
-  const { errorCodes, isErrorWithCode, pick, releaseSecureAccess } =
-    await import("@react-native-documents/picker")
-  try {
+export function pickDocumentInPlace(): Promise<PickedDocument | null> {
+  return runPickerDialog(async ({ pick, releaseSecureAccess }) => {
     const [document] = await pick({ mode: "open", requestLongTermAccess: true })
     await releaseSecureAccess([document.uri])
     // On Android this is also the result for a read-only file, which gives no write grant.
@@ -20,8 +18,5 @@ export async function pickDocumentInPlace(): Promise<PickedDocument | null> {
       throw new VaultAccessError(`lasting access was not granted: ${document.bookmarkError}`)
     }
     return { displayName: document.name ?? "", uri: document.uri, bookmark: document.bookmark }
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null
-    throw error
-  }
+  })
 }

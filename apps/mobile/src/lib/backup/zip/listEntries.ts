@@ -1,5 +1,6 @@
-// fflate lists entries only from a whole archive in memory, or by scanning a stream for signatures,
-// which also occur in image bytes. This module reads the central directory instead.
+// No zip library reads a file of gigabytes on Hermes. fflate needs the whole archive in memory, or
+// scans for signatures that also occur in image bytes. unzipit needs DecompressionStream, and the
+// Hermes compiler rejects a dynamic import in zip.js.
 import type { FileReader } from "@/services/fileStore"
 
 import { BackupError } from "../backupError"
@@ -87,7 +88,7 @@ function parseZip64Values(view: DataView, start: number, end: number): number[] 
   return []
 }
 
-export function parseDirectoryHeader(
+function parseDirectoryHeader(
   view: DataView,
   offset: number
 ): { entry: ZipEntry; endOffset: number } {

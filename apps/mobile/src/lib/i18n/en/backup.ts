@@ -6,7 +6,7 @@ export const backup = {
   noBooks: "No books yet",
   addBookFirst: "There is nothing to back up yet. Add a book first.",
   noBackup: "No backup yet. Make one to keep your notes if you lose or replace this phone.",
-  lastBackup: "Last backup: {{date, datetime(year: numeric; month: short; day: numeric)}}",
+  lastBackup: "Last backup: {{date, datetime(dateStyle: medium)}}",
   done: "Done",
   backup: {
     action: "Back up",
@@ -15,6 +15,18 @@ export const backup = {
     canceled: "Backup canceled",
     failed: "No backup was made",
   },
+  ready: {
+    title: "Your backup is ready",
+    message: "Keep it somewhere other than this phone, such as a cloud drive or a computer.",
+    save: "Save file",
+  },
+  shared: {
+    title: "Is the backup saved?",
+    message: "Margent can't tell whether the file arrived. Check where you sent it.",
+    confirm: "Yes, it's saved",
+    deny: "Not yet",
+  },
+  saved: "Backup saved",
   restore: {
     action: "Restore from a backup",
     running: "Restoring your backup",

@@ -8,7 +8,7 @@ export const backup: ChineseCatalog<typeof english> = {
   noBooks: "还没有书",
   addBookFirst: "还没有可备份的内容，请先添加一本书。",
   noBackup: "尚未备份。备份后，即使手机丢失或更换，笔记也能找回。",
-  lastBackup: "上次备份：{{date, datetime(year: numeric; month: short; day: numeric)}}",
+  lastBackup: "上次备份：{{date, datetime(dateStyle: medium)}}",
   done: "完成",
   backup: {
     action: "备份",
@@ -17,6 +17,18 @@ export const backup: ChineseCatalog<typeof english> = {
     canceled: "已取消备份",
     failed: "未能备份",
   },
+  ready: {
+    title: "备份文件已生成",
+    message: "请把它保存到这部手机以外的地方，例如云盘或电脑。",
+    save: "保存文件",
+  },
+  shared: {
+    title: "备份保存好了吗？",
+    message: "Margent 无法得知文件是否送达，请到接收的位置确认。",
+    confirm: "已保存",
+    deny: "还没有",
+  },
+  saved: "备份已保存",
   restore: {
     action: "从备份恢复",
     running: "正在恢复备份",
