@@ -1,3 +1,4 @@
+import { openTab } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 
 const BOOKS = [
@@ -15,7 +16,7 @@ const getResults = page => page.getByRole("button", { name: /p\. \d/ })
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ books: BOOKS })
-  await page.getByRole("tab", { name: "Search" }).tap()
+  await openTab(page, "Search")
 })
 
 test("search: shows tags and recent notes before the first keystroke", async ({ page }) => {

@@ -2,14 +2,14 @@ import { insertBook, insertNote } from "@test/factories"
 import { renderApp } from "@test/renderApp"
 import { fireEvent, screen } from "@testing-library/react-native"
 
-import { pressButton } from "./test/actions"
+import { pressButton, pressTab } from "./test/actions"
 
 async function openSearch(excerptTexts) {
   await renderApp(({ database }) => {
     const bookId = insertBook(database).id
     for (const excerptText of excerptTexts) insertNote(database, { bookId, excerptText })
   })
-  await fireEvent.press(screen.getByRole("tab", { name: "Search" }))
+  await pressTab("Search")
 }
 
 const typeQuery = query => fireEvent.changeText(screen.getByLabelText("Search notes"), query)
@@ -26,6 +26,15 @@ it("marks the match in a result", async () => {
   await typeQuery("cafe")
 
   expect(await screen.findByTestId("search-match")).toHaveTextContent("Café")
+})
+
+it("opens a book that matches the query", async () => {
+  await openSearch([])
+  await typeQuery("walden")
+
+  await pressButton("Walden")
+
+  expect(await screen.findByText("No notes yet — photograph a page")).toBeOnTheScreen()
 })
 
 it("reports a query without results", async () => {

@@ -24,6 +24,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         label={t("search.label")}
         placeholder={t("search.placeholder")}
         autoCapitalize="none"
+        autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
         value={query}

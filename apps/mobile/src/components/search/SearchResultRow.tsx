@@ -2,30 +2,18 @@ import { useNavigation } from "@react-navigation/native"
 import PenLine from "lucide-react-native/icons/pen-line"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, Pressable, Text as NativeText, View } from "react-native"
+import { Keyboard, Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useNote } from "@/lib/notes/queries"
-import { createSnippet } from "@/lib/search/snippet"
+import { useSearchResultNote } from "@/lib/search/queries"
 
-/** Goes inside a `Text`, whose font the matches inherit. */
-export function MarkedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
-  return createSnippet(text, terms).map((segment, index) =>
-    segment.isMatch ? (
-      <NativeText key={index} testID="search-match" className="bg-excerpt text-excerpt-label">
-        {segment.text}
-      </NativeText>
-    ) : (
-      segment.text
-    )
-  )
-}
+import { MarkedText } from "./MarkedText"
 
 export function SearchResultRow({ noteId, terms }: { noteId: string; terms: string[] }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const note = useNote(noteId)
+  const note = useSearchResultNote(noteId)
   if (!note) return null
 
   function openNote(): void {

@@ -7,7 +7,7 @@ import generatedMigrations from "./migrations/migrations"
 const STATEMENT_SEPARATOR = "--> statement-breakpoint"
 
 /** SQL scripts in order. A database's `user_version` is the number of scripts applied to it. */
-export const MIGRATIONS: string[] = Object.values(generatedMigrations.migrations)
+const MIGRATIONS: string[] = Object.values(generatedMigrations.migrations)
 
 export class DatabaseVersionError extends Error {
   constructor(version: number, maxVersion: number) {

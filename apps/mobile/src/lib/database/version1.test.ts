@@ -7,6 +7,8 @@ import { sql } from "drizzle-orm"
 import initSqlJs from "sql.js"
 import { expect, it } from "vitest"
 
+import { listSearchableBooks, searchNotes } from "@/lib/search/repository"
+
 import * as schema from "./schema"
 
 const standIn = createDatabaseStandIn(await initSqlJs(), {
@@ -25,4 +27,10 @@ it("migrates a version 1 database to the schema of a new one", async () => {
   const newLibrary = await createTestLibrary()
 
   expect(database.values(query)).toEqual(newLibrary.database.values(query))
+})
+
+it("finds a note of a version 1 database", () => {
+  const matches = searchNotes(database, listSearchableBooks(database), { terms: ["路"], tags: [] })
+
+  expect(matches).toMatchObject([{ noteIds: ["note-2"] }])
 })

@@ -1,10 +1,17 @@
 import { useIsFocused } from "@react-navigation/native"
 
-import { useShelfBooks } from "@/lib/books/queries"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import { listTags } from "@/lib/tags/repository"
 
-import { type BookMatches, listRecentNotes, type SearchFilter, searchNotes } from "./repository"
+import {
+  type BookMatches,
+  getSearchResultNote,
+  listRecentNotes,
+  listSearchableBooks,
+  type SearchFilter,
+  searchNotes,
+  type SearchResultNote,
+} from "./repository"
 
 export function useLibraryTags(): string[] {
   return useDatabaseQuery(["tags"], listTags, { isSubscribed: useIsFocused() })
@@ -12,10 +19,23 @@ export function useLibraryTags(): string[] {
 
 /** Returns the recent notes if `filter` is null. */
 export function useSearchResults(filter: SearchFilter | null): BookMatches[] {
-  const books = useShelfBooks()
+  const options = { isSubscribed: useIsFocused() }
+  const books = useDatabaseQuery(["searchableBooks"], listSearchableBooks, options)
+  // React Query serializes the key on each render, which is slow for the whole of `books`.
+  const booksKey = books.map(book => book.id + book.updatedAt).join()
   return useDatabaseQuery(
-    ["search", filter, books],
+    ["search", filter, booksKey],
     database => (filter ? searchNotes(database, books, filter) : listRecentNotes(database, books)),
-    { isSubscribed: useIsFocused() }
+    options
+  )
+}
+
+export function useSearchResultNote(noteId: string): SearchResultNote | null {
+  return useDatabaseQuery(
+    ["searchResultNote", noteId],
+    database => getSearchResultNote(database, noteId),
+    {
+      isSubscribed: useIsFocused(),
+    }
   )
 }

@@ -2,10 +2,9 @@ import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote } from "@test/factories"
 import { beforeEach, expect, it } from "vitest"
 
-import { listShelfBooks } from "@/lib/books/repository"
 import { updateBlock } from "@/lib/notes/blocks"
 
-import { listRecentNotes, searchNotes } from "./repository"
+import { listRecentNotes, listSearchableBooks, searchNotes } from "./repository"
 import { getSearchTerms } from "./searchText"
 
 let database
@@ -18,7 +17,10 @@ beforeEach(async () => {
 const addNote = (id, values) => insertNote(database, { id, bookId: "book", ...values })
 
 function findMatches(query, tags = []) {
-  return searchNotes(database, listShelfBooks(database), { terms: getSearchTerms(query), tags })
+  return searchNotes(database, listSearchableBooks(database), {
+    terms: getSearchTerms(query),
+    tags,
+  })
 }
 
 const findNoteIds = (query, tags = []) => findMatches(query, tags).flatMap(group => group.noteIds)
@@ -30,6 +32,9 @@ it.each([
   ["读书", "我爱读书", "读一本书"],
   ["100%", "100% true", "1000 times"],
   ["a_b", "a_b", "axb"],
+  ["a*b", "a*b", "axb"],
+  ["why?", "why?", "why!"],
+  ["[[a]]", "see [[a]]", "see a]"],
   ["one's", "one’s own", "ones"],
   ['"so"', "“so”", "so"],
   ["ＡＢ１", "ab1", "ab2"],
@@ -51,6 +56,14 @@ it.each(["simplify", "how", "#work", "walden", "thoreau", "walden how"])(
   }
 )
 
+it("finds a book without notes by its title", () => {
+  expect(findMatches("walden")).toMatchObject([{ book: { id: "book" }, noteIds: [] }])
+})
+
+it("lists no book without notes for a tag filter", () => {
+  expect(findMatches("walden", ["work"])).toEqual([])
+})
+
 it("filters by whole tags in any letter case", () => {
   addNote("tagged", { tags: ["time", "Work"] })
   addNote("longer-tag", { tags: ["workshop"] })
@@ -59,13 +72,15 @@ it("filters by whole tags in any letter case", () => {
   expect(findNoteIds("", ["work"])).toEqual(["tagged"])
 })
 
-it("finds a note by its new text after an edit", () => {
+it.each([
+  ["woods after", ["note"]],
+  ["before", []],
+])("after an edit, a search for %j finds %j", (query, expected) => {
   addNote("note", { excerptText: "woods", thoughtText: "before" })
 
   updateBlock(database, "note", "thought", { text: "after" })
 
-  expect(findNoteIds("woods after")).toEqual(["note"])
-  expect(findNoteIds("before")).toEqual([])
+  expect(findNoteIds(query)).toEqual(expected)
 })
 
 it("groups matches by book, in page order", () => {
@@ -81,5 +96,7 @@ it("groups matches by book, in page order", () => {
 it("lists the ten most recently changed notes", () => {
   const noteIds = Array.from({ length: 11 }, (_, index) => addNote(`note-${index}`, {}).id)
 
-  expect(listRecentNotes(database, listShelfBooks(database))[0].noteIds).toEqual(noteIds.slice(1))
+  expect(listRecentNotes(database, listSearchableBooks(database))[0].noteIds).toEqual(
+    noteIds.slice(1)
+  )
 })

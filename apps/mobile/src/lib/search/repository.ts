@@ -1,6 +1,7 @@
-import { and, desc, inArray, or, type SQL, sql } from "drizzle-orm"
+import { and, desc, eq, inArray, or, type SQL, sql } from "drizzle-orm"
 
-import { type Book, notes } from "@/lib/database/schema"
+import { listShelfBooks } from "@/lib/books/repository"
+import { type Book, type Note, notes } from "@/lib/database/schema"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
@@ -15,14 +16,30 @@ export interface SearchFilter {
   tags: string[]
 }
 
+export interface SearchableBook extends Book {
+  /** The normalized title and author. */
+  searchText: string
+}
+
 export interface BookMatches {
   book: Book
   noteIds: string[]
 }
 
-/** Unlike LIKE, instr has no wildcards. */
+export type SearchResultNote = Pick<Note, "page" | "excerptText" | "thoughtText" | "tags">
+
+/** Returns all books in the order of the shelf. */
+export function listSearchableBooks(database: Database): SearchableBook[] {
+  return listShelfBooks(database).map(book => ({
+    ...book,
+    searchText: normalizeForSearch(`${book.title} ${book.author ?? ""}`),
+  }))
+}
+
+/** GLOB scans faster than instr and LIKE. Brackets make its wildcards literal. */
 function containsText(text: string): SQL {
-  return sql`instr(${notes.searchText}, ${text}) > 0`
+  const pattern = `*${text.replace(/[*?[]/g, "[$&]")}*`
+  return sql`${notes.searchText} glob ${pattern}`
 }
 
 /** SQLite joins the ids, because one row per note would cost more than the search itself. */
@@ -34,29 +51,35 @@ function groupByBook(database: Database, books: Book[], condition: SQL | undefin
     .where(condition)
     .groupBy(notes.bookId)
     .all()
-  const jsonByBookId = new Map(rows.map(row => [row.bookId, row.noteIdsJson]))
-  return books.flatMap(book => {
-    const json = jsonByBookId.get(book.id)
-    return json === undefined ? [] : { book, noteIds: JSON.parse(json) as string[] }
-  })
+  const noteIdsByBookId = new Map<string, string[]>(
+    rows.map(row => [row.bookId, JSON.parse(row.noteIdsJson)])
+  )
+  return books.map(book => ({ book, noteIds: noteIdsByBookId.get(book.id) ?? [] }))
 }
 
-/** Returns the notes with every term and tag, in the order of `books` and then by page. */
+function findBookIds(books: SearchableBook[], terms: string[]): string[] {
+  const hasAllTerms = (book: SearchableBook): boolean =>
+    terms.every(term => book.searchText.includes(term))
+  return books.filter(hasAllTerms).map(book => book.id)
+}
+
+/**
+ * Returns the notes with every term and tag, in the order of `books` and then by page. A book
+ * without notes is included if its title and author match.
+ */
 export function searchNotes(
   database: Database,
-  books: Book[],
+  books: SearchableBook[],
   { terms, tags }: SearchFilter
 ): BookMatches[] {
-  const bookTexts = books.map(({ id, title, author }) => ({
-    id,
-    text: normalizeForSearch(`${title} ${author ?? ""}`),
-  }))
-  const termConditions = terms.map(term => {
-    const bookIds = bookTexts.filter(({ text }) => text.includes(term)).map(({ id }) => id)
-    return or(inArray(notes.bookId, bookIds), containsText(term))
-  })
+  const termConditions = terms.map(term =>
+    or(inArray(notes.bookId, findBookIds(books, [term])), containsText(term))
+  )
   const tagConditions = tags.map(tag => containsText(getTagLine(tag)))
-  return groupByBook(database, books, and(...termConditions, ...tagConditions))
+  const matchedBookIds = new Set(tags.length === 0 ? findBookIds(books, terms) : [])
+  return groupByBook(database, books, and(...termConditions, ...tagConditions)).filter(
+    ({ book, noteIds }) => noteIds.length > 0 || matchedBookIds.has(book.id)
+  )
 }
 
 export function listRecentNotes(database: Database, books: Book[]): BookMatches[] {
@@ -65,5 +88,12 @@ export function listRecentNotes(database: Database, books: Book[]): BookMatches[
     .from(notes)
     .orderBy(desc(notes.updatedAt))
     .limit(RECENT_NOTE_COUNT)
-  return groupByBook(database, books, inArray(notes.id, recentIds))
+  const matches = groupByBook(database, books, inArray(notes.id, recentIds))
+  return matches.filter(({ noteIds }) => noteIds.length > 0)
+}
+
+export function getSearchResultNote(database: Database, noteId: string): SearchResultNote | null {
+  const { page, excerptText, thoughtText, tags } = notes
+  const query = database.select({ page, excerptText, thoughtText, tags }).from(notes)
+  return query.where(eq(notes.id, noteId)).get() ?? null
 }

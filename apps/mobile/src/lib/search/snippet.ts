@@ -10,13 +10,24 @@ export interface SnippetSegment {
   isMatch: boolean
 }
 
+const normalizedByCharacter = new Map<string, string>()
+
+/** Memoized, because each keystroke normalizes every character of the visible results. */
+function normalizeCharacter(character: string): string {
+  const normalized = normalizedByCharacter.get(character) ?? normalizeForSearch(character)
+  normalizedByCharacter.set(character, normalized)
+  return normalized
+}
+
 /** Returns the indexes of the `characters` that are part of a term. */
 function findMatchedIndexes(characters: string[], terms: string[]): Set<number> {
-  const normalizedParts = characters.map(normalizeForSearch)
-  const normalizedText = normalizedParts.join("")
-  const sourceIndexes = normalizedParts.flatMap((part, index) =>
-    Array<number>(part.length).fill(index)
-  )
+  let normalizedText = ""
+  /** For each offset in `normalizedText`, the index of its character. */
+  const sourceIndexes: number[] = []
+  characters.forEach((character, index) => {
+    normalizedText += normalizeCharacter(character)
+    while (sourceIndexes.length < normalizedText.length) sourceIndexes.push(index)
+  })
 
   const matchedIndexes = new Set<number>()
   for (const term of terms) {

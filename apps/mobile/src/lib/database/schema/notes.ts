@@ -49,6 +49,14 @@ export const notes = sqliteTable(
   table => [
     index("notes_book_created_index").on(table.bookId, table.createdAt),
     index("notes_book_updated_index").on(table.bookId, table.updatedAt),
+    // A covering index: a search scans it in order, and reads no row of the table.
+    index("notes_search_index").on(
+      table.bookId,
+      table.page,
+      table.createdAt,
+      table.id,
+      table.searchText
+    ),
   ]
 )
 

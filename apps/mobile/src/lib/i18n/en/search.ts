@@ -5,7 +5,11 @@ export const search = {
   recentNotes: "Recent notes",
   resultCount_one: "{{count}} note found",
   resultCount_other: "{{count}} notes found",
-  noResults: { title: "No notes found", message: "Try fewer words, or switch off a tag." },
+  noResults: {
+    title: "No notes found",
+    wordHint: "Check the spelling, or try fewer words.",
+    tagHint: "Try fewer words, or switch off a tag.",
+  },
   noNotes: {
     title: "Nothing to search yet",
     message: "Once you have notes, find any of them here by a word you remember.",

@@ -7,7 +7,11 @@ export const search: ChineseCatalog<typeof english> = {
   clear: "清除搜索",
   recentNotes: "最近的笔记",
   resultCount_other: "找到 {{count}} 条笔记",
-  noResults: { title: "没有找到笔记", message: "试试减少关键词，或取消某个标签。" },
+  noResults: {
+    title: "没有找到笔记",
+    wordHint: "请检查是否有错字，或减少关键词。",
+    tagHint: "试试减少关键词，或取消某个标签。",
+  },
   noNotes: {
     title: "还没有可搜索的内容",
     message: "有了笔记之后，凭记得的一个词就能在这里找到它。",

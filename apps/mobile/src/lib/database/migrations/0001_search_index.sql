@@ -1,0 +1,1 @@
+CREATE INDEX `notes_search_index` ON `notes` (`book_id`,`page`,`created_at`,`id`,`search_text`);
