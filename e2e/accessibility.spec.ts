@@ -1,5 +1,5 @@
 import { findAccessibilityViolations } from "./support/accessibility"
-import { tapButton } from "./support/buttons"
+import { openTab, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 import { capturePage } from "./support/maskScreen"
 
@@ -61,7 +61,7 @@ for (const theme of ["light", "dark"]) {
 
   test(`accessibility: Search and the editor, ${theme}`, async ({ app, page }) => {
     await app.open({ ...LIBRARY, settings })
-    await page.getByRole("tab", { name: "Search" }).tap()
+    await openTab(page, "Search")
     await page.getByRole("searchbox").fill("simpl")
     await expectNoViolation(page, "Search")
 
@@ -77,7 +77,7 @@ for (const theme of ["light", "dark"]) {
 
   test(`accessibility: Settings and Server, ${theme}`, async ({ app, page }) => {
     await app.open({ ...LIBRARY, settings })
-    await page.getByRole("tab", { name: "Settings" }).tap()
+    await openTab(page, "Settings")
     await expectNoViolation(page, "Settings")
 
     await tapButton(page, /^Server/)

@@ -115,3 +115,15 @@ test("books: a note moves to another book", async ({ app, page, touch }) => {
   await expect(getButton(page, "Essays, 1 note")).toBeVisible()
   await expect(getButton(page, "Walden, 0 notes")).toBeVisible()
 })
+
+test("books: a long press selects a note without moving its row", async ({ app, page, touch }) => {
+  await app.open({ books: [{ notes: [1, 2, 3, 4].map(page => ({ page, excerptText: "Pond" })) }] })
+  await tapButton(page, "Walden, 4 notes")
+  const row = page.getByLabel(/^p\. 1,/)
+  const expectedBox = await row.boundingBox()
+
+  await touch.longPress(row)
+
+  await expect(row).toBeChecked()
+  expect(await row.boundingBox()).toEqual(expectedBox)
+})

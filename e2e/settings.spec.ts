@@ -1,9 +1,7 @@
 import { findAccessibilityViolations } from "./support/accessibility"
-import { tapButton } from "./support/buttons"
+import { openTab, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 import { capturePage } from "./support/maskScreen"
-
-const openTab = (page, name) => page.getByRole("tab", { name }).tap()
 
 function selectOption(page, groupName, name) {
   return page

@@ -1,5 +1,5 @@
 import { findAccessibilityViolations } from "./support/accessibility"
-import { tapButton } from "./support/buttons"
+import { openTab, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 
 const OLD_TEXT = "# Reading\n\nMy own 笔记.\n"
@@ -29,7 +29,7 @@ async function selectAllAndTap(page, name) {
 
 async function openSettings({ app, page }, options = {}) {
   await app.open({ books: [{}], ...options })
-  await page.getByRole("tab", { name: "Settings" }).tap()
+  await openTab(page, "Settings")
 }
 
 async function readSharedTexts(app) {
@@ -192,12 +192,12 @@ test("vault: Test append adds a comment to the file chosen for a book", async ({
 
 test("vault: Settings shows an append that was made on another screen", async ({ app, page }) => {
   await openSettings({ app, page }, { ...DEFAULT_FILE, books: [{ notes: NOTES }] })
-  await page.getByRole("tab", { name: "Bookshelf" }).tap()
+  await openTab(page, "Bookshelf")
   await tapButton(page, /^Walden, /)
 
   await tapButton(page, "Append 2 new notes")
   await tapButton(page, "Back")
-  await page.getByRole("tab", { name: "Settings" }).tap()
+  await openTab(page, "Settings")
 
   await expect(page.getByText("Reading.md · written today")).toBeVisible()
 })

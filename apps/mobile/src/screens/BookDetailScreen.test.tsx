@@ -65,6 +65,14 @@ it("deletes only the selected notes", async () => {
   expect(listNoteIds(database, "book")).toEqual(["later"])
 })
 
+it("returns to the shelf after the book is deleted", async () => {
+  await openBook()
+
+  for (const name of ["More options", "Delete", "Delete book"]) await pressButton(name)
+
+  expect(await screen.findByText("Add your first book")).toBeOnTheScreen()
+})
+
 it("gives the reason for a refused merge", async () => {
   await openBook()
   await selectEarlierNote()

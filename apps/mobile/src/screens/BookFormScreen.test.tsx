@@ -87,6 +87,16 @@ describe("metadata search", () => {
     expect(await screen.findByText(message)).toBeOnTheScreen()
   })
 
+  it("aborts a pending request when the form closes", async () => {
+    const { controls } = await openForm()
+    controls.server.setHandler("/books/search", () => new Promise(() => {}))
+    await pressButton("Look up")
+
+    await saveForm()
+
+    await waitFor(() => expect(controls.server.requests[0].signal.aborted).toBe(true))
+  })
+
   it("allows manual entry after it reports that the device is offline", async () => {
     const { database } = await openForm("Walden", ({ controls }) =>
       controls.network.setConnected(false)

@@ -10,11 +10,11 @@ import {
 } from "@/lib/recognition/test/fixtures"
 import { getSettings } from "@/lib/settings/repository"
 
-import { pressButton } from "./test/actions"
+import { pressButton, pressTab } from "./test/actions"
 
 async function openSettings(seedLibrary?) {
   const library = await renderApp(seedLibrary)
-  await fireEvent.press(screen.getByRole("tab", { name: "Settings" }))
+  await pressTab("Settings")
   return library
 }
 

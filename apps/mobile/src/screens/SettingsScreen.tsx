@@ -1,4 +1,5 @@
-import type { ReactNode } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { type ComponentRef, type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 
@@ -12,9 +13,11 @@ import { VaultSection } from "@/components/vault/VaultSection"
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
+  useScrollToTop(scrollRef)
   return (
     <Screen hasTabBar>
-      <ScrollView contentContainerClassName={READABLE_WIDTH_CLASSES}>
+      <ScrollView ref={scrollRef} contentContainerClassName={READABLE_WIDTH_CLASSES}>
         <TabHeader title={t("common.tabs.settings")} />
         <View className="gap-5 px-4 pb-6">
           <VaultSection />

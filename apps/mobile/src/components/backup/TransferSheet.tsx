@@ -20,7 +20,7 @@ function TransferProgress({ label }: { label: string }): ReactNode {
   )
 }
 
-/** Shows the running backup or restore. Dismissing it cancels the transfer. */
+/** Shows the running backup or restore. */
 export function TransferSheet(): ReactNode {
   const { t } = useTranslation()
   const kind = useTransferStore(state => state.kind)
@@ -30,6 +30,7 @@ export function TransferSheet(): ReactNode {
     <Sheet
       isOpen={isOpen}
       onClose={cancelTransfer}
+      canCloseByGesture={false}
       title={title}
       message={t(`backup.${kind}.hint`)}
     >

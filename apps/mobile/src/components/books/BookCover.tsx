@@ -5,7 +5,7 @@ import Svg, { Path, Rect } from "react-native-svg"
 
 import { StoredImage } from "@/components/ui/StoredImage"
 import { Text } from "@/components/ui/Text"
-import type { Cover } from "@/lib/books/bookForm"
+import type { Cover } from "@/lib/books/cover"
 import { getCoverTitleLayout, TITLE_BOX } from "@/lib/books/coverTitle"
 import { COVER_SHADOW, COVER_VIEW_BOX, PRESET_COVERS, SPINE_COLORS } from "@/lib/books/presetCovers"
 
@@ -71,6 +71,7 @@ interface BookCoverProps {
 
 /** Decorative: the text beside it names the book. */
 export function BookCover({ cover, width, title = "" }: BookCoverProps): ReactNode {
+  const borderRadius = width * RADIUS_RATIO
   return (
     <View
       aria-hidden
@@ -79,7 +80,7 @@ export function BookCover({ cover, width, title = "" }: BookCoverProps): ReactNo
       style={{
         width,
         height: width * HEIGHT_RATIO,
-        borderRadius: width * RADIUS_RATIO,
+        borderRadius,
         boxShadow: COVER_SHADOW,
       }}
     >
@@ -95,6 +96,11 @@ export function BookCover({ cover, width, title = "" }: BookCoverProps): ReactNo
           style={StyleSheet.absoluteFill}
         />
       )}
+      {/* Separates a black or white cover from the background. */}
+      <View
+        className="absolute inset-0 border border-foreground opacity-10"
+        style={{ borderRadius }}
+      />
     </View>
   )
 }

@@ -1,11 +1,12 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactElement, ReactNode } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Text } from "@/components/ui/Text"
-import { getBookCover } from "@/lib/books/bookForm"
+import { getBookCover } from "@/lib/books/cover"
 import type { ShelfBook } from "@/lib/books/repository"
 
 import { BookCover } from "./BookCover"
@@ -66,12 +67,15 @@ interface BookGridProps extends BookHandlers {
 }
 
 export function BookGrid({ books, header, ...handlers }: BookGridProps): ReactNode {
+  const listRef = useRef<FlashListRef<ShelfBook>>(null)
+  useScrollToTop(listRef)
   const insets = useSafeAreaInsets()
   const gridWidth = useWindowDimensions().width - insets.left - insets.right - GAP_PT
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / PREFERRED_COLUMN_WIDTH_PT))
   const coverWidth = gridWidth / columnCount - GAP_PT
   return (
     <FlashList
+      ref={listRef}
       data={books}
       numColumns={columnCount}
       keyExtractor={book => book.id}

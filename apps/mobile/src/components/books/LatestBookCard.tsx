@@ -5,7 +5,7 @@ import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
-import { getBookCover } from "@/lib/books/bookForm"
+import { getBookCover } from "@/lib/books/cover"
 import { useCapture } from "@/lib/capture/useCapture"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Book } from "@/lib/database/schema"

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
-import type { Cover } from "@/lib/books/bookForm"
+import type { Cover } from "@/lib/books/cover"
 import { PRESET_COVERS } from "@/lib/books/presetCovers"
 import { mergeClassNames } from "@/lib/theme/classNames"
 

@@ -27,10 +27,11 @@ interface NoteListProps {
   noteIds: string[]
   /** The list scrolls to this note. */
   newNoteId?: string
-  header: ReactElement | null
+  header: ReactElement
+  onScroll: (offsetPt: number) => void
 }
 
-export function NoteList({ noteIds, newNoteId, header }: NoteListProps): ReactNode {
+export function NoteList({ noteIds, newNoteId, header, onScroll }: NoteListProps): ReactNode {
   const listRef = useRef<FlashListRef<string>>(null)
   const [isLoaded, setIsLoaded] = useState(false)
   const scrolledNoteIdRef = useRef<string>(undefined)
@@ -50,6 +51,7 @@ export function NoteList({ noteIds, newNoteId, header }: NoteListProps): ReactNo
       keyExtractor={noteId => noteId}
       renderItem={({ item }) => <NoteListItem noteId={item} />}
       ListHeaderComponent={header}
+      onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
       onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING_PT }}

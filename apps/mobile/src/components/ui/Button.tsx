@@ -90,8 +90,8 @@ export function Button({
           )}
           <View
             className={mergeClassNames(
-              "flex-row items-center justify-center gap-2 rounded-xl py-1.5",
-              isSmall ? "min-h-11 px-3.5" : "min-h-13 px-4",
+              "flex-row items-center justify-center rounded-xl py-1.5",
+              isSmall ? "min-h-11 gap-1.5 px-3" : "min-h-13 gap-2 px-4",
               isSmall && isRaised && "min-h-10",
               faceClassName,
               pressed && (isRaised ? "top-1" : "opacity-60")

@@ -8,7 +8,12 @@ import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 import { useNewNoteIds } from "@/lib/vault/queries"
 
-export function AppendNewNotesButton({ book }: { book: Book }): ReactNode {
+interface AppendNewNotesButtonProps {
+  book: Book
+  isDisabled: boolean
+}
+
+export function AppendNewNotesButton({ book, isDisabled }: AppendNewNotesButtonProps): ReactNode {
   const { t } = useTranslation()
   const noteIds = useNewNoteIds(book.id)
   const append = useExclusiveAction(library => runAppendFlow(library, book, noteIds))
@@ -18,6 +23,7 @@ export function AppendNewNotesButton({ book }: { book: Book }): ReactNode {
       size="small"
       icon={FilePlus}
       label={t("vault.appendNew", { count: noteIds.length })}
+      isDisabled={isDisabled}
       isBusy={append.isRunning}
       onPress={append.start}
       className="mt-2 max-w-full self-start"

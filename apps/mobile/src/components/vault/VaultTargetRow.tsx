@@ -12,12 +12,12 @@ import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
 import { Spinner } from "@/components/ui/Spinner"
-import { getBookCover } from "@/lib/books/bookForm"
+import { getBookCover } from "@/lib/books/cover"
 import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
 import { type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import type { Library } from "@/lib/library/library"
 import { describeTarget } from "@/lib/vault/describeTarget"
-import { chooseFile, removeChoice, testFile } from "@/lib/vault/fileActions"
+import { chooseFile, clearTargetFile, runTestAppend } from "@/lib/vault/fileActions"
 import type { VaultTarget } from "@/lib/vault/repository"
 
 const COVER_WIDTH_PT = 22
@@ -61,12 +61,12 @@ export function VaultTargetRow({ target, hasDefaultFile }: VaultTargetRowProps):
 
   const menuActions: MenuAction[] = [
     { label: t("vault.chooseFile"), icon: FolderOpen, onPress: () => start(chooseFile) },
-    { label: t("vault.testAppend"), icon: FileCheck, onPress: () => start(testFile) },
+    { label: t("vault.testAppend"), icon: FileCheck, onPress: () => start(runTestAppend) },
     {
       label: t("vault.removeChoice"),
       icon: Unlink,
       variant: "destructive",
-      onPress: () => start(removeChoice),
+      onPress: () => start(clearTargetFile),
     },
   ]
   return (

@@ -133,20 +133,36 @@ describe("a failed append", () => {
   const reportLargeSize = ({ vault, path }) =>
     vi.spyOn(vault, "getFileInfo").mockResolvedValue({ byteCount: 50_000_001, bookmark: path })
 
-  it.each([
+  describe.each([
     ["a moved file", "accessLost", moveFile],
     ["a read-only file", "accessLost", rejectWrite],
     ["a write that does not reach the file", "writeFailed", discardWrite],
     ["a write that reads back differently", "writeFailed", corruptWrite],
     ["a file above the size limit", "tooLarge", reportLargeSize],
-  ])("for %s stores %s and marks no note", async (_name, reason, injectFault) => {
-    const fixture = await createDiskFixture()
-    injectFault(fixture)
+  ])("with %s", (_name, reason, injectFault) => {
+    async function runFailingAppend() {
+      const fixture = await createDiskFixture()
+      injectFault(fixture)
+      return { ...fixture, result: await fixture.runAppend() }
+    }
 
-    expect(await fixture.runAppend()).toEqual({ status: "failed", reason })
+    it(`returns the reason ${reason}`, async () => {
+      const { result } = await runFailingAppend()
 
-    expect(getDefaultFile(fixture.database)).toMatchObject({ lastError: reason, lastWriteAt: null })
-    expect(getNote(fixture.database, fixture.note.id).lastExportedAt).toBeNull()
+      expect(result).toEqual({ status: "failed", reason })
+    })
+
+    it("stores the reason as the file's lastError", async () => {
+      const { database } = await runFailingAppend()
+
+      expect(getDefaultFile(database)).toMatchObject({ lastError: reason, lastWriteAt: null })
+    })
+
+    it("marks no note as exported", async () => {
+      const { database, note } = await runFailingAppend()
+
+      expect(getNote(database, note.id).lastExportedAt).toBeNull()
+    })
   })
 
   it("does not recreate a moved file", async () => {

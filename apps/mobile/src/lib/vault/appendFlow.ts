@@ -39,7 +39,7 @@ async function resolveUnconfirmedAppend(
   return state !== null
 }
 
-/** Repeats the append after each remedy. Returns the file's name, or null if the reader cancels. */
+/** Retries after each resolved failure. Returns the file's name, or null if the reader cancels. */
 async function appendWithRetries(library: Library, request: AppendRequest): Promise<string | null> {
   const { database } = library
   const chooseTargetFile = (): Promise<boolean> =>

@@ -5,7 +5,7 @@ import type { VaultTarget } from "./repository"
 function describeLastWrite(t: TFunction, lastWriteAt: string): string {
   const date = new Date(lastWriteAt)
   if (date.toDateString() === new Date().toDateString()) return t("vault.writtenToday")
-  return t("vault.writtenOn", { date, formatParams: { date: { dateStyle: "medium" } } })
+  return t("vault.writtenOn", { date })
 }
 
 /** Returns the file's name with its last write, and its last error on a second line. */

@@ -6,7 +6,7 @@ import { vaultFiles } from "@/lib/database/schema"
 import { hideToast, useToastStore } from "@/lib/feedback/toast"
 import { VaultAccessError } from "@/services/vaultAccess"
 
-import { chooseFile, removeChoice } from "./fileActions"
+import { chooseFile, clearTargetFile } from "./fileActions"
 import { getAppendTarget, getDefaultFile, savePickedFile, updateVaultFile } from "./repository"
 
 let library
@@ -81,7 +81,7 @@ it("keeps a shared file for the other book when one choice is removed", async ()
   await chooseFileByName("Default.md")
   const bookIds = await insertBooksWithSharedFile()
 
-  removeChoice(library, getAppendTarget(database, bookIds[0]))
+  clearTargetFile(library, getAppendTarget(database, bookIds[0]))
 
   const fileNames = bookIds.map(id => getAppendTarget(database, id).file.displayName)
   expect(fileNames).toEqual(["Default.md", "Shared.md"])

@@ -53,14 +53,14 @@ export async function chooseFile(library: Library, target: VaultTarget): Promise
   return file !== null
 }
 
-export async function testFile(library: Library, { file }: VaultTarget): Promise<void> {
+export async function runTestAppend(library: Library, { file }: VaultTarget): Promise<void> {
   if (!file) return
   const result = await appendTestLine(library, file)
   if (result.status === "failed") showErrorToast(describeFailure(result.reason, file.displayName))
   else showToast(i18n.t("vault.testAppended", { fileName: file.displayName }))
 }
 
-export function removeChoice({ database }: Library, target: VaultTarget): void {
+export function clearTargetFile({ database }: Library, target: VaultTarget): void {
   setTargetFile(database, target, null)
   showToast(i18n.t("vault.choiceRemoved"))
 }

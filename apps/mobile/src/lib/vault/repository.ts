@@ -18,7 +18,7 @@ export interface BookTarget extends VaultTarget {
   book: Book
 }
 
-export function getVaultFile(database: Database, fileId: string | null): VaultFile | null {
+function getVaultFile(database: Database, fileId: string | null): VaultFile | null {
   if (fileId === null) return null
   return database.select().from(vaultFiles).where(eq(vaultFiles.id, fileId)).get() ?? null
 }

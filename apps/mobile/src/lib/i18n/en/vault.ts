@@ -6,7 +6,7 @@ export const vault = {
   noFile: "No file chosen",
   usesDefaultFile: "Uses the default file",
   writtenToday: "written today",
-  writtenOn: "written {{date, datetime}}",
+  writtenOn: "written {{date, datetime(dateStyle: medium)}}",
   allBooks: "All {{bookCount}} books",
   bookFiles: "A file for each book",
   chooseFile: "Choose file",

@@ -4,7 +4,7 @@ import type { books as english } from "../en/books"
 export const books: ChineseCatalog<typeof english> = {
   addBook: "添加书籍",
   editBook: "编辑书籍",
-  lastNote: "上次记到第 {{page}} 页",
+  lastNote: "上次记到第\u00a0{{page}}\u00a0页",
   readingNow: "正在读",
   empty: {
     title: "添加你的第一本书",

@@ -8,7 +8,7 @@ export const vault: ChineseCatalog<typeof english> = {
   noFile: "未选择文件",
   usesDefaultFile: "使用默认文件",
   writtenToday: "今天写入",
-  writtenOn: "{{date, datetime}}写入",
+  writtenOn: "{{date, datetime(dateStyle: medium)}}写入",
   allBooks: "全部 {{bookCount}} 本书",
   bookFiles: "每本书的文件",
   chooseFile: "选择文件",
