@@ -4,12 +4,15 @@ export interface ImagePoint {
   y: number
 }
 
-/** An axis-aligned rectangle in pixels of an image. */
-export interface ImageRectangle {
-  left: number
-  top: number
+export interface ImageSize {
   width: number
   height: number
+}
+
+/** An axis-aligned rectangle in pixels of an image. */
+export interface ImageRectangle extends ImageSize {
+  left: number
+  top: number
 }
 
 /** A position relative to a text line, in image pixels. */

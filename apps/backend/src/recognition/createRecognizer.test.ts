@@ -79,6 +79,16 @@ describe("layout", () => {
     )
   })
 
+  it("reads a close-up whose lines are larger than the margin around the paint", async () => {
+    const page = await generatePage({
+      ...SMALL_PAGE,
+      text: "His reasons may be good.",
+      fontSize: 60,
+    })
+
+    expect(await readPassage(page, "His reasons")).toBe("His reasons")
+  })
+
   it.each([1, 2, 3])("reads a photo turned by %i quarter turns", async quarterTurns => {
     const page = await generatePage({ ...SMALL_PAGE, text: ENGLISH_TEXT, photo: { quarterTurns } })
 

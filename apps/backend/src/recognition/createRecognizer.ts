@@ -1,4 +1,5 @@
 import { rotateCounterclockwise } from "./coordinates"
+import { findPaintedBand } from "./excerpt/paintedBand"
 import { readPaintedText } from "./excerpt/readPaintedText"
 import { getWordProbabilities } from "./handwriting/reading/lexicon"
 import { recognizeThought } from "./handwriting/recognizeThought"
@@ -47,7 +48,8 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
 
     recognizeExcerpt: (image, mask, signal) =>
       runRequest(signal, async runner => {
-        const [page, decodedMask] = await Promise.all([loadPage(image, runner), decodeMask(mask)])
+        const [photo, decodedMask] = await Promise.all([decodeImage(image), decodeMask(mask)])
+        const page = await analyzePage(photo, runner, findPaintedBand(decodedMask))
         return { text: await readPaintedText(removeFacingPage(page), decodedMask, runner) }
       }),
 

@@ -1,4 +1,4 @@
-import type { LineSpan } from "../coordinates"
+import type { ImageSize, LineSpan } from "../coordinates"
 import type { GreyImage } from "../image/rasterImage"
 import {
   type FrameLine,
@@ -8,6 +8,7 @@ import {
 } from "../layout/readingFrame"
 import { getLineFrame, getLineLength, type LineFrame, type TextLine } from "../lines/textLine"
 import { clampNumber, findRuns, getMean } from "../statistics"
+import { isPaintedPixel } from "./paintedBand"
 
 // All in line heights.
 const OFFSET_STEP = 0.125
@@ -26,8 +27,6 @@ const MIN_POSITION_SCORE = 0.5
 const MIN_END_SCORE = 0.85
 /** A stroke that only grazes a line yields spans with a lower mean score. */
 const MIN_SPAN_SCORE = 0.88
-/** Low enough for a translucent or colored brush on black. */
-const MIN_PAINTED_VALUE = 64
 
 export interface PaintedSpansInput {
   lines: TextLine[]
@@ -35,7 +34,7 @@ export interface PaintedSpansInput {
   isVertical: boolean
   mask: GreyImage
   /** The size of the image of `lines`. The mask is stretched over it. */
-  imageSize: { width: number; height: number }
+  imageSize: ImageSize
 }
 
 /** Distances to the neighboring lines, in line heights. */
@@ -82,8 +81,7 @@ function isPainted(
 ): boolean {
   const x = Math.floor(((origin.x - direction.y * depth) * mask.width) / imageSize.width)
   const y = Math.floor(((origin.y + direction.x * depth) * mask.height) / imageSize.height)
-  const isInside = x >= 0 && x < mask.width && y >= 0 && y < mask.height
-  return isInside && mask.data[y * mask.width + x] >= MIN_PAINTED_VALUE
+  return isPaintedPixel(mask, x, y)
 }
 
 /** Returns the index ranges of `scores` that are painted, bridging dips where a stroke wobbles. */

@@ -1,8 +1,7 @@
 import { type GreyImage, rotateRasterImage } from "../image/rasterImage"
 import type { Page } from "../page"
 import { assembleText } from "../text/assembleText"
-import { readPrintedLines } from "../text/readPrintedLines"
-import { selectWords } from "../text/selectWords"
+import { readSelections } from "../text/readSelections"
 import type { TaskRunner } from "../workers/workerPool"
 
 /** Returns the printed text under `mask`, which has the orientation of the uploaded photo. */
@@ -17,10 +16,5 @@ export async function readPaintedText(
     mask: await rotateRasterImage(mask, page.quarterTurnCount),
     imageSize: { width: page.image.width, height: page.image.height },
   })
-  const lineIndexes = [...spansByLine.keys()].filter(index => spansByLine[index].length > 0)
-  const readings = await readPrintedLines(page, lineIndexes, runner)
-  const selections = lineIndexes.flatMap((lineIndex, index) =>
-    selectWords(lineIndex, readings[index], spansByLine[lineIndex])
-  )
-  return assembleText(page, selections)
+  return assembleText(page, await readSelections(page, spansByLine, runner))
 }

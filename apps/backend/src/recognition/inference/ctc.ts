@@ -10,6 +10,8 @@ export interface CtcCandidate {
 export interface RecognizedCharacter extends LineSpan {
   text: string
   confidence: number
+  /** The second most probable reading, which is empty for no character. */
+  alternativeText?: string
 }
 
 export interface DecodedCharacter extends RecognizedCharacter {

@@ -2,12 +2,8 @@ import { describe, expect, it } from "vitest"
 
 import type { TextSelection } from "../page"
 import { joinCharacters } from "../text/characterClasses"
-import {
-  alignToPunctuation,
-  bridgeGaps,
-  getSelectedCharacters,
-  hasMultipleLetters,
-} from "./passageEnds"
+import { getSelectedCharacters } from "../text/selectWords"
+import { alignToPunctuation, bridgeGaps, hasMultipleLetters } from "./passageEnds"
 import { parseSelection } from "./test/parseSelection"
 
 function getText(selection: TextSelection) {

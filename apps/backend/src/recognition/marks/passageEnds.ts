@@ -1,7 +1,7 @@
-import type { RecognizedCharacter } from "../inference/ctc"
 import type { TextSelection } from "../page"
 import { hasHan, hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../text/characterClasses"
 import { getSkippedText } from "../text/lineBreaks"
+import { CLOSING_PUNCTUATION, getSelectedCharacters } from "../text/selectWords"
 
 // Gaps are in Latin letters, of which a Chinese character counts as two. `ratio` relates a gap to
 // the marked text on its two sides, so that neighboring keywords stay apart.
@@ -10,16 +10,11 @@ const MAX_GAP_AT_LINE_END = { letterCount: 12, ratio: 0.3 }
 /** A long underline is drawn in several strokes. */
 const MAX_GAP_IN_LINE = { letterCount: 2, ratio: 0.12 }
 
-const CLOSING_PUNCTUATION_PATTERN = /[，。、；：！？」』）》]/
-const FINAL_PUNCTUATION_PATTERN = /[。！？]/
+const FINAL_PUNCTUATION = /[。！？]/
 
 function countLetters(text: string): number {
   const letters = [...text].filter(hasLetterOrDigit)
   return letters.length + letters.filter(hasHan).length
-}
-
-export function getSelectedCharacters(selection: TextSelection): RecognizedCharacter[] {
-  return selection.characters.slice(selection.startIndex, selection.endIndex)
 }
 
 function countSelectedLetters(selections: TextSelection[]): number {
@@ -63,7 +58,7 @@ export function hasMultipleLetters(passage: TextSelection[]): boolean {
 export function alignToPunctuation(selection: TextSelection): TextSelection {
   const { characters } = selection
   let { startIndex, endIndex } = selection
-  while (CLOSING_PUNCTUATION_PATTERN.test(characters[startIndex].text)) startIndex++
-  while (FINAL_PUNCTUATION_PATTERN.test(characters.at(endIndex)?.text ?? "")) endIndex++
+  while (CLOSING_PUNCTUATION.test(characters[startIndex].text)) startIndex++
+  while (FINAL_PUNCTUATION.test(characters.at(endIndex)?.text ?? "")) endIndex++
   return { ...selection, startIndex, endIndex }
 }

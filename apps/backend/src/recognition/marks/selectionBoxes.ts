@@ -1,11 +1,15 @@
-import { getBoundingRectangle, type LineSpan, type NormalizedRectangle } from "../coordinates"
+import {
+  getBoundingRectangle,
+  type ImageSize,
+  type LineSpan,
+  type NormalizedRectangle,
+} from "../coordinates"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getLineFrame, type TextLine } from "../lines/textLine"
 import type { Page, TextSelection } from "../page"
 import { clampNumber } from "../statistics"
 import { joinCharacters } from "../text/characterClasses"
-import { splitWords } from "../text/selectWords"
-import { getSelectedCharacters } from "./passageEnds"
+import { getSelectedCharacters, getSelectionSpan, splitWords } from "../text/selectWords"
 
 // All in line heights.
 const BOX_HALF_HEIGHT = 0.4
@@ -18,7 +22,7 @@ export interface TextBox extends NormalizedRectangle {
 }
 
 type PageGeometry = Pick<Page, "isVertical"> & {
-  image: { width: number; height: number }
+  image: ImageSize
   lines: TextLine[]
 }
 
@@ -78,8 +82,7 @@ function getSpanText(characters: RecognizedCharacter[], span: LineSpan): string 
 export function getSelectionBoxes(page: PageGeometry, selection: TextSelection): TextBox[] {
   const line = page.lines[selection.lineIndex]
   const characters = getSelectedCharacters(selection)
-  const span = { start: characters[0].start, end: characters[characters.length - 1].end }
-  return splitSpan(line, span, page.isVertical ? "x" : "y")
+  return splitSpan(line, getSelectionSpan(selection), page.isVertical ? "x" : "y")
     .map(part => ({ ...getSpanRectangle(page, line, part), text: getSpanText(characters, part) }))
     .filter(box => box.w > 0 && box.h > 0)
 }

@@ -1,3 +1,5 @@
+import type { RgbImage } from "../image/rasterImage"
+import { readLines } from "../lines/readLines"
 import { getLineCenter, getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page } from "../page"
 import { joinCharacters } from "../text/characterClasses"
@@ -9,6 +11,9 @@ import { parsePageNumber } from "./parsePageNumber"
 const MAX_NUMBER_LENGTH = 4
 /** In heights of a body line. The detector may mark only a speck of a lone digit. */
 const MIN_NUMBER_SIZE = 0.8
+// Both in line heights.
+const MIN_LONG_LINE_LENGTH = 8
+const END_SAMPLE_LENGTH = 2
 
 /**
  * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
@@ -44,11 +49,28 @@ function enlargeLine(line: TextLine, minSize: number): TextLine {
   return { ...sliceLine(line, { start: -margin, end: length + margin }), height: minSize }
 }
 
+/** Reads only the two ends of a long line, which costs a fraction of reading all of it. */
+async function canHoldNumber(
+  image: RgbImage,
+  line: TextLine,
+  runner: TaskRunner
+): Promise<boolean> {
+  const length = getLineLength(line)
+  if (length < MIN_LONG_LINE_LENGTH * line.height) return true
+  const endLength = END_SAMPLE_LENGTH * line.height
+  const ends = [0, length - endLength].map(start =>
+    sliceLine(line, { start, end: start + endLength })
+  )
+  const readings = await readLines(image, ends, runner)
+  return readings.some(({ characters }) => /\d/.test(joinCharacters(characters)))
+}
+
 async function readNumber(
   { image }: Page,
   line: TextLine,
   runner: TaskRunner
 ): Promise<number | null> {
+  if (!(await canHoldNumber(image, line, runner))) return null
   const characters = await runner.run("readPrint", { image, line })
   const pageNumber = parsePageNumber(characters)
   const isDoubtfulNumber =

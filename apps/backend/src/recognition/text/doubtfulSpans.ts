@@ -1,50 +1,94 @@
 import type { LineSpan } from "../coordinates"
 import { isKnownWord } from "../handwriting/reading/lexicon"
 import type { RecognizedCharacter } from "../inference/ctc"
-import { hasFullWidth, hasLetterOrDigit, joinCharacters } from "./characterClasses"
+import { getMean } from "../statistics"
+import { hasFullWidth, hasHan, hasLetterOrDigit, joinCharacters } from "./characterClasses"
 import { splitWords } from "./selectWords"
 
 // A word with a character below its threshold is read again.
-const MIN_KNOWN_WORD_CONFIDENCE = 0.75
+const MIN_KNOWN_WORD_CONFIDENCE = 0.5
+/** For a letter whose alternative gives another known word. */
+const MIN_AMBIGUOUS_WORD_CONFIDENCE = 0.8
 const MIN_PUNCTUATION_CONFIDENCE = 0.65
 const MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
 const MIN_FULL_WIDTH_CONFIDENCE = 0.9
+const MIN_COMPRESSED_WORD_CONFIDENCE = 0.9
 
-/** Returns the parts of a line that are worth a second reading, joined across `minGap` pixels. */
+/** In line heights. Nearer words form one span, since their contexts would overlap. */
+const MIN_SPAN_GAP = 2
+/** In line heights: one and a half time steps. Letters shrink to this beside the spine. */
+const MAX_COMPRESSED_LETTER_WIDTH = 0.26
+
+export interface DoubtOptions {
+  /** Words that lie outside these spans are not needed. */
+  targetSpans: readonly LineSpan[]
+  lineHeight: number
+  /** The fast recognizer lacks many Traditional characters and confidently substitutes others. */
+  isTraditional: boolean
+  /** It may end with the first part of this line's first word. */
+  previousLineText: string
+}
+
+/** Returns the parts of a line that are worth a second reading. */
 export function findDoubtfulSpans(
   characters: readonly RecognizedCharacter[],
-  minGap: number
+  { targetSpans, lineHeight, isTraditional, previousLineText }: DoubtOptions
 ): LineSpan[] {
+  const isAllDoubtful = isTraditional && hasHan(joinCharacters(characters))
+  const wordHead = /(\p{L}+)-\s*$/u.exec(previousLineText)?.[1] ?? ""
   const spans: LineSpan[] = []
   for (const { startIndex, endIndex } of splitWords(characters)) {
-    if (!isDoubtful(characters.slice(startIndex, endIndex))) continue
+    const word = characters.slice(startIndex, endIndex)
+    const isTarget = targetSpans.some(
+      ({ start, end }) => start < word[word.length - 1].end && end > word[0].start
+    )
+    if (!isTarget) continue
+    if (!isAllDoubtful && !isDoubtful(word, startIndex === 0 ? wordHead : "", lineHeight)) continue
     // The adjoining spaces belong to the span, since a dropped character would lie there.
     const start = characters.slice(0, startIndex).findLast(isGlyph)?.end ?? -Infinity
     const end = characters.slice(endIndex).find(isGlyph)?.start ?? Infinity
     const lastSpan = spans.at(-1)
-    if (lastSpan && start - lastSpan.end < minGap) lastSpan.end = end
+    if (lastSpan && start - lastSpan.end < MIN_SPAN_GAP * lineHeight) lastSpan.end = end
     else spans.push({ start, end })
   }
   return spans
+}
+
+/** Whether `characters` are so narrow that the recognizer may have had no time step for one. */
+export function isCompressed(
+  characters: readonly RecognizedCharacter[],
+  lineHeight: number
+): boolean {
+  const widths = characters.map(({ start, end }) => end - start)
+  return widths.length > 2 && getMean(widths) < MAX_COMPRESSED_LETTER_WIDTH * lineHeight
 }
 
 function isGlyph({ text }: RecognizedCharacter): boolean {
   return text !== " "
 }
 
-function isDoubtful(word: RecognizedCharacter[]): boolean {
+/** `wordHead` is the part of `word` that stands on the previous line. */
+function isDoubtful(word: RecognizedCharacter[], wordHead: string, lineHeight: number): boolean {
   const text = joinCharacters(word)
   if (hasFullWidth(text)) return word[0].confidence < MIN_FULL_WIDTH_CONFIDENCE
-  const unknownParts = (text.match(/[\p{L}\p{N}]{2,}|\p{N}/gu) ?? []).filter(
-    part => !isKnownWord(part)
-  )
+  const unknownParts = findUnknownParts(text, wordHead)
   // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
   if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
-  const minLetterConfidence =
-    unknownParts.length > 0 ? MIN_UNKNOWN_WORD_CONFIDENCE : MIN_KNOWN_WORD_CONFIDENCE
-  return word.some(
-    character =>
-      character.confidence <
-      (hasLetterOrDigit(character.text) ? minLetterConfidence : MIN_PUNCTUATION_CONFIDENCE)
-  )
+
+  return word.some((character, index) => {
+    const { confidence, alternativeText = "" } = character
+    if (!hasLetterOrDigit(character.text)) return confidence < MIN_PUNCTUATION_CONFIDENCE
+    if (unknownParts.length > 0) return confidence < MIN_UNKNOWN_WORD_CONFIDENCE
+    if (isCompressed(word, lineHeight)) return confidence < MIN_COMPRESSED_WORD_CONFIDENCE
+    if (confidence >= MIN_AMBIGUOUS_WORD_CONFIDENCE) return false
+    const otherWord = joinCharacters(word.with(index, { ...character, text: alternativeText }))
+    const isAmbiguous = findUnknownParts(otherWord, wordHead).length === 0
+    return isAmbiguous || confidence < MIN_KNOWN_WORD_CONFIDENCE
+  })
+}
+
+/** Returns the runs of letters and digits in `text` that the lexicon lacks. */
+function findUnknownParts(text: string, wordHead: string): string[] {
+  const parts = text.match(/[\p{L}\p{N}]{2,}|\p{N}/gu) ?? []
+  return parts.filter(part => !isKnownWord(part) && !isKnownWord(wordHead + part))
 }

@@ -21,19 +21,22 @@ export interface PrintedCharacter extends RecognizedCharacter {
   gapWidth: number
 }
 
-export interface PrintInput extends Pick<RecognizerInput, "image" | "line" | "recognizerName"> {
+export interface PrintInput extends Pick<
+  RecognizerInput,
+  "image" | "line" | "recognizerName" | "widthScale"
+> {
   isTraditional?: boolean
   /** Whether all glyphs are wide, so that a smaller strip still gives each several time steps. */
   isFullWidth?: boolean
 }
 
 export async function readPrint(
-  { image, line, recognizerName = "fast", isTraditional, isFullWidth }: PrintInput,
+  { image, line, recognizerName = "fast", widthScale = 1, isTraditional, isFullWidth }: PrintInput,
   models: Models
 ): Promise<PrintedCharacter[]> {
-  const { printWidthScale, hanStripHeight } = models.modelSet.recognizers[recognizerName]
+  const { printWidthScale = 1, hanStripHeight } = models.modelSet.recognizers[recognizerName]
   const strip = sampleStrip(image, line, {
-    widthScale: printWidthScale,
+    widthScale: Math.max(widthScale, printWidthScale),
     height: isFullWidth ? hanStripHeight : undefined,
   })
   const { steps, stepSize } = await readStrip(strip, models, {
@@ -58,6 +61,7 @@ export async function readPrint(
     return {
       ...character,
       text: getPrintedText(character, isChinese),
+      alternativeText: preferredSteps[Math.floor(to / stepSize)].at(1)?.text,
       spaceProbability: Math.max(0, ...probabilities),
       gapWidth: Math.max(0, ...gapWidths),
     }

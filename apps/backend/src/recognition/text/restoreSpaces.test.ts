@@ -30,3 +30,9 @@ it("changes nothing but spaces", () => {
     })
   )
 })
+
+it("inserts no space between a function name and its parenthesis", () => {
+  const characters = createCharacters("f(x)", { 1: { gapWidth: 0.25, spaceProbability: 0.3 } })
+
+  expect(joinCharacters(restoreSpaces(characters))).toBe("f(x)")
+})

@@ -25,8 +25,8 @@ export function restoreSpaces(characters: readonly PrintedCharacter[]): Recogniz
   const wordStartIndexes = splitWords(characters).flatMap(({ startIndex, endIndex }) =>
     findWordStarts(characters.slice(startIndex, endIndex)).map(index => startIndex + index)
   )
-  return characters.flatMap(({ text, confidence, start, end }, index) => {
-    const character = { text, confidence, start, end }
+  return characters.flatMap((character, index) => {
+    const { confidence, start } = character
     const space = { text: " ", confidence, start, end: start }
     return wordStartIndexes.includes(index) ? [space, character] : [character]
   })
@@ -60,6 +60,8 @@ function scoreSpace(characters: PrintedCharacter[], index: number): number {
   if (/[\p{Ps}\p{Pi}-]/u.test(previous.text) || /[\p{Pe}\p{Pf},.;:!?-]/u.test(next.text)) {
     return -Infinity
   }
+  // The slant of an italic function name, as in f(x), leaves a gap.
+  if (index === 1 && next.text === "(") return -Infinity
   const gapScore = SCORE_PER_GAP_WIDTH * (next.gapWidth - NEUTRAL_GAP_WIDTH)
   return (
     Math.log(Math.max(next.spaceProbability, MIN_SPACE_PROBABILITY)) +

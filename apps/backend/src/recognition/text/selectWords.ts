@@ -6,7 +6,7 @@ import { hasFullWidth, hasLetterOrDigit } from "./characterClasses"
 
 const MIN_WORD_COVERAGE_RATIO = 0.5
 /** Like punctuation after an English word, these go with the character before them. */
-const CLOSING_PUNCTUATION = /[，。、；：！？）」』》]/
+export const CLOSING_PUNCTUATION = /[，。、；：！？）」』》]/
 
 /** Indexes into a line's characters. `endIndex` is excluded. */
 export interface CharacterRange {
@@ -49,6 +49,14 @@ export function selectWords(
   return selections.filter(({ startIndex, endIndex }) =>
     characters.slice(startIndex, endIndex).some(({ text }) => hasLetterOrDigit(text))
   )
+}
+
+export function getSelectedCharacters(selection: TextSelection): RecognizedCharacter[] {
+  return selection.characters.slice(selection.startIndex, selection.endIndex)
+}
+
+export function getSelectionSpan({ characters, startIndex, endIndex }: TextSelection): LineSpan {
+  return { start: characters[startIndex].start, end: characters[endIndex - 1].end }
 }
 
 /** Returns the fraction of `target` that lies inside `spans`, which must not overlap. */

@@ -5,7 +5,7 @@ const MIN_TRADITIONAL_RATIO = 0.06
 /** A less probable candidate is no alternative reading of the glyph. */
 const MIN_FORM_PROBABILITY = 0.002
 /** Higher, because a dot also separates the parts of a foreign name. */
-const MIN_PUNCTUATION_PROBABILITY = 0.1
+const MIN_PUNCTUATION_PROBABILITY = 0.02
 
 /** The Han characters of the standard repertoire of each script. */
 const SIMPLIFIED_CHARACTERS = decodeCharacters("gb2312", [0xb0, 0xf7], [0xa1, 0xfe])

@@ -6,6 +6,7 @@ import { readHandwriting } from "../handwriting/reading/readHandwriting"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
 import { orderLines } from "../layout/readingOrder"
+import { followGlyphs } from "../lines/followGlyphs"
 import { findMarkedSpans } from "../marks/classifyMarks"
 import { readPrint } from "../text/readPrint"
 
@@ -13,6 +14,7 @@ import { readPrint } from "../text/readPrint"
 export const tasks = {
   runDetector,
   runRecognizer,
+  followGlyphs,
   readPrint,
   orderLines,
   findPaintedSpans,

@@ -1,0 +1,32 @@
+import { expect, it } from "vitest"
+
+import { createLine } from "../test/fixtures"
+import { followGlyphs } from "./followGlyphs"
+
+const LINE = createLine({ left: 0, right: 600, y: 50 })
+
+function createImage(isInk) {
+  const [width, height] = [600, 100]
+  const data = Uint8Array.from({ length: width * height * 3 }, (_, index) =>
+    isInk(Math.floor(index / 3) % width, Math.floor(index / 3 / width)) ? 0 : 255
+  )
+  return { data, width, height, channels: 3 }
+}
+
+function isOnGlyph(x, y, centerY) {
+  return x % 10 < 4 && Math.abs(y + 0.5 - centerY) < 10
+}
+
+it("raises the part of a centerline whose glyphs rise", () => {
+  const image = createImage((x, y) => isOnGlyph(x, y, x < 480 ? 50 : 45))
+
+  const { centerline } = followGlyphs({ image, line: LINE })
+
+  expect([centerline.at(0).y, centerline.at(-1).y]).toEqual([50, 45])
+})
+
+it("keeps a centerline that is partly underlined", () => {
+  const image = createImage((x, y) => isOnGlyph(x, y, 50) || (x > 300 && y > 62 && y < 66))
+
+  expect(followGlyphs({ image, line: LINE })).toEqual(LINE)
+})

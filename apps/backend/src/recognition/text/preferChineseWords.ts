@@ -1,0 +1,36 @@
+import type { RecognizedCharacter } from "../inference/ctc"
+import { hasHan, joinCharacters } from "./characterClasses"
+
+/** A character that was read at least this well is never changed. */
+const MIN_FINAL_CONFIDENCE = 0.9
+/** Characters on each side that a word can span. */
+const CONTEXT_CHARACTER_COUNT = 3
+
+/** Its dictionary holds Simplified and Traditional words. */
+const wordSegmenter = new Intl.Segmenter("zh", { granularity: "word" })
+
+function countWords(text: string): number {
+  return [...wordSegmenter.segment(text)].length
+}
+
+/**
+ * Replaces each doubtful Han character of a line whose alternative completes a word. A word may
+ * wrap, so the texts of the neighboring lines are part of the context.
+ */
+export function preferChineseWords(
+  characters: readonly RecognizedCharacter[],
+  previousLineText: string,
+  nextLineText: string
+): RecognizedCharacter[] {
+  return characters.map((character, index) => {
+    const { text, alternativeText = "", confidence } = character
+    if (confidence >= MIN_FINAL_CONFIDENCE || !hasHan(text) || !hasHan(alternativeText))
+      return character
+    const textBefore = previousLineText + joinCharacters(characters.slice(0, index))
+    const textAfter = joinCharacters(characters.slice(index + 1)) + nextLineText
+    const head = textBefore.slice(-CONTEXT_CHARACTER_COUNT)
+    const tail = textAfter.slice(0, CONTEXT_CHARACTER_COUNT)
+    const completesWord = countWords(head + alternativeText + tail) < countWords(head + text + tail)
+    return completesWord ? { ...character, text: alternativeText } : character
+  })
+}
