@@ -33,6 +33,13 @@ beforeEach(() => {
 setUpTests()
 configureReanimatedLogger({ level: ReanimatedLogLevel.error })
 
+// The test renderer has no native views, so the bottom sheet would log this each time it opens.
+const SHEET_WARNING = "Couldn't find the scrollable node handle id!"
+const logWarning = console.warn
+console.warn = (...values) => {
+  if (values[0] !== SHEET_WARNING) logWarning(...values)
+}
+
 // Only Metro compiles global.css, so the color tokens are registered here.
 const stylesheet = readFileSync(`${__dirname}/../src/global.css`, "utf8")
 for (const [, theme, declarations] of stylesheet.matchAll(/@variant (\w+) \{([^}]*)\}/g)) {
