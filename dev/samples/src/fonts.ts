@@ -23,6 +23,7 @@ export const FONTS = {
   sourceSansBold: { stylesheet: "@fontsource/source-sans-3/700.css" },
   chineseSerif: { stylesheet: "@fontsource-variable/noto-serif-sc/index.css", weight: 500 },
   chineseSans: { stylesheet: "@fontsource-variable/noto-sans-sc/index.css", weight: 400 },
+  chineseKai: { stylesheet: "@fontsource/lxgw-wenkai-tc/400.css" },
   englishHandwriting: { stylesheet: "@fontsource/caveat/500.css" },
   chineseHandwriting: { stylesheet: "@fontsource/long-cang/400.css" },
 } satisfies Record<string, Font>
