@@ -8,9 +8,7 @@ const MAX_SLIVER_WIDTH_RATIO = 0.5
 const MAX_EDGE_DISTANCE = 0.7
 
 /** Returns `page` without the cut lines of a facing page at the photo's left or right edge. */
-export function removeFacingPage<PageType extends Pick<Page, "lines" | "isVertical">>(
-  page: PageType & { image: { width: number } }
-): PageType {
+export function removeFacingPage(page: Page): Page {
   if (page.isVertical) return page
   const frameLines = mapToReadingFrame(page.lines)
   const maxSliverWidth = MAX_SLIVER_WIDTH_RATIO * Math.max(...frameLines.map(getWidth))

@@ -64,6 +64,17 @@ describe("marked text", () => {
     ["a marker underline", markPassage("underline", { color: "#ff9a3c", thickness: 0.25 })],
     ["an underline below one word", { marks: [{ kind: "underline", text: "paltry" }] }],
     [
+      "an underline that touches commas",
+      {
+        marks: [
+          {
+            kind: "underline",
+            text: "deliberately, to front only the essential facts of life, and",
+          },
+        ],
+      },
+    ],
+    [
       "an underline in Chinese",
       { text: TEXTS.haste, marks: [{ kind: "underline", text: CHINESE_PASSAGE }] },
     ],

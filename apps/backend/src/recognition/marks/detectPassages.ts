@@ -5,7 +5,12 @@ import { groupPassages } from "../text/assembleText"
 import { readSelections } from "../text/readSelections"
 import type { TaskRunner } from "../workers/workerPool"
 import { findPageMarks } from "./findPageMarks"
-import { alignToPunctuation, bridgeGaps, hasMultipleLetters } from "./passageEnds"
+import {
+  alignToPunctuation,
+  bridgeGaps,
+  completeChineseWords,
+  hasMultipleLetters,
+} from "./passageEnds"
 import { getSelectionBoxes } from "./selectionBoxes"
 
 export interface DetectedPassages {
@@ -19,7 +24,7 @@ export interface DetectedPassages {
 export async function detectPassages(page: Page, runner: TaskRunner): Promise<DetectedPassages> {
   const spansByLine = await findPageMarks(page, runner)
   const selections = await readSelections(page, spansByLine, runner, markedWords =>
-    bridgeGaps(markedWords).map(alignToPunctuation)
+    bridgeGaps(markedWords.map(completeChineseWords)).map(alignToPunctuation)
   )
   const passages = groupPassages(page, selections).filter(hasMultipleLetters)
   const boxes = passages.flatMap((passage, passageIndex) =>

@@ -3,7 +3,12 @@ import { describe, expect, it } from "vitest"
 import type { TextSelection } from "../page"
 import { joinCharacters } from "../text/characterClasses"
 import { getSelectedCharacters } from "../text/selectWords"
-import { alignToPunctuation, bridgeGaps, hasMultipleLetters } from "./passageEnds"
+import {
+  alignToPunctuation,
+  bridgeGaps,
+  completeChineseWords,
+  hasMultipleLetters,
+} from "./passageEnds"
 import { parseSelection } from "./test/parseSelection"
 
 function getText(selection: TextSelection) {
@@ -63,6 +68,20 @@ describe("hasMultipleLetters", () => {
 
   it("accepts one Chinese character", () => {
     expect(hasMultipleLetters([parseSelection("[路]")])).toBe(true)
+  })
+})
+
+describe("completeChineseWords", () => {
+  it("adds the character that a stroke missed of its first and last word", () => {
+    expect(getText(completeChineseWords(parseSelection("但是我[们的日]子为什么")))).toBe(
+      "我们的日子"
+    )
+  })
+
+  it("keeps a selection that ends with a word", () => {
+    expect(getText(completeChineseWords(parseSelection("但是[我们的日子]为什么")))).toBe(
+      "我们的日子"
+    )
   })
 })
 

@@ -1,5 +1,6 @@
 import type { TextSelection } from "../page"
 import { hasHan, hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../text/characterClasses"
+import { splitChineseWords } from "../text/chineseWords"
 import { getSkippedText } from "../text/lineBreaks"
 import { CLOSING_PUNCTUATION, getSelectedCharacters } from "../text/selectWords"
 
@@ -52,6 +53,23 @@ export function bridgeGaps(selections: readonly TextSelection[]): TextSelection[
 /** A lone letter is the hook of a bracket or a speck that was read as text. */
 export function hasMultipleLetters(passage: TextSelection[]): boolean {
   return countSelectedLetters(passage) > 1
+}
+
+/** Extends `selection` over each Chinese word of which it holds at least half. */
+export function completeChineseWords(selection: TextSelection): TextSelection {
+  // One UTF-16 unit per character keeps the indexes of the text and of the characters equal.
+  const text = selection.characters.map(character => character.text[0]).join("")
+  let { startIndex, endIndex } = selection
+  let wordEnd = 0
+  for (const word of splitChineseWords(text)) {
+    const wordStart = wordEnd
+    wordEnd += word.length
+    const selectedCount = Math.min(wordEnd, endIndex) - Math.max(wordStart, startIndex)
+    if (!hasHan(word) || selectedCount < word.length / 2) continue
+    startIndex = Math.min(startIndex, wordStart)
+    endIndex = Math.max(endIndex, wordEnd)
+  }
+  return { ...selection, startIndex, endIndex }
 }
 
 /** Makes Chinese text start after the previous clause's punctuation and end with its full stop. */

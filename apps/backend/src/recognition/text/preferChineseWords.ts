@@ -1,16 +1,14 @@
 import type { RecognizedCharacter } from "../inference/ctc"
 import { hasHan, joinCharacters } from "./characterClasses"
+import { splitChineseWords } from "./chineseWords"
 
 /** A character that was read at least this well is never changed. */
 const MIN_FINAL_CONFIDENCE = 0.9
 /** Characters on each side that a word can span. */
 const CONTEXT_CHARACTER_COUNT = 3
 
-/** Its dictionary holds Simplified and Traditional words. */
-const wordSegmenter = new Intl.Segmenter("zh", { granularity: "word" })
-
 function countWords(text: string): number {
-  return [...wordSegmenter.segment(text)].length
+  return splitChineseWords(text).length
 }
 
 /**

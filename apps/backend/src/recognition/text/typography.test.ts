@@ -10,6 +10,7 @@ it.each([
     "八千多8,000日子old home",
     "八千多8,000日子old home",
   ],
+  ["widens the tilde of a range in Chinese", "过了2~3个日子", "过了2～3个日子"],
   ["removes the space before an English semicolon", "like ants ; though", "like ants; though"],
   ["adds the space after a comma between words", "so dear,nor (x,y)", "so dear, nor (x,y)"],
   ["keeps a spaced ellipsis", "so dear . . . nor", "so dear . . . nor"],

@@ -24,8 +24,8 @@ function normalizeChinese(paragraph: string): string {
     .replace(/\(([^()]*)\)/g, (match, content: string, index: number) =>
       hasFullWidth(text.charAt(index - 1) + content) ? `（${content}）` : match
     )
-    .replace(/[,;:!?]|\((?=[^()]*）)|(?<=（[^()]*)\)/g, (mark, index: number) =>
-      /[()]/.test(mark) || hasFullWidth(text.charAt(index - 1) + text.charAt(index + 1))
+    .replace(/[,;:!?~]|\((?=[^()]*）)|(?<=（[^()]*)\)/g, (mark, index: number) =>
+      /[()~]/.test(mark) || hasFullWidth(text.charAt(index - 1) + text.charAt(index + 1))
         ? String.fromCharCode(mark.charCodeAt(0) + FULL_WIDTH_CODE_OFFSET)
         : mark
     )
