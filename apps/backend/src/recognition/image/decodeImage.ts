@@ -6,6 +6,8 @@ import { type GreyImage, type RasterImage, renderRasterImage, type RgbImage } fr
 
 // The operation cache of libvips would keep photos in memory after their request.
 sharp.cache(false)
+// One thread decodes while the other converts. The default is 1 with glibc, and more gain nothing.
+sharp.concurrency(2)
 
 /** Phone cameras write JPEG files that raise warnings, so only errors reject a file. */
 const INPUT_OPTIONS = { autoOrient: true, failOn: "error" } as const

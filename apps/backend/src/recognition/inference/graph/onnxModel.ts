@@ -10,7 +10,9 @@ const ATTRIBUTE_TYPES = { integer: 2, integers: 7 } as const
 const ModelProto = protobuf
   .parse(
     `syntax = "proto2";
-    message Model { optional Graph graph = 7; repeated OperatorSet opsetImport = 8; }
+    message Model {
+      optional int32 irVersion = 1; optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
+    }
     message OperatorSet { optional string domain = 1; optional int32 version = 2; }
     message Graph {
       repeated Node node = 1; repeated Tensor initializer = 5;
@@ -60,6 +62,7 @@ interface OnnxValue {
 }
 
 export interface OnnxModel {
+  irVersion: number
   opsetImport: { domain?: string; version: number }[]
   graph: {
     node: OnnxNode[]
