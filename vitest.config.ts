@@ -22,6 +22,8 @@ export default defineConfig({
     // Jest runs *.test.tsx, which need React Native.
     include: ["{apps,packages,dev,tools}/**/*.test.ts"],
     setupFiles: ["vitest.setup.ts"],
+    // Some tests load ONNX Runtime without the worker pool, which otherwise sets this.
+    env: { ORT_DISABLE_TELEMETRY: "1" },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

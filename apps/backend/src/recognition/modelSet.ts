@@ -17,10 +17,8 @@ export interface RecognizerModel {
   dictionaryPath: string
   /** The stretch along the line at which print is read. Defaults to 1. */
   printWidthScale?: number
-  /** The strip height at which Chinese print is read. Defaults to that of other text. */
-  hanStripHeight?: number
-  /** Whether the large 1x1 convolutions, which must have no stride or groups, run in 8 bits. */
-  isQuantized?: boolean
+  /** The number of strip rows at which print is read. Defaults to 48. */
+  printStripHeight?: number
   /** Extends the graph with a second output, trained on Latin handwriting. */
   latinHeadPath?: string
 }
@@ -53,8 +51,7 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
       accurate: {
         ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
-        hanStripHeight: 32,
-        isQuantized: true,
+        printStripHeight: 32,
       },
     },
     inkHeadPath: fileURLToPath(new URL("handwriting/inkHead.onnx", import.meta.url)),

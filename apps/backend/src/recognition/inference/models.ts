@@ -5,7 +5,6 @@ import { InferenceSession } from "onnxruntime-node"
 import type { ModelSet, RecognizerModel, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
 import { decodeModel, encodeModel } from "./graph/onnxModel"
-import { quantizeConvolutions } from "./graph/quantization"
 import { addTopClasses } from "./graph/topClasses"
 import { allowVariableHeight } from "./graph/variableHeight"
 
@@ -55,15 +54,10 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
 }
 
 /** Returns the ONNX model of a recognizer with all edits and extensions of its graph. */
-export function prepareRecognizer({
-  modelPath,
-  isQuantized,
-  latinHeadPath,
-}: RecognizerModel): Uint8Array {
+export function prepareRecognizer({ modelPath, latinHeadPath }: RecognizerModel): Uint8Array {
   const model = decodeModel(readFileSync(modelPath))
   allowVariableHeight(model)
   addTopClasses(model, MAX_CANDIDATE_COUNT)
-  if (isQuantized) quantizeConvolutions(model)
   const file = encodeModel(model)
   return latinHeadPath ? Buffer.concat([file, readFileSync(latinHeadPath)]) : file
 }

@@ -1,7 +1,7 @@
 import { decodeBestPath, type RecognizedCharacter } from "../inference/ctc"
 import type { Models } from "../inference/models"
 import { readStrip, type RecognizerInput } from "../inference/runRecognizer"
-import { sampleStrip } from "../lines/strip"
+import { sampleStrip, STRIP_HEIGHT_PX } from "../lines/strip"
 import { isVerticalLine } from "../lines/textLine"
 import { hasHan, joinCharacters } from "./characterClasses"
 import { findInkGaps } from "./inkGaps"
@@ -26,7 +26,7 @@ export interface PrintInput extends Pick<
   "image" | "line" | "recognizerName" | "widthScale"
 > {
   isTraditional?: boolean
-  /** Whether all glyphs are wide, so that a smaller strip still gives each several time steps. */
+  /** Whether all glyphs are as wide as a Han character. */
   isFullWidth?: boolean
 }
 
@@ -34,10 +34,13 @@ export async function readPrint(
   { image, line, recognizerName = "fast", widthScale = 1, isTraditional, isFullWidth }: PrintInput,
   models: Models
 ): Promise<PrintedCharacter[]> {
-  const { printWidthScale = 1, hanStripHeight } = models.modelSet.recognizers[recognizerName]
+  const { printWidthScale = 1, printStripHeight = STRIP_HEIGHT_PX } =
+    models.modelSet.recognizers[recognizerName]
+  // Narrow glyphs need the time steps of a full-size strip.
+  const stepScale = isFullWidth ? 1 : STRIP_HEIGHT_PX / printStripHeight
   const strip = sampleStrip(image, line, {
-    widthScale: Math.max(widthScale, printWidthScale),
-    height: isFullWidth ? hanStripHeight : undefined,
+    widthScale: stepScale * Math.max(widthScale, printWidthScale),
+    height: printStripHeight,
   })
   const { steps, stepSize } = await readStrip(strip, models, {
     recognizerName,

@@ -1,7 +1,7 @@
 import protobuf from "protobufjs"
 
 /** Values of TensorProto.DataType in onnx.proto. */
-export const DATA_TYPES = { float32: 1, int8: 3, int64: 7 } as const
+export const DATA_TYPES = { float32: 1, int64: 7 } as const
 
 /** Values of AttributeProto.AttributeType in onnx.proto. */
 const ATTRIBUTE_TYPES = { integer: 2, integers: 7 } as const
@@ -11,22 +11,22 @@ const ModelProto = protobuf
   .parse(
     `syntax = "proto2";
     message Model {
-      optional int32 irVersion = 1; optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
+      optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
     }
-    message OperatorSet { optional string domain = 1; optional int32 version = 2; }
+    message OperatorSet { optional int32 version = 2; }
     message Graph {
       repeated Node node = 1; repeated Tensor initializer = 5;
       repeated Value input = 11; repeated Value output = 12; repeated Value valueInfo = 13;
     }
     message Node {
       repeated string input = 1; repeated string output = 2; optional string opType = 4;
-      repeated Attribute attribute = 5; optional string domain = 7;
+      repeated Attribute attribute = 5;
     }
     message Attribute {
       optional string name = 1; optional int64 i = 3; repeated int64 ints = 8; optional int32 type = 20;
     }
     message Tensor {
-      repeated int32 dims = 1; optional int32 dataType = 2; optional string name = 8; optional bytes rawData = 9;
+      repeated int32 dims = 1; optional int32 dataType = 2; repeated int64 int64Data = 7; optional string name = 8;
     }
     message Value { optional string name = 1; optional Type type = 2; }
     message Type { optional TensorType tensorType = 1; }
@@ -41,19 +41,18 @@ interface OnnxAttribute {
   ints?: number[]
 }
 
-export interface OnnxNode {
+interface OnnxNode {
   opType: string
-  domain?: string
   input: string[]
   output: string[]
   attribute?: OnnxAttribute[]
 }
 
-export interface OnnxTensor {
+interface OnnxTensor {
   name: string
   dims: number[]
   dataType: number
-  rawData: Uint8Array
+  int64Data: number[]
 }
 
 interface OnnxValue {
@@ -62,8 +61,7 @@ interface OnnxValue {
 }
 
 export interface OnnxModel {
-  irVersion: number
-  opsetImport: { domain?: string; version: number }[]
+  opsetImport: { version: number }[]
   graph: {
     node: OnnxNode[]
     initializer: OnnxTensor[]
@@ -89,13 +87,4 @@ export function createAttributes(values: Record<string, number | number[]>): Onn
       ? { name, type: ATTRIBUTE_TYPES.integer, i: value }
       : { name, type: ATTRIBUTE_TYPES.integers, ints: value }
   )
-}
-
-export function createTensor(
-  name: string,
-  dims: number[],
-  dataType: keyof typeof DATA_TYPES,
-  values: Float32Array | Int8Array | BigInt64Array
-): OnnxTensor {
-  return { name, dims, dataType: DATA_TYPES[dataType], rawData: new Uint8Array(values.buffer) }
 }
