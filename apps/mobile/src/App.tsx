@@ -11,6 +11,7 @@ import { LibraryProvider } from "@/components/app/LibraryProvider"
 import { deleteBlankNotes } from "@/lib/editor/blankNotes"
 import { i18n, resolveLanguage } from "@/lib/i18n/i18n"
 import { type Library, openLibrary } from "@/lib/library/library"
+import { getSettings } from "@/lib/settings/repository"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
 import { RootNavigator } from "@/navigation/RootNavigator"
 import { DatabaseErrorScreen } from "@/screens/DatabaseErrorScreen"
@@ -19,13 +20,16 @@ import type { Services } from "@/services/services"
 type OpenResult = { library: Library } | { error: unknown }
 
 function tryOpenLibrary(services: Services): OpenResult {
+  const languageTags = services.system.getLanguageTags()
   try {
     const library = openLibrary(services)
     deleteBlankNotes(library.database)
+    // Effects of the first render keep its language, for example in a question at launch.
+    void i18n.changeLanguage(resolveLanguage(getSettings(library.database).language, languageTags))
     return { library }
   } catch (error) {
     // The language setting is in the database, so the explanation uses the system's.
-    void i18n.changeLanguage(resolveLanguage("system", services.system.getLanguageTags()))
+    void i18n.changeLanguage(resolveLanguage("system", languageTags))
     return { error }
   }
 }

@@ -261,9 +261,10 @@ describe("Close", () => {
 })
 
 describe("after a kill", () => {
-  async function restartOnMask() {
+  async function restartOnMask(language = "system") {
     const library = await openDetectedMask()
     await screen.unmount()
+    updateSettings(library.database, { language })
     await launchApp(library)
     return library
   }
@@ -272,6 +273,11 @@ describe("after a kill", () => {
     await restartOnMask()
     await pressButton("Continue")
     expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
+  })
+
+  it("asks in the language of the settings", async () => {
+    await restartOnMask("zh")
+    expect(await screen.findByText("《Walden》有 1 张照片尚未保存")).toBeOnTheScreen()
   })
 
   it.each([

@@ -27,7 +27,7 @@ export function useCaptureRecovery(): void {
       message: t("capture.interrupted.message", { count }),
       choices: [
         { value: "resume", label: t("capture.interrupted.resume"), variant: "primary" },
-        { value: "discard", label: t("common.discard"), variant: "destructive" },
+        { value: "discard", label: t("capture.interrupted.discard"), variant: "destructive" },
       ],
       cancelLabel: t("capture.interrupted.later"),
     })

@@ -4,7 +4,7 @@ import type { FileStore, StoredFile } from "@/services/fileStore"
 const EXTENSION_BY_DIRECTORY = { photos: "jpg", masks: "png", covers: "jpg" } as const
 
 export type ImageDirectory = keyof typeof EXTENSION_BY_DIRECTORY
-export const IMAGE_DIRECTORIES = Object.keys(EXTENSION_BY_DIRECTORY) as ImageDirectory[]
+const IMAGE_DIRECTORIES = Object.keys(EXTENSION_BY_DIRECTORY) as ImageDirectory[]
 
 /** Returns every stored photo, mask and cover. */
 export async function listImageFiles(files: FileStore): Promise<StoredFile[]> {

@@ -27,7 +27,7 @@ export function useLeavePrompt({ prompt, isBlocked, onDiscard }: LeavePromptOpti
     if (!prompt) return true
     return confirmAction({
       ...prompt,
-      confirmLabel: t("common.discard"),
+      confirmLabel: t("mask.discard"),
       variant: "destructive",
       cancelLabel: t("mask.keepMarking"),
     })

@@ -8,6 +8,7 @@ export const capture = {
     message_one: "Margent closed before this photo became a note.",
     message_other: "Margent closed before these photos became notes.",
     resume: "Continue",
+    discard: "Discard",
     later: "Ask me next time",
   },
   denied: {

@@ -40,6 +40,7 @@ export const mask = {
     thoughtOnly: "Save thought only",
     detectLater: "Find highlights later",
   },
+  discard: "Discard",
   keepMarking: "Keep marking",
   leave: {
     title: "Discard this page?",

@@ -6,9 +6,10 @@ export const capture: ChineseCatalog<typeof english> = {
   libraryFailed: "无法打开相册，请重试。",
   recoveryFailed: "上一张照片未能恢复，请重新拍摄。",
   interrupted: {
-    title_other: "有 {{count}} 张“{{bookTitle}}”的照片尚未保存",
-    message_other: "Margent 上次关闭时，照片还没有生成笔记。",
+    title_other: "《{{bookTitle}}》有 {{count}} 张照片尚未保存",
+    message_other: "应用上次关闭时，照片还未生成笔记。",
     resume: "继续",
+    discard: "不再保留",
     later: "下次再说",
   },
   denied: {

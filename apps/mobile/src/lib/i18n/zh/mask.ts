@@ -40,6 +40,7 @@ export const mask: ChineseCatalog<typeof english> = {
     thoughtOnly: "只保存想法",
     detectLater: "稍后查找划线",
   },
+  discard: "放弃",
   keepMarking: "继续标记",
   leave: {
     title: "放弃这一页？",
