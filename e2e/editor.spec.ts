@@ -161,6 +161,24 @@ test("editor: the photo zooms from the excerpt area to the whole page for the th
   await expect.poll(async () => (await measurePhoto(page)).height).toBeCloseTo(viewport.height, 0)
 })
 
+test("editor: the photo moves to the printed line at the caret", async ({ app, page }) => {
+  const lastBox = { x: 0.15, y: 0.85, w: 0.7, h: 0.03, text: "Simplify, simplify." }
+  const images = [{ detectedBoxes: [...MARKED_IMAGE.detectedBoxes, lastBox] }]
+  await openEditor({ app, page }, { excerptText: `${EXCERPT}\n\n${lastBox.text}`, images })
+  const viewport = await getCarousel(page).boundingBox()
+  async function isLastBoxVisible() {
+    const photo = await measurePhoto(page)
+    return photo.y + (lastBox.y + lastBox.h) * photo.height < viewport.y + viewport.height
+  }
+  expect(await isLastBoxVisible()).toBe(false)
+
+  await getField(page, "Excerpt").tap()
+  await page.keyboard.press("ArrowDown")
+  await page.keyboard.press("ArrowDown")
+
+  await expect.poll(isLastBoxVisible).toBe(true)
+})
+
 test("editor: a pinch magnifies the photo", async ({ app, page, touch }) => {
   await openEditor({ app, page })
   const initialWidth = (await measurePhoto(page)).width

@@ -1,6 +1,6 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 
-import { tapButton } from "./support/buttons"
+import { openTab, tapButton } from "./support/buttons"
 import { expect, test } from "./support/fixtures"
 import { capturePage, drawStroke } from "./support/maskScreen"
 
@@ -166,7 +166,7 @@ test("queue: switching consent off aborts the upload and deletes the job", async
   backend.setBehavior(HOLD, THOUGHT_PATH)
   await app.open({ books: [BOOK_WITH_JOB], consent: true })
   await expect.poll(() => listUploads(backend).length).toBe(1)
-  await page.getByRole("tab", { name: "Settings" }).tap()
+  await openTab(page, "Settings")
 
   const abortedUpload = page.waitForEvent("requestfailed", request => request.method() === "POST")
   await getConsentSwitch(page).tap()
@@ -182,7 +182,7 @@ test("queue: switching consent on uploads earlier notes only after asking", asyn
   backend,
 }) => {
   await app.open({ books: [{ notes: [PENDING_NOTE] }], consent: false })
-  await page.getByRole("tab", { name: "Settings" }).tap()
+  await openTab(page, "Settings")
   await getConsentSwitch(page).tap()
   await expect(page.getByRole("dialog", { name: "Recognize 1 earlier note?" })).toBeVisible()
   expect(listUploads(backend)).toEqual([])

@@ -98,7 +98,7 @@ describe("text still in the page and tags fields", () => {
     expect(readNote().tags).toEqual(["work"])
   })
 
-  it("makes leaving ask first if the write fails", async () => {
+  it("prompts before leaving if the write fails", async () => {
     const { setReadOnly } = await renderEditor()
     await typeInField("Tags", "work")
     setReadOnly(true)

@@ -10,6 +10,7 @@ import { TextInput } from "@/components/ui/TextInput"
 import type { Note } from "@/lib/database/schema"
 import { blurField, focusField, useEditorStore } from "@/lib/editor/editorStore"
 import { useBlockField } from "@/lib/editor/useBlockField"
+import { useCaretTracking } from "@/lib/editor/useCaretTracking"
 import { type BlockKind, getBlock } from "@/lib/notes/blocks"
 import { useRerun } from "@/lib/recognition/useRerun"
 import { mergeClassNames } from "@/lib/theme/classNames"
@@ -35,6 +36,7 @@ export function BlockEditor({
   const { t } = useTranslation()
   const field = useBlockField(note, kind)
   const rerunBlock = useRerun(note.id)
+  const trackCaret = useCaretTracking(note.id)
   const isFocused = useEditorStore(state => state.focusedField === kind)
   const { textVariant, surfaceClassName, focusClassName } = BLOCK_APPEARANCES[kind]
   const { suggestion } = getBlock(note, kind)
@@ -63,6 +65,7 @@ export function BlockEditor({
             placeholder={t(`editor.${kind}.placeholder`)}
             value={field.text}
             onChangeText={field.changeText}
+            onSelectionChange={kind === "excerpt" ? trackCaret : undefined}
             onFocus={() => focusField(kind)}
             onBlur={() => blurField(kind)}
             textAlignVertical="top"

@@ -8,6 +8,7 @@ import { getPhotoHeight } from "@/lib/editor/editorLayout"
 import { useEditorStore } from "@/lib/editor/editorStore"
 import { getExcerptBounds } from "@/lib/mask/maskBounds"
 import { mergeClassNames } from "@/lib/theme/classNames"
+import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
 import { PhotoCarousel } from "./PhotoCarousel"
 import { PhotoToolbar } from "./PhotoToolbar"
@@ -20,13 +21,23 @@ interface PhotoPaneProps {
   isColumn: boolean
 }
 
+/** Returns the excerpt area, or only its line at the caret, or null for the whole page. */
+function useFocusBounds(image: NoteImage): NormalizedRect | null {
+  const showsExcerptArea = useEditorStore(state => state.lastFocusedBlock === "excerpt")
+  const caretBox = useEditorStore(({ focusedField, caretBoxIndex }) =>
+    focusedField === "excerpt" && caretBoxIndex !== null ? image.detectedBoxes[caretBoxIndex] : null
+  )
+  const excerptBounds = getExcerptBounds(image)
+  if (!showsExcerptArea || !excerptBounds) return null
+  return caretBox ? { ...excerptBounds, y: caretBox.y, h: caretBox.h } : excerptBounds
+}
+
 /** Does not scroll with the blocks, so the photo stays in view while the reader types. */
 export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNode {
   const navigation = useNavigation()
   const windowHeight = useWindowDimensions().height
   const keyboardHeight = useKeyboardState(state => state.height)
-  const showsExcerptArea = useEditorStore(state => state.lastFocusedBlock === "excerpt")
-  const excerptBounds = getExcerptBounds(images[0])
+  const focusBounds = useFocusBounds(images[0])
 
   function openFullScreen(): void {
     Keyboard.dismiss()
@@ -42,11 +53,7 @@ export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNo
         )}
         style={isColumn ? undefined : { height: getPhotoHeight(windowHeight, keyboardHeight) }}
       >
-        <PhotoCarousel
-          images={images}
-          focusBounds={showsExcerptArea ? excerptBounds : null}
-          onTap={openFullScreen}
-        />
+        <PhotoCarousel images={images} focusBounds={focusBounds} onTap={openFullScreen} />
       </View>
       {(isColumn || keyboardHeight === 0) && <PhotoToolbar noteId={noteId} images={images} />}
     </View>

@@ -4,7 +4,6 @@ import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
-import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
 import type { BlockKind } from "@/lib/notes/blocks"
 
 import { BLOCK_APPEARANCES } from "./blockAppearance"
@@ -25,12 +24,10 @@ export function SuggestionCard({
 }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation()
   const { color, textVariant } = BLOCK_APPEARANCES[kind]
-  const question = t("editor.suggestion.question")
-  useAnnouncement(question)
   return (
     <View className="mx-1.5 mb-1.5 gap-2 rounded-[9px] bg-background p-3 pb-2">
       <Text variant="captionStrong" color={color}>
-        {question}
+        {t("editor.suggestion.question")}
       </Text>
       <Text selectable variant={textVariant}>
         {suggestion}

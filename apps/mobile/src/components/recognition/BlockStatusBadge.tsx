@@ -20,7 +20,19 @@ function getBadgeProps(
   switch (state) {
     case "recognizing":
     case "waiting":
-      return { ...STATUS_APPEARANCES[state], label: t(`recognition.status.${state}`) }
+      // Yellow is the excerpt's color, and has no contrast on that block.
+      return {
+        ...STATUS_APPEARANCES[state],
+        variant: "neutral",
+        label: t(`recognition.status.${state}`),
+      }
+    case "suggestion":
+      // The suggestion itself follows the block's text, so it can be out of view.
+      return {
+        ...STATUS_APPEARANCES[state],
+        variant: "neutral",
+        label: t("editor.suggestion.hint"),
+      }
     case "failed":
       return { ...STATUS_APPEARANCES.failed, label: t(`recognition.failure.${progress.reason}`) }
     case "noText":
@@ -32,7 +44,7 @@ function getBadgeProps(
   }
 }
 
-/** Shows and announces a block's running job, failure or empty result. Otherwise renders nothing. */
+/** Shows and announces a block's job, failure, suggestion or empty result, if it has one. */
 export function BlockStatusBadge({ note, kind }: { note: Note; kind: BlockKind }): ReactNode {
   const { t } = useTranslation()
   const badgeProps = getBadgeProps(t, kind, useBlockProgress(note, kind))

@@ -83,6 +83,14 @@ describe("saveBlock", () => {
     expect(readBlock("excerpt")).toEqual(getBlock(note, "excerpt"))
   })
 
+  it("removes the hint about an empty recognition result", () => {
+    updateBlock(database, note.id, "thought", { isResultEmpty: true })
+
+    saveBlock(database, note.id, "thought", "Typed")
+
+    expect(readBlock().isResultEmpty).toBe(false)
+  })
+
   it("keeps a suggestion that differs from the text", () => {
     saveBlock(database, note.id, "thought", "Typed")
 

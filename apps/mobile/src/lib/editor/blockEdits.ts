@@ -30,6 +30,7 @@ export function saveBlock(database: Database, noteId: string, kind: BlockKind, t
     draft: null,
     suggestion: suggestion === text ? null : suggestion,
     isEdited: true,
+    isResultEmpty: false,
   })
 }
 

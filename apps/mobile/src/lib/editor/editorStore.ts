@@ -9,6 +9,8 @@ interface EditorState {
   focusedField: FieldName | null
   /** The photo shows the excerpt area or, for the thought, the whole page. */
   lastFocusedBlock: BlockKind
+  /** The detected box of image 0 in which the excerpt's caret was last found. */
+  caretBoxIndex: number | null
   /** Shared with the full-screen photo. */
   imageIndex: number
   isPreviewVisible: boolean
@@ -17,6 +19,7 @@ interface EditorState {
 export const useEditorStore = create<EditorState>(() => ({
   focusedField: null,
   lastFocusedBlock: "excerpt",
+  caretBoxIndex: null,
   imageIndex: 0,
   isPreviewVisible: false,
 }))
@@ -33,6 +36,10 @@ export function focusField(field: FieldName): void {
 export function blurField(field: FieldName): void {
   const { focusedField } = useEditorStore.getState()
   if (focusedField === field) useEditorStore.setState({ focusedField: null })
+}
+
+export function selectCaretBox(caretBoxIndex: number): void {
+  useEditorStore.setState({ caretBoxIndex })
 }
 
 export function selectImage(imageIndex: number): void {

@@ -64,6 +64,7 @@ describe("getBlockProgress", () => {
   })
 
   it.each([
+    ["suggestion", { excerptSuggestion: "New" }],
     ["noText", { isExcerptResultEmpty: true }],
     ["noMarks", { excerptStatus: "skipped", isExcerptResultEmpty: true }],
     ["skipped", { excerptStatus: "skipped" }],

@@ -11,12 +11,11 @@ export interface QueueState {
 
 /** A restored note has no job, so its `reason` is "unknown". */
 type Failure = { state: "failed"; reason: FailureReason | "unknown" }
-type CommonState = "recognizing" | "waiting" | "notRecognized" | "noText" | "done"
+type CommonState = "recognizing" | "waiting" | "suggestion" | "notRecognized" | "noText" | "done"
 
 export type BlockProgress = Failure | { state: CommonState | "noMarks" | "skipped" }
 
-export type NoteStatus =
-  Failure | { state: CommonState | "suggestion" | "unsaved" | "changed" | "appended" }
+export type NoteStatus = Failure | { state: CommonState | "unsaved" | "changed" | "appended" }
 
 /** A failure no longer needs attention once the reader has typed the block's text. */
 export function hasUnresolvedFailure(block: NoteBlock): boolean {
@@ -37,8 +36,9 @@ export function getBlockProgress(
     return { state: isConnected && job.failureReason === null ? "recognizing" : "waiting" }
   }
 
-  const { status, isResultEmpty } = getBlock(note, kind)
+  const { status, suggestion, isResultEmpty } = getBlock(note, kind)
   if (status === "failed") return { state: "failed", reason: job?.failureReason ?? "unknown" }
+  if (suggestion !== null) return { state: "suggestion" }
   if (status === "skipped") return { state: isResultEmpty ? "noMarks" : "skipped" }
   if (status === "done") return { state: isResultEmpty ? "noText" : "done" }
   return { state: "notRecognized" }

@@ -18,6 +18,7 @@ export const editor = {
     rerun: "Re-run recognition of the thought",
   },
   suggestion: {
+    hint: "Recognized text to review below",
     question: "Replace with recognized text?",
     replace: "Replace",
     keep: "Keep mine",

@@ -21,6 +21,7 @@ export const editor: ChineseCatalog<typeof english> = {
     rerun: "重新识别想法",
   },
   suggestion: {
+    hint: "下方有识别结果待确认",
     question: "要替换为识别出的文字吗？",
     replace: "替换",
     keep: "保留我的",
