@@ -1,16 +1,12 @@
 import { expect, it } from "vitest"
 
-import { createLine } from "../test/fixtures"
+import { createLine, createRgbImage } from "../test/fixtures"
 import { followGlyphs } from "./followGlyphs"
 
 const LINE = createLine({ left: 0, right: 600, y: 50 })
 
 function createImage(isInk) {
-  const [width, height] = [600, 100]
-  const data = Uint8Array.from({ length: width * height * 3 }, (_, index) =>
-    isInk(Math.floor(index / 3) % width, Math.floor(index / 3 / width)) ? 0 : 255
-  )
-  return { data, width, height, channels: 3 }
+  return createRgbImage({ width: 600, height: 100 }, (x, y) => Array(3).fill(isInk(x, y) ? 0 : 255))
 }
 
 function isOnGlyph(x, y, centerY) {

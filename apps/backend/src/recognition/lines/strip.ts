@@ -48,50 +48,77 @@ function sampleChannels<ChannelCount extends 1 | 3>(
   const rowSize = line.height / height
   const columnSize = Math.max(rowSize / widthScale, getLineLength(line) / MAX_STRIP_WIDTH_PX)
   const width = Math.max(1, Math.round(getLineLength(line) / columnSize))
-  const sampleCount = Math.ceil(rowSize / MAX_SAMPLE_DISTANCE_PX)
-
-  const sums = new Float32Array(width * height * channels)
-  for (let sampleColumn = 0; sampleColumn < width * sampleCount; sampleColumn++) {
-    const column = (sampleColumn + 0.5) / sampleCount
-    const { origin, direction } = getLineFrame(line, column * columnSize)
-    for (let sampleRow = 0; sampleRow < height * sampleCount; sampleRow++) {
-      const row = (sampleRow + 0.5) / sampleCount
-      const depth = (row - height / 2) * rowSize
-      const x = origin.x - direction.y * depth
-      const y = origin.y + direction.x * depth
-      const sumIndex = ((row | 0) * width + (column | 0)) * channels
-      addInterpolatedPixel(image, x, y, channels, sums, sumIndex)
-    }
-  }
-
-  const data = new Uint8Array(sums.length)
-  const weight = 1 / sampleCount ** 2
-  for (let index = 0; index < sums.length; index++) data[index] = sums[index] * weight + 0.5
+  const factor = Math.ceil(rowSize / MAX_SAMPLE_DISTANCE_PX)
+  const samples = interpolateStrip(image, {
+    line,
+    width: width * factor,
+    height: height * factor,
+    channels,
+    columnSize: columnSize / factor,
+    rowSize: rowSize / factor,
+  })
+  const { data } = factor === 1 ? samples : averageBlocks(samples, factor)
   return { data, width, height, channels, line, columnSize, rowSize }
 }
 
-function addInterpolatedPixel(
-  { data, width, height }: RgbImage,
-  x: number,
-  y: number,
-  channelCount: number,
-  sums: Float32Array,
-  sumIndex: number
-): void {
-  const gridX = Math.min(Math.max(x - 0.5, 0), width - 1)
-  const gridY = Math.min(Math.max(y - 0.5, 0), height - 1)
-  const left = gridX | 0
-  const top = gridY | 0
-  const rightWeight = gridX - left
-  const bottomWeight = gridY - top
-  const topIndex = (top * width + left) * 3 + (channelCount === 1 ? GREEN_CHANNEL_INDEX : 0)
-  const bottomIndex = top + 1 < height ? topIndex + width * 3 : topIndex
-  const rightStep = left + 1 < width ? 3 : 0
-  for (let channel = 0; channel < channelCount; channel++) {
-    const topLeft = data[topIndex + channel]
-    const bottomLeft = data[bottomIndex + channel]
-    const upper = topLeft + (data[topIndex + rightStep + channel] - topLeft) * rightWeight
-    const lower = bottomLeft + (data[bottomIndex + rightStep + channel] - bottomLeft) * rightWeight
-    sums[sumIndex + channel] += upper + (lower - upper) * bottomWeight
+function interpolateStrip<ChannelCount extends 1 | 3>(
+  image: RgbImage,
+  { line, width, height, channels, columnSize, rowSize }: Omit<Strip<ChannelCount>, "data">
+): RasterImage<ChannelCount> {
+  const source = image.data
+  const [maxX, maxY] = [image.width - 1, image.height - 1]
+  const sourceRowLength = image.width * 3
+  const firstChannel = channels === 1 ? GREEN_CHANNEL_INDEX : 0
+  const data = new Uint8Array(width * height * channels)
+  for (let column = 0; column < width; column++) {
+    const { origin, direction } = getLineFrame(line, (column + 0.5) * columnSize)
+    for (let row = 0; row < height; row++) {
+      const depth = (row + 0.5 - height / 2) * rowSize
+      const x = clampToEdge(origin.x - direction.y * depth - 0.5, maxX)
+      const y = clampToEdge(origin.y + direction.x * depth - 0.5, maxY)
+      const left = x | 0
+      const top = y | 0
+      const topIndex = top * sourceRowLength + left * 3 + firstChannel
+      const bottomIndex = top < maxY ? topIndex + sourceRowLength : topIndex
+      const rightStep = left < maxX ? 3 : 0
+      const outputIndex = (row * width + column) * channels
+      for (let channel = 0; channel < channels; channel++) {
+        const topLeft = source[topIndex + channel]
+        const bottomLeft = source[bottomIndex + channel]
+        const upper = topLeft + (source[topIndex + rightStep + channel] - topLeft) * (x - left)
+        const lower =
+          bottomLeft + (source[bottomIndex + rightStep + channel] - bottomLeft) * (x - left)
+        data[outputIndex + channel] = upper + (lower - upper) * (y - top) + 0.5
+      }
+    }
   }
+  return { data, width, height, channels }
+}
+
+/** Faster per pixel than `clampNumber`, whose Math.min and Math.max also handle NaN and -0. */
+function clampToEdge(position: number, maxPosition: number): number {
+  if (position < 0) return 0
+  return position > maxPosition ? maxPosition : position
+}
+
+/** Returns the mean of each square of `factor` by `factor` pixels. */
+function averageBlocks<ChannelCount extends 1 | 3>(
+  source: RasterImage<ChannelCount>,
+  factor: number
+): RasterImage<ChannelCount> {
+  const { channels } = source
+  const [width, height] = [source.width / factor, source.height / factor]
+  const sums = new Uint32Array(width * height * channels)
+  for (let y = 0; y < source.height; y++) {
+    for (let x = 0; x < source.width; x++) {
+      const sumIndex = (((y / factor) | 0) * width + ((x / factor) | 0)) * channels
+      const sourceIndex = (y * source.width + x) * channels
+      for (let channel = 0; channel < channels; channel++) {
+        sums[sumIndex + channel] += source.data[sourceIndex + channel]
+      }
+    }
+  }
+  const data = new Uint8Array(sums.length)
+  for (let index = 0; index < sums.length; index++) data[index] = sums[index] / factor ** 2 + 0.5
+  return { data, width, height, channels }
 }

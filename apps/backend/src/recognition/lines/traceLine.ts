@@ -20,11 +20,10 @@ export interface PixelSet {
 export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: number): TextLine {
   const { xs, ys } = pixels
   const axis = getPrincipalAxis(pixels)
-  const offsets = xs.map((x, index) => x * axis.x + ys[index] * axis.y)
-  const halfPixelSize = Math.sqrt(pixelArea) / 2
-  const start = offsets.reduce((first, second) => Math.min(first, second)) - halfPixelSize
-  const end = offsets.reduce((first, second) => Math.max(first, second)) + halfPixelSize
-  const length = end - start
+  const { offsets, minOffset, maxOffset } = projectPixels(pixels, axis)
+  const pixelSize = Math.sqrt(pixelArea)
+  const start = minOffset - pixelSize / 2
+  const length = maxOffset - minOffset + pixelSize
   const meanThickness = (xs.length * pixelArea) / length
 
   const binCount = Math.max(1, Math.round(length / (POINT_SPACING * meanThickness)))
@@ -53,6 +52,21 @@ export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: numb
   }
   const line = { centerline, height }
   return sliceLine(line, { start: -extension, end: getLineLength(line) + extension })
+}
+
+/** Returns the position of each pixel along `axis`. */
+function projectPixels(
+  { xs, ys }: PixelSet,
+  axis: ImagePoint
+): { offsets: Float32Array; minOffset: number; maxOffset: number } {
+  const offsets = new Float32Array(xs.length)
+  let [minOffset, maxOffset] = [Infinity, -Infinity]
+  for (let index = 0; index < xs.length; index++) {
+    offsets[index] = xs[index] * axis.x + ys[index] * axis.y
+    minOffset = Math.min(minOffset, offsets[index])
+    maxOffset = Math.max(maxOffset, offsets[index])
+  }
+  return { offsets, minOffset, maxOffset }
 }
 
 /** Returns the unit vector along which the pixels spread most, pointing rightward or downward. */

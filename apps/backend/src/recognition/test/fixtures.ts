@@ -19,3 +19,11 @@ export function createCharacters(text, overrides = {}) {
     ...overrides[index],
   }))
 }
+
+/** `getColor` maps x and y to red, green and blue. */
+export function createRgbImage({ width, height }, getColor) {
+  const pixels = Array.from({ length: width * height }, (_, index) =>
+    getColor(index % width, Math.floor(index / width))
+  )
+  return { data: Uint8Array.from(pixels.flat()), width, height, channels: 3 }
+}
