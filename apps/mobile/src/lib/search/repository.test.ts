@@ -38,6 +38,7 @@ it.each([
   ["one's", "one’s own", "ones"],
   ['"so"', "“so”", "so"],
   ["ＡＢ１", "ab1", "ab2"],
+  ["\u200esim\u00adplify\u200b", "Simplify", "simple"],
   ["strasse", "Straße", "strata"],
   [" woods\u3000went ", "I went to the woods", "the woods"],
 ])("finds %j in %j and not in %j", (query, matchingText, otherText) => {

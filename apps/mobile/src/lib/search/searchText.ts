@@ -21,6 +21,8 @@ const REPLACEMENTS: Record<string, string> = {
   ς: "σ",
 }
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g")
+/** A space, or an invisible character of pasted text, such as a soft hyphen or a direction mark. */
+const TERM_SEPARATOR_PATTERN = /[ \p{Cf}]/u
 
 /**
  * Folds letter case, accents, character width, quote style and white space. The result is stored
@@ -37,7 +39,9 @@ export function normalizeForSearch(text: string): string {
 
 /** A note matches a query if it, or its book, contains every term. */
 export function getSearchTerms(query: string): string[] {
-  return [...new Set(normalizeForSearch(query).split(" "))].filter(term => term !== "")
+  return [...new Set(normalizeForSearch(query).split(TERM_SEPARATOR_PATTERN))].filter(
+    term => term !== ""
+  )
 }
 
 /** Normalized text has no line break, so this line occurs only in a note that has `tag`. */

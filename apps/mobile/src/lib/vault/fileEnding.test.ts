@@ -8,6 +8,7 @@ import { formatNotesAppend } from "./formatAppend"
 it.each([
   ["the last of several", "## Emma\n\n## Walden  \n\n### p.5\n", "## Walden"],
   ["one with CRLF", "## Walden\r\n\r\nText\r\n", "## Walden"],
+  ["one with CR", "Text\r## Walden\r\rText\r", "## Walden"],
   ["none in a code block", "## Emma\n```\n## Walden\n```\n", "## Emma"],
   ["none in an HTML comment", "<!--\n## Walden\n-->\n", null],
   ["none in an Obsidian comment", "%%\n## Walden\n%%\n", null],

@@ -44,7 +44,7 @@ function findOpenBlock(markdown: string): OpenBlock | null {
 
 /** Parses only the sections that can open a block, so that a file of many megabytes stays fast. */
 export function analyzeFileEnding(fileText: string): FileEnding {
-  const text = fileText.replaceAll("\r\n", "\n")
+  const text = fileText.replace(/\r\n?/g, "\n")
   const frontMatter = FRONT_MATTER_PATTERN.exec(text)?.[0] ?? ""
   if (frontMatter === "" && FRONT_MATTER_OPENER_PATTERN.test(text)) {
     // The separator after the first note would otherwise turn that note into front matter.
