@@ -29,7 +29,8 @@ function pauseFileStore(page, method) {
 
 test("backup: a deleted book is restored with its note and photo", async ({ page, app, touch }) => {
   await app.open({ books: BOOKS })
-  const expectedPhoto = await app.readStoredFile("photos/image-1.jpg")
+  const [photoPath] = await app.listStoredPaths()
+  const expectedPhoto = await app.readStoredFile(photoPath)
   await openTab(page, "Settings")
   await tapButton(page, /^Back up/)
   await tapButton(page, "Save file")
@@ -83,6 +84,20 @@ test("backup: a canceled restore leaves the library unchanged", async ({ page, a
   await expect(page.getByText(/^Restore canceled/)).toBeVisible()
   expect(await app.readRows("books")).toEqual([])
   expect(await app.listStoredPaths()).toEqual([])
+})
+
+test("backup: a tap beside the progress sheet leaves it open", async ({ page, app, touch }) => {
+  await app.open()
+  await pauseFileStore(page, "storeFile")
+  await startRestore(page, app, BACKUP_BYTES)
+  const cancelButton = getButton(page, "Cancel")
+  await cancelButton.tap({ trial: true })
+
+  await touch.tap(page.getByRole("dialog"), { x: 0.5, y: 0.1 })
+
+  // A trial tap waits until the button has stopped moving.
+  await cancelButton.tap({ trial: true })
+  await expect(cancelButton).toBeInViewport({ ratio: 1 })
 })
 
 test("backup: a restore that a restart interrupts adds no book", async ({ page, app }) => {

@@ -24,8 +24,8 @@ export function BookSummary({ book, noteCount, isSelecting }: BookSummaryProps):
   const { t } = useTranslation()
   return (
     <View className="gap-3 px-4 pb-4">
-      <View className="flex-row gap-4">
-        <BookCover cover={getBookCover(book)} title={book.title} width={80} />
+      <View className="flex-row gap-3.5">
+        <BookCover cover={getBookCover(book)} title={book.title} width={68} />
         <View className="flex-1 justify-center">
           <Text
             role="heading"

@@ -9,7 +9,7 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -39,7 +39,7 @@ export function Header({
   trailing,
   isTitleCentered = false,
 }: HeaderProps): ReactNode {
-  const sideClassName = mergeClassNames("flex-row items-center", isTitleCentered && "min-w-24")
+  const sideClassName = mergeClassNames("flex-row items-center", isTitleCentered && "min-w-20")
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-1">
       <View className={sideClassName}>{leading ?? <BackButton />}</View>

@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
 import { books } from "./books"
 
-export const BLOCK_STATUSES = ["pending", "processing", "done", "failed", "skipped"] as const
+const BLOCK_STATUSES = ["pending", "processing", "done", "failed", "skipped"] as const
 export type BlockStatus = (typeof BLOCK_STATUSES)[number]
 
 /** Typed by the reader, the previous page plus 1, or printed in the photo. */
