@@ -1,15 +1,13 @@
 import type { CtcCandidate } from "../../inference/ctc"
 import type { LanguageModel } from "./languageModel"
+import { createEmptyPrefix, extendPrefix, getFinalScore, type TextPrefix } from "./textPrefix"
 
-const BEAM_WIDTH = 16
+const BEAM_WIDTH = 32
 /** Nats. A beam this far behind the best one does not recover. */
-const MAX_SCORE_GAP = 10
+const MAX_SCORE_GAP = 12
 /** Relative to a step's first candidate. The language model cannot make up for less. */
-const MIN_CANDIDATE_RATIO = 2e-5
-/** Weight of the language model's log probability against the recognizer's. */
-const LANGUAGE_WEIGHT = 0.6
-/** Nats per letter. Offsets the language model's cost, which would favor dropping words. */
-const LETTER_BONUS = 1.5
+const MIN_CANDIDATE_RATIO = 1e-4
+const MAX_CANDIDATE_COUNT = 12
 
 export interface Hypothesis {
   text: string
@@ -17,79 +15,75 @@ export interface Hypothesis {
   languageScore: number
 }
 
-/** A text with the state of the language model at its end. */
-interface Prefix extends Hypothesis {
-  /** The letters of the unfinished last word, in lower case. */
-  word: string
-  previousWord: string
-  /** `languageScore` without the unfinished word. */
-  finishedScore: number
-}
-
 /** The probabilities of all alignments of `prefix`, by the class of their last step. */
 interface Beam {
-  prefix: Prefix
+  prefix: TextPrefix
+  /** The characters of `prefix` in their more probable letter case. */
+  text: string
   blankProbability: number
   characterProbability: number
 }
 
-const EMPTY_PREFIX: Prefix = {
-  text: "",
-  word: "",
-  previousWord: "",
-  finishedScore: 0,
-  languageScore: 0,
-}
-
 /** CTC prefix beam search. Returns the most probable texts of `steps` under `model`. */
 export function searchHypotheses(steps: CtcCandidate[][], model: LanguageModel): Hypothesis[] {
-  let beams: Beam[] = [{ prefix: EMPTY_PREFIX, blankProbability: 1, characterProbability: 0 }]
+  let beams: Beam[] = [
+    { prefix: createEmptyPrefix(), text: "", blankProbability: 1, characterProbability: 0 },
+  ]
   for (const step of steps) {
     const minProbability = MIN_CANDIDATE_RATIO * step[0].probability
     const candidates = step.filter(({ probability }) => probability >= minProbability)
-    beams = pruneBeams(advanceBeams(beams, candidates, model))
+    beams = pruneBeams(advanceBeams(beams, candidates.slice(0, MAX_CANDIDATE_COUNT), model))
   }
-  return beams.map(({ prefix }) => ({
-    text: prefix.text,
-    languageScore: getFinishedScore(prefix, model),
-  }))
+  return beams.map(({ text, prefix }) => ({ text, languageScore: getFinalScore(prefix, model) }))
 }
 
+/** `beams` and `candidates` are sorted, the best first. */
 function advanceBeams(beams: Beam[], candidates: CtcCandidate[], model: LanguageModel): Beam[] {
-  const nextBeams = new Map<string, Beam>()
+  const nextBeams = new Map<TextPrefix, Beam>()
 
-  function getNextBeam(prefix: Prefix, character: string): Beam {
-    const key = (prefix.text + character).toLowerCase()
-    const beam = nextBeams.get(key) ?? {
-      prefix: character === "" ? prefix : extendPrefix(prefix, character, model),
+  function addAlignments(
+    { prefix, text }: Pick<Beam, "prefix" | "text">,
+    ending: "blankProbability" | "characterProbability",
+    probability: number
+  ): void {
+    const beam = nextBeams.get(prefix) ?? {
+      prefix,
+      text,
       blankProbability: 0,
       characterProbability: 0,
     }
-    nextBeams.set(key, beam)
-    return beam
+    if (probability > getProbability(beam)) beam.text = text
+    beam[ending] += probability
+    nextBeams.set(prefix, beam)
   }
 
-  for (const { prefix, blankProbability, characterProbability } of beams) {
-    const totalProbability = blankProbability + characterProbability
-    const lastCharacter = prefix.text.slice(-1).toLowerCase()
+  const minScore = getScore(beams[0]) + Math.log(candidates[0].probability) - MAX_SCORE_GAP
+  for (const beam of beams) {
+    const minExtensionProbability = Math.exp(minScore - getScore(beam))
     for (const { text, probability } of candidates) {
       if (text === "") {
-        getNextBeam(prefix, "").blankProbability += totalProbability * probability
-      } else if (text.toLowerCase() === lastCharacter) {
-        // A repeated class is a second character only after a blank.
-        getNextBeam(prefix, "").characterProbability += characterProbability * probability
-        getNextBeam(prefix, text).characterProbability += blankProbability * probability
-      } else {
-        getNextBeam(prefix, text).characterProbability += totalProbability * probability
+        addAlignments(beam, "blankProbability", getProbability(beam) * probability)
+        continue
       }
+      const character = text.toLowerCase()
+      const isRepeated = character === beam.prefix.lastCharacter
+      if (isRepeated) {
+        addAlignments(beam, "characterProbability", beam.characterProbability * probability)
+      }
+      if (probability < minExtensionProbability) continue
+      // A repeated class is a second character only after a blank.
+      const sourceProbability = isRepeated ? beam.blankProbability : getProbability(beam)
+      const extension = {
+        prefix: extendPrefix(beam.prefix, character, model),
+        text: beam.text + text,
+      }
+      addAlignments(extension, "characterProbability", sourceProbability * probability)
     }
   }
   return [...nextBeams.values()]
 }
 
 function pruneBeams(beams: Beam[]): Beam[] {
-  const getScore = ({ prefix, blankProbability, characterProbability }: Beam): number =>
-    Math.log(blankProbability + characterProbability) + prefix.languageScore
   const scoredBeams = beams.map(beam => ({ beam, score: getScore(beam) }))
   const bestScore = Math.max(...scoredBeams.map(({ score }) => score))
   return scoredBeams
@@ -99,26 +93,10 @@ function pruneBeams(beams: Beam[]): Beam[] {
     .map(({ beam }) => beam)
 }
 
-function extendPrefix(prefix: Prefix, character: string, model: LanguageModel): Prefix {
-  const text = prefix.text + character
-  if (/[a-z]/i.test(character) || (character === "'" && prefix.word !== "")) {
-    const word = prefix.word + character.toLowerCase()
-    const languageScore = prefix.finishedScore + weighScore(model.scorePrefix(word), word)
-    return { ...prefix, text, word, languageScore }
-  }
-  const finishedScore = getFinishedScore(prefix, model)
-  const previousWord = character === " " ? prefix.word : ""
-  return { text, word: "", previousWord, finishedScore, languageScore: finishedScore }
+function getProbability({ blankProbability, characterProbability }: Beam): number {
+  return blankProbability + characterProbability
 }
 
-function getFinishedScore(
-  { word, previousWord, finishedScore }: Prefix,
-  model: LanguageModel
-): number {
-  if (word === "") return finishedScore
-  return finishedScore + weighScore(model.scoreWord(word, previousWord), word)
-}
-
-function weighScore(logProbability: number, word: string): number {
-  return LANGUAGE_WEIGHT * logProbability + LETTER_BONUS * word.length
+function getScore(beam: Beam): number {
+  return Math.log(getProbability(beam)) + beam.prefix.score
 }

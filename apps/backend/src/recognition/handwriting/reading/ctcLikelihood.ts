@@ -1,32 +1,59 @@
 import type { CtcCandidate } from "../../inference/ctc"
 import { getSum } from "../../statistics"
 
-/** Stands in for the probability of a class that is not among a step's candidates. */
-const MISSING_CLASS_PROBABILITY = 1e-5
+/** The probability assumed for a class that is not among a step's candidates. */
+export const MISSING_CLASS_PROBABILITY = 1e-5
 
-/** The CTC forward algorithm: returns the log probability of `text`, ignoring letter case. */
+export interface CtcForwardPass {
+  /** The class of each state. A blank state precedes and follows each label. */
+  stateClasses: number[]
+  /** For each step, the distribution over the states, given the steps up to that one. */
+  stateProbabilities: Float64Array[]
+  logLikelihood: number
+}
+
+/** Returns the log probability of `text`, ignoring letter case. */
 export function getCtcLogLikelihood(steps: CtcCandidate[][], text: string): number {
-  // A blank state precedes and follows each character.
-  const states = ["", ...[...text.toLowerCase()].flatMap(character => [character, ""])]
-  let probabilities = states.map((_, index): number => (index === 0 ? 1 : 0))
-  const classTexts = [...new Set(states)]
-  const classIndexes = states.map(state => classTexts.indexOf(state))
-  let logScale = 0
-  for (const candidates of steps) {
-    const emissions = classTexts.map(() => MISSING_CLASS_PROBABILITY)
-    for (const candidate of candidates) {
-      const classIndex = classTexts.indexOf(candidate.text.toLowerCase())
-      if (classIndex >= 0) emissions[classIndex] = candidate.probability
-    }
-    const nextProbabilities = classIndexes.map((classIndex, index) => {
-      let incoming = probabilities[index]
-      if (index >= 1) incoming += probabilities[index - 1]
-      if (index >= 2 && classIndex !== classIndexes[index - 2]) incoming += probabilities[index - 2]
-      return incoming * emissions[classIndex]
-    })
-    const sum = getSum(nextProbabilities)
-    logScale += Math.log(sum)
-    probabilities = nextProbabilities.map(probability => probability / sum)
+  const characters = [...text.toLowerCase()]
+  const classTexts = ["", ...new Set(characters)]
+  const emissions = steps.map(candidates => getClassProbabilities(candidates, classTexts))
+  const labels = characters.map(character => classTexts.indexOf(character))
+  return runCtcForward(emissions, labels).logLikelihood
+}
+
+/** Returns the probability that `candidates` give to each of the lower-case `classTexts`. */
+export function getClassProbabilities(
+  candidates: CtcCandidate[],
+  classTexts: readonly string[]
+): number[] {
+  const probabilities = classTexts.map(() => MISSING_CLASS_PROBABILITY)
+  for (const { text, probability } of candidates) {
+    const classIndex = classTexts.indexOf(text.toLowerCase())
+    if (classIndex >= 0) probabilities[classIndex] = probability
   }
-  return logScale + Math.log(getSum(probabilities.slice(-2)))
+  return probabilities
+}
+
+/** The CTC forward algorithm. `emissions` holds each step's class probabilities, the blank first. */
+export function runCtcForward(emissions: number[][], labels: number[]): CtcForwardPass {
+  const stateClasses = [0, ...labels.flatMap(label => [label, 0])]
+  const stateProbabilities: Float64Array[] = []
+  let previous = new Float64Array(stateClasses.length).fill(1, 0, 1)
+  let logScale = 0
+  for (const classProbabilities of emissions) {
+    const current = new Float64Array(stateClasses.length)
+    stateClasses.forEach((classIndex, index) => {
+      let incoming = previous[index]
+      if (index >= 1) incoming += previous[index - 1]
+      if (index >= 2 && classIndex !== stateClasses[index - 2]) incoming += previous[index - 2]
+      current[index] = incoming * classProbabilities[classIndex]
+    })
+    const sum = getSum(current)
+    for (let index = 0; index < current.length; index++) current[index] /= sum
+    logScale += Math.log(sum)
+    stateProbabilities.push(current)
+    previous = current
+  }
+  const logLikelihood = logScale + Math.log(getSum(previous.slice(-2)))
+  return { stateClasses, stateProbabilities, logLikelihood }
 }

@@ -4,7 +4,9 @@ import type { CtcCandidate } from "../../inference/ctc"
 import { getSum } from "../../statistics"
 import { hasLetterOrDigit } from "../../text/characterClasses"
 
-const ENGLISH_CHARACTER = /^[A-Za-z0-9 .,;:!?'"()&+=/%$£€#@<>—-]$/
+export const ENGLISH_CHARACTERS = [
+  ..."abcdefghijklmnopqrstuvwxyz0123456789 .,;:!?'\"()&+=/%$£€#@<>—-",
+]
 const CHINESE_CHARACTER = /^[\p{Script=Han}，。、；：？！“”（）《》「」…·]$/u
 /** In a Chinese note, a shape that could be either is rather a Han character than a letter. */
 const LATIN_WEIGHT_IN_CHINESE = 0.2
@@ -24,7 +26,7 @@ function mapCharacter(text: string, language: HandwritingLanguage): string | und
     .replace("–", "-")
     .replace("。", ".")
     .replace("、", ",")
-  if (ENGLISH_CHARACTER.test(plainText)) return plainText
+  if (ENGLISH_CHARACTERS.includes(plainText.toLowerCase())) return plainText
   return hasLetterOrDigit(text) ? undefined : ""
 }
 
