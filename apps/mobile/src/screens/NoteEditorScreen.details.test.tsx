@@ -2,6 +2,7 @@ import { createTestPhoto } from "@test/testPhotos"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { AppState } from "react-native"
 
+import { recoverPickerResult } from "@/lib/capture/recovery"
 import { listNoteIds } from "@/lib/notes/repository"
 
 import { pressButton } from "./test/actions"
@@ -118,6 +119,18 @@ describe("photos", () => {
     await pressButton("Take a photo")
 
     expect(await screen.findByText("Photo 2 of 2")).toBeOnTheScreen()
+  })
+
+  it("are recovered into the book if the app is killed during the camera", async () => {
+    const { library, readNote } = await renderEditor()
+    jest.spyOn(library.photos, "takePhoto").mockReturnValue(new Promise(() => {}))
+
+    await pressButton("Add photo")
+    await pressButton("Take a photo")
+    await waitFor(() => expect(library.photos.takePhoto).toHaveBeenCalled())
+    library.controls.photos.pendingPhotos = [createTestPhoto()]
+
+    expect(await recoverPickerResult(library)).toMatchObject({ bookId: readNote().bookId })
   })
 
   it("are limited to six", async () => {

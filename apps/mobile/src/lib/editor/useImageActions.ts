@@ -2,11 +2,14 @@ import Camera from "lucide-react-native/icons/camera"
 import Images from "lucide-react-native/icons/images"
 import { useTranslation } from "react-i18next"
 
+import { trackPendingCapture } from "@/lib/capture/recovery"
 import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
 import { useLibraryMutation } from "@/lib/database/queries"
 import { MAX_IMAGES_PER_NOTE, type NoteImage } from "@/lib/database/schema"
 import { confirmAction, showMenu } from "@/lib/feedback/dialog"
 import { showErrorToast } from "@/lib/feedback/toast"
+import { useLibrary } from "@/lib/library/LibraryContext"
+import { getNote } from "@/lib/notes/repository"
 
 import { selectImage } from "./editorStore"
 import { addNoteImages, type RejectedPhotoCounts, removeNoteImage } from "./noteImages"
@@ -19,6 +22,7 @@ export interface ImageActions {
 
 export function useImageActions(noteId: string, imageCount: number): ImageActions {
   const { t } = useTranslation()
+  const { database } = useLibrary()
   const { takePhoto, pickPhotos } = usePhotoPicker()
 
   function showLimitMessage(): void {
@@ -49,8 +53,12 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
         { value: "library", label: t("editor.photos.fromLibrary"), icon: Images },
       ],
     })
-    if (source === null) return
-    const pickerUris = await (source === "camera" ? takePhoto(freeCount) : pickPhotos(freeCount))
+    const note = getNote(database, noteId)
+    if (source === null || !note) return
+    // If Android kills the app during the picker, its photos return as new pages of the book.
+    const { pickerUris } = await trackPendingCapture(database, note.bookId, () =>
+      source === "camera" ? takePhoto(freeCount) : pickPhotos(freeCount)
+    )
     if (pickerUris.length === 0) return
     addition.mutate(pickerUris, { onSuccess: () => selectImage(imageCount) })
   }
