@@ -48,7 +48,7 @@ export async function readStrip(
   { recognizerName = "fast", candidateCount }: Omit<ReadingOptions, "widthScale"> = {}
 ): Promise<LineReading> {
   const recognizer = await models.getRecognizer(recognizerName)
-  const steps = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
+  const { steps } = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
   const stepSize = STEP_WIDTH_PX * strip.columnSize
   return {
     characters: decodeBestPath(steps, stepSize, strip.line.height),
@@ -57,18 +57,26 @@ export async function readStrip(
   }
 }
 
-/** Returns up to `candidateCount` classes for each time step, the most probable first. */
-async function recognizeSteps(
+/**
+ * Returns up to `candidateCount` classes for each time step, the most probable first. `outputs`
+ * holds the tensors of `extraOutputNames`.
+ */
+export async function recognizeSteps(
   strip: RgbImage,
   { session, classTexts }: LoadedRecognizer,
-  candidateCount: number
-): Promise<CtcCandidate[][]> {
+  candidateCount: number,
+  extraOutputNames: string[] = []
+): Promise<{ steps: CtcCandidate[][]; outputs: Record<string, Tensor> }> {
   const inputs = { [session.inputNames[0]]: createInputTensor(strip) }
-  const outputs = await session.run(inputs, [TOP_PROBABILITIES_NAME, TOP_CLASSES_NAME])
+  const outputs = await session.run(inputs, [
+    TOP_PROBABILITIES_NAME,
+    TOP_CLASSES_NAME,
+    ...extraOutputNames,
+  ])
   const probabilities = outputs[TOP_PROBABILITIES_NAME].data as Float32Array
   const classIndexes = outputs[TOP_CLASSES_NAME].data as BigInt64Array
   const [, stepCount, rankCount] = outputs[TOP_CLASSES_NAME].dims
-  return Array.from({ length: stepCount }, (_, stepIndex) => {
+  const steps = Array.from({ length: stepCount }, (_, stepIndex) => {
     const candidates: CtcCandidate[] = []
     for (let rank = 0; rank < Math.min(candidateCount, rankCount); rank++) {
       const index = stepIndex * rankCount + rank
@@ -78,10 +86,11 @@ async function recognizeSteps(
     }
     return candidates
   })
+  return { steps, outputs }
 }
 
 /** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */
-export function createInputTensor({ data, width, height }: RgbImage): Tensor {
+function createInputTensor({ data, width, height }: RgbImage): Tensor {
   const paddedWidth = (Math.ceil(width / STEP_WIDTH_PX) + 1) * STEP_WIDTH_PX
   const values = new Float32Array(3 * height * paddedWidth)
   for (let plane = 0; plane < 3; plane++) {
