@@ -23,6 +23,8 @@ export interface Batch {
    * position's weight. A position whose vector is zero is ignored.
    */
   targets: Float32Array
+  /** Shaped like `targets`. The network learns a correction to these logits. Defaults to zeros. */
+  logitOffsets?: Float32Array
 }
 
 export type ParameterReader = (parameter: Parameter) => Float32Array
@@ -59,12 +61,14 @@ export async function trainParameters(options: TrainingOptions): Promise<Paramet
 
   let lossSum = 0
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const { inputs, targets } = await options.getBatch(stepIndex, getValues)
+    const batch = await options.getBatch(stepIndex, getValues)
+    const { inputs, targets, logitOffsets = new Float32Array(targets.length) } = batch
     const schedule = Math.min((stepIndex + 1) / WARMUP_STEP_COUNT, 1 - stepIndex / stepCount)
     const outputs = await session.run({
       ...state,
       input: new Tensor(inputs, [batchSize, ...inputShape]),
       targets: new Tensor(targets, [batchSize, ...outputShape]),
+      logitOffsets: new Tensor(logitOffsets, [batchSize, ...outputShape]),
       learningRate: new Tensor(Float32Array.of(learningRate * schedule), []),
     })
     for (const name of Object.keys(state)) state[name] = outputs[`next.${name}`]

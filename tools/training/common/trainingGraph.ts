@@ -11,19 +11,23 @@ const EPSILON = 1e-12
 
 /**
  * Returns an ONNX model of one training step, since ONNX Runtime for Node.js has no autodiff.
- * Inputs: "input", "targets", "learningRate", and each parameter NAME with "NAME.momentum".
+ * Inputs: "input", "targets", "logitOffsets", "learningRate", and each parameter NAME with
+ * "NAME.momentum".
  * Outputs: "loss", and "next.INPUT" for each parameter and momentum.
  */
 export function encodeTrainingModel(layers: ShapedLayer[], batchSize: number): Uint8Array {
   const graph = new GraphBuilder()
   const input = graph.addInput("input", [batchSize, ...layers[0].inputShape])
-  const targets = graph.addInput("targets", [batchSize, ...layers[layers.length - 1].outputShape])
+  const outputShape = [batchSize, ...layers[layers.length - 1].outputShape]
+  const targets = graph.addInput("targets", outputShape)
+  const logitOffsets = graph.addInput("logitOffsets", outputShape)
   const learningRate = graph.addInput("learningRate", [])
   const activations = addForwardPass(graph, input, layers, ({ name, shape }) =>
     graph.addInput(name, shape)
   )
 
-  const probabilities = graph.addNode("Softmax", [activations[layers.length]], { axis: 1 })
+  const logits = graph.addNode("Add", [activations[layers.length], logitOffsets])
+  const probabilities = graph.addNode("Softmax", [logits], { axis: 1 })
   let gradient = addCrossEntropy(graph, probabilities, targets)
   for (const [layerIndex, layer] of [...layers.entries()].reverse()) {
     const [weights, biases] = getParameters(layer, layerIndex)
