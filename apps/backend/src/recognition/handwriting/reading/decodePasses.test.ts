@@ -37,3 +37,21 @@ it("returns certain characters unchanged", () => {
     })
   )
 })
+
+it("prefers an American spelling to an unknown word", () => {
+  expect(decodeText(createSteps("col", { e: 0.9, o: 0.1 }, "r"))).toBe("color")
+})
+
+it("prefers a letter to a somewhat more probable digit inside a word", () => {
+  expect(decodeText(createSteps("al", { 5: 0.7, s: 0.3 }, "o"))).toBe("also")
+})
+
+it("keeps a word that one of two passes drops", () => {
+  const incompletePass = createSteps("very", ...Array(10).fill({ "": 1 }))
+
+  expect(decodeText(incompletePass, createSteps("very important"))).toBe("very important")
+})
+
+it("takes a letter's case from its most probable step", () => {
+  expect(decodeText(createSteps({ "": 0.99, w: 0.01 }, { W: 0.99, "": 0.01 }, "hy"))).toBe("Why")
+})

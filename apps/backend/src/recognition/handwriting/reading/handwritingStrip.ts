@@ -1,5 +1,5 @@
 import type { RgbImage } from "../../image/rasterImage"
-import { sampleStrip, type Strip } from "../../lines/strip"
+import { sampleStrip, type Strip, STRIP_HEIGHT_PX } from "../../lines/strip"
 import type { TextLine } from "../../lines/textLine"
 import { clampNumber, getQuantile } from "../../statistics"
 import { convertToGrey, getInkDensity } from "../inkDensity"
@@ -10,6 +10,10 @@ const STROKE_END_DENSITY = 0.22
 /** Letters span many rows. A row with far more strokes than this quantile is a dotted rule. */
 const LETTER_ROW_QUANTILE = 0.88
 const MAX_STROKE_COUNT_RATIO = 1.35
+/** Strip columns between pen strokes. Unstretched letters are often narrower than a CTC step. */
+const STROKE_PITCH_PX = 18
+const MIN_WIDTH_SCALE = 0.8
+const MAX_WIDTH_SCALE = 2.8
 
 /** Returns the strip of `line` as black ink on white, so that pencil reads as well as pen. */
 export function sampleInkStrip(image: RgbImage, line: TextLine, widthScale: number): Strip {
@@ -21,8 +25,29 @@ export function sampleInkStrip(image: RgbImage, line: TextLine, widthScale: numb
   return strip
 }
 
+export interface LatinStripOptions {
+  /** The number of rows. */
+  height?: number
+  /** The lower limit of the width scale that the stroke pitch calls for. */
+  minWidthScale?: number
+  /** A further factor on that width scale. */
+  stretch?: number
+}
+
+/** Returns the strip of `line` at the width at which its Latin handwriting reads best. */
+export function sampleLatinStrip(
+  image: RgbImage,
+  line: TextLine,
+  { height = STRIP_HEIGHT_PX, stretch = 1, minWidthScale = MIN_WIDTH_SCALE }: LatinStripOptions = {}
+): Strip {
+  const strokePitch = measureStrokePitch(sampleStrip(image, line))
+  const pitchScale = clampNumber(STROKE_PITCH_PX / strokePitch, minWidthScale, MAX_WIDTH_SCALE)
+  const widthScale = stretch * pitchScale * (STRIP_HEIGHT_PX / height)
+  return sampleStrip(image, line, { height, widthScale })
+}
+
 /** Returns the mean distance in columns between strokes, on the row that crosses the most. */
-export function measureStrokePitch(strip: RgbImage): number {
+function measureStrokePitch(strip: RgbImage): number {
   const densities = getInkDensity(convertToGrey(strip))
   const strokeCounts: number[] = []
   for (let rowStart = 0; rowStart < densities.length; rowStart += strip.width) {

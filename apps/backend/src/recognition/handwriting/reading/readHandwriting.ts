@@ -2,26 +2,22 @@ import type { HandwritingLanguage } from "@margent/shared"
 
 import type { RgbImage } from "../../image/rasterImage"
 import type { CtcCandidate } from "../../inference/ctc"
-import type { Models } from "../../inference/models"
-import { readStrip } from "../../inference/runRecognizer"
-import { sampleStrip, type Strip } from "../../lines/strip"
+import type { LoadedRecognizer, Models } from "../../inference/models"
+import { recognizeSteps } from "../../inference/runRecognizer"
+import { sampleStrip } from "../../lines/strip"
 import type { RecognizerName } from "../../modelSet"
-import { clampNumber } from "../../statistics"
 import { decodePasses, type HandwritingReading } from "./decodePasses"
-import { measureStrokePitch, sampleInkStrip } from "./handwritingStrip"
+import { type LatinStripOptions, sampleLatinStrip } from "./handwritingStrip"
 import { getEnglishModel } from "./languageModel"
+import { correctCandidates, LATIN_CLASS_TEXTS, LATIN_LOGITS_NAME } from "./latinHead"
 import type { LinePreview } from "./previewLine"
+import { removeSlant } from "./removeSlant"
 import { restrictCandidates } from "./stepCandidates"
 
-/** Strip columns between pen strokes. Unstretched letters are often narrower than a CTC step. */
-const STROKE_PITCH_PX = 18
-const MIN_WIDTH_SCALE = 0.8
-const MAX_WIDTH_SCALE = 2.8
-const CANDIDATE_COUNT = 16
 /** A reading at least this confident needs no second pass. */
-const MIN_SINGLE_PASS_CONFIDENCE = 0.9
-/** The second pass also sees long ascenders and descenders, and at full contrast. */
-const SECOND_PASS_HEIGHT_SCALE = 1.25
+const MIN_SINGLE_PASS_CONFIDENCE = 0.8
+/** Wider than the first pass, whose stroke pitch is overestimated when the ink is faint. */
+const SECOND_PASS_OPTIONS: LatinStripOptions = { minWidthScale: 1.2, stretch: 1.15 }
 
 export interface HandwritingInput extends LinePreview {
   image: RgbImage
@@ -33,22 +29,46 @@ export async function readHandwriting(
   { image, line, isChinese, language, recognizerName }: HandwritingInput,
   models: Models
 ): Promise<HandwritingReading> {
-  const passes: CtcCandidate[][][] = []
-
-  async function addPass(strip: Strip): Promise<HandwritingReading> {
-    const options = { recognizerName, candidateCount: CANDIDATE_COUNT }
-    const { steps } = await readStrip(strip, models, options)
-    passes.push(steps.map(candidates => restrictCandidates(candidates, language)))
-    return decodePasses(passes, getEnglishModel())
+  const recognizer = await models.getRecognizer(recognizerName)
+  const languageModel = getEnglishModel()
+  if (isChinese && language !== "en") {
+    const pass = await readPass(sampleStrip(image, line), recognizer, language)
+    return decodePasses([pass], languageModel)
   }
 
-  const plainStrip = sampleStrip(image, line)
-  if (isChinese && language !== "en") return addPass(plainStrip)
-
-  const strokePitch = measureStrokePitch(plainStrip)
-  const widthScale = clampNumber(STROKE_PITCH_PX / strokePitch, MIN_WIDTH_SCALE, MAX_WIDTH_SCALE)
-  const reading = await addPass(sampleStrip(image, line, { widthScale }))
+  const firstPass = await readLatinPass(sampleLatinStrip(image, line), recognizer, language)
+  const reading = decodePasses([firstPass], languageModel)
   if (reading.confidence >= MIN_SINGLE_PASS_CONFIDENCE) return reading
-  const tallLine = { ...line, height: SECOND_PASS_HEIGHT_SCALE * line.height }
-  return addPass(sampleInkStrip(image, tallLine, SECOND_PASS_HEIGHT_SCALE * widthScale))
+  const uprightStrip = removeSlant(sampleLatinStrip(image, line, SECOND_PASS_OPTIONS))
+  const secondPass = await readLatinPass(uprightStrip, recognizer, language)
+  return decodePasses([firstPass, secondPass], languageModel)
+}
+
+/** Returns the candidates of each time step within the alphabet of `language`. */
+async function readPass(
+  strip: RgbImage,
+  recognizer: LoadedRecognizer,
+  language: HandwritingLanguage
+): Promise<CtcCandidate[][]> {
+  const { steps } = await recognizeSteps(strip, recognizer, Infinity)
+  return steps.map(candidates => restrictCandidates(candidates, language))
+}
+
+/** Like `readPass`, corrected by the Latin head if `recognizer` has one. */
+async function readLatinPass(
+  strip: RgbImage,
+  recognizer: LoadedRecognizer,
+  language: HandwritingLanguage
+): Promise<CtcCandidate[][]> {
+  const hasHead = recognizer.session.outputNames.includes(LATIN_LOGITS_NAME)
+  if (!hasHead) return readPass(strip, recognizer, language)
+  const { steps, outputs } = await recognizeSteps(strip, recognizer, Infinity, [LATIN_LOGITS_NAME])
+  const logits = outputs[LATIN_LOGITS_NAME].data as Float32Array
+  const classCount = LATIN_CLASS_TEXTS.length
+  return steps.map((candidates, stepIndex) =>
+    correctCandidates(
+      restrictCandidates(candidates, language),
+      logits.subarray(stepIndex * classCount, (stepIndex + 1) * classCount)
+    )
+  )
 }
