@@ -51,6 +51,9 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
       accurate: {
         ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
+        latinHeadPath: fileURLToPath(
+          new URL("handwriting/reading/latinHead.onnx", import.meta.url)
+        ),
         printStripHeight: 32,
       },
     },
