@@ -10,8 +10,35 @@ const SYMBOL_PATHS = {
   arrow: [[-1, 0], [1, 0], [0.5, -0.4], [1, 0], [0.5, 0.4]],
 }
 
+/** Returns a renderer of something that is not text: a drawn sign, a texture or blank paper. */
+export function createClutterRenderer(scene: Scene): SpanRenderer {
+  if (scene.random.getBoolean(0.15)) return width => width
+  return scene.random.getBoolean(0.6) ? createSymbolRenderer(scene) : createTextureRenderer(scene)
+}
+
+/** Draws a pale illustration behind text that is `width` wide. */
+export function drawBackground(scene: Scene, width: number): void {
+  scene.context.save()
+  createTextureRenderer(scene, scene.random.getFloat(0.12, 0.35))(width)
+  scene.context.restore()
+}
+
+/** Draws the solid or dotted rule on which an answer is written. */
+export function drawAnswerRule({ context, random }: Scene, left: number, right: number): void {
+  const y = random.getFloat(10, 22)
+  context.save()
+  context.globalAlpha = random.getFloat(0.4, 1)
+  context.lineWidth = random.getFloat(0.8, 2)
+  if (random.getBoolean(0.2)) context.setLineDash([1, random.getFloat(3, 6)])
+  strokeCurve(context, [
+    [left - random.getFloat(0, 8), y],
+    [right + random.getFloat(0, 16), y],
+  ])
+  context.restore()
+}
+
 /** Returns a renderer of one sign that a reader draws but that is not text. */
-export function createSymbolRenderer({ context, random }: Scene): SpanRenderer {
+function createSymbolRenderer({ context, random }: Scene): SpanRenderer {
   return () => {
     const path = random.pickItem([SYMBOL_PATHS.star, ...Object.values(SYMBOL_PATHS)])
     const radius = random.getFloat(14, 42)
@@ -28,7 +55,7 @@ export function createSymbolRenderer({ context, random }: Scene): SpanRenderer {
 }
 
 /** Returns a renderer of blotches or stripes, as in illustrations, cloth and page edges. */
-export function createTextureRenderer({ context, random }: Scene): SpanRenderer {
+function createTextureRenderer({ context, random }: Scene, maxOpacity = 0.9): SpanRenderer {
   return width => {
     const isStriped = random.getBoolean(0.35)
     const stripeAngle = random.pickItem([0, Math.PI / 2, random.getFloat(0, Math.PI)])
@@ -40,7 +67,7 @@ export function createTextureRenderer({ context, random }: Scene): SpanRenderer 
         ? ([2 * maxRadius, random.getFloat(0.4, 2)] as const)
         : ([random.getFloat(1, maxRadius), random.getFloat(1, maxRadius)] as const)
       const angle = isStriped ? stripeAngle : random.getFloat(0, Math.PI)
-      context.globalAlpha = random.getFloat(0.1, 0.9)
+      context.globalAlpha = random.getFloat(0.05, maxOpacity)
       context.lineWidth = random.getFloat(1, 8)
       context.beginPath()
       context.ellipse(...center, ...radii, angle, 0, random.getFloat(2, 8))
@@ -71,7 +98,7 @@ function drawCircle({ context, random }: Scene, left: number): void {
 }
 
 function drawCrossingStroke({ context, random }: Scene, left: number): void {
-  const run = getJitter(random, 40)
+  const run = getJitter(random, 50)
   const points = [-1, 0, 1].map(side => [left + side * run + getJitter(random, 6), side * 32])
   strokeCurve(context, points)
 }
@@ -90,9 +117,15 @@ function drawHighlight({ context, random }: Scene, left: number, right: number):
 /** Draws a mark over text that is `width` wide. A mark does not change the class of the text. */
 export function drawMark(scene: Scene, width: number): void {
   const { context, random } = scene
-  const draw = random.getBoolean(0.55)
+  const draw = random.getBoolean(0.45)
     ? drawUnderline
-    : random.pickItem([drawCircle, drawCrossingStroke, drawBoxes, drawHighlight])
+    : random.pickItem([
+        drawCircle,
+        drawCrossingStroke,
+        drawCrossingStroke,
+        drawBoxes,
+        drawHighlight,
+      ])
   const left = random.getFloat(-0.3, 0.7) * width
   context.save()
   context.globalAlpha = random.getFloat(0.25, 1)

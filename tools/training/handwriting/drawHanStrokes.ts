@@ -19,7 +19,9 @@ interface WritingStyle {
   rise: number
   slant: number
   penWidth: number
-  /** Scales all random displacement: about 0.5 for a neat hand and 1.5 for a hasty one. */
+  /** The width of a stroke's end, where the pen lifts, as a fraction of `penWidth`. */
+  tailWidthRatio: number
+  /** Scales all random displacement: about 0.35 for a neat hand and 1.4 for a hasty one. */
   irregularity: number
   /** Probability that the pen stays on the paper between two strokes. */
   ligatureProbability: number
@@ -48,6 +50,17 @@ function getStrokes(character: string): Stroke[] {
   return strokes
 }
 
+/** Draws the undistorted strokes of `character` in the square of `size` to the right of the origin. */
+export function drawRegularStrokes({ context }: Scene, character: string, size: number): void {
+  context.beginPath()
+  for (const stroke of getStrokes(character)) {
+    const points = stroke.map(([x, y]) => [(x + 0.5) * size, y * size] as const)
+    context.moveTo(...points[0])
+    for (const point of points) context.lineTo(...point)
+  }
+  context.stroke()
+}
+
 /** Returns a renderer that writes Chinese with a simulated pen, stroke by stroke. */
 export function createHanStrokeRenderer(scene: Scene, isVertical: boolean): SpanRenderer {
   const { context, random } = scene
@@ -71,34 +84,62 @@ export function createHanStrokeRenderer(scene: Scene, isVertical: boolean): Span
 }
 
 function pickWritingStyle(random: Random): WritingStyle {
-  const isCursive = random.getBoolean(0.45)
+  const isCursive = random.getBoolean(0.35)
   return {
-    size: random.getFloat(28, 50),
-    aspectRatio: random.getFloat(0.75, 1.1),
-    rise: random.getFloat(-0.2, 0.1),
-    slant: getJitter(random, 0.08),
-    penWidth: random.getFloat(1.2, 3.5),
-    irregularity: random.getFloat(0.5, 1.5),
+    size: random.getFloat(30, 54),
+    aspectRatio: random.getFloat(0.62, 1.1),
+    rise: random.getFloat(-0.25, 0.1),
+    slant: getJitter(random, 0.11) - 0.05,
+    penWidth: random.getFloat(1.2, 3.6),
+    tailWidthRatio: random.getFloat(0.4, 1),
+    irregularity: 0.35 * 4 ** random.getFloat(),
     ligatureProbability: isCursive ? random.getFloat(0.2, 0.8) : 0.03,
     shortcutProbability: isCursive ? random.getFloat(0.1, 0.5) : 0.1,
   }
 }
 
-function drawCharacter({ context, random }: Scene, character: string, style: WritingStyle): void {
+function drawCharacter(scene: Scene, character: string, style: WritingStyle): void {
+  const { context, random } = scene
   const warpPoint = createCharacterWarp(random, style)
   const opacity = context.globalAlpha
   let penPosition: number[] | undefined
-  for (const stroke of getStrokes(character)) {
+  for (const stroke of displaceRadical(random, getStrokes(character), style)) {
     const points = distortStroke(random, stroke, style).map(warpPoint)
     if (penPosition && random.getBoolean(style.ligatureProbability)) {
       const distance = Math.hypot(points[0][0] - penPosition[0], points[0][1] - penPosition[1])
       if (distance < style.size / 2) points.unshift(penPosition)
     }
-    context.lineWidth = style.penWidth * random.getFloat(0.8, 1.15)
-    context.globalAlpha = opacity * random.getFloat(0.8, 1)
-    strokeCurve(context, points)
+    context.globalAlpha = opacity * random.getFloat(0.65, 1)
+    drawTaperedStroke(scene, points, style)
     penPosition = points.at(-1)
   }
+}
+
+/** Draws `points` thinly, and their first part again at full pressure. */
+function drawTaperedStroke({ context, random }: Scene, points: Stroke, style: WritingStyle): void {
+  const [[startX, startY], [endX, endY]] = [points[0], points[points.length - 1]]
+  const pressedLength = Math.hypot(endX - startX, endY - startY) * random.getFloat(0.5, 1.2)
+  const penWidth = style.penWidth * random.getFloat(0.75, 1.15)
+  context.lineWidth = penWidth * style.tailWidthRatio
+  strokeCurve(context, points)
+  context.save()
+  context.lineWidth = penWidth
+  context.setLineDash([pressedLength, 10 * style.size])
+  strokeCurve(context, points)
+  context.restore()
+}
+
+/** Moves and scales the first strokes together, since a writer proportions the parts freely. */
+function displaceRadical(random: Random, strokes: Stroke[], style: WritingStyle): Stroke[] {
+  const strokeCount = random.getInteger(2, 5)
+  const [shiftX, shiftY, growth] = [0.035, 0.045, 0.1].map(deviation =>
+    getJitter(random, deviation * style.irregularity)
+  )
+  return strokes.map((stroke, strokeIndex) =>
+    strokeIndex < strokeCount
+      ? stroke.map(([x, y]) => [x + shiftX, y * (1 + growth) + shiftY])
+      : stroke
+  )
 }
 
 /** Returns a map from em to pixels that bends and shears a whole character. */

@@ -1,4 +1,9 @@
-import { createEnglishText, pickHanCharacter } from "./randomText"
+import {
+  createEnglishText,
+  JAPANESE_CHARACTERS,
+  pickHanCharacter,
+  SIMPLIFIED_CHARACTERS,
+} from "./randomText"
 import { getJitter, type Scene, type SpanRenderer } from "./scene"
 
 /** Returns a renderer of random parts of one photographed line. */
@@ -27,15 +32,17 @@ export function createPhotographRenderer(scene: Scene): SpanRenderer {
 /** Returns a renderer of a handwriting typeface in which no two glyphs are alike. */
 export function createTypefaceRenderer(scene: Scene, isChinese: boolean): SpanRenderer {
   const { context, random, typefaces } = scene
-  const family = random.pickItem(
-    isChinese ? typefaces.chineseHandwriting : typefaces.latinHandwriting
-  )
-  const fontSize = 2 * random.getInteger(15, 25)
+  const isJapanese = isChinese && random.getBoolean(0.3)
+  const hanFamilies = isJapanese ? typefaces.japaneseHandwriting : typefaces.chineseHandwriting
+  const hanCharacters = isJapanese ? JAPANESE_CHARACTERS : SIMPLIFIED_CHARACTERS
+  const family = random.pickItem(isChinese ? hanFamilies : typefaces.latinHandwriting)
+  const fontSize = 2 * random.getInteger(15, 27)
   const baseline = (isChinese ? 0.33 : 0.22) * fontSize
-  const distortion = random.getFloat(0, 0.09)
+  const distortion = random.getFloat(isJapanese ? 0.06 : 0, 0.1)
+  const rise = isChinese ? random.getFloat(-0.2, 0.03) : 0
   const jitter = (): number => getJitter(random, distortion)
   const createToken = (): string =>
-    isChinese ? pickHanCharacter(random) : `${createEnglishText(random, 1)} `
+    isChinese ? pickHanCharacter(random, hanCharacters) : `${createEnglishText(random, 1)} `
 
   return width => {
     context.font = `${fontSize}px "${family}"`
@@ -43,7 +50,7 @@ export function createTypefaceRenderer(scene: Scene, isChinese: boolean): SpanRe
     while (x < width) {
       for (const character of createToken()) {
         context.save()
-        context.transform(1 + jitter(), jitter(), jitter(), 1 + jitter(), x, 20 * jitter())
+        context.transform(1 + jitter(), rise + jitter(), jitter(), 1 + jitter(), x, 20 * jitter())
         context.fillText(character, 0, baseline)
         context.restore()
         x += context.measureText(character).width * (1 - distortion + jitter())

@@ -1,8 +1,12 @@
+import { hasHan } from "@margent/backend/recognition/text/characterClasses"
+
+import { drawRegularStrokes } from "./drawHanStrokes"
 import {
   createChineseText,
   createEnglishText,
   createFormula,
   createLabel,
+  createListMarker,
   createPinyin,
   SIMPLIFIED_CHARACTERS,
   TRADITIONAL_CHARACTERS,
@@ -41,6 +45,17 @@ export function createLatinPrintRenderer(scene: Scene, fontSize: number): SpanRe
   }
 }
 
+/** Returns a renderer of the marker before an answer, which is small beside the handwriting. */
+export function createListMarkerRenderer(scene: Scene): SpanRenderer {
+  const { context, random, typefaces } = scene
+  return () => {
+    const family = random.pickItem([...typefaces.latinPrint, ...typefaces.extendedPrint])
+    context.font = `${random.pickItem([400, 700])} ${2 * random.getInteger(8, 18)}px "${family}"`
+    const style = { baseline: random.getFloat(6, 16), inkSpread: 0 }
+    return drawText(scene, createListMarker(random), style)
+  }
+}
+
 /** The strip of a vertical column shows each character turned counterclockwise. */
 export function createChinesePrintRenderer(
   scene: Scene,
@@ -54,8 +69,10 @@ export function createChinesePrintRenderer(
     isTraditional ? typefaces.traditionalPrint : typefaces.simplifiedPrint
   )
   const font = `${random.getBoolean(0.12) ? 700 : 400} ${fontSize}px "${family}"`
-  const gap = fontSize * random.getFloat(0, random.getBoolean(0.3) ? 0.4 : 0.08)
-  const style = { baseline: CHINESE_BASELINE_EM * fontSize, inkSpread: pickInkSpread(scene) }
+  const gap = pickCharacterGap(scene, fontSize)
+  // Headings are set in a Kai or Hei face whose strokes are thickened.
+  const inkSpread = random.getBoolean(0.12) ? random.getFloat(0.8, 1.7) : pickInkSpread(scene)
+  const style = { baseline: CHINESE_BASELINE_EM * fontSize, inkSpread }
 
   return width => {
     context.font = font
@@ -70,6 +87,36 @@ export function createChinesePrintRenderer(
     }
     return x - gap
   }
+}
+
+/**
+ * Returns a renderer of the Kai with even strokes that schoolbooks use. Only its regularity tells it
+ * from a pen.
+ */
+export function createMonolinePrintRenderer(scene: Scene, fontSize: number): SpanRenderer {
+  const { context, random, typefaces } = scene
+  const font = `${fontSize}px "${random.pickItem(typefaces.simplifiedPrint)}"`
+  const strokeWidth = fontSize * random.getFloat(0.045, 0.1)
+  const gap = pickCharacterGap(scene, fontSize)
+  const style = { baseline: CHINESE_BASELINE_EM * fontSize, inkSpread: 0 }
+
+  return width => {
+    context.font = font
+    context.lineWidth = strokeWidth
+    const text = createChineseText(random, Math.ceil(width / fontSize), SIMPLIFIED_CHARACTERS)
+    let x = 0
+    for (const character of text) {
+      if (hasHan(character)) drawRegularStrokes(scene, character, fontSize)
+      const advance = (hasHan(character) ? fontSize : drawText(scene, character, style)) + gap
+      context.translate(advance, 0)
+      x += advance
+    }
+    return x - gap
+  }
+}
+
+function pickCharacterGap({ random }: Scene, fontSize: number): number {
+  return fontSize * random.getFloat(0, random.getBoolean(0.45) ? 0.4 : 0.08)
 }
 
 /** Returns the width that the press adds to each stroke. A negative width thins it. */

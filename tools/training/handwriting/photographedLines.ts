@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises"
 import { join } from "node:path"
 
 import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
@@ -7,14 +6,8 @@ import { clampNumber, getQuantile } from "@margent/backend/recognition/statistic
 import { type Canvas, createCanvas, ImageData } from "@napi-rs/canvas"
 import sharp from "sharp"
 
-/** One entry of labels.json. */
-interface LineLabel {
-  file: string
-  page: string
-}
+import { type LineLabel, readLineLabels } from "../common/lineLabels"
 
-/** Every tenth page is held out, so that no writer is on both sides. */
-const VALIDATION_PAGE_INTERVAL = 10
 /** Ink covers less than a third of a line, and its darkest part more than a hundredth. */
 const PAPER_QUANTILE = 0.65
 const INK_QUANTILE = 0.99
@@ -23,15 +16,10 @@ const PIXEL_SAMPLING_INTERVAL = 13
 export async function loadPhotographedLines(
   directory: string
 ): Promise<Record<"training" | "validation", Canvas[]>> {
-  const labels: LineLabel[] = JSON.parse(await readFile(join(directory, "labels.json"), "utf8"))
-  const pages = [...new Set(labels.map(({ page }) => page))]
-  const training: Canvas[] = []
-  const validation: Canvas[] = []
-  for (const { file, page } of labels) {
-    const lines = pages.indexOf(page) % VALIDATION_PAGE_INTERVAL === 0 ? validation : training
-    lines.push(await extractInk(join(directory, file)))
-  }
-  return { training, validation }
+  const { training, validation } = await readLineLabels(directory)
+  const loadLines = (labels: LineLabel[]): Promise<Canvas[]> =>
+    Promise.all(labels.map(({ file }) => extractInk(join(directory, file))))
+  return { training: await loadLines(training), validation: await loadLines(validation) }
 }
 
 /** Removes the paper. Otherwise its grain would tell handwriting from the generated print. */

@@ -1,5 +1,5 @@
-import { getWordProbabilities } from "@margent/backend/recognition/handwriting/reading/lexicon"
 import type { Random } from "@margent/samples/random"
+import { TEXTS } from "@margent/samples/texts"
 
 /** Returns the characters of a double-byte encoding whose lead byte is in the given range. */
 function decodeCharacters(encoding: string, firstLeadByte: number, lastLeadByte: number): string[] {
@@ -10,40 +10,47 @@ function decodeCharacters(encoding: string, firstLeadByte: number, lastLeadByte:
   return [...new TextDecoder(encoding).decode(Uint8Array.from(bytes))]
 }
 
-/** The first levels of GB 2312 and Big5 hold the commonly used characters. */
+/** The first levels of GB 2312, Big5 and JIS X 0208 hold the commonly used characters. */
 export const SIMPLIFIED_CHARACTERS = decodeCharacters("gbk", 0xb0, 0xd6)
 export const TRADITIONAL_CHARACTERS = decodeCharacters("big5", 0xa4, 0xc5)
+export const JAPANESE_CHARACTERS = decodeCharacters("euc-jp", 0xb0, 0xce)
 /** Frequent characters have few strokes, and make up much of any real text. */
 const FREQUENT_CHARACTERS = [
   ..."的的一一是不了了在人有我他中大上到地也子道出而要就下得可你年生自那能之和用天去小心多好都然起看文如事把第二三四十口日月山水力分方工以",
 ]
 const CHINESE_PUNCTUATION = [..."，，，。。、：；？！“”（）《》—"]
-const ENGLISH_WORDS = [...getWordProbabilities().keys()]
+const ENGLISH_WORDS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty].flatMap(
+  text => text.toLowerCase().match(/[a-z]+/g) ?? []
+)
 const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
 const FORMULA_TERMS = "x y n f(x) O(log n) T v w k i j = + − ≤ ∑ α β π λ ( ) [ ] 2 1 0 / { } | √"
 const PINYIN_INITIALS = "b p m f d t n l g k h j q x zh ch sh r z c s y w".split(" ")
 const PINYIN_FINALS = "ā á ǎo ài ān áng ē è ěn ī í ǐng ì ōu óng uǒ ū ú ǔ ùn iāo uàn".split(" ")
 
 function createEnglishWord(random: Random): string {
-  // A log-uniform rank follows Zipf's law. Random letters cover the rare glyphs.
-  const word = random.getBoolean(0.85)
-    ? ENGLISH_WORDS[Math.floor(ENGLISH_WORDS.length ** random.getFloat()) - 1]
+  // Random letters cover the rare glyphs.
+  const word = random.getBoolean(0.8)
+    ? random.pickItem(ENGLISH_WORDS)
     : joinTokens(5, () => random.pickItem(LETTERS), "")
   const casedWord = random.getBoolean(0.15) ? word[0].toUpperCase() + word.slice(1) : word
   if (random.getBoolean(0.04)) return random.pickItem([..."“(‘"]) + casedWord
   return random.getBoolean(0.15) ? casedWord + random.pickItem([...",,,...;:?!”)-—"]) : casedWord
 }
 
+export function createListMarker(random: Random): string {
+  const ordinal = random.pickItem([..."1122334567890ABCDabcd"])
+  return random.pickItem([`${ordinal}.`, `${ordinal}.`, `${ordinal})`, `(${ordinal})`])
+}
+
 /** Returns a page number, a list marker or the like. */
 export function createLabel(random: Random): string {
   const digit = random.getInteger(1, 9)
   const number = random.getInteger(1, 999)
-  const letter = random.pickItem([..."ABCD"])
   const numeral = random.pickItem(["i", "ii", "iv", "xi", "a", "b"])
   // prettier-ignore
   return random.pickItem([
-    `${digit}`, `${digit}.`, `(${digit})`, `${number}`, `${number}`, `${digit}.${number}`,
-    `${number}%`, `${letter}.`, `(${numeral})`, "(", ")", "•", "*",
+    `${digit}`, createListMarker(random), `${number}`, `${number}`, `${digit}.${number}`,
+    `${number}%`, createListMarker(random), `(${numeral})`, "(", ")", "•", "*",
   ])
 }
 

@@ -1,7 +1,12 @@
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
 import type { Random } from "@margent/samples/random"
 import type { Canvas, SKRSContext2D } from "@napi-rs/canvas"
 
 import type { Typefaces } from "./typefaces"
+
+/** About ten Han characters, so that the constant pitch of print shows. */
+export const SAMPLE_WIDTH_PX = 384
+export const SAMPLE_PIXEL_COUNT = SAMPLE_WIDTH_PX * STRIP_HEIGHT_PX
 
 /** What the drawing functions share. Lengths are in strip pixels. */
 export interface Scene {

@@ -1,6 +1,7 @@
 import { readFile, writeFile } from "node:fs/promises"
 import { parseArgs } from "node:util"
 
+import { parseConfig } from "@margent/backend/config"
 import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
 import {
   PIXEL_CLASSIFIER_PATH,
@@ -8,14 +9,14 @@ import {
   runPixelClassifier,
 } from "@margent/backend/recognition/handwriting/inkNetworks"
 import { INK_CLASSES, type InkStep } from "@margent/backend/recognition/handwriting/inkSpans"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
 import { getStandardModelSet } from "@margent/backend/recognition/modelSet"
 import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
 import { createRandom } from "@margent/samples/random"
 import { createCanvas } from "@napi-rs/canvas"
 
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
 import { createSession } from "../common/trainNetwork"
-import { SAMPLE_WIDTH_PX } from "./drawLine"
+import { SAMPLE_WIDTH_PX } from "./scene"
 import { generateSamples, type Sample } from "./generateSamples"
 import { loadPhotographedLines } from "./photographedLines"
 import type { TrainingRun } from "./trainingOptions"
@@ -27,9 +28,9 @@ type Classifier = (densities: Float32Array) => Promise<InkStep[]>
 
 const USAGE = "usage: train.ts pixel|standard|fallback LINES_DIRECTORY [--seed N] [--output FILE]"
 const TRAINING_SIZES = {
-  pixel: { sampleCount: 58_667, epochCount: 6 },
-  standard: { sampleCount: 32_000, epochCount: 3 },
-  fallback: { sampleCount: 9_600, epochCount: 4 },
+  pixel: { sampleCount: 40_000, epochCount: 4 },
+  standard: { sampleCount: 25_600, epochCount: 4 },
+  fallback: { sampleCount: 8_000, epochCount: 4 },
 }
 const VALIDATION_SAMPLE_COUNT = 1600
 /** Early maps describe stroke texture, and late ones glyph shape. */
@@ -56,7 +57,7 @@ async function writePixelClassifier(run: TrainingRun): Promise<Classifier> {
 }
 
 async function writeInkHead(run: TrainingRun, name: "standard" | "fallback"): Promise<Classifier> {
-  const modelDirectory = process.env.MODEL_DIRECTORY ?? "models"
+  const modelDirectory = parseConfig(process.env).models.directory
   const modelSet = name === "standard" ? getStandardModelSet(modelDirectory) : fallbackModelSet
   const model = await readFile(modelSet.recognizers.fast.modelPath)
   const head = await trainInkHead(run, { model, featureMapHeights: FEATURE_MAP_HEIGHTS[name] })

@@ -20,10 +20,11 @@ export interface Backbone {
 }
 
 const LAYERS: Layer[] = [
-  { channelCount: 80, kernel: [1, 1] },
+  { channelCount: 96, kernel: [1, 1] },
   { channelCount: 48, kernel: [1, 3] },
   { channelCount: 48, kernel: [1, 3], dilation: [1, 2] },
   { channelCount: 48, kernel: [1, 3], dilation: [1, 4] },
+  { channelCount: 48, kernel: [1, 3], dilation: [1, 3] },
   { channelCount: INK_CLASSES.length, kernel: [1, 3] },
 ]
 /** Strip columns per column of a feature map. */

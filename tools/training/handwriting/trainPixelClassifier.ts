@@ -4,7 +4,7 @@ import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
 
 import type { Layer } from "../common/network"
 import { trainNetwork } from "../common/trainNetwork"
-import { SAMPLE_WIDTH_PX } from "./drawLine"
+import { SAMPLE_WIDTH_PX } from "./scene"
 import { createTrainingOptions, type TrainingRun } from "./trainingOptions"
 
 /** Six layers reduce a glyph to one vector per time step; three compare it with its neighbors. */

@@ -15,6 +15,8 @@ export interface Typefaces {
   traditionalPrint: string[]
   latinHandwriting: string[]
   chineseHandwriting: string[]
+  /** Neat pen writing of Han characters. */
+  japaneseHandwriting: string[]
 }
 
 // prettier-ignore
@@ -29,6 +31,7 @@ const FONTSOURCE_PACKAGES = {
     "shadows-into-light", "indie-flower", "la-belle-aurore",
   ],
   chineseHandwriting: ["long-cang", "zhi-mang-xing", "liu-jian-mao-cao"],
+  japaneseHandwriting: ["yomogi", "zen-kurenaido"],
 }
 
 // prettier-ignore
@@ -39,7 +42,7 @@ const SYSTEM_FAMILIES = {
   ],
   simplifiedPrint: [
     "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL SungtiL GB", "AR PL UMing CN",
-    "AR PL KaitiM GB", "AR PL UKai CN", "WenQuanYi Micro Hei",
+    "AR PL KaitiM GB", "AR PL UKai CN", "WenQuanYi Micro Hei", "LXGW WenKai",
   ],
   traditionalPrint: [
     "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL UMing CN", "cwTeXKai", "cwTeXFangSong",
@@ -57,12 +60,14 @@ export function loadTypefaces(): Typefaces {
   if (missingFamilies.length > 0) {
     throw new Error(`missing system fonts ${missingFamilies.join(", ")}: see docs/recognition.md`)
   }
-  const { latinPrint, latinHandwriting, chineseHandwriting } = FONTSOURCE_PACKAGES
+  const { latinPrint, latinHandwriting, chineseHandwriting, japaneseHandwriting } =
+    FONTSOURCE_PACKAGES
   return {
     ...SYSTEM_FAMILIES,
     latinPrint: latinPrint.map(name => registerFamily(name, "latin")),
     latinHandwriting: latinHandwriting.map(name => registerFamily(name, "latin")),
     chineseHandwriting: chineseHandwriting.map(name => registerFamily(name, "chinese-simplified")),
+    japaneseHandwriting: japaneseHandwriting.map(name => registerFamily(name, "japanese")),
   }
 }
 

@@ -1,117 +1,129 @@
-import type { LineSpan } from "../coordinates"
 import type { RgbImage } from "../image/rasterImage"
 import type { Models } from "../inference/models"
-import { sampleStrip, STRIP_HEIGHT_PX } from "../lines/strip"
+import { sampleGreyStrip, STRIP_HEIGHT_PX } from "../lines/strip"
 import type { TextLine } from "../lines/textLine"
-import { type ColoredSteps, measureInkColors } from "./inkColor"
-import { convertToGrey, getInkDensity } from "./inkDensity"
+import { findRuns, getMean, getSum } from "../statistics"
+import { measureInkColors, type StepColors } from "./inkColor"
+import { getInkDensity } from "./inkDensity"
 import {
   INK_STEP_WIDTH_PX,
   PIXEL_CLASSIFIER_PATH,
   runInkHead,
   runPixelClassifier,
 } from "./inkNetworks"
-import { combineSteps, type InkStep, segmentInk } from "./inkSpans"
+import {
+  combineSteps,
+  getConservativeEvidence,
+  type InkSpan,
+  type InkStep,
+  segmentInk,
+} from "./inkSpans"
 
-/** Steps of context, or of blank paper, that a network gets before and after those it classifies. */
-const CONTEXT_STEP_COUNT = 4
-/** Below this probability of handwriting, the pixel classifier's result is final. */
-const MIN_CANDIDATE_PROBABILITY = 0.1
-/** A line with more candidate steps than this may be neat handwriting throughout. */
-const WHOLE_LINE_CANDIDATE_RATIO = 0.15
-/** A printed word that is missing from an excerpt is worse than a handwritten one left in it. */
-const MIN_EXCLUSION_CONFIDENCE = 0.9
-/** In line heights. One glyph is too little evidence. */
-const MIN_EXCLUSION_LENGTH = 1.2
+/** Selects the steps that the pixel classifier passes on to the ink head. */
+interface CandidateThresholds {
+  /** The least probability of handwriting at one step. */
+  minProbability: number
+  /** The least sum of these probabilities over a range of steps. */
+  minProbabilitySum: number
+}
+
+/** Passes on about one glyph of handwriting, and almost no print. */
+const FAST_THRESHOLDS: CandidateThresholds = { minProbability: 0.3, minProbabilitySum: 2.5 }
+/** Also passes on neat handwriting, which the pixel classifier takes for print. */
+const THOROUGH_THRESHOLDS: CandidateThresholds = { minProbability: 0.04, minProbabilitySum: 0.3 }
+/** The steps on each side of a candidate that the ink head classifies with it. */
+const CONTEXT_STEP_COUNT = 8
+/** A line with a higher mean probability of handwriting may be neat handwriting throughout. */
+const MIN_WHOLE_LINE_PROBABILITY = 0.15
+/** In nats. A printed word missing from an excerpt is worse than a handwritten one left in it. */
+const MIN_EXCLUSION_EVIDENCE = 20
 
 export interface ClassifierInput {
   image: RgbImage
   line: TextLine
 }
 
-export interface LineInk extends ColoredSteps {
+export interface LineInk {
+  line: TextLine
+  steps: InkStep[]
   /** Image pixels along the line per time step. */
   stepSize: number
 }
 
-/** Indexes of time steps, excluding `endIndex`. */
+export interface ClassifiedLine extends LineInk {
+  colors: StepColors
+}
+
+/** Indexes of time steps, excluding `end`. */
 interface StepRange {
-  startIndex: number
-  endIndex: number
+  start: number
+  end: number
 }
 
-/** A cascade: the cheap network rules out plain print, and both networks judge the rest. */
-export async function classifyInk(
-  { image, line }: ClassifierInput,
-  models: Models
-): Promise<LineInk> {
-  const strip = sampleStrip(image, line)
-  const densities = getInkDensity(convertToGrey(strip))
-  const stepCount = Math.round(strip.width / INK_STEP_WIDTH_PX)
-  const pixelClassifier = await models.getClassifier(PIXEL_CLASSIFIER_PATH)
-  const wholeStrip = cropSteps(densities, { startIndex: 0, endIndex: stepCount })
-  const steps = removeContext(await runPixelClassifier(pixelClassifier, wholeStrip))
-
-  const { recognizers, inkHeadPath } = models.modelSet
-  for (const range of findCandidateRanges(steps)) {
-    const inkHead = await models.getClassifier(recognizers.fast.modelPath, inkHeadPath)
-    const headSteps = removeContext(await runInkHead(inkHead, cropSteps(densities, range)))
-    headSteps.forEach((headStep, offset) => {
-      steps[range.startIndex + offset] = combineSteps(steps[range.startIndex + offset], headStep)
-    })
-  }
-  const colors = measureInkColors(strip, densities, stepCount)
-  return { steps, colors, stepSize: INK_STEP_WIDTH_PX * strip.columnSize }
+/** Returns the class probabilities and the ink color of each time step of `line`. */
+export async function classifyInk(input: ClassifierInput, models: Models): Promise<ClassifiedLine> {
+  const lineInk = await classifyShapes({ ...input, isThorough: true }, models)
+  return { ...lineInk, colors: measureInkColors(input.image, input.line) }
 }
 
-/** Returns the parts of a line that are clearly handwritten, and so belong in no excerpt. */
+/** Returns the parts of `line` that are clearly handwritten, and so belong in no excerpt. */
 export async function findHandwrittenSpans(
   input: ClassifierInput,
   models: Models
-): Promise<LineSpan[]> {
-  const { steps, stepSize } = await classifyInk(input, models)
+): Promise<InkSpan[]> {
+  const { steps, stepSize } = await classifyShapes({ ...input, isThorough: false }, models)
   return segmentInk(steps, stepSize).filter(
-    ({ inkClass, confidence, start, end }) =>
-      inkClass === "handwriting" &&
-      confidence >= MIN_EXCLUSION_CONFIDENCE &&
-      end - start >= MIN_EXCLUSION_LENGTH * input.line.height
+    span => getConservativeEvidence(span) >= MIN_EXCLUSION_EVIDENCE
   )
 }
 
-function findCandidateRanges(steps: InkStep[]): StepRange[] {
-  const candidates = steps.filter(({ handwriting }) => handwriting >= MIN_CANDIDATE_PROBABILITY)
-  if (candidates.length > WHOLE_LINE_CANDIDATE_RATIO * steps.length) {
-    return [{ startIndex: 0, endIndex: steps.length }]
+/** A cascade: the cheap network rules out plain print, and both networks classify the rest. */
+export async function classifyShapes(
+  { image, line, isThorough }: ClassifierInput & { isThorough: boolean },
+  models: Models
+): Promise<LineInk> {
+  const strip = sampleGreyStrip(image, line)
+  const densities = getInkDensity(strip)
+  const stepCount = Math.ceil(strip.width / INK_STEP_WIDTH_PX)
+  const pixelClassifier = await models.getClassifier(PIXEL_CLASSIFIER_PATH)
+  const wholeStrip = cropSteps(densities, { start: 0, end: stepCount })
+  const steps = await runPixelClassifier(pixelClassifier, wholeStrip)
+
+  const { recognizers, inkHeadPath } = models.modelSet
+  const thresholds = isThorough ? THOROUGH_THRESHOLDS : FAST_THRESHOLDS
+  for (const range of findCandidateRanges(steps, thresholds)) {
+    const inkHead = await models.getClassifier(recognizers.fast.modelPath, inkHeadPath)
+    const headSteps = await runInkHead(inkHead, cropSteps(densities, range))
+    headSteps.forEach((headStep, offset) => {
+      steps[range.start + offset] = combineSteps(steps[range.start + offset], headStep)
+    })
   }
-  const ranges: StepRange[] = []
-  steps.forEach(({ handwriting }, stepIndex) => {
-    if (handwriting < MIN_CANDIDATE_PROBABILITY) return
-    const startIndex = Math.max(0, stepIndex - CONTEXT_STEP_COUNT)
-    const endIndex = Math.min(steps.length, stepIndex + 1 + CONTEXT_STEP_COUNT)
-    const lastRange = ranges.at(-1)
-    if (lastRange && startIndex - lastRange.endIndex <= 2 * CONTEXT_STEP_COUNT) {
-      lastRange.endIndex = endIndex
-    } else {
-      ranges.push({ startIndex, endIndex })
-    }
-  })
-  return ranges
+  return { line, steps, stepSize: INK_STEP_WIDTH_PX * strip.columnSize }
 }
 
-/** Returns the columns of a range of steps and of its context, which is blank beyond the strip. */
-function cropSteps(densities: Float32Array, { startIndex, endIndex }: StepRange): Float32Array {
+function findCandidateRanges(steps: InkStep[], thresholds: CandidateThresholds): StepRange[] {
+  const probabilities = steps.map(({ handwriting }) => handwriting)
+  if (getMean(probabilities) >= MIN_WHOLE_LINE_PROBABILITY) return [{ start: 0, end: steps.length }]
+
+  const isInRange = steps.map(() => false)
+  probabilities.forEach((probability, index) => {
+    if (probability < thresholds.minProbability) return
+    isInRange.fill(true, Math.max(0, index - CONTEXT_STEP_COUNT), index + CONTEXT_STEP_COUNT + 1)
+  })
+  return findRuns(isInRange).filter(
+    ({ start, end }) => getSum(probabilities.slice(start, end)) >= thresholds.minProbabilitySum
+  )
+}
+
+/** Returns the columns of a range of steps. Those beyond the end of the strip are blank. */
+function cropSteps(densities: Float32Array, { start, end }: StepRange): Float32Array {
   const stripWidth = densities.length / STRIP_HEIGHT_PX
-  const left = (startIndex - CONTEXT_STEP_COUNT) * INK_STEP_WIDTH_PX
-  const right = (endIndex + CONTEXT_STEP_COUNT) * INK_STEP_WIDTH_PX
-  const [sourceLeft, sourceRight] = [Math.max(left, 0), Math.min(right, stripWidth)]
+  const left = start * INK_STEP_WIDTH_PX
+  const right = end * INK_STEP_WIDTH_PX
   const crop = new Float32Array((right - left) * STRIP_HEIGHT_PX)
-  for (let row = 0; row < STRIP_HEIGHT_PX; row++) {
-    const source = densities.subarray(row * stripWidth + sourceLeft, row * stripWidth + sourceRight)
-    crop.set(source, row * (right - left) + sourceLeft - left)
+  for (let rowIndex = 0; rowIndex < STRIP_HEIGHT_PX; rowIndex++) {
+    const row = densities.subarray(rowIndex * stripWidth, (rowIndex + 1) * stripWidth)
+    crop.set(row.subarray(left, right), rowIndex * (right - left))
   }
   return crop
-}
-
-function removeContext(steps: InkStep[]): InkStep[] {
-  return steps.slice(CONTEXT_STEP_COUNT, -CONTEXT_STEP_COUNT)
 }

@@ -1,8 +1,16 @@
-import { openRasterImage, renderRasterImage, type RgbImage } from "../image/rasterImage"
+import {
+  type GreyImage,
+  openRasterImage,
+  renderRasterImage,
+  type RgbImage,
+} from "../image/rasterImage"
 import { getLineFrame, getLineLength, type TextLine } from "../lines/textLine"
 import { clampNumber } from "../statistics"
 import { convertToGrey } from "./inkDensity"
+import { scaleLine } from "./lineGeometry"
 
+/** Larger than for detecting print, because margin notes are often smaller. */
+export const INK_IMAGE_LONG_EDGE_PX = 1120
 /** Pixels per sample of the paper level. */
 const PAPER_SAMPLE_SIZE_PX = 4
 /** In samples. Wider than a pen stroke, so that the median is paper. */
@@ -17,29 +25,38 @@ export interface ErasureInput {
   printedLines: TextLine[]
 }
 
-/** Returns the ink of `image` outside `printedLines`, darkened, on evenly white paper. */
+/** Returns the ink of `image` outside `printedLines`, resized and darkened, on evenly white paper. */
 export async function erasePrint({ image, printedLines }: ErasureInput): Promise<RgbImage> {
-  const { width, height } = image
-  const greyImage = convertToGrey(image)
-  const [sampleWidth, sampleHeight] = [width, height].map(size =>
-    Math.max(PAPER_WINDOW_SIZE, Math.round(size / PAPER_SAMPLE_SIZE_PX))
-  )
-  const options = { fit: "fill", kernel: "linear" } as const
-  const samples = await renderRasterImage(
-    openRasterImage(greyImage).resize(sampleWidth, sampleHeight, options).median(PAPER_WINDOW_SIZE),
-    1
-  )
-  const paper = await renderRasterImage(openRasterImage(samples).resize(width, height, options), 1)
+  const pipeline = openRasterImage(image).resize(INK_IMAGE_LONG_EDGE_PX, INK_IMAGE_LONG_EDGE_PX, {
+    fit: "inside",
+  })
+  const greyImage = convertToGrey(await renderRasterImage(pipeline, 3))
+  const { width, height } = greyImage
+  const paper = await estimatePaper(greyImage)
 
-  const data = new Uint8Array(image.data.length)
+  const data = new Uint8Array(3 * width * height)
   for (let index = 0; index < width * height; index++) {
     const absorption = 1 - (greyImage.data[index] + 1) / (paper.data[index] + 1)
     const level = 255 * clampNumber(1 - CONTRAST_GAIN * (absorption - NOISE_ABSORPTION), 0, 1)
     for (let channel = 0; channel < 3; channel++) data[3 * index + channel] = level
   }
-  const inkImage = { ...image, data }
-  for (const line of printedLines) eraseLine(inkImage, line)
+  const inkImage: RgbImage = { data, width, height, channels: 3 }
+  for (const line of printedLines) eraseLine(inkImage, scaleLine(line, width / image.width))
   return inkImage
+}
+
+/** Returns `image` without its ink. */
+async function estimatePaper(image: GreyImage): Promise<GreyImage> {
+  const { width, height } = image
+  const [sampleWidth, sampleHeight] = [width, height].map(size =>
+    Math.max(PAPER_WINDOW_SIZE, Math.round(size / PAPER_SAMPLE_SIZE_PX))
+  )
+  const options = { fit: "fill", kernel: "linear" } as const
+  const samples = await renderRasterImage(
+    openRasterImage(image).resize(sampleWidth, sampleHeight, options).median(PAPER_WINDOW_SIZE),
+    1
+  )
+  return renderRasterImage(openRasterImage(samples).resize(width, height, options), 1)
 }
 
 function eraseLine({ data, width, height }: RgbImage, line: TextLine): void {

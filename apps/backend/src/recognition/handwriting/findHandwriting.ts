@@ -1,45 +1,31 @@
 import type { RgbImage } from "../image/rasterImage"
-import {
-  getLineFrame,
-  getLineLength,
-  mapImageToLine,
-  sliceLine,
-  type TextLine,
-} from "../lines/textLine"
-import { getMedian } from "../statistics"
+import { detectLines } from "../lines/detectLines"
+import type { TextLine } from "../lines/textLine"
+import { getMedian, getSum } from "../statistics"
 import type { TaskRunner } from "../workers/workerPool"
-import type { LineInk } from "./classifyInk"
-import { detectRemainingLines } from "./detectRemainingLines"
-import { addColorEvidence } from "./inkColor"
-import { type InkStep, segmentInk } from "./inkSpans"
-import { type Fragment, mergeFragments } from "./mergeFragments"
+import type { ClassifiedLine, LineInk } from "./classifyInk"
+import { INK_IMAGE_LONG_EDGE_PX } from "./erasePrint"
+import { type InkFragment, markKnownPrint, splitLine } from "./inkFragments"
+import { scaleLine } from "./lineGeometry"
+import { mergeFragments } from "./mergeFragments"
+import { retraceLines } from "./retraceLines"
+import { screenPage } from "./screenPage"
+import { addStyleEvidence } from "./styleEvidence"
 
 // Evidence is in nats. One clearly handwritten letter gives about 7, and a Han character 12.
-/** Less than this on a whole page is not worth a second detection. */
-const MIN_SEARCH_EVIDENCE = 10
-/** A page needs one line this clear before any weaker one counts. */
-const MIN_PAGE_EVIDENCE = 20
-/** The same for a line of the second detection, which also finds remnants of distorted print. */
-const MIN_EXTRA_LINE_EVIDENCE = 36
-const MIN_LINE_EVIDENCE = 8
+/** A page needs one fragment this clear before any weaker one counts. */
+const MIN_PAGE_EVIDENCE = 13
+/** The same inside a printed line, whose blurred or curved parts resemble handwriting. */
+const MIN_MIXED_PAGE_EVIDENCE = 28
+/** Less evidence in a mixed line is erased, or it would return as a line of its own. */
+const MIN_UNERASED_EVIDENCE = 40
+/** A short line that is less clearly print may be a neat word of a note. */
+const MAX_ERASED_LINE_EVIDENCE = -15
+const MIN_NOTE_EVIDENCE = 8
 /** Enough for a word that continues a handwritten line. */
 const MIN_FRAGMENT_EVIDENCE = 2
-/** Print that curves into the spine resembles handwriting, but continues a printed line. */
-const PRINTED_LINE_WEIGHT = 0.5
-/** In line heights. The recognizer expects some paper before and after the text. */
-const SPAN_PADDING = 0.2
-/** In line heights. The detector often misses a short word at either end of a note. */
-const END_SEARCH_LENGTH = 3
-const PRINTED_STEP: InkStep = { other: 0, print: 1, handwriting: 0 }
-
-interface ClassifiedLine extends LineInk {
-  line: TextLine
-}
-
-interface InkFragment extends Fragment {
-  /** Positive for handwriting and negative for print. */
-  evidence: number
-}
+/** Blurred print gathers evidence over its length, but is nowhere certain. */
+const MIN_FRAGMENT_CONFIDENCE = 0.7
 
 /** Returns the handwritten lines of a page on which `lines` were detected. */
 export async function findHandwriting(
@@ -48,79 +34,52 @@ export async function findHandwriting(
   runner: TaskRunner
 ): Promise<TextLine[]> {
   const usualHeight = getMedian(lines.map(line => line.height))
-  const splitLines = (classifiedLines: ClassifiedLine[]): InkFragment[] =>
-    classifiedLines.flatMap(line => splitLine(line, usualHeight))
-  const hasEvidence = (classifiedLines: ClassifiedLine[], minEvidence: number): boolean =>
-    splitLines(classifiedLines).some(({ evidence }) => evidence >= minEvidence)
-  const classifyLines = (
-    newLines: readonly TextLine[],
-    knownPrint: TextLine[]
-  ): Promise<ClassifiedLine[]> =>
-    Promise.all(
-      newLines.map(async line =>
-        markKnownPrint({ line, ...(await runner.run("classifyInk", { image, line })) }, knownPrint)
-      )
-    )
+  const splitLines = (lineInks: LineInk[]): InkFragment[] =>
+    lineInks.flatMap(lineInk => splitLine(lineInk, usualHeight))
+  const classifyLines = (newLines: readonly TextLine[]): Promise<ClassifiedLine[]> =>
+    Promise.all(newLines.map(line => runner.run("classifyInk", { image, line })))
 
-  const pageLines = await classifyLines(lines, [])
-  if (!hasEvidence(pageLines, MIN_SEARCH_EVIDENCE)) return []
+  if (!hasHandwriting(splitLines(await screenPage(image, lines, runner)))) return []
 
-  // A doubtful part of a printed line is erased too, or it would return as a line of its own.
-  const printedLines = splitLines(addColorEvidence(pageLines)).filter(
-    ({ evidence, isInPrintedLine }) => isInPrintedLine && evidence < MIN_PAGE_EVIDENCE
-  )
-  const remainingLines = await detectRemainingLines(image, printedLines, runner)
-  const extraLines = await classifyLines(remainingLines, printedLines)
-  const hasHandwriting =
-    hasEvidence(pageLines, MIN_PAGE_EVIDENCE) || hasEvidence(extraLines, MIN_EXTRA_LINE_EVIDENCE)
-  if (!hasHandwriting) return []
+  const pageLines = await classifyLines(lines)
+  const printedLines = splitLines(addStyleEvidence(pageLines)).filter(isErasable)
+  const inkImage = await runner.run("erasePrint", { image, printedLines })
+  const inkScale = inkImage.width / image.width
 
-  const fragments = splitLines(addColorEvidence([...pageLines, ...extraLines])).filter(
-    ({ evidence }) => evidence >= MIN_FRAGMENT_EVIDENCE
-  )
-  const notes = mergeFragments(fragments).filter(({ evidence }) => evidence >= MIN_LINE_EVIDENCE)
-  const extendedLines = notes.filter(note => !note.isInPrintedLine).map(extendEnds)
-  const extensions = splitLines(await classifyLines(extendedLines, printedLines)).filter(
-    ({ evidence, isInPrintedLine }) => !isInPrintedLine && evidence >= MIN_PAGE_EVIDENCE
-  )
-  return mergeFragments([...notes, ...extensions])
+  async function classifyInkImageLines(inkImageLines: TextLine[]): Promise<ClassifiedLine[]> {
+    const newLines = await classifyLines(inkImageLines.map(line => scaleLine(line, 1 / inkScale)))
+    return newLines.map(line => markKnownPrint(line, printedLines))
+  }
+
+  // Beside print, the detector misses writing that is faint, small or slanted.
+  const remainingLines = await detectLines(inkImage, runner, { longEdge: INK_IMAGE_LONG_EDGE_PX })
+  const detectedLines = [...pageLines, ...(await classifyInkImageLines(remainingLines))]
+  const freeNotes = assembleNotes(splitLines(addStyleEvidence(detectedLines)))
+    .filter(note => !note.isInMixedLine)
+    .map(note => scaleLine(note, inkScale))
+  const retracedLines = await classifyInkImageLines(await retraceLines(inkImage, freeNotes, runner))
+  return assembleNotes(splitLines(addStyleEvidence([...detectedLines, ...retracedLines])))
 }
 
-/** Print that a strip crosses at an angle or off center would pass for handwriting. */
-function markKnownPrint(classifiedLine: ClassifiedLine, printedLines: TextLine[]): ClassifiedLine {
-  const steps = classifiedLine.steps.map((step, stepIndex) => {
-    const { origin } = getLineFrame(
-      classifiedLine.line,
-      (stepIndex + 0.5) * classifiedLine.stepSize
-    )
-    const isOnPrint = printedLines.some(line => {
-      const { offset, depth } = mapImageToLine(line, origin)
-      const padding = SPAN_PADDING * line.height
-      return (
-        Math.abs(depth) < line.height / 2 &&
-        offset > padding &&
-        offset < getLineLength(line) - padding
-      )
-    })
-    return isOnPrint ? PRINTED_STEP : step
-  })
-  return { ...classifiedLine, steps }
+function hasHandwriting(fragments: InkFragment[]): boolean {
+  const isMostlyHandwritten = getSum(fragments.map(({ evidence }) => evidence)) >= MIN_PAGE_EVIDENCE
+  return isMostlyHandwritten || fragments.some(isClearHandwriting)
 }
 
-function extendEnds(line: TextLine): TextLine {
-  const margin = END_SEARCH_LENGTH * line.height
-  return sliceLine(line, { start: -margin, end: getLineLength(line) + margin })
+function isClearHandwriting({ conservativeEvidence, isInMixedLine }: InkFragment): boolean {
+  return conservativeEvidence >= (isInMixedLine ? MIN_MIXED_PAGE_EVIDENCE : MIN_PAGE_EVIDENCE)
 }
 
-/** Lines thinner than `usualHeight` count less: most are specks, pinyin or cut-off print. */
-function splitLine({ line, steps, stepSize }: ClassifiedLine, usualHeight: number): InkFragment[] {
-  const spans = segmentInk(steps, stepSize)
-  const isInPrintedLine = spans.some(span => span.inkClass === "print")
-  const sizeWeight = Math.min(1, line.height / usualHeight)
-  const padding = SPAN_PADDING * line.height
-  return spans.map(({ start, end, evidence }) => ({
-    ...sliceLine(line, { start: start - padding, end: end + padding }),
-    evidence: evidence * sizeWeight * (isInPrintedLine ? PRINTED_LINE_WEIGHT : 1),
-    isInPrintedLine,
-  }))
+function isErasable({ evidence, isInMixedLine }: InkFragment): boolean {
+  return evidence < (isInMixedLine ? MIN_UNERASED_EVIDENCE : MAX_ERASED_LINE_EVIDENCE)
+}
+
+function assembleNotes(fragments: InkFragment[]): InkFragment[] {
+  const handwrittenFragments = fragments.filter(
+    ({ evidence, confidence }) =>
+      evidence >= MIN_FRAGMENT_EVIDENCE && confidence >= MIN_FRAGMENT_CONFIDENCE
+  )
+  return mergeFragments(handwrittenFragments).filter(
+    ({ evidence }) => evidence >= MIN_NOTE_EVIDENCE
+  )
 }

@@ -1,17 +1,15 @@
 import fc from "fast-check"
 import { expect, it } from "vitest"
 
-import { segmentInk } from "./inkSpans"
-
-const STEPS = {
-  P: { other: 0, print: 0.99, handwriting: 0.01 },
-  H: { other: 0, print: 0.01, handwriting: 0.99 },
-  _: { other: 0.98, print: 0.01, handwriting: 0.01 },
-}
+import { getConservativeEvidence, segmentInk } from "./inkSpans"
+import { parseSteps } from "./test/inkSteps"
 
 function segmentPattern(pattern) {
-  const steps = [...pattern].map(key => STEPS[key])
-  return segmentInk(steps, 10).map(({ inkClass, start, end }) => [inkClass, start, end])
+  return segmentInk(parseSteps(pattern), 10).map(({ inkClass, start, end }) => [
+    inkClass,
+    start,
+    end,
+  ])
 }
 
 it("splits a line where print changes to handwriting", () => {
@@ -21,8 +19,15 @@ it("splits a line where print changes to handwriting", () => {
   ])
 })
 
-it("overrules a single step inside print", () => {
-  expect(segmentPattern("PPPHPPP")).toEqual([["print", 0, 70]])
+it("overrules a gradual change inside print", () => {
+  expect(segmentPattern("PPPPphHHhpPPPP")).toEqual([["print", 0, 140]])
+})
+
+it("splits a printed list marker from the answer that follows it", () => {
+  expect(segmentPattern("PPHHHHHHHHHH")).toEqual([
+    ["print", 0, 20],
+    ["handwriting", 20, 120],
+  ])
 })
 
 it("keeps the words of a remark in one span", () => {
@@ -31,6 +36,14 @@ it("keeps the words of a remark in one span", () => {
 
 it("returns no span for a line without text", () => {
   expect(segmentPattern("____")).toEqual([])
+})
+
+it("gives a gradually bounded span less conservative evidence than one between gaps", () => {
+  const [gradualSpan, separateSpan] = ["PPPphHHHHHHHHHHhpPPP", "PPP_hHHHHHHHHHHh_PPP"].map(
+    pattern => segmentInk(parseSteps(pattern), 10)[1]
+  )
+
+  expect(getConservativeEvidence(gradualSpan)).toBeLessThan(getConservativeEvidence(separateSpan))
 })
 
 it("covers each step that holds text exactly once", () => {

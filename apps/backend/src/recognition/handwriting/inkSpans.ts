@@ -12,22 +12,28 @@ export type InkStep = Record<InkClass, number>
 /** A part of a line that is all print or all handwriting. */
 export interface InkSpan extends LineSpan {
   inkClass: Exclude<InkClass, "other">
-  /** Mean probability of `inkClass` over the steps that hold text. */
+  /** Mean probability of `inkClass`, given text, over the steps that hold text. */
   confidence: number
   /** Log odds of handwriting against print, summed over the steps. */
   evidence: number
+  /** In nats: the cost of the changes of class at its two ends. */
+  boundaryCost: number
 }
 
-/** Cost in nats of a change between print and handwriting: about one glyph of clear evidence. */
-const CLASS_CHANGE_COST = 4
+// Costs in nats of a change between print and handwriting. At a true boundary there is a gap, or
+// the probabilities change abruptly. Around a misclassified word they change gradually.
+const BOUNDARY_CHANGE_COST = 0.5
+const GRADUAL_CHANGE_COST = 20
 /** Share of a handwritten line's mean evidence that each step gets, so that neat words stay in. */
 const HANDWRITTEN_LINE_BIAS = 0.5
 /** Caps the evidence of one step, because the classifier is overconfident on unfamiliar ink. */
 const PROBABILITY_FLOOR = 0.02
 /** A step holds text when its probability of "other" is below this. */
 const MAX_OTHER_PROBABILITY = 0.5
+/** Halves the evidence of a span at a confidence of 0.84. */
+const CONFIDENCE_EXPONENT = 4
 /** The ink head transfers better from generated lines to photos than the pixel classifier. */
-const HEAD_WEIGHT = 0.7
+const HEAD_WEIGHT = 0.75
 
 /** Returns the weighted geometric mean of the two networks' results. */
 export function combineSteps(pixelStep: InkStep, headStep: InkStep): InkStep {
@@ -50,14 +56,23 @@ export function segmentInk(steps: InkStep[], stepSize: number): InkSpan[] {
   })
   return runs.map(stepIndexes => {
     const inkClass = stepClasses[stepIndexes[0]]
+    const [startIndex, endIndex] = [stepIndexes[0], stepIndexes[stepIndexes.length - 1] + 1]
     return {
       inkClass,
-      start: stepIndexes[0] * stepSize,
-      end: (stepIndexes[stepIndexes.length - 1] + 1) * stepSize,
-      confidence: getMean(stepIndexes.map(index => steps[index][inkClass])),
+      start: startIndex * stepSize,
+      end: endIndex * stepSize,
+      confidence: getMean(
+        stepIndexes.map(index => steps[index][inkClass] / (1 - steps[index].other))
+      ),
       evidence: getSum(stepIndexes.map(index => getEvidence(steps[index]))),
+      boundaryCost: getChangeCost(steps, startIndex) + getChangeCost(steps, endIndex),
     }
   })
+}
+
+/** Returns the evidence for handwriting that remains of a doubtful or gradually bounded span. */
+export function getConservativeEvidence({ evidence, boundaryCost, confidence }: InkSpan): number {
+  return (evidence - boundaryCost) * confidence ** CONFIDENCE_EXPONENT
 }
 
 function getEvidence({ other, print, handwriting }: InkStep): number {
@@ -72,16 +87,27 @@ function getEvidence({ other, print, handwriting }: InkStep): number {
 function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
   const bias = HANDWRITTEN_LINE_BIAS * Math.max(0, getMean(steps.map(getEvidence)))
   let advantage = 0
-  const advantages = steps.map(step => {
-    advantage =
-      clampNumber(advantage, -CLASS_CHANGE_COST, CLASS_CHANGE_COST) + getEvidence(step) + bias
+  const advantages = steps.map((step, stepIndex) => {
+    const changeCost = getChangeCost(steps, stepIndex)
+    advantage = clampNumber(advantage, -changeCost, changeCost) + getEvidence(step) + bias
     return advantage
   })
 
   let isHandwriting = advantage > 0
-  const reversedClasses = advantages.toReversed().map(stepAdvantage => {
-    if (Math.abs(stepAdvantage) > CLASS_CHANGE_COST) isHandwriting = stepAdvantage > 0
-    return isHandwriting ? "handwriting" : "print"
-  })
-  return reversedClasses.reverse()
+  const classes: InkSpan["inkClass"][] = []
+  for (let stepIndex = steps.length - 1; stepIndex >= 0; stepIndex--) {
+    const isDecisive = Math.abs(advantages[stepIndex]) > getChangeCost(steps, stepIndex + 1)
+    if (isDecisive) isHandwriting = advantages[stepIndex] > 0
+    classes.push(isHandwriting ? "handwriting" : "print")
+  }
+  return classes.reverse()
+}
+
+/** Returns the cost of a change of class just before `stepIndex`. */
+function getChangeCost(steps: InkStep[], stepIndex: number): number {
+  if (stepIndex === 0 || stepIndex === steps.length) return 0
+  const [previous, next] = [steps[stepIndex - 1], steps[stepIndex]]
+  const gapRatio = Math.max(previous.other, next.other) / MAX_OTHER_PROBABILITY
+  const boundaryRatio = Math.min(1, gapRatio + Math.abs(next.handwriting - previous.handwriting))
+  return GRADUAL_CHANGE_COST + boundaryRatio * (BOUNDARY_CHANGE_COST - GRADUAL_CHANGE_COST)
 }

@@ -4,10 +4,10 @@ import { expect, it } from "vitest"
 import { createLine } from "../test/fixtures"
 import { mergeFragments } from "./mergeFragments"
 
-function getMergedRanges(placements, isInPrintedLine = false) {
+function getMergedRanges(placements, isInMixedLine = false) {
   const fragments = placements.map(([left, right, y]) => ({
     ...createLine({ left, right, y }),
-    isInPrintedLine,
+    isInMixedLine,
   }))
   return mergeFragments(fragments).map(({ centerline }) =>
     [centerline[0].x, centerline.at(-1).x].map(Math.round)
@@ -52,6 +52,27 @@ it("does not bridge the print between two filled blanks", () => {
       true
     )
   ).toHaveLength(2)
+})
+
+it("keeps two notes apart that meet at an angle", () => {
+  const slantedNote = {
+    centerline: [
+      { x: 410, y: 90 },
+      { x: 680, y: 10 },
+    ],
+    height: 30,
+  }
+
+  expect(mergeFragments([createLine({ left: 0, right: 400, y: 50 }), slantedNote])).toHaveLength(2)
+})
+
+it("keeps the highest evidence of the merged fragments", () => {
+  const [line] = mergeFragments([
+    { ...createLine({ left: 100, right: 400, y: 50 }), evidence: 5 },
+    { ...createLine({ left: 100, right: 300, y: 50 }), evidence: 30 },
+  ])
+
+  expect(line.evidence).toBe(30)
 })
 
 it("returns finite coordinates for any fragments", () => {

@@ -9,6 +9,7 @@ import { createRecognizer } from "../createRecognizer"
 
 const ENGLISH_TEXT = TEXTS.walden.split(" ").slice(0, 36).join(" ")
 const CHINESE_TEXT = TEXTS.haste.slice(0, 60)
+const KAI_PAGE = { text: TEXTS.peachBlossomSpring.slice(0, 60), font: FONTS.chineseKai }
 
 let recognizer
 
@@ -72,8 +73,20 @@ it("returns no text for a star, a bracket and a tick", async () => {
   expect(await recognizeThought({ symbols })).toBe("")
 })
 
-it("treats italics as print", async () => {
-  expect(await recognizeThought({ font: FONTS.garamondItalic })).toBe("")
+describe.each([
+  ["italics", { font: FONTS.garamondItalic }],
+  ["Kai", KAI_PAGE],
+  ["blurred Kai", { ...KAI_PAGE, photo: { blur: 1.6 } }],
+])("print in %s", (_, page) => {
+  it("gives an empty thought", async () => {
+    expect(await recognizeThought(page)).toBe("")
+  })
+
+  it("stays out of the thought beside a note in black ink", async () => {
+    const note = { text: "Ask about this", color: "#222222", fontSize: 64 }
+
+    expect(await recognizeThought({ ...page, notes: [note] })).toBe(note.text)
+  })
 })
 
 describe("a Chinese note", () => {
@@ -81,6 +94,14 @@ describe("a Chinese note", () => {
 
   it("is read when the language is Chinese", async () => {
     expect(await recognizeThought(page, "zh")).toBe("写得真好")
+  })
+
+  it("is found by its ink color when it is as neat as Kai print", async () => {
+    const neatNote = { text: "值得再看一次", font: FONTS.chineseKai, position: "top" }
+
+    const thought = await recognizeThought({ ...page, notes: [neatNote, ...page.notes] }, "zh")
+
+    expect(thought).toBe("值得再看一次\n\n写得真好")
   })
 
   it("yields no Han character when the language is English", async () => {

@@ -1,15 +1,17 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
 import type { Page } from "../page"
-import { hasLetterOrDigit } from "../text/characterClasses"
 import { joinWrappedLines } from "../text/joinWrappedLines"
 import { normalizeTypography } from "../text/typography"
 import type { TaskRunner } from "../workers/workerPool"
 import { findHandwriting } from "./findHandwriting"
+import type { HandwritingReading } from "./reading/decodePasses"
 import { groupRemarks } from "./remarks"
 
 /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
 const MIN_READING_CONFIDENCE = 0.15
+/** Stray strokes are read as digits more often than as letters. */
+const MIN_NUMBER_CONFIDENCE = 0.5
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
 
@@ -27,11 +29,13 @@ export async function recognizeThought(
       return { ...preview.line, ...(await runner.run("readHandwriting", input)) }
     })
   )
-  const legibleLines = readings.filter(
-    ({ text, confidence }) => hasLetterOrDigit(text) && confidence >= MIN_READING_CONFIDENCE
-  )
-  return groupRemarks(legibleLines)
+  return groupRemarks(readings.filter(isLegible))
     .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
     .filter(text => REMARK_PATTERN.test(text))
     .join("\n\n")
+}
+
+function isLegible({ text, confidence }: HandwritingReading): boolean {
+  if (/\p{L}/u.test(text)) return confidence >= MIN_READING_CONFIDENCE
+  return /\d/.test(text) && confidence >= MIN_NUMBER_CONFIDENCE
 }

@@ -1,8 +1,9 @@
 import { findPaintedSpans } from "../excerpt/paintedSpans"
-import { classifyInk, findHandwrittenSpans } from "../handwriting/classifyInk"
+import { classifyInk, classifyShapes, findHandwrittenSpans } from "../handwriting/classifyInk"
 import { erasePrint } from "../handwriting/erasePrint"
 import { previewLine } from "../handwriting/reading/previewLine"
 import { readHandwriting } from "../handwriting/reading/readHandwriting"
+import { stackBands } from "../handwriting/retraceLines"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
 import { orderLines } from "../layout/readingOrder"
@@ -20,8 +21,10 @@ export const tasks = {
   findPaintedSpans,
   findMarkedSpans,
   classifyInk,
+  classifyShapes,
   findHandwrittenSpans,
   erasePrint,
+  stackBands,
   previewLine,
   readHandwriting,
 }
