@@ -28,7 +28,7 @@ type Classifier = (densities: Float32Array) => Promise<InkStep[]>
 
 const USAGE = "usage: train.ts pixel|standard|fallback LINES_DIRECTORY [--seed N] [--output FILE]"
 const TRAINING_SIZES = {
-  pixel: { sampleCount: 40_000, epochCount: 4 },
+  pixel: { sampleCount: 40_000, epochCount: 8 },
   standard: { sampleCount: 25_600, epochCount: 4 },
   fallback: { sampleCount: 8_000, epochCount: 4 },
 }

@@ -13,7 +13,7 @@ import {
 } from "./inkNetworks"
 import {
   combineSteps,
-  getConservativeEvidence,
+  isClearHandwriting,
   type InkSpan,
   type InkStep,
   segmentInk,
@@ -35,8 +35,6 @@ const THOROUGH_THRESHOLDS: CandidateThresholds = { minProbability: 0.04, minProb
 const CONTEXT_STEP_COUNT = 8
 /** A line with a higher mean probability of handwriting may be neat handwriting throughout. */
 const MIN_WHOLE_LINE_PROBABILITY = 0.15
-/** In nats. A printed word missing from an excerpt is worse than a handwritten one left in it. */
-const MIN_EXCLUSION_EVIDENCE = 20
 
 export interface ClassifierInput {
   image: RgbImage
@@ -72,9 +70,7 @@ export async function findHandwrittenSpans(
   models: Models
 ): Promise<InkSpan[]> {
   const { steps, stepSize } = await classifyShapes({ ...input, isThorough: false }, models)
-  return segmentInk(steps, stepSize).filter(
-    span => getConservativeEvidence(span) >= MIN_EXCLUSION_EVIDENCE
-  )
+  return segmentInk(steps, stepSize).filter(span => isClearHandwriting(span))
 }
 
 /** A cascade: the cheap network rules out plain print, and both networks classify the rest. */

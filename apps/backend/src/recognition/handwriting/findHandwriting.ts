@@ -12,11 +12,9 @@ import { retraceLines } from "./retraceLines"
 import { screenPage } from "./screenPage"
 import { addStyleEvidence } from "./styleEvidence"
 
-// Evidence is in nats. One clearly handwritten letter gives about 7, and a Han character 12.
-/** A page needs one fragment this clear before any weaker one counts. */
+// Evidence is in nats.
+/** Summed over all lines, so any print on the page counts against it. */
 const MIN_PAGE_EVIDENCE = 13
-/** The same inside a printed line, whose blurred or curved parts resemble handwriting. */
-const MIN_MIXED_PAGE_EVIDENCE = 28
 /** Less evidence in a mixed line is erased, or it would return as a line of its own. */
 const MIN_UNERASED_EVIDENCE = 40
 /** A short line that is less clearly print may be a neat word of a note. */
@@ -61,13 +59,10 @@ export async function findHandwriting(
   return assembleNotes(splitLines(addStyleEvidence([...detectedLines, ...retracedLines])))
 }
 
+/** Weak fragments count as handwriting only on a page that passes this test. */
 function hasHandwriting(fragments: InkFragment[]): boolean {
   const isMostlyHandwritten = getSum(fragments.map(({ evidence }) => evidence)) >= MIN_PAGE_EVIDENCE
-  return isMostlyHandwritten || fragments.some(isClearHandwriting)
-}
-
-function isClearHandwriting({ conservativeEvidence, isInMixedLine }: InkFragment): boolean {
-  return conservativeEvidence >= (isInMixedLine ? MIN_MIXED_PAGE_EVIDENCE : MIN_PAGE_EVIDENCE)
+  return isMostlyHandwritten || fragments.some(fragment => fragment.isClearHandwriting)
 }
 
 function isErasable({ evidence, isInMixedLine }: InkFragment): boolean {

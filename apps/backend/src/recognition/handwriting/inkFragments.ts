@@ -1,6 +1,6 @@
 import { getLineFrame, sliceLine, type TextLine } from "../lines/textLine"
 import type { ClassifiedLine, LineInk } from "./classifyInk"
-import { getConservativeEvidence, type InkStep, segmentInk } from "./inkSpans"
+import { type InkStep, isClearHandwriting, segmentInk } from "./inkSpans"
 import { containsPoint } from "./lineGeometry"
 
 /** In line heights. The recognizer expects some paper before and after the text. */
@@ -13,7 +13,7 @@ export interface InkFragment extends TextLine {
   isInMixedLine: boolean
   /** In nats: positive for handwriting and negative for print. */
   evidence: number
-  conservativeEvidence: number
+  isClearHandwriting: boolean
   /** The mean probability of its class. */
   confidence: number
 }
@@ -24,7 +24,6 @@ export interface InkFragment extends TextLine {
  */
 export function splitLine({ line, steps, stepSize }: LineInk, usualHeight: number): InkFragment[] {
   const spans = segmentInk(steps, stepSize)
-  const isInMixedLine = spans.length > 1
   const sizeWeight = Math.min(1, line.height / usualHeight)
   const padding = SPAN_PADDING * line.height
   return spans.map((span, spanIndex) => {
@@ -33,9 +32,9 @@ export function splitLine({ line, steps, stepSize }: LineInk, usualHeight: numbe
     return {
       ...sliceLine(line, { start, end }),
       evidence: span.evidence * sizeWeight,
-      conservativeEvidence: getConservativeEvidence(span) * sizeWeight,
+      isClearHandwriting: isClearHandwriting(span, sizeWeight),
       confidence: span.confidence,
-      isInMixedLine,
+      isInMixedLine: span.isInMixedLine,
     }
   })
 }

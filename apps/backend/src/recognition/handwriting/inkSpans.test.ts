@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, it } from "vitest"
 
-import { getConservativeEvidence, segmentInk } from "./inkSpans"
+import { isClearHandwriting, segmentInk } from "./inkSpans"
 import { parseSteps } from "./test/inkSteps"
 
 function segmentPattern(pattern) {
@@ -38,12 +38,13 @@ it("returns no span for a line without text", () => {
   expect(segmentPattern("____")).toEqual([])
 })
 
-it("gives a gradually bounded span less conservative evidence than one between gaps", () => {
-  const [gradualSpan, separateSpan] = ["PPPphHHHHHHHHHHhpPPP", "PPP_hHHHHHHHHHHh_PPP"].map(
-    pattern => segmentInk(parseSteps(pattern), 10)[1]
-  )
-
-  expect(getConservativeEvidence(gradualSpan)).toBeLessThan(getConservativeEvidence(separateSpan))
+it.each([
+  ["a short word on its own", "_HHHHH_", true],
+  ["a short word inside print", "PPP_HHHHH_PPP", false],
+  ["a long word between gaps", "PPP_HHHHHHHHHH_PPP", true],
+  ["a long word with gradual boundaries", "PPPphHHHHHHHHHHhpPPP", false],
+])("decides whether %s is clear handwriting", (_, pattern, expected) => {
+  expect(segmentInk(parseSteps(pattern), 10).some(span => isClearHandwriting(span))).toBe(expected)
 })
 
 it("covers each step that holds text exactly once", () => {

@@ -18,6 +18,8 @@ export interface InkSpan extends LineSpan {
   evidence: number
   /** In nats: the cost of the changes of class at its two ends. */
   boundaryCost: number
+  /** Whether its line has both classes. */
+  isInMixedLine: boolean
 }
 
 // Costs in nats of a change between print and handwriting. At a true boundary there is a gap, or
@@ -30,6 +32,10 @@ const HANDWRITTEN_LINE_BIAS = 0.5
 const PROBABILITY_FLOOR = 0.02
 /** A step holds text when its probability of "other" is below this. */
 const MAX_OTHER_PROBABILITY = 0.5
+/** In nats. One clearly handwritten letter gives about 7, and a Han character 12. */
+const MIN_CLEAR_EVIDENCE = 13
+/** The same inside a printed line, whose blurred or curved parts resemble handwriting. */
+const MIN_CLEAR_MIXED_EVIDENCE = 32
 /** Halves the evidence of a span at a confidence of 0.84. */
 const CONFIDENCE_EXPONENT = 4
 /** The ink head transfers better from generated lines to photos than the pixel classifier. */
@@ -66,13 +72,15 @@ export function segmentInk(steps: InkStep[], stepSize: number): InkSpan[] {
       ),
       evidence: getSum(stepIndexes.map(index => getEvidence(steps[index]))),
       boundaryCost: getChangeCost(steps, startIndex) + getChangeCost(steps, endIndex),
+      isInMixedLine: runs.length > 1,
     }
   })
 }
 
-/** Returns the evidence for handwriting that remains of a doubtful or gradually bounded span. */
-export function getConservativeEvidence({ evidence, boundaryCost, confidence }: InkSpan): number {
-  return (evidence - boundaryCost) * confidence ** CONFIDENCE_EXPONENT
+/** Discounts the evidence of a doubtful or gradually bounded `span`, and scales it by `weight`. */
+export function isClearHandwriting(span: InkSpan, weight = 1): boolean {
+  const evidence = (span.evidence - span.boundaryCost) * span.confidence ** CONFIDENCE_EXPONENT
+  return weight * evidence >= (span.isInMixedLine ? MIN_CLEAR_MIXED_EVIDENCE : MIN_CLEAR_EVIDENCE)
 }
 
 function getEvidence({ other, print, handwriting }: InkStep): number {

@@ -14,6 +14,8 @@ const MIN_READING_CONFIDENCE = 0.15
 const MIN_NUMBER_CONFIDENCE = 0.5
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
+/** The period of a printed list marker can touch the answer that follows it. */
+const LEADING_PERIOD_PATTERN = /^\. /
 
 /** Returns the handwritten remarks on `page`, one paragraph each. */
 export async function recognizeThought(
@@ -31,6 +33,7 @@ export async function recognizeThought(
   )
   return groupRemarks(readings.filter(isLegible))
     .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
+    .map(text => text.replace(LEADING_PERIOD_PATTERN, ""))
     .filter(text => REMARK_PATTERN.test(text))
     .join("\n\n")
 }
