@@ -50,7 +50,7 @@ function getStrokes(character: string): Stroke[] {
   return strokes
 }
 
-/** Draws the undistorted strokes of `character` in the square of `size` to the right of the origin. */
+/** Draws the undistorted strokes of `character` in a square of `size` right of the origin. */
 export function drawRegularStrokes({ context }: Scene, character: string, size: number): void {
   context.beginPath()
   for (const stroke of getStrokes(character)) {

@@ -90,8 +90,8 @@ export function createChinesePrintRenderer(
 }
 
 /**
- * Returns a renderer of the Kai with even strokes that schoolbooks use. Only its regularity tells it
- * from a pen.
+ * Returns a renderer of the Kai with even strokes that schoolbooks use. Only its regularity tells
+ * it from a pen.
  */
 export function createMonolinePrintRenderer(scene: Scene, fontSize: number): SpanRenderer {
   const { context, random, typefaces } = scene

@@ -13,9 +13,9 @@ import {
 } from "./inkNetworks"
 import {
   combineSteps,
-  isClearHandwriting,
   type InkSpan,
   type InkStep,
+  isClearHandwriting,
   segmentInk,
 } from "./inkSpans"
 

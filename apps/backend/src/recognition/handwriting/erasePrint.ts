@@ -25,7 +25,7 @@ export interface ErasureInput {
   printedLines: TextLine[]
 }
 
-/** Returns the ink of `image` outside `printedLines`, resized and darkened, on evenly white paper. */
+/** Returns the ink of `image` outside `printedLines`, resized and darkened, on white. */
 export async function erasePrint({ image, printedLines }: ErasureInput): Promise<RgbImage> {
   const pipeline = openRasterImage(image).resize(INK_IMAGE_LONG_EDGE_PX, INK_IMAGE_LONG_EDGE_PX, {
     fit: "inside",

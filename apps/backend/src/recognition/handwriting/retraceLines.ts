@@ -31,7 +31,7 @@ export interface SheetInput {
 
 /**
  * Returns the lines that the detector finds along the most slanted `lines` and beyond their ends.
- * It sees them straightened and at one size, because it finds only parts of slanted or small writing.
+ * It sees them straightened and at one size, because it fragments slanted or small writing.
  */
 export async function retraceLines(
   image: RgbImage,

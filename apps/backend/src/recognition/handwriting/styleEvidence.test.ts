@@ -11,7 +11,7 @@ function createClassifiedLine(handwriting, { color = BLACK, slope = 0 } = {}) {
   return { line: { centerline, height: 30 }, steps, stepSize: 100, colors: [color] }
 }
 
-/** Returns the revised probability of handwriting for an undecided line on a page of black print. */
+/** Returns the revised probability of handwriting for an undecided line beside black print. */
 function classifyByStyle(style, penStyle) {
   const lines = [
     createClassifiedLine(0),
