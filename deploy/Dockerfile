@@ -14,6 +14,8 @@ RUN install --directory --owner=node --group=node /models
 
 # Without tsx's cache the process writes nothing outside /models, so the root can be read-only.
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=8787 MODEL_DIRECTORY=/models TSX_DISABLE_CACHE=1
+# With an arena per thread, glibc keeps about 300 MB of freed memory.
+ENV MALLOC_ARENA_MAX=2
 # The user "node". Kubernetes can verify runAsNonRoot only for a numeric id.
 USER 1000:1000
 VOLUME /models

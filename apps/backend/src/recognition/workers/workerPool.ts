@@ -7,6 +7,8 @@ import type { WorkerSettings } from "./worker"
 
 /** The default of 48 MB would be filled with garbage in every worker. */
 const YOUNG_GENERATION_SIZE_MB = 12
+/** Several times what a worker holds. V8 lets less garbage pile up under a lower limit. */
+const OLD_GENERATION_SIZE_MB = 256
 
 /** Runs the tasks of one request in worker threads. */
 export interface TaskRunner {
@@ -113,7 +115,10 @@ function startWorkers(workerCount: number, workerData: WorkerSettings): Piscina 
     minThreads: workerCount,
     maxThreads: workerCount,
     execArgv: [],
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
+    resourceLimits: {
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB,
+      maxOldGenerationSizeMb: OLD_GENERATION_SIZE_MB,
+    },
     workerData,
   })
 }
