@@ -1,7 +1,7 @@
 import { rotateCounterclockwise } from "./coordinates"
 import { findPaintedBand } from "./excerpt/paintedBand"
 import { readPaintedText } from "./excerpt/readPaintedText"
-import { getWordProbabilities } from "./handwriting/reading/lexicon"
+import { getWordProbabilities } from "./text/lexicon"
 import { recognizeThought } from "./handwriting/recognizeThought"
 import { decodeImage, decodeMask } from "./image/decodeImage"
 import { analyzePage } from "./layout/analyzePage"

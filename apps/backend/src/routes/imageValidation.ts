@@ -1,5 +1,6 @@
 import sharp from "sharp"
 
+import type { ImageSize } from "../recognition/coordinates"
 import { ImageDecodeError } from "../recognition/recognizer"
 import { ApiError } from "./apiError"
 
@@ -9,11 +10,6 @@ const SIGNATURE_LENGTH_BYTES = 12
 
 /** A mask scaled from the image's size is off by rounding, at most this much on each edge. */
 const MASK_EDGE_TOLERANCE_PX = 1
-
-export interface ImageSize {
-  width: number
-  height: number
-}
 
 /**
  * Checks the format and pixel count of `file` from its header, without decoding any pixel.

@@ -10,7 +10,6 @@ import { scaleLine } from "./lineGeometry"
 import { mergeFragments } from "./mergeFragments"
 import { retraceLines } from "./retraceLines"
 import { screenPage } from "./screenPage"
-import { addStyleEvidence } from "./styleEvidence"
 
 // Evidence is in nats.
 /** Summed over all lines, so any print on the page counts against it. */
@@ -36,11 +35,13 @@ export async function findHandwriting(
     lineInks.flatMap(lineInk => splitLine(lineInk, usualHeight))
   const classifyLines = (newLines: readonly TextLine[]): Promise<ClassifiedLine[]> =>
     Promise.all(newLines.map(line => runner.run("classifyInk", { image, line })))
+  const splitByStyle = async (classifiedLines: ClassifiedLine[]): Promise<InkFragment[]> =>
+    splitLines(await runner.run("addStyleEvidence", { lines: classifiedLines }))
 
   if (!hasHandwriting(splitLines(await screenPage(image, lines, runner)))) return []
 
   const pageLines = await classifyLines(lines)
-  const printedLines = splitLines(addStyleEvidence(pageLines)).filter(isErasable)
+  const printedLines = (await splitByStyle(pageLines)).filter(isErasable)
   const inkImage = await runner.run("erasePrint", { image, printedLines })
   const inkScale = inkImage.width / image.width
 
@@ -52,11 +53,11 @@ export async function findHandwriting(
   // Beside print, the detector misses writing that is faint, small or slanted.
   const remainingLines = await detectLines(inkImage, runner, { longEdge: INK_IMAGE_LONG_EDGE_PX })
   const detectedLines = [...pageLines, ...(await classifyInkImageLines(remainingLines))]
-  const freeNotes = assembleNotes(splitLines(addStyleEvidence(detectedLines)))
+  const freeNotes = assembleNotes(await splitByStyle(detectedLines))
     .filter(note => !note.isInMixedLine)
     .map(note => scaleLine(note, inkScale))
   const retracedLines = await classifyInkImageLines(await retraceLines(inkImage, freeNotes, runner))
-  return assembleNotes(splitLines(addStyleEvidence([...detectedLines, ...retracedLines])))
+  return assembleNotes(await splitByStyle([...detectedLines, ...retracedLines]))
 }
 
 /** Weak fragments count as handwriting only on a page that passes this test. */

@@ -18,7 +18,7 @@ function classifyByStyle(style, penStyle) {
     createClassifiedLine(0),
     createClassifiedLine(1, penStyle),
   ]
-  const [revisedLine] = addStyleEvidence([createClassifiedLine(0.5, style), ...lines])
+  const [revisedLine] = addStyleEvidence({ lines: [createClassifiedLine(0.5, style), ...lines] })
   return revisedLine.steps[0].handwriting
 }
 
@@ -44,5 +44,5 @@ it("does not let a line confirm its own class", () => {
     createClassifiedLine(1, { color: RED }),
   ]
 
-  expect(addStyleEvidence(lines)[0].steps[0].handwriting).toBeGreaterThan(0.8)
+  expect(addStyleEvidence({ lines })[0].steps[0].handwriting).toBeGreaterThan(0.8)
 })

@@ -34,7 +34,7 @@ interface StepGroup {
  * Learns the styles of one page's print and pens from its clear steps, and revises all steps. Each
  * iteration learns from the result of the previous one.
  */
-export function addStyleEvidence(lines: ClassifiedLine[]): ClassifiedLine[] {
+export function addStyleEvidence({ lines }: { lines: ClassifiedLine[] }): ClassifiedLine[] {
   const groups = lines.flatMap(groupSteps)
   const revisedLines = lines.map(line => ({ ...line, steps: [...line.steps] }))
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {

@@ -23,6 +23,7 @@ it.each([
   ["a chapter heading", "Chapter 2", { 7: WIDE_GAP }],
   ["a section number", "2.3 Economy", { 3: WIDE_GAP }],
   ["a doubtful digit", "90", { 1: { confidence: 0.5 } }],
+  ["a stroke that resembles a 1", "1", { 0: { confidence: 0.9 } }],
   ["a line of the text", "算着，八千多8000", { 6: WIDE_GAP }],
   ["zero", "0", {}],
   ["five digits", "12345", {}],

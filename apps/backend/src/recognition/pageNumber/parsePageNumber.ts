@@ -5,6 +5,8 @@ import { joinCharacters } from "../text/characterClasses"
 import type { PrintedCharacter } from "../text/readPrint"
 
 const MIN_DIGIT_CONFIDENCE = 0.85
+/** A stray stroke also reads as the number 1. */
+const MIN_LONE_ONE_CONFIDENCE = 0.98
 /** In line heights. A page number stands further from a running head than a word space. */
 const MIN_GAP_WIDTH = 0.4
 /** Relative to the word spaces of the line, which justification may have widened. */
@@ -23,8 +25,9 @@ export function parsePageNumber(characters: readonly PrintedCharacter[]): number
   if (!digitRange) return null
   const digits = characters.slice(...digitRange)
   const pageNumber = Number(joinCharacters(digits))
+  const minConfidence = pageNumber === 1 ? MIN_LONE_ONE_CONFIDENCE : MIN_DIGIT_CONFIDENCE
   const isValid =
-    digits.every(digit => digit.confidence >= MIN_DIGIT_CONFIDENCE) &&
+    digits.every(digit => digit.confidence >= minConfidence) &&
     pageNumber >= MIN_PAGE_NUMBER &&
     pageNumber <= MAX_PAGE_NUMBER
   return isValid ? pageNumber : null

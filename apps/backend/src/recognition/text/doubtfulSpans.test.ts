@@ -44,6 +44,12 @@ it("trusts a letter whose alternative gives no word", () => {
   expect(findDoubtfulSpans(characters, OPTIONS)).toEqual([])
 })
 
+it("doubts an uncertain letter that may stand for two", () => {
+  const characters = createCharacters("god", { 1: { confidence: 0.85, alternativeText: "c" } })
+
+  expect(findDoubtfulSpans(characters, OPTIONS)).toHaveLength(1)
+})
+
 it("doubts an uncertain word whose letters are compressed", () => {
   const characters = createCharacters("cloud", { 0: { confidence: 0.85, alternativeText: "e" } })
 

@@ -1,5 +1,5 @@
 import type { LineSpan } from "../coordinates"
-import { isKnownWord } from "../handwriting/reading/lexicon"
+import { isKnownWord } from "./lexicon"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getMean } from "../statistics"
 import { hasFullWidth, hasHan, hasLetterOrDigit, joinCharacters } from "./characterClasses"
@@ -12,7 +12,8 @@ const MIN_AMBIGUOUS_WORD_CONFIDENCE = 0.8
 const MIN_PUNCTUATION_CONFIDENCE = 0.65
 const MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
 const MIN_FULL_WIDTH_CONFIDENCE = 0.9
-const MIN_COMPRESSED_WORD_CONFIDENCE = 0.9
+/** For a word that may have lost a letter. */
+const MIN_INCOMPLETE_WORD_CONFIDENCE = 0.9
 
 /** In line heights. Nearer words form one span, since their contexts would overlap. */
 const MIN_SPAN_GAP = 2
@@ -75,15 +76,24 @@ function isDoubtful(word: RecognizedCharacter[], wordHead: string, lineHeight: n
   // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
   if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
 
+  function isKnownWith(index: number, replacement: string): boolean {
+    const otherWord = joinCharacters(word.with(index, { ...word[index], text: replacement }))
+    return findUnknownParts(otherWord, wordHead).length === 0
+  }
+
+  // Two equal letters merge into one when no time step lies between them.
+  const mayLackLetter =
+    isCompressed(word, lineHeight) ||
+    word.some(
+      (letter, index) => /\p{L}/u.test(letter.text) && isKnownWith(index, letter.text.repeat(2))
+    )
   return word.some((character, index) => {
     const { confidence, alternativeText = "" } = character
     if (!hasLetterOrDigit(character.text)) return confidence < MIN_PUNCTUATION_CONFIDENCE
     if (unknownParts.length > 0) return confidence < MIN_UNKNOWN_WORD_CONFIDENCE
-    if (isCompressed(word, lineHeight)) return confidence < MIN_COMPRESSED_WORD_CONFIDENCE
-    if (confidence >= MIN_AMBIGUOUS_WORD_CONFIDENCE) return false
-    const otherWord = joinCharacters(word.with(index, { ...character, text: alternativeText }))
-    const isAmbiguous = findUnknownParts(otherWord, wordHead).length === 0
-    return isAmbiguous || confidence < MIN_KNOWN_WORD_CONFIDENCE
+    if (mayLackLetter) return confidence < MIN_INCOMPLETE_WORD_CONFIDENCE
+    const isAmbiguous = isKnownWith(index, alternativeText)
+    return confidence < (isAmbiguous ? MIN_AMBIGUOUS_WORD_CONFIDENCE : MIN_KNOWN_WORD_CONFIDENCE)
   })
 }
 

@@ -1,4 +1,4 @@
-import { isKnownWord } from "../handwriting/reading/lexicon"
+import { isKnownWord } from "./lexicon"
 import { hasFullWidth } from "./characterClasses"
 
 /** Appends the next line of a paragraph to `text`. */

@@ -23,3 +23,9 @@ it("keeps a confident character that forms no word", () => {
 
   expect(joinCharacters(preferChineseWords(characters, "", ""))).toBe("眼晴")
 })
+
+it("keeps a printed variant form that the dictionary lacks", () => {
+  const characters = createCharacters("作爲", { 1: { confidence: 0.6, alternativeText: "為" } })
+
+  expect(joinCharacters(preferChineseWords(characters, "", ""))).toBe("作爲")
+})

@@ -1,9 +1,10 @@
 import type { RecognizedCharacter } from "../inference/ctc"
-import { hasHan, joinCharacters } from "./characterClasses"
+import { joinCharacters } from "./characterClasses"
 import { splitChineseWords } from "./chineseWords"
+import { isInSameRepertoire } from "./traditionalChinese"
 
 /** A character that was read at least this well is never changed. */
-const MIN_FINAL_CONFIDENCE = 0.9
+const MIN_FINAL_CONFIDENCE = 0.95
 /** Characters on each side that a word can span. */
 const CONTEXT_CHARACTER_COUNT = 3
 
@@ -22,8 +23,9 @@ export function preferChineseWords(
 ): RecognizedCharacter[] {
   return characters.map((character, index) => {
     const { text, alternativeText = "", confidence } = character
-    if (confidence >= MIN_FINAL_CONFIDENCE || !hasHan(text) || !hasHan(alternativeText))
+    if (confidence >= MIN_FINAL_CONFIDENCE || !isInSameRepertoire(text, alternativeText)) {
       return character
+    }
     const textBefore = previousLineText + joinCharacters(characters.slice(0, index))
     const textAfter = joinCharacters(characters.slice(index + 1)) + nextLineText
     const head = textBefore.slice(-CONTEXT_CHARACTER_COUNT)

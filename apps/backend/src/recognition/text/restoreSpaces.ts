@@ -1,4 +1,4 @@
-import { getWordProbabilities } from "../handwriting/reading/lexicon"
+import { getWordProbabilities } from "./lexicon"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { clampNumber, getSum } from "../statistics"
 import { joinCharacters } from "./characterClasses"

@@ -33,6 +33,13 @@ export function preferTraditional(candidates: CtcCandidate[]): CtcCandidate[] {
   return alternative ? [alternative] : candidates
 }
 
+/** False for the two scripts' forms of one character, and for a rare variant form. */
+export function isInSameRepertoire(first: string, second: string): boolean {
+  return [SIMPLIFIED_CHARACTERS, TRADITIONAL_CHARACTERS].some(
+    repertoire => repertoire.has(first) && repertoire.has(second)
+  )
+}
+
 function isOnlyTraditional(character: string): boolean {
   return TRADITIONAL_CHARACTERS.has(character) && !SIMPLIFIED_CHARACTERS.has(character)
 }

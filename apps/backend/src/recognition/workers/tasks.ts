@@ -4,6 +4,7 @@ import { erasePrint } from "../handwriting/erasePrint"
 import { previewLine } from "../handwriting/reading/previewLine"
 import { readHandwriting } from "../handwriting/reading/readHandwriting"
 import { stackBands } from "../handwriting/retraceLines"
+import { addStyleEvidence } from "../handwriting/styleEvidence"
 import { runDetector } from "../inference/runDetector"
 import { runRecognizer } from "../inference/runRecognizer"
 import { orderLines } from "../layout/readingOrder"
@@ -23,6 +24,7 @@ export const tasks = {
   classifyInk,
   classifyShapes,
   findHandwrittenSpans,
+  addStyleEvidence,
   erasePrint,
   stackBands,
   previewLine,

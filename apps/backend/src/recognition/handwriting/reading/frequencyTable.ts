@@ -1,4 +1,4 @@
-export type FrequencyEntry = [key: string, weight: number]
+import type { FrequencyEntry } from "../../text/lexicon"
 
 /** Weighted strings, packed into one sorted string to save memory. */
 export interface FrequencyTable {

@@ -1,5 +1,10 @@
-import { createFrequencyTable, type FrequencyEntry } from "./frequencyTable"
-import { getWordProbabilities, readSpokenWords, readWordPairs } from "./lexicon"
+import { createFrequencyTable } from "./frequencyTable"
+import {
+  type FrequencyEntry,
+  getWordProbabilities,
+  readSpokenWords,
+  readWordPairs,
+} from "../../text/lexicon"
 import { createSpellingModel, WORD_END } from "./spellingModel"
 
 /**

@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs"
 import { createRequire } from "node:module"
 
-import { getSum } from "../../statistics"
-import type { FrequencyEntry } from "./frequencyTable"
+import { getSum } from "../statistics"
+
+export type FrequencyEntry = [key: string, weight: number]
 
 const CONTRACTION_ENDINGS = ["s", "t", "d", "m", "ll", "re", "ve"]
 
