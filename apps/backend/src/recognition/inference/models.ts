@@ -67,15 +67,13 @@ function createSession(model: Uint8Array, threadCount: number): Promise<Inferenc
     intraOpNumThreads: threadCount,
     // A memory pattern is cached per input shape, and nearly every input has a new shape.
     enableMemPattern: false,
-    // A single-threaded worker has several sessions, and an arena would keep the peak of each.
-    enableCpuMemArena: threadCount > 1,
     logSeverityLevel: 3,
     extra: {
       session: {
         set_denormal_as_zero: "1",
         use_device_allocator_for_initializers: "1",
-        // Threads that spin on after a run would take cores from the other workers.
-        force_spinning_stop: "1",
+        // Spinning threads would take cores from the other workers.
+        intra_op: { allow_spinning: "0" },
       },
     },
   })
