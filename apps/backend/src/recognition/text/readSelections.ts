@@ -1,5 +1,4 @@
 import { getSpanCenter, type LineSpan } from "../coordinates"
-import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../inference/ctc"
 import { getLineLength, sliceLine, type TextLine } from "../lines/textLine"
 import type { Page, TextSelection } from "../page"
@@ -23,7 +22,8 @@ const END_EXTENSION = 0.2
 /** In line heights: how far two readings may disagree on the position of a glyph. */
 const POSITION_TOLERANCE = 0.3
 const COMPRESSED_WIDTH_SCALE = 1.5
-const WHOLE_LINE: LineSpan = { start: -Infinity, end: Infinity }
+/** In line heights: the rest of a half-covered word, and more than a passage is ever extended by. */
+const SURROUNDING_LENGTH = 5
 const NARROW_GLYPH_PAIR = /[\p{Script=Latin}\d]{2}/u
 
 interface PrintedLine {
@@ -35,7 +35,7 @@ interface PrintedLine {
 
 /**
  * Returns the printed words that `spansByLine` cover, as `adjust` changes them. The fast recognizer
- * reads whole lines, and the accurate one, at fifteen times the cost, only selected words in doubt.
+ * reads them in context, and the accurate one, at fifteen times the cost, only selected words in doubt.
  */
 export async function readSelections(
   { image, lines }: Page,
@@ -53,7 +53,7 @@ export async function readSelections(
   async function readLine(lineIndex: number): Promise<PrintedLine> {
     const line = await runner.run("followGlyphs", { image, line: lines[lineIndex] })
     const [characters, handwrittenSpans] = await Promise.all([
-      readLineFast(image, line, runner),
+      readLineFast({ image, line }, getSurroundingSpan(spansByLine[lineIndex], line), runner),
       runner.run("findHandwrittenSpans", { image, line }),
     ])
     return {
@@ -105,6 +105,12 @@ function getLineText(lines: PrintedLine[], index: number): string {
   return joinCharacters(lines[index]?.characters ?? [])
 }
 
+/** `spans` are sorted. */
+function getSurroundingSpan(spans: readonly LineSpan[], line: TextLine): LineSpan {
+  const margin = SURROUNDING_LENGTH * line.height
+  return { start: spans[0].start - margin, end: spans[spans.length - 1].end + margin }
+}
+
 function isInSpan(character: RecognizedCharacter, { start, end }: LineSpan): boolean {
   const center = getSpanCenter(character)
   return center >= start && center <= end
@@ -115,11 +121,11 @@ function removeSpans(characters: RecognizedCharacter[], spans: LineSpan[]): Reco
 }
 
 async function readLineFast(
-  image: RgbImage,
-  line: TextLine,
+  input: PrintInput,
+  span: LineSpan,
   runner: TaskRunner
 ): Promise<RecognizedCharacter[]> {
-  const characters = await readSpan({ image, line }, WHOLE_LINE, runner)
+  const characters = await readSpan(input, span, runner)
   const meanConfidence = getMean(characters.map(character => character.confidence))
   return meanConfidence < MIN_LINE_CONFIDENCE ? [] : characters
 }
