@@ -1,5 +1,5 @@
 import type { ImageRectangle, ImageSize, NormalizedRectangle } from "../coordinates"
-import { getLineCenter, type TextLine } from "../lines/textLine"
+import { getLineCenter, isVerticalAngle, type TextLine } from "../lines/textLine"
 import { getMedian } from "../statistics"
 import { getTextAngle } from "./readingFrame"
 
@@ -47,7 +47,7 @@ export function getBandRegion({ x, y, w, h }: Band, { width, height }: ImageSize
 export function holdsWholeLines(band: Band, lines: readonly TextLine[], size: ImageSize): boolean {
   if (band.w === 1 && band.h === 1) return true
   const isBandVertical = band.w < 1
-  const isTextVertical = Math.abs(Math.tan(getTextAngle(lines))) > 1
+  const isTextVertical = isVerticalAngle(getTextAngle(lines))
   return (
     lines.length > 0 &&
     isTextVertical === isBandVertical &&

@@ -1,6 +1,6 @@
-import type { RgbImage } from "../image/rasterImage"
+import type { GreyImage, RgbImage } from "../image/rasterImage"
 import { getSum } from "../statistics"
-import { sampleStrip } from "./strip"
+import { sampleGreyStrip } from "./strip"
 import { getLineLength, mapLineToImage, type TextLine } from "./textLine"
 
 // Both in line heights.
@@ -25,7 +25,7 @@ export function followGlyphs({ image, line }: { image: RgbImage; line: TextLine 
   if (segmentCount < 4) return line
 
   const searchBand = { ...line, height: SEARCH_HEIGHT * line.height }
-  const strip = sampleStrip(image, searchBand, { height: ROW_COUNT, widthScale: WIDTH_SCALE })
+  const strip = sampleGreyStrip(image, searchBand, { height: ROW_COUNT, widthScale: WIDTH_SCALE })
   const lineProfile = getRowProfile(strip, 0, 1)
   const shifts = Array.from({ length: segmentCount + 1 }, (_, index) => {
     const profile = getRowProfile(strip, (index - 1) / segmentCount, (index + 1) / segmentCount)
@@ -42,14 +42,14 @@ export function followGlyphs({ image, line }: { image: RgbImage; line: TextLine 
  * Returns how much each row changes along a part of `strip`, given as fractions of its width.
  * Glyphs raise the value, whereas paper, highlighter and underlines do not.
  */
-function getRowProfile({ data, width, height }: RgbImage, start: number, end: number): number[] {
+function getRowProfile({ data, width, height }: GreyImage, start: number, end: number): number[] {
   const startColumn = Math.max(1, Math.round(start * width))
   const endColumn = Math.min(width, Math.round(end * width))
   return Array.from({ length: height }, (_, row) => {
     let change = 0
     for (let column = startColumn; column < endColumn; column++) {
-      const greenIndex = (row * width + column) * 3 + 1
-      change += Math.abs(data[greenIndex] - data[greenIndex - 3])
+      const index = row * width + column
+      change += Math.abs(data[index] - data[index - 1])
     }
     return change
   })

@@ -88,8 +88,12 @@ export function getLineAngle({ centerline }: TextLine): number {
   return Math.atan2(last.y - first.y, last.x - first.x)
 }
 
+export function isVerticalAngle(angle: number): boolean {
+  return Math.abs(Math.tan(angle)) > 1
+}
+
 export function isVerticalLine(line: TextLine): boolean {
-  return Math.abs(Math.tan(getLineAngle(line))) > 1
+  return isVerticalAngle(getLineAngle(line))
 }
 
 export function getLineBounds(line: TextLine): ImageRectangle {

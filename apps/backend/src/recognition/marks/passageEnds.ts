@@ -1,5 +1,11 @@
 import type { TextSelection } from "../page"
-import { hasHan, hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../text/characterClasses"
+import {
+  hasHan,
+  hasLetterOrDigit,
+  isSentenceEnd,
+  joinCharacters,
+  joinFirstCodeUnits,
+} from "../text/characterClasses"
 import { splitChineseWords } from "../text/chineseWords"
 import { getSkippedText } from "../text/lineBreaks"
 import { CLOSING_PUNCTUATION, getSelectedCharacters } from "../text/selectWords"
@@ -57,8 +63,7 @@ export function hasMultipleLetters(passage: TextSelection[]): boolean {
 
 /** Extends `selection` over each Chinese word of which it holds at least half. */
 export function completeChineseWords(selection: TextSelection): TextSelection {
-  // One UTF-16 unit per character keeps the indexes of the text and of the characters equal.
-  const text = selection.characters.map(character => character.text[0]).join("")
+  const text = joinFirstCodeUnits(selection.characters)
   let { startIndex, endIndex } = selection
   let wordEnd = 0
   for (const word of splitChineseWords(text)) {

@@ -1,7 +1,7 @@
 import { MAX_PAGE_NUMBER, MIN_PAGE_NUMBER } from "@margent/shared"
 
 import { getMedian } from "../statistics"
-import { joinCharacters } from "../text/characterClasses"
+import { joinCharacters, joinFirstCodeUnits } from "../text/characterClasses"
 import type { PrintedCharacter } from "../text/readPrint"
 
 const MIN_DIGIT_CONFIDENCE = 0.85
@@ -34,8 +34,7 @@ export function parsePageNumber(characters: readonly PrintedCharacter[]): number
 }
 
 function findDigitRange(characters: readonly PrintedCharacter[]): [number, number] | undefined {
-  // One UTF-16 unit per character keeps the indexes of the text and of `characters` equal.
-  const text = characters.map(character => character.text[0]).join("")
+  const text = joinFirstCodeUnits(characters)
   const aloneMatch = NUMBER_ALONE.exec(text)
   if (aloneMatch) return aloneMatch.indices?.[1]
   if (BODY_PUNCTUATION.test(text)) return undefined

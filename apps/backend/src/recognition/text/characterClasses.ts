@@ -20,3 +20,8 @@ export function isSentenceEnd(text: string): boolean {
 export function joinCharacters(characters: readonly RecognizedCharacter[]): string {
   return characters.map(character => character.text).join("")
 }
+
+/** Takes one UTF-16 unit per character, so that the text and `characters` have equal indexes. */
+export function joinFirstCodeUnits(characters: readonly RecognizedCharacter[]): string {
+  return characters.map(character => character.text[0]).join("")
+}
