@@ -6,7 +6,6 @@ const PACKAGES_TO_TRANSFORM = [
   "@react-native",
   "@react-navigation",
   "@shopify/flash-list",
-  "client-zip",
   "expo",
   "lucide-react-native",
   "nanoid",

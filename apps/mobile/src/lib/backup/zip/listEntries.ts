@@ -8,12 +8,15 @@ import {
   assertRecord,
   DIRECTORY_HEADER,
   END_RECORD,
+  EXTRA_HEADER_BYTES,
   getUint64,
   hasRecord,
   LOCAL_HEADER,
   readView,
   ZIP64_END_RECORD,
+  ZIP64_EXTRA_ID,
   ZIP64_LOCATOR,
+  ZIP64_PLACEHOLDER,
 } from "./records"
 
 const MAX_COMMENT_BYTES = 0xffff
@@ -21,10 +24,6 @@ const MAX_TAIL_BYTES = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMM
 /** Holds the largest backup after macOS has added a metadata entry for each file. */
 const MAX_DIRECTORY_BYTES = 64_000_000
 const ENCRYPTION_FLAG = 1
-const ZIP64_EXTRA_ID = 1
-/** A 32-bit field with this value is stored in the ZIP64 extra field. */
-const ZIP64_PLACEHOLDER = 0xffffffff
-const EXTRA_HEADER_BYTES = 4
 
 export interface ZipEntry {
   /** Uses forward slashes, also if the archive has backslashes. */

@@ -3,7 +3,7 @@ import type { FileReader } from "@/services/fileStore"
 
 import { BackupError } from "../backupError"
 
-interface RecordLayout {
+export interface RecordLayout {
   signature: number
   /** Excludes the variable-length fields. */
   byteCount: number
@@ -12,21 +12,34 @@ interface RecordLayout {
 export const LOCAL_HEADER = {
   signature: 0x04034b50,
   byteCount: 30,
-  fields: { nameLength: 26, extraLength: 28 },
+  fields: {
+    requiredVersion: 4,
+    flags: 6,
+    modifiedAt: 10,
+    checksum: 14,
+    compressedSize: 18,
+    size: 22,
+    nameLength: 26,
+    extraLength: 28,
+  },
 }
 
 export const DIRECTORY_HEADER = {
   signature: 0x02014b50,
   byteCount: 46,
   fields: {
+    creatorVersion: 4,
+    requiredVersion: 6,
     flags: 8,
     method: 10,
+    modifiedAt: 12,
     checksum: 16,
     compressedSize: 20,
     size: 24,
     nameLength: 28,
     extraLength: 30,
     commentLength: 32,
+    unixMode: 40,
     localHeaderOffset: 42,
   },
 }
@@ -34,20 +47,40 @@ export const DIRECTORY_HEADER = {
 export const END_RECORD = {
   signature: 0x06054b50,
   byteCount: 22,
-  fields: { directorySize: 12, directoryOffset: 16, commentLength: 20 },
+  fields: {
+    diskEntryCount: 8,
+    entryCount: 10,
+    directorySize: 12,
+    directoryOffset: 16,
+    commentLength: 20,
+  },
 }
 
 export const ZIP64_LOCATOR = {
   signature: 0x07064b50,
   byteCount: 20,
-  fields: { endRecordOffset: 8 },
+  fields: { endRecordOffset: 8, diskCount: 16 },
 }
 
 export const ZIP64_END_RECORD = {
   signature: 0x06064b50,
   byteCount: 56,
-  fields: { directorySize: 40, directoryOffset: 48 },
+  fields: {
+    remainingSize: 4,
+    creatorVersion: 12,
+    requiredVersion: 14,
+    diskEntryCount: 24,
+    entryCount: 32,
+    directorySize: 40,
+    directoryOffset: 48,
+  },
 }
+
+/** A 32-bit field with this value is stored in a ZIP64 record or extra field. */
+export const ZIP64_PLACEHOLDER = 0xffffffff
+export const ZIP64_EXTRA_ID = 1
+/** An extra field starts with its id and its data length, 16 bits each. */
+export const EXTRA_HEADER_BYTES = 4
 
 export function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32
