@@ -1,7 +1,7 @@
 import type { BookSearchResult, DetectResponse, TextResponse } from "@margent/shared"
 
 interface StandInResponses {
-  detect: Required<DetectResponse>
+  detect: DetectResponse & TextResponse
   excerpt: TextResponse
   thought: TextResponse
   /** A relative `coverUrl` is resolved against the stand-in's own address. */

@@ -6,5 +6,8 @@ export const MAX_PAGE_NUMBER = 9999
 
 export const MAX_TITLE_LENGTH = 200
 
+/** Other readings of one low-confidence word. */
+export const MAX_ALTERNATIVE_COUNT = 3
+
 /** The app aborts a request after this time, so the backend must respond before it. */
 export const REQUEST_TIMEOUT_MS = 30_000

@@ -5,7 +5,7 @@ import type { DetectResponse, HandwritingLanguage, TextResponse } from "@margent
  * and dimensions the caller has validated. Aborting `signal` drops work that has not started.
  */
 export interface Recognizer {
-  detectMarks(image: Uint8Array, signal?: AbortSignal): Promise<Required<DetectResponse>>
+  detectMarks(image: Uint8Array, signal?: AbortSignal): Promise<DetectResponse & TextResponse>
   recognizeExcerpt(image: Uint8Array, mask: Uint8Array, signal?: AbortSignal): Promise<TextResponse>
   recognizeThought(
     image: Uint8Array,
