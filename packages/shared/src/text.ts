@@ -1,0 +1,47 @@
+/** Tests `word`, in any letter case, against a list of English words. */
+export type IsKnownWord = (word: string) => boolean
+
+/** Words that a hyphen nearly always follows, unless the rest is a suffix. */
+const COMPOUND_HEAD_PATTERN =
+  /^(self|well|half|one|two|three|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/i
+const SUFFIX_PATTERN = /^(ish|less|ness|self|fold|hood|way|ed|ing)(ly|ness)?$/i
+
+/** Whether `text` has a Han character or full-width punctuation, which take no spaces. */
+export function hasFullWidth(text: string): boolean {
+  return /[\p{Script=Han}\u3001-\u303f\ufe10-\ufe4f\uff00-\uffef]/u.test(text)
+}
+
+export function isSentenceEnd(text: string): boolean {
+  return /[.!?:…。！？：][\p{Pe}\p{Pf}"']*\d{0,3}$/u.test(text)
+}
+
+/** Appends the next line of a paragraph to `text`. The app has no word list to pass. */
+export function joinWrappedLines(
+  text: string,
+  nextLine: string,
+  isKnownWord?: IsKnownWord
+): string {
+  const lastWord = text.slice(text.lastIndexOf(" ") + 1)
+  const head = /(\p{Script=Latin}+)-$/u.exec(lastWord)?.[1]
+  const tail = /^\p{Script=Latin}+/u.exec(nextLine)?.[0]
+  if (head && tail && !isCompound(head, tail, isKnownWord)) return text.slice(0, -1) + nextLine
+  if (tail && isKnownWord && isSplitWord(lastWord, tail, isKnownWord)) return text + nextLine
+
+  const isClosedDash = /.[-–—]$/.test(lastWord) || /^—\S/.test(nextLine)
+  const isChinese = hasFullWidth(text.slice(-2) + nextLine.slice(0, 2))
+  return isClosedDash || isChinese ? text + nextLine : `${text} ${nextLine}`
+}
+
+/** Whether `head` and `tail` are parts of a word whose faint hyphen was not read. */
+function isSplitWord(head: string, tail: string, isKnownWord: IsKnownWord): boolean {
+  return (
+    /^\p{Ll}/u.test(tail) && isKnownWord(head + tail) && !(isKnownWord(head) && isKnownWord(tail))
+  )
+}
+
+/** Whether the hyphen between `head` and `tail` is the author's, as in "one-half". */
+function isCompound(head: string, tail: string, isKnownWord?: IsKnownWord): boolean {
+  if (/\p{Ll}$/u.test(head) && /^\p{Lu}/u.test(tail)) return true
+  if (!isKnownWord) return COMPOUND_HEAD_PATTERN.test(head) && !SUFFIX_PATTERN.test(tail)
+  return !isKnownWord(head + tail) && isKnownWord(head) && isKnownWord(tail)
+}
