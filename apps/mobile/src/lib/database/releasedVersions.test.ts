@@ -2,35 +2,44 @@
 import { createDatabaseStandIn } from "@margent/stand-ins/database"
 import { createTestLibrary } from "@test/createTestLibrary"
 import { readFixture } from "@test/fixtures/readFixture"
-import rowsByTable from "@test/fixtures/version1/rows.json"
+import version1Rows from "@test/fixtures/version1/rows.json"
+import version2Rows from "@test/fixtures/version2/rows.json"
 import { sql } from "drizzle-orm"
 import initSqlJs from "sql.js"
-import { expect, it } from "vitest"
+import { describe, expect, it } from "vitest"
 
 import { listSearchableBooks, searchNotes } from "@/lib/search/repository"
 
 import * as schema from "./schema"
 
-const standIn = createDatabaseStandIn(await initSqlJs(), {
-  bytes: readFixture("version1/margent.db"),
-})
-const { database } = await createTestLibrary({ database: standIn.database })
+describe.each([
+  { version: 1, rowsByTable: version1Rows, term: "路", noteId: "note-2" },
+  { version: 2, rowsByTable: version2Rows, term: "不亦", noteId: "detected" },
+])("a version $version database", async ({ version, rowsByTable, term, noteId }) => {
+  const standIn = createDatabaseStandIn(await initSqlJs(), {
+    bytes: readFixture(`version${version}/margent.db`),
+  })
+  const { database } = await createTestLibrary({ database: standIn.database })
 
-it.each(Object.entries(rowsByTable))("reads the %s of a version 1 database", (name, expected) => {
-  const table = schema[name]
+  it.each(Object.entries(rowsByTable))("keeps its %s", (name, rows) => {
+    const table = schema[name]
+    const expected = rows.map(({ searchText, ...storedColumns }) => storedColumns)
 
-  expect(database.select().from(table).orderBy(table.id).all()).toMatchObject(expected)
-})
+    expect(database.select().from(table).orderBy(table.id).all()).toMatchObject(expected)
+  })
 
-it("migrates a version 1 database to the schema of a new one", async () => {
-  const query = sql`SELECT sql FROM sqlite_schema ORDER BY name`
-  const newLibrary = await createTestLibrary()
+  it("gets the schema of a new one", async () => {
+    const query = sql`SELECT sql FROM sqlite_schema ORDER BY name`
+    const newLibrary = await createTestLibrary()
 
-  expect(database.values(query)).toEqual(newLibrary.database.values(query))
-})
+    expect(database.values(query)).toEqual(newLibrary.database.values(query))
+  })
 
-it("finds a note of a version 1 database", () => {
-  const matches = searchNotes(database, listSearchableBooks(database), { terms: ["路"], tags: [] })
+  it("is searchable", () => {
+    const query = { terms: [term], tags: [] }
 
-  expect(matches).toMatchObject([{ noteIds: ["note-2"] }])
+    expect(searchNotes(database, listSearchableBooks(database), query)).toMatchObject([
+      { noteIds: [noteId] },
+    ])
+  })
 })
