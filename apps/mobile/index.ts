@@ -1,3 +1,6 @@
+// First, so that an error during any other import is recorded.
+import "@/services/device/recordUncaughtErrors"
+
 import { registerRootComponent } from "expo"
 import { createElement } from "react"
 
@@ -9,6 +12,6 @@ import { createDeviceServices } from "@/services/device/deviceServices"
 const services = createDeviceServices()
 
 registerBackgroundTask("recognition", signal => runBackgroundRecognition(services, signal)).catch(
-  console.warn
+  error => services.errorLog.recordError("backgroundTask.register", error)
 )
 registerRootComponent(() => createElement(App, { services }))

@@ -28,6 +28,7 @@ function tryOpenLibrary(services: Services): OpenResult {
     void i18n.changeLanguage(resolveLanguage(getSettings(library.database).language, languageTags))
     return { library }
   } catch (error) {
+    services.errorLog.recordError("library.open", error)
     // The language setting is in the database, so the explanation uses the system's.
     void i18n.changeLanguage(resolveLanguage("system", languageTags))
     return { error }

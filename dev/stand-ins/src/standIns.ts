@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios"
 import type { ImageProcessor } from "@/services/imageProcessor"
 import type { Database, Services } from "@/services/services"
 
+import { createErrorLogStandIn, type ErrorLogControls } from "./errorLog"
 import { createFileStoreStandIn, type FileStoreControls, type FileStoreOptions } from "./fileStore"
 import { createNetworkStandIn, type NetworkControls } from "./network"
 import { createPhotoPickerStandIn, type PhotoPickerControls, type PhotoPrompt } from "./photoPicker"
@@ -24,6 +25,7 @@ export interface StandInOptions {
 
 /** Sets and reads the state of the simulated device. */
 export interface StandInControls {
+  errorLog: ErrorLogControls
   files: FileStoreControls
   network: NetworkControls
   photos: PhotoPickerControls
@@ -38,6 +40,7 @@ export interface StandIns {
 }
 
 export function createStandIns(options: StandInOptions): StandIns {
+  const errorLog = createErrorLogStandIn()
   const files = createFileStoreStandIn(options.http, options.files)
   const network = createNetworkStandIn(options.http, files.controls)
   const photos = createPhotoPickerStandIn(files.controls, options.promptForPhotos)
@@ -51,6 +54,7 @@ export function createStandIns(options: StandInOptions): StandIns {
       createId: options.createId,
       defaultServerUrl: options.defaultServerUrl,
       images: options.createImageProcessor(files.controls),
+      errorLog: errorLog.service,
       files: files.service,
       network: network.service,
       photos: photos.service,
@@ -59,6 +63,7 @@ export function createStandIns(options: StandInOptions): StandIns {
       vault: vault.service,
     },
     controls: {
+      errorLog: errorLog.controls,
       files: files.controls,
       network: network.controls,
       photos: photos.controls,

@@ -1,5 +1,6 @@
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core"
 
+import type { ErrorLog } from "./errorLog"
 import type { FileStore } from "./fileStore"
 import type { ImageProcessor } from "./imageProcessor"
 import type { Network } from "./network"
@@ -19,6 +20,7 @@ export interface Services {
   createId(): string
   /** The server address of this build, or null if it has none. */
   defaultServerUrl: string | null
+  errorLog: ErrorLog
   files: FileStore
   images: ImageProcessor
   network: Network

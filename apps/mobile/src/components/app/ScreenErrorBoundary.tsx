@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Header } from "@/components/ui/Header"
 import { Screen } from "@/components/ui/Screen"
+import { useLibrary } from "@/lib/library/LibraryContext"
 
 function ScreenError({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation()
@@ -29,5 +30,13 @@ function ScreenError({ resetErrorBoundary }: FallbackProps): ReactNode {
 
 /** Keeps a render error inside one screen. */
 export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary FallbackComponent={ScreenError}>{children}</ErrorBoundary>
+  const { errorLog } = useLibrary()
+  return (
+    <ErrorBoundary
+      FallbackComponent={ScreenError}
+      onError={error => errorLog.recordError("screen.render", error)}
+    >
+      {children}
+    </ErrorBoundary>
+  )
 }

@@ -5,6 +5,7 @@ import { Platform } from "react-native"
 import type { Database, Services } from "../services"
 import { androidVault } from "./androidVault"
 import { openDeviceDatabase } from "./database"
+import { errorLog } from "./errorLog"
 import { createFileStore } from "./fileStore"
 import { imageProcessor } from "./imageProcessor"
 import { iosVault } from "./iosVault"
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     openDatabase: () => (database ??= openDeviceDatabase()),
     createId: () => generateId(),
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || null,
+    errorLog,
     files: createFileStore(),
     images: imageProcessor,
     network,
