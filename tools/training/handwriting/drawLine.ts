@@ -1,5 +1,5 @@
-import type { InkClass } from "@margent/backend/recognition/handwriting/inkSpans"
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+import type { InkClass } from "@margent/backend/recognition/stages/inkClassification/inkSpans"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 
 import { createClutterRenderer, drawAnswerRule, drawBackground, drawMark } from "./drawClutter"
 import { createPhotographRenderer, createTypefaceRenderer } from "./drawHandwriting"

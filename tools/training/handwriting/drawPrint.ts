@@ -1,4 +1,4 @@
-import { hasHan } from "@margent/backend/recognition/text/characterClasses"
+import { hasHan } from "@margent/backend/recognition/language/characterClasses"
 
 import { drawRegularStrokes } from "./drawHanStrokes"
 import {

@@ -1,7 +1,7 @@
-import { INK_STEP_WIDTH_PX } from "@margent/backend/recognition/handwriting/inkNetworks"
-import { INK_CLASSES } from "@margent/backend/recognition/handwriting/inkSpans"
+import { INK_STEP_WIDTH_PX } from "@margent/backend/recognition/stages/inkClassification/inkNetworks"
+import { INK_CLASSES } from "@margent/backend/recognition/stages/inkClassification/inkSpans"
 import type { GreyImage } from "@margent/backend/recognition/image/rasterImage"
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 
 import { drawLine, type LabelledSpan } from "./drawLine"
 import { SAMPLE_PIXEL_COUNT, SAMPLE_WIDTH_PX, type Scene } from "./scene"

@@ -1,6 +1,6 @@
 import { join } from "node:path"
 
-import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
+import { getInkDensity } from "@margent/backend/recognition/image/inkDensity"
 import { renderRasterImage } from "@margent/backend/recognition/image/rasterImage"
 import { clampNumber, getQuantile } from "@margent/backend/recognition/statistics"
 import { type Canvas, createCanvas, ImageData } from "@napi-rs/canvas"

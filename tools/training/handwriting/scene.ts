@@ -1,4 +1,4 @@
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 import type { Random } from "@margent/samples/random"
 import type { Canvas, SKRSContext2D } from "@napi-rs/canvas"
 

@@ -3,7 +3,7 @@ import {
   openRasterImage,
   renderRasterImage,
 } from "@margent/backend/recognition/image/rasterImage"
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 import { clampNumber } from "@margent/backend/recognition/statistics"
 import type { Random } from "@margent/samples/random"
 import sharp, { type Kernel } from "sharp"

@@ -2,14 +2,17 @@ import { readFile, writeFile } from "node:fs/promises"
 import { parseArgs } from "node:util"
 
 import { parseConfig } from "@margent/backend/config"
-import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
+import { getInkDensity } from "@margent/backend/recognition/image/inkDensity"
 import {
   PIXEL_CLASSIFIER_PATH,
   runInkHead,
   runPixelClassifier,
-} from "@margent/backend/recognition/handwriting/inkNetworks"
-import { INK_CLASSES, type InkStep } from "@margent/backend/recognition/handwriting/inkSpans"
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+} from "@margent/backend/recognition/stages/inkClassification/inkNetworks"
+import {
+  INK_CLASSES,
+  type InkStep,
+} from "@margent/backend/recognition/stages/inkClassification/inkSpans"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 import { getStandardModelSet } from "@margent/backend/recognition/modelSet"
 import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
 import { createRandom } from "@margent/samples/random"

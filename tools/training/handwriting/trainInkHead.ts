@@ -1,9 +1,9 @@
-import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
+import { getInkDensity } from "@margent/backend/recognition/image/inkDensity"
 import {
   createRecognizerInput,
   INK_STEP_WIDTH_PX,
-} from "@margent/backend/recognition/handwriting/inkNetworks"
-import { INK_CLASSES } from "@margent/backend/recognition/handwriting/inkSpans"
+} from "@margent/backend/recognition/stages/inkClassification/inkNetworks"
+import { INK_CLASSES } from "@margent/backend/recognition/stages/inkClassification/inkSpans"
 import { getMean } from "@margent/backend/recognition/statistics"
 
 import { GraphBuilder } from "../common/graphBuilder"

@@ -1,6 +1,6 @@
-import { getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
-import { INK_CLASSES } from "@margent/backend/recognition/handwriting/inkSpans"
-import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/lines/strip"
+import { getInkDensity } from "@margent/backend/recognition/image/inkDensity"
+import { INK_CLASSES } from "@margent/backend/recognition/stages/inkClassification/inkSpans"
+import { STRIP_HEIGHT_PX } from "@margent/backend/recognition/image/strip"
 
 import type { Layer } from "../common/network"
 import { trainNetwork } from "../common/trainNetwork"

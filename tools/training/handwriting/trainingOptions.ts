@@ -1,4 +1,4 @@
-import { INK_CLASSES } from "@margent/backend/recognition/handwriting/inkSpans"
+import { INK_CLASSES } from "@margent/backend/recognition/stages/inkClassification/inkSpans"
 import type { Random } from "@margent/samples/random"
 
 import type { Batch, TrainingOptions } from "../common/trainNetwork"

@@ -1,11 +1,11 @@
 import type { RgbImage } from "@margent/backend/recognition/image/rasterImage"
-import { MARK_STEP_WIDTH_PX } from "@margent/backend/recognition/marks/classifyMarks"
+import { MARK_STEP_WIDTH_PX } from "@margent/backend/recognition/stages/markClassification/classifyMarks"
 import {
   FEATURE_CHANNEL_COUNT,
   getMarkFeatures,
-} from "@margent/backend/recognition/marks/markFeatures"
-import { MARK_CLASSES } from "@margent/backend/recognition/marks/markSpans"
-import { MARK_STRIP_ROW_COUNT } from "@margent/backend/recognition/marks/markStrip"
+} from "@margent/backend/recognition/stages/markClassification/markFeatures"
+import { MARK_CLASSES } from "@margent/backend/recognition/stages/markClassification/markSpans"
+import { MARK_STRIP_ROW_COUNT } from "@margent/backend/recognition/stages/markClassification/markStrip"
 import type { Random } from "@margent/samples/random"
 
 import type { Batch } from "../common/trainNetwork"

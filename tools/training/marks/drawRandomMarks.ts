@@ -1,4 +1,4 @@
-import type { MarkClass } from "@margent/backend/recognition/marks/markSpans"
+import type { MarkClass } from "@margent/backend/recognition/stages/markClassification/markSpans"
 import { drawMark } from "@margent/samples/drawMark"
 import { containsChinese } from "@margent/samples/fonts"
 import type { Random } from "@margent/samples/random"

@@ -1,14 +1,20 @@
-import { getDistance, type ImagePoint } from "@margent/backend/recognition/coordinates"
+import { getDistance, type ImagePoint } from "@margent/backend/recognition/geometry/coordinates"
 import { renderRasterImage, type RgbImage } from "@margent/backend/recognition/image/rasterImage"
 import {
   getLineFrame,
   mapImageToLine,
   type TextLine,
-} from "@margent/backend/recognition/lines/textLine"
-import { MARK_STEP_WIDTH_PX } from "@margent/backend/recognition/marks/classifyMarks"
-import { MARK_CLASSES } from "@margent/backend/recognition/marks/markSpans"
-import { mapColumnToOffset, sampleMarkStrip } from "@margent/backend/recognition/marks/markStrip"
-import { type Chroma, estimatePaperChroma } from "@margent/backend/recognition/marks/paperColor"
+} from "@margent/backend/recognition/geometry/textLine"
+import { MARK_STEP_WIDTH_PX } from "@margent/backend/recognition/stages/markClassification/classifyMarks"
+import { MARK_CLASSES } from "@margent/backend/recognition/stages/markClassification/markSpans"
+import {
+  mapColumnToOffset,
+  sampleMarkStrip,
+} from "@margent/backend/recognition/stages/markClassification/markStrip"
+import {
+  type Chroma,
+  estimatePaperChroma,
+} from "@margent/backend/recognition/stages/markClassification/paperColor"
 import { containsChinese } from "@margent/samples/fonts"
 import { generatePage } from "@margent/samples/generatePage"
 import { createRandom, type Random } from "@margent/samples/random"

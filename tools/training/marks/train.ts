@@ -2,7 +2,7 @@ import assert from "node:assert/strict"
 import { writeFile } from "node:fs/promises"
 import { parseArgs } from "node:util"
 
-import { MARK_CLASSIFIER_PATH } from "@margent/backend/recognition/marks/classifyMarks"
+import { MARK_CLASSIFIER_PATH } from "@margent/backend/recognition/stages/markClassification/classifyMarks"
 import { createRandom } from "@margent/samples/random"
 
 import { generateStrips, type LabelledStrip } from "./generateStrips"

@@ -1,4 +1,4 @@
-import { MARK_CLASSES } from "@margent/backend/recognition/marks/markSpans"
+import { MARK_CLASSES } from "@margent/backend/recognition/stages/markClassification/markSpans"
 import type { Random } from "@margent/samples/random"
 
 import type { Layer } from "../common/network"

@@ -1,11 +1,11 @@
-import { sampleLatinStrip } from "@margent/backend/recognition/handwriting/reading/handwritingStrip"
+import { sampleLatinStrip } from "@margent/backend/recognition/stages/reading/handwriting/handwritingStrip"
 import { renderRasterImage, type RgbImage } from "@margent/backend/recognition/image/rasterImage"
-import type { Strip } from "@margent/backend/recognition/lines/strip"
+import type { Strip } from "@margent/backend/recognition/image/strip"
 import {
   getLineLength,
   sliceLine,
   type TextLine,
-} from "@margent/backend/recognition/lines/textLine"
+} from "@margent/backend/recognition/geometry/textLine"
 import { getMedian } from "@margent/backend/recognition/statistics"
 import type { Random } from "@margent/samples/random"
 import sharp from "sharp"

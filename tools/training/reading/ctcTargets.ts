@@ -1,4 +1,4 @@
-import { runCtcForward } from "@margent/backend/recognition/handwriting/reading/ctcLikelihood"
+import { runCtcForward } from "@margent/backend/recognition/stages/reading/handwriting/ctcLikelihood"
 import { getSum } from "@margent/backend/recognition/statistics"
 
 /**

@@ -1,12 +1,12 @@
 import type { RgbImage } from "@margent/backend/recognition/image/rasterImage"
-import { sampleStrip } from "@margent/backend/recognition/lines/strip"
+import { sampleStrip } from "@margent/backend/recognition/image/strip"
 import {
   mapImageToLine,
   mapLineToImage,
   type TextLine,
-} from "@margent/backend/recognition/lines/textLine"
+} from "@margent/backend/recognition/geometry/textLine"
 import { clampNumber, getSum } from "@margent/backend/recognition/statistics"
-import { convertToGrey, getInkDensity } from "@margent/backend/recognition/handwriting/inkDensity"
+import { convertToGrey, getInkDensity } from "@margent/backend/recognition/image/inkDensity"
 
 /** A tight line height over the height of the rows that hold half of the ink. */
 const HEIGHT_PER_INK_SPREAD = 4.5

@@ -1,4 +1,4 @@
-import { LATIN_CLASS_TEXTS } from "@margent/backend/recognition/handwriting/reading/latinHead"
+import { LATIN_CLASS_TEXTS } from "@margent/backend/recognition/stages/reading/handwriting/latinHead"
 import type { Random } from "@margent/samples/random"
 
 import { getCtcTargets } from "./ctcTargets"

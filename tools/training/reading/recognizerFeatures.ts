@@ -1,8 +1,8 @@
-import type { CtcCandidate } from "@margent/backend/recognition/inference/ctc"
-import { readClassTexts } from "@margent/backend/recognition/inference/dictionary"
-import { prepareRecognizer } from "@margent/backend/recognition/inference/models"
-import { recognizeSteps } from "@margent/backend/recognition/inference/runRecognizer"
-import type { Strip } from "@margent/backend/recognition/lines/strip"
+import type { CtcCandidate } from "@margent/backend/recognition/language/ctc"
+import { readClassTexts } from "@margent/backend/recognition/runtime/dictionary"
+import { prepareRecognizer } from "@margent/backend/recognition/runtime/models"
+import { recognizeSteps } from "@margent/backend/recognition/stages/reading/runRecognizer"
+import type { Strip } from "@margent/backend/recognition/image/strip"
 import type { RecognizerModel } from "@margent/backend/recognition/modelSet"
 
 import { GraphBuilder } from "../common/graphBuilder"

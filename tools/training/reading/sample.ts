@@ -1,10 +1,10 @@
-import { getCtcLogLikelihood } from "@margent/backend/recognition/handwriting/reading/ctcLikelihood"
+import { getCtcLogLikelihood } from "@margent/backend/recognition/stages/reading/handwriting/ctcLikelihood"
 import {
   getRecognizerLogits,
   LATIN_CLASS_TEXTS,
-} from "@margent/backend/recognition/handwriting/reading/latinHead"
-import { restrictCandidates } from "@margent/backend/recognition/handwriting/reading/stepCandidates"
-import type { CtcCandidate } from "@margent/backend/recognition/inference/ctc"
+} from "@margent/backend/recognition/stages/reading/handwriting/latinHead"
+import { restrictCandidates } from "@margent/backend/recognition/stages/reading/handwriting/stepCandidates"
+import type { CtcCandidate } from "@margent/backend/recognition/language/ctc"
 
 /** Nats. A strip that fits its text worse than this is illegible or shows another line. */
 const MAX_LOSS_PER_CHARACTER = 3

@@ -1,7 +1,7 @@
 import {
   LATIN_CLASS_TEXTS,
   LATIN_LOGITS_NAME,
-} from "@margent/backend/recognition/handwriting/reading/latinHead"
+} from "@margent/backend/recognition/stages/reading/handwriting/latinHead"
 import { getMean } from "@margent/backend/recognition/statistics"
 import type { Random } from "@margent/samples/random"
 import { Tensor } from "onnxruntime-node"

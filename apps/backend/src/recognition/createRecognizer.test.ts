@@ -62,7 +62,7 @@ describe("layout", () => {
     expect(await readWholePage(page)).toBe(ENGLISH_TEXT)
   })
 
-  it("leaves out a sliver of the facing page", async () => {
+  it("leaves out a part of the facing page", async () => {
     const size = { width: 1300, height: 400 }
     const spread = await generatePage({
       ...SMALL_PAGE,

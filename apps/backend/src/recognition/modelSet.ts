@@ -1,5 +1,6 @@
 import { join } from "node:path"
-import { fileURLToPath } from "node:url"
+
+import { getWeightPath } from "./weights/weightPath"
 
 export interface DetectorModel {
   modelPath: string
@@ -23,7 +24,7 @@ export interface RecognizerModel {
   latinHeadPath?: string
 }
 
-/** "fast" reads print. "accurate" reads handwriting and doubtful print at a higher cost. */
+/** "fast" reads print. "accurate" reads handwriting and low-confidence print at a higher cost. */
 export type RecognizerName = "fast" | "accurate"
 
 /** Plain data, so that it can be sent to worker threads. */
@@ -51,12 +52,10 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
       accurate: {
         ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
-        latinHeadPath: fileURLToPath(
-          new URL("handwriting/reading/latinHead.onnx", import.meta.url)
-        ),
+        latinHeadPath: getWeightPath("latinHead.onnx"),
         printStripHeight: 32,
       },
     },
-    inkHeadPath: fileURLToPath(new URL("handwriting/inkHead.onnx", import.meta.url)),
+    inkHeadPath: getWeightPath("inkHead.onnx"),
   }
 }

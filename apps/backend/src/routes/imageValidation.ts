@@ -1,6 +1,6 @@
 import sharp from "sharp"
 
-import type { ImageSize } from "../recognition/coordinates"
+import type { ImageSize } from "../recognition/geometry/coordinates"
 import { ImageDecodeError } from "../recognition/recognizer"
 import { ApiError } from "./apiError"
 

@@ -1,0 +1,49 @@
+import { getSpanCenter, type LineSpan } from "../../geometry/coordinates"
+import type { RecognizedCharacter } from "../../language/ctc"
+
+/**
+ * Returns `characters` with those in `span` replaced by those of `rereading`, which also covers
+ * some text on both sides. Two readings place a glyph slightly differently, so the cuts are made
+ * at the neighbors of the span, where both readings have them within `tolerance` pixels.
+ */
+export function replaceSpan(
+  characters: readonly RecognizedCharacter[],
+  span: LineSpan,
+  rereading: readonly RecognizedCharacter[],
+  tolerance: number
+): RecognizedCharacter[] {
+  const head = characters.filter(character => getSpanCenter(character) < span.start)
+  const tail = characters.filter(character => getSpanCenter(character) > span.end)
+
+  function findCenterInRereading(neighbor: RecognizedCharacter | undefined): number | undefined {
+    if (!neighbor) return undefined
+    const getShift = (center: number): number => Math.abs(center - getSpanCenter(neighbor))
+    return rereading
+      .filter(({ text }) => text === neighbor.text)
+      .map(getSpanCenter)
+      .sort((first, second) => getShift(first) - getShift(second))
+      .find(center => getShift(center) <= tolerance)
+  }
+
+  const start = findCenterInRereading(head.at(-1)) ?? span.start
+  const end = findCenterInRereading(tail.at(0)) ?? span.end
+  const middle = rereading.filter(
+    character => getSpanCenter(character) > start && getSpanCenter(character) < end
+  )
+  // The accurate recognizer tends to skip the small punctuation of vertical columns.
+  const skippedMarks = characters
+    .slice(head.length, characters.length - tail.length)
+    .filter(
+      mark =>
+        /[，。、]/.test(mark.text) &&
+        middle.every(other => other.text === " " || getCenterDistance(other, mark) > 2 * tolerance)
+    )
+  const replacement = [...middle, ...skippedMarks].sort(
+    (first, second) => getSpanCenter(first) - getSpanCenter(second)
+  )
+  return [...head, ...replacement, ...tail]
+}
+
+function getCenterDistance(first: LineSpan, second: LineSpan): number {
+  return Math.abs(getSpanCenter(first) - getSpanCenter(second))
+}

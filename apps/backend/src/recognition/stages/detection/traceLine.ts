@@ -1,0 +1,93 @@
+import type { ImagePoint } from "../../geometry/coordinates"
+import { getMean, getMedian } from "../../statistics"
+import { getLineLength, sliceLine, type TextLine } from "../../geometry/textLine"
+
+/** A core whose length is below this multiple of its thickness has no direction of its own. */
+const MIN_ELONGATION = 2
+/** Distance between centerline points, in core thicknesses. Shorter steps follow single glyphs. */
+const POINT_SPACING = 4
+
+/** The centers of pixels in image coordinates. A page has too many for one object each. */
+export interface PixelSet {
+  xs: Float32Array
+  ys: Float32Array
+}
+
+/**
+ * Returns the line around a core: the narrow band that the detector marks along the middle of a
+ * text line. Each of its `pixels` has the area `pixelArea`.
+ */
+export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: number): TextLine {
+  const { xs, ys } = pixels
+  const axis = getPrincipalAxis(pixels)
+  const { offsets, minOffset, maxOffset } = projectPixels(pixels, axis)
+  const pixelSize = Math.sqrt(pixelArea)
+  const start = minOffset - pixelSize / 2
+  const length = maxOffset - minOffset + pixelSize
+  const meanThickness = (xs.length * pixelArea) / length
+
+  const binCount = Math.max(1, Math.round(length / (POINT_SPACING * meanThickness)))
+  const binLength = length / binCount
+  const bins = Array.from({ length: binCount }, () => ({ xSum: 0, ySum: 0, count: 0 }))
+  for (let index = 0; index < xs.length; index++) {
+    const bin = bins[Math.floor((offsets[index] - start) / binLength)]
+    bin.xSum += xs[index]
+    bin.ySum += ys[index]
+    bin.count++
+  }
+  const filledBins = bins.filter(bin => bin.count > 0)
+
+  const thickness = (getMedian(filledBins.map(bin => bin.count)) * pixelArea) / binLength
+  const margin = (length * thickness * unclipRatio) / (2 * (length + thickness))
+  const height = thickness + 2 * margin
+  const extension = binLength / 2 + margin
+  const centerline = filledBins.map(bin => ({ x: bin.xSum / bin.count, y: bin.ySum / bin.count }))
+  if (centerline.length === 1) {
+    const [{ x, y }] = centerline
+    const ends = [-extension, extension].map(step => ({
+      x: x + axis.x * step,
+      y: y + axis.y * step,
+    }))
+    return { centerline: ends, height }
+  }
+  const line = { centerline, height }
+  return sliceLine(line, { start: -extension, end: getLineLength(line) + extension })
+}
+
+/** Returns the position of each pixel along `axis`. */
+function projectPixels(
+  { xs, ys }: PixelSet,
+  axis: ImagePoint
+): { offsets: Float32Array; minOffset: number; maxOffset: number } {
+  const offsets = new Float32Array(xs.length)
+  let [minOffset, maxOffset] = [Infinity, -Infinity]
+  for (let index = 0; index < xs.length; index++) {
+    offsets[index] = xs[index] * axis.x + ys[index] * axis.y
+    minOffset = Math.min(minOffset, offsets[index])
+    maxOffset = Math.max(maxOffset, offsets[index])
+  }
+  return { offsets, minOffset, maxOffset }
+}
+
+/** Returns the unit vector along which the pixels spread most, pointing rightward or downward. */
+function getPrincipalAxis({ xs, ys }: PixelSet): ImagePoint {
+  const meanX = getMean(xs)
+  const meanY = getMean(ys)
+  let xVariance = 0
+  let yVariance = 0
+  let covariance = 0
+  for (let index = 0; index < xs.length; index++) {
+    const x = xs[index] - meanX
+    const y = ys[index] - meanY
+    xVariance += x * x
+    yVariance += y * y
+    covariance += x * y
+  }
+  const meanVariance = (xVariance + yVariance) / 2
+  const anisotropy = Math.hypot((xVariance - yVariance) / 2, covariance)
+  const isElongated = meanVariance + anisotropy > MIN_ELONGATION ** 2 * (meanVariance - anisotropy)
+  if (!isElongated) return { x: 1, y: 0 }
+  const angle = Math.atan2(2 * covariance, xVariance - yVariance) / 2
+  const sign = angle < -Math.PI / 4 ? -1 : 1
+  return { x: sign * Math.cos(angle), y: sign * Math.sin(angle) }
+}

@@ -1,0 +1,32 @@
+import type { RgbImage } from "../../image/rasterImage"
+import { getLineAngle, type TextLine } from "../../geometry/textLine"
+import type { TaskRunner } from "../../runtime/workerPool"
+import type { LineInk } from "./classifyInk"
+
+// A body line runs parallel to several others of its size.
+const MIN_SIMILAR_LINE_COUNT = 3
+/** Radians. */
+const MAX_ANGLE_DIFFERENCE = 0.06
+const MAX_HEIGHT_RATIO = 1.4
+
+/** Classifies `lines` at little cost: only those that stand out from the body text thoroughly. */
+export function screenPage(
+  image: RgbImage,
+  lines: readonly TextLine[],
+  runner: TaskRunner
+): Promise<LineInk[]> {
+  return Promise.all(
+    lines.map(line => {
+      const similarLines = lines.filter(other => isSimilar(line, other))
+      const isThorough = similarLines.length < MIN_SIMILAR_LINE_COUNT
+      return runner.run("classifyShapes", { image, line, isThorough })
+    })
+  )
+}
+
+function isSimilar(first: TextLine, second: TextLine): boolean {
+  return (
+    Math.max(first.height / second.height, second.height / first.height) < MAX_HEIGHT_RATIO &&
+    Math.abs(getLineAngle(first) - getLineAngle(second)) < MAX_ANGLE_DIFFERENCE
+  )
+}

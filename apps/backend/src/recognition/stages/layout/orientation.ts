@@ -1,0 +1,124 @@
+import type { RgbImage } from "../../image/rasterImage"
+import type { DecodedCharacter } from "../../language/ctc"
+import { readLines } from "../reading/readLines"
+import {
+  getLineLength,
+  isVerticalLine,
+  mapLineToImage,
+  reverseLine,
+  sliceLine,
+  type TextLine,
+} from "../../geometry/textLine"
+import { getSum } from "../../statistics"
+import { hasHan, hasLetterOrDigit } from "../../language/characterClasses"
+import type { TaskRunner } from "../../runtime/workerPool"
+
+const SAMPLE_COUNT = 4
+/** In line heights: about three words. */
+const SAMPLE_LENGTH = 5
+/** Text that is read this well is not upside down, so the other direction needs no test. */
+const CERTAIN_READING_SCORE = 0.85
+/** Most photos are upright, so turning one needs a clearly better reading. */
+const MIN_SCORE_ADVANTAGE = 0.1
+const GLYPH_SAMPLE_COUNT = 8
+/** A lone glyph is often misread, but one that lies the wrong way is never read. */
+const MIN_GLYPH_MATCH_RATIO = 0.25
+
+export interface Orientation {
+  /** Clockwise quarter turns that make the photo upright. */
+  quarterTurnCount: number
+  /** Whether the upright page is set in vertical columns. */
+  isVertical: boolean
+}
+
+interface Glyph extends DecodedCharacter {
+  line: TextLine
+}
+
+/** Reads samples of the longest `lines` in both directions to find which way up the page lies. */
+export async function findOrientation(
+  image: RgbImage,
+  lines: readonly TextLine[],
+  runner: TaskRunner
+): Promise<Orientation> {
+  const samples = selectSamples(lines)
+  if (samples.length === 0) return { quarterTurnCount: 0, isVertical: false }
+
+  const forwardGlyphs = await readGlyphs(image, samples, runner)
+  const forwardScore = scoreReading(forwardGlyphs)
+  const backwardGlyphs =
+    forwardScore < CERTAIN_READING_SCORE
+      ? await readGlyphs(image, samples.map(reverseLine), runner)
+      : []
+  const isBackward = scoreReading(backwardGlyphs) > forwardScore + MIN_SCORE_ADVANTAGE
+  const isVertical = await isSetVertically(
+    image,
+    isBackward ? backwardGlyphs : forwardGlyphs,
+    runner
+  )
+
+  // Directions count clockwise quarter turns from rightward.
+  const direction = (isVerticalLine(samples[0]) ? 1 : 0) + (isBackward ? 2 : 0)
+  const uprightDirection = isVertical ? 1 : 0
+  return { quarterTurnCount: (uprightDirection - direction + 4) % 4, isVertical }
+}
+
+/** Returns the middle parts of the longest lines along the axis that most text follows. */
+function selectSamples(lines: readonly TextLine[]): TextLine[] {
+  const longLines = lines.filter(line => getLineLength(line) >= SAMPLE_LENGTH * line.height)
+  const verticalLength = getSum(longLines.filter(isVerticalLine).map(getLineLength))
+  const isMostlyVertical = verticalLength > getSum(longLines.map(getLineLength)) / 2
+  return longLines
+    .filter(line => isVerticalLine(line) === isMostlyVertical)
+    .sort((first, second) => getLineLength(second) - getLineLength(first))
+    .slice(0, SAMPLE_COUNT)
+    .map(line => {
+      const start = (getLineLength(line) - SAMPLE_LENGTH * line.height) / 2
+      return sliceLine(line, { start, end: start + SAMPLE_LENGTH * line.height })
+    })
+}
+
+async function readGlyphs(
+  image: RgbImage,
+  lines: TextLine[],
+  runner: TaskRunner
+): Promise<Glyph[]> {
+  const readings = await readLines(image, lines, runner)
+  return readings.flatMap(({ characters }, index) =>
+    characters
+      .filter(({ text }) => hasLetterOrDigit(text))
+      .map(character => ({ ...character, line: lines[index] }))
+  )
+}
+
+/** Returns the mean confidence, lowered for a reading of few glyphs. */
+function scoreReading(glyphs: Glyph[]): number {
+  return getSum(glyphs.map(glyph => glyph.confidence)) / (glyphs.length + 1)
+}
+
+/**
+ * The recognizer reads a vertical column as well as a horizontal line that lies on its side. Only
+ * in a column do the glyphs stand across the line, so that each can also be read in that direction.
+ */
+async function isSetVertically(
+  image: RgbImage,
+  glyphs: Glyph[],
+  runner: TaskRunner
+): Promise<boolean> {
+  const hanGlyphs = glyphs.filter(({ text }) => hasHan(text))
+  if (hanGlyphs.length <= glyphs.length / 2) return false
+  const samples = hanGlyphs
+    .sort((first, second) => second.confidence - first.confidence)
+    .slice(0, GLYPH_SAMPLE_COUNT)
+  const crossLines = samples.map(({ line, peakOffset }) => ({
+    centerline: [0.5, -0.5].map(side =>
+      mapLineToImage(line, { offset: peakOffset, depth: side * line.height })
+    ),
+    height: line.height,
+  }))
+  const readings = await readLines(image, crossLines, runner)
+  const matches = readings.filter(({ characters }, index) =>
+    characters.some(({ text }) => text === samples[index].text)
+  )
+  return matches.length > MIN_GLYPH_MATCH_RATIO * samples.length
+}

@@ -1,0 +1,34 @@
+import { getBoundingRectangle, type ImagePoint } from "../../geometry/coordinates"
+import type { GreyImage } from "../../image/rasterImage"
+import { type Band, createBand, WHOLE_IMAGE } from "../detection/band"
+
+/** Low enough for a translucent or colored brush on black. */
+const MIN_PAINTED_VALUE = 64
+/** Samples along the mask's long edge. No brush is thinner than the distance between two. */
+const SAMPLE_COUNT = 500
+
+export function isPaintedPixel({ data, width, height }: GreyImage, x: number, y: number): boolean {
+  const isInside = x >= 0 && x < width && y >= 0 && y < height
+  return isInside && data[y * width + x] >= MIN_PAINTED_VALUE
+}
+
+/** Returns the band around all paint in `mask`, in the direction of its strokes. */
+export function findPaintedBand(mask: GreyImage): Band {
+  const step = Math.ceil(Math.max(mask.width, mask.height) / SAMPLE_COUNT)
+  const rowEnds: ImagePoint[] = []
+  let leftEdgeCount = 0
+  let topEdgeCount = 0
+  for (let y = 0; y < mask.height; y += step) {
+    let [left, right] = [Infinity, -Infinity]
+    for (let x = 0; x < mask.width; x += step) {
+      if (!isPaintedPixel(mask, x, y)) continue
+      left = Math.min(left, x)
+      right = x
+      if (!isPaintedPixel(mask, x - step, y)) leftEdgeCount++
+      if (!isPaintedPixel(mask, x, y - step)) topEdgeCount++
+    }
+    if (left <= right) rowEnds.push({ x: left, y }, { x: right, y })
+  }
+  if (rowEnds.length === 0) return WHOLE_IMAGE
+  return createBand(getBoundingRectangle(rowEnds), leftEdgeCount > topEdgeCount, mask)
+}
