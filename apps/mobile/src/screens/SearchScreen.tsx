@@ -19,8 +19,9 @@ export function SearchScreen(): ReactNode {
   const libraryTags = useLibraryTags()
 
   const terms = getSearchTerms(useDeferredValue(query))
-  // A chosen tag can have been removed from its last note.
   const tags = chosenTags.filter(tag => libraryTags.includes(tag))
+  // A tag that was removed from its last note must not filter again when another note gets it.
+  if (tags.length < chosenTags.length) setChosenTags(tags)
   const hasFilter = terms.length > 0 || tags.length > 0
   return (
     <Screen hasTabBar>

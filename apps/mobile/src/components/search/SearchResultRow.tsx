@@ -7,6 +7,7 @@ import { Keyboard, Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useSearchResultNote } from "@/lib/search/queries"
+import { selectSnippetText } from "@/lib/search/snippet"
 
 import { MarkedText } from "./MarkedText"
 
@@ -21,7 +22,9 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
     navigation.navigate("NoteEditor", { noteId })
   }
 
-  const { page, excerptText, thoughtText, tags } = note
+  const { page, tags } = note
+  const excerptText = selectSnippetText(note.excerptText, note.excerptDraft, terms)
+  const thoughtText = selectSnippetText(note.thoughtText, note.thoughtDraft, terms)
   return (
     <Pressable
       role="button"

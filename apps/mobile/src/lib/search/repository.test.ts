@@ -33,10 +33,29 @@ it.each([
   ["100%", "100% true", "1000 times"],
   ["a_b", "a_b", "axb"],
   ["a*b", "a*b", "axb"],
-  ["why?", "why?", "why!"],
+  ["why?", "why not", "who?"],
+  ["？", "why?", "why!"],
+  ["C#", "C# and F#", "C and F"],
   ["[[a]]", "see [[a]]", "see a]"],
-  ["one's", "one’s own", "ones"],
-  ['"so"', "“so”", "so"],
+  ["one's", "one’s own", "one seat"],
+  ["dont", "I don’t", "I do not"],
+  ['"quiet desperation"', "lives of quiet\ndesperation.", "desperation is quiet"],
+  ["“woods because” live", "the woods, because I live", "because I live in woods"],
+  ['"quiet desp', "quiet desperation", "quiet"],
+  ["‘quiet’", "a quiet life", "quite"],
+  ["woods, deliberately.", "the woods to live deliberately", "the woods"],
+  ["self-reliance", "Self Reliance", "reliance on self"],
+  ["3.5", "about 3.5 miles", "5 or 35"],
+  ["《论语》", "读论语有感", "语论"],
+  ["「灵魂」，自由", "自由的灵魂", "灵魂"],
+  ["灵魂", "靈魂", "灵感"],
+  ["靈魂", "灵魂", "靈感"],
+  ["为什么看着这里", "為什麼看著這裡", "为什么"],
+  ["头发干了", "頭髮乾了", "头发"],
+  ["灵魂", "人的灵\r\n魂", "灵与魂"],
+  ["习之不亦", "学而时习之，不亦说乎", "习之"],
+  ["用AI写", "用 AI 写作", "用笔写"],
+  ["desperation", "des\u00adpera\u00ad\ntion", "des peration"],
   ["ＡＢ１", "ab1", "ab2"],
   ["\u200esim\u00adplify\u200b", "Simplify", "simple"],
   ["strasse", "Straße", "strata"],
@@ -82,6 +101,20 @@ it.each([
   updateBlock(database, "note", "thought", { text: "after" })
 
   expect(findNoteIds(query)).toEqual(expected)
+})
+
+it.each(["saved", "typed"])("finds the %s text of a block with a draft", query => {
+  addNote("note", { thoughtText: "saved" })
+
+  updateBlock(database, "note", "thought", { draft: "typed" })
+
+  expect(findNoteIds(query)).toEqual(["note"])
+})
+
+it("finds no word across the excerpt and the thought", () => {
+  addNote("note", { excerptText: "心灵", thoughtText: "魂魄" })
+
+  expect(findNoteIds("灵魂")).toEqual([])
 })
 
 it("groups matches by book, in page order", () => {

@@ -5,7 +5,7 @@ import { type Book, type Note, notes } from "@/lib/database/schema"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
-import { getTagLine, normalizeForSearch } from "./searchText"
+import { getTagLine, normalizeForSearch, type SEARCHED_COLUMNS } from "./searchText"
 
 export const MAX_QUERY_LENGTH = 200
 const RECENT_NOTE_COUNT = 10
@@ -26,7 +26,7 @@ export interface BookMatches {
   noteIds: string[]
 }
 
-export type SearchResultNote = Pick<Note, "page" | "excerptText" | "thoughtText" | "tags">
+export type SearchResultNote = Pick<Note, "page" | (typeof SEARCHED_COLUMNS)[number]>
 
 /** Returns all books in the order of the shelf. */
 export function listSearchableBooks(database: Database): SearchableBook[] {
@@ -93,7 +93,9 @@ export function listRecentNotes(database: Database, books: Book[]): BookMatches[
 }
 
 export function getSearchResultNote(database: Database, noteId: string): SearchResultNote | null {
-  const { page, excerptText, thoughtText, tags } = notes
-  const query = database.select({ page, excerptText, thoughtText, tags }).from(notes)
+  const { page, excerptText, excerptDraft, thoughtText, thoughtDraft, tags } = notes
+  const query = database
+    .select({ page, excerptText, excerptDraft, thoughtText, thoughtDraft, tags })
+    .from(notes)
   return query.where(eq(notes.id, noteId)).get() ?? null
 }

@@ -1,16 +1,13 @@
+import { Converter } from "opencc-js/t2cn"
+
 import type { Note } from "@/lib/database/schema"
 import { getTagKey } from "@/lib/tags/parseTags"
 
-export const SEARCHED_COLUMNS = ["excerptText", "thoughtText", "tags"] as const
+const TEXT_COLUMNS = ["excerptText", "excerptDraft", "thoughtText", "thoughtDraft"] as const
+export const SEARCHED_COLUMNS = [...TEXT_COLUMNS, "tags"] as const
 
-/** Characters that readers type in another form, and that Unicode does not decompose. */
-const REPLACEMENTS: Record<string, string> = {
-  "‘": "'",
-  "’": "'",
-  "“": '"',
-  "”": '"',
-  "–": "-",
-  "—": "-",
+/** Letters that readers type in another form, and that Unicode does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: "ae",
   œ: "oe",
   ø: "o",
@@ -20,28 +17,53 @@ const REPLACEMENTS: Record<string, string> = {
   ß: "ss",
   ς: "σ",
 }
-const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g")
-/** A space, or an invisible character of pasted text, such as a soft hyphen or a direction mark. */
-const TERM_SEPARATOR_PATTERN = /[ \p{Cf}]/u
+/** Accents, apostrophes and invisible characters. `GAP_PATTERN` matches the soft hyphen. */
+const IGNORED_PATTERN = /(?!\u00ad)[\p{M}\p{Cf}'‘’ʼ]/gu
+/** White space and punctuation, except the signs that readers search for, as in "C#" or "50%". */
+const WORD_SEPARATOR_PATTERN = /(?![#%&*@_?![\]])[\s\p{P}]/gu
+const HAN_PATTERN = /\p{Script=Han}/u
 
-/**
- * Folds letter case, accents, character width, quote style and white space. The result is stored
- * in `notes.searchText`, so a change here must recompute that column.
- */
+/** In folded text: a soft hyphen with its line break, repeated spaces, and spaces beside Chinese. */
+export const GAP_PATTERN = /\u00ad *| (?<=[ \p{Script=Han}] ) *| +(?=\p{Script=Han})/gu
+
+/** A phrase in double quotes, or text up to a space, an invisible character or a clause's end. */
+const TERM_PATTERN = /["“„«][^"“”«»]+["”“»]|[^\s\p{Cf}"“”,，、;；：。?？!！…—()（）《》「」]+/gu
+
+let convertToSimplified: ((text: string) => string) | undefined
+const foldedByCharacter = new Map<string, string>()
+
+function simplifyCharacter(character: string): string {
+  // Created on first use, so that its dictionary does not delay the launch.
+  convertToSimplified ??= Converter({ from: "tw", to: "cn" })
+  // Twice, because a result can have a mapping of its own: 麼 becomes 么, and 么 becomes 幺.
+  return convertToSimplified(convertToSimplified(character))
+}
+
+/** Folds letter case, accents, width and Chinese script, and turns punctuation into a space. */
+export function foldCharacter(character: string): string {
+  let folded = foldedByCharacter.get(character)
+  if (folded === undefined) {
+    const base = character.normalize("NFKD").toLowerCase().replace(IGNORED_PATTERN, "")
+    const letters = HAN_PATTERN.test(base) ? simplifyCharacter(base) : LETTER_REPLACEMENTS[base]
+    folded = (letters ?? base).replace(WORD_SEPARATOR_PATTERN, " ")
+    foldedByCharacter.set(character, folded)
+  }
+  return folded
+}
+
+/** The result is stored in `notes.searchText`, so a change here must recompute that column. */
 export function normalizeForSearch(text: string): string {
   return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/\p{M}/gu, "")
-    .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character])
-    .replace(/\s/g, " ")
+    .replace(/[^a-z\d ]/gu, foldCharacter)
+    .replace(GAP_PATTERN, "")
+    .trim()
 }
 
 /** A note matches a query if it, or its book, contains every term. */
 export function getSearchTerms(query: string): string[] {
-  return [...new Set(normalizeForSearch(query).split(TERM_SEPARATOR_PATTERN))].filter(
-    term => term !== ""
-  )
+  // A query of separators alone, such as "?", is its own term.
+  const terms = query.match(TERM_PATTERN) ?? [query]
+  return [...new Set(terms.map(normalizeForSearch))].filter(term => term !== "")
 }
 
 /** Normalized text has no line break, so this line occurs only in a note that has `tag`. */
@@ -49,12 +71,12 @@ export function getTagLine(tag: string): string {
   return `\n${getTagKey(tag)}\n`
 }
 
-/** Returns the value of `notes.searchText`: the normalized text and tags, then each tag's line. */
-export function getSearchText({
-  excerptText = "",
-  thoughtText = "",
-  tags = [],
-}: Partial<Pick<Note, (typeof SEARCHED_COLUMNS)[number]>>): string {
-  const text = [excerptText, thoughtText, ...tags.map(tag => `#${tag}`)].join(" ")
-  return normalizeForSearch(text) + tags.map(getTagLine).join("")
+/** Returns the value of `notes.searchText`: the normalized texts and tags, then each tag's line. */
+export function getSearchText(
+  note: Partial<Pick<Note, (typeof SEARCHED_COLUMNS)[number]>>
+): string {
+  const { tags = [] } = note
+  const texts = [...TEXT_COLUMNS.map(column => note[column] ?? ""), ...tags.map(tag => `#${tag}`)]
+  // No term has a tab, so none matches across two texts.
+  return texts.filter(Boolean).map(normalizeForSearch).join("\t") + tags.map(getTagLine).join("")
 }

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import { expect, it } from "vitest"
 
 import { getSearchTerms } from "./searchText"
-import { createSnippet } from "./snippet"
+import { createSnippet, selectSnippetText } from "./snippet"
 
 function formatSnippet(text, query) {
   return createSnippet(text, getSearchTerms(query))
@@ -16,6 +16,9 @@ it.each([
   ["ﬁne… day", "day fi", "[ﬁ]ne… [day]"],
   ["😀我爱读书", "读", "😀我爱[读]书"],
   ["One\n\nand one", "one", "[One] and [one]"],
+  ["Of quiet,  desperation.", '"quiet desperation"', "Of [quiet, desperation]."],
+  ["他说：“人的靈\n魂”", "《灵魂》", "他说：“人的[靈 魂]”"],
+  ["I don’t know", "dont know", "I [don’t] [know]"],
 ])("marks %j for %j as %j", (text, query, expected) => {
   expect(formatSnippet(text, query)).toBe(expected)
 })
@@ -35,4 +38,12 @@ it("marks a match for any query that is part of the text", () => {
       expect(createSnippet(before + query + after, terms).some(part => part.isMatch)).toBe(true)
     })
   )
+})
+
+it.each([
+  ["saved", "A saved text"],
+  ["typed", "A typed text"],
+  ["text", "A typed text"],
+])("for %j shows %j of a block with a draft", (term, expected) => {
+  expect(selectSnippetText("A saved text", "A typed text", [term])).toBe(expected)
 })

@@ -1,40 +1,43 @@
-import { normalizeForSearch } from "./searchText"
+import { foldCharacter, GAP_PATTERN, normalizeForSearch } from "./searchText"
 
 /** In characters. Keeps the first match within two lines on a small phone, in Chinese too. */
 const MAX_CONTEXT_LENGTH = 24
 /** In characters. More than three lines on a tablet. */
 const MAX_SNIPPET_LENGTH = 320
+const REMOVED_INDEX = -1
 
 export interface SnippetSegment {
   text: string
   isMatch: boolean
 }
 
-const normalizedByCharacter = new Map<string, string>()
-
-/** Memoized, because each keystroke normalizes every character of the visible results. */
-function normalizeCharacter(character: string): string {
-  const normalized = normalizedByCharacter.get(character) ?? normalizeForSearch(character)
-  normalizedByCharacter.set(character, normalized)
-  return normalized
+/** Returns the search form of `characters`, and for each of its offsets the character's index. */
+function normalizeCharacters(characters: string[]): {
+  normalizedText: string
+  sourceIndexes: number[]
+} {
+  let foldedText = ""
+  const sourceIndexes: number[] = []
+  characters.forEach((character, index) => {
+    foldedText += foldCharacter(character)
+    while (sourceIndexes.length < foldedText.length) sourceIndexes.push(index)
+  })
+  const normalizedText = foldedText.replace(GAP_PATTERN, (gap, offset: number) => {
+    sourceIndexes.fill(REMOVED_INDEX, offset, offset + gap.length)
+    return ""
+  })
+  return { normalizedText, sourceIndexes: sourceIndexes.filter(index => index !== REMOVED_INDEX) }
 }
 
 /** Returns the indexes of the `characters` that are part of a term. */
 function findMatchedIndexes(characters: string[], terms: string[]): Set<number> {
-  let normalizedText = ""
-  /** For each offset in `normalizedText`, the index of its character. */
-  const sourceIndexes: number[] = []
-  characters.forEach((character, index) => {
-    normalizedText += normalizeCharacter(character)
-    while (sourceIndexes.length < normalizedText.length) sourceIndexes.push(index)
-  })
-
+  const { normalizedText, sourceIndexes } = normalizeCharacters(characters)
   const matchedIndexes = new Set<number>()
   for (const term of terms) {
     let offset = normalizedText.indexOf(term)
     while (offset >= 0) {
-      for (const index of sourceIndexes.slice(offset, offset + term.length))
-        matchedIndexes.add(index)
+      const lastIndex = sourceIndexes[offset + term.length - 1]
+      for (let index = sourceIndexes[offset]; index <= lastIndex; index++) matchedIndexes.add(index)
       offset = normalizedText.indexOf(term, offset + term.length)
     }
   }
@@ -69,4 +72,15 @@ export function createSnippet(text: string, terms: string[]): SnippetSegment[] {
     else segments.push({ text: characters[index], isMatch })
   }
   return segments
+}
+
+function countMatchedTerms(text: string, terms: string[]): number {
+  const normalizedText = normalizeForSearch(text)
+  return terms.filter(term => normalizedText.includes(term)).length
+}
+
+/** Returns a block's unsaved `draft`, unless its saved `text` matches more of the terms. */
+export function selectSnippetText(text: string, draft: string | null, terms: string[]): string {
+  if (!draft) return text
+  return countMatchedTerms(text, terms) > countMatchedTerms(draft, terms) ? text : draft
 }
