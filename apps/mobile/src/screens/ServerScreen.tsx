@@ -19,13 +19,14 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 export function ServerScreen(): ReactNode {
   const { t } = useTranslation()
   const defaultUrl = getDefaultServerUrl(useLibrary())
-  const { address, serverUrl, error, setAddress, submitForm, saveAddress } = useServerForm()
+  const { address, serverUrl, error, setAddress, validateAddress, saveAddress } = useServerForm()
   const connectionTest = useConnectionTest()
   const isTestCurrent = connectionTest.variables === serverUrl
 
   function testAddress(): void {
     Keyboard.dismiss()
-    submitForm(connectionTest.mutate)
+    const url = validateAddress()
+    if (url !== null) connectionTest.mutate(url)
   }
 
   return (

@@ -10,8 +10,8 @@ import { Spinner } from "@/components/ui/Spinner"
 import { formatByteCount } from "@/lib/backup/librarySize"
 import { useLibrarySize } from "@/lib/backup/queries"
 import { runTransfer } from "@/lib/backup/transferFlows"
-import { useTransferStore } from "@/lib/backup/transferStore"
-import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
+import { type TransferKind, useTransferStore } from "@/lib/backup/transferStore"
+import { useWrite } from "@/lib/database/useWrite"
 import { showToast } from "@/lib/feedback/toast"
 import { useSettings } from "@/lib/settings/queries"
 
@@ -21,8 +21,10 @@ export function LibrarySection(): ReactNode {
   const { t } = useTranslation()
   const { lastBackupAt } = useSettings()
   const { bookCount, noteCount, byteCount } = useLibrarySize()
-  const transfer = useExclusiveAction(runTransfer)
-  const isBackingUp = useTransferStore(state => state.kind === "backup") && transfer.isRunning
+  const { write, isWriting } = useWrite()
+  const isBackingUp = useTransferStore(state => state.kind === "backup") && isWriting
+  const startTransfer = (kind: TransferKind): Promise<boolean> =>
+    write("backup.transfer", library => runTransfer(library, kind))
 
   const isEmpty = bookCount === 0
   const counts = t("backup.counts", {
@@ -41,12 +43,12 @@ export function LibrarySection(): ReactNode {
         subtitle={isEmpty ? t("backup.noBooks") : size}
         leading={<Icon icon={Archive} />}
         trailing={isBackingUp && <Spinner />}
-        onPress={() => (isEmpty ? showToast(t("backup.addBookFirst")) : transfer.start("backup"))}
+        onPress={() => (isEmpty ? showToast(t("backup.addBookFirst")) : startTransfer("backup"))}
       />
       <Row
         title={t("backup.restore.action")}
         leading={<Icon icon={ArchiveRestore} />}
-        onPress={() => transfer.start("restore")}
+        onPress={() => startTransfer("restore")}
       />
       <TransferSheet />
     </Section>

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
+import { Pressable } from "@/components/ui/Pressable"
 import type { Cover } from "@/lib/books/cover"
 import { PRESET_COVERS } from "@/lib/books/presetCovers"
 import { mergeClassNames } from "@/lib/theme/classNames"

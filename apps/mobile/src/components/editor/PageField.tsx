@@ -1,8 +1,9 @@
 import { type ComponentRef, type ReactNode, useRef } from "react"
 import { useController, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { Pressable, type TextInput as NativeTextInput, useWindowDimensions } from "react-native"
+import { type TextInput as NativeTextInput, useWindowDimensions } from "react-native"
 
+import { Pressable } from "@/components/ui/Pressable"
 import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
 import type { Note } from "@/lib/database/schema"

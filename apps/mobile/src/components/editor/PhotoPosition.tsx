@@ -1,9 +1,9 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
+import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import { selectImage, useImageIndex } from "@/lib/editor/editorStore"
 

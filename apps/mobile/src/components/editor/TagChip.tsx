@@ -1,8 +1,9 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
+import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 
 interface TagChipProps {
@@ -18,7 +19,7 @@ export function TagChip({ tag, icon, label, onPress }: TagChipProps): ReactNode 
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       // The tags field keeps focus, because losing it would store its unfinished text as a tag.
       onPointerDown={event => event.preventDefault()}
       className="min-h-11 max-w-48 min-w-11 justify-center active:opacity-50"

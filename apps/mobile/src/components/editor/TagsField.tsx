@@ -4,8 +4,8 @@ import { useController, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { TextInput } from "@/components/ui/TextInput"
-import { useLibraryMutation } from "@/lib/database/queries"
 import type { Note } from "@/lib/database/schema"
+import { useWrite } from "@/lib/database/useWrite"
 import type { EditorFields } from "@/lib/editor/editorForm"
 import { blurField, focusField } from "@/lib/editor/editorStore"
 import { useDetailCommits } from "@/lib/editor/useDetailCommits"
@@ -20,9 +20,7 @@ export function TagsField({ note }: { note: Note }): ReactNode {
   const { clearErrors } = useFormContext<EditorFields>()
   const { field, fieldState } = useController<EditorFields>({ name: "tagInput" })
   const { commitTags } = useDetailCommits(note)
-  const { mutate: removeTag } = useLibraryMutation(({ database }, tag: string) =>
-    removeNoteTag(database, note.id, tag)
-  )
+  const { write } = useWrite()
 
   function changeText(text: string): void {
     field.onChange(text)
@@ -47,7 +45,9 @@ export function TagsField({ note }: { note: Note }): ReactNode {
           tag={tag}
           icon={X}
           label={t("editor.tags.remove", { tag })}
-          onPress={() => removeTag(tag)}
+          onPress={() =>
+            write("tags.remove", ({ database }) => removeNoteTag(database, note.id, tag))
+          }
         />
       ))}
       <TextInput

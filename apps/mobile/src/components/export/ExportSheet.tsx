@@ -32,9 +32,9 @@ function ExportButtons({
   const file = useAppendFile(book.id)
 
   // An append can ask questions, which open in a sheet of their own.
-  function closeAndAppend(): void {
+  async function closeAndAppend(): Promise<void> {
     onClose()
-    actions.append.start()
+    await actions.appendSelection()
   }
 
   return (
@@ -43,7 +43,7 @@ function ExportButtons({
         variant="primary"
         icon={FilePlus}
         label={t("vault.append")}
-        isBusy={actions.append.isRunning}
+        isBusy={actions.isAppending}
         onPress={closeAndAppend}
       />
       <Text variant="caption" color="muted-foreground" numberOfLines={2} className="text-center">
@@ -56,14 +56,14 @@ function ExportButtons({
           size="small"
           icon={Share}
           label={t("exporting.shareFile")}
-          onPress={actions.share.start}
+          onPress={actions.shareSelection}
           className="grow"
         />
         <Button
           size="small"
           icon={Copy}
           label={t("exporting.copyToClipboard")}
-          onPress={actions.copy.start}
+          onPress={actions.copySelection}
           className="grow"
         />
       </View>

@@ -3,10 +3,11 @@ import Highlighter from "lucide-react-native/icons/highlighter"
 import Undo2 from "lucide-react-native/icons/undo-2"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
+import { Pressable } from "@/components/ui/Pressable"
 import { type Brush, BRUSH_SIZES, BRUSH_WIDTHS, type BrushSize } from "@/lib/mask/brush"
 import { mergeClassNames } from "@/lib/theme/classNames"
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, Pressable } from "react-native"
+import { Keyboard } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
+
+import { Pressable } from "@/components/ui/Pressable"
 
 /** Covers its parent while the keyboard is open, so that a touch closes it and paints nothing. */
 export function KeyboardBackdrop(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable } from "react-native"
 
+import { Pressable } from "@/components/ui/Pressable"
 import { getPassageBounds, type Passage } from "@/lib/mask/passages"
 
 interface PassageCheckboxProps {

@@ -54,7 +54,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
           icon={Copy}
           label={t("exporting.copy")}
           isDisabled={isEmpty}
-          onPress={exportActions.copy.start}
+          onPress={exportActions.copySelection}
         />
         <BarButton
           icon={Share}
@@ -64,9 +64,9 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
         />
         <BarButton
           icon={FilePlus}
-          label={t(exportActions.append.isRunning ? "vault.appending" : "vault.append")}
-          isDisabled={isEmpty || exportActions.append.isRunning}
-          onPress={exportActions.append.start}
+          label={t(exportActions.isAppending ? "vault.appending" : "vault.append")}
+          isDisabled={isEmpty || exportActions.isAppending}
+          onPress={exportActions.appendSelection}
         />
         <BarButton
           icon={Trash}

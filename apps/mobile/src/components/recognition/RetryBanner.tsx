@@ -6,16 +6,17 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useDatabaseQuery, useLibraryMutation } from "@/lib/database/queries"
+import { useDatabaseQuery } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
 import { countFailedNotes, retryFailedNotes } from "@/lib/recognition/rerun"
-import { useConsentPrompt } from "@/lib/recognition/useConsentPrompt"
+import { useConsent } from "@/lib/recognition/useConsent"
 
 /** Offers "Retry all" while a book has notes whose recognition failed. */
 export function RetryBanner({ bookId }: { bookId: string }): ReactNode {
   const { t } = useTranslation()
-  const { requestConsent } = useConsentPrompt()
-  const { mutate: retryNotes } = useLibraryMutation(retryFailedNotes)
+  const { requestConsent } = useConsent()
+  const { write } = useWrite()
   const failedCount = useDatabaseQuery(["failedNoteCount", bookId], database =>
     countFailedNotes(database, bookId)
   )
@@ -23,7 +24,8 @@ export function RetryBanner({ bookId }: { bookId: string }): ReactNode {
   useAnnouncement(message)
 
   async function retryAll(): Promise<void> {
-    if (await requestConsent()) retryNotes(bookId)
+    if (!(await requestConsent())) return
+    await write("recognition.retry", library => retryFailedNotes(library, bookId))
   }
 
   if (message === null) return null

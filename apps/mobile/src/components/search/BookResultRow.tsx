@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
-import { Keyboard, Pressable, View } from "react-native"
+import { Keyboard, View } from "react-native"
 
 import { BookCover } from "@/components/books/BookCover"
 import { Icon } from "@/components/ui/Icon"
+import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import { getBookCover } from "@/lib/books/cover"
 import type { Book } from "@/lib/database/schema"

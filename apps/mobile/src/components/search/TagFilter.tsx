@@ -1,8 +1,9 @@
 import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
-import { FlatList, Pressable, View } from "react-native"
+import { FlatList, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
+import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import { mergeClassNames } from "@/lib/theme/classNames"
 

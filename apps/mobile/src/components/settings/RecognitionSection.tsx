@@ -11,8 +11,7 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Switch } from "@/components/ui/Switch"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import { countPendingNotes } from "@/lib/recognition/rerun"
-import { useHasConsent } from "@/lib/recognition/useConsent"
-import { useConsentSetting } from "@/lib/recognition/useConsentSetting"
+import { useConsent, useHasConsent } from "@/lib/recognition/useConsent"
 import { useSettings, useUpdateSettings } from "@/lib/settings/queries"
 
 import { ServerRow } from "./ServerRow"
@@ -36,7 +35,7 @@ export function RecognitionSection(): ReactNode {
   const { handwritingLang } = useSettings()
   const updateSettings = useUpdateSettings()
   const hasConsent = useHasConsent()
-  const { setConsent, offerPendingNotes } = useConsentSetting()
+  const { setConsent, offerPendingNotes } = useConsent()
 
   const consentLabel = t("settings.recognition.consent")
   const languageLabel = t("settings.recognition.handwritingLanguage")

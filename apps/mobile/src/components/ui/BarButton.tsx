@@ -1,16 +1,16 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { Icon } from "./Icon"
+import { Pressable, type PressableProps, type PressHandler } from "./Pressable"
 import { Text, type TextColor } from "./Text"
 
 interface BarButtonProps extends Pick<PressableProps, "role" | "aria-selected"> {
   icon: LucideIcon
   label: string
-  onPress: () => void
+  onPress: PressHandler
   color?: TextColor
   isDisabled?: boolean
 }
@@ -28,7 +28,7 @@ export function BarButton({
     <Pressable
       role="button"
       disabled={isDisabled}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className={mergeClassNames(
         "min-h-14 max-w-44 flex-1 items-center gap-1 pt-2.5 pb-1.5 active:opacity-50",
         isDisabled && "opacity-40"

@@ -1,10 +1,11 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { Icon } from "./Icon"
+import { Pressable, type PressHandler } from "./Pressable"
 import { Spinner } from "./Spinner"
 import { Text, type TextColor } from "./Text"
 
@@ -35,7 +36,7 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
 
 interface ButtonProps {
   label: string
-  onPress: () => void
+  onPress: PressHandler
   /** Replaces `label` for screen readers, where two buttons show the same text. */
   accessibilityLabel?: string
   icon?: LucideIcon
@@ -70,7 +71,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       // Android otherwise fades each child separately, and the edge shows through the face.
       needsOffscreenAlphaCompositing={isRaised}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className={mergeClassNames(
         isSmall ? "min-h-11" : "min-h-13",
         isRaised && "pb-1",

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { closeDialog, type DialogChoice, useDialogStore } from "@/lib/feedback/dialog"
 
 import { Button } from "./Button"
 import { Icon } from "./Icon"
+import { Pressable } from "./Pressable"
 import { Sheet } from "./Sheet"
 import { Text } from "./Text"
 
@@ -44,12 +45,11 @@ export function DialogHost(): ReactNode {
 
   const isMenu = dialog.layout === "menu"
   const Choice = isMenu ? MenuRow : ChoiceButton
-  const cancelDialog = (): void => closeDialog(null)
   return (
     <Sheet
       key={dialog.id}
       isOpen={isOpen}
-      onClose={cancelDialog}
+      onClose={() => closeDialog(null)}
       title={dialog.title}
       message={dialog.message}
     >
@@ -62,7 +62,7 @@ export function DialogHost(): ReactNode {
         <Button
           label={dialog.cancelLabel ?? t("common.cancel")}
           variant={isMenu || dialog.choices.length === 0 ? "secondary" : "plain"}
-          onPress={cancelDialog}
+          onPress={() => closeDialog(dialog.cancelValue ?? null)}
         />
       </View>
     </Sheet>

@@ -1,17 +1,17 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
-import { Pressable } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 import type { ColorToken } from "@/lib/theme/colors"
 
 import { Icon } from "./Icon"
+import { Pressable, type PressHandler } from "./Pressable"
 
 interface IconButtonProps {
   icon: LucideIcon
   /** Read by screen readers. */
   label: string
-  onPress: () => void
+  onPress: PressHandler
   color?: ColorToken
   iconSize?: number
   isDisabled?: boolean
@@ -32,7 +32,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className={mergeClassNames(
         "size-11 items-center justify-center rounded-lg active:opacity-50",
         isDisabled && "opacity-30",

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 
+import { Pressable, type PressHandler } from "./Pressable"
 import { Text, type TextColor } from "./Text"
 
 interface RowProps {
@@ -12,7 +13,7 @@ interface RowProps {
   leading?: ReactNode
   /** Must not be a control if `onPress` is given. */
   trailing?: ReactNode
-  onPress?: () => void
+  onPress?: PressHandler
   /** Full-width content under the title. */
   children?: ReactNode
 }
@@ -48,7 +49,7 @@ export function Row({
       {onPress ? (
         <Pressable
           role="button"
-          onPress={() => void onPress()}
+          onPress={onPress}
           className={mergeClassNames(LINE_CLASSES, "active:bg-muted")}
         >
           {line}

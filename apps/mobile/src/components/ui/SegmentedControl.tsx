@@ -1,8 +1,9 @@
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
 
+import { Pressable } from "./Pressable"
 import { Text } from "./Text"
 
 interface SegmentedControlProps<Value extends string> {

@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import { type ReactNode, useEffect } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -9,6 +9,7 @@ import { hideToast, type ToastAction, useToastStore } from "@/lib/feedback/toast
 import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
 
 import { Icon } from "./Icon"
+import { Pressable } from "./Pressable"
 import { useHasOpenSheet } from "./SheetHost"
 import { Text } from "./Text"
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
-import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
+import { useWrite } from "@/lib/database/useWrite"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 import { useNewNoteIds } from "@/lib/vault/queries"
 
@@ -16,7 +16,7 @@ interface AppendNewNotesButtonProps {
 export function AppendNewNotesButton({ book, isDisabled }: AppendNewNotesButtonProps): ReactNode {
   const { t } = useTranslation()
   const noteIds = useNewNoteIds(book.id)
-  const append = useExclusiveAction(library => runAppendFlow(library, book, noteIds))
+  const { write, isWriting } = useWrite()
   if (noteIds.length === 0) return null
   return (
     <Button
@@ -24,8 +24,8 @@ export function AppendNewNotesButton({ book, isDisabled }: AppendNewNotesButtonP
       icon={FilePlus}
       label={t("vault.appendNew", { count: noteIds.length })}
       isDisabled={isDisabled}
-      isBusy={append.isRunning}
-      onPress={append.start}
+      isBusy={isWriting}
+      onPress={() => write("vault.append", library => runAppendFlow(library, book, noteIds))}
       className="mt-2 max-w-full self-start"
     />
   )

@@ -13,7 +13,7 @@ import { Icon } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
 import { Spinner } from "@/components/ui/Spinner"
 import { getBookCover } from "@/lib/books/cover"
-import { useExclusiveAction } from "@/lib/database/useExclusiveAction"
+import { useWrite } from "@/lib/database/useWrite"
 import { type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import type { Library } from "@/lib/library/library"
 import { describeTarget } from "@/lib/vault/describeTarget"
@@ -37,9 +37,9 @@ interface VaultTargetRowProps {
 /** The default file or a book's file. With a file, the row opens a menu. */
 export function VaultTargetRow({ target, hasDefaultFile }: VaultTargetRowProps): ReactNode {
   const { t } = useTranslation()
-  const { start, isRunning } = useExclusiveAction((library, action: TargetAction) =>
-    action(library, target)
-  )
+  const { write, isWriting } = useWrite()
+  const runAction = (action: TargetAction): Promise<boolean> =>
+    write("vault.configure", library => action(library, target))
   const { book, file } = target
   const title = book?.title ?? t("vault.defaultFile")
   const rowProps = {
@@ -52,7 +52,7 @@ export function VaultTargetRow({ target, hasDefaultFile }: VaultTargetRowProps):
       size="small"
       label={t("vault.chooseFile")}
       accessibilityLabel={t("vault.chooseFileFor", { title })}
-      onPress={() => start(chooseFile)}
+      onPress={() => runAction(chooseFile)}
     />
   )
   if (!file) {
@@ -60,20 +60,20 @@ export function VaultTargetRow({ target, hasDefaultFile }: VaultTargetRowProps):
   }
 
   const menuActions: MenuAction[] = [
-    { label: t("vault.chooseFile"), icon: FolderOpen, onPress: () => start(chooseFile) },
-    { label: t("vault.testAppend"), icon: FileCheck, onPress: () => start(runTestAppend) },
+    { label: t("vault.chooseFile"), icon: FolderOpen, onPress: () => runAction(chooseFile) },
+    { label: t("vault.testAppend"), icon: FileCheck, onPress: () => runAction(runTestAppend) },
     {
       label: t("vault.removeChoice"),
       icon: Unlink,
       variant: "destructive",
-      onPress: () => start(clearTargetFile),
+      onPress: () => runAction(clearTargetFile),
     },
   ]
   return (
     <Row
       {...rowProps}
       subtitleColor={file.lastError ? "destructive-foreground" : undefined}
-      trailing={isRunning ? <Spinner label={t("vault.working")} /> : <Icon icon={Ellipsis} />}
+      trailing={isWriting ? <Spinner label={t("vault.working")} /> : <Icon icon={Ellipsis} />}
       onPress={() => showActionMenu(file.displayName, menuActions)}
     >
       {file.lastError === "accessLost" && chooseButton}

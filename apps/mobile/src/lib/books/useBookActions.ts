@@ -3,7 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction, type MenuAction } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 
@@ -13,12 +13,7 @@ import { deleteBook, type ShelfBook } from "./repository"
 export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => MenuAction[] {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const deletion = useLibraryMutation(deleteBook, {
-    onSuccess: () => {
-      showToast(t("books.deleted"))
-      onDeleted?.()
-    },
-  })
+  const { write } = useWrite()
 
   async function confirmDeletion(book: ShelfBook): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -30,7 +25,10 @@ export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => Men
       confirmLabel: t("books.deleteBook"),
       variant: "destructive",
     })
-    if (isConfirmed) deletion.mutate(book.id)
+    if (isConfirmed && (await write("books.delete", library => deleteBook(library, book.id)))) {
+      showToast(t("books.deleted"))
+      onDeleted?.()
+    }
   }
 
   return book => [

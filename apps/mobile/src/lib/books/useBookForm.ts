@@ -5,7 +5,7 @@ import { useEffect, useState } from "react"
 import { type Control, useForm, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction } from "@/lib/feedback/dialog"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
@@ -29,7 +29,7 @@ export interface BookForm {
   chooseCover: (cover: Cover) => void
   loadCover: (source: CoverSource) => void
   applySearchResult: (result: BookSearchResult) => void
-  submitForm: () => void
+  submitForm: () => Promise<void>
 }
 
 function getDefaultValues(database: Database, bookId: string): BookFormValues {
@@ -67,14 +67,13 @@ export function useBookForm(existingBookId?: string): BookForm {
 
   const setCover = (newCover: Cover): void => setValue("cover", newCover, { shouldDirty: true })
   const coverLoader = useCoverLoader(setCover)
-  const save = useLibraryMutation((library, values: BookFormValues) =>
-    saveBook(library, bookId, values)
-  )
+  const { write, isWriting } = useWrite()
+  const [isSaved, setIsSaved] = useState(false)
 
-  useDiscardPrompt(isDirty && !save.isSuccess)
+  useDiscardPrompt(isDirty && !isSaved)
   useEffect(() => {
-    if (save.isSuccess) navigation.goBack()
-  }, [save.isSuccess, navigation])
+    if (isSaved) navigation.goBack()
+  }, [isSaved, navigation])
 
   const temporaryUri = cover.kind === "temporary" ? cover.uri : null
   useEffect(() => {
@@ -98,10 +97,12 @@ export function useBookForm(existingBookId?: string): BookForm {
     control,
     cover,
     isCoverLoading: coverLoader.isLoading,
-    isSaving: save.isPending || save.isSuccess,
+    isSaving: isWriting || isSaved,
     chooseCover,
     loadCover: coverLoader.loadCover,
     applySearchResult,
-    submitForm: handleSubmit(values => save.mutate(values)),
+    submitForm: handleSubmit(async values =>
+      setIsSaved(await write("books.save", library => saveBook(library, bookId, values)))
+    ),
   }
 }

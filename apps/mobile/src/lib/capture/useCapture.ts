@@ -1,8 +1,5 @@
-import { useRef } from "react"
-import { useTranslation } from "react-i18next"
-
-import { hideToast, showErrorToast } from "@/lib/feedback/toast"
-import { useLibrary } from "@/lib/library/LibraryContext"
+import { useWrite } from "@/lib/database/useWrite"
+import { hideToast } from "@/lib/feedback/toast"
 
 import { trackPendingCapture } from "./recovery"
 import { useCaptureFlow } from "./useCaptureFlow"
@@ -10,30 +7,31 @@ import { usePhotoPicker } from "./usePhotoPicker"
 
 const MAX_IMPORT_PHOTO_COUNT = 50
 
+/** Both resolve when the picker closes. */
 export interface Capture {
   /** Opens the camera. */
-  capturePage: (bookId: string) => void
+  capturePage: (bookId: string) => Promise<void>
   /** Opens the photo library. */
-  importPages: (bookId: string) => void
+  importPages: (bookId: string) => Promise<void>
 }
 
 export function useCapture(): Capture {
-  const { t } = useTranslation()
-  const { database } = useLibrary()
+  const { write } = useWrite()
   const { takePhoto, pickPhotos } = usePhotoPicker()
   const { openPickerResult } = useCaptureFlow()
-  const isPickerOpenRef = useRef(false)
 
-  function startCapture(bookId: string, openPicker: (maxCount: number) => Promise<string[]>): void {
-    if (isPickerOpenRef.current) return
-    isPickerOpenRef.current = true
+  async function startCapture(
+    bookId: string,
+    openPicker: (maxCount: number) => Promise<string[]>
+  ): Promise<void> {
     hideToast()
-    trackPendingCapture(database, bookId, () => openPicker(MAX_IMPORT_PHOTO_COUNT))
-      .finally(() => {
-        isPickerOpenRef.current = false
-      })
-      .then(openPickerResult)
-      .catch(() => showErrorToast(t("common.writeFailed")))
+    await write("capture.pick", async ({ database }) => {
+      const result = await trackPendingCapture(database, bookId, () =>
+        openPicker(MAX_IMPORT_PHOTO_COUNT)
+      )
+      // Not awaited: the reader can capture the next page during an import.
+      void write("capture.open", () => openPickerResult(result))
+    })
   }
 
   return {

@@ -8,7 +8,7 @@ import {
   type UnsavedPhoto,
 } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
-import { useConsentPrompt } from "@/lib/recognition/useConsentPrompt"
+import { useConsent } from "@/lib/recognition/useConsent"
 import { getServerUrl } from "@/lib/server/serverUrl"
 
 import type { InterruptedCapture, PickerResult } from "./recovery"
@@ -26,7 +26,7 @@ export function useCaptureFlow(): CaptureFlow {
   const { t } = useTranslation()
   const library = useLibrary()
   const navigation = useNavigation()
-  const { askConsentOnce } = useConsentPrompt()
+  const { askConsentOnce } = useConsent()
   const importWithoutReview = useImport()
 
   async function chooseImportMode(photoCount: number): Promise<ImportMode | null> {

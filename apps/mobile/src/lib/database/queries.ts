@@ -1,16 +1,5 @@
-import {
-  type QueryClient,
-  type QueryKey,
-  useMutation,
-  type UseMutationOptions,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from "@tanstack/react-query"
-import { useTranslation } from "react-i18next"
+import { type QueryClient, type QueryKey, useQuery } from "@tanstack/react-query"
 
-import { showErrorToast } from "@/lib/feedback/toast"
-import type { Library } from "@/lib/library/library"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { Database } from "@/services/services"
 
@@ -47,21 +36,4 @@ export function useDatabaseQuery<Result extends NonNullable<unknown> | null>(
     throwOnError: true,
   })
   return data as Result
-}
-
-/** Runs `write`, then refreshes every query. A failure shows a toast unless `onError` is given. */
-export function useLibraryMutation<Variables = void, Result = void>(
-  write: (library: Library, variables: Variables) => Result | Promise<Result>,
-  options: Pick<UseMutationOptions<Result, Error, Variables>, "onSuccess" | "onError"> = {}
-): UseMutationResult<Result, Error, Variables> {
-  const { t } = useTranslation()
-  const library = useLibrary()
-  const queryClient = useQueryClient()
-  return useMutation<Result, Error, Variables>({
-    mutationFn: async variables => write(library, variables),
-    networkMode: "always",
-    onError: () => showErrorToast(t("common.writeFailed")),
-    onSettled: () => invalidateDatabaseQueries(queryClient),
-    ...options,
-  })
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { trackPendingCapture } from "@/lib/capture/recovery"
 import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
-import { useLibraryMutation } from "@/lib/database/queries"
 import { MAX_IMAGES_PER_NOTE, type NoteImage } from "@/lib/database/schema"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction, showMenu } from "@/lib/feedback/dialog"
 import { showErrorToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
@@ -24,6 +24,8 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
   const { t } = useTranslation()
   const { database } = useLibrary()
   const { takePhoto, pickPhotos } = usePhotoPicker()
+  const { write } = useWrite()
+  const { write: writeAddition, isWriting: isAdding } = useWrite()
 
   function showLimitMessage(): void {
     showErrorToast(t("editor.photos.limit", { maxCount: MAX_IMAGES_PER_NOTE }))
@@ -35,12 +37,6 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
       showErrorToast(t("editor.photos.unreadable", { count: unreadableCount }))
     }
   }
-
-  const addition = useLibraryMutation(
-    (library, pickerUris: string[]) => addNoteImages(library, noteId, pickerUris),
-    { onSuccess: reportRejectedPhotos }
-  )
-  const removal = useLibraryMutation(removeNoteImage)
 
   async function addImages(): Promise<void> {
     const freeCount = MAX_IMAGES_PER_NOTE - imageCount
@@ -60,7 +56,10 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
       source === "camera" ? takePhoto(freeCount) : pickPhotos(freeCount)
     )
     if (pickerUris.length === 0) return
-    addition.mutate(pickerUris, { onSuccess: () => selectImage(imageCount) })
+    await writeAddition("editor.addImages", async library => {
+      reportRejectedPhotos(await addNoteImages(library, noteId, pickerUris))
+      selectImage(imageCount)
+    })
   }
 
   async function removeImage(image: NoteImage): Promise<void> {
@@ -71,8 +70,9 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
       confirmLabel: t("editor.photos.remove"),
       variant: "destructive",
     })
-    if (isConfirmed) removal.mutate(image.id)
+    if (isConfirmed)
+      await write("editor.removeImage", library => removeNoteImage(library, image.id))
   }
 
-  return { addImages, removeImage, isAdding: addition.isPending }
+  return { addImages, removeImage, isAdding }
 }

@@ -3,7 +3,7 @@ import Highlighter from "lucide-react-native/icons/highlighter"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import { deleteNotes } from "@/lib/notes/repository"
 
@@ -11,7 +11,7 @@ import { deleteNotes } from "@/lib/notes/repository"
 export function useNoteMenu(noteId: string, hasPhoto: boolean): () => Promise<void> {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const deletion = useLibraryMutation(deleteNotes)
+  const { write } = useWrite()
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -20,7 +20,7 @@ export function useNoteMenu(noteId: string, hasPhoto: boolean): () => Promise<vo
       confirmLabel: t("common.delete"),
       variant: "destructive",
     })
-    if (isConfirmed) deletion.mutate([noteId])
+    if (isConfirmed) await write("notes.delete", library => deleteNotes(library, [noteId]))
   }
 
   const editAreaAction: MenuAction = {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useEffect, useRef } from "react"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 
 import { createBlankNote, deleteBlankNotes } from "./blankNotes"
 
@@ -12,25 +12,22 @@ import { createBlankNote, deleteBlankNotes } from "./blankNotes"
 export function useTypedNote(): (bookId: string) => void {
   const navigation = useNavigation()
   const openNoteIdRef = useRef<string | null>(null)
-
-  const { mutate: openTypedNote } = useLibraryMutation((library, bookId: string) => {
-    // A double tap opens the same note twice.
-    const noteId = openNoteIdRef.current ?? createBlankNote(library, bookId)
-    openNoteIdRef.current = noteId
-    navigation.navigate("NoteEditor", { noteId })
-  })
-  const { mutate: deleteIfBlank } = useLibraryMutation(({ database }, noteId: string) =>
-    deleteBlankNotes(database, noteId)
-  )
+  const { write } = useWrite()
 
   useEffect(
     () =>
       navigation.addListener("focus", () => {
-        if (openNoteIdRef.current !== null) deleteIfBlank(openNoteIdRef.current)
+        const noteId = openNoteIdRef.current
         openNoteIdRef.current = null
+        if (noteId === null) return
+        void write("notes.deleteBlank", ({ database }) => deleteBlankNotes(database, noteId))
       }),
-    [navigation, deleteIfBlank]
+    [navigation, write]
   )
 
-  return openTypedNote
+  return bookId =>
+    write("notes.create", library => {
+      openNoteIdRef.current ??= createBlankNote(library, bookId)
+      navigation.navigate("NoteEditor", { noteId: openNoteIdRef.current })
+    })
 }

@@ -1,18 +1,28 @@
 import type { Book } from "@/lib/database/schema"
-import { type ExclusiveAction, useExclusiveAction } from "@/lib/database/useExclusiveAction"
+import { useWrite } from "@/lib/database/useWrite"
 import { exitSelectionMode } from "@/lib/notes/selection"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 
 import { copyNotes, shareNotes } from "./exportActions"
 
-export type ExportActions = Record<"copy" | "share" | "append", ExclusiveAction>
+export interface ExportActions {
+  copySelection: () => Promise<unknown>
+  shareSelection: () => Promise<unknown>
+  appendSelection: () => Promise<unknown>
+  isAppending: boolean
+}
 
 /** Copy and Share keep the selection. A successful append ends selection mode. */
 export function useExportActions(book: Book, noteIds: string[]): ExportActions {
-  const copy = useExclusiveAction(library => copyNotes(library, book, noteIds))
-  const share = useExclusiveAction(library => shareNotes(library, book, noteIds))
-  const append = useExclusiveAction(async library => {
-    if (await runAppendFlow(library, book, noteIds)) exitSelectionMode()
-  })
-  return { copy, share, append }
+  const { write } = useWrite()
+  const { write: writeAppend, isWriting: isAppending } = useWrite()
+  return {
+    copySelection: () => write("export.copy", library => copyNotes(library, book, noteIds)),
+    shareSelection: () => write("export.share", library => shareNotes(library, book, noteIds)),
+    appendSelection: () =>
+      writeAppend("vault.append", async library => {
+        if (await runAppendFlow(library, book, noteIds)) exitSelectionMode()
+      }),
+    isAppending,
+  }
 }

@@ -8,12 +8,17 @@ export interface DialogChoice<Value extends string = string> {
   variant?: "primary" | "destructive"
 }
 
-export interface DialogRequest<Value extends string = string> {
+interface DialogTexts {
   title: string
   message?: string
-  choices: DialogChoice<Value>[]
   /** Replaces "Cancel". */
   cancelLabel?: string
+}
+
+export interface DialogRequest<Value extends string = string> extends DialogTexts {
+  choices: DialogChoice<Value>[]
+  /** Makes the cancel button an answer, which the caller can distinguish from a dismissal. */
+  cancelValue?: Value
 }
 
 export interface Dialog extends DialogRequest {
@@ -61,7 +66,7 @@ export function askChoice<Value extends string>(
   return openDialog("buttons", request)
 }
 
-interface ConfirmRequest extends Omit<DialogRequest, "choices"> {
+interface ConfirmRequest extends DialogTexts {
   confirmLabel: string
   /** Defaults to "primary". */
   variant?: DialogChoice["variant"]
@@ -78,7 +83,7 @@ export async function confirmAction({
 }
 
 /** Shows a message in a sheet, whose only button has `cancelLabel`. */
-export function showNotice(request: Required<Omit<DialogRequest, "choices">>): void {
+export function showNotice(request: Required<DialogTexts>): void {
   void askChoice({ ...request, choices: [] })
 }
 
@@ -90,12 +95,12 @@ export function showMenu<Value extends string>(
 }
 
 export interface MenuAction extends Omit<DialogChoice, "value"> {
-  onPress: () => void
+  onPress: () => unknown
 }
 
 /** Shows a menu and calls `onPress` of the chosen action. */
 export async function showActionMenu(title: string, actions: MenuAction[]): Promise<void> {
   const choices = actions.map((action, index) => ({ ...action, value: String(index) }))
   const chosenIndex = await showMenu({ title, choices })
-  if (chosenIndex !== null) actions[Number(chosenIndex)].onPress()
+  if (chosenIndex !== null) await actions[Number(chosenIndex)].onPress()
 }

@@ -25,3 +25,20 @@ export function showErrorToast(message: string, action?: ToastAction): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null })
 }
+
+const operationByErrorToast = new WeakMap<Toast, string>()
+
+/**
+ * Hides the error toast that the previous attempt of `operation` showed, so that it does not outlive
+ * the retry. Returns the function to call when this attempt ends.
+ */
+export function beginAttempt(operation: string): () => void {
+  const previousToast = useToastStore.getState().toast
+  if (previousToast && operationByErrorToast.get(previousToast) === operation) hideToast()
+  return () => {
+    const { toast } = useToastStore.getState()
+    if (toast?.kind === "error" && toast !== previousToast) {
+      operationByErrorToast.set(toast, operation)
+    }
+  }
+}

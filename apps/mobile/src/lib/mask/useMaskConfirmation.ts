@@ -1,10 +1,9 @@
-import { type ComponentRef, type RefObject, useRef } from "react"
+import { type ComponentRef, type RefObject, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, type View } from "react-native"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { askChoice, type DialogChoice } from "@/lib/feedback/dialog"
-import { hideToast, showErrorToast } from "@/lib/feedback/toast"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
@@ -39,8 +38,8 @@ export function useMaskConfirmation({
 }: MaskConfirmationOptions): MaskConfirmation {
   const { t } = useTranslation()
   const { files, images, system } = useLibrary()
-  // A second tap can arrive before the render that disables the button.
-  const isConfirmingRef = useRef(false)
+  const { write, isWriting } = useWrite()
+  const [isSaved, setIsSaved] = useState(false)
 
   async function saveWithPng(): Promise<void> {
     if (!bitmapRef.current) throw new Error("bitmapRef is null; the mask view is not mounted")
@@ -48,21 +47,6 @@ export function useMaskConfirmation({
     const { uri: pngUri } = await images.captureView(bitmapRef.current, size)
     return saveMask({ kind: "mask", pngUri }).finally(() => deleteTemporaryFiles(files, [pngUri]))
   }
-
-  const { mutate, isPending, isSuccess } = useLibraryMutation(
-    (_library, kind: ExcerptKind) => (kind === "mask" ? saveWithPng() : saveMask({ kind })),
-    {
-      onSuccess: () => {
-        system.playHaptic("success")
-        onSaved()
-      },
-      onError: () => {
-        isConfirmingRef.current = false
-        system.playHaptic("error")
-        showErrorToast(t("common.writeFailed"))
-      },
-    }
-  )
 
   function askAboutEmptyMask(): Promise<ExcerptKind | null> {
     const thoughtOnly = { value: "none", label: t("mask.empty.thoughtOnly") } as const
@@ -79,15 +63,18 @@ export function useMaskConfirmation({
   }
 
   async function confirmMask(): Promise<void> {
-    if (isConfirmingRef.current) return
-    isConfirmingRef.current = true
     Keyboard.dismiss()
-    hideToast()
     const isEmpty = getMaskBounds(boxes, selection, photo) === null
     const kind = isEmpty ? await askAboutEmptyMask() : "mask"
-    if (kind === null) isConfirmingRef.current = false
-    else mutate(kind)
+    if (kind === null) return
+
+    const isWritten = await write("mask.save", () =>
+      kind === "mask" ? saveWithPng() : saveMask({ kind })
+    )
+    system.playHaptic(isWritten ? "success" : "error")
+    setIsSaved(isWritten)
+    if (isWritten) onSaved()
   }
 
-  return { confirmMask, isSaving: isPending || isSuccess }
+  return { confirmMask, isSaving: isWriting || isSaved }
 }

@@ -1,6 +1,6 @@
 import { type Dispatch, useLayoutEffect } from "react"
 
-import { useConsentPrompt } from "@/lib/recognition/useConsentPrompt"
+import { useConsent } from "@/lib/recognition/useConsent"
 import { type DetectionStatus, useDetection } from "@/lib/recognition/useDetection"
 
 import type { MaskAction, MaskDraft } from "./maskDraft"
@@ -18,7 +18,7 @@ export function usePassageDetection(
   draft: MaskDraft,
   dispatch: Dispatch<MaskAction>
 ): PassageDetection {
-  const { requestConsent } = useConsentPrompt()
+  const { requestConsent } = useConsent()
   const hasPassages = draft.boxes.length > 0
   const { status: requestStatus, result, retry } = useDetection(hasPassages ? null : draft.photo)
 

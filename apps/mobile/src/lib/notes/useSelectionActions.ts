@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
-import { useLibraryMutation } from "@/lib/database/queries"
 import { type Book, MAX_IMAGES_PER_NOTE } from "@/lib/database/schema"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction } from "@/lib/feedback/dialog"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
@@ -13,7 +13,7 @@ import { exitSelectionMode } from "./selection"
 interface SelectionActions {
   deleteSelection: () => Promise<void>
   mergeSelection: () => Promise<void>
-  moveSelection: (book: Book) => void
+  moveSelection: (book: Book) => Promise<void>
 }
 
 function finishAction(message: string): void {
@@ -24,17 +24,8 @@ function finishAction(message: string): void {
 export function useSelectionActions(noteIds: string[]): SelectionActions {
   const { t } = useTranslation()
   const { database } = useLibrary()
+  const { write } = useWrite()
   const count = noteIds.length
-
-  const deletion = useLibraryMutation(library => deleteNotes(library, noteIds), {
-    onSuccess: () => finishAction(t("notes.delete.done", { count })),
-  })
-  const merge = useLibraryMutation(() => mergeNotes(database, noteIds), {
-    onSuccess: () => finishAction(t("notes.merge.done")),
-  })
-  const move = useLibraryMutation((_, book: Book) => moveNotes(database, noteIds, book.id), {
-    onSuccess: (_, { title }) => finishAction(t("notes.move.done", { title })),
-  })
 
   async function deleteSelection(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -43,7 +34,9 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
       confirmLabel: t("common.delete"),
       variant: "destructive",
     })
-    if (isConfirmed) deletion.mutate()
+    if (isConfirmed && (await write("notes.delete", library => deleteNotes(library, noteIds)))) {
+      finishAction(t("notes.delete.done", { count }))
+    }
   }
 
   async function mergeSelection(): Promise<void> {
@@ -57,8 +50,16 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
       message: t("notes.merge.message"),
       confirmLabel: t("notes.merge.action"),
     })
-    if (isConfirmed) merge.mutate()
+    if (isConfirmed && (await write("notes.merge", () => mergeNotes(database, noteIds)))) {
+      finishAction(t("notes.merge.done"))
+    }
   }
 
-  return { deleteSelection, mergeSelection, moveSelection: move.mutate }
+  async function moveSelection({ id, title }: Book): Promise<void> {
+    if (await write("notes.move", () => moveNotes(database, noteIds, id))) {
+      finishAction(t("notes.move.done", { title }))
+    }
+  }
+
+  return { deleteSelection, mergeSelection, moveSelection }
 }

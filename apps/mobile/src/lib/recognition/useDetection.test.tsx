@@ -6,9 +6,9 @@ import { TEST_SERVER_URL } from "@test/testServer"
 import { act, renderHook, waitFor } from "@testing-library/react-native"
 
 import { LibraryProvider } from "@/components/app/LibraryProvider"
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 
-import { saveConsent } from "./consentChanges"
+import { saveConsent } from "./consent"
 import { enqueueJobs } from "./jobs"
 import { withholdResponse, insertPhotoNote, setConsent } from "./test/fixtures"
 import { useDetection } from "./useDetection"
@@ -20,10 +20,9 @@ async function renderDetection(seedLibrary) {
   setConsent(library, true)
   await seedLibrary(library)
   const image = { uri: library.controls.files.addTemporaryFile(createTestPhoto()) }
-  const { result, unmount } = await renderHook(
-    () => ({ ...useDetection(image), saveAnswer: useLibraryMutation(saveConsent).mutate }),
-    { wrapper: ({ children }) => <LibraryProvider library={library}>{children}</LibraryProvider> }
-  )
+  const { result, unmount } = await renderHook(() => ({ ...useDetection(image), ...useWrite() }), {
+    wrapper: ({ children }) => <LibraryProvider library={library}>{children}</LibraryProvider>,
+  })
   const waitForStatus = status => waitFor(() => expect(result.current.status).toBe(status))
   return { ...library.controls, result, unmount, waitForStatus }
 }
@@ -42,7 +41,8 @@ it("does not wait behind two running jobs", async () => {
 
 it("aborts its request when consent ends", async () => {
   const { server, result, waitForStatus } = await renderDetection(holdDetection)
-  await act(() => result.current.saveAnswer({ serverUrl: TEST_SERVER_URL, isGiven: false }))
+  const answer = { serverUrl: TEST_SERVER_URL, isGiven: false }
+  await act(() => result.current.write("consent.save", library => saveConsent(library, answer)))
   await waitForStatus("off")
   expect(server.requests[0].signal.aborted).toBe(true)
 })

@@ -1,16 +1,15 @@
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import type { BlockKind } from "@/lib/notes/blocks"
 
 import { rerunBlock } from "./rerun"
-import { useConsentPrompt } from "./useConsentPrompt"
+import { useConsent } from "./useConsent"
 
 /** Returns a function that recognizes one block again, after asking for consent if it is off. */
 export function useRerun(noteId: string): (kind: BlockKind) => Promise<void> {
-  const { requestConsent } = useConsentPrompt()
-  const { mutate } = useLibraryMutation((library, kind: BlockKind) =>
-    rerunBlock(library, noteId, kind)
-  )
+  const { requestConsent } = useConsent()
+  const { write } = useWrite()
   return async kind => {
-    if (await requestConsent()) mutate(kind)
+    if (!(await requestConsent())) return
+    await write("recognition.rerun", library => rerunBlock(library, noteId, kind))
   }
 }

@@ -2,13 +2,13 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { useLibraryMutation } from "@/lib/database/queries"
+import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction } from "@/lib/feedback/dialog"
 import { useServerUrl } from "@/lib/server/queries"
 import { parseServerAddress } from "@/lib/server/serverAddress"
 
-import { saveServerUrl } from "./consentChanges"
-import { useConsentSetting } from "./useConsentSetting"
+import { saveServerUrl } from "./consent"
+import { useConsent } from "./useConsent"
 
 export interface ServerForm {
   address: string
@@ -16,10 +16,10 @@ export interface ServerForm {
   serverUrl: string | null
   error: string | undefined
   setAddress(address: string): void
-  /** Calls `onValid` with the base URL, or else sets `error`. */
-  submitForm(onValid: (serverUrl: string) => void): void
+  /** Returns `serverUrl`, and sets `error` if that is null. */
+  validateAddress(): string | null
   /** Stores a valid address, asks for consent if it is new, and leaves the screen. */
-  saveAddress(): void
+  saveAddress(): Promise<void>
 }
 
 /** Holds the typed server address, and asks before the screen is left without saving it. */
@@ -27,8 +27,8 @@ export function useServerForm(): ServerForm {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const savedUrl = useServerUrl()
-  const { setConsent } = useConsentSetting()
-  const { mutate: saveUrl } = useLibraryMutation(saveServerUrl)
+  const { setConsent } = useConsent()
+  const { write } = useWrite()
   const { control, setError, clearErrors } = useForm({ defaultValues: { address: savedUrl ?? "" } })
   const { field, fieldState } = useController({ control, name: "address" })
 
@@ -50,21 +50,21 @@ export function useServerForm(): ServerForm {
     field.onChange(address)
   }
 
-  function submitForm(onValid: (serverUrl: string) => void): void {
-    if (parsedAddress.isValid) onValid(parsedAddress.url)
-    else setError("address", { message: t(`settings.server.problem.${parsedAddress.problem}`) })
+  function validateAddress(): string | null {
+    if (!parsedAddress.isValid) {
+      setError("address", { message: t(`settings.server.problem.${parsedAddress.problem}`) })
+    }
+    return serverUrl
   }
 
-  async function askConsentAndLeave(): Promise<void> {
-    await setConsent(true)
+  async function saveAddress(): Promise<void> {
+    const url = validateAddress()
+    if (url === null) return
+    if (url !== savedUrl) {
+      if (!(await write("server.save", library => saveServerUrl(library, url)))) return
+      await setConsent(true)
+    }
     if (navigation.isFocused()) navigation.goBack()
-  }
-
-  function saveAddress(): void {
-    submitForm(url => {
-      if (url === savedUrl) navigation.goBack()
-      else saveUrl(url, { onSuccess: askConsentAndLeave })
-    })
   }
 
   return {
@@ -72,7 +72,7 @@ export function useServerForm(): ServerForm {
     serverUrl,
     error: fieldState.error?.message,
     setAddress,
-    submitForm,
+    validateAddress,
     saveAddress,
   }
 }

@@ -1,5 +1,6 @@
-import { useDatabaseQuery, useLibraryMutation } from "@/lib/database/queries"
+import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Settings } from "@/lib/database/schema"
+import { useWrite } from "@/lib/database/useWrite"
 
 import { getSettings, type SettingsChanges, updateSettings } from "./repository"
 
@@ -7,9 +8,7 @@ export function useSettings(): Settings {
   return useDatabaseQuery(["settings"], getSettings)
 }
 
-export function useUpdateSettings(): (changes: SettingsChanges) => void {
-  const { mutate } = useLibraryMutation(({ database }, changes: SettingsChanges) =>
-    updateSettings(database, changes)
-  )
-  return mutate
+export function useUpdateSettings(): (changes: SettingsChanges) => Promise<boolean> {
+  const { write } = useWrite()
+  return changes => write("settings.update", ({ database }) => updateSettings(database, changes))
 }

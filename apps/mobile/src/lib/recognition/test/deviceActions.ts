@@ -5,7 +5,7 @@ import { expect, vi } from "vitest"
 import { deleteBook } from "@/lib/books/repository"
 import { createPhotoNote } from "@/lib/mask/repository"
 
-import { saveConsent, saveServerUrl } from "../consentChanges"
+import { saveConsent, saveServerUrl } from "../consent"
 import { recognizePendingNotes, retryFailedNotes } from "../rerun"
 import { createMask, createUniqueText } from "./uniqueContent"
 

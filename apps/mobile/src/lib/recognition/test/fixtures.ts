@@ -3,7 +3,7 @@ import { insertBook, insertNote, insertNoteImage, storeTestFile } from "@test/fa
 import { recognitionJobs } from "@/lib/database/schema"
 import { getServerUrl } from "@/lib/server/serverUrl"
 
-import { saveConsent } from "../consentChanges"
+import { saveConsent } from "../consent"
 
 export function setConsent(library, isGiven) {
   saveConsent(library, { serverUrl: getServerUrl(library), isGiven })

@@ -3,8 +3,7 @@ import { describe, expect, it } from "vitest"
 
 import { getSettings } from "@/lib/settings/repository"
 
-import { hasConsent, isConsentAnswered } from "./consent"
-import { saveServerUrl } from "./consentChanges"
+import { hasConsent, isConsentAnswered, saveServerUrl } from "./consent"
 import { listJobs, setConsent } from "./test/fixtures"
 import { createQueueFixture } from "./test/queueFixture"
 
