@@ -1,12 +1,12 @@
 // Starts the backend, Expo for a phone and the browser preview. Arguments go to the backend.
 // HOST=127.0.0.1 keeps all three off the LAN; REACT_NATIVE_PACKAGER_HOSTNAME sets the LAN address.
-import { createRequire } from "node:module"
 import { networkInterfaces } from "node:os"
 import { fileURLToPath } from "node:url"
 
 import { exitWithError } from "@margent/backend/server"
 import { renderUnicodeCompact } from "uqr"
 
+import { EXPO_CLI_PATH, findExpoUsername, getExpoEnvironment } from "./launcher/expoAccount"
 import { findLanAddress } from "./launcher/lanAddress"
 import { assertPortIsFree } from "./launcher/ports"
 import { type NodeCommand, runProcessGroup } from "./launcher/processGroup"
@@ -18,7 +18,6 @@ const PREVIEW_PORT = 8082
 
 const LOOPBACK_ADDRESS = "127.0.0.1"
 const BACKEND_URL = `http://${LOOPBACK_ADDRESS}:${BACKEND_PORT}`
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli")
 
 const isLoopbackOnly = process.env.HOST === LOOPBACK_ADDRESS
 const listenAddress = isLoopbackOnly ? LOOPBACK_ADDRESS : "0.0.0.0"
@@ -33,13 +32,7 @@ function resolveDirectory(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url))
 }
 
-function getExpoEnvironment(serverUrl: string): NodeJS.ProcessEnv {
-  // These defaults let Expo start without internet, an account or a desktop.
-  const defaults = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" }
-  return { ...defaults, ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl }
-}
-
-function createCommands(lanAddress: string): NodeCommand[] {
+function createCommands(lanAddress: string, expoUsername: string | null): NodeCommand[] {
   const phoneHostFlag = isLoopbackOnly ? "--localhost" : "--lan"
   return [
     {
@@ -58,7 +51,8 @@ function createCommands(lanAddress: string): NodeCommand[] {
       directory: resolveDirectory("../apps/mobile"),
       nodeArguments: [EXPO_CLI_PATH, "start", "--go", phoneHostFlag, `--port=${PHONE_PORT}`],
       environment: {
-        ...getExpoEnvironment(`http://${lanAddress}:${BACKEND_PORT}`),
+        ...getExpoEnvironment(process.env, expoUsername),
+        EXPO_PUBLIC_SERVER_URL: `http://${lanAddress}:${BACKEND_PORT}`,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
       },
     },
@@ -66,7 +60,11 @@ function createCommands(lanAddress: string): NodeCommand[] {
       name: "preview",
       directory: resolveDirectory("preview"),
       nodeArguments: [EXPO_CLI_PATH, "start", "--web", "--localhost", `--port=${PREVIEW_PORT}`],
-      environment: { ...getExpoEnvironment(BACKEND_URL), BROWSER: "none" },
+      environment: {
+        ...getExpoEnvironment(process.env, null),
+        EXPO_PUBLIC_SERVER_URL: BACKEND_URL,
+        BROWSER: "none",
+      },
     },
   ]
 }
@@ -81,11 +79,20 @@ async function printBackendAddress(signal: AbortSignal): Promise<void> {
   console.log(`\nBackend ready: ${BACKEND_URL}\n`)
 }
 
-async function printPhoneAddress(lanAddress: string, signal: AbortSignal): Promise<void> {
+async function printPhoneAddress(
+  lanAddress: string,
+  expoUsername: string | null,
+  signal: AbortSignal
+): Promise<void> {
   await waitForResponse(`http://${LOOPBACK_ADDRESS}:${PHONE_PORT}/status`, signal)
   const url = `exp://${lanAddress}:${PHONE_PORT}`
   console.log(`\n${renderUnicodeCompact(url, { border: 2 })}`)
-  console.log(`Phone ready: ${url} (scan the code to open it in Expo Go)\n`)
+  console.log(`Phone ready: ${url} (scan the code to open it in Expo Go)`)
+  console.log(
+    expoUsername === null
+      ? "An iPhone needs internet and an Expo account: run `npx expo login` and start again.\n"
+      : `On an iPhone, sign in to Expo Go as ${expoUsername}.\n`
+  )
 }
 
 async function printPreviewAddress(signal: AbortSignal): Promise<void> {
@@ -99,6 +106,7 @@ async function main(): Promise<void> {
     await assertPortIsFree(port, [LOOPBACK_ADDRESS, listenAddress])
   }
   const lanAddress = getLanAddress()
+  const expoUsername = await findExpoUsername(process.env)
 
   const controller = new AbortController()
   const { signal } = controller
@@ -108,11 +116,11 @@ async function main(): Promise<void> {
 
   console.log("Starting Margent. The preview's first build takes about a minute. Ctrl-C stops all.")
   await Promise.all([
-    runProcessGroup(createCommands(lanAddress), signal, printProcessOutput),
+    runProcessGroup(createCommands(lanAddress, expoUsername), signal, printProcessOutput),
     // These reject only when `signal` aborts before a server is ready.
     Promise.allSettled([
       printBackendAddress(signal),
-      printPhoneAddress(lanAddress, signal),
+      printPhoneAddress(lanAddress, expoUsername, signal),
       printPreviewAddress(signal),
     ]),
   ])
