@@ -62,6 +62,35 @@ describe("Open Library results", () => {
   })
 })
 
+describe("Open Library editions", () => {
+  async function searchWithEditions(query, docs) {
+    const { searchBooks } = await startCatalog(sendWorks([{ ...WORK, editions: { docs } }]))
+    const [result] = await searchBooks(query)
+    return result
+  }
+
+  it.each(["瓦尔登湖", "9787532739578"])("returns the translation that matches %s", async query => {
+    const result = await searchWithEditions(query, [{ title: "瓦尔登湖", cover_i: 7 }])
+
+    expect(result).toMatchObject({ title: "瓦尔登湖", coverUrl: expect.stringContaining("/7-L") })
+  })
+
+  it("does not give a translation the original's cover", async () => {
+    const result = await searchWithEditions("瓦尔登湖", [{ title: "瓦尔登湖" }])
+
+    expect(result.coverUrl).toBeNull()
+  })
+
+  it.each([
+    ["no edition matches", []],
+    ["the edition has the work's title and no cover", [{ title: "WALDEN" }]],
+  ])("returns the work if %s", async (_description, docs) => {
+    const result = await searchWithEditions("Walden", docs)
+
+    expect(result).toMatchObject({ title: "Walden", coverUrl: expect.stringContaining("/42-L") })
+  })
+})
+
 describe("Open Library requests", () => {
   it("sends the title as one parameter", async () => {
     const { searchBooks, requests } = await startCatalog()
@@ -71,7 +100,7 @@ describe("Open Library requests", () => {
     expect(requests[0].url.pathname).toBe("/search.json")
     expect(Object.fromEntries(requests[0].url.searchParams)).toEqual({
       title: "R&D #1?limit=100",
-      fields: "key,title,author_name,cover_i",
+      fields: "key,title,author_name,cover_i,editions,editions.key,editions.title,editions.cover_i",
       limit: "10",
     })
   })

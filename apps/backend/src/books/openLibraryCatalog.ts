@@ -19,12 +19,20 @@ const MAX_RESULT_COUNT = 10
 const MAX_CACHED_QUERY_COUNT = 1_000
 const CACHE_TTL_MS = 60 * 60 * 1000
 
-const workSchema = z.object({
+const editionSchema = z.object({ title: z.string().nullish(), cover_i: z.number().nullish() })
+
+const workSchema = editionSchema.extend({
   key: z.string(),
-  title: z.string().nullish(),
   author_name: z.array(z.string()).nullish(),
-  cover_i: z.number().nullish(),
+  /** Holds the one edition that matches the query best. */
+  editions: z.object({ docs: z.array(editionSchema) }).nullish(),
 })
+
+type Edition = z.infer<typeof editionSchema>
+type Work = z.infer<typeof workSchema>
+
+const SEARCH_FIELDS =
+  "key,title,author_name,cover_i,editions,editions.key,editions.title,editions.cover_i"
 
 const searchResponseSchema = z.object({ docs: z.array(workSchema) })
 
@@ -68,7 +76,7 @@ async function fetchBooks(
 ): Promise<BookSearchResult[]> {
   const parameters = new URLSearchParams({
     [query.field]: query.value,
-    fields: Object.keys(workSchema.shape).join(","),
+    fields: SEARCH_FIELDS,
     limit: String(MAX_RESULT_COUNT),
   })
   const userAgent = contactEmail ? `${APPLICATION_NAME} (${contactEmail})` : APPLICATION_NAME
@@ -89,18 +97,30 @@ async function fetchBooks(
   }
 }
 
+/** A work has the original's title and cover, which do not describe a translation. */
+function selectEdition(work: Work): Edition {
+  const edition = work.editions?.docs[0]
+  if (!edition?.title) return work
+  const hasWorkTitle = edition.title.toLowerCase() === work.title?.toLowerCase()
+  return hasWorkTitle && !hasCover(edition) ? work : edition
+}
+
+function hasCover(edition: Edition): boolean {
+  return (edition.cover_i ?? 0) > 0
+}
+
 /** Returns no result for a work without a title. */
-function convertWork(work: z.infer<typeof workSchema>): BookSearchResult[] {
-  if (!work.title) return []
-  const hasCover = (work.cover_i ?? 0) > 0
+function convertWork(work: Work): BookSearchResult[] {
+  const edition = selectEdition(work)
+  if (!edition.title) return []
   // Without default=false, a missing cover is a blank image instead of HTTP 404.
-  const coverUrl = `https://covers.openlibrary.org/b/id/${work.cover_i}-L.jpg?default=false`
+  const coverUrl = `https://covers.openlibrary.org/b/id/${edition.cover_i}-L.jpg?default=false`
   return [
     {
       externalId: work.key.replace("/works/", ""),
-      title: work.title,
+      title: edition.title,
       author: work.author_name?.[0] ?? null,
-      coverUrl: hasCover ? coverUrl : null,
+      coverUrl: hasCover(edition) ? coverUrl : null,
     },
   ]
 }
