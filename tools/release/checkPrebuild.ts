@@ -75,6 +75,8 @@ function checkIosPermissions(projectDirectory: string): void {
 function checkIosLocalNetworking(projectDirectory: string): void {
   const infoPlist = readFileSync(join(projectDirectory, "ios/Margent/Info.plist"), "utf8")
   assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/)
+  // Tailscale's address range.
+  assert.match(infoPlist, /100\.64\.0\.0\/10<\/key>\s*<dict>\s*<key>NSExceptionAllowsInsecureHTTP/)
 }
 
 function checkVaultModule(projectDirectory: string): void {
