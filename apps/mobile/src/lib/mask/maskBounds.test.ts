@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest"
 
 import { BRUSH_WIDTHS } from "./brush"
 import { getExcerptBounds, getMaskBounds } from "./maskBounds"
-import { rotateBox, rotateSelection } from "./rotation"
+import { rotateBox, rotateSelections } from "./rotation"
 
 const IMAGE_SIZE = { width: 1500, height: 2000 }
 const BOX = { x: 0.2, y: 0.3, w: 0.4, h: 0.025, text: "Simplify", passageIndex: 0 }
@@ -93,7 +93,7 @@ describe("getMaskBounds", () => {
     const rotatedSize = { width: IMAGE_SIZE.height, height: IMAGE_SIZE.width }
     fc.assert(
       fc.property(strokeLists, strokes => {
-        const rotatedStrokes = rotateSelection({ passageIndexes: [], strokes }).strokes
+        const rotatedStrokes = rotateSelections([{ passageIndexes: [], strokes }])[0].strokes
         expectRectNear(
           getStrokeBounds(rotatedStrokes, rotatedSize),
           rotateBox(getStrokeBounds(strokes))

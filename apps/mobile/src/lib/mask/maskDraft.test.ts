@@ -105,3 +105,11 @@ describe("rotation", () => {
     expect(maskSelectionSchema.parse(selection)).toEqual(selection)
   })
 })
+
+it("holds one copy of each stroke after a rotation", () => {
+  const paintActions = Array.from({ length: 500 }, () => ({ ...PAINT, stroke: { ...STROKE } }))
+
+  const { selection, history } = applyActions(...paintActions, ROTATE)
+
+  expect(new Set([selection, ...history].flatMap(({ strokes }) => strokes)).size).toBe(500)
+})

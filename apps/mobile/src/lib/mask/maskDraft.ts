@@ -4,7 +4,7 @@ import type { MaskSelection, Stroke } from "@/lib/database/schema"
 import type { ImageFile } from "@/services/imageProcessor"
 
 import { EMPTY_SELECTION, groupPassages, selectAllPassages } from "./passages"
-import { rotateBox, rotateSelection } from "./rotation"
+import { rotateBox, rotateSelections } from "./rotation"
 
 /** A photo with its mask, whose coordinates are normalized to that photo. */
 export interface MaskedPhoto {
@@ -77,13 +77,14 @@ function undoChange(draft: MaskDraft): MaskDraft {
 }
 
 function rotateDraft(draft: MaskDraft, rotatedPhoto: ImageFile): MaskDraft {
+  const [selection, ...history] = rotateSelections([draft.selection, ...draft.history])
   return {
     ...draft,
     photo: rotatedPhoto,
     quarterTurnCount: getNextQuarterTurnCount(draft),
     boxes: draft.boxes.map(rotateBox),
-    selection: rotateSelection(draft.selection),
-    history: draft.history.map(rotateSelection),
+    selection,
+    history,
   }
 }
 

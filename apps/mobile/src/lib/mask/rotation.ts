@@ -1,6 +1,6 @@
 import type { DetectedBox } from "@margent/shared"
 
-import type { MaskSelection } from "@/lib/database/schema"
+import type { MaskSelection, Stroke } from "@/lib/database/schema"
 import type { Point } from "@/lib/zoom/zoomTransform"
 
 // Each function maps normalized coordinates through one clockwise quarter turn of the image.
@@ -14,10 +14,21 @@ export function rotateBox(box: DetectedBox): DetectedBox {
   return { ...box, x: Math.max(0, 1 - box.y - box.h), y: box.x, w: box.h, h: box.w }
 }
 
-export function rotateSelection(selection: MaskSelection): MaskSelection {
-  const strokes = selection.strokes.map(stroke => ({
-    ...stroke,
-    points: stroke.points.map(rotatePoint),
+/** A stroke that several selections share is rotated once, and stays shared. */
+export function rotateSelections(selections: MaskSelection[]): MaskSelection[] {
+  const rotatedByStroke = new Map<Stroke, Stroke>()
+
+  function rotateStroke(stroke: Stroke): Stroke {
+    let rotatedStroke = rotatedByStroke.get(stroke)
+    if (!rotatedStroke) {
+      rotatedStroke = { ...stroke, points: stroke.points.map(rotatePoint) }
+      rotatedByStroke.set(stroke, rotatedStroke)
+    }
+    return rotatedStroke
+  }
+
+  return selections.map(selection => ({
+    ...selection,
+    strokes: selection.strokes.map(rotateStroke),
   }))
-  return { ...selection, strokes }
 }
