@@ -11,7 +11,7 @@ import { createDeviceServices } from "@/services/device/deviceServices"
 
 const services = createDeviceServices()
 
-registerBackgroundTask("recognition", signal => runBackgroundRecognition(services, signal)).catch(
-  error => services.errorLog.recordError("backgroundTask.register", error)
+void registerBackgroundTask(services.errorLog, "recognition", signal =>
+  runBackgroundRecognition(services, signal)
 )
 registerRootComponent(() => createElement(App, { services }))

@@ -1,23 +1,23 @@
 import {
-  addExpirationListener,
   BackgroundTaskResult,
   BackgroundTaskStatus,
   getStatusAsync,
   registerTaskAsync,
 } from "expo-background-task"
 import { defineTask } from "expo-task-manager"
-import { beforeEach, expect, it, vi } from "vitest"
+import { beforeEach, expect, it, onTestFinished, vi } from "vitest"
 
-import { registerBackgroundTask } from "./backgroundTask"
+import { registerBackgroundTask, TASK_TIMEOUT_MS } from "./backgroundTask"
 
 vi.mock("expo-task-manager", () => ({ defineTask: vi.fn() }))
 vi.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-  addExpirationListener: vi.fn(() => ({ remove() {} })),
   getStatusAsync: vi.fn(),
   registerTaskAsync: vi.fn(),
 }))
+
+const errorLog = { recordError: vi.fn() }
 
 function executeDefinedTask() {
   const [, executeTask] = defineTask.mock.lastCall
@@ -30,14 +30,14 @@ beforeEach(() => {
 })
 
 it("defines the task synchronously", async () => {
-  const registration = registerBackgroundTask("recognition", vi.fn())
+  const registration = registerBackgroundTask(errorLog, "recognition", vi.fn())
 
   expect(defineTask).toHaveBeenCalledWith("recognition", expect.any(Function))
   await registration
 })
 
 it("registers the task with the shortest interval", async () => {
-  await registerBackgroundTask("recognition", vi.fn())
+  await registerBackgroundTask(errorLog, "recognition", vi.fn())
 
   expect(registerTaskAsync).toHaveBeenCalledWith("recognition", { minimumInterval: 15 })
 })
@@ -45,30 +45,35 @@ it("registers the task with the shortest interval", async () => {
 it("registers nothing where background tasks are restricted", async () => {
   getStatusAsync.mockResolvedValue(BackgroundTaskStatus.Restricted)
 
-  await registerBackgroundTask("recognition", vi.fn())
+  await registerBackgroundTask(errorLog, "recognition", vi.fn())
 
   expect(registerTaskAsync).not.toHaveBeenCalled()
 })
 
 it("reports Success for a task that resolves", async () => {
-  await registerBackgroundTask("recognition", vi.fn())
+  await registerBackgroundTask(errorLog, "recognition", vi.fn())
 
   expect(await executeDefinedTask()).toBe(BackgroundTaskResult.Success)
 })
 
 it("reports Failed for a task that rejects", async () => {
-  await registerBackgroundTask("recognition", vi.fn().mockRejectedValue(new Error("SQLITE_BUSY")))
+  await registerBackgroundTask(
+    errorLog,
+    "recognition",
+    vi.fn().mockRejectedValue(new Error("SQLITE_BUSY"))
+  )
 
   expect(await executeDefinedTask()).toBe(BackgroundTaskResult.Failed)
 })
 
-it("aborts the signal when the task's time expires", async () => {
+it("aborts the signal after the timeout, without an event from the system", async () => {
+  vi.useFakeTimers()
+  onTestFinished(vi.useRealTimers)
   const runTask = vi.fn(() => new Promise(() => {}))
-  await registerBackgroundTask("recognition", runTask)
+  await registerBackgroundTask(errorLog, "recognition", runTask)
   void executeDefinedTask()
-  const [expireTask] = addExpirationListener.mock.lastCall
 
-  expireTask()
+  vi.advanceTimersByTime(TASK_TIMEOUT_MS)
 
   expect(runTask.mock.lastCall[0].aborted).toBe(true)
 })
