@@ -46,7 +46,8 @@ export function ExportPreview({ book, noteIds }: ExportPreviewProps): ReactNode 
       {/* This ScrollView takes precedence over the sheet's pan gesture. */}
       <ScrollView
         role="region"
-        aria-label={t("exporting.preview")}
+        // The native ScrollView ignores aria-label.
+        accessibilityLabel={t("exporting.preview")}
         tabIndex={0}
         nestedScrollEnabled
         style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
