@@ -91,7 +91,7 @@ export function createFileStoreStandIn(
       return uri
     },
     hasFile: path => entries.has(path),
-    getAvailableByteCount: () => (remainingWriteCount > 0 ? Infinity : 0),
+    getAvailableByteCount: async () => (remainingWriteCount > 0 ? Infinity : 0),
     async storeFile(sourceUri, path) {
       const { bytes } = readFile(sourceUri)
       countWrite(path)

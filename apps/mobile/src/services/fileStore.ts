@@ -24,8 +24,8 @@ export interface FileWriter {
 export interface FileStore {
   getUri(path: string): string
   hasFile(path: string): boolean
-  /** Returns the free space of the disk. */
-  getAvailableByteCount(): number
+  /** Returns the free space of the disk, including what iOS purges on demand. */
+  getAvailableByteCount(): Promise<number>
   /** Copies `sourceUri` to `path` and creates its parent directory. */
   storeFile(sourceUri: string, path: string): Promise<void>
   /** Does nothing if `path` does not exist. */

@@ -162,7 +162,7 @@ export async function createBackup(
       `library has ${sources.length} files, ${byteCount} bytes`
     )
   }
-  assertDiskSpace(files, byteCount)
+  await assertDiskSpace(files, byteCount)
 
   const uri = await writeTemporaryFile(files, getBackupFileName(new Date()), writer =>
     writeZip(writer, sources, createProgressReporter(byteCount, options))

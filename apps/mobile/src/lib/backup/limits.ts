@@ -13,8 +13,8 @@ export const MAX_MANIFEST_BYTES = 100_000_000
 /** Stays free for the database and the system. */
 const DISK_RESERVE_BYTES = 50_000_000
 
-export function assertDiskSpace(files: FileStore, byteCount: number): void {
-  const availableByteCount = files.getAvailableByteCount() - DISK_RESERVE_BYTES
+export async function assertDiskSpace(files: FileStore, byteCount: number): Promise<void> {
+  const availableByteCount = (await files.getAvailableByteCount()) - DISK_RESERVE_BYTES
   if (byteCount > availableByteCount) {
     throw new BackupError(
       "diskFull",

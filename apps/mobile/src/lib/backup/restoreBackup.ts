@@ -78,7 +78,7 @@ export function restoreBackup(
     const changes = selectChanges(database, manifest, repairableIds)
     const requiredNames = new Set(listManifestFiles(changes))
     const requiredEntries = imageEntries.filter(entry => requiredNames.has(entry.name))
-    assertDiskSpace(files, sumByteCounts(requiredEntries))
+    await assertDiskSpace(files, sumByteCounts(requiredEntries))
 
     const totalByteCount = sumByteCounts(imageEntries) + requiredNames.size * COPY_COST_BYTES
     const reportBytes = createProgressReporter(totalByteCount, options)

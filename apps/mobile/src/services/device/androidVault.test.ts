@@ -8,6 +8,7 @@ import { pickDocumentInPlace } from "./vaultPicker"
 
 vi.mock("expo", () => ({ isRunningInExpoGo: vi.fn() }))
 vi.mock("expo-crypto", () => ({}))
+vi.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => Infinity }))
 vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
 vi.mock("./vaultPicker", () => ({ pickDocumentInPlace: vi.fn() }))
 

@@ -3,6 +3,7 @@ import { beforeEach, expect, it, vi } from "vitest"
 import { createFileStore } from "./fileStore"
 import { createAppDirectories, createCacheFile, File } from "./test/expoFileSystem"
 
+vi.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => Infinity }))
 vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
 vi.mock("expo-crypto", () => import("node:crypto"))
 

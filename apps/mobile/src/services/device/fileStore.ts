@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto"
 import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy"
 
 import type { FileReader, FileStore } from "../fileStore"
 
@@ -51,10 +52,10 @@ export function createFileStore(): FileStore {
   return {
     getUri: path => getStoredFile(path).uri,
     hasFile: path => getStoredFile(path).exists,
-    getAvailableByteCount() {
+    async getAvailableByteCount() {
       deleteStaleFiles()
-      // iOS returns null if it cannot read the volume's attributes.
-      return Paths.availableDiskSpace ?? Infinity
+      // On iOS, `Paths.availableDiskSpace` excludes purgeable space.
+      return getFreeDiskStorageAsync()
     },
     async storeFile(sourceUri, path) {
       const destination = getStoredFile(path)

@@ -20,6 +20,7 @@ vi.mock("react-native", () => ({ Platform: {} }))
 vi.mock("expo-clipboard", () => ({ setStringAsync: vi.fn(async () => true) }))
 vi.mock("expo-document-picker", () => ({ getDocumentAsync: vi.fn() }))
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }))
+vi.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => Infinity }))
 vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
 vi.mock("expo-crypto", () => import("node:crypto"))
 vi.mock("@react-native-documents/picker", () => ({
