@@ -24,6 +24,32 @@ it("opens the library on a retry after the database failed to open", async () =>
   expect(await screen.findByText("Add your first book")).toBeOnTheScreen()
 })
 
+it("shares the error log when the database does not open", async () => {
+  const { controls } = await renderApp(({ database }) => database.run(sql`DROP TABLE settings`))
+
+  await pressButton(/^Share error log/)
+
+  expect(controls.sharing.sharedTexts).toEqual([
+    expect.stringMatching(/library\.open[^]*"no such table"/),
+  ])
+})
+
+it("records a render error outside the screens", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {})
+  const error = new Error("native module failed")
+
+  const { controls } = await renderApp(({ system }) =>
+    jest
+      .spyOn(system, "getLanguageTags")
+      .mockReturnValueOnce(["en-US"])
+      .mockImplementation(() => {
+        throw error
+      })
+  )
+
+  expect(controls.errorLog.recordedErrors).toContainEqual({ operation: "app.render", error })
+})
+
 it("keeps the shelf usable when another screen fails to render", async () => {
   jest.spyOn(console, "error").mockImplementation(() => {})
   await renderApp(({ database }) => {

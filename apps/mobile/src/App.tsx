@@ -3,21 +3,23 @@ import "./global.css"
 import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect, useState } from "react"
+import { ErrorBoundary } from "react-error-boundary"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { LibraryProvider } from "@/components/app/LibraryProvider"
+import { DatabaseVersionError } from "@/lib/database/migrate"
 import { deleteBlankNotes } from "@/lib/editor/blankNotes"
 import { i18n, resolveLanguage } from "@/lib/i18n/i18n"
 import { type Library, openLibrary } from "@/lib/library/library"
 import { getSettings } from "@/lib/settings/repository"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
 import { RootNavigator } from "@/navigation/RootNavigator"
-import { DatabaseErrorScreen } from "@/screens/DatabaseErrorScreen"
+import { type AppErrorReason, AppErrorScreen } from "@/screens/AppErrorScreen"
 import type { Services } from "@/services/services"
 
-type OpenResult = { library: Library } | { error: unknown }
+type OpenResult = { library: Library } | { reason: AppErrorReason }
 
 function tryOpenLibrary(services: Services): OpenResult {
   const languageTags = services.system.getLanguageTags()
@@ -31,7 +33,7 @@ function tryOpenLibrary(services: Services): OpenResult {
     services.errorLog.recordError("library.open", error)
     // The language setting is in the database, so the explanation uses the system's.
     void i18n.changeLanguage(resolveLanguage("system", languageTags))
-    return { error }
+    return { reason: error instanceof DatabaseVersionError ? "databaseTooNew" : "databaseError" }
   }
 }
 
@@ -52,12 +54,24 @@ export function App({ services }: { services: Services }): ReactNode {
         <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           {"library" in openResult ? (
-            <LibraryProvider library={openResult.library}>
-              <RootNavigator />
-            </LibraryProvider>
+            <ErrorBoundary
+              onError={error => services.errorLog.recordError("app.render", error)}
+              fallbackRender={({ resetErrorBoundary }) => (
+                <AppErrorScreen
+                  services={services}
+                  reason="screenError"
+                  onRetry={resetErrorBoundary}
+                />
+              )}
+            >
+              <LibraryProvider library={openResult.library}>
+                <RootNavigator />
+              </LibraryProvider>
+            </ErrorBoundary>
           ) : (
-            <DatabaseErrorScreen
-              error={openResult.error}
+            <AppErrorScreen
+              services={services}
+              reason={openResult.reason}
               onRetry={() => setOpenResult(tryOpenLibrary(services))}
             />
           )}

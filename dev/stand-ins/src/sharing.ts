@@ -20,6 +20,7 @@ export interface SharingControls {
   isSaveDialogCanceled: boolean
   /** The files that were shared or saved. */
   readonly sharedFiles: SharedFile[]
+  readonly sharedTexts: string[]
   /** Queues the result of one document picker. Null cancels it. */
   enqueueDocument(document: MemoryFile | null): void
 }
@@ -34,6 +35,7 @@ export function createSharingStandIn(
     isClipboardFailing: false,
     isSaveDialogCanceled: false,
     sharedFiles: [],
+    sharedTexts: [],
     enqueueDocument: document => void queuedDocuments.push(document),
   }
 
@@ -52,6 +54,10 @@ export function createSharingStandIn(
       onCopy?.(text)
     },
     shareFile,
+    async shareText(text) {
+      controls.sharedTexts.push(text)
+      onShare?.({ name: "text.txt", bytes: new TextEncoder().encode(text), mimeType: "text/plain" })
+    },
     canSaveFile: () => true,
     async saveFile(uri, mimeType) {
       if (controls.isSaveDialogCanceled) return false

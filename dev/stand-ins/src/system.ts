@@ -3,6 +3,7 @@ import type { System } from "@/services/system"
 export interface SystemControls {
   languageTags: string[]
   appSettingsOpenCount: number
+  readonly openedUrls: string[]
   isSplashScreenVisible: boolean
   isKeptAwake: boolean
 }
@@ -11,6 +12,7 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
   const controls: SystemControls = {
     languageTags: ["en-US"],
     appSettingsOpenCount: 0,
+    openedUrls: [],
     isSplashScreenVisible: true,
     isKeptAwake: false,
   }
@@ -19,6 +21,9 @@ export function createSystemStandIn(): { service: System; controls: SystemContro
     getLanguageTags: () => controls.languageTags,
     async openAppSettings() {
       controls.appSettingsOpenCount += 1
+    },
+    async openUrl(url) {
+      controls.openedUrls.push(url)
     },
     playHaptic() {},
     setKeepAwake(isEnabled) {

@@ -4,15 +4,17 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 
 import { LibrarySection } from "@/components/backup/LibrarySection"
+import { AboutSection } from "@/components/settings/AboutSection"
 import { AppearanceSection } from "@/components/settings/AppearanceSection"
-import { AppVersion } from "@/components/settings/AppVersion"
 import { RecognitionSection } from "@/components/settings/RecognitionSection"
 import { TabHeader } from "@/components/ui/Header"
 import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
 import { VaultSection } from "@/components/vault/VaultSection"
+import { useLibrary } from "@/lib/library/LibraryContext"
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
+  const library = useLibrary()
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
   useScrollToTop(scrollRef)
   return (
@@ -24,7 +26,7 @@ export function SettingsScreen(): ReactNode {
           <RecognitionSection />
           <AppearanceSection />
           <LibrarySection />
-          <AppVersion />
+          <AboutSection services={library} />
         </View>
       </ScrollView>
     </Screen>

@@ -20,6 +20,8 @@ export interface Services {
   createId(): string
   /** The server address of this build, or null if it has none. */
   defaultServerUrl: string | null
+  /** The privacy policy of this build, or null if it has none. */
+  privacyPolicyUrl: string | null
   errorLog: ErrorLog
   files: FileStore
   images: ImageProcessor

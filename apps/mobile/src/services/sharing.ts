@@ -5,6 +5,7 @@ export interface Sharing {
   copyText(text: string): Promise<void>
   /** Resolves when the share sheet closes, also if nothing was shared. */
   shareFile(uri: string, mimeType: MimeType): Promise<void>
+  shareText(text: string): Promise<void>
   /** False where the native module of `saveFile` is absent, as in Expo Go. */
   canSaveFile(): boolean
   /** Copies `uri` to a location from the system's save dialog. Returns false if that is canceled. */

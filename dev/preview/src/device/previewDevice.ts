@@ -39,6 +39,7 @@ export async function createPreviewDevice(serverUrl: string | null): Promise<Pre
     database,
     http: axios.create({ adapter: "xhr" }),
     defaultServerUrl: serverUrl,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     createId: () => crypto.randomUUID(),
     createImageProcessor: createCanvasImageProcessor,
     promptForPhotos,

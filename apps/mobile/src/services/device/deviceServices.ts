@@ -28,13 +28,14 @@ export function createDeviceServices(): Services {
     openDatabase: () => (database ??= openDeviceDatabase()),
     createId: () => generateId(),
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || null,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
     errorLog,
     files: createFileStore(),
     images: imageProcessor,
     network,
     photos: photoPicker,
     sharing,
-    system: createSystem(),
+    system: createSystem(errorLog),
     vault: Platform.OS === "ios" ? iosVault : androidVault,
   }
 }

@@ -3,7 +3,7 @@ import { setStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
 import { Directory, File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
-import { Platform } from "react-native"
+import { Platform, Share } from "react-native"
 
 import type { Sharing } from "../sharing"
 import { runPickerDialog } from "./documentPicker"
@@ -18,6 +18,9 @@ export const sharing: Sharing = {
     if (!isCopied) throw new Error(`clipboard rejected text of length ${text.length}`)
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  async shareText(text) {
+    await Share.share({ message: text })
+  },
   canSaveFile: () => !isRunningInExpoGo(),
   async saveFile(uri, mimeType) {
     const results = await runPickerDialog(({ saveDocuments }) =>

@@ -38,12 +38,12 @@ it.each(["success", "error"])("plays the %s haptic", kind => {
 
 it("only logs a haptic that fails", async () => {
   const error = new Error("no vibrator")
-  const warn = vi.spyOn(console, "warn").mockImplementationOnce(() => {})
+  const recordError = vi.fn()
   selectionAsync.mockRejectedValueOnce(error)
 
-  createSystem().playHaptic("selection")
+  createSystem({ recordError }).playHaptic("selection")
 
-  await vi.waitFor(() => expect(warn).toHaveBeenCalledWith(error))
+  await vi.waitFor(() => expect(recordError).toHaveBeenCalledWith("system.playHaptic", error))
 })
 
 it.each([

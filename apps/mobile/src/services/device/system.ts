@@ -1,9 +1,10 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics"
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
-import { openSettings } from "expo-linking"
+import { openSettings, openURL } from "expo-linking"
 import { getLocales } from "expo-localization"
 import { hide, preventAutoHideAsync } from "expo-splash-screen"
 
+import type { ErrorLog } from "../errorLog"
 import type { HapticKind, System } from "../system"
 
 const HAPTIC_BY_KIND: Record<HapticKind, () => Promise<void>> = {
@@ -13,15 +14,20 @@ const HAPTIC_BY_KIND: Record<HapticKind, () => Promise<void>> = {
 }
 
 /** Keeps the splash screen visible until `hideSplashScreen`. */
-export function createSystem(): System {
+export function createSystem(errorLog: ErrorLog): System {
   void preventAutoHideAsync()
   return {
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     openAppSettings: openSettings,
-    playHaptic: kind => void HAPTIC_BY_KIND[kind]().catch(console.warn),
+    async openUrl(url) {
+      await openURL(url)
+    },
+    playHaptic(kind) {
+      HAPTIC_BY_KIND[kind]().catch(error => errorLog.recordError("system.playHaptic", error))
+    },
     setKeepAwake(isEnabled) {
       const request = isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()
-      request.catch(console.warn)
+      request.catch(error => errorLog.recordError("system.setKeepAwake", error))
     },
     hideSplashScreen: hide,
   }

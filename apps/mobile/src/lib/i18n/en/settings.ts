@@ -1,5 +1,26 @@
 export const settings = {
-  version: "{{name}} · Version {{version}}",
+  about: {
+    title: "About",
+    version: "Version",
+    privacyPolicy: "Privacy policy",
+    linkFailed: "The page couldn't be opened. Its address is {{url}}",
+    credits: {
+      title: "Credits",
+      recognition: "Text recognition",
+      handwriting: "Handwriting samples",
+      wordLists: "Word lists",
+      bookData: "Book details and covers",
+      typefaces: "Typefaces",
+      icons: "Icons",
+      framework: "Built with",
+    },
+    errorLog: {
+      share: "Share error log",
+      hint: "For a bug report. It holds no notes, titles or file names.",
+      empty: "No errors have been recorded, so there is nothing to share.",
+      failed: "The log couldn't be shared. Try again.",
+    },
+  },
   recognition: {
     title: "Recognition",
     consent: "Recognize text in photos",

@@ -2,7 +2,28 @@ import type { ChineseCatalog } from "../catalog"
 import type { settings as english } from "../en/settings"
 
 export const settings: ChineseCatalog<typeof english> = {
-  version: "{{name}} · 版本 {{version}}",
+  about: {
+    title: "关于",
+    version: "版本",
+    privacyPolicy: "隐私政策",
+    linkFailed: "无法打开网页，网址为 {{url}}",
+    credits: {
+      title: "致谢",
+      recognition: "文字识别",
+      handwriting: "手写样本",
+      wordLists: "词表",
+      bookData: "图书信息与封面",
+      typefaces: "字体",
+      icons: "图标",
+      framework: "开发框架",
+    },
+    errorLog: {
+      share: "分享错误日志",
+      hint: "用于反馈问题，不含笔记、书名或文件名。",
+      empty: "尚未记录到任何错误，无需分享。",
+      failed: "日志未能分享，请重试。",
+    },
+  },
   recognition: {
     title: "识别",
     consent: "识别照片中的文字",
