@@ -53,3 +53,25 @@ it("returns to the recent notes when the query is cleared", async () => {
 
   expect(await screen.findByText("Recent notes")).toBeOnTheScreen()
 })
+
+it("does not select a tag again after it was removed from its last note", async () => {
+  await renderApp(({ database }) => {
+    insertNote(database, {
+      bookId: insertBook(database).id,
+      excerptText: "Simplify",
+      tags: ["work"],
+    })
+  })
+  await pressTab("Search")
+  await fireEvent.press(await screen.findByRole("checkbox", { name: "#work" }))
+  await pressButton(/Simplify/)
+  await pressButton("Remove tag work")
+  await pressButton("Back")
+  await screen.findByText("Recent notes")
+
+  await pressButton(/Simplify/)
+  await fireEvent.changeText(await screen.findByLabelText("Tags"), "work,")
+  await pressButton("Back")
+
+  expect(await screen.findByRole("checkbox", { name: "#work" })).not.toBeChecked()
+})

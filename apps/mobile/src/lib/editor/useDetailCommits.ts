@@ -40,11 +40,13 @@ export function useDetailCommits(note: Note): DetailCommits {
   }
 
   function commitTags(): boolean {
-    const { tags, numericTags } = parseTags(getValues("tagInput"))
+    const { tags, rejectedTags } = parseTags(getValues("tagInput"))
     const isStored = tags.length === 0 || tryWrite(database => addNoteTags(database, note.id, tags))
     if (!isStored) return false
-    setValue("tagInput", numericTags.join(", "))
-    if (numericTags.length > 0) setError("tagInput", { message: t("editor.tags.numeric") })
+    setValue("tagInput", rejectedTags.map(tag => tag.text).join(", "))
+    if (rejectedTags.length > 0) {
+      setError("tagInput", { message: t(`editor.tags.${rejectedTags[0].problem}`) })
+    }
     return true
   }
 

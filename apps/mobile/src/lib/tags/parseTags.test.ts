@@ -28,14 +28,30 @@ describe("parseTags", () => {
     ["cafe\u0301", "café"],
     ["《论语》", "论语"],
     ["👩🏽‍🏫", "👩🏽‍🏫"],
+    ["1914–1918", "1914-1918"],
+    ["St. Paul", "St-Paul"],
+    ["\u200ework", "work"],
     ["y1984", "y1984"],
   ])("turns %j into %j", (input, expectedTag) => {
     expect(parseTags(input).tags).toEqual([expectedTag])
   })
 
   it("reports digits-only tags separately", () => {
-    expect(parseTags("１９８４, orwell")).toEqual({ tags: ["orwell"], numericTags: ["1984"] })
+    expect(parseTags("１９８４, orwell")).toEqual({
+      tags: ["orwell"],
+      rejectedTags: [{ text: "１９８４", problem: "numeric" }],
+    })
   })
+
+  it.each(["C++", "C#", "web 2.0", ".NET", "Q&A", "John 3:16", "$AAPL", "Ｃ＋＋"])(
+    "rejects %j, which would lose a symbol",
+    text => {
+      expect(parseTags(`${text}, C`)).toEqual({
+        tags: ["C"],
+        rejectedTags: [{ text, problem: "symbol" }],
+      })
+    }
+  )
 
   it("returns only tags that Obsidian accepts", () => {
     const property = fc.property(inputArbitrary, input => {
@@ -77,6 +93,7 @@ describe("isTagInputComplete", () => {
     ["读书、", true],
     ["#work #", true],
     ["#", false],
+    ["C#", false],
     ["#work", false],
     ["du shu", false],
     ["xi'an", false],

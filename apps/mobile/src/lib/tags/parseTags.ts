@@ -1,12 +1,18 @@
-import { normalizeTag } from "@/lib/markdown/tagSyntax"
+import { hasRejectedSymbol, normalizeTag } from "@/lib/markdown/tagSyntax"
+
+/** Obsidian accepts neither a tag of digits only, nor one with a symbol such as "+" or ".". */
+export type TagProblem = "numeric" | "symbol"
 
 export interface ParsedTags {
   tags: string[]
-  /** Obsidian does not accept a tag that consists of digits only. */
-  numericTags: string[]
+  /** As typed. */
+  rejectedTags: { text: string; problem: TagProblem }[]
 }
 
-const SEPARATOR_PATTERN = /[,，、;；#＃\r\n]/
+/** A "#" after a word of one letter, as in "C#", is part of the tag. */
+const SEPARATOR_PATTERN = /[,，、;；\r\n]|(?<!\b[a-z])[#＃]/i
+/** Punctuation that a tag can lose without a change of meaning: quotes, brackets, a word's end. */
+const OPTIONAL_PUNCTUATION_PATTERN = /["'\p{Pi}\p{Pf}\p{Ps}\p{Pe}·・。!?]|[.:&]+(?!\S)/gu
 const NUMERIC_TAG_PATTERN = /^\d+$/
 const MAX_SUGGESTION_COUNT = 8
 
@@ -24,17 +30,26 @@ export function mergeTags(...tagLists: (readonly string[])[]): string[] {
   return [...tagsByKey.values()]
 }
 
+function findTagProblem(text: string): TagProblem | null {
+  const significantText = text.normalize("NFKC").replace(OPTIONAL_PUNCTUATION_PATTERN, "")
+  if (hasRejectedSymbol(significantText)) return "symbol"
+  return NUMERIC_TAG_PATTERN.test(normalizeTag(text)) ? "numeric" : null
+}
+
 export function parseTags(input: string): ParsedTags {
-  const names = mergeTags(input.split(SEPARATOR_PATTERN).map(normalizeTag).filter(Boolean))
-  return {
-    tags: names.filter(name => !NUMERIC_TAG_PATTERN.test(name)),
-    numericTags: names.filter(name => NUMERIC_TAG_PATTERN.test(name)),
+  const tags: string[] = []
+  const rejectedTags: ParsedTags["rejectedTags"] = []
+  for (const text of input.split(SEPARATOR_PATTERN)) {
+    const problem = findTagProblem(text)
+    if (problem) rejectedTags.push({ text: text.trim(), problem })
+    else tags.push(normalizeTag(text))
   }
+  return { tags: mergeTags(tags.filter(Boolean)), rejectedTags }
 }
 
 /** True once a separator follows a tag. An input method's uncommitted text never ends in one. */
 export function isTagInputComplete(input: string): boolean {
-  return SEPARATOR_PATTERN.test(input.slice(-1)) && normalizeTag(input) !== ""
+  return input.split(SEPARATOR_PATTERN).at(-1) === "" && normalizeTag(input) !== ""
 }
 
 /** Returns the `existingTags` that contain `input` and that the note lacks, prefix matches first. */

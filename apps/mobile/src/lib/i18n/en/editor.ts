@@ -41,6 +41,7 @@ export const editor = {
     add: "Add tag {{tag}}",
     remove: "Remove tag {{tag}}",
     numeric: "A tag can't be only digits. Add a letter, as in y1984.",
+    symbol: "A tag can hold only letters, digits, emoji and - _ /. Try cpp, c-sharp or web-2-0.",
   },
   preview: {
     show: "Show Markdown preview",

@@ -44,6 +44,7 @@ export const editor: ChineseCatalog<typeof english> = {
     add: "添加标签 {{tag}}",
     remove: "移除标签 {{tag}}",
     numeric: "标签不能只有数字。请加上文字，例如“1984年”。",
+    symbol: "标签只能包含文字、数字、表情和 - _ /。可以写成 cpp、c-sharp 或 web-2-0。",
   },
   preview: {
     show: "显示 Markdown 预览",
