@@ -1,8 +1,8 @@
 import { renderApp } from "@test/renderApp"
 import { TEST_SERVER_URL } from "@test/testServer"
-import { fireEvent, screen } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
-import { hasConsent } from "@/lib/recognition/consent"
+import { hasConsent, saveServerUrl } from "@/lib/recognition/consent"
 import { refuseConnection, setConsent } from "@/lib/recognition/test/fixtures"
 import { getServerUrl } from "@/lib/server/serverUrl"
 
@@ -12,8 +12,8 @@ async function typeAddress(address) {
   await fireEvent.changeText(screen.getByLabelText("Server address"), address)
 }
 
-async function openServerScreen(seedLibrary?) {
-  const library = await renderApp(seedLibrary)
+async function openServerScreen(seedLibrary?, options?) {
+  const library = await renderApp(seedLibrary, options)
   await pressTab("Settings")
   await pressButton(/^Server/)
   return library
@@ -79,4 +79,24 @@ it("restores the build's address", async () => {
   await typeAddress("other.test")
   await pressButton("Use the default server")
   expect(screen.getByLabelText("Server address")).toHaveDisplayValue(TEST_SERVER_URL)
+})
+
+describe("in a build without a server", () => {
+  const openWithSavedAddress = () =>
+    openServerScreen(library => saveServerUrl(library, TEST_SERVER_URL), { defaultServerUrl: null })
+
+  it("removes the saved address", async () => {
+    const library = await openWithSavedAddress()
+    await pressButton("Remove this address")
+    await waitFor(() => expect(screen.queryByText("Remove this address")).toBeNull())
+    expect(getServerUrl(library)).toBeNull()
+  })
+
+  it("removes the saved address when an empty field is saved", async () => {
+    const library = await openWithSavedAddress()
+    await typeAddress("")
+    await pressButton("Save")
+    await screen.findByText("No address yet")
+    expect(getServerUrl(library)).toBeNull()
+  })
 })

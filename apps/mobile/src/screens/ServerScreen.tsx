@@ -19,7 +19,16 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 export function ServerScreen(): ReactNode {
   const { t } = useTranslation()
   const defaultUrl = getDefaultServerUrl(useLibrary())
-  const { address, serverUrl, error, setAddress, validateAddress, saveAddress } = useServerForm()
+  const {
+    address,
+    serverUrl,
+    error,
+    setAddress,
+    validateAddress,
+    saveAddress,
+    canRemoveAddress,
+    removeAddress,
+  } = useServerForm()
   const connectionTest = useConnectionTest()
   const isTestCurrent = connectionTest.variables === serverUrl
 
@@ -66,6 +75,9 @@ export function ServerScreen(): ReactNode {
               variant="plain"
               onPress={() => setAddress(defaultUrl)}
             />
+          )}
+          {canRemoveAddress && (
+            <Button label={t("settings.server.remove")} variant="plain" onPress={removeAddress} />
           )}
         </ScrollView>
         <View className={mergeClassNames(READABLE_WIDTH_CLASSES, "px-4 py-3")}>

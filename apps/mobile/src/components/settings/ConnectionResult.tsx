@@ -7,7 +7,7 @@ import { View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
-import type { ConnectionStatus } from "@/lib/server/queries"
+import type { ConnectionStatus } from "@/lib/server/connectionTest"
 
 export function ConnectionResult({ status }: { status: ConnectionStatus }): ReactNode {
   const { t } = useTranslation()

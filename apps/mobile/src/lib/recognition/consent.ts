@@ -30,8 +30,8 @@ export function saveConsent(library: Library, { serverUrl, isGiven }: ConsentAns
   })
 }
 
-/** Switches to `serverUrl`, a result of `parseServerAddress`. A new address ends the consent. */
-export function saveServerUrl(library: Library, serverUrl: string): void {
+/** Stores a result of `parseServerAddress`, or null for no address. A change ends the consent. */
+export function saveServerUrl(library: Library, serverUrl: string | null): void {
   if (serverUrl === getServerUrl(library)) return
 
   library.database.transaction(transaction => {

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next"
 
 import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction } from "@/lib/feedback/dialog"
+import { useLibrary } from "@/lib/library/LibraryContext"
 import { useServerUrl } from "@/lib/server/queries"
 import { parseServerAddress } from "@/lib/server/serverAddress"
+import { getDefaultServerUrl } from "@/lib/server/serverUrl"
 
 import { saveServerUrl } from "./consent"
 import { useConsent } from "./useConsent"
@@ -18,8 +20,12 @@ export interface ServerForm {
   setAddress(address: string): void
   /** Returns `serverUrl`, and sets `error` if that is null. */
   validateAddress(): string | null
-  /** Stores a valid address, asks for consent if it is new, and leaves the screen. */
+  /** Stores a valid address or removes an emptied one, asks for consent if it is new, and leaves. */
   saveAddress(): Promise<void>
+  /** The build's own server can be replaced, but not removed. */
+  canRemoveAddress: boolean
+  /** Resolves to whether the write succeeded. */
+  removeAddress(): Promise<boolean>
 }
 
 /** Holds the typed server address, and asks before the screen is left without saving it. */
@@ -27,6 +33,7 @@ export function useServerForm(): ServerForm {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const savedUrl = useServerUrl()
+  const defaultUrl = getDefaultServerUrl(useLibrary())
   const { setConsent } = useConsent()
   const { write } = useWrite()
   const { control, setError, clearErrors } = useForm({ defaultValues: { address: savedUrl ?? "" } })
@@ -34,7 +41,9 @@ export function useServerForm(): ServerForm {
 
   const parsedAddress = parseServerAddress(field.value)
   const serverUrl = parsedAddress.isValid ? parsedAddress.url : null
-  const isUnsaved = serverUrl === null ? field.value.trim() !== "" : serverUrl !== savedUrl
+  const isEmpty = field.value.trim() === ""
+  const isUnsaved = serverUrl === null ? !isEmpty : serverUrl !== savedUrl
+  const canRemoveAddress = savedUrl !== null && defaultUrl === null
 
   usePreventRemove(isUnsaved, async ({ data }) => {
     const isConfirmed = await confirmAction({
@@ -57,11 +66,20 @@ export function useServerForm(): ServerForm {
     return serverUrl
   }
 
+  function removeAddress(): Promise<boolean> {
+    return write("server.remove", library => {
+      saveServerUrl(library, null)
+      setAddress("")
+    })
+  }
+
   async function saveAddress(): Promise<void> {
-    const url = validateAddress()
-    if (url === null) return
-    if (url !== savedUrl) {
-      if (!(await write("server.save", library => saveServerUrl(library, url)))) return
+    if (canRemoveAddress && isEmpty) {
+      if (!(await removeAddress())) return
+    } else if (validateAddress() === null) {
+      return
+    } else if (isUnsaved) {
+      if (!(await write("server.save", library => saveServerUrl(library, serverUrl)))) return
       await setConsent(true)
     }
     if (navigation.isFocused()) navigation.goBack()
@@ -74,5 +92,7 @@ export function useServerForm(): ServerForm {
     setAddress,
     validateAddress,
     saveAddress,
+    canRemoveAddress,
+    removeAddress,
   }
 }

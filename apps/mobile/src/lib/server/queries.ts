@@ -2,30 +2,9 @@ import { skipToken, useMutation, type UseMutationResult, useQuery } from "@tanst
 
 import { useDatabaseQuery } from "@/lib/database/queries"
 import { useLibrary } from "@/lib/library/LibraryContext"
-import type { Network } from "@/services/network"
 
-import { checkHealth } from "./client"
-import { ServerError } from "./serverError"
+import { type ConnectionStatus, diagnoseConnection, getConnectionStatus } from "./connectionTest"
 import { getConsentedServerUrl, getServerUrl } from "./serverUrl"
-
-export type ConnectionStatus = "connected" | "offline" | "unreachable" | "notMargent" | "unhealthy"
-
-async function testConnection(
-  network: Network,
-  serverUrl: string,
-  signal?: AbortSignal
-): Promise<ConnectionStatus> {
-  try {
-    await checkHealth(network, serverUrl, signal)
-    return "connected"
-  } catch (error) {
-    if (!(error instanceof ServerError)) throw error
-    if (error.reason === "offline" || error.reason === "notMargent") return error.reason
-    return error.reason === "unreachable" || error.reason === "timeout"
-      ? "unreachable"
-      : "unhealthy"
-  }
-}
 
 export function useServerUrl(): string | null {
   const library = useLibrary()
@@ -39,13 +18,13 @@ export function useConsentedServerUrl(): string | null {
 
 /** Checks the server whenever `isActive` becomes true. Without consent it sends nothing. */
 export function useConnectionStatus(isActive: boolean): ConnectionStatus | null {
-  const { network } = useLibrary()
+  const library = useLibrary()
   const serverUrl = useConsentedServerUrl()
   const { data } = useQuery({
     queryKey: ["connectionStatus", serverUrl],
     queryFn:
       isActive && serverUrl !== null
-        ? ({ signal }) => testConnection(network, serverUrl, signal)
+        ? ({ signal }) => getConnectionStatus(library, serverUrl, signal)
         : skipToken,
     networkMode: "always",
     gcTime: 0,
@@ -56,9 +35,9 @@ export function useConnectionStatus(isActive: boolean): ConnectionStatus | null 
 
 /** The test that the reader starts, which needs no consent. */
 export function useConnectionTest(): UseMutationResult<ConnectionStatus, Error, string> {
-  const { network } = useLibrary()
+  const library = useLibrary()
   return useMutation({
-    mutationFn: (serverUrl: string) => testConnection(network, serverUrl),
+    mutationFn: (serverUrl: string) => diagnoseConnection(library, serverUrl),
     networkMode: "always",
   })
 }

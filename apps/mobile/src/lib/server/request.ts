@@ -34,10 +34,10 @@ export async function sendRequest(
       timeout: NATIVE_TIMEOUT_MS,
       validateStatus: () => true,
     })
-  } catch {
+  } catch (cause) {
     signal?.throwIfAborted()
-    if (!(await network.isConnected())) throw new ServerError("offline")
-    throw new ServerError(timeout.signal.aborted ? "timeout" : "unreachable")
+    if (!(await network.isConnected())) throw new ServerError("offline", { cause })
+    throw new ServerError(timeout.signal.aborted ? "timeout" : "unreachable", { cause })
   } finally {
     clearTimeout(timer)
   }

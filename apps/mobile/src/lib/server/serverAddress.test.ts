@@ -21,6 +21,12 @@ describe("parseServerAddress", () => {
     ["100.100.1.1:8787", "http://100.100.1.1:8787"],
     ["localhost:8787", "http://localhost:8787"],
     ["Study-PC.local:8787", "http://study-pc.local:8787"],
+    ["nas.lan:8787", "http://nas.lan:8787"],
+    ["nas.home.arpa:8787", "http://nas.home.arpa:8787"],
+    ["http://margent.internal", "http://margent.internal"],
+    ["nas.lan.example.com", "https://nas.lan.example.com"],
+    ["\u202a192.168.1.20:8787\u202c\u200e", "http://192.168.1.20:8787"],
+    ["<https://my\u2011margent.example.com>.", "https://my-margent.example.com"],
     ["[FD00::1]:8787", "http://[fd00::1]:8787"],
     ["203.0.113.7", "https://203.0.113.7"],
   ])("reads %j as %s", (input, url) => {

@@ -7,19 +7,29 @@ export type ParsedAddress =
 
 /** Ranges that the internet does not route. Mesh VPNs assign addresses from `carrierGradeNat`. */
 const PRIVATE_IP_RANGES = ["private", "loopback", "linkLocal", "uniqueLocal", "carrierGradeNat"]
+/** Suffixes that public DNS does not resolve. app.json permits plain http to them on iOS. */
+const PRIVATE_SUFFIXES = [".local", ".lan", ".home", ".home.arpa", ".internal", ".localdomain"]
 
-/** The names are those for which iOS permits plain http: unqualified ones and `.local`. */
 function isPrivateHost(hostname: string): boolean {
   const host = hostname.replace(/^\[|\]$/g, "")
   if (ipaddr.isValid(host)) return PRIVATE_IP_RANGES.includes(ipaddr.process(host).range())
-  return !host.includes(".") || host.endsWith(".local")
+  return !host.includes(".") || PRIVATE_SUFFIXES.some(suffix => host.endsWith(suffix))
 }
 
-/** Converts full-width characters, and removes the spaces that keyboards add at punctuation. */
+/** Quotes, brackets and sentence punctuation that were copied with an address. */
+const SURROUNDING_TEXT_PATTERN = /^[\s"'`“‘<(]+|[\s"'`”’>).,;]+$/g
+
+/**
+ * Converts full-width characters and dashes. Removes the invisible characters of pasted text, and
+ * the spaces that keyboards add at punctuation.
+ */
 function normalizeInput(input: string): string {
   return input
     .normalize("NFKC")
     .replaceAll("。", ".")
+    .replace(/\p{Dash}/gu, "-")
+    .replace(/\p{Format}/gu, "")
+    .replace(SURROUNDING_TEXT_PATTERN, "")
     .split(/([.:/])/)
     .map(part => part.trim())
     .join("")

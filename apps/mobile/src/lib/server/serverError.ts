@@ -23,8 +23,8 @@ export type ServerErrorReason =
 export class ServerError extends Error {
   readonly reason: ServerErrorReason
 
-  constructor(reason: ServerErrorReason) {
-    super(`server request failed with reason ${reason}`)
+  constructor(reason: ServerErrorReason, options?: ErrorOptions) {
+    super(`server request failed with reason ${reason}`, options)
     this.name = "ServerError"
     this.reason = reason
   }

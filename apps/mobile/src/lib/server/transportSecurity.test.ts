@@ -10,7 +10,8 @@ const { NSAllowsLocalNetworking, NSExceptionDomains } =
 const TAILSCALE_HOSTS = ["100.64.0.1", "100.127.255.254", "[fd7a:115c:a1e0::1]"]
 const OTHER_HOSTS = [
   ...["10.0.0.2", "172.31.0.2", "192.168.1.20", "169.254.0.2", "127.0.0.1", "[fe80::1]", "[::1]"],
-  ...["nas", "nas.local", "nas.lan", "nas.home", "nas.home.arpa", "nas.internal", "nas.a.ts.net"],
+  ...["nas", "nas.local", "nas.lan", "nas.home", "nas.home.arpa", "nas.internal"],
+  ...["nas.localdomain", "nas.a.ts.net"],
 ]
 
 function matchesException(host, key, { NSIncludesSubdomains }) {

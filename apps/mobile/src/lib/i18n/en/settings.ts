@@ -46,13 +46,14 @@ export const settings = {
     hint: "This server reads your page photos and looks up books. For one on your own network, include its port, as in 192.168.1.20:8787.",
     test: "Test connection",
     useDefault: "Use the default server",
+    remove: "Remove this address",
     discardTitle: "Discard this address?",
     problem: {
       empty: "Enter the server's address.",
       malformed: "Enter an address like margent.example.com or 192.168.1.20:8787.",
       credentials: "Leave the user name and password out of the address.",
       insecure:
-        "Start this address with https://. Plain http is only for a private IP address or a .local name.",
+        "Start this address with https://. Plain http is only for a private IP address or a local name, such as nas.local or nas.lan.",
     },
     status: {
       connected: "Connected",
@@ -60,14 +61,26 @@ export const settings = {
       unreachable: "Not reachable",
       notMargent: "Not a Margent server",
       unhealthy: "Not ready",
+      wrongPath: "Wrong path",
+      needsHttp: "This server uses http",
+      needsHttps: "This server uses https",
+      unencrypted: "This server has no https",
     },
     explanation: {
       connected: "A Margent server answered at this address.",
       offline: "Connect to Wi-Fi or mobile data, then test again.",
       unreachable:
-        "Nothing answered. Check the address and port, that the server is running, and that Margent may use your local network.",
+        "Nothing answered. Check the address and port, that the server is running, and that Margent may use your local network. An https server needs a certificate that this phone trusts.",
       notMargent: "Something else answered. Check the address and port.",
       unhealthy: "The server answered with an error. Test again in a minute.",
+      wrongPath:
+        "The Margent server isn't at this path. Remove or correct what follows the name and port.",
+      needsHttp:
+        "A Margent server answers here, but not over https. Start the address with http://.",
+      needsHttps:
+        "A Margent server answers here, but not over http. Start the address with https://.",
+      unencrypted:
+        "A Margent server answers here only over plain http, which isn't safe on the internet. Set up https for it, or use its private address.",
     },
   },
 } as const

@@ -48,12 +48,14 @@ export const settings: ChineseCatalog<typeof english> = {
     hint: "此服务器用于识别书页照片和查找图书。如果它在你自己的网络中，请带上端口，例如 192.168.1.20:8787。",
     test: "测试连接",
     useDefault: "使用默认服务器",
+    remove: "移除此地址",
     discardTitle: "要放弃这个地址吗？",
     problem: {
       empty: "请输入服务器地址。",
       malformed: "请输入类似 margent.example.com 或 192.168.1.20:8787 的地址。",
       credentials: "地址中请不要包含用户名和密码。",
-      insecure: "此地址需以 https:// 开头。http 仅适用于内网 IP 地址或 .local 名称。",
+      insecure:
+        "此地址需以 https:// 开头。http 仅适用于内网 IP 地址或 nas.local、nas.lan 等本地名称。",
     },
     status: {
       connected: "已连接",
@@ -61,14 +63,23 @@ export const settings: ChineseCatalog<typeof english> = {
       unreachable: "无法连接",
       notMargent: "不是 Margent 服务器",
       unhealthy: "尚未就绪",
+      wrongPath: "路径有误",
+      needsHttp: "此服务器使用 http",
+      needsHttps: "此服务器使用 https",
+      unencrypted: "此服务器未启用 https",
     },
     explanation: {
       connected: "此地址上的 Margent 服务器已响应。",
       offline: "请连接 Wi-Fi 或移动网络后再测试。",
       unreachable:
-        "没有收到响应。请检查地址和端口，确认服务器正在运行，并已允许 Margent 访问本地网络。",
+        "没有收到响应。请检查地址和端口，确认服务器正在运行，并已允许 Margent 访问本地网络。https 服务器的证书须受此手机信任。",
       notMargent: "响应来自其他服务。请检查地址和端口。",
       unhealthy: "服务器返回了错误。请稍后再测试。",
+      wrongPath: "Margent 服务器不在此路径下。请删除或更正名称和端口之后的部分。",
+      needsHttp: "此处有 Margent 服务器，但不支持 https。请让地址以 http:// 开头。",
+      needsHttps: "此处有 Margent 服务器，但不支持 http。请让地址以 https:// 开头。",
+      unencrypted:
+        "此处的 Margent 服务器只支持 http，在公网上不安全。请为它配置 https，或改用内网地址。",
     },
   },
 }
