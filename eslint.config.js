@@ -21,6 +21,34 @@ const HTTP_IMPORTS = {
   regex: "^(fastify|@fastify/)|/routes/",
   message: "Recognition knows nothing of HTTP.",
 }
+const WORKER_POOL_IMPORTS = {
+  regex: "/runtime/(worker|sharedImages)|/createRecognizer$",
+  message: "Run a task through a TaskRunner: only createRecognizer.ts knows the worker pool.",
+}
+
+/** The directories of recognition. Each imports only from those after it. */
+const RECOGNITION_LAYERS = [
+  "pipelines",
+  "stages",
+  "runtime",
+  "language",
+  "image",
+  "geometry",
+  "weights",
+]
+/** The directories of recognition/stages. Each imports only from those after it. */
+const RECOGNITION_STAGES = [
+  "pageNumber",
+  "assembly",
+  "correction",
+  "selection",
+  "markClassification",
+  "inkClassification",
+  "layout",
+  "reading",
+  "detection",
+  "segmentation",
+]
 
 function restrictImports(directory, patterns) {
   return {
@@ -36,6 +64,18 @@ function restrictAppLayer(layer, higherLayers, patterns = [DEVICE_IMPORTS, ICON_
     message: "Imports run one way: screens, components, lib, service interfaces.",
   }
   return restrictImports(`apps/mobile/src/${layer}`, [...patterns, layerImports])
+}
+
+function restrictRecognitionLayer(directory, higherLayers) {
+  const layerImports = higherLayers.map(layer => ({
+    regex: `^(\\.\\./)+${layer}/`,
+    message: "Imports run one way: see RECOGNITION_LAYERS and RECOGNITION_STAGES.",
+  }))
+  return restrictImports(`apps/backend/src/recognition/${directory}`, [
+    HTTP_IMPORTS,
+    WORKER_POOL_IMPORTS,
+    ...layerImports,
+  ])
 }
 
 export default defineConfig([
@@ -100,6 +140,15 @@ export default defineConfig([
   },
   restrictImports("{apps/backend,packages/*}/src", []),
   restrictImports("apps/backend/src/recognition", [HTTP_IMPORTS]),
+  RECOGNITION_LAYERS.map((layer, index) =>
+    restrictRecognitionLayer(layer, RECOGNITION_LAYERS.slice(0, index))
+  ),
+  RECOGNITION_STAGES.map((stage, index) =>
+    restrictRecognitionLayer(`stages/${stage}`, [
+      "pipelines",
+      ...RECOGNITION_STAGES.slice(0, index),
+    ])
+  ),
   restrictImports("apps/mobile", []),
   restrictImports("apps/mobile/src", [DEVICE_IMPORTS, ICON_INDEX_IMPORT]),
   restrictAppLayer("components", ["screens"]),

@@ -1,31 +1,30 @@
-import { rotateCounterclockwise } from "./geometry/coordinates"
-import { findPaintedBand } from "./stages/selection/paintedBand"
-import { readPaintedText } from "./pipelines/recognizeExcerpt"
 import { getWordProbabilities } from "./language/lexicon"
+import { detectMarks } from "./pipelines/detectMarks"
+import { recognizeExcerpt } from "./pipelines/recognizeExcerpt"
 import { recognizeThought } from "./pipelines/recognizeThought"
-import { decodeImage, decodeMask } from "./image/decodeImage"
-import { analyzePage } from "./stages/layout/analyzePage"
-import { removeFacingPage } from "./stages/layout/facingPage"
-import { detectPassages } from "./pipelines/detectMarks"
-import type { Page } from "./stages/page"
-import { readPageNumber } from "./stages/pageNumber/readPageNumber"
 import type { Recognizer } from "./recognizer"
-import { assembleText } from "./stages/assembly/assembleText"
-import { createWorkerPool, type TaskRunner, type WorkerPoolOptions } from "./runtime/workerPool"
+import type { TaskRunner } from "./runtime/task"
+import { createWorkerPool, type RunnerOptions, type WorkerPoolOptions } from "./runtime/workerPool"
+
+/** The user waits for detect, whereas the app sends the other requests in the background. */
+const DETECT_PRIORITY = 1
 
 /** Resolves once the models are loaded. The calling thread only coordinates the workers. */
-export async function createRecognizer(options: WorkerPoolOptions): Promise<Recognizer> {
-  const pool = await createWorkerPool(options)
+export async function createRecognizer(
+  options: Pick<WorkerPoolOptions, "modelSet" | "threadCount">
+): Promise<Recognizer> {
+  // This module imports every stage, so no request waits for a worker to compile one.
+  const pool = await createWorkerPool({ ...options, preloadModuleUrl: import.meta.url })
   // Parsing the word list during a request would stall the calling thread.
   getWordProbabilities()
 
-  async function runRequest<Result>(
-    signal: AbortSignal | undefined,
-    recognize: (runner: TaskRunner) => Promise<Result>
-  ): Promise<Result> {
-    const runner = pool.createRunner(signal)
+  async function runPipeline<Response>(
+    pipeline: (runner: TaskRunner) => Promise<{ response: Response }>,
+    runnerOptions: RunnerOptions
+  ): Promise<Response> {
+    const runner = pool.createRunner(runnerOptions)
     try {
-      return await recognize(runner)
+      return (await pipeline(runner)).response
     } finally {
       runner.release()
     }
@@ -33,35 +32,11 @@ export async function createRecognizer(options: WorkerPoolOptions): Promise<Reco
 
   return {
     detectMarks: (image, signal) =>
-      runRequest(signal, async runner => {
-        const page = removeFacingPage(await loadPage(image, runner))
-        const { selections, boxes } = await detectPassages(page, runner)
-        return {
-          boxes: boxes.map(box => ({
-            ...box,
-            ...rotateCounterclockwise(box, page.quarterTurnCount),
-          })),
-          text: assembleText(page, selections),
-          pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
-        }
-      }),
-
+      runPipeline(runner => detectMarks(image, runner), { signal, priority: DETECT_PRIORITY }),
     recognizeExcerpt: (image, mask, signal) =>
-      runRequest(signal, async runner => {
-        const [photo, decodedMask] = await Promise.all([decodeImage(image), decodeMask(mask)])
-        const page = await analyzePage(photo, runner, findPaintedBand(decodedMask))
-        return { text: await readPaintedText(removeFacingPage(page), decodedMask, runner) }
-      }),
-
+      runPipeline(runner => recognizeExcerpt(image, mask, runner), { signal }),
     recognizeThought: (image, language, signal) =>
-      runRequest(signal, async runner => ({
-        text: await recognizeThought(await loadPage(image, runner), language, runner),
-      })),
-
+      runPipeline(runner => recognizeThought(image, language, runner), { signal }),
     close: pool.close,
   }
-}
-
-async function loadPage(file: Uint8Array, runner: TaskRunner): Promise<Page> {
-  return analyzePage(await decodeImage(file), runner)
 }

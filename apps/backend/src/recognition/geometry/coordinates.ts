@@ -41,6 +41,19 @@ export function getSpanCenter({ start, end }: LineSpan): number {
   return (start + end) / 2
 }
 
+export function isCenteredIn(item: LineSpan, { start, end }: LineSpan): boolean {
+  const center = getSpanCenter(item)
+  return center >= start && center <= end
+}
+
+/** Returns the `items` whose centers lie in none of `spans`. */
+export function removeSpans<Item extends LineSpan>(
+  items: readonly Item[],
+  spans: readonly LineSpan[]
+): Item[] {
+  return items.filter(item => !spans.some(span => isCenteredIn(item, span)))
+}
+
 export function getDistance(first: ImagePoint, second: ImagePoint): number {
   return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2)
 }

@@ -1,6 +1,6 @@
+import { clampNumber } from "../statistics"
 import type { ImagePoint } from "./coordinates"
 import { getLineAngle, getLineLength, type TextLine } from "./textLine"
-import { clampNumber } from "../statistics"
 
 /**
  * A line in the reading frame: the image rotated so that text runs along x and later lines lie

@@ -1,5 +1,5 @@
-import type { GreyImage, RgbImage } from "./rasterImage"
 import { getMean } from "../statistics"
+import type { GreyImage, RgbImage } from "./rasterImage"
 
 const BLOCK_WIDTH_PX = 8
 /** Short, so that the paper level follows the edges of shadows and highlighter strokes. */

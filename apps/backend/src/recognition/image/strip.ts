@@ -1,5 +1,5 @@
-import type { RasterImage, RgbImage } from "./rasterImage"
 import { getLineFrame, getLineLength, type TextLine } from "../geometry/textLine"
+import type { RasterImage, RgbImage } from "./rasterImage"
 
 /** Input height of the PP-OCR recognizers. */
 export const STRIP_HEIGHT_PX = 48

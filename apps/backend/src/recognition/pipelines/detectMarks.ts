@@ -1,36 +1,40 @@
-import type { DetectedBox } from "@margent/shared"
+import type { DetectResponse, TextResponse } from "@margent/shared"
 
-import type { Page, TextSelection } from "../stages/page"
-import { groupPassages } from "../stages/assembly/assembleText"
-import { readSelections } from "./readSelections"
-import type { TaskRunner } from "../runtime/workerPool"
+import type { LineSpan } from "../geometry/coordinates"
+import { decodeImage } from "../image/decodeImage"
+import type { TaskRunner } from "../runtime/task"
+import { assembleText, groupPassages } from "../stages/assembly/assembleText"
+import { getPassageBoxes } from "../stages/assembly/selectionBoxes"
+import { analyzePage } from "../stages/layout/analyzePage"
+import { removeFacingPage } from "../stages/layout/facingPage"
 import { findPageMarks } from "../stages/markClassification/findPageMarks"
-import {
-  alignToPunctuation,
-  bridgeGaps,
-  completeChineseWords,
-  hasMultipleLetters,
-} from "../stages/selection/passageEnds"
-import { getSelectionBoxes } from "../stages/assembly/selectionBoxes"
+import type { Page, TextSelection } from "../stages/page"
+import { readPageNumber } from "../stages/pageNumber/readPageNumber"
+import { completePassageEnds, hasMultipleLetters } from "../stages/selection/passageEnds"
+import { readSelections } from "./readSelections"
 
-export interface DetectedPassages {
-  /** In reading order. */
+export interface DetectOutputs {
+  page: Page
+  spansByLine: LineSpan[][]
   selections: TextSelection[]
-  /** In reading order, normalized to `Page.image`. */
-  boxes: DetectedBox[]
+  response: DetectResponse & TextResponse
 }
 
-/** Finds the highlighted and underlined text of `page`. Only marked lines are read. */
-export async function detectPassages(page: Page, runner: TaskRunner): Promise<DetectedPassages> {
+/** Finds the highlighted and underlined text of a photo. Only marked lines are read. */
+export async function detectMarks(
+  imageFile: Uint8Array,
+  runner: TaskRunner
+): Promise<DetectOutputs> {
+  const photo = await decodeImage(imageFile)
+  const page = removeFacingPage(await analyzePage(photo, runner))
   const spansByLine = await findPageMarks(page, runner)
-  const selections = await readSelections(page, spansByLine, runner, markedWords =>
-    bridgeGaps(markedWords.map(completeChineseWords)).map(alignToPunctuation)
-  )
-  const passages = groupPassages(page, selections).filter(hasMultipleLetters)
-  const boxes = passages.flatMap((passage, passageIndex) =>
-    passage
-      .flatMap(selection => getSelectionBoxes(page, selection))
-      .map(box => ({ ...box, passageIndex }))
-  )
-  return { selections: passages.flat(), boxes }
+  const markedWords = await readSelections(page, spansByLine, runner, completePassageEnds)
+  const passages = groupPassages(page, markedWords).filter(hasMultipleLetters)
+  const selections = passages.flat()
+  const response = {
+    boxes: getPassageBoxes(page, passages),
+    text: assembleText(page, selections),
+    pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
+  }
+  return { page, spansByLine, selections, response }
 }

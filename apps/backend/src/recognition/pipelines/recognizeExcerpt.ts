@@ -1,20 +1,32 @@
-import { type GreyImage, rotateRasterImage } from "../image/rasterImage"
-import type { Page } from "../stages/page"
-import { assembleText } from "../stages/assembly/assembleText"
-import { readSelections } from "./readSelections"
-import type { TaskRunner } from "../runtime/workerPool"
+import type { TextResponse } from "@margent/shared"
 
-/** Returns the printed text under `mask`, which has the orientation of the uploaded photo. */
-export async function readPaintedText(
-  page: Page,
-  mask: GreyImage,
+import type { LineSpan } from "../geometry/coordinates"
+import { decodeImage, decodeMask } from "../image/decodeImage"
+import type { TaskRunner } from "../runtime/task"
+import { assembleText } from "../stages/assembly/assembleText"
+import { analyzePage } from "../stages/layout/analyzePage"
+import { removeFacingPage } from "../stages/layout/facingPage"
+import type { Page, TextSelection } from "../stages/page"
+import { findPaintedBand } from "../stages/selection/paintedBand"
+import { findMaskSpans } from "../stages/selection/paintedSpans"
+import { readSelections } from "./readSelections"
+
+export interface ExcerptOutputs {
+  page: Page
+  spansByLine: LineSpan[][]
+  selections: TextSelection[]
+  response: TextResponse
+}
+
+/** Reads the printed text of a photo that lies under the paint of a mask. */
+export async function recognizeExcerpt(
+  imageFile: Uint8Array,
+  maskFile: Uint8Array,
   runner: TaskRunner
-): Promise<string> {
-  const spansByLine = await runner.run("findPaintedSpans", {
-    lines: page.lines,
-    isVertical: page.isVertical,
-    mask: await rotateRasterImage(mask, page.quarterTurnCount),
-    imageSize: { width: page.image.width, height: page.image.height },
-  })
-  return assembleText(page, await readSelections(page, spansByLine, runner))
+): Promise<ExcerptOutputs> {
+  const [photo, mask] = await Promise.all([decodeImage(imageFile), decodeMask(maskFile)])
+  const page = removeFacingPage(await analyzePage(photo, runner, findPaintedBand(mask)))
+  const spansByLine = await findMaskSpans(page, mask, runner)
+  const selections = await readSelections(page, spansByLine, runner)
+  return { page, spansByLine, selections, response: { text: assembleText(page, selections) } }
 }

@@ -1,44 +1,36 @@
-import type { HandwritingLanguage } from "@margent/shared"
+import type { HandwritingLanguage, TextResponse } from "@margent/shared"
 
-import type { Page } from "../stages/page"
-import { joinWrappedLines } from "../stages/assembly/joinWrappedLines"
-import { normalizeTypography } from "../language/typography"
-import type { TaskRunner } from "../runtime/workerPool"
+import { decodeImage } from "../image/decodeImage"
+import type { TaskRunner } from "../runtime/task"
+import { assembleThought } from "../stages/assembly/assembleThought"
 import { findHandwriting } from "../stages/inkClassification/findHandwriting"
-import type { HandwritingReading } from "../stages/reading/handwriting/decodePasses"
+import { analyzePage } from "../stages/layout/analyzePage"
 import { groupRemarks } from "../stages/layout/remarks"
+import type { Page } from "../stages/page"
+import {
+  type HandwrittenLine,
+  isLegible,
+  readHandwrittenLines,
+} from "../stages/reading/handwriting/readHandwrittenLines"
 
-/** Less confident readings are scribbles, or writing in a script that `language` excludes. */
-const MIN_READING_CONFIDENCE = 0.15
-/** Stray strokes are read as digits more often than as letters. */
-const MIN_NUMBER_CONFIDENCE = 0.5
-/** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
-const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
-/** The period of a printed list marker can touch the answer that follows it. */
-const LEADING_PERIOD_PATTERN = /^\. /
-
-/** Returns the handwritten remarks on `page`, one paragraph each. */
-export async function recognizeThought(
-  { image, lines }: Page,
-  language: HandwritingLanguage,
-  runner: TaskRunner
-): Promise<string> {
-  const handwrittenLines = await findHandwriting(image, lines, runner)
-  const readings = await Promise.all(
-    handwrittenLines.map(async line => {
-      const preview = await runner.run("previewLine", { image, line })
-      const input = { image, ...preview, language, recognizerName: "accurate" } as const
-      return { ...preview.line, ...(await runner.run("readHandwriting", input)) }
-    })
-  )
-  return groupRemarks(readings.filter(isLegible))
-    .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
-    .map(text => text.replace(LEADING_PERIOD_PATTERN, ""))
-    .filter(text => REMARK_PATTERN.test(text))
-    .join("\n\n")
+export interface ThoughtOutputs {
+  page: Page
+  /** Includes the illegible lines. */
+  readings: HandwrittenLine[]
+  remarks: HandwrittenLine[][]
+  response: TextResponse
 }
 
-function isLegible({ text, confidence }: HandwritingReading): boolean {
-  if (/\p{L}/u.test(text)) return confidence >= MIN_READING_CONFIDENCE
-  return /\d/.test(text) && confidence >= MIN_NUMBER_CONFIDENCE
+/** Reads the handwritten remarks of a photo, one paragraph each. */
+export async function recognizeThought(
+  imageFile: Uint8Array,
+  language: HandwritingLanguage,
+  runner: TaskRunner
+): Promise<ThoughtOutputs> {
+  const photo = await decodeImage(imageFile)
+  const page = await analyzePage(photo, runner)
+  const lines = await findHandwriting(page.image, page.lines, runner)
+  const readings = await readHandwrittenLines(page.image, lines, language, runner)
+  const remarks = groupRemarks(readings.filter(isLegible))
+  return { page, readings, remarks, response: { text: assembleThought(remarks) } }
 }

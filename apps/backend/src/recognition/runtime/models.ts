@@ -11,6 +11,8 @@ import { allowVariableHeight } from "./graph/variableHeight"
 /** The most classes that a reading can list per time step. */
 const MAX_CANDIDATE_COUNT = 16
 
+export type ModelName = "detector" | RecognizerName
+
 export interface LoadedRecognizer {
   session: InferenceSession
   /** The text of each output class. Class 0 is the CTC blank, whose text is empty. */
@@ -23,7 +25,7 @@ export interface Models {
   getDetector(): Promise<InferenceSession>
   getRecognizer(name: RecognizerName): Promise<LoadedRecognizer>
   /** Protocol Buffers merges concatenated messages, so later files extend the first one's graph. */
-  getClassifier(...modelPaths: string[]): Promise<InferenceSession>
+  getSession(...modelPaths: string[]): Promise<InferenceSession>
 }
 
 export function createModels(modelSet: ModelSet, threadCount: number): Models {
@@ -38,12 +40,12 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
     }
   }
 
-  const classifiers: Record<string, Promise<InferenceSession>> = {}
+  const sessions: Record<string, Promise<InferenceSession>> = {}
 
   return {
     modelSet,
-    getClassifier: (...paths) =>
-      (classifiers[paths.join()] ??= createSession(
+    getSession: (...paths) =>
+      (sessions[paths.join()] ??= createSession(
         Buffer.concat(paths.map(path => readFileSync(path))),
         threadCount
       )),

@@ -1,36 +1,49 @@
+import { createRequire } from "node:module"
+import { fileURLToPath } from "node:url"
+
 import { workerData } from "piscina"
 
-import { createModels, type Models } from "./models"
-import type { ModelSet, RecognizerName } from "../modelSet"
-import { type TaskInput, type TaskName, tasks } from "./tasks"
+import type { ModelSet } from "../modelSet"
+import { createModels, type ModelName } from "./models"
 
 export interface WorkerSettings {
   modelSet: ModelSet
   /** The model to load at startup. Others load on first use. */
-  modelName: "detector" | RecognizerName
+  modelName: ModelName
   inferenceThreadCount: number
+  /** The module to load at startup. A task module that it does not import loads on first use. */
+  preloadModuleUrl?: string
 }
 
-export interface TaskMessage<Name extends TaskName> {
-  name: Name
-  input: TaskInput<Name>
+export interface TaskMessage {
+  moduleUrl: string
+  functionName: string
+  input: object
   /** One shared byte, which becomes 1 when the task's request is aborted. */
   abortFlag: Uint8Array
 }
 
-type TaskTable = { [Name in TaskName]: (input: TaskInput<Name>, models: Models) => unknown }
-
-const { modelSet, modelName, inferenceThreadCount }: WorkerSettings = workerData
+const { modelSet, modelName, inferenceThreadCount, preloadModuleUrl }: WorkerSettings = workerData
 const models = createModels(modelSet, inferenceThreadCount)
+const modulesByUrl: Record<string, Record<string, unknown>> = {}
 
-async function loadModel(): Promise<void> {
+function loadModule(moduleUrl: string): Record<string, unknown> {
+  return (modulesByUrl[moduleUrl] ??= createRequire(import.meta.url)(fileURLToPath(moduleUrl)))
+}
+
+async function initializeWorker(): Promise<void> {
+  if (preloadModuleUrl) loadModule(preloadModuleUrl)
   await (modelName === "detector" ? models.getDetector() : models.getRecognizer(modelName))
 }
 
-/** A null `message` loads the model. As a task, its failure rejects and does not end the worker. */
-export function runTask<Name extends TaskName>(message: TaskMessage<Name> | null): unknown {
-  if (message === null) return loadModel()
-  if (Atomics.load(message.abortFlag, 0) === 1) return undefined
-  const taskTable: TaskTable = tasks
-  return taskTable[message.name](message.input, models)
+/** A null `message` initializes the worker. As a task, its failure does not end the worker. */
+export function runTask(message: TaskMessage | null): unknown {
+  if (message === null) return initializeWorker()
+  const { moduleUrl, functionName, input, abortFlag } = message
+  if (Atomics.load(abortFlag, 0) === 1) return undefined
+  const execute = loadModule(moduleUrl)[functionName]
+  if (typeof execute !== "function") {
+    throw new Error(`${moduleUrl} does not export the task function "${functionName}"`)
+  }
+  return execute(input, models)
 }

@@ -1,15 +1,45 @@
 import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
-import { expect, it, onTestFinished } from "vitest"
+import { afterAll, beforeAll, expect, it } from "vitest"
 
+import { orderLinesTask } from "../stages/layout/readingOrder"
+import { defineTask } from "./task"
 import { createWorkerPool } from "./workerPool"
 
+let pool
+
+beforeAll(async () => {
+  pool = await createWorkerPool({ modelSet: fallbackModelSet, threadCount: 1 })
+})
+afterAll(() => pool.close())
+
+it("starts a queued task of a higher priority first", async () => {
+  const finishedPriorities = []
+
+  await Promise.all(
+    [0, 0, 1].map(async priority => {
+      await pool.createRunner({ priority }).run(orderLinesTask, { lines: [] })
+      finishedPriorities.push(priority)
+    })
+  )
+
+  expect(finishedPriorities).toEqual([0, 1, 0])
+})
+
+it("rejects a task whose module does not export its function", async () => {
+  const task = defineTask(orderLinesTask.moduleUrl, function countLines() {})
+
+  await expect(pool.createRunner().run(task, {})).rejects.toThrow(
+    'does not export the task function "countLines"'
+  )
+})
+
 it("drops the queued tasks of an aborted request", async () => {
-  const pool = await createWorkerPool({ modelSet: fallbackModelSet, threadCount: 1 })
-  onTestFinished(pool.close)
   const controller = new AbortController()
-  const runningTask = pool.createRunner().run("orderLines", { lines: [] })
+  const runningTask = pool.createRunner().run(orderLinesTask, { lines: [] })
   // This input would throw a TypeError if the task ran.
-  const queuedTask = pool.createRunner(controller.signal).run("orderLines", { lines: null })
+  const queuedTask = pool
+    .createRunner({ signal: controller.signal })
+    .run(orderLinesTask, { lines: null })
 
   controller.abort(new Error("client disconnected"))
 

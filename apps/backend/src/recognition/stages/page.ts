@@ -1,6 +1,12 @@
+import type { LineSpan } from "../geometry/coordinates"
+import type { TextLine } from "../geometry/textLine"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../language/ctc"
-import type { DetectedLine } from "./detection/runDetector"
+
+export interface DetectedLine extends TextLine {
+  /** Mean text probability of the line's core. */
+  score: number
+}
 
 export interface PageLine extends DetectedLine {
   /** Lines of one column of text share an index. Indexes rise in reading order. */
@@ -16,6 +22,22 @@ export interface Page {
   isVertical: boolean
   /** Print and handwriting, in reading order. */
   lines: PageLine[]
+}
+
+/** A line of which some part is to be read. */
+export interface TargetLine {
+  /** Index into `Page.lines`. */
+  lineIndex: number
+  /** That line with its centerline refined. */
+  line: TextLine
+  /** The marked or painted parts, sorted. There is at least one. */
+  targetSpans: LineSpan[]
+  /** The parts whose characters are dropped, such as handwriting. */
+  excludedSpans: LineSpan[]
+}
+
+export interface PrintedLine extends TargetLine {
+  characters: RecognizedCharacter[]
 }
 
 /** The characters from `startIndex` up to but excluding `endIndex` of one line. */

@@ -1,8 +1,8 @@
-import type { Page, TextSelection } from "../page"
 import { joinCharacters } from "../../language/characterClasses"
+import { normalizeTypography } from "../../language/typography"
+import type { Page, TextSelection } from "../page"
 import { joinWrappedLines } from "./joinWrappedLines"
 import { type BreakKind, classifyBreaks } from "./lineBreaks"
-import { normalizeTypography } from "../../language/typography"
 
 /** Groups `selections`, which are in reading order, into runs of uninterrupted text. */
 export function groupPassages(

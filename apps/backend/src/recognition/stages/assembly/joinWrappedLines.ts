@@ -1,5 +1,5 @@
-import { isKnownWord } from "../../language/lexicon"
 import { hasFullWidth } from "../../language/characterClasses"
+import { isKnownWord } from "../../language/lexicon"
 
 /** Appends the next line of a paragraph to `text`. */
 export function joinWrappedLines(text: string, nextLine: string): string {

@@ -1,3 +1,4 @@
+import { selectBodyLines } from "../../geometry/bodyLines"
 import {
   type FrameLine,
   getOverlap,
@@ -5,25 +6,16 @@ import {
   getWidth,
   mapToReadingFrame,
 } from "../../geometry/readingFrame"
-import type { Page, TextSelection } from "../page"
-import { getMedian } from "../../statistics"
 import { hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../../language/characterClasses"
+import { getMedian } from "../../statistics"
+import type { Page, TextSelection } from "../page"
+import { getSkippedText } from "../selection/selectWords"
+import { ASSEMBLY_THRESHOLDS } from "./thresholds"
+
+const thresholds = ASSEMBLY_THRESHOLDS.lineBreaks
 
 /** What lies between two selections: a line wrap, a paragraph's end, or unselected text. */
 export type BreakKind = "line" | "paragraph" | "passage"
-
-/** In line heights. Books indent by one em or more. */
-const MIN_INDENT = 0.55
-/** In line heights. Ragged-right text leaves less than a long word empty. */
-const MIN_LAST_LINE_SHORTFALL = 4
-/** Relative to the usual distance between lines. */
-const MIN_PARAGRAPH_PITCH_RATIO = 1.45
-/** A running head, a footer and two page numbers may lie between the texts of two pages. */
-const MAX_LINE_COUNT_BETWEEN_BLOCKS = 4
-/** Lines on each side from which the usual distance is taken. Perspective changes it further off. */
-const PITCH_WINDOW_LINE_COUNT = 4
-/** Relative to the selected lines. A narrower line between two blocks is not body text. */
-const MIN_BODY_WIDTH_RATIO = 0.85
 
 /** Returns the kind of break before each selection. That of the first is "passage". */
 export function classifyBreaks(
@@ -42,17 +34,6 @@ export function classifyBreaks(
   })
 }
 
-/** Returns the unselected text between two selections, on their own lines only. */
-export function getSkippedText(previous: TextSelection, next: TextSelection): string {
-  if (previous.lineIndex === next.lineIndex) {
-    return joinCharacters(next.characters.slice(previous.endIndex, next.startIndex))
-  }
-  return joinCharacters([
-    ...previous.characters.slice(previous.endIndex),
-    ...next.characters.slice(0, next.startIndex),
-  ])
-}
-
 function classifyBreakInBlock(
   lines: FrameLine[],
   previous: TextSelection,
@@ -61,7 +42,8 @@ function classifyBreakInBlock(
   const upper = lines[previous.lineIndex]
   const lower = lines[next.lineIndex]
   const distance = getVerticalDistance(upper, lower)
-  const isDistant = distance > MIN_PARAGRAPH_PITCH_RATIO * getPitch(lines, previous.lineIndex)
+  const isDistant =
+    distance > thresholds.minParagraphPitchRatio * getPitch(lines, previous.lineIndex)
   // Lines between two neighbors are interlinear notes or noise.
   if (isDistant) return next.lineIndex - previous.lineIndex > 1 ? "passage" : "paragraph"
   const isSameRow = distance < upper.height / 2
@@ -78,7 +60,10 @@ function isParagraphEnd(lines: FrameLine[], previous: TextSelection, next: TextS
   const lower = lines[next.lineIndex]
   const shortfall = Math.max(...upperColumn.map(line => line.right)) - upper.right
   const indent = lower.left - Math.min(...lowerColumn.map(line => line.left))
-  return indent > MIN_INDENT * lower.height || shortfall > MIN_LAST_LINE_SHORTFALL * upper.height
+  return (
+    indent > thresholds.minIndent * lower.height ||
+    shortfall > thresholds.minLastLineShortfall * upper.height
+  )
 }
 
 function classifyBreakBetweenBlocks(
@@ -90,8 +75,8 @@ function classifyBreakBetweenBlocks(
   const skippedLines = lines.slice(previous.lineIndex + 1, next.lineIndex)
   const isContinued =
     !isParagraphEnd(lines, previous, next) &&
-    skippedLines.length <= MAX_LINE_COUNT_BETWEEN_BLOCKS &&
-    skippedLines.every(line => getWidth(line) < MIN_BODY_WIDTH_RATIO * bodyWidth)
+    skippedLines.length <= thresholds.maxLineCountBetweenBlocks &&
+    selectBodyLines(skippedLines, thresholds.minBodyWidthRatio, bodyWidth).length === 0
   return isContinued ? "line" : "passage"
 }
 
@@ -101,7 +86,7 @@ function getNeighborLines(lines: FrameLine[], lineIndex: number, lineCount: numb
 
 /** Returns the usual distance between consecutive lines around `lineIndex`. */
 function getPitch(lines: FrameLine[], lineIndex: number): number {
-  const neighbors = getNeighborLines(lines, lineIndex, PITCH_WINDOW_LINE_COUNT)
+  const neighbors = getNeighborLines(lines, lineIndex, thresholds.pitchWindowLineCount)
   const distances = neighbors
     .slice(1)
     .map((line, index) => getVerticalDistance(neighbors[index], line))

@@ -2,8 +2,8 @@ import fc from "fast-check"
 import { describe, expect, it } from "vitest"
 
 import { mapImageToLine } from "../../geometry/textLine"
-import { getSelectionBoxes } from "./selectionBoxes"
 import { parseSelection } from "../../test/parseSelection"
+import { getSelectionBoxes } from "./selectionBoxes"
 
 const IMAGE_SIZE_PX = 1000
 const LINE_HEIGHT_PX = 40

@@ -1,21 +1,22 @@
+import type { DetectedBox } from "@margent/shared"
+
 import {
   getBoundingRectangle,
   type ImageSize,
   type LineSpan,
   type NormalizedRectangle,
+  rotateCounterclockwise,
 } from "../../geometry/coordinates"
-import type { RecognizedCharacter } from "../../language/ctc"
 import { getLineFrame, type TextLine } from "../../geometry/textLine"
-import type { Page, TextSelection } from "../page"
-import { clampNumber } from "../../statistics"
 import { joinCharacters } from "../../language/characterClasses"
-import { getSelectedCharacters, getSelectionSpan, splitWords } from "../selection/selectWords"
+import type { RecognizedCharacter } from "../../language/ctc"
+import { splitWords } from "../../language/splitWords"
+import { clampNumber } from "../../statistics"
+import type { Page, TextSelection } from "../page"
+import { getSelectedCharacters, getSelectionSpan } from "../selection/selectWords"
+import { ASSEMBLY_THRESHOLDS } from "./thresholds"
 
-// All in line heights.
-const BOX_HALF_HEIGHT = 0.4
-/** How far the centerline may rise or fall within a box before the box nears the next line. */
-const MAX_CENTERLINE_DRIFT = 0.3
-const MIN_BOX_LENGTH = 0.4
+const thresholds = ASSEMBLY_THRESHOLDS.selectionBoxes
 
 export interface TextBox extends NormalizedRectangle {
   text: string
@@ -33,8 +34,8 @@ function splitSpan(line: TextLine, span: LineSpan, crossAxis: "x" | "y"): LineSp
     offset => getLineFrame(line, offset).origin[crossAxis]
   )
   const drift = Math.max(...positions) - Math.min(...positions)
-  const isAligned = drift <= MAX_CENTERLINE_DRIFT * line.height
-  if (isAligned || middle - span.start < MIN_BOX_LENGTH * line.height) return [span]
+  const isAligned = drift <= thresholds.maxCenterlineDrift * line.height
+  if (isAligned || middle - span.start < thresholds.minBoxLength * line.height) return [span]
   return [
     ...splitSpan(line, { start: span.start, end: middle }, crossAxis),
     ...splitSpan(line, { start: middle, end: span.end }, crossAxis),
@@ -49,7 +50,7 @@ function getSpanRectangle(
   const first = getLineFrame(line, span.start).origin
   const last = getLineFrame(line, span.end).origin
   const center = getLineFrame(line, (span.start + span.end) / 2).origin
-  const radius = BOX_HALF_HEIGHT * line.height
+  const radius = thresholds.boxHalfHeight * line.height
   const corners = isVertical
     ? [
         { x: center.x - radius, y: first.y },
@@ -85,4 +86,13 @@ export function getSelectionBoxes(page: PageGeometry, selection: TextSelection):
   return splitSpan(line, getSelectionSpan(selection), page.isVertical ? "x" : "y")
     .map(part => ({ ...getSpanRectangle(page, line, part), text: getSpanText(characters, part) }))
     .filter(box => box.w > 0 && box.h > 0)
+}
+
+/** Returns the boxes of `passages` in reading order, normalized to the uploaded photo. */
+export function getPassageBoxes(page: Page, passages: readonly TextSelection[][]): DetectedBox[] {
+  return passages.flatMap((passage, passageIndex) =>
+    passage
+      .flatMap(selection => getSelectionBoxes(page, selection))
+      .map(box => ({ ...box, ...rotateCounterclockwise(box, page.quarterTurnCount), passageIndex }))
+  )
 }

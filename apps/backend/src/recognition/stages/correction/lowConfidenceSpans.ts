@@ -1,29 +1,17 @@
 import type { LineSpan } from "../../geometry/coordinates"
-import { isKnownWord } from "../../language/lexicon"
-import type { RecognizedCharacter } from "../../language/ctc"
-import { getMean } from "../../statistics"
 import {
   hasFullWidth,
   hasHan,
   hasLetterOrDigit,
   joinCharacters,
 } from "../../language/characterClasses"
-import { splitWords } from "../selection/selectWords"
+import type { RecognizedCharacter } from "../../language/ctc"
+import { isKnownWord } from "../../language/lexicon"
+import { splitWords } from "../../language/splitWords"
+import { getMean } from "../../statistics"
+import { CORRECTION_THRESHOLDS } from "./thresholds"
 
-// A word with a character below its threshold is read again.
-const MIN_KNOWN_WORD_CONFIDENCE = 0.5
-/** For a letter whose alternative gives another known word. */
-const MIN_AMBIGUOUS_WORD_CONFIDENCE = 0.8
-const MIN_PUNCTUATION_CONFIDENCE = 0.65
-const MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
-const MIN_FULL_WIDTH_CONFIDENCE = 0.9
-/** For a word that may have lost a letter. */
-const MIN_INCOMPLETE_WORD_CONFIDENCE = 0.9
-
-/** In line heights. Nearer words form one span, since their contexts would overlap. */
-const MIN_SPAN_GAP = 2
-/** In line heights: one and a half time steps. Letters shrink to this beside the spine. */
-const MAX_COMPRESSED_LETTER_WIDTH = 0.26
+const thresholds = CORRECTION_THRESHOLDS.lowConfidenceSpans
 
 export interface LowConfidenceOptions {
   /** Words that lie outside these spans are not needed. */
@@ -58,7 +46,7 @@ export function findLowConfidenceSpans(
     const start = characters.slice(0, startIndex).findLast(isGlyph)?.end ?? -Infinity
     const end = characters.slice(endIndex).find(isGlyph)?.start ?? Infinity
     const lastSpan = spans.at(-1)
-    if (lastSpan && start - lastSpan.end < MIN_SPAN_GAP * lineHeight) lastSpan.end = end
+    if (lastSpan && start - lastSpan.end < thresholds.minSpanGap * lineHeight) lastSpan.end = end
     else spans.push({ start, end })
   }
   return spans
@@ -70,7 +58,7 @@ export function isCompressed(
   lineHeight: number
 ): boolean {
   const widths = characters.map(({ start, end }) => end - start)
-  return widths.length > 2 && getMean(widths) < MAX_COMPRESSED_LETTER_WIDTH * lineHeight
+  return widths.length > 2 && getMean(widths) < thresholds.maxCompressedLetterWidth * lineHeight
 }
 
 function isGlyph({ text }: RecognizedCharacter): boolean {
@@ -84,7 +72,7 @@ function isLowConfidenceWord(
   lineHeight: number
 ): boolean {
   const text = joinCharacters(word)
-  if (hasFullWidth(text)) return word[0].confidence < MIN_FULL_WIDTH_CONFIDENCE
+  if (hasFullWidth(text)) return word[0].confidence < thresholds.minFullWidthConfidence
   const unknownParts = findUnknownParts(text, wordHead)
   // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
   if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
@@ -102,11 +90,14 @@ function isLowConfidenceWord(
     )
   return word.some((character, index) => {
     const { confidence, alternativeText = "" } = character
-    if (!hasLetterOrDigit(character.text)) return confidence < MIN_PUNCTUATION_CONFIDENCE
-    if (unknownParts.length > 0) return confidence < MIN_UNKNOWN_WORD_CONFIDENCE
-    if (mayLackLetter) return confidence < MIN_INCOMPLETE_WORD_CONFIDENCE
+    if (!hasLetterOrDigit(character.text)) return confidence < thresholds.minPunctuationConfidence
+    if (unknownParts.length > 0) return confidence < thresholds.minUnknownWordConfidence
+    if (mayLackLetter) return confidence < thresholds.minIncompleteWordConfidence
     const isAmbiguous = isKnownWith(index, alternativeText)
-    return confidence < (isAmbiguous ? MIN_AMBIGUOUS_WORD_CONFIDENCE : MIN_KNOWN_WORD_CONFIDENCE)
+    return (
+      confidence <
+      (isAmbiguous ? thresholds.minAmbiguousWordConfidence : thresholds.minKnownWordConfidence)
+    )
   })
 }
 

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest"
 
-import { createCharacters } from "../../test/fixtures"
 import { joinCharacters } from "../../language/characterClasses"
+import { createCharacters } from "../../test/fixtures"
 import { preferChineseWords } from "./preferChineseWords"
 
 it("takes the alternative of a low-confidence character that completes a word", () => {

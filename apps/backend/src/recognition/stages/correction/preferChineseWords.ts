@@ -1,12 +1,10 @@
-import type { RecognizedCharacter } from "../../language/ctc"
 import { joinCharacters } from "../../language/characterClasses"
 import { splitChineseWords } from "../../language/chineseWords"
+import type { RecognizedCharacter } from "../../language/ctc"
 import { isInSameRepertoire } from "../../language/traditionalChinese"
+import { CORRECTION_THRESHOLDS } from "./thresholds"
 
-/** A character that was read at least this well is never changed. */
-const MIN_FINAL_CONFIDENCE = 0.95
-/** Characters on each side that a word can span. */
-const CONTEXT_CHARACTER_COUNT = 3
+const thresholds = CORRECTION_THRESHOLDS.preferChineseWords
 
 function countWords(text: string): number {
   return splitChineseWords(text).length
@@ -23,13 +21,13 @@ export function preferChineseWords(
 ): RecognizedCharacter[] {
   return characters.map((character, index) => {
     const { text, alternativeText = "", confidence } = character
-    if (confidence >= MIN_FINAL_CONFIDENCE || !isInSameRepertoire(text, alternativeText)) {
+    if (confidence >= thresholds.minFinalConfidence || !isInSameRepertoire(text, alternativeText)) {
       return character
     }
     const textBefore = previousLineText + joinCharacters(characters.slice(0, index))
     const textAfter = joinCharacters(characters.slice(index + 1)) + nextLineText
-    const head = textBefore.slice(-CONTEXT_CHARACTER_COUNT)
-    const tail = textAfter.slice(0, CONTEXT_CHARACTER_COUNT)
+    const head = textBefore.slice(-thresholds.contextCharacterCount)
+    const tail = textAfter.slice(0, thresholds.contextCharacterCount)
     const completesWord = countWords(head + alternativeText + tail) < countWords(head + text + tail)
     return completesWord ? { ...character, text: alternativeText } : character
   })

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest"
 
-import { createCharacters } from "../../test/fixtures"
 import { joinCharacters } from "../../language/characterClasses"
+import { createCharacters } from "../../test/fixtures"
 import { replaceSpan } from "./replaceSpan"
 
 it.each([-7, 0, 7])("replaces only the span when the readings differ by %i pixels", shift => {

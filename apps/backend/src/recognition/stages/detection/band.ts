@@ -1,22 +1,18 @@
 import type { ImageRectangle, ImageSize, NormalizedRectangle } from "../../geometry/coordinates"
+import { getTextAngle } from "../../geometry/readingFrame"
 import { getLineCenter, isVerticalAngle, type TextLine } from "../../geometry/textLine"
 import { getMedian } from "../../statistics"
-import { getTextAngle } from "../../geometry/readingFrame"
+import { DETECTION_THRESHOLDS } from "./thresholds"
+
+const thresholds = DETECTION_THRESHOLDS.band
 
 /** A part of an image that has its full width or its full height. Detection can be limited to it. */
 export type Band = NormalizedRectangle
 
 export const WHOLE_IMAGE: Band = { x: 0, y: 0, w: 1, h: 1 }
 
-/** Relative to the image's long edge. On a whole page this is about three lines. */
-const MARGIN_RATIO = 0.07
-/** In line heights: the margin that holds a whole line when only its underline is enclosed. */
-const MIN_MARGIN = 1.4
-/** A larger band saves less time than a second detection of the whole image may cost. */
-const MAX_AREA_RATIO = 0.75
-
 function getMarginPx({ width, height }: ImageSize): number {
-  return MARGIN_RATIO * Math.max(width, height)
+  return thresholds.marginRatio * Math.max(width, height)
 }
 
 /** Returns the band that holds `bounds` and the lines next to it. */
@@ -26,7 +22,7 @@ export function createBand(bounds: ImageRectangle, isVertical: boolean, size: Im
     : [bounds.top, bounds.height, size.height]
   const start = Math.max(0, (position - getMarginPx(size)) / imageExtent)
   const end = Math.min(1, (position + extent + getMarginPx(size)) / imageExtent)
-  if (end - start > MAX_AREA_RATIO) return WHOLE_IMAGE
+  if (end - start > thresholds.maxAreaRatio) return WHOLE_IMAGE
   return isVertical
     ? { ...WHOLE_IMAGE, x: start, w: end - start }
     : { ...WHOLE_IMAGE, y: start, h: end - start }
@@ -51,7 +47,7 @@ export function holdsWholeLines(band: Band, lines: readonly TextLine[], size: Im
   return (
     lines.length > 0 &&
     isTextVertical === isBandVertical &&
-    MIN_MARGIN * getMedian(lines.map(line => line.height)) <= getMarginPx(size)
+    thresholds.minMargin * getMedian(lines.map(line => line.height)) <= getMarginPx(size)
   )
 }
 

@@ -1,10 +1,14 @@
 import type { ImageRectangle } from "../../geometry/coordinates"
 import { openRasterImage, renderRasterImage, type RgbImage } from "../../image/rasterImage"
-import type { DetectedLine } from "./runDetector"
-import type { TaskRunner } from "../../runtime/workerPool"
+import type { TaskRunner } from "../../runtime/task"
+import { getMedian } from "../../statistics"
+import type { DetectedLine } from "../page"
+import { type Band, getBandRegion, removeCutLines } from "./band"
+import { runDetectorTask } from "./runDetector"
+import { DETECTION_THRESHOLDS } from "./thresholds"
 
-/** Separates the lines of a two-page spread. The detector's time grows with its square. */
-export const DEFAULT_LONG_EDGE_PX = 960
+const thresholds = DETECTION_THRESHOLDS.detectLines
+
 /** The detector accepts only multiples of its coarsest stride. */
 const SIZE_MULTIPLE_PX = 32
 
@@ -22,12 +26,35 @@ export async function detectLines(
   options: DetectionOptions = {}
 ): Promise<DetectedLine[]> {
   const region = options.region ?? { left: 0, top: 0, width: image.width, height: image.height }
-  const scale = (options.longEdge ?? DEFAULT_LONG_EDGE_PX) / Math.max(region.width, region.height)
+  const scale =
+    (options.longEdge ?? thresholds.defaultLongEdgePx) / Math.max(region.width, region.height)
   const [width, height] = [region.width, region.height].map(
     size => Math.max(1, Math.round((size * scale) / SIZE_MULTIPLE_PX)) * SIZE_MULTIPLE_PX
   )
   const pipeline = openRasterImage(image)
     .extract(region)
     .resize(width, height, { fit: "fill", kernel: "linear" })
-  return runner.run("runDetector", { resizedImage: await renderRasterImage(pipeline, 3), region })
+  return runner.run(runDetectorTask, { resizedImage: await renderRasterImage(pipeline, 3), region })
+}
+
+/** Returns the whole lines in `band`. Small print is detected again at a higher resolution. */
+export async function detectBandLines(
+  image: RgbImage,
+  band: Band,
+  runner: TaskRunner
+): Promise<DetectedLine[]> {
+  const region = getBandRegion(band, image)
+  const imageLongEdge = Math.max(image.width, image.height)
+
+  async function detectAtScale(scale: number): Promise<DetectedLine[]> {
+    const longEdge = scale * Math.max(region.width, region.height)
+    return removeCutLines(band, await detectLines(image, runner, { region, longEdge }), image)
+  }
+
+  const scale = thresholds.defaultLongEdgePx / imageLongEdge
+  const lines = await detectAtScale(scale)
+  const isSmallPrint =
+    lines.length > 0 &&
+    getMedian(lines.map(line => line.height)) * scale < thresholds.minDetectedLineHeightPx
+  return isSmallPrint ? detectAtScale(thresholds.smallPrintLongEdgePx / imageLongEdge) : lines
 }

@@ -1,19 +1,30 @@
-import type { GreyImage, RgbImage } from "../../image/rasterImage"
-import { getSum } from "../../statistics"
-import { sampleGreyStrip } from "../../image/strip"
+import type { LineSpan } from "../../geometry/coordinates"
 import { getLineLength, mapLineToImage, type TextLine } from "../../geometry/textLine"
+import type { GreyImage, RgbImage } from "../../image/rasterImage"
+import { sampleGreyStrip } from "../../image/strip"
+import { defineTask, type TaskRunner } from "../../runtime/task"
+import { getSum } from "../../statistics"
+import type { Page, TargetLine } from "../page"
+import { DETECTION_THRESHOLDS } from "./thresholds"
 
-// Both in line heights.
-/** The band that is searched, which adds room for glyphs that have left the line's own. */
-const SEARCH_HEIGHT = 1.25
-/** Long enough that ascenders and descenders average out. */
-const WINDOW_LENGTH = 4
+const thresholds = DETECTION_THRESHOLDS.refineCenterline
 
-const ROW_COUNT = 30
-const WIDTH_SCALE = 0.5
-const MAX_SHIFT_ROW_COUNT = 5
-/** A window must match this much better when shifted, so that blank paper moves nothing. */
-const MIN_MATCH_GAIN = 1.02
+/** Returns the lines of `page` that have a span in `spansByLine`, with refined centerlines. */
+export function refineTargetLines(
+  { image, lines }: Page,
+  spansByLine: readonly LineSpan[][],
+  runner: TaskRunner
+): Promise<TargetLine[]> {
+  const lineIndexes = [...lines.keys()].filter(lineIndex => spansByLine[lineIndex].length > 0)
+  return Promise.all(
+    lineIndexes.map(async lineIndex => ({
+      lineIndex,
+      line: await runner.run(refineCenterlineTask, { image, line: lines[lineIndex] }),
+      targetSpans: spansByLine[lineIndex],
+      excludedSpans: [],
+    }))
+  )
+}
 
 /**
  * Returns `line` with its centerline moved onto its glyphs. The detector straightens the lines of
@@ -21,11 +32,14 @@ const MIN_MATCH_GAIN = 1.02
  */
 export function refineCenterline({ image, line }: { image: RgbImage; line: TextLine }): TextLine {
   const length = getLineLength(line)
-  const segmentCount = Math.round((2 * length) / (WINDOW_LENGTH * line.height))
+  const segmentCount = Math.round((2 * length) / (thresholds.windowLength * line.height))
   if (segmentCount < 4) return line
 
-  const searchBand = { ...line, height: SEARCH_HEIGHT * line.height }
-  const strip = sampleGreyStrip(image, searchBand, { height: ROW_COUNT, widthScale: WIDTH_SCALE })
+  const searchBand = { ...line, height: thresholds.searchHeight * line.height }
+  const strip = sampleGreyStrip(image, searchBand, {
+    height: thresholds.rowCount,
+    widthScale: thresholds.widthScale,
+  })
   const lineProfile = getRowProfile(strip, 0, 1)
   const shifts = Array.from({ length: segmentCount + 1 }, (_, index) => {
     const profile = getRowProfile(strip, (index - 1) / segmentCount, (index + 1) / segmentCount)
@@ -37,6 +51,8 @@ export function refineCenterline({ image, line }: { image: RgbImage; line: TextL
   )
   return { centerline, height: line.height }
 }
+
+export const refineCenterlineTask = defineTask(import.meta.url, refineCenterline)
 
 /**
  * Returns how much each row changes along a part of `strip`, given as fractions of its width.
@@ -59,8 +75,8 @@ function getRowProfile({ data, width, height }: GreyImage, start: number, end: n
 function findShift(profile: number[], reference: number[]): number {
   const getMatch = (shift: number): number =>
     getSum(reference.map((value, row) => value * (profile[row + shift] ?? 0)))
-  let best = { shift: 0, match: MIN_MATCH_GAIN * getMatch(0) }
-  for (let shift = -MAX_SHIFT_ROW_COUNT; shift <= MAX_SHIFT_ROW_COUNT; shift++) {
+  let best = { shift: 0, match: thresholds.minMatchGain * getMatch(0) }
+  for (let shift = -thresholds.maxShiftRowCount; shift <= thresholds.maxShiftRowCount; shift++) {
     const match = getMatch(shift)
     if (match > best.match) best = { shift, match }
   }

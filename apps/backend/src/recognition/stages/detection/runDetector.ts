@@ -1,28 +1,25 @@
 import { Tensor } from "onnxruntime-node"
 
 import type { ImageRectangle } from "../../geometry/coordinates"
-import type { RgbImage } from "../../image/rasterImage"
 import { findComponents } from "../../image/components"
-import { splitMergedComponents } from "./splitMergedComponents"
-import type { TextLine } from "../../geometry/textLine"
-import { traceLine } from "./traceLine"
+import type { RgbImage } from "../../image/rasterImage"
 import type { Models } from "../../runtime/models"
+import { defineTask } from "../../runtime/task"
+import type { DetectedLine } from "../page"
+import { splitMergedComponents } from "./splitMergedComponents"
+import { DETECTION_THRESHOLDS } from "./thresholds"
+import { traceLine } from "./traceLine"
+
+const thresholds = DETECTION_THRESHOLDS.runDetector
 
 /** The detector's normalization, in its channel order: blue, green, red. */
 const CHANNEL_MEANS = [0.485, 0.456, 0.406]
 const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225]
-/** Smaller cores are noise. */
-const MIN_CORE_PIXEL_COUNT = 10
 
 export interface DetectorInput {
   /** `region` of the source image, resized to multiples of 32 pixels. */
   resizedImage: RgbImage
   region: ImageRectangle
-}
-
-export interface DetectedLine extends TextLine {
-  /** Mean text probability of the line's core. */
-  score: number
 }
 
 /** Returns the lines in `resizedImage`, in pixels of the source image. */
@@ -43,7 +40,7 @@ export async function runDetector(
     splitMergedComponents(component, probabilities, pixelThreshold)
   )
   return cores.flatMap(core => {
-    if (core.length < MIN_CORE_PIXEL_COUNT) return []
+    if (core.length < thresholds.minCorePixelCount) return []
     const pixels = { xs: new Float32Array(core.length), ys: new Float32Array(core.length) }
     let probabilitySum = 0
     for (let index = 0; index < core.length; index++) {
@@ -56,6 +53,8 @@ export async function runDetector(
     return { ...traceLine(pixels, xScale * yScale, unclipRatio), score }
   })
 }
+
+export const runDetectorTask = defineTask(import.meta.url, runDetector, () => "detector")
 
 function createInputTensor({ data, width, height }: RgbImage): Tensor {
   const pixelCount = width * height

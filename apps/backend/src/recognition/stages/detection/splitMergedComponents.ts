@@ -1,12 +1,8 @@
-import { getMedian } from "../../statistics"
 import { findComponents, type ValueMap } from "../../image/components"
+import { getMedian } from "../../statistics"
+import { DETECTION_THRESHOLDS } from "./thresholds"
 
-/** Relative to the usual thickness. A thicker cross section passes through two lines. */
-const MAX_THICKNESS_RATIO = 1.5
-/** Bridges between lines are mostly less certain than this, and the lines themselves more. */
-const MIN_LINE_PROBABILITY = 0.45
-/** In core thicknesses: the length over which two branches must run side by side. */
-const MIN_BRANCH_LENGTH = 5
+const thresholds = DETECTION_THRESHOLDS.splitMergedComponents
 
 /**
  * Splits a `component` of the detector's `probabilities` in which neighboring lines touch, as they
@@ -27,14 +23,17 @@ export function splitMergedComponents(
   const positions = new Set(
     runs.map(([index]) => (isVertical ? index % width : Math.floor(index / width)))
   )
-  if (runs.length - positions.size < MIN_BRANCH_LENGTH * thickness) return [component]
+  if (runs.length - positions.size < thresholds.minBranchLength * thickness) return [component]
 
   const lineProbabilities = new Float32Array(data.length)
   for (const run of runs) {
-    if (run.length > MAX_THICKNESS_RATIO * thickness) continue
+    if (run.length > thresholds.maxThicknessRatio * thickness) continue
     for (const index of run) lineProbabilities[index] = data[index]
   }
-  return findComponents({ ...probabilities, data: lineProbabilities }, MIN_LINE_PROBABILITY)
+  return findComponents(
+    { ...probabilities, data: lineProbabilities },
+    thresholds.minLineProbability
+  )
 }
 
 /** Returns each maximal sequence of indexes in `component` that are `stride` apart. */

@@ -1,11 +1,9 @@
 import type { ImagePoint } from "../../geometry/coordinates"
-import { getMean, getMedian } from "../../statistics"
 import { getLineLength, sliceLine, type TextLine } from "../../geometry/textLine"
+import { getMean, getMedian } from "../../statistics"
+import { DETECTION_THRESHOLDS } from "./thresholds"
 
-/** A core whose length is below this multiple of its thickness has no direction of its own. */
-const MIN_ELONGATION = 2
-/** Distance between centerline points, in core thicknesses. Shorter steps follow single glyphs. */
-const POINT_SPACING = 4
+const thresholds = DETECTION_THRESHOLDS.traceLine
 
 /** The centers of pixels in image coordinates. A page has too many for one object each. */
 export interface PixelSet {
@@ -26,7 +24,7 @@ export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: numb
   const length = maxOffset - minOffset + pixelSize
   const meanThickness = (xs.length * pixelArea) / length
 
-  const binCount = Math.max(1, Math.round(length / (POINT_SPACING * meanThickness)))
+  const binCount = Math.max(1, Math.round(length / (thresholds.pointSpacing * meanThickness)))
   const binLength = length / binCount
   const bins = Array.from({ length: binCount }, () => ({ xSum: 0, ySum: 0, count: 0 }))
   for (let index = 0; index < xs.length; index++) {
@@ -85,7 +83,8 @@ function getPrincipalAxis({ xs, ys }: PixelSet): ImagePoint {
   }
   const meanVariance = (xVariance + yVariance) / 2
   const anisotropy = Math.hypot((xVariance - yVariance) / 2, covariance)
-  const isElongated = meanVariance + anisotropy > MIN_ELONGATION ** 2 * (meanVariance - anisotropy)
+  const isElongated =
+    meanVariance + anisotropy > thresholds.minElongation ** 2 * (meanVariance - anisotropy)
   if (!isElongated) return { x: 1, y: 0 }
   const angle = Math.atan2(2 * covariance, xVariance - yVariance) / 2
   const sign = angle < -Math.PI / 4 ? -1 : 1

@@ -1,10 +1,12 @@
-import type { RgbImage } from "../../image/rasterImage"
-import type { Models } from "../../runtime/models"
-import { sampleGreyStrip, STRIP_HEIGHT_PX } from "../../image/strip"
 import type { TextLine } from "../../geometry/textLine"
-import { findRuns, getMean, getSum } from "../../statistics"
-import { measureInkColors, type StepColors } from "./inkColor"
 import { getInkDensity } from "../../image/inkDensity"
+import type { RgbImage } from "../../image/rasterImage"
+import { sampleGreyStrip, STRIP_HEIGHT_PX } from "../../image/strip"
+import type { Models } from "../../runtime/models"
+import { defineTask, type TaskRunner } from "../../runtime/task"
+import { findRuns, getMean, getSum } from "../../statistics"
+import type { TargetLine } from "../page"
+import { measureInkColors, type StepColors } from "./inkColor"
 import {
   INK_STEP_WIDTH_PX,
   PIXEL_CLASSIFIER_PATH,
@@ -64,6 +66,22 @@ export async function classifyInk(input: ClassifierInput, models: Models): Promi
   return { ...lineInk, colors: measureInkColors(input.image, input.line) }
 }
 
+export const classifyInkTask = defineTask(import.meta.url, classifyInk)
+
+/** Returns `lines` with their handwritten parts as `excludedSpans`. */
+export function excludeHandwriting(
+  image: RgbImage,
+  lines: readonly TargetLine[],
+  runner: TaskRunner
+): Promise<TargetLine[]> {
+  return Promise.all(
+    lines.map(async targetLine => ({
+      ...targetLine,
+      excludedSpans: await runner.run(findHandwrittenSpansTask, { image, line: targetLine.line }),
+    }))
+  )
+}
+
 /** Returns the parts of `line` that are clearly handwritten, and so belong in no excerpt. */
 export async function findHandwrittenSpans(
   input: ClassifierInput,
@@ -73,6 +91,8 @@ export async function findHandwrittenSpans(
   return segmentInk(steps, stepSize).filter(span => isClearHandwriting(span))
 }
 
+export const findHandwrittenSpansTask = defineTask(import.meta.url, findHandwrittenSpans)
+
 /** A cascade: the cheap network rules out plain print, and both networks classify the rest. */
 export async function classifyShapes(
   { image, line, isThorough }: ClassifierInput & { isThorough: boolean },
@@ -81,14 +101,14 @@ export async function classifyShapes(
   const strip = sampleGreyStrip(image, line)
   const densities = getInkDensity(strip)
   const stepCount = Math.ceil(strip.width / INK_STEP_WIDTH_PX)
-  const pixelClassifier = await models.getClassifier(PIXEL_CLASSIFIER_PATH)
+  const pixelClassifier = await models.getSession(PIXEL_CLASSIFIER_PATH)
   const wholeStrip = cropSteps(densities, { start: 0, end: stepCount })
   const steps = await runPixelClassifier(pixelClassifier, wholeStrip)
 
   const { recognizers, inkHeadPath } = models.modelSet
   const thresholds = isThorough ? THOROUGH_THRESHOLDS : FAST_THRESHOLDS
   for (const range of findCandidateRanges(steps, thresholds)) {
-    const inkHead = await models.getClassifier(recognizers.fast.modelPath, inkHeadPath)
+    const inkHead = await models.getSession(recognizers.fast.modelPath, inkHeadPath)
     const headSteps = await runInkHead(inkHead, cropSteps(densities, range))
     headSteps.forEach((headStep, offset) => {
       steps[range.start + offset] = combineSteps(steps[range.start + offset], headStep)
@@ -96,6 +116,8 @@ export async function classifyShapes(
   }
   return { line, steps, stepSize: INK_STEP_WIDTH_PX * strip.columnSize }
 }
+
+export const classifyShapesTask = defineTask(import.meta.url, classifyShapes)
 
 function findCandidateRanges(steps: InkStep[], thresholds: CandidateThresholds): StepRange[] {
   const probabilities = steps.map(({ handwriting }) => handwriting)

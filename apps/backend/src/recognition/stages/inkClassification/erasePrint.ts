@@ -1,13 +1,14 @@
+import { scaleLine } from "../../geometry/lineGeometry"
+import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textLine"
+import { convertToGrey } from "../../image/inkDensity"
 import {
   type GreyImage,
   openRasterImage,
   renderRasterImage,
   type RgbImage,
 } from "../../image/rasterImage"
-import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textLine"
+import { defineTask } from "../../runtime/task"
 import { clampNumber } from "../../statistics"
-import { convertToGrey } from "../../image/inkDensity"
-import { scaleLine } from "../../geometry/lineGeometry"
 
 /** Larger than for detecting print, because margin notes are often smaller. */
 export const INK_IMAGE_LONG_EDGE_PX = 1120
@@ -44,6 +45,8 @@ export async function erasePrint({ image, printedLines }: ErasureInput): Promise
   for (const line of printedLines) eraseLine(inkImage, scaleLine(line, width / image.width))
   return inkImage
 }
+
+export const erasePrintTask = defineTask(import.meta.url, erasePrint)
 
 /** Returns `image` without its ink. */
 async function estimatePaper(image: GreyImage): Promise<GreyImage> {

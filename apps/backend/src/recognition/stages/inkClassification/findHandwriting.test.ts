@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest"
 
 import { createLine } from "../../test/fixtures"
+import { classifyShapesTask } from "./classifyInk"
 import { findHandwriting } from "./findHandwriting"
 import { parseSteps } from "./test/inkSteps"
 
@@ -13,5 +14,5 @@ it.each([
 
   await findHandwriting({}, [line], runner)
 
-  expect(runner.run).toHaveBeenCalledExactlyOnceWith("classifyShapes", expect.anything())
+  expect(runner.run).toHaveBeenCalledExactlyOnceWith(classifyShapesTask, expect.anything())
 })

@@ -1,15 +1,16 @@
-import type { RgbImage } from "../../image/rasterImage"
-import { detectLines } from "../detection/detectLines"
-import type { TextLine } from "../../geometry/textLine"
-import { getMedian, getSum } from "../../statistics"
-import type { TaskRunner } from "../../runtime/workerPool"
-import type { ClassifiedLine, LineInk } from "./classifyInk"
-import { INK_IMAGE_LONG_EDGE_PX } from "./erasePrint"
-import { type InkFragment, markKnownPrint, splitLine } from "./inkFragments"
 import { scaleLine } from "../../geometry/lineGeometry"
+import type { TextLine } from "../../geometry/textLine"
+import type { RgbImage } from "../../image/rasterImage"
+import type { TaskRunner } from "../../runtime/task"
+import { getMedian, getSum } from "../../statistics"
+import { detectLines } from "../detection/detectLines"
+import { type ClassifiedLine, classifyInkTask, type LineInk } from "./classifyInk"
+import { erasePrintTask, INK_IMAGE_LONG_EDGE_PX } from "./erasePrint"
+import { type InkFragment, markKnownPrint, splitLine } from "./inkFragments"
 import { mergeFragments } from "./mergeFragments"
 import { retraceLines } from "./retraceLines"
 import { screenPage } from "./screenPage"
+import { addStyleEvidenceTask } from "./styleEvidence"
 
 // Evidence is in nats.
 /** Summed over all lines, so any print on the page counts against it. */
@@ -34,15 +35,15 @@ export async function findHandwriting(
   const splitLines = (lineInks: LineInk[]): InkFragment[] =>
     lineInks.flatMap(lineInk => splitLine(lineInk, usualHeight))
   const classifyLines = (newLines: readonly TextLine[]): Promise<ClassifiedLine[]> =>
-    Promise.all(newLines.map(line => runner.run("classifyInk", { image, line })))
+    Promise.all(newLines.map(line => runner.run(classifyInkTask, { image, line })))
   const splitByStyle = async (classifiedLines: ClassifiedLine[]): Promise<InkFragment[]> =>
-    splitLines(await runner.run("addStyleEvidence", { lines: classifiedLines }))
+    splitLines(await runner.run(addStyleEvidenceTask, { lines: classifiedLines }))
 
   if (!hasHandwriting(splitLines(await screenPage(image, lines, runner)))) return []
 
   const pageLines = await classifyLines(lines)
   const printedLines = (await splitByStyle(pageLines)).filter(isErasable)
-  const inkImage = await runner.run("erasePrint", { image, printedLines })
+  const inkImage = await runner.run(erasePrintTask, { image, printedLines })
   const inkScale = inkImage.width / image.width
 
   async function classifyInkImageLines(inkImageLines: TextLine[]): Promise<ClassifiedLine[]> {

@@ -1,7 +1,7 @@
-import type { RgbImage } from "../../image/rasterImage"
-import { sampleStrip } from "../../image/strip"
 import type { TextLine } from "../../geometry/textLine"
 import { convertToGrey, getInkDensity } from "../../image/inkDensity"
+import type { RgbImage } from "../../image/rasterImage"
+import { sampleStrip } from "../../image/strip"
 import { INK_STEP_WIDTH_PX } from "./inkNetworks"
 
 /** Ink against its paper. Black and grey have no redness or blueness, in any light. */

@@ -1,7 +1,7 @@
+import { containsPoint } from "../../geometry/lineGeometry"
 import { getLineFrame, sliceLine, type TextLine } from "../../geometry/textLine"
 import type { ClassifiedLine, LineInk } from "./classifyInk"
 import { type InkStep, isClearHandwriting, segmentInk } from "./inkSpans"
-import { containsPoint } from "../../geometry/lineGeometry"
 
 /** In line heights. The recognizer expects some paper before and after the text. */
 const SPAN_PADDING = 0.3

@@ -1,4 +1,5 @@
 import type { ImagePoint, LineSpan } from "../../geometry/coordinates"
+import { getCoverage } from "../../geometry/lineGeometry"
 import {
   getLineAngle,
   getLineCenter,
@@ -8,7 +9,6 @@ import {
   type TextLine,
 } from "../../geometry/textLine"
 import type { InkFragment } from "./inkFragments"
-import { getCoverage } from "../../geometry/lineGeometry"
 
 // In line heights.
 const MAX_WORD_GAP = 1.2

@@ -13,7 +13,7 @@ function createRunner(yRatio) {
   const runDetector = ({ region }) => [
     createLine({ left: 0, right: region.width, y: yRatio * region.height }),
   ]
-  return { run: async (name, input) => ({ stackBands, runDetector })[name](input) }
+  return { run: async (task, input) => ({ stackBands, runDetector })[task.execute.name](input) }
 }
 
 it("maps a line of the sheet back onto a vertical note", async () => {

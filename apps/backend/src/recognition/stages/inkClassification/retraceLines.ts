@@ -1,6 +1,4 @@
-import type { RgbImage } from "../../image/rasterImage"
-import { detectLines } from "../detection/detectLines"
-import { sampleStrip } from "../../image/strip"
+import { extendLine } from "../../geometry/lineGeometry"
 import {
   getLineAngle,
   getLineCenter,
@@ -8,8 +6,10 @@ import {
   mapLineToImage,
   type TextLine,
 } from "../../geometry/textLine"
-import type { TaskRunner } from "../../runtime/workerPool"
-import { extendLine } from "../../geometry/lineGeometry"
+import type { RgbImage } from "../../image/rasterImage"
+import { sampleStrip } from "../../image/strip"
+import { defineTask, type TaskRunner } from "../../runtime/task"
+import { detectLines } from "../detection/detectLines"
 
 // In line heights: the size of the band around a line in which it is detected again.
 const BAND_HEIGHT = 3
@@ -44,7 +44,7 @@ export async function retraceLines(
     .toSorted((first, second) => getSlant(second) - getSlant(first))
     .slice(0, MAX_BAND_COUNT)
     .map(getSearchBand)
-  const sheet = await runner.run("stackBands", { image, bands })
+  const sheet = await runner.run(stackBandsTask, { image, bands })
   const longEdge = Math.max(sheet.width, sheet.height)
   const sheetLines = await detectLines(sheet, runner, { longEdge })
   return sheetLines.flatMap(sheetLine => {
@@ -73,6 +73,8 @@ export function stackBands({ image, bands }: SheetInput): RgbImage {
   })
   return { data, width, height, channels: 3 }
 }
+
+export const stackBandsTask = defineTask(import.meta.url, stackBands)
 
 function getSearchBand(line: TextLine): TextLine {
   const { centerline, height } = line

@@ -1,7 +1,7 @@
-import type { RgbImage } from "../../image/rasterImage"
 import { getLineAngle, type TextLine } from "../../geometry/textLine"
-import type { TaskRunner } from "../../runtime/workerPool"
-import type { LineInk } from "./classifyInk"
+import type { RgbImage } from "../../image/rasterImage"
+import type { TaskRunner } from "../../runtime/task"
+import { classifyShapesTask, type LineInk } from "./classifyInk"
 
 // A body line runs parallel to several others of its size.
 const MIN_SIMILAR_LINE_COUNT = 3
@@ -19,7 +19,7 @@ export function screenPage(
     lines.map(line => {
       const similarLines = lines.filter(other => isSimilar(line, other))
       const isThorough = similarLines.length < MIN_SIMILAR_LINE_COUNT
-      return runner.run("classifyShapes", { image, line, isThorough })
+      return runner.run(classifyShapesTask, { image, line, isThorough })
     })
   )
 }

@@ -1,4 +1,5 @@
 import { getLineAngle, type TextLine } from "../../geometry/textLine"
+import { defineTask } from "../../runtime/task"
 import { clampNumber, getMean, getSum } from "../../statistics"
 import type { ClassifiedLine } from "./classifyInk"
 import type { InkColor } from "./inkColor"
@@ -54,6 +55,8 @@ export function addStyleEvidence({ lines }: { lines: ClassifiedLine[] }): Classi
   }
   return revisedLines
 }
+
+export const addStyleEvidenceTask = defineTask(import.meta.url, addStyleEvidence)
 
 function groupSteps({ line, colors }: ClassifiedLine, lineIndex: number): StepGroup[] {
   const cells = new Map<string, { stepIndex: number; style: Style }[]>()

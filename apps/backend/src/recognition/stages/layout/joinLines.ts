@@ -1,10 +1,8 @@
-import type { DetectedLine } from "../detection/runDetector"
 import { getLineLength, mapImageToLine, sliceLine } from "../../geometry/textLine"
+import type { DetectedLine } from "../page"
+import { LAYOUT_THRESHOLDS } from "./thresholds"
 
-/** In line heights. A word space, less the margins that the detector adds. */
-const MAX_GAP = 0.5
-/** Parts that differ more in height are different text, such as print and handwriting. */
-const MAX_HEIGHT_RATIO = 1.5
+const thresholds = LAYOUT_THRESHOLDS.joinLines
 
 /** Joins the parts of a row that the detector split, so that no glyph is cut or read twice. */
 export function joinTouchingLines(rowLines: DetectedLine[]): DetectedLine[] {
@@ -23,7 +21,7 @@ export function joinTouchingLines(rowLines: DetectedLine[]): DetectedLine[] {
 function isTouching(first: DetectedLine, second: DetectedLine): boolean {
   const gap = mapImageToLine(first, second.centerline[0]).offset - getLineLength(first)
   const heightRatio = Math.max(first.height / second.height, second.height / first.height)
-  return gap < MAX_GAP * first.height && heightRatio < MAX_HEIGHT_RATIO
+  return gap < thresholds.maxGap * first.height && heightRatio < thresholds.maxHeightRatio
 }
 
 function joinLines(first: DetectedLine, second: DetectedLine): DetectedLine {

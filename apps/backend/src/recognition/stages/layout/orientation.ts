@@ -1,6 +1,3 @@
-import type { RgbImage } from "../../image/rasterImage"
-import type { DecodedCharacter } from "../../language/ctc"
-import { readLines } from "../reading/readLines"
 import {
   getLineLength,
   isVerticalLine,
@@ -9,20 +6,15 @@ import {
   sliceLine,
   type TextLine,
 } from "../../geometry/textLine"
-import { getSum } from "../../statistics"
+import type { RgbImage } from "../../image/rasterImage"
 import { hasHan, hasLetterOrDigit } from "../../language/characterClasses"
-import type { TaskRunner } from "../../runtime/workerPool"
+import type { DecodedCharacter } from "../../language/ctc"
+import type { TaskRunner } from "../../runtime/task"
+import { getSum } from "../../statistics"
+import { readLines } from "../reading/readLines"
+import { LAYOUT_THRESHOLDS } from "./thresholds"
 
-const SAMPLE_COUNT = 4
-/** In line heights: about three words. */
-const SAMPLE_LENGTH = 5
-/** Text that is read this well is not upside down, so the other direction needs no test. */
-const CERTAIN_READING_SCORE = 0.85
-/** Most photos are upright, so turning one needs a clearly better reading. */
-const MIN_SCORE_ADVANTAGE = 0.1
-const GLYPH_SAMPLE_COUNT = 8
-/** A lone glyph is often misread, but one that lies the wrong way is never read. */
-const MIN_GLYPH_MATCH_RATIO = 0.25
+const thresholds = LAYOUT_THRESHOLDS.orientation
 
 export interface Orientation {
   /** Clockwise quarter turns that make the photo upright. */
@@ -47,10 +39,10 @@ export async function findOrientation(
   const forwardGlyphs = await readGlyphs(image, samples, runner)
   const forwardScore = scoreReading(forwardGlyphs)
   const backwardGlyphs =
-    forwardScore < CERTAIN_READING_SCORE
+    forwardScore < thresholds.certainReadingScore
       ? await readGlyphs(image, samples.map(reverseLine), runner)
       : []
-  const isBackward = scoreReading(backwardGlyphs) > forwardScore + MIN_SCORE_ADVANTAGE
+  const isBackward = scoreReading(backwardGlyphs) > forwardScore + thresholds.minScoreAdvantage
   const isVertical = await isSetVertically(
     image,
     isBackward ? backwardGlyphs : forwardGlyphs,
@@ -65,16 +57,18 @@ export async function findOrientation(
 
 /** Returns the middle parts of the longest lines along the axis that most text follows. */
 function selectSamples(lines: readonly TextLine[]): TextLine[] {
-  const longLines = lines.filter(line => getLineLength(line) >= SAMPLE_LENGTH * line.height)
+  const longLines = lines.filter(
+    line => getLineLength(line) >= thresholds.sampleLength * line.height
+  )
   const verticalLength = getSum(longLines.filter(isVerticalLine).map(getLineLength))
   const isMostlyVertical = verticalLength > getSum(longLines.map(getLineLength)) / 2
   return longLines
     .filter(line => isVerticalLine(line) === isMostlyVertical)
     .sort((first, second) => getLineLength(second) - getLineLength(first))
-    .slice(0, SAMPLE_COUNT)
+    .slice(0, thresholds.sampleCount)
     .map(line => {
-      const start = (getLineLength(line) - SAMPLE_LENGTH * line.height) / 2
-      return sliceLine(line, { start, end: start + SAMPLE_LENGTH * line.height })
+      const start = (getLineLength(line) - thresholds.sampleLength * line.height) / 2
+      return sliceLine(line, { start, end: start + thresholds.sampleLength * line.height })
     })
 }
 
@@ -109,7 +103,7 @@ async function isSetVertically(
   if (hanGlyphs.length <= glyphs.length / 2) return false
   const samples = hanGlyphs
     .sort((first, second) => second.confidence - first.confidence)
-    .slice(0, GLYPH_SAMPLE_COUNT)
+    .slice(0, thresholds.glyphSampleCount)
   const crossLines = samples.map(({ line, peakOffset }) => ({
     centerline: [0.5, -0.5].map(side =>
       mapLineToImage(line, { offset: peakOffset, depth: side * line.height })
@@ -120,5 +114,5 @@ async function isSetVertically(
   const matches = readings.filter(({ characters }, index) =>
     characters.some(({ text }) => text === samples[index].text)
   )
-  return matches.length > MIN_GLYPH_MATCH_RATIO * samples.length
+  return matches.length > thresholds.minGlyphMatchRatio * samples.length
 }

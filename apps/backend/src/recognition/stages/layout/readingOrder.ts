@@ -1,16 +1,16 @@
-import type { DetectedLine } from "../detection/runDetector"
-import type { PageLine } from "../page"
-import { joinTouchingLines } from "./joinLines"
 import {
   getOverlap,
   getVerticalDistance,
   getWidth,
   mapToReadingFrame,
 } from "../../geometry/readingFrame"
+import { defineTask } from "../../runtime/task"
+import type { DetectedLine, PageLine } from "../page"
+import { joinTouchingLines } from "./joinLines"
 import { groupRows, type Row } from "./rows"
+import { LAYOUT_THRESHOLDS } from "./thresholds"
 
-/** Two rows belong to one column when they share this fraction of the shorter one's width. */
-const MIN_OVERLAP_RATIO = 0.3
+const thresholds = LAYOUT_THRESHOLDS.readingOrder
 
 /** Sorts `lines` by column, then by row, and gives the lines of each column one `blockIndex`. */
 export function orderLines({ lines }: { lines: DetectedLine[] }): PageLine[] {
@@ -22,8 +22,13 @@ export function orderLines({ lines }: { lines: DetectedLine[] }): PageLine[] {
   )
 }
 
+export const orderLinesTask = defineTask(import.meta.url, orderLines)
+
 function isSameColumn(first: Row, second: Row): boolean {
-  return getOverlap(first, second) > MIN_OVERLAP_RATIO * Math.min(getWidth(first), getWidth(second))
+  return (
+    getOverlap(first, second) >
+    thresholds.minOverlapRatio * Math.min(getWidth(first), getWidth(second))
+  )
 }
 
 /**

@@ -1,12 +1,8 @@
 import { getOverlap, getVerticalDistance, mapToReadingFrame } from "../../geometry/readingFrame"
 import { getLineAngle, getLineCenter, type TextLine } from "../../geometry/textLine"
+import { LAYOUT_THRESHOLDS } from "./thresholds"
 
-// In line heights.
-const MAX_ROW_OFFSET = 0.5
-const MAX_WORD_GAP = 2
-const MAX_ROW_DISTANCE = 1.7
-/** Radians. The rows of one remark run in about the same direction. */
-const MAX_ANGLE_DIFFERENCE = 0.6
+const thresholds = LAYOUT_THRESHOLDS.remarks
 
 /** Groups handwritten `lines` into remarks. Remarks and their lines are in reading order. */
 export function groupRemarks<Line extends TextLine>(lines: readonly Line[]): Line[][] {
@@ -23,13 +19,13 @@ export function groupRemarks<Line extends TextLine>(lines: readonly Line[]): Lin
 
 function isAdjacent(firstLine: TextLine, secondLine: TextLine): boolean {
   const angleDifference = Math.abs(getLineAngle(firstLine) - getLineAngle(secondLine))
-  if (angleDifference > MAX_ANGLE_DIFFERENCE) return false
+  if (angleDifference > thresholds.maxAngleDifference) return false
   const [first, second] = mapToReadingFrame([firstLine, secondLine])
   const height = (first.height + second.height) / 2
   const distance = Math.abs(getVerticalDistance(first, second)) / height
   const overlap = getOverlap(first, second) / height
-  if (distance < MAX_ROW_OFFSET) return overlap > -MAX_WORD_GAP
-  return distance < MAX_ROW_DISTANCE && overlap > 0
+  if (distance < thresholds.maxRowOffset) return overlap > -thresholds.maxWordGap
+  return distance < thresholds.maxRowDistance && overlap > 0
 }
 
 function sortLines<Line extends TextLine>(lines: Line[]): Line[] {
@@ -37,7 +33,8 @@ function sortLines<Line extends TextLine>(lines: Line[]): Line[] {
   const sortedIndexes = [...lines.keys()].sort((firstIndex, secondIndex) => {
     const [first, second] = [frameLines[firstIndex], frameLines[secondIndex]]
     const distance = getVerticalDistance(first, second)
-    const isSameRow = Math.abs(distance) < (MAX_ROW_OFFSET * (first.height + second.height)) / 2
+    const isSameRow =
+      Math.abs(distance) < (thresholds.maxRowOffset * (first.height + second.height)) / 2
     return isSameRow ? first.left - second.left : -distance
   })
   return sortedIndexes.map(index => lines[index])

@@ -4,22 +4,15 @@ import {
   getVerticalDistance,
   getWidth,
 } from "../../geometry/readingFrame"
+import { LAYOUT_THRESHOLDS } from "./thresholds"
+
+const thresholds = LAYOUT_THRESHOLDS.rows
 
 /** Lines that continue each other, such as the parts of a line around a formula or a blank. */
 export interface Row extends FrameLine {
   /** From left to right. */
   lineIndexes: number[]
 }
-
-// All in line heights.
-const MAX_VERTICAL_STEP = 0.45
-const MAX_END_OVERLAP = 1.5
-const MAX_GAP = 6
-const MAX_NEIGHBOR_DISTANCE = 4
-const MIN_COLUMN_WIDTH = 6
-const MAX_INDENT = 1.5
-/** A column gutter continues over at least this many further rows. */
-const MIN_GUTTER_ROW_COUNT = 2
 
 export function groupRows(lines: readonly FrameLine[]): Row[] {
   const indexesByLeft = [...lines.keys()].sort((a, b) => lines[a].left - lines[b].left)
@@ -42,12 +35,13 @@ export function groupRows(lines: readonly FrameLine[]): Row[] {
 function isContinuation(first: FrameLine, second: FrameLine, lines: readonly FrameLine[]): boolean {
   const height = Math.max(first.height, second.height)
   const gap = second.left - first.right
-  if (gap < -MAX_END_OVERLAP * height || gap > MAX_GAP * height) return false
+  if (gap < -thresholds.maxEndOverlap * height || gap > thresholds.maxGap * height) return false
   if (second.right <= first.right) return false
-  if (Math.abs(getVerticalDistance(first, second)) > MAX_VERTICAL_STEP * height) return false
+  if (Math.abs(getVerticalDistance(first, second)) > thresholds.maxVerticalStep * height)
+    return false
 
   const isNear = (line: FrameLine): boolean =>
-    Math.abs(getVerticalDistance(second, line)) < MAX_NEIGHBOR_DISTANCE * height
+    Math.abs(getVerticalDistance(second, line)) < thresholds.maxNeighborDistance * height
   const isGapSpanned = lines.some(
     line => line.left < first.right - height && line.right > second.left + height && isNear(line)
   )
@@ -56,9 +50,9 @@ function isContinuation(first: FrameLine, second: FrameLine, lines: readonly Fra
   const alignedLines = lines.filter(
     line =>
       line !== second &&
-      getWidth(line) > MIN_COLUMN_WIDTH * height &&
-      Math.abs(line.left - second.left) < MAX_INDENT * height &&
+      getWidth(line) > thresholds.minColumnWidth * height &&
+      Math.abs(line.left - second.left) < thresholds.maxIndent * height &&
       isNear(line)
   )
-  return gap < 0 || alignedLines.length < MIN_GUTTER_ROW_COUNT
+  return gap < 0 || alignedLines.length < thresholds.minGutterRowCount
 }

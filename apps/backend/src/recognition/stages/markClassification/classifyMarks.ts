@@ -1,8 +1,9 @@
 import { type InferenceSession, Tensor } from "onnxruntime-node"
 
+import type { TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import type { Models } from "../../runtime/models"
-import type { TextLine } from "../../geometry/textLine"
+import { defineTask } from "../../runtime/task"
 import { getWeightPath } from "../../weights/weightPath"
 import { FEATURE_CHANNEL_COUNT, getMarkFeatures } from "./markFeatures"
 import { type MarkSpan, type MarkStep, segmentMarks } from "./markSpans"
@@ -46,7 +47,7 @@ export async function findMarkedSpans(
   { image, lines, underlineSide, paperChroma }: MarkedSpansInput,
   models: Models
 ): Promise<MarkSpan[][]> {
-  const session = await models.getClassifier(MARK_CLASSIFIER_PATH)
+  const session = await models.getSession(MARK_CLASSIFIER_PATH)
   const spansByLine: MarkSpan[][] = []
   for (const line of lines) {
     const strip = sampleMarkStrip(image, line, underlineSide)
@@ -60,3 +61,5 @@ export async function findMarkedSpans(
   }
   return spansByLine
 }
+
+export const findMarkedSpansTask = defineTask(import.meta.url, findMarkedSpans)

@@ -1,7 +1,10 @@
-import { getLineLength, type TextLine } from "../../geometry/textLine"
-import type { Page } from "../page"
+import { selectBodyLines } from "../../geometry/bodyLines"
+import { mapToReadingFrame } from "../../geometry/readingFrame"
+import type { TextLine } from "../../geometry/textLine"
+import type { TaskRunner } from "../../runtime/task"
 import { getSum } from "../../statistics"
-import type { TaskRunner } from "../../runtime/workerPool"
+import type { Page } from "../page"
+import { findMarkedSpansTask } from "./classifyMarks"
 import { type MarkSpan, removeUnconfirmedSpans } from "./markSpans"
 import type { UnderlineSide } from "./markStrip"
 import { estimatePaperChroma } from "./paperColor"
@@ -13,9 +16,10 @@ const MIN_BLOCK_WIDTH_RATIO = 0.2
 /** Side lines are usually on the right, so the left side needs this multiple of its evidence. */
 const MIN_LEFT_SIDE_RATIO = 2
 
-function selectBodyLines({ lines }: Page): TextLine[] {
-  const minLength = MIN_BLOCK_WIDTH_RATIO * Math.max(...lines.map(getLineLength))
-  const longLines = lines.filter(line => getLineLength(line) >= minLength)
+function selectBodyBlocks({ lines }: Page): TextLine[] {
+  const frameLines = mapToReadingFrame(lines)
+  const bodyLines = selectBodyLines(frameLines, MIN_BLOCK_WIDTH_RATIO)
+  const longLines = lines.filter((_, index) => bodyLines.includes(frameLines[index]))
   const bodyBlockIndexes = new Set(longLines.map(line => line.blockIndex))
   return lines.filter(line => bodyBlockIndexes.has(line.blockIndex))
 }
@@ -31,7 +35,7 @@ async function classifyLines(
   for (let index = 0; index < lines.length; index += TASK_LINE_COUNT) {
     const taskLines = lines.slice(index, index + TASK_LINE_COUNT)
     results.push(
-      runner.run("findMarkedSpans", { image, lines: taskLines, underlineSide, paperChroma })
+      runner.run(findMarkedSpansTask, { image, lines: taskLines, underlineSide, paperChroma })
     )
   }
   return removeUnconfirmedSpans((await Promise.all(results)).flat())
@@ -59,7 +63,7 @@ async function classifyColumns(
 
 /** Returns the marked spans of each of `page.lines`. */
 export async function findPageMarks(page: Page, runner: TaskRunner): Promise<MarkSpan[][]> {
-  const bodyLines = selectBodyLines(page)
+  const bodyLines = selectBodyBlocks(page)
   const bodySpans = await (page.isVertical
     ? classifyColumns(page, bodyLines, runner)
     : classifyLines(page, bodyLines, 1, runner))

@@ -1,5 +1,5 @@
-import type { RgbImage } from "../../image/rasterImage"
 import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textLine"
+import type { RgbImage } from "../../image/rasterImage"
 
 export const MARK_STRIP_ROW_COUNT = 32
 

@@ -1,5 +1,5 @@
-import type { RgbImage } from "../../image/rasterImage"
 import { getLineLength, mapLineToImage, type TextLine } from "../../geometry/textLine"
+import type { RgbImage } from "../../image/rasterImage"
 import { getMedian } from "../../statistics"
 import { getPixelIndex } from "./markStrip"
 

@@ -1,16 +1,11 @@
 import { MAX_PAGE_NUMBER, MIN_PAGE_NUMBER } from "@margent/shared"
 
-import { getMedian } from "../../statistics"
 import { joinCharacters, joinFirstCodeUnits } from "../../language/characterClasses"
+import { getMedian } from "../../statistics"
 import type { PrintedCharacter } from "../reading/print/readPrint"
+import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
-const MIN_DIGIT_CONFIDENCE = 0.85
-/** A stray stroke also reads as the number 1. */
-const MIN_LONE_ONE_CONFIDENCE = 0.98
-/** In line heights. A page number stands further from a running head than a word space. */
-const MIN_GAP_WIDTH = 0.4
-/** Relative to the word spaces of the line, which justification may have widened. */
-const MIN_GAP_RATIO = 1.6
+const thresholds = PAGE_NUMBER_THRESHOLDS.parsePageNumber
 
 const NUMBER_ALONE = /^[-–—·•|[\s]*(?:page|第)?\s*(\d{1,4})\s*[页頁]?[-–—·•|\]\s]*$/di
 const NUMBER_AT_START = /^(\d{1,4})\s*([|/·•]?)\s*[^\d\s.,)、]/d
@@ -25,7 +20,8 @@ export function parsePageNumber(characters: readonly PrintedCharacter[]): number
   if (!digitRange) return null
   const digits = characters.slice(...digitRange)
   const pageNumber = Number(joinCharacters(digits))
-  const minConfidence = pageNumber === 1 ? MIN_LONE_ONE_CONFIDENCE : MIN_DIGIT_CONFIDENCE
+  const minConfidence =
+    pageNumber === 1 ? thresholds.minLoneOneConfidence : thresholds.minDigitConfidence
   const isValid =
     digits.every(digit => digit.confidence >= minConfidence) &&
     pageNumber >= MIN_PAGE_NUMBER &&
@@ -59,6 +55,6 @@ function hasWideGap(characters: readonly PrintedCharacter[], index: number): boo
   })
   const gap = gaps.find(({ glyphIndex }) => glyphIndex >= index)
   const wordSpaces = gaps.filter(other => other.isSpace && other !== gap)
-  const minWidth = MIN_GAP_RATIO * getMedian(wordSpaces.map(space => space.width))
-  return gap !== undefined && gap.width >= Math.max(MIN_GAP_WIDTH, minWidth)
+  const minWidth = thresholds.minGapRatio * getMedian(wordSpaces.map(space => space.width))
+  return gap !== undefined && gap.width >= Math.max(thresholds.minGapWidth, minWidth)
 }

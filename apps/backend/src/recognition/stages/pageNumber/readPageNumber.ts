@@ -1,19 +1,15 @@
-import type { RgbImage } from "../../image/rasterImage"
-import { readLines } from "../reading/readLines"
 import { getLineCenter, getLineLength, sliceLine, type TextLine } from "../../geometry/textLine"
-import type { Page } from "../page"
+import type { RgbImage } from "../../image/rasterImage"
 import { joinCharacters } from "../../language/characterClasses"
-import type { TaskRunner } from "../../runtime/workerPool"
+import type { TaskRunner } from "../../runtime/task"
+import type { Page } from "../page"
+import { readPrintTask } from "../reading/print/readPrint"
+import { readLines } from "../reading/readLines"
 import { findCandidateLines } from "./candidateLines"
 import { parsePageNumber } from "./parsePageNumber"
+import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
-/** In line heights: four digits between two dashes. */
-const MAX_NUMBER_LENGTH = 4
-/** In heights of a body line. The detector may mark only a small part of a lone digit. */
-const MIN_NUMBER_SIZE = 0.8
-// Both in line heights.
-const MIN_LONG_LINE_LENGTH = 8
-const END_SAMPLE_LENGTH = 2
+const thresholds = PAGE_NUMBER_THRESHOLDS.readPageNumber
 
 /**
  * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
@@ -27,7 +23,7 @@ export async function readPageNumber(
   if (page.lines.length === 0) return null
   const lengths = page.lines.map(getLineLength)
   const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
-  const minSize = MIN_NUMBER_SIZE * page.lines[lineIndex].height
+  const minSize = thresholds.minNumberSize * page.lines[lineIndex].height
   const markedX = getLineCenter(page.lines[lineIndex]).x
   const getDistance = (line: TextLine): number => Math.abs(getLineCenter(line).x - markedX)
   const results = await Promise.all(
@@ -44,7 +40,7 @@ export async function readPageNumber(
 
 function enlargeLine(line: TextLine, minSize: number): TextLine {
   const length = getLineLength(line)
-  if (line.height >= minSize || length > MAX_NUMBER_LENGTH * line.height) return line
+  if (line.height >= minSize || length > thresholds.maxNumberLength * line.height) return line
   const margin = (minSize - line.height) / 2
   return { ...sliceLine(line, { start: -margin, end: length + margin }), height: minSize }
 }
@@ -56,8 +52,8 @@ async function canHoldNumber(
   runner: TaskRunner
 ): Promise<boolean> {
   const length = getLineLength(line)
-  if (length < MIN_LONG_LINE_LENGTH * line.height) return true
-  const endLength = END_SAMPLE_LENGTH * line.height
+  if (length < thresholds.minLongLineLength * line.height) return true
+  const endLength = thresholds.endSampleLength * line.height
   const ends = [0, length - endLength].map(start =>
     sliceLine(line, { start, end: start + endLength })
   )
@@ -71,12 +67,14 @@ async function readNumber(
   runner: TaskRunner
 ): Promise<number | null> {
   if (!(await canHoldNumber(image, line, runner))) return null
-  const characters = await runner.run("readPrint", { image, line })
+  const characters = await runner.run(readPrintTask, { image, line })
   const pageNumber = parsePageNumber(characters)
   const isLowConfidenceNumber =
     pageNumber === null &&
-    getLineLength(line) <= MAX_NUMBER_LENGTH * line.height &&
+    getLineLength(line) <= thresholds.maxNumberLength * line.height &&
     /\d/.test(joinCharacters(characters))
   if (!isLowConfidenceNumber) return pageNumber
-  return parsePageNumber(await runner.run("readPrint", { image, line, recognizerName: "accurate" }))
+  return parsePageNumber(
+    await runner.run(readPrintTask, { image, line, recognizerName: "accurate" })
+  )
 }

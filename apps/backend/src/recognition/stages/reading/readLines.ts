@@ -1,7 +1,7 @@
-import type { RgbImage } from "../../image/rasterImage"
-import type { LineReading, ReadingOptions } from "./runRecognizer"
-import type { TaskRunner } from "../../runtime/workerPool"
 import type { TextLine } from "../../geometry/textLine"
+import type { RgbImage } from "../../image/rasterImage"
+import type { TaskRunner } from "../../runtime/task"
+import { type LineReading, type ReadingOptions, runRecognizerTask } from "./runRecognizer"
 
 /** Reads `lines` in parallel, each in one pass of one recognizer. */
 export function readLines(
@@ -10,5 +10,5 @@ export function readLines(
   runner: TaskRunner,
   options: ReadingOptions = {}
 ): Promise<LineReading[]> {
-  return Promise.all(lines.map(line => runner.run("runRecognizer", { image, line, ...options })))
+  return Promise.all(lines.map(line => runner.run(runRecognizerTask, { image, line, ...options })))
 }

@@ -1,17 +1,19 @@
 import { Tensor } from "onnxruntime-node"
 
+import type { TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import { sampleStrip, type Strip } from "../../image/strip"
-import type { TextLine } from "../../geometry/textLine"
-import type { RecognizerName } from "../../modelSet"
 import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "../../language/ctc"
-import type { LoadedRecognizer, Models } from "../../runtime/models"
+import type { RecognizerName } from "../../modelSet"
 import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "../../runtime/graph/topClasses"
+import type { LoadedRecognizer, Models } from "../../runtime/models"
+import { defineTask } from "../../runtime/task"
+import { READING_THRESHOLDS } from "./thresholds"
+
+const thresholds = READING_THRESHOLDS.runRecognizer
 
 /** Strip columns per CTC time step. */
 export const STEP_WIDTH_PX = 8
-/** Less probable classes cannot change a decoding. */
-const MIN_CANDIDATE_PROBABILITY = 1e-5
 
 export interface ReadingOptions {
   /** Defaults to "fast". */
@@ -41,6 +43,12 @@ export function runRecognizer(
 ): Promise<LineReading> {
   return readStrip(sampleStrip(image, line, { widthScale }), models, options)
 }
+
+export const runRecognizerTask = defineTask(
+  import.meta.url,
+  runRecognizer,
+  input => input.recognizerName
+)
 
 export async function readStrip(
   strip: Strip,
@@ -81,7 +89,7 @@ export async function recognizeSteps(
     for (let rank = 0; rank < Math.min(candidateCount, rankCount); rank++) {
       const index = stepIndex * rankCount + rank
       const probability = probabilities[index]
-      if (rank > 0 && probability <= MIN_CANDIDATE_PROBABILITY) break
+      if (rank > 0 && probability <= thresholds.minCandidateProbability) break
       candidates.push({ text: classTexts[Number(classIndexes[index])], probability })
     }
     return candidates

@@ -1,20 +1,18 @@
 import { getBoundingRectangle, type ImagePoint } from "../../geometry/coordinates"
 import type { GreyImage } from "../../image/rasterImage"
 import { type Band, createBand, WHOLE_IMAGE } from "../detection/band"
+import { SELECTION_THRESHOLDS } from "./thresholds"
 
-/** Low enough for a translucent or colored brush on black. */
-const MIN_PAINTED_VALUE = 64
-/** Samples along the mask's long edge. No brush is thinner than the distance between two. */
-const SAMPLE_COUNT = 500
+const thresholds = SELECTION_THRESHOLDS.paintedBand
 
 export function isPaintedPixel({ data, width, height }: GreyImage, x: number, y: number): boolean {
   const isInside = x >= 0 && x < width && y >= 0 && y < height
-  return isInside && data[y * width + x] >= MIN_PAINTED_VALUE
+  return isInside && data[y * width + x] >= thresholds.minPaintedValue
 }
 
 /** Returns the band around all paint in `mask`, in the direction of its strokes. */
 export function findPaintedBand(mask: GreyImage): Band {
-  const step = Math.ceil(Math.max(mask.width, mask.height) / SAMPLE_COUNT)
+  const step = Math.ceil(Math.max(mask.width, mask.height) / thresholds.sampleCount)
   const rowEnds: ImagePoint[] = []
   let leftEdgeCount = 0
   let topEdgeCount = 0

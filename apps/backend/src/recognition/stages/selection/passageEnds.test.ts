@@ -1,15 +1,15 @@
 import { describe, expect, it } from "vitest"
 
-import type { TextSelection } from "../page"
 import { joinCharacters } from "../../language/characterClasses"
-import { getSelectedCharacters } from "./selectWords"
+import { parseSelection } from "../../test/parseSelection"
+import type { TextSelection } from "../page"
 import {
   alignToPunctuation,
   bridgeGaps,
   completeChineseWords,
   hasMultipleLetters,
 } from "./passageEnds"
-import { parseSelection } from "../../test/parseSelection"
+import { getSelectedCharacters } from "./selectWords"
 
 function getText(selection: TextSelection) {
   return joinCharacters(getSelectedCharacters(selection))

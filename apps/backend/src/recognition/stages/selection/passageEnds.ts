@@ -1,4 +1,3 @@
-import type { TextSelection } from "../page"
 import {
   hasHan,
   hasLetterOrDigit,
@@ -7,17 +6,18 @@ import {
   joinFirstCodeUnits,
 } from "../../language/characterClasses"
 import { splitChineseWords } from "../../language/chineseWords"
-import { getSkippedText } from "../assembly/lineBreaks"
-import { CLOSING_PUNCTUATION, getSelectedCharacters } from "./selectWords"
+import type { TextSelection } from "../page"
+import { CLOSING_PUNCTUATION, getSelectedCharacters, getSkippedText } from "./selectWords"
+import { SELECTION_THRESHOLDS } from "./thresholds"
 
-// Gaps are in Latin letters, of which a Chinese character counts as two. `ratio` relates a gap to
-// the marked text on its two sides, so that neighboring keywords stay apart.
-/** A hand lifts early at the end of a line, above all where the page curves into the spine. */
-const MAX_GAP_AT_LINE_END = { letterCount: 12, ratio: 0.3 }
-/** A long underline is drawn in several strokes. */
-const MAX_GAP_IN_LINE = { letterCount: 2, ratio: 0.12 }
+const thresholds = SELECTION_THRESHOLDS.passageEnds
 
 const FINAL_PUNCTUATION = /[。！？]/
+
+/** Extends `markedWords`, which are in reading order, to what the reader meant to mark. */
+export function completePassageEnds(markedWords: readonly TextSelection[]): TextSelection[] {
+  return bridgeGaps(markedWords.map(completeChineseWords)).map(alignToPunctuation)
+}
 
 function countLetters(text: string): number {
   const letters = [...text].filter(hasLetterOrDigit)
@@ -34,7 +34,8 @@ function isContinued(previous: TextSelection, next: TextSelection): boolean {
   const skippedText = getSkippedText(previous, next)
   const lastMarked = previous.characters[previous.endIndex - 1]
   if ([lastMarked.text, ...skippedText].some(isSentenceEnd)) return false
-  const maxGap = next.lineIndex === previous.lineIndex ? MAX_GAP_IN_LINE : MAX_GAP_AT_LINE_END
+  const maxGap =
+    next.lineIndex === previous.lineIndex ? thresholds.maxGapInLine : thresholds.maxGapAtLineEnd
   const markedCount = countSelectedLetters([previous, next])
   return countLetters(skippedText) <= Math.min(maxGap.letterCount, maxGap.ratio * markedCount)
 }

@@ -1,34 +1,15 @@
 import type { LineSpan } from "../../geometry/coordinates"
+import { hasLetterOrDigit, joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
-import type { TextSelection } from "../page"
+import { splitWords } from "../../language/splitWords"
 import { getSum } from "../../statistics"
-import { hasFullWidth, hasLetterOrDigit } from "../../language/characterClasses"
+import type { TextSelection } from "../page"
+import { SELECTION_THRESHOLDS } from "./thresholds"
 
-const MIN_WORD_COVERAGE_RATIO = 0.5
+const thresholds = SELECTION_THRESHOLDS.selectWords
+
 /** Like punctuation after an English word, these go with the character before them. */
 export const CLOSING_PUNCTUATION = /[，。、；：！？）」』》]/
-
-/** Indexes into a line's characters. `endIndex` is excluded. */
-export interface CharacterRange {
-  startIndex: number
-  endIndex: number
-}
-
-/** Splits a line into words with their punctuation, dashes, and single full-width characters. */
-export function splitWords(characters: readonly RecognizedCharacter[]): CharacterRange[] {
-  const isSeparate = (text: string): boolean => hasFullWidth(text) || text === "—"
-  const words: CharacterRange[] = []
-  characters.forEach(({ text }, index) => {
-    if (text === " ") return
-    const word = words.at(-1)
-    if (word?.endIndex === index && !isSeparate(text) && !isSeparate(characters[index - 1].text)) {
-      word.endIndex++
-    } else {
-      words.push({ startIndex: index, endIndex: index + 1 })
-    }
-  })
-  return words
-}
 
 /** Returns each run of words of which `spans`, which must not overlap, cover at least half. */
 export function selectWords(
@@ -59,6 +40,17 @@ export function getSelectionSpan({ characters, startIndex, endIndex }: TextSelec
   return { start: characters[startIndex].start, end: characters[endIndex - 1].end }
 }
 
+/** Returns the unselected text between two selections, on their own lines only. */
+export function getSkippedText(previous: TextSelection, next: TextSelection): string {
+  if (previous.lineIndex === next.lineIndex) {
+    return joinCharacters(next.characters.slice(previous.endIndex, next.startIndex))
+  }
+  return joinCharacters([
+    ...previous.characters.slice(previous.endIndex),
+    ...next.characters.slice(0, next.startIndex),
+  ])
+}
+
 /** Returns the fraction of `target` that lies inside `spans`, which must not overlap. */
 export function getCoverageRatio(target: LineSpan, spans: readonly LineSpan[]): number {
   const overlaps = spans.map(({ start, end }) =>
@@ -71,5 +63,5 @@ function isWordCovered(word: RecognizedCharacter[], spans: readonly LineSpan[]):
   const letters = word.filter(({ text }) => hasLetterOrDigit(text))
   const glyphs = letters.length > 0 ? letters : word
   const wordSpan = { start: glyphs[0].start, end: glyphs[glyphs.length - 1].end }
-  return getCoverageRatio(wordSpan, spans) >= MIN_WORD_COVERAGE_RATIO
+  return getCoverageRatio(wordSpan, spans) >= thresholds.minWordCoverageRatio
 }

@@ -1,9 +1,10 @@
-import type { RgbImage } from "../../../image/rasterImage"
-import type { Models } from "../../../runtime/models"
-import { readStrip } from "../runRecognizer"
 import { isVerticalLine, reverseLine, type TextLine } from "../../../geometry/textLine"
-import { getSum } from "../../../statistics"
+import type { RgbImage } from "../../../image/rasterImage"
 import { hasHan, hasLetterOrDigit } from "../../../language/characterClasses"
+import type { Models } from "../../../runtime/models"
+import { defineTask } from "../../../runtime/task"
+import { getSum } from "../../../statistics"
+import { readStrip } from "../runRecognizer"
 import { sampleInkStrip } from "./handwritingStrip"
 
 /** Between the best scales for Chinese and for Latin handwriting. */
@@ -42,3 +43,5 @@ export async function previewLine(
   const backward = await readDirection(reverseLine(line))
   return backward.score > forward.score ? backward : forward
 }
+
+export const previewLineTask = defineTask(import.meta.url, previewLine)

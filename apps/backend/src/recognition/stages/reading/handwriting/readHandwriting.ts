@@ -1,14 +1,15 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
 import type { RgbImage } from "../../../image/rasterImage"
-import type { CtcCandidate } from "../../../language/ctc"
-import type { LoadedRecognizer, Models } from "../../../runtime/models"
-import { recognizeSteps } from "../runRecognizer"
 import { sampleStrip } from "../../../image/strip"
+import type { CtcCandidate } from "../../../language/ctc"
+import { getEnglishModel } from "../../../language/languageModel"
 import type { RecognizerName } from "../../../modelSet"
+import type { LoadedRecognizer, Models } from "../../../runtime/models"
+import { defineTask } from "../../../runtime/task"
+import { recognizeSteps } from "../runRecognizer"
 import { decodePasses, type HandwritingReading } from "./decodePasses"
 import { type LatinStripOptions, sampleLatinStrip } from "./handwritingStrip"
-import { getEnglishModel } from "../../../language/languageModel"
 import { correctCandidates, LATIN_CLASS_TEXTS, LATIN_LOGITS_NAME } from "./latinHead"
 import type { LinePreview } from "./previewLine"
 import { removeSlant } from "./removeSlant"
@@ -43,6 +44,12 @@ export async function readHandwriting(
   const secondPass = await readLatinPass(uprightStrip, recognizer, language)
   return decodePasses([firstPass, secondPass], languageModel)
 }
+
+export const readHandwritingTask = defineTask(
+  import.meta.url,
+  readHandwriting,
+  input => input.recognizerName
+)
 
 /** Returns the candidates of each time step within the alphabet of `language`. */
 async function readPass(

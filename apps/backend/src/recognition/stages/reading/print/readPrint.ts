@@ -1,18 +1,17 @@
-import { decodeBestPath, type RecognizedCharacter } from "../../../language/ctc"
-import type { Models } from "../../../runtime/models"
-import { readStrip, type RecognizerInput } from "../runRecognizer"
-import { sampleStrip, STRIP_HEIGHT_PX } from "../../../image/strip"
 import { isVerticalLine } from "../../../geometry/textLine"
+import { sampleStrip, STRIP_HEIGHT_PX } from "../../../image/strip"
 import { hasHan, joinCharacters } from "../../../language/characterClasses"
-import { findInkGaps } from "./inkGaps"
-import { restorePunctuation } from "./restorePunctuation"
+import { decodeBestPath, type RecognizedCharacter } from "../../../language/ctc"
 import { preferTraditional } from "../../../language/traditionalChinese"
 import { convertToHalfWidth } from "../../../language/typography"
+import type { Models } from "../../../runtime/models"
+import { defineTask } from "../../../runtime/task"
+import { readStrip, type RecognizerInput } from "../runRecognizer"
+import { READING_THRESHOLDS } from "../thresholds"
+import { findInkGaps } from "./inkGaps"
+import { restorePunctuation } from "./restorePunctuation"
 
-/** Enough for a dropped space or punctuation mark to be listed. */
-const CANDIDATE_COUNT = 6
-/** Below this, a bar or an underscore is a stroke of the reader's pen between two words. */
-const MIN_STROKE_CHARACTER_CONFIDENCE = 0.95
+const thresholds = READING_THRESHOLDS.readPrint
 
 /** A character with the evidence that the recognizer dropped a space before it. */
 export interface PrintedCharacter extends RecognizedCharacter {
@@ -44,7 +43,7 @@ export async function readPrint(
   })
   const { steps, stepSize } = await readStrip(strip, models, {
     recognizerName,
-    candidateCount: CANDIDATE_COUNT,
+    candidateCount: thresholds.candidateCount,
   })
   const punctuatedSteps = isVerticalLine(line) ? restorePunctuation(steps) : steps
   const preferredSteps = isTraditional ? punctuatedSteps.map(preferTraditional) : punctuatedSteps
@@ -71,7 +70,9 @@ export async function readPrint(
   })
 }
 
+export const readPrintTask = defineTask(import.meta.url, readPrint, input => input.recognizerName)
+
 function getPrintedText({ text, confidence }: RecognizedCharacter, isChinese: boolean): string {
-  if (/[|_]/.test(text) && confidence < MIN_STROKE_CHARACTER_CONFIDENCE) return " "
+  if (/[|_]/.test(text) && confidence < thresholds.minStrokeCharacterConfidence) return " "
   return isChinese ? text : convertToHalfWidth(text)
 }

@@ -1,9 +1,8 @@
 import type { CtcCandidate } from "../../../language/ctc"
 import { findRuns, getMedian } from "../../../statistics"
+import { READING_THRESHOLDS } from "../thresholds"
 
-/** In character cells. Two characters this far apart have an unread cell between them. */
-const MIN_HOLE_DISTANCE = 1.55
-const MIN_PUNCTUATION_PROBABILITY = 0.001
+const thresholds = READING_THRESHOLDS.restorePunctuation
 
 /**
  * The recognizers tend to skip the small punctuation of a vertical column, which has no spaces.
@@ -12,7 +11,7 @@ const MIN_PUNCTUATION_PROBABILITY = 0.001
 export function restorePunctuation(steps: CtcCandidate[][]): CtcCandidate[][] {
   const peaks = findRuns(steps.map(([best]) => best.text.trim() !== ""))
   const distances = peaks.slice(1).map((peak, index) => peak.start - peaks[index].start)
-  const minDistance = MIN_HOLE_DISTANCE * getMedian(distances)
+  const minDistance = thresholds.minHoleDistance * getMedian(distances)
   const restoredSteps = [...steps]
   distances.forEach((distance, index) => {
     const start = peaks[index].end
@@ -23,7 +22,8 @@ export function restorePunctuation(steps: CtcCandidate[][]): CtcCandidate[][] {
       .slice(start, end)
       .flat()
       .filter(
-        candidate => isMark(candidate) && candidate.probability >= MIN_PUNCTUATION_PROBABILITY
+        candidate =>
+          isMark(candidate) && candidate.probability >= thresholds.minPunctuationProbability
       )
       .sort((first, second) => second.probability - first.probability)
     if (mark) restoredSteps[Math.floor((start + end) / 2)] = [mark]

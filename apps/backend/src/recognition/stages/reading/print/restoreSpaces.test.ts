@@ -1,8 +1,8 @@
 import fc from "fast-check"
 import { expect, it } from "vitest"
 
-import { createCharacters } from "../../../test/fixtures"
 import { joinCharacters } from "../../../language/characterClasses"
+import { createCharacters } from "../../../test/fixtures"
 import { restoreSpaces } from "./restoreSpaces"
 
 const WORD_GAP = { gapWidth: 0.2, spaceProbability: 0.1 }

@@ -1,0 +1,59 @@
+import { type LineSpan, removeSpans } from "../../../geometry/coordinates"
+import { getLineLength, sliceLine } from "../../../geometry/textLine"
+import type { RgbImage } from "../../../image/rasterImage"
+import type { RecognizedCharacter } from "../../../language/ctc"
+import type { TaskRunner } from "../../../runtime/task"
+import { getMean } from "../../../statistics"
+import type { PrintedLine, TargetLine } from "../../page"
+import { READING_THRESHOLDS } from "../thresholds"
+import { type PrintInput, readPrintTask } from "./readPrint"
+import { restoreSpaces } from "./restoreSpaces"
+
+const thresholds = READING_THRESHOLDS.readPrintedLines
+
+/** Reads the target spans of `lines`, and some words on each side, with the fast recognizer. */
+export function readPrintedLines(
+  image: RgbImage,
+  lines: readonly TargetLine[],
+  runner: TaskRunner
+): Promise<PrintedLine[]> {
+  return Promise.all(
+    lines.map(async targetLine => {
+      const { line, excludedSpans } = targetLine
+      const characters = await readSpan({ image, line }, getSurroundingSpan(targetLine), runner)
+      const isText =
+        getMean(characters.map(({ confidence }) => confidence)) >= thresholds.minLineConfidence
+      return { ...targetLine, characters: isText ? removeSpans(characters, excludedSpans) : [] }
+    })
+  )
+}
+
+function getSurroundingSpan({ line, targetSpans }: TargetLine): LineSpan {
+  const margin = thresholds.surroundingLength * line.height
+  return {
+    start: targetSpans[0].start - margin,
+    end: targetSpans[targetSpans.length - 1].end + margin,
+  }
+}
+
+/** Reads `span` of `input.line` in context. The characters' offsets refer to the whole line. */
+export async function readSpan(
+  input: PrintInput,
+  span: LineSpan,
+  runner: TaskRunner
+): Promise<RecognizedCharacter[]> {
+  const { line } = input
+  const extension = thresholds.endExtension * line.height
+  const contextLength = thresholds.contextLength * line.height
+  const start = Math.max(span.start - contextLength, -extension)
+  const end = Math.min(span.end + contextLength, getLineLength(line) + extension)
+  const characters = await runner.run(readPrintTask, {
+    ...input,
+    line: sliceLine(line, { start, end }),
+  })
+  return restoreSpaces(characters).map(character => ({
+    ...character,
+    start: character.start + start,
+    end: character.end + start,
+  }))
+}

@@ -1,0 +1,62 @@
+/** The tunable values of this stage, by the module that uses them. */
+export const READING_THRESHOLDS = {
+  inkGaps: {
+    /** The part of a strip's height that letters fill and an underline does not reach. */
+    glyphRowRange: [0.2, 0.72],
+    /** Ink and paper are compared within this many columns on each side, so shadows do not matter. */
+    windowRadiusPx: 40,
+    /** A column is blank when it has less than this part of the contrast of nearby ink. */
+    maxBlankContrastRatio: 0.4,
+  },
+
+  readHandwrittenLines: {
+    /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
+    minReadingConfidence: 0.15,
+    /** Stray strokes are read as digits more often than as letters. */
+    minNumberConfidence: 0.5,
+  },
+
+  readPrint: {
+    /** Enough for a dropped space or punctuation mark to be listed. */
+    candidateCount: 6,
+    /** Below this, a bar or an underscore is a stroke of the reader's pen between two words. */
+    minStrokeCharacterConfidence: 0.95,
+  },
+
+  readPrintedLines: {
+    /** A line with a lower mean confidence is show-through or part of a picture. */
+    minLineConfidence: 0.55,
+    /** In line heights: the text on each side of a span that is read with it. */
+    contextLength: 1,
+    /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */
+    endExtension: 0.2,
+    /** In line heights: the rest of a half-covered word, and more than a passage is extended by. */
+    surroundingLength: 5,
+  },
+
+  restorePunctuation: {
+    /** In character cells. Two characters this far apart have an unread cell between them. */
+    minHoleDistance: 1.55,
+    minPunctuationProbability: 0.001,
+  },
+
+  restoreSpaces: {
+    // Scores are in nats.
+    /** In line heights: between the gap of two letters and that of two words. */
+    neutralGapWidth: 0.11,
+    scorePerGapWidth: 70,
+    minGapScore: -4,
+    maxGapScore: 5,
+    minSpaceProbability: 1e-4,
+    /** Low, so that word frequency alone never outweighs what is on the paper. */
+    wordFrequencyWeight: 0.25,
+    unknownWordScore: -4.5,
+    unknownLetterScore: -0.6,
+    maxWordLength: 40,
+  },
+
+  runRecognizer: {
+    /** Less probable classes cannot change a decoding. */
+    minCandidateProbability: 1e-5,
+  },
+}
