@@ -3,10 +3,8 @@ export const READING_THRESHOLDS = {
   inkGaps: {
     /** The part of a strip's height that letters fill and an underline does not reach. */
     glyphRowRange: [0.2, 0.72],
-    /** Ink and paper are compared within this many columns on each side, so shadows do not matter. */
-    windowRadiusPx: 40,
-    /** A column is blank when it has less than this part of the contrast of nearby ink. */
-    maxBlankContrastRatio: 0.4,
+    /** A column is blank when none of these rows has a higher ink density. */
+    maxBlankDensity: 0.4,
   },
 
   readHandwrittenLines: {
