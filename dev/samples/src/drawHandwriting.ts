@@ -1,21 +1,15 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import { containsChinese, FONTS, setFont } from "./fonts"
+import { SYMBOL_PATHS } from "./markShapes"
+import { PEN, strokeByHand } from "./penStrokes"
+import type { Random } from "./random"
 import type { NoteOptions, Point, PrintOptions, SymbolOptions } from "./types"
 
-const INK_COLOR = "#1f3c96"
 const NOTE_SIZE_EM = 1.5
 const NOTE_LINE_HEIGHT_EM = 1.15
 const STICKY_NOTE_PADDING_EM = 0.7
 const DEFAULT_ROTATION_DEGREES = -3
-
-/** Pen paths in em around the symbol's center. */
-// prettier-ignore
-const SYMBOL_PATHS = {
-  star: [[-0.6, 0.8], [0, -0.9], [0.55, 0.85], [-0.9, -0.25], [0.9, -0.3], [-0.7, 0.75]],
-  tick: [[-0.5, 0], [-0.15, 0.45], [0.7, -0.6]],
-  bracket: [[0.3, -2], [-0.1, -1.9], [-0.16, 0], [-0.08, 1.9], [0.3, 2]],
-}
 
 function getNoteCenter({ position = "bottom" }: NoteOptions, { margin }: PrintOptions): Point {
   if (typeof position !== "string") return position
@@ -49,7 +43,7 @@ export function drawNote(context: SKRSContext2D, note: NoteOptions, page: PrintO
     context.fillStyle = note.stickyNoteColor
     context.fillRect(-padding, -padding, width + 2 * padding, height + 2 * padding)
   }
-  context.fillStyle = note.color ?? INK_COLOR
+  context.fillStyle = note.color ?? PEN.color
   for (const [index, line] of lines.entries()) context.fillText(line, 0, (index + 0.75) * pitch)
   const { a, b, c, d, e, f } = context.getTransform()
   context.restore()
@@ -66,16 +60,13 @@ export function drawNote(context: SKRSContext2D, note: NoteOptions, page: PrintO
 export function drawSymbol(
   context: SKRSContext2D,
   symbol: SymbolOptions,
-  { width, height, fontSize }: PrintOptions
+  { width, height, fontSize }: PrintOptions,
+  random: Random
 ): void {
   context.save()
   context.translate(symbol.x * width, symbol.y * height)
-  context.strokeStyle = symbol.color ?? INK_COLOR
-  context.lineWidth = 0.07 * fontSize
-  context.lineJoin = "round"
-  context.lineCap = "round"
-  context.beginPath()
-  for (const [x, y] of SYMBOL_PATHS[symbol.kind]) context.lineTo(x * fontSize, y * fontSize)
-  context.stroke()
+  context.strokeStyle = symbol.color ?? PEN.color
+  context.lineWidth = PEN.thickness * fontSize
+  strokeByHand(context, SYMBOL_PATHS[symbol.kind], fontSize, random)
   context.restore()
 }

@@ -1,33 +1,19 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
+import { createDrift, PEN } from "./penStrokes"
 import type { Random } from "./random"
 import type { MarkStyle, Point, SheetRectangle } from "./types"
 
 /** Lengths are in em; `position` is the stroke's distance from the top of the characters. */
 const TOOL_DEFAULTS = {
   highlighter: { color: "#ffe83d", opacity: 0.7, thickness: 1.1, position: 0.5, overshoot: 0.1 },
-  pen: { color: "#1f3c96", opacity: 0.9, thickness: 0.07, position: 1.1, overshoot: 0.05 },
+  pen: { ...PEN, position: 1.1, overshoot: 0.05 },
   pencil: { color: "#55555a", opacity: 0.7, thickness: 0.07, position: 1.1, overshoot: 0.05 },
 }
 const DEFAULT_DRIFT_EM = 0.04
 const PATH_STEP_EM = 0.06
 const PENCIL_PASS_OPACITY = 0.75
 const PRESSURE_STOP_COUNT = 6
-
-/** Returns a smooth random function of the distance along a stroke in em, with values in -1–1. */
-function createDrift(random: Random): (distance: number) => number {
-  const waves = [
-    { amplitude: 0.65, wavelength: random.getFloat(14, 50) },
-    { amplitude: 0.27, wavelength: random.getFloat(5, 12) },
-    { amplitude: 0.08, wavelength: random.getFloat(1.5, 4) },
-  ].map(wave => ({ ...wave, phase: random.getFloat(0, 2 * Math.PI) }))
-  return distance =>
-    waves.reduce(
-      (sum, { amplitude, wavelength, phase }) =>
-        sum + amplitude * Math.sin((2 * Math.PI * distance) / wavelength + phase),
-      0
-    )
-}
 
 /** Returns the stroke in em, with x along the text and y across it. */
 function createPath(start: number, end: number, style: MarkStyle, random: Random): Point[] {

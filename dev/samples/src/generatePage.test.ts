@@ -5,9 +5,19 @@ import { describe, expect, it } from "vitest"
 import { generatePage } from "./generatePage"
 import { createProjection } from "./projection"
 import { renderMask } from "./renderMask"
+import type { GeneratedPage } from "./types"
 import { LINE_BREAK, SOFT_HYPHEN } from "./typeset"
 
 const SMALL_PAGE = { width: 400, height: 300, fontSize: 20, text: "Our life is frittered away" }
+const RED_PEN = { color: "#ff0000", opacity: 1, thickness: 0.2 }
+
+/** Returns the normalized positions of the red pixels of `page`. */
+async function findRedInk({ image, width, height }: GeneratedPage) {
+  const pixels = await sharp(image).raw().toBuffer()
+  return [...Array(width * height).keys()]
+    .filter(index => pixels[3 * index] - pixels[3 * index + 1] > 80)
+    .map(index => ({ x: (index % width) / width, y: index / width / height }))
+}
 
 describe("generatePage", () => {
   it("returns the same bytes for the same seed", async () => {
@@ -28,6 +38,28 @@ describe("generatePage", () => {
     const maskedPixels = photoPixels.filter((_, index) => maskPixels[index] === 255)
     const darkPixels = maskedPixels.filter(value => value < 128)
     expect(darkPixels.length / maskedPixels.length).toBeGreaterThan(0.9)
+  })
+
+  it.each([
+    ["single", "x"],
+    ["vertical", "y"],
+  ] as const)("draws a margin mark before the lines of a %s layout", async (layout, axis) => {
+    const text = "其实地上本没有路走的人多了也便成了路"
+    const marks = [{ kind: "margin", text, ...RED_PEN } as const]
+    const page = await generatePage({ ...SMALL_PAGE, layout, text, marks })
+    const inkEnd = Math.max(...(await findRedInk(page)).map(point => point[axis]))
+    const textStart = Math.min(...page.marks[0].polygons.flat().map(point => point[axis]))
+    expect(textStart - inkEnd).toBeGreaterThan(0)
+    expect(textStart - inkEnd).toBeLessThan(0.06)
+  })
+
+  it("draws brackets at the ends of their passage", async () => {
+    const marks = [{ kind: "enclosure", shape: "brackets", text: "life is", ...RED_PEN } as const]
+    const page = await generatePage({ ...SMALL_PAGE, marks })
+    const inkXs = (await findRedInk(page)).map(({ x }) => x)
+    const textXs = page.marks[0].polygons[0].map(({ x }) => x)
+    expect(Math.min(...inkXs)).toBeCloseTo(Math.min(...textXs), 1)
+    expect(Math.max(...inkXs)).toBeCloseTo(Math.max(...textXs), 1)
   })
 
   it("rejoins a split word in the marked text", async () => {

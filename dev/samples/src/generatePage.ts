@@ -1,5 +1,6 @@
 import { createCanvas } from "@napi-rs/canvas"
 
+import { drawEnclosingMark } from "./drawEnclosingMark"
 import { drawNote, drawSymbol } from "./drawHandwriting"
 import { drawMark } from "./drawMark"
 import { drawPrint } from "./drawPrint"
@@ -106,9 +107,13 @@ export async function generatePage(options: PageOptions = {}): Promise<Generated
 
   drawPrint(context, lines, print, random)
   for (const mark of marks) {
-    for (const box of mark.boxes) drawMark(context, box, print.layout === "vertical", mark, random)
+    if (mark.kind === "margin" || mark.kind === "enclosure") {
+      drawEnclosingMark(context, mark.boxes, lines, mark, random)
+    } else {
+      for (const box of mark.boxes) drawMark(context, box, lines[0].isVertical, mark, random)
+    }
   }
-  for (const symbol of options.symbols ?? []) drawSymbol(context, symbol, print)
+  for (const symbol of options.symbols ?? []) drawSymbol(context, symbol, print, random)
   const notes = (options.notes ?? []).map(note => ({
     text: removeBreaks(note.text.replaceAll("\n", LINE_BREAK)),
     polygon: drawNote(context, note, print).map(projectPoint),

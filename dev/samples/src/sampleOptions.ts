@@ -68,4 +68,29 @@ export const SAMPLE_OPTIONS = {
     fontSize: 36,
     photo: { zoom: 0.95, rotationDegrees: 1.5, jpegQuality: 72 },
   },
+  "english-margin": {
+    title: "Essays: three passages, a margin mark and two remarks",
+    text: TEXTS.selfReliance,
+    header: "ESSAYS",
+    pageNumber: 57,
+    width: 1300,
+    height: 1700,
+    margin: { x: 0.17, y: 0.11 },
+    fontSize: 31,
+    lineHeight: 1.55,
+    marks: [
+      {
+        kind: "margin",
+        shape: "bracket",
+        text: "The power which resides in him is new in nature, and none but he knows what that is which he can do, nor does he know until he has tried.",
+      },
+      { kind: "underline", text: "Accept the place the divine providence has found for you," },
+      { kind: "highlight", text: "A foolish consistency is the hobgoblin of little minds," },
+    ],
+    notes: [
+      { text: "Try it\nand see", position: { x: 0.905, y: 0.3 }, rotationDegrees: -20 },
+      { text: "Changing my mind is allowed", position: { x: 0.5, y: 0.91 }, fontSize: 58 },
+    ],
+    photo: { rotationDegrees: -0.6, zoom: 1.02, jpegQuality: 72 },
+  },
 } satisfies Record<string, PageOptions & { title: string }>

@@ -1,6 +1,7 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import type { Font } from "./fonts"
+import type { EnclosureShape, MarginShape, SymbolKind } from "./markShapes"
 
 export interface Point {
   x: number
@@ -34,7 +35,25 @@ export interface MarkStyle {
   isPencil?: boolean
 }
 
-export interface MarkOptions extends MarkStyle {
+type PenStyle = Pick<MarkStyle, "color" | "opacity" | "thickness">
+
+/** A mark beside every line that the passage touches. */
+export interface MarginMarkStyle extends PenStyle {
+  kind: "margin"
+  /** Default: "line". */
+  shape?: MarginShape
+  /** The end of the lines that the mark is at. Default: "start", the left or the top. */
+  side?: "start" | "end"
+  /** From the text, in em. */
+  distance?: number
+}
+
+export interface EnclosureStyle extends PenStyle {
+  kind: "enclosure"
+  shape: EnclosureShape
+}
+
+export type MarkOptions = (MarkStyle | MarginMarkStyle | EnclosureStyle) & {
   /** The passage. Its first occurrence on the page is marked. */
   text: string
 }
@@ -54,7 +73,7 @@ export interface NoteOptions {
 
 /** A sign drawn by hand, centered on a position normalized to the sheet. */
 export interface SymbolOptions extends Point {
-  kind: "star" | "tick" | "bracket"
+  kind: SymbolKind
   color?: string
 }
 
@@ -153,7 +172,7 @@ export interface TruthLine extends TruthWord {
 }
 
 export interface TruthMark {
-  kind: MarkStyle["kind"]
+  kind: MarkOptions["kind"]
   text: string
   /** One polygon for each line of the passage. */
   polygons: Polygon[]

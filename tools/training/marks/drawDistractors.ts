@@ -4,7 +4,7 @@ import type { SheetLine } from "@margent/samples/types"
 import { getBoundingBox } from "@margent/samples/typeset"
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
-import { PALETTES, pickColor } from "./colors"
+import { PALETTES, pickColor } from "../segmentation/colors"
 import { getLinePitch, type LabelledBox } from "./drawRandomMarks"
 
 /** Prints a rule as wide as the type area below some short lines, as below a heading. */

@@ -6,7 +6,7 @@ import type { MarkStyle, SheetLine, SheetRectangle } from "@margent/samples/type
 import { getBoundingBox } from "@margent/samples/typeset"
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
-import { PALETTES, pickColor } from "./colors"
+import { PALETTES, pickColor } from "../segmentation/colors"
 
 /** An underline past this fraction of the line gap is nearer to the next line than to its own. */
 const FAR_UNDERLINE_GAP_RATIO = 0.58

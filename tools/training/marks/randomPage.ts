@@ -3,8 +3,8 @@ import type { Random } from "@margent/samples/random"
 import { TEXTS } from "@margent/samples/texts"
 import type { NoteOptions, PageOptions, PhotoOptions, SpanOptions } from "@margent/samples/types"
 
-import { SIMPLIFIED_CHARACTERS } from "../handwriting/randomText"
-import { formatColor, PALETTES, pickColor } from "./colors"
+import { formatColor, PALETTES, pickColor } from "../segmentation/colors"
+import { SIMPLIFIED_CHARACTERS } from "../segmentation/randomText"
 
 /** Digits, capitals and dashes are rare in the sample texts, and have horizontal strokes. */
 const EXTRA_ENGLISH_TEXT =
@@ -119,7 +119,7 @@ export function createPageOptions(random: Random): PageOptions {
     ),
     showThrough: random.getBoolean(0.55) ? random.getFloat(0.05, 0.35) : 0,
     symbols: Array.from({ length: random.getInteger(0, 2) }, () => ({
-      kind: random.pickItem(["star", "tick", "bracket"] as const),
+      kind: random.pickItem(["star", "tick", "arrow"] as const),
       x: random.pickItem([0.06, 0.94]) + random.getFloat(-0.03, 0.03),
       y: random.getFloat(),
       color: pickColor(random, PALETTES.pen),

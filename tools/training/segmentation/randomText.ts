@@ -12,7 +12,7 @@ function decodeCharacters(encoding: string, firstLeadByte: number, lastLeadByte:
 
 /** The first levels of GB 2312, Big5 and JIS X 0208 hold the commonly used characters. */
 export const SIMPLIFIED_CHARACTERS = decodeCharacters("gbk", 0xb0, 0xd6)
-export const TRADITIONAL_CHARACTERS = decodeCharacters("big5", 0xa4, 0xc5)
+const TRADITIONAL_CHARACTERS = decodeCharacters("big5", 0xa4, 0xc5)
 export const JAPANESE_CHARACTERS = decodeCharacters("euc-jp", 0xb0, 0xce)
 /** Frequent characters have few strokes, and make up much of any real text. */
 const FREQUENT_CHARACTERS = [
@@ -31,19 +31,19 @@ function createEnglishWord(random: Random): string {
   // Random letters cover the rare glyphs.
   const word = random.getBoolean(0.8)
     ? random.pickItem(ENGLISH_WORDS)
-    : joinTokens(5, () => random.pickItem(LETTERS), "")
+    : Array.from({ length: random.getInteger(3, 10) }, () => random.pickItem(LETTERS)).join("")
   const casedWord = random.getBoolean(0.15) ? word[0].toUpperCase() + word.slice(1) : word
   if (random.getBoolean(0.04)) return random.pickItem([..."“(‘"]) + casedWord
   return random.getBoolean(0.15) ? casedWord + random.pickItem([...",,,...;:?!”)-—"]) : casedWord
 }
 
-export function createListMarker(random: Random): string {
+function createListMarker(random: Random): string {
   const ordinal = random.pickItem([..."1122334567890ABCDabcd"])
   return random.pickItem([`${ordinal}.`, `${ordinal}.`, `${ordinal})`, `(${ordinal})`])
 }
 
 /** Returns a page number, a list marker or the like. */
-export function createLabel(random: Random): string {
+function createLabel(random: Random): string {
   const digit = random.getInteger(1, 9)
   const number = random.getInteger(1, 999)
   const numeral = random.pickItem(["i", "ii", "iv", "xi", "a", "b"])
@@ -54,37 +54,30 @@ export function createLabel(random: Random): string {
   ])
 }
 
-function joinTokens(tokenCount: number, createToken: () => string, separator: string): string {
-  return Array.from({ length: tokenCount }, createToken).join(separator)
-}
-
-export function createEnglishText(random: Random, wordCount: number): string {
-  const createToken = (): string =>
-    random.getBoolean(0.05) ? createLabel(random) : createEnglishWord(random)
-  const text = joinTokens(wordCount, createToken, " ")
-  return random.getBoolean(0.08) ? text.toUpperCase() : text
-}
-
-export function createFormula(random: Random, termCount: number): string {
-  const terms = FORMULA_TERMS.split(" ")
-  return joinTokens(termCount, () => random.pickItem(terms), random.pickItem(["", " "]))
-}
-
-export function createPinyin(random: Random, syllableCount: number): string {
-  const createSyllable = (): string =>
-    random.pickItem(PINYIN_INITIALS) + random.pickItem(PINYIN_FINALS)
-  return joinTokens(syllableCount, createSyllable, random.pickItem([" ", "  "]))
-}
-
 export function pickHanCharacter(random: Random, characters = SIMPLIFIED_CHARACTERS): string {
   return random.pickItem(random.getBoolean(0.4) ? FREQUENT_CHARACTERS : characters)
 }
 
-export function createChineseText(random: Random, length: number, characters: string[]): string {
-  const createToken = (): string => {
-    if (random.getBoolean(0.04)) return createLabel(random)
-    if (random.getBoolean(0.12)) return random.pickItem(CHINESE_PUNCTUATION)
-    return pickHanCharacter(random, characters)
-  }
-  return joinTokens(length, createToken, "")
+function createChineseToken(random: Random, characters: string[]): string {
+  if (random.getBoolean(0.02)) return createLabel(random)
+  if (random.getBoolean(0.01)) return createEnglishWord(random)
+  if (random.getBoolean(0.11)) return random.pickItem(CHINESE_PUNCTUATION)
+  return pickHanCharacter(random, characters)
+}
+
+/** Each factory returns one word, character or term of its kind of text. */
+export const TOKEN_FACTORIES = {
+  english: random => (random.getBoolean(0.03) ? createLabel(random) : createEnglishWord(random)),
+  capitals: random => createEnglishWord(random).toUpperCase(),
+  simplified: random => createChineseToken(random, SIMPLIFIED_CHARACTERS),
+  traditional: random => createChineseToken(random, TRADITIONAL_CHARACTERS),
+  pinyin: random => random.pickItem(PINYIN_INITIALS) + random.pickItem(PINYIN_FINALS),
+  formula: random => random.pickItem(FORMULA_TERMS.split(" ")),
+  label: createLabel,
+} satisfies Record<string, (random: Random) => string>
+
+export type TextKind = keyof typeof TOKEN_FACTORIES
+
+export function isChinese(kind: TextKind): boolean {
+  return kind === "simplified" || kind === "traditional"
 }

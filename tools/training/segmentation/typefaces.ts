@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url"
 
 import { GlobalFonts } from "@napi-rs/canvas"
 
-export const ASSET_DIRECTORY = fileURLToPath(new URL("assets/node_modules", import.meta.url))
+export const ASSET_DIRECTORY = fileURLToPath(new URL("../assets/node_modules", import.meta.url))
 
 /** Family names, as the canvas knows them. */
 export interface Typefaces {
@@ -24,11 +24,13 @@ const FONTSOURCE_PACKAGES = {
   latinPrint: [
     "eb-garamond", "libre-baskerville", "crimson-text", "libre-caslon-text", "lora",
     "old-standard-tt", "im-fell-english", "playfair-display", "roboto-slab", "open-sans", "lato",
-    "josefin-sans", "oswald", "andika",
+    "josefin-sans", "oswald", "andika", "cormorant-garamond", "sorts-mill-goudy",
   ],
   latinHandwriting: [
     "caveat", "kalam", "homemade-apple", "reenie-beanie", "nothing-you-could-do",
-    "shadows-into-light", "indie-flower", "la-belle-aurore",
+    "shadows-into-light", "indie-flower", "la-belle-aurore", "cedarville-cursive", "zeyada",
+    "dawning-of-a-new-day", "covered-by-your-grace", "gloria-hallelujah", "nanum-pen-script",
+    "bad-script", "kristi", "over-the-rainbow", "waiting-for-the-sunrise", "rock-salt",
   ],
   chineseHandwriting: ["long-cang", "zhi-mang-xing", "liu-jian-mao-cao"],
   japaneseHandwriting: ["yomogi", "zen-kurenaido"],
@@ -42,7 +44,7 @@ const SYSTEM_FAMILIES = {
   ],
   simplifiedPrint: [
     "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL SungtiL GB", "AR PL UMing CN",
-    "AR PL KaitiM GB", "AR PL UKai CN", "WenQuanYi Micro Hei", "LXGW WenKai",
+    "AR PL KaitiM GB", "AR PL UKai CN", "WenQuanYi Micro Hei",
   ],
   traditionalPrint: [
     "Noto Serif CJK JP", "Noto Sans CJK JP", "AR PL UMing CN", "cwTeXKai", "cwTeXFangSong",
@@ -50,7 +52,8 @@ const SYSTEM_FAMILIES = {
 }
 
 /** Throws when a family is missing, because the canvas would silently draw another one. */
-export function loadTypefaces(): Typefaces {
+export function loadTypefaces(fontDirectory?: string): Typefaces {
+  if (fontDirectory) GlobalFonts.loadFontsFromDir(fontDirectory)
   if (!existsSync(ASSET_DIRECTORY)) {
     throw new Error(`${ASSET_DIRECTORY} is missing: run "npm ci" in its parent directory`)
   }
@@ -58,13 +61,16 @@ export function loadTypefaces(): Typefaces {
     .flat()
     .filter(family => !GlobalFonts.has(family))
   if (missingFamilies.length > 0) {
-    throw new Error(`missing system fonts ${missingFamilies.join(", ")}: see docs/recognition.md`)
+    throw new Error(`missing system fonts ${missingFamilies.join(", ")}: see docs/training.md`)
   }
   const { latinPrint, latinHandwriting, chineseHandwriting, japaneseHandwriting } =
     FONTSOURCE_PACKAGES
   return {
     ...SYSTEM_FAMILIES,
-    latinPrint: latinPrint.map(name => registerFamily(name, "latin")),
+    latinPrint: [
+      ...latinPrint.map(name => registerFamily(name, "latin")),
+      ...SYSTEM_FAMILIES.extendedPrint,
+    ],
     latinHandwriting: latinHandwriting.map(name => registerFamily(name, "latin")),
     chineseHandwriting: chineseHandwriting.map(name => registerFamily(name, "chinese-simplified")),
     japaneseHandwriting: japaneseHandwriting.map(name => registerFamily(name, "japanese")),

@@ -2,10 +2,12 @@ import { readFileSync } from "node:fs"
 import { join } from "node:path"
 
 import { getMean } from "@margent/backend/recognition/statistics"
+import { strokeCurve } from "@margent/samples/penStrokes"
 import type { Random } from "@margent/samples/random"
 
+import type { Hand, SpanRenderer } from "./pens"
 import { pickHanCharacter } from "./randomText"
-import { getJitter, type Scene, type SpanRenderer, strokeCurve } from "./scene"
+import type { Scene } from "./scene"
 import { ASSET_DIRECTORY } from "./typefaces"
 
 /** The [x, y] points of a pen stroke, in em from the character's center. */
@@ -50,47 +52,38 @@ function getStrokes(character: string): Stroke[] {
   return strokes
 }
 
-/** Draws the undistorted strokes of `character` in a square of `size` right of the origin. */
-export function drawRegularStrokes({ context }: Scene, character: string, size: number): void {
-  context.beginPath()
-  for (const stroke of getStrokes(character)) {
-    const points = stroke.map(([x, y]) => [(x + 0.5) * size, y * size] as const)
-    context.moveTo(...points[0])
-    for (const point of points) context.lineTo(...point)
-  }
-  context.stroke()
-}
-
 /** Returns a renderer that writes Chinese with a simulated pen, stroke by stroke. */
-export function createHanStrokeRenderer(scene: Scene, isVertical: boolean): SpanRenderer {
-  const { context, random } = scene
-  const style = pickWritingStyle(random)
+export function createHanStrokeRenderer(scene: Scene, hand: Hand): SpanRenderer {
+  const { random } = scene
+  const context = scene.layers.handwriting
+  const style = pickWritingStyle(random, hand)
   const advanceEm = random.getFloat(0.78, random.getBoolean(0.2) ? 1.5 : 1.05)
 
   return width => {
     let x = 0
-    while (x < width) {
-      const size = style.size * (1 + getJitter(random, 0.08))
-      const advance = size * style.aspectRatio * (advanceEm + getJitter(random, 0.05))
+    do {
+      const size = style.size * (1 + random.getJitter(0.08))
+      const extent = hand.isVertical ? size : size * style.aspectRatio
+      const advance = extent * (advanceEm + random.getJitter(0.05))
       context.save()
-      context.translate(x + advance / 2, getJitter(random, 1.6 * style.irregularity))
-      if (isVertical) context.rotate(-Math.PI / 2)
+      context.translate(x + advance / 2, random.getJitter(0.04 * size * style.irregularity))
+      if (hand.isVertical) context.rotate(-Math.PI / 2)
       drawCharacter(scene, pickHanCharacter(random), { ...style, size })
       context.restore()
       x += advance
-    }
+    } while (x + style.size / 2 < width)
     return x
   }
 }
 
-function pickWritingStyle(random: Random): WritingStyle {
+function pickWritingStyle(random: Random, { height, pen }: Hand): WritingStyle {
   const isCursive = random.getBoolean(0.35)
   return {
-    size: random.getFloat(30, 54),
+    size: height,
     aspectRatio: random.getFloat(0.62, 1.1),
     rise: random.getFloat(-0.25, 0.1),
-    slant: getJitter(random, 0.11) - 0.05,
-    penWidth: random.getFloat(1.2, 3.6),
+    slant: random.getJitter(0.11) - 0.05,
+    penWidth: Math.min(pen.width, 0.09 * height),
     tailWidthRatio: random.getFloat(0.4, 1),
     irregularity: 0.35 * 4 ** random.getFloat(),
     ligatureProbability: isCursive ? random.getFloat(0.2, 0.8) : 0.03,
@@ -99,9 +92,8 @@ function pickWritingStyle(random: Random): WritingStyle {
 }
 
 function drawCharacter(scene: Scene, character: string, style: WritingStyle): void {
-  const { context, random } = scene
+  const { random } = scene
   const warpPoint = createCharacterWarp(random, style)
-  const opacity = context.globalAlpha
   let penPosition: number[] | undefined
   for (const stroke of displaceRadical(random, getStrokes(character), style)) {
     const points = distortStroke(random, stroke, style).map(warpPoint)
@@ -109,14 +101,15 @@ function drawCharacter(scene: Scene, character: string, style: WritingStyle): vo
       const distance = Math.hypot(points[0][0] - penPosition[0], points[0][1] - penPosition[1])
       if (distance < style.size / 2) points.unshift(penPosition)
     }
-    context.globalAlpha = opacity * random.getFloat(0.65, 1)
+    scene.layers.handwriting.globalAlpha = random.getFloat(0.75, 1)
     drawTaperedStroke(scene, points, style)
     penPosition = points.at(-1)
   }
 }
 
 /** Draws `points` thinly, and their first part again at full pressure. */
-function drawTaperedStroke({ context, random }: Scene, points: Stroke, style: WritingStyle): void {
+function drawTaperedStroke({ layers, random }: Scene, points: Stroke, style: WritingStyle): void {
+  const context = layers.handwriting
   const [[startX, startY], [endX, endY]] = [points[0], points[points.length - 1]]
   const pressedLength = Math.hypot(endX - startX, endY - startY) * random.getFloat(0.5, 1.2)
   const penWidth = style.penWidth * random.getFloat(0.75, 1.15)
@@ -133,7 +126,7 @@ function drawTaperedStroke({ context, random }: Scene, points: Stroke, style: Wr
 function displaceRadical(random: Random, strokes: Stroke[], style: WritingStyle): Stroke[] {
   const strokeCount = random.getInteger(2, 5)
   const [shiftX, shiftY, growth] = [0.035, 0.045, 0.1].map(deviation =>
-    getJitter(random, deviation * style.irregularity)
+    random.getJitter(deviation * style.irregularity)
   )
   return strokes.map((stroke, strokeIndex) =>
     strokeIndex < strokeCount
@@ -144,7 +137,7 @@ function displaceRadical(random: Random, strokes: Stroke[], style: WritingStyle)
 
 /** Returns a map from em to pixels that bends and shears a whole character. */
 function createCharacterWarp(random: Random, style: WritingStyle): (point: number[]) => number[] {
-  const jitter = (deviation: number): number => getJitter(random, deviation * style.irregularity)
+  const jitter = (deviation: number): number => random.getJitter(deviation * style.irregularity)
   const [xScale, yScale] = [style.aspectRatio + jitter(0.06), 1 + jitter(0.07)]
   const [slant, rise] = [style.slant + jitter(0.05), style.rise + jitter(0.05)]
   const bends = Array.from({ length: 6 }, () => jitter(0.17))
@@ -159,7 +152,7 @@ function createCharacterWarp(random: Random, style: WritingStyle): (point: numbe
 
 /** Moves, turns and scales `stroke` around its center, and drops the brush's entry hook. */
 function distortStroke(random: Random, stroke: Stroke, style: WritingStyle): Stroke {
-  const jitter = (deviation: number): number => getJitter(random, deviation * style.irregularity)
+  const jitter = (deviation: number): number => random.getJitter(deviation * style.irregularity)
   const penPoints = stroke.length > 3 && random.getBoolean(0.8) ? stroke.slice(1) : stroke
   const keptPoints = penPoints.filter((_, index) => {
     const isEnd = index === 0 || index === penPoints.length - 1

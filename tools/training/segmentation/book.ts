@@ -1,0 +1,92 @@
+import type { SheetRectangle } from "@margent/samples/types"
+
+import { type Color, formatColor, PALETTES, pickLevels, WHITE } from "./colors"
+import { pickFamily, type TextStyle } from "./drawText"
+import { type Pen, pickPen } from "./pens"
+import { isChinese } from "./randomText"
+import { type Scene, SCENE_SIZE_PX } from "./scene"
+
+export interface Page {
+  paper: SheetRectangle
+  typeArea: SheetRectangle
+}
+
+/** An open book in scene pixels. Most of it lies outside the scene. */
+export interface Book {
+  kind: "prose" | "textbook" | "workbook" | "notebook"
+  /** One loose sheet, or the left and the right page. */
+  pages: Page[]
+  spineX: number
+  style: TextStyle
+  paperColor: Color
+  /** The pen that the reader uses most. */
+  pen: Pen
+  capture: "photo" | "blurredPhoto" | "scan"
+}
+
+/** From a spread photographed at a distance to a close-up of a few lines. */
+const EM_RANGES_PX = { small: [10, 16], medium: [16, 36], large: [36, 64] } as const
+
+function pickBodyStyle(scene: Scene, bookKind: Book["kind"]): TextStyle {
+  const { random } = scene
+  const simplified = bookKind === "workbook" ? 14 : 2
+  const kind = random.pickKey({ english: 8, simplified, traditional: 1.3 })
+  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 2.3, medium: 6.3, large: 1.4 })]
+  const inkLevel = random.getLogFloat(15, 115)
+  const verticalProbability = kind === "traditional" ? 0.6 : 0.15
+  const minLineHeight = isChinese(kind) ? 1.45 : 1.1
+  return {
+    kind,
+    family: pickFamily(scene, kind),
+    variant: "",
+    em: random.getLogFloat(minEm, maxEm),
+    lineHeight: minLineHeight + 0.65 * random.getFloat() ** 1.6,
+    letterSpacingEm: isChinese(kind) && random.getBoolean(0.4) ? random.getFloat(0, 0.15) : 0,
+    inkSpreadEm: random.getBoolean(0.2) ? random.getFloat(0.008, 0.03) : 0,
+    color: formatColor(pickLevels(random, [[inkLevel, inkLevel, inkLevel]], 6)),
+    isVertical: bookKind === "prose" && isChinese(kind) && random.getBoolean(verticalProbability),
+  }
+}
+
+/** Returns the offset in a type area of `length` that the scene centers on, often near an end. */
+function pickFocus({ random }: Scene, length: number, endProbability: number): number {
+  if (!random.getBoolean(endProbability)) return length * random.getFloat(0.3, 0.7)
+  const inset = SCENE_SIZE_PX * random.getFloat(0.05, 0.25)
+  return random.getBoolean() ? inset : length - inset
+}
+
+export function pickBook(scene: Scene): Book {
+  const { random } = scene
+  const kind = random.pickKey({ prose: 62, textbook: 14, workbook: 16, notebook: 8 })
+  const capture = random.pickKey({ photo: 76, blurredPhoto: 7, scan: 17 })
+  const style = pickBodyStyle(scene, kind)
+  const pickLength = (min: number, max: number): number => style.em * random.getLogFloat(min, max)
+  const width = Math.max(0.65 * SCENE_SIZE_PX, pickLength(17, 34))
+  const height = Math.max(SCENE_SIZE_PX, pickLength(24, 40))
+  const [inner, outer, top] = [pickLength(1.3, 6), pickLength(2, 10), pickLength(3.5, 9)]
+  const x = SCENE_SIZE_PX / 2 - pickFocus(scene, width, 0.75)
+  const y = SCENE_SIZE_PX / 2 - pickFocus(scene, height, 0.35)
+
+  const isLeftPage = random.getBoolean()
+  const spineX = isLeftPage ? x + width + inner : x - inner
+  const paper = { y: y - top, width: inner + width + outer, height: height + 2 * top }
+  const leftPage = {
+    paper: { ...paper, x: spineX - paper.width },
+    typeArea: { x: spineX - inner - width, y, width, height },
+  }
+  const rightPage = {
+    paper: { ...paper, x: spineX },
+    typeArea: { x: spineX + inner, y, width, height },
+  }
+  const isLooseSheet = random.getBoolean(0.15)
+  const isWhite = capture === "scan" && random.getBoolean(0.6)
+  return {
+    kind,
+    pages: isLooseSheet ? [isLeftPage ? leftPage : rightPage] : [leftPage, rightPage],
+    spineX,
+    style,
+    paperColor: isWhite ? WHITE : pickLevels(random, PALETTES.paper, 5),
+    pen: pickPen(random, style.em),
+    capture,
+  }
+}

@@ -1,0 +1,54 @@
+import type { SKRSContext2D } from "@napi-rs/canvas"
+
+import type { Book } from "./book"
+import { WHITE } from "./colors"
+import { createContext, drawNoise, type LayerName, type Scene, SCENE_SIZE_PX } from "./scene"
+
+/** Layers that share one texture, and the largest part of their ink that the texture removes. */
+const INK_GROUPS: { names: LayerName[]; maxFading: number }[] = [
+  { names: ["highlight"], maxFading: 0.6 },
+  { names: ["artwork", "print"], maxFading: 0.5 },
+  { names: ["marginMark", "underline", "enclosure", "symbols", "handwriting"], maxFading: 0.9 },
+]
+
+/** Returns all ink on a transparent ground, with the uneven density of pencil, pen and press. */
+function mergeInk({ usedLayers, random }: Scene): SKRSContext2D {
+  const ink = createContext()
+  ink.globalCompositeOperation = "multiply"
+  for (const { names, maxFading } of INK_GROUPS) {
+    const layers = names.flatMap(name => usedLayers.get(name) ?? [])
+    if (layers.length === 0) continue
+    const group = createContext()
+    for (const layer of layers) group.drawImage(layer.canvas, 0, 0)
+    if (random.getBoolean(0.45)) {
+      const [maxOpacity, cellWidth] = [random.getFloat(0.2, maxFading), random.getLogFloat(2.5, 30)]
+      group.globalCompositeOperation = "source-atop"
+      drawNoise(group, random, { color: WHITE, maxOpacity, cellWidth })
+    }
+    ink.drawImage(group.canvas, 0, 0)
+  }
+  return ink
+}
+
+/** Adds a faint mirror image of `ink` to it, blurred by a round trip through a smaller canvas. */
+function addShowThrough({ random }: Scene, ink: SKRSContext2D, em: number): void {
+  const size = Math.round(SCENE_SIZE_PX / Math.max(1.5, em * random.getFloat(0.06, 0.18)))
+  const reverse = createContext(size)
+  reverse.imageSmoothingQuality = "medium"
+  reverse.setTransform(-1, 0, 0, 1, size, 0)
+  reverse.drawImage(ink.canvas, 0, 0, size, size)
+  ink.globalAlpha = random.getLogFloat(0.04, 0.24)
+  ink.drawImage(reverse.canvas, 0, random.getJitter(4 * em), SCENE_SIZE_PX, SCENE_SIZE_PX)
+  ink.globalAlpha = 1
+}
+
+/** Puts the ink layers on the paper of the background layer. */
+export function composeScene(scene: Scene, book: Book): void {
+  const { background, page } = scene.layers
+  const ink = mergeInk(scene)
+  if (scene.random.getBoolean(0.45)) addShowThrough(scene, ink, book.style.em)
+  ink.globalCompositeOperation = "destination-in"
+  ink.drawImage(page.canvas, 0, 0)
+  background.globalCompositeOperation = "multiply"
+  background.drawImage(ink.canvas, 0, 0)
+}

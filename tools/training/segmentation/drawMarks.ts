@@ -1,0 +1,226 @@
+import { drawMark } from "@margent/samples/drawMark"
+import { ENCLOSURE_SHAPES, MARGIN_SHAPES, SYMBOL_PATHS } from "@margent/samples/markShapes"
+import { type PenPath, strokeByHand } from "@margent/samples/penStrokes"
+import type { MarkStyle, SheetRectangle } from "@margent/samples/types"
+
+import type { Book } from "./book"
+import { formatColor } from "./colors"
+import type { PrintedLine } from "./drawText"
+import { applyPen, type Pen, pickHighlighterColor, pickPen } from "./pens"
+import { isChinese } from "./randomText"
+import { fillArea, isVisible, repeatCall, type Scene } from "./scene"
+
+/** Draws one kind of mark on or beside some lines of `paragraph`. */
+type MarkRenderer = (scene: Scene, book: Book, paragraph: PrintedLine[]) => void
+
+function getRight({ x, width }: SheetRectangle): number {
+  return x + width
+}
+
+function pickMarkPen({ random }: Scene, book: Book): Pen {
+  return random.getBoolean(0.6) ? book.pen : pickPen(random, book.style.em)
+}
+
+/** Returns one rectangle for each line of a random passage of up to `maxLineCount` lines. */
+function pickPassage(
+  { random }: Scene,
+  paragraph: PrintedLine[],
+  maxLineCount: number
+): SheetRectangle[] {
+  const lineCount = random.getInteger(1, Math.min(maxLineCount, paragraph.length))
+  const firstLine = random.getInteger(0, paragraph.length - lineCount)
+  return paragraph.slice(firstLine, firstLine + lineCount).map((words, index) => {
+    const lastWord = words.length - 1
+    const start = index === 0 && random.getBoolean(0.8) ? random.getInteger(0, lastWord) : 0
+    const end = index === lineCount - 1 ? random.getInteger(start, lastWord) : lastWord
+    return { ...words[start], width: getRight(words[end]) - words[start].x }
+  })
+}
+
+/** Returns the rectangle of a few adjacent words, in the scene if any are. */
+function pickPhrase({ random }: Scene, paragraph: PrintedLine[]): SheetRectangle {
+  const words = random.pickItem(paragraph)
+  const first = random.pickItem(words.some(isVisible) ? words.filter(isVisible) : words)
+  const limit = first.x + first.height * random.getLogFloat(1.5, 9)
+  const last = words.findLast(word => word.x < limit) ?? first
+  return { ...first, width: getRight(last) - first.x }
+}
+
+/** Draws a stroke whose ends lie `rise` pixels above and below its middle. */
+function drawTiltedMark(scene: Scene, box: SheetRectangle, style: MarkStyle, rise: number): void {
+  const context = scene.layers[style.kind]
+  const slope = (2 * rise) / Math.max(box.width, 4 * box.height)
+  context.setTransform(1, slope, 0, 1, 0, -slope * (box.x + box.width / 2))
+  drawMark(context, box, false, style, scene.random)
+  context.resetTransform()
+}
+
+/** Splits `box` where the pen was lifted. A negative `gapEm` makes the parts overlap. */
+function splitStroke({ random }: Scene, box: SheetRectangle, gapEm: number): SheetRectangle[] {
+  const parts: SheetRectangle[] = []
+  for (let x = box.x; x < getRight(box);) {
+    const width = box.height * random.getFloat(2, 12)
+    parts.push({ ...box, x, width: Math.min(width, getRight(box) - x) })
+    x += width + box.height * gapEm * random.getFloat()
+  }
+  return parts
+}
+
+const drawHighlight: MarkRenderer = (scene, _book, paragraph) => {
+  const { random } = scene
+  const unsteadiness = random.getBoolean(0.12) ? 0 : random.getFloat(0.3, 1)
+  const isBroken = random.getBoolean(0.15)
+  const style: MarkStyle = {
+    kind: "highlight",
+    color: formatColor(pickHighlighterColor(random)),
+    opacity: 1,
+    thickness: random.getFloat(0.55, 1.4),
+    drift: 0.16 * unsteadiness,
+  }
+  for (const box of pickPassage(scene, paragraph, 8)) {
+    for (const part of isBroken ? splitStroke(scene, box, -1) : [box]) {
+      const offset = random.getJitter(0.1 * unsteadiness)
+      const rise = random.getJitter(0.1 * unsteadiness * box.height)
+      drawTiltedMark(scene, part, { ...style, offset, overshoot: random.getFloat(0, 0.4) }, rise)
+    }
+  }
+}
+
+const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
+  const { random } = scene
+  const { em, isVertical, kind, lineHeight } = book.style
+  const pen = random.getBoolean(0.07)
+    ? { color: pickHighlighterColor(random), width: em * random.getFloat(0.15, 0.32) }
+    : pickMarkPen(scene, book)
+  const unsteadiness = random.getBoolean(0.15) ? 0.1 : random.getFloat(0.3, 1)
+  const form = random.pickKey({ plain: 6, broken: 2.2, wavy: 1.3, double: 0.6 })
+  // Latin letters end above the bottom of their em box, and Han characters fill it.
+  const minOffset = isChinese(kind) ? -0.1 : -0.24
+  const distance = random.getFloat(minOffset, Math.min(0.16, 0.4 * (lineHeight - 1) - 0.08))
+  // The top of a line becomes the right side of a column, where most side lines are.
+  const offset = isVertical && random.getBoolean(0.6) ? -1.2 - distance : distance
+  for (const box of pickPassage(scene, paragraph, 5)) {
+    const style: MarkStyle = {
+      kind: "underline",
+      color: formatColor(pen.color),
+      opacity: 1,
+      thickness: pen.width / box.height,
+      drift: 0.16 * unsteadiness,
+      isWavy: form === "wavy",
+    }
+    const parts = form === "broken" ? splitStroke(scene, box, 0.9) : [box]
+    if (form === "double") parts.push({ ...box, y: box.y + 1.5 * pen.width + 0.05 * em })
+    for (const part of parts) {
+      const partOffset = offset + random.getJitter(0.04 * unsteadiness)
+      const rise = random.getJitter(0.09 * unsteadiness * em)
+      drawTiltedMark(scene, part, { ...style, offset: partOffset }, rise)
+    }
+    fillArea(scene.layers.underlinedText, box, "black")
+  }
+}
+
+const drawMarginMark: MarkRenderer = (scene, book, paragraph) => {
+  const { random, layers } = scene
+  const { em } = book.style
+  const isHighlighter = random.getBoolean(0.15)
+  const pen = isHighlighter
+    ? { color: pickHighlighterColor(random), width: em * random.getFloat(0.25, 0.9) }
+    : pickMarkPen(scene, book)
+  const words = paragraph.flat()
+  const [left, right] = [Math.min(...words.map(({ x }) => x)), Math.max(...words.map(getRight))]
+  const isLeftVisible = isVisible({ ...words[0], x: left, width: 0 })
+  const isRightVisible = isVisible({ ...words[0], x: right, width: 0 })
+  const isLeft = isLeftVisible === isRightVisible ? random.getBoolean() : isLeftVisible
+  const distance = random.getLogFloat(0.25, 1.5) + pen.width / em / 2
+  const boxes = pickPassage(scene, paragraph, 10)
+  const top = boxes[0].y / em - random.getFloat(0, 0.3)
+  const length = boxes[boxes.length - 1].y / em + random.getFloat(1, 1.4) - top
+  // prettier-ignore
+  const shape = random.pickKey({
+    line: 5, doubleLine: 2, retracedLine: 1, squiggle: 1.5, arc: 1.5, brace: 2, bracket: 4, corners: 1.5,
+  })
+  const paths = MARGIN_SHAPES[shape](length, random).map(path =>
+    path.map(([x, y]) => [isLeft ? left / em - distance - x : right / em + distance + x, top + y])
+  )
+  applyPen(layers.marginMark, pen)
+  strokeByHand(layers.marginMark, paths, em, random)
+}
+
+const drawEnclosure: MarkRenderer = (scene, book, paragraph) => {
+  const { random, layers } = scene
+  const weights = { circle: 4, box: 3, brackets: 3.5, parentheses: 1, cornerBrackets: 1 }
+  const shape = random.pickKey(weights)
+  const isPhrase = shape === "circle" || random.getBoolean(0.55)
+  const boxes = isPhrase ? [pickPhrase(scene, paragraph)] : pickPassage(scene, paragraph, 5)
+  const em = boxes[0].height
+  const extents = boxes.map(box => ({
+    left: box.x / em,
+    right: getRight(box) / em,
+    top: box.y / em,
+  }))
+  applyPen(layers.enclosure, pickMarkPen(scene, book))
+  strokeByHand(layers.enclosure, ENCLOSURE_SHAPES[shape](extents, random), em, random)
+}
+
+/** Returns a bent arrow that starts at the origin, in em. */
+function createLongArrow({ random }: Scene): PenPath[] {
+  const length = random.getFloat(1.5, 5)
+  const bend = random.getJitter(0.15 * length)
+  const shaft = [0, 0.2, 0.4, 0.6, 0.8, 1].map(t => [t * length, bend * Math.sin(Math.PI * t)])
+  const [, head] = SYMBOL_PATHS.arrow
+  return [shaft, head.map(([x, y]) => [x - 1 + length, y])]
+}
+
+/** Draws a star, tick, cross or arrow of `size` pixels per em at `x`, `y`. */
+export function drawSymbol(scene: Scene, pen: Pen, x: number, y: number, size: number): void {
+  const { random } = scene
+  const { symbols } = scene.layers
+  const kind = random.pickKey({ star: 2, asterisk: 2, cross: 1, tick: 4, arrow: 1, longArrow: 2.5 })
+  const isArrow = kind === "arrow" || kind === "longArrow"
+  symbols.translate(x, y)
+  symbols.rotate(isArrow ? random.getFloat(0, 2 * Math.PI) : random.getJitter(0.2))
+  const paths = (kind === "longArrow" ? createLongArrow(scene) : SYMBOL_PATHS[kind]).map(path =>
+    path.map(point => point.map(value => value + random.getJitter(isArrow ? 0.03 : 0.1)))
+  )
+  applyPen(symbols, pen)
+  strokeByHand(symbols, paths, size, random)
+  symbols.resetTransform()
+}
+
+const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
+  const { random } = scene
+  const { em } = book.style
+  const words = random.pickItem(paragraph)
+  const distance = em * random.getFloat(1, 2.8)
+  for (const x of [words[0].x - distance, getRight(words[words.length - 1]) + distance]) {
+    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getFloat(0.6, 1.6))
+  }
+}
+
+const drawStrikeThrough: MarkRenderer = (scene, book, paragraph) => {
+  const box = pickPhrase(scene, paragraph)
+  const color = formatColor(pickMarkPen(scene, book).color)
+  const style = { kind: "underline", color, opacity: 1, offset: -0.58 } as const
+  drawMark(scene.layers.symbols, box, false, style, scene.random)
+}
+
+/** The probability that a reader makes each kind of mark, and the most that a paragraph gets. */
+const MARK_KINDS = [
+  { draw: drawHighlight, probability: 0.36, maxCount: 1 },
+  { draw: drawUnderline, probability: 0.5, maxCount: 1 },
+  { draw: drawMarginMark, probability: 0.7, maxCount: 1 },
+  { draw: drawEnclosure, probability: 0.38, maxCount: 2 },
+  { draw: drawMarginSymbol, probability: 0.35, maxCount: 1 },
+  { draw: drawStrikeThrough, probability: 0.08, maxCount: 2 },
+]
+
+/** Marks `paragraphs` as one reader would. */
+export function drawMarks(scene: Scene, book: Book, paragraphs: PrintedLine[][]): void {
+  const { random } = scene
+  for (const { draw, probability, maxCount } of MARK_KINDS) {
+    if (!random.getBoolean(probability)) continue
+    for (const paragraph of paragraphs.filter(() => random.getBoolean(0.7))) {
+      repeatCall(random.getInteger(1, maxCount), () => draw(scene, book, paragraph))
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import type { Random } from "@margent/samples/random"
+import type { SKRSContext2D } from "@napi-rs/canvas"
+
+import { type Color, diluteColor, formatColor, PALETTES, pickLevels } from "./colors"
+
+export interface Pen {
+  color: Color
+  /** In scene pixels. */
+  width: number
+}
+
+/** How one remark is written. */
+export interface Hand {
+  pen: Pen
+  /** From the ascenders to the descenders, in scene pixels. */
+  height: number
+  isChinese: boolean
+  /** Turns each character, so that the line becomes a column when the scene is turned. */
+  isVertical: boolean
+}
+
+/**
+ * Writes about `width` pixels of text rightward from the origin of the handwriting layer, centered
+ * on y = 0, and returns the width that it wrote.
+ */
+export type SpanRenderer = (width: number) => number
+
+const MIN_PEN_WIDTH_PX = 1
+const GRAY_HIGHLIGHTER: Color = [175, 175, 178]
+
+/** Returns a pen or pencil, as wide as it appears beside print of size `em`. */
+export function pickPen(random: Random, em: number): Pen {
+  const isPencil = random.getBoolean(0.4)
+  const color = isPencil ? pickLevels(random, PALETTES.pencil, 4) : pickLevels(random, PALETTES.pen)
+  const strength = isPencil ? random.getFloat(0.3, 1) : random.getFloat(0.8, 1.05)
+  const width = Math.max(MIN_PEN_WIDTH_PX, em * random.getLogFloat(0.045, 0.15))
+  return { color: diluteColor(color, strength), width }
+}
+
+export function pickHighlighterColor(random: Random): Color {
+  return random.getBoolean(0.07)
+    ? diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
+    : diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.28, 1.1))
+}
+
+export function applyPen(context: SKRSContext2D, { color, width }: Pen): void {
+  context.strokeStyle = formatColor(color)
+  context.fillStyle = formatColor(color)
+  context.lineWidth = width
+  context.lineCap = "round"
+  context.lineJoin = "round"
+}

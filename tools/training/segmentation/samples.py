@@ -1,0 +1,85 @@
+"""Loads generated samples as random crops under random light."""
+
+import math
+import random
+from pathlib import Path
+
+import numpy as np
+import torch
+from PIL import Image
+from torch import Tensor
+from torch.nn import functional
+
+from segmentation.network import MAP_NAMES
+
+RARE_MAP_INDICES = [MAP_NAMES.index(name) for name in ("handwriting", "marginMark", "enclosure")]
+RARE_MAP_FOCUS_PROBABILITY = 0.5
+# The light is computed at 1/4 of the resolution.
+LIGHT_STRIDE = 4
+
+
+def read_sample(image_path: Path) -> tuple[Tensor, Tensor]:
+    """Returns the bytes of an image [3, H, W] and of its labels [maps, H/2, W/2]."""
+    image = torch.from_numpy(np.array(Image.open(image_path))).permute(2, 0, 1)
+    labels = torch.from_numpy(np.array(Image.open(image_path.with_suffix(".png"))))
+    return image, labels.unflatten(0, (len(MAP_NAMES), -1))
+
+
+def pick_crop_corner(labels: Tensor, size: int) -> list[int]:
+    """Returns the row and column of a crop of `size` label pixels, often one with a rare map."""
+    limit = labels.shape[-1] - size
+    positions = labels[random.choice(RARE_MAP_INDICES)].nonzero()
+    if len(positions) == 0 or random.random() > RARE_MAP_FOCUS_PROBABILITY:
+        return [random.randint(0, limit), random.randint(0, limit)]
+    focus = positions[random.randrange(len(positions))].tolist()
+    return [min(max(value - int(size * random.uniform(0.2, 0.8)), 0), limit) for value in focus]
+
+
+def create_light(size: int) -> Tensor:
+    """Returns the gain [3, size, size] of a colored lamp, with falloff and cast shadows."""
+    axis = torch.linspace(-1, 1, size // LIGHT_STRIDE)
+    y, x = torch.meshgrid(axis, axis, indexing="ij")
+    warmth = torch.tensor([1.0, 0.0, -1.3]).view(3, 1, 1)
+    log_gain = random.gauss(0, 0.06) * warmth + 0.025 * torch.randn(3, 1, 1)
+    log_gain = (
+        log_gain
+        - abs(random.gauss(0, 0.33))
+        + random.gauss(0, 0.07) * x
+        + random.gauss(0, 0.07) * y
+    )
+    while random.random() < 0.3:
+        angle = random.uniform(0, math.tau)
+        distance = x * math.cos(angle) + y * math.sin(angle) - random.uniform(-0.5, 0.9)
+        ripple = random.uniform(0, 0.3) * torch.sin(random.gauss(0, 3) * x + random.gauss(0, 3) * y)
+        shadow = torch.sigmoid((distance + ripple) * math.exp(random.uniform(1, 4)))
+        log_gain = log_gain - shadow * (random.uniform(0.05, 0.7) + random.gauss(0, 0.1) * warmth)
+    gain: Tensor = functional.interpolate(log_gain.exp()[None], size=size, mode="bilinear")
+    return gain[0]
+
+
+def simulate_camera(image: Tensor) -> Tensor:
+    """Returns the levels of `image` with random saturation, glare, light and sensor noise."""
+    levels = image.contiguous().float()
+    if random.random() < 0.15:
+        return levels.mul_(random.uniform(1, 1.08)).clamp_(max=255)
+    levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.65, 1.25))
+    glare = random.uniform(-0.1, 0.25)
+    levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(image.shape[-1]))
+    levels.add_(torch.rand(image.shape[1:]) - 0.5, alpha=14 * random.random() ** 2)
+    return levels.clamp_(0, 255)
+
+
+def load_batch(image_paths: list[Path], crop_size: int) -> tuple[Tensor, Tensor]:
+    """Returns one crop of each sample: RGB levels, and targets from 0 to 1."""
+    images, targets = [], []
+    size = crop_size // 2
+    for image_path in image_paths:
+        image, labels = read_sample(image_path)
+        top, left = pick_crop_corner(labels, size)
+        images.append(
+            simulate_camera(image.narrow(1, 2 * top, crop_size).narrow(2, 2 * left, crop_size))
+        )
+        targets.append(labels.narrow(1, top, size).narrow(2, left, size))
+    return torch.stack(images).contiguous(memory_format=torch.channels_last), torch.stack(
+        targets
+    ) / 255
