@@ -1,0 +1,63 @@
+import { execFile } from "node:child_process"
+import { existsSync, readdirSync, readFileSync, renameSync } from "node:fs"
+import { createRequire, SourceMap } from "node:module"
+import { basename, dirname, join } from "node:path"
+import { fileURLToPath } from "node:url"
+import { promisify } from "node:util"
+
+export const PLATFORMS = ["ios", "android"] as const
+export type Platform = (typeof PLATFORMS)[number]
+
+const BUNDLE_DIRECTORY = fileURLToPath(
+  new URL("../../../apps/mobile/dist/_expo/static/js", import.meta.url)
+)
+const COMPILER_BY_SYSTEM: Record<string, string> = {
+  darwin: "osx-bin/hermesc",
+  linux: "linux64-bin/hermesc",
+  win32: "win64-bin/hermesc.exe",
+}
+
+/** Returns the path of the JavaScript that `npm run bundle` wrote. Its source map is beside it. */
+export function findBundle(platform: Platform): string {
+  const directory = join(BUNDLE_DIRECTORY, platform)
+  const fileNames = existsSync(directory) ? readdirSync(directory) : []
+  const fileName = fileNames.find(name => name.endsWith(".js"))
+  if (!fileName) throw new Error(`${directory} has no bundle; run "npm run bundle" first`)
+  return join(directory, fileName)
+}
+
+/** Compiles `bundlePath` once, with a release build's compiler. Returns the bytecode's path. */
+export async function compileBundle(bundlePath: string): Promise<string> {
+  const bytecodePath = `${bundlePath}.hbc`
+  if (existsSync(bytecodePath)) return bytecodePath
+
+  const packagePath = createRequire(import.meta.url).resolve("hermes-compiler/package.json")
+  const compilerPath = join(dirname(packagePath), "hermesc", COMPILER_BY_SYSTEM[process.platform])
+  const partialPath = `${bytecodePath}.partial`
+  await promisify(execFile)(compilerPath, [
+    "-O",
+    "-w",
+    "-emit-binary",
+    "-out",
+    partialPath,
+    bundlePath,
+  ])
+  renameSync(partialPath, bytecodePath)
+  return bytecodePath
+}
+
+/** Replaces each position in `bundlePath` that `text` mentions with its position in the source. */
+export function symbolicateStacks(text: string, bundlePath: string): string {
+  // The app's error log writes a frame as name@line:column.
+  const positionPattern = new RegExp(
+    `(?:[^\\s(]*${basename(bundlePath)}:|(?<=@))(\\d+):(\\d+)`,
+    "g"
+  )
+  let sourceMap: SourceMap | undefined
+  return text.replace(positionPattern, (position, line, column) => {
+    sourceMap ??= new SourceMap(JSON.parse(readFileSync(`${bundlePath}.map`, "utf8")))
+    const entry = sourceMap.findEntry(line - 1, column - 1)
+    if (!("originalSource" in entry)) return position
+    return `${entry.originalSource.replace(/^\//, "")}:${entry.originalLine + 1}`
+  })
+}

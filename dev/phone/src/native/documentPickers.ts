@@ -1,0 +1,51 @@
+// expo-document-picker and @react-native-documents/picker (DocPicker.swift, DocSaver.swift and
+// RNDocumentPickerModule.kt).
+import { readFileSync } from "node:fs"
+import { basename, extname } from "node:path"
+
+import { createCodedError } from "../bridge"
+import type { Phone } from "../phone"
+
+interface SaveOptions {
+  sourceUris: string[]
+  fileName?: string
+}
+
+export function createDocumentPickerModules(phone: Phone): Record<string, object> {
+  function saveFile({ sourceUris, fileName }: SaveOptions): object {
+    const sourcePath = phone.getPath(sourceUris[0])
+    const name = (phone.platform === "android" && fileName) || basename(sourcePath)
+    const path = phone.writeExternalFile(name, readFileSync(sourcePath))
+    phone.exportedPaths.push(path)
+    return { uri: phone.getUri(path), name, error: null }
+  }
+
+  return {
+    ExpoDocumentPicker: {
+      async getDocumentAsync({ copyToCacheDirectory }: { copyToCacheDirectory: boolean }) {
+        const [path] = phone.pickerResults.shift() ?? []
+        if (!path) return { canceled: true, assets: null }
+        const uri = copyToCacheDirectory
+          ? phone.writeCacheFile("DocumentPicker", extname(path), readFileSync(path))
+          : phone.getUri(path)
+        return { canceled: false, assets: [{ uri, name: basename(path) }] }
+      },
+    },
+    RNDocumentPicker: {
+      /** A bookmark is the URI in base64, as on Android. */
+      async pick({ requestLongTermAccess }: { requestLongTermAccess?: boolean }) {
+        const paths = phone.pickerResults.shift()
+        if (!paths) throw createCodedError("OPERATION_CANCELED", "the picker was canceled")
+        return paths.map(path => {
+          const uri = phone.getUri(path)
+          const access = requestLongTermAccess && { bookmarkStatus: "success", bookmark: btoa(uri) }
+          return { uri, name: basename(path), type: "application/octet-stream", ...access }
+        })
+      },
+      releaseSecureAccess: async () => null,
+      // Android asks for the destination and writes in two calls.
+      saveDocument: async (options: SaveOptions) => options,
+      writeDocuments: async (options: SaveOptions) => [saveFile(options)],
+    },
+  }
+}

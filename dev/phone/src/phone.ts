@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto"
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs"
+import { tmpdir } from "node:os"
+import { dirname, join, relative } from "node:path"
+import { fileURLToPath, pathToFileURL } from "node:url"
+
+import type { Platform } from "./bundles"
+
+const DOCUMENT_URI_PREFIX = "content://com.android.externalstorage.documents/document/primary%3A"
+
+/** The state that outlives the app's process. The stand-ins use it; a flow sets and inspects it. */
+export class Phone {
+  readonly rootDirectory = mkdtempSync(join(tmpdir(), "margent-phone-"))
+  readonly documentDirectory = join(this.rootDirectory, "documents")
+  readonly cacheDirectory = join(this.rootDirectory, "cache")
+  /** The reader's own files, which the app reaches through a picker. */
+  readonly externalDirectory = join(this.rootDirectory, "external")
+
+  /** The virtual time. */
+  nowMs = Date.now()
+  languageTag = "en-US"
+  isConnected = true
+  /** A request to any other origin fails. */
+  reachableOrigins: string[] = []
+  isCameraAllowed = true
+  /** The paths that the next cameras and pickers return, a list each. With none left, they cancel. */
+  readonly pickerResults: string[][] = []
+
+  isSplashScreenVisible = false
+  clipboardText = ""
+  /** Copies of what the app has handed to the share sheet or the save dialog. */
+  readonly exportedPaths: string[] = []
+  readonly backgroundTasks = new Map<string, object>()
+  readonly gestureHandlerNames = new Map<number, string>()
+
+  constructor(readonly platform: Platform) {
+    mkdirSync(this.externalDirectory)
+    this.clearAppStorage()
+  }
+
+  /** Has the effect of a reinstall. The app must not be running. */
+  clearAppStorage(): void {
+    for (const path of [this.documentDirectory, this.cacheDirectory]) {
+      rmSync(path, { recursive: true, force: true })
+      mkdirSync(path)
+    }
+  }
+
+  /** Returns the file's path. */
+  writeExternalFile(relativePath: string, content: string | Uint8Array): string {
+    const path = join(this.externalDirectory, relativePath)
+    mkdirSync(dirname(path), { recursive: true })
+    writeFileSync(path, content)
+    return path
+  }
+
+  /** Writes a file with a random name, as native modules do. Returns its URI. */
+  writeCacheFile(directoryName: string, extension: string, bytes: Uint8Array): string {
+    const path = join(this.cacheDirectory, directoryName, randomUUID() + extension)
+    mkdirSync(dirname(path), { recursive: true })
+    writeFileSync(path, bytes)
+    return this.getUri(path)
+  }
+
+  /** On Android, an external file has a document URI. */
+  getUri(path: string): string {
+    if (this.platform === "ios" || !path.startsWith(this.externalDirectory)) {
+      return pathToFileURL(path).href
+    }
+    return DOCUMENT_URI_PREFIX + encodeURIComponent(relative(this.externalDirectory, path))
+  }
+
+  /** Throws for a URI outside `rootDirectory`, so the app reaches no other file of this computer. */
+  getPath(uri: string): string {
+    const path = uri.startsWith(DOCUMENT_URI_PREFIX)
+      ? join(this.externalDirectory, decodeURIComponent(uri.slice(DOCUMENT_URI_PREFIX.length)))
+      : fileURLToPath(uri)
+    if (!path.startsWith(`${this.rootDirectory}/`)) throw new Error(`${uri} is outside the sandbox`)
+    return path
+  }
+}
