@@ -6,6 +6,7 @@ import {
   type ImageProcessor,
   limitSize,
   type PixelSize,
+  UnreadableImageError,
 } from "@/services/imageProcessor"
 
 /** Returns a file that the test image processor accepts as an image: its size as JSON. */
@@ -20,7 +21,11 @@ export function createTestPhoto({
 /** Computes sizes only. It rejects any file that does not come from `createTestPhoto`. */
 export function createTestImageProcessor(files: FileStoreControls): ImageProcessor {
   function readSize(uri: string): PixelSize {
-    return JSON.parse(new TextDecoder().decode(files.readFile(uri).bytes))
+    try {
+      return JSON.parse(new TextDecoder().decode(files.readFile(uri).bytes))
+    } catch (cause) {
+      throw new UnreadableImageError(`file ${uri} is no test photo`, { cause })
+    }
   }
 
   function saveImage(name: string, { width, height }: PixelSize): ImageFile {

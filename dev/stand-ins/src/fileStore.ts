@@ -97,6 +97,11 @@ export function createFileStoreStandIn(
       countWrite(path)
       await replaceEntry(path, { bytes, modifiedAtMs: Date.now() })
     },
+    async moveFile(sourceUri, path) {
+      await replaceEntry(path, { bytes: readFile(sourceUri).bytes, modifiedAtMs: Date.now() })
+      const sourcePath = [...uriByPath].find(([, uri]) => uri === sourceUri)?.[0]
+      await (sourcePath ? service.deleteFile(sourcePath) : service.deleteTemporaryFile(sourceUri))
+    },
     deleteFile: path => replaceEntry(path, undefined),
     listFiles: async directory =>
       [...entries]

@@ -43,7 +43,7 @@ export function createPhotoPickerStandIn(
       return uri ? { status: "captured", uri } : { status: "canceled" }
     },
     pickPhotos: maxCount => openPicker({ source: "library", maxCount }),
-    getPendingPhotos: async () => controls.pendingPhotos.splice(0).map(files.addTemporaryFile),
+    recoverPhotos: async () => controls.pendingPhotos.splice(0).map(files.addTemporaryFile),
   }
 
   return { service, controls }

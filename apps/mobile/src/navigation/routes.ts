@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { BookFormParams } from "@/lib/books/bookForm"
 import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 
 export type TabParamList = {
@@ -11,8 +12,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  /** Without `bookId` the form adds a book. */
-  BookForm: { bookId?: string }
+  BookForm: BookFormParams
   /** The list scrolls to `newNoteId`. */
   BookDetail: { bookId: string; newNoteId?: string }
   /** `photos` holds at least one photo, all of one book. */

@@ -17,15 +17,14 @@ import type { RootScreenProps } from "@/navigation/routes"
 const CARET_OFFSET_PT = 100
 
 export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm">): ReactNode {
-  const { bookId } = route.params
   const { t } = useTranslation()
-  const form = useBookForm(bookId)
+  const form = useBookForm(route.params)
   const insets = useSafeAreaInsets()
   return (
     <Screen>
       <Header
         isTitleCentered
-        title={t(bookId === undefined ? "books.addBook" : "books.editBook")}
+        title={t(form.isNewBook ? "books.addBook" : "books.editBook")}
         leading={
           <Button
             variant="plain"

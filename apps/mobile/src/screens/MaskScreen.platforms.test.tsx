@@ -2,8 +2,8 @@ import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 import { createTestPhoto } from "@test/testPhotos"
 import { screen, waitFor } from "@testing-library/react-native"
 
+import { runPicker } from "@/lib/capture/pendingPicker"
 import { noteImages, notes } from "@/lib/database/schema"
-import { updateSettings } from "@/lib/settings/repository"
 
 import { pressButton } from "./test/actions"
 import { drawStroke, LINE, openMask, renderAppWithBook } from "./test/maskActions"
@@ -28,9 +28,11 @@ it("turns a captured and painted page into a recognized note", async () => {
 })
 
 it("opens a photo that was taken while the system killed the app", async () => {
-  await renderAppWithBook(({ database, controls }, book) => {
-    updateSettings(database, { pendingCaptureBookId: book.id })
-    controls.photos.pendingPhotos = [createTestPhoto()]
+  await renderAppWithBook(async (library, book) => {
+    const openPicker = jest.fn(() => new Promise(() => {}))
+    void runPicker(library, { purpose: "page", bookId: book.id }, openPicker)
+    await waitFor(() => expect(openPicker).toHaveBeenCalled())
+    library.controls.photos.pendingPhotos = [createTestPhoto()]
   })
 
   expect(await screen.findByText(/2 passages found/)).toBeOnTheScreen()

@@ -88,10 +88,11 @@ describe("picker result", () => {
     expect(await screen.findByText(/^The camera couldn't be opened/)).toBeOnTheScreen()
   })
 
-  it("reports an unreadable photo and closes the screen", async () => {
+  it("closes the screen when the reader discards an unreadable photo", async () => {
     await captureWithResult(async () => ({ status: "captured", uri: "missing.jpg" }))
-    expect(await screen.findByText(/^That photo couldn't be read/)).toBeOnTheScreen()
-    expect(screen.queryByText("Mark the excerpt")).not.toBeOnTheScreen()
+    await screen.findByText(/^That photo couldn't be read/)
+    await pressButton("Discard")
+    await waitFor(() => expect(screen.queryByText("Mark the excerpt")).not.toBeOnTheScreen())
   })
 })
 

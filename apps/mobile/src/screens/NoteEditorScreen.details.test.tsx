@@ -1,8 +1,8 @@
+import { launchApp } from "@test/renderApp"
 import { createTestPhoto } from "@test/testPhotos"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { AppState } from "react-native"
 
-import { recoverPickerResult } from "@/lib/capture/recovery"
 import { listNoteIds } from "@/lib/notes/repository"
 
 import { pressButton } from "./test/actions"
@@ -121,8 +121,8 @@ describe("photos", () => {
     expect(await screen.findByText("Photo 2 of 2")).toBeOnTheScreen()
   })
 
-  it("are recovered into the book if the app is killed during the camera", async () => {
-    const { library, readNote } = await renderEditor()
+  it("are recovered into the note if the app is killed during the camera", async () => {
+    const { library } = await renderEditor()
     jest.spyOn(library.photos, "takePhoto").mockReturnValue(new Promise(() => {}))
 
     await pressButton("Add photo")
@@ -130,7 +130,10 @@ describe("photos", () => {
     await waitFor(() => expect(library.photos.takePhoto).toHaveBeenCalled())
     library.controls.photos.pendingPhotos = [createTestPhoto()]
 
-    expect(await recoverPickerResult(library)).toMatchObject({ bookId: readNote().bookId })
+    await screen.unmount()
+    await launchApp(library)
+
+    expect(await screen.findByText(/^Photo \d of 2/)).toBeOnTheScreen()
   })
 
   it("are limited to six", async () => {

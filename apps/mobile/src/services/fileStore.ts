@@ -28,6 +28,8 @@ export interface FileStore {
   getAvailableByteCount(): Promise<number>
   /** Copies `sourceUri` to `path` and creates its parent directory. */
   storeFile(sourceUri: string, path: string): Promise<void>
+  /** Like `storeFile`, but renames the app's own file at `sourceUri`, which needs no free space. */
+  moveFile(sourceUri: string, path: string): Promise<void>
   /** Does nothing if `path` does not exist. */
   deleteFile(path: string): Promise<void>
   /** Returns an empty array if `directory` does not exist. */

@@ -13,9 +13,14 @@ export interface ImageFile extends PixelSize {
   uri: string
 }
 
-/** Every result is a temporary file. */
+/** The source is missing, is no image, or does not fit in memory. */
+export class UnreadableImageError extends Error {
+  override name = "UnreadableImageError"
+}
+
+/** Every result is a temporary file. A rejection other than UnreadableImageError is a failed write. */
 export interface ImageProcessor {
-  /** Returns an upright JPEG without metadata, never enlarged. Rejects if `uri` is no image. */
+  /** Returns an upright JPEG without metadata, never enlarged. */
   encodeJpeg(uri: string, maxEdgePx: number): Promise<ImageFile>
   /** Returns a JPEG rotated clockwise. */
   rotateImage(uri: string, quarterTurnCount: number): Promise<ImageFile>

@@ -7,6 +7,9 @@ export interface PhotoPicker {
   takePhoto(): Promise<CameraResult>
   /** Returns URIs in selection order, or an empty array if the picker is canceled. */
   pickPhotos(maxCount: number): Promise<string[]>
-  /** Returns, once, the result of a picker during which Android killed the process. */
-  getPendingPhotos(): Promise<string[]>
+  /**
+   * Returns the photos of a picker that opened after `startTimeMs`, behind which Android destroyed
+   * the app. It can restart the app instead, which then calls it again.
+   */
+  recoverPhotos(startTimeMs: number): Promise<string[]>
 }

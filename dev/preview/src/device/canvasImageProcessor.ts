@@ -6,6 +6,7 @@ import {
   JPEG_QUALITY,
   limitSize,
   type PixelSize,
+  UnreadableImageError,
 } from "@/services/imageProcessor"
 
 type CanvasContext = OffscreenCanvasRenderingContext2D
@@ -14,7 +15,9 @@ type CanvasContext = OffscreenCanvasRenderingContext2D
 async function loadImage(uri: string): Promise<HTMLImageElement> {
   const image = new Image()
   image.src = uri
-  await image.decode()
+  await image.decode().catch((cause: unknown) => {
+    throw new UnreadableImageError("image cannot be decoded", { cause })
+  })
   return image
 }
 

@@ -9,7 +9,6 @@ import { Button } from "@/components/ui/Button"
 import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import type { BookForm } from "@/lib/books/useBookForm"
-import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
 
 import { BookCover } from "./BookCover"
 import { PresetCoverPicker } from "./PresetCoverPicker"
@@ -31,12 +30,6 @@ export function CoverPreview({ form }: { form: BookForm }): ReactNode {
 
 export function CoverField({ form }: { form: BookForm }): ReactNode {
   const { t } = useTranslation()
-  const { takePhoto, pickPhotos } = usePhotoPicker()
-
-  function loadPickedCover([pickerUri]: string[]): void {
-    if (pickerUri !== undefined) form.loadCover({ pickerUri })
-  }
-
   return (
     <View className="gap-1">
       <Text variant="captionStrong">{t("books.form.cover")}</Text>
@@ -46,14 +39,14 @@ export function CoverField({ form }: { form: BookForm }): ReactNode {
           size="small"
           icon={Images}
           label={t("books.form.fromLibrary")}
-          onPress={() => pickPhotos(1).then(loadPickedCover)}
+          onPress={() => form.pickCover("library")}
           className="grow"
         />
         <Button
           size="small"
           icon={Camera}
           label={t("books.form.takePhoto")}
-          onPress={() => takePhoto().then(loadPickedCover)}
+          onPress={() => form.pickCover("camera")}
           className="grow"
         />
       </View>

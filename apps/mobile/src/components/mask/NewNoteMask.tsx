@@ -1,11 +1,13 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Spinner } from "@/components/ui/Spinner"
-import { useCaptureSession } from "@/lib/capture/useCaptureSession"
+import { type CaptureSession, useCaptureSession } from "@/lib/capture/useCaptureSession"
+import { usePreparedPhoto } from "@/lib/capture/usePreparedPhoto"
 import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
+import { getNextPage } from "@/lib/mask/pageField"
 import { EMPTY_SELECTION } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
 import { type LeavePrompt, useLeavePrompt } from "@/lib/mask/useLeavePrompt"
@@ -15,7 +17,7 @@ import { MaskHeader } from "./MaskHeader"
 
 interface LoadingMaskProps {
   title: string
-  leavePrompt: LeavePrompt | null
+  leavePrompt: LeavePrompt
   onDiscard: () => void
 }
 
@@ -32,11 +34,18 @@ function LoadingMask({ title, leavePrompt, onDiscard }: LoadingMaskProps): React
   )
 }
 
-/** Turns the photos of one book into notes, one after another. */
-export function NewNoteMask({ photos }: { photos: UnsavedPhoto[] }): ReactNode {
+interface PhotoMaskProps {
+  photos: UnsavedPhoto[]
+  session: CaptureSession
+}
+
+function PhotoMask({ photos, session }: PhotoMaskProps): ReactNode {
   const { t } = useTranslation()
   const library = useLibrary()
-  const { photoIndex, preparedPage, finishPhoto, discardPhotos } = useCaptureSession(photos)
+  const { photoIndex, openNextPhoto, finishPhoto, discardRemainingPhotos } = session
+  const photo = photos[photoIndex]
+  const preparedPhoto = usePreparedPhoto(photo, photos, openNextPhoto)
+  const [initialPage] = useState(() => getNextPage(library.database, photo.bookId))
 
   const total = photos.length
   const title =
@@ -47,27 +56,28 @@ export function NewNoteMask({ photos }: { photos: UnsavedPhoto[] }): ReactNode {
     ? { title: t("mask.leave.reviewTitle"), message: t("mask.leave.reviewMessage", { photoCount }) }
     : { title: t("mask.leave.title"), message: t("mask.leave.message") }
 
-  if (!preparedPage) {
+  if (!preparedPhoto) {
     return (
-      <LoadingMask
-        title={title}
-        leavePrompt={hasMorePhotos ? leavePrompt : null}
-        onDiscard={discardPhotos}
-      />
+      <LoadingMask title={title} leavePrompt={leavePrompt} onDiscard={discardRemainingPhotos} />
     )
   }
   return (
     <MaskEditor
-      key={photoIndex}
       title={title}
-      initialMask={{ photo: preparedPage.photo, boxes: [], selection: EMPTY_SELECTION }}
-      initialPage={preparedPage.initialPage}
+      initialMask={{ photo: preparedPhoto, boxes: [], selection: EMPTY_SELECTION }}
+      initialPage={initialPage}
       leavePrompt={leavePrompt}
       hasMorePhotos={hasMorePhotos}
-      saveMask={mask => createPhotoNote(library, photos[photoIndex], mask)}
-      onSaved={() => finishPhoto("saved")}
-      onSkip={total > 1 ? () => finishPhoto("skipped") : undefined}
-      onDiscard={discardPhotos}
+      saveMask={mask => createPhotoNote(library, photo, mask)}
+      onSaved={finishPhoto}
+      onSkip={total > 1 ? finishPhoto : undefined}
+      onDiscard={discardRemainingPhotos}
     />
   )
+}
+
+/** Turns the photos of one book into notes, one after another. */
+export function NewNoteMask({ photos }: { photos: UnsavedPhoto[] }): ReactNode {
+  const session = useCaptureSession(photos)
+  return <PhotoMask key={session.photoIndex} photos={photos} session={session} />
 }

@@ -1,10 +1,20 @@
 import { MAX_TITLE_LENGTH } from "@margent/shared"
 import { z } from "zod"
 
+import type { BookDraft } from "@/lib/capture/pendingPicker"
 import type { Book } from "@/lib/database/schema"
+import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 
 import { type Cover, getBookCover } from "./cover"
 import { PRESET_COVERS } from "./presetCovers"
+
+/** `bookDraft` and `coverPhotos` restore a form that an earlier launch left unsaved. */
+export interface BookFormParams {
+  /** The form adds a book unless one has this id. */
+  bookId?: string
+  bookDraft?: BookDraft
+  coverPhotos?: UnsavedPhoto[]
+}
 
 /** Keys under `books.form.errors` in the text catalog. */
 export type BookFormError = "titleRequired" | "tooLong"

@@ -21,11 +21,15 @@ beforeEach(async () => {
   setConsent(library, true)
 })
 
-async function runImport(photos, onPhotoProcessed = () => {}) {
+async function runImport(
+  photos,
+  onPhotoProcessed = () => {},
+  target = { purpose: "page", bookId }
+) {
   const pickerUris = photos.map(photo => library.controls.files.addTemporaryFile(photo))
   return importPhotos(
     library,
-    await storeUnsavedPhotos(library, bookId, pickerUris),
+    await storeUnsavedPhotos(library, target, pickerUris),
     onPhotoProcessed
   )
 }
@@ -60,8 +64,10 @@ describe("importPhotos", () => {
     expect(listRows(notes).map(note => note.page)).toEqual([12, null])
   })
 
-  it("returns the index of an unreadable photo and imports the others", async () => {
-    expect(await runImport([PHOTO, UNREADABLE_PHOTO, PHOTO])).toEqual([1])
+  it("returns an unreadable photo and imports the others", async () => {
+    expect(await runImport([PHOTO, UNREADABLE_PHOTO, PHOTO])).toMatchObject([
+      { reason: "unreadable" },
+    ])
     expect(listRows(notes)).toHaveLength(2)
   })
 
@@ -73,13 +79,16 @@ describe("importPhotos", () => {
     expect(onPhotoProcessed).toHaveBeenCalledTimes(2)
   })
 
-  it.each([
-    ["an imported", PHOTO],
-    ["an unreadable", UNREADABLE_PHOTO],
-  ])("does not keep %s photo for the next launch", async (_name, photo) => {
-    await runImport([photo])
+  it("deletes the original of an imported photo", async () => {
+    await runImport([PHOTO])
 
     expect(await listUnsavedPhotos(library.files)).toEqual([])
+  })
+
+  it("keeps an unreadable photo until the reader discards it", async () => {
+    await runImport([UNREADABLE_PHOTO])
+
+    expect(await listUnsavedPhotos(library.files)).toHaveLength(1)
   })
 
   it("keeps a photo for the next launch if the disk becomes full", async () => {
@@ -92,5 +101,33 @@ describe("importPhotos", () => {
     await runImport([PHOTO, UNREADABLE_PHOTO])
 
     expect(library.controls.files.listTemporaryUris()).toEqual([])
+  })
+})
+
+describe("importPhotos with additions", () => {
+  function addToNote(photos) {
+    const noteId = insertNote(library.database, { bookId }).id
+    return runImport(photos, undefined, { purpose: "addition", bookId, noteId })
+  }
+
+  it("appends the photos in order", async () => {
+    await addToNote([10, 20].map(width => createTestPhoto({ width, height: 40 })))
+
+    expect(listRows(noteImages)).toMatchObject([
+      { order: 0, width: 10 },
+      { order: 1, width: 20 },
+    ])
+  })
+
+  it("stops at six images", async () => {
+    await addToNote(Array(7).fill(PHOTO))
+
+    expect(listRows(noteImages)).toHaveLength(6)
+  })
+
+  it("leaves no stored file for a row that cannot be written", async () => {
+    await addToNote(Array(7).fill(PHOTO))
+
+    expect(await library.files.listFiles("photos")).toHaveLength(6)
   })
 })

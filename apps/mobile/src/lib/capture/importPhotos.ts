@@ -1,50 +1,51 @@
+import { MAX_IMAGE_EDGE_PX } from "@margent/shared"
+
+import { appendNoteImage } from "@/lib/editor/noteImages"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
 import { NO_PAGE } from "@/lib/mask/pageField"
 import { EMPTY_SELECTION } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
+import type { ImageFile } from "@/services/imageProcessor"
 
-import { preparePhoto } from "./preparePhoto"
+import { type PhotoFailure, recordFailure } from "./photoFailures"
 
-/** Deletes an unreadable photo. One whose note cannot be written is kept for the next launch. */
-async function importPhoto(library: Library, unsavedPhoto: UnsavedPhoto): Promise<void> {
-  const { files } = library
-  const photo = await preparePhoto(library, unsavedPhoto.uri).catch(async (error: unknown) => {
-    await deleteUnsavedPhotos(files, [unsavedPhoto])
-    throw error
+function saveJpeg(library: Library, photo: UnsavedPhoto, jpeg: ImageFile): Promise<void> {
+  if (photo.purpose === "addition") return appendNoteImage(library, photo.noteId, jpeg)
+  return createPhotoNote(library, photo, {
+    photo: jpeg,
+    boxes: [],
+    selection: EMPTY_SELECTION,
+    excerptSource: { kind: "detect" },
+    page: NO_PAGE,
   })
-  try {
-    await createPhotoNote(library, unsavedPhoto, {
-      photo,
-      boxes: [],
-      selection: EMPTY_SELECTION,
-      excerptSource: { kind: "detect" },
-      page: NO_PAGE,
-    })
-    await deleteUnsavedPhotos(files, [unsavedPhoto])
-  } finally {
-    await deleteTemporaryFiles(files, [photo.uri])
-  }
+}
+
+async function importPhoto(library: Library, photo: UnsavedPhoto): Promise<void> {
+  const { files, images } = library
+  const jpeg = await images.encodeJpeg(photo.uri, MAX_IMAGE_EDGE_PX)
+  await saveJpeg(library, photo, jpeg).finally(() => deleteTemporaryFiles(files, [jpeg.uri]))
+  await deleteUnsavedPhotos(files, [photo])
 }
 
 /**
- * Creates one note per photo, one at a time so that only one photo is decoded in memory. Returns
- * the indexes of the photos that could not be read or stored.
+ * Makes each page a note and appends each addition to its note, one at a time so that only one
+ * photo is decoded in memory. A photo that fails stays unsaved.
  */
 export async function importPhotos(
   library: Library,
   photos: UnsavedPhoto[],
   onPhotoProcessed: () => void
-): Promise<number[]> {
-  const failedIndexes: number[] = []
-  for (const [photoIndex, photo] of photos.entries()) {
+): Promise<PhotoFailure[]> {
+  const failures: PhotoFailure[] = []
+  for (const photo of photos) {
     try {
       await importPhoto(library, photo)
-    } catch {
-      failedIndexes.push(photoIndex)
+    } catch (error) {
+      failures.push(recordFailure(library, photo, error))
     }
     onPhotoProcessed()
   }
-  return failedIndexes
+  return failures
 }

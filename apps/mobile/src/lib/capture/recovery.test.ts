@@ -1,11 +1,11 @@
 import { createTestLibrary } from "@test/createTestLibrary"
-import { insertBook, insertNote } from "@test/factories"
+import { insertBook, insertNote, insertNoteImage } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { storeUnsavedPhotos } from "@/lib/files/unsavedPhotos"
 
-import { recoverInterruptedCaptures, recoverPickerResult, trackPendingCapture } from "./recovery"
+import { recoverUnsavedPhotos, retargetPhotos } from "./recovery"
 
 let library
 let book
@@ -15,84 +15,73 @@ beforeEach(async () => {
   book = insertBook(library.database)
 })
 
-describe("recoverPickerResult", () => {
-  beforeEach(() => {
-    library.controls.photos.pendingPhotos = [createTestPhoto()]
-  })
+function storeTwoPhotos(bookId, target = { purpose: "page" }) {
+  const pickerFiles = [createTestPhoto(), createTestPhoto()]
+  const pickerUris = pickerFiles.map(library.controls.files.addTemporaryFile)
+  return storeUnsavedPhotos(library, { bookId, ...target }, pickerUris)
+}
 
-  function interruptPicker(bookId) {
-    void trackPendingCapture(library.database, bookId, () => new Promise(() => {}))
-  }
-
-  it("returns the photo with the book of the interrupted picker", async () => {
-    interruptPicker(book.id)
-
-    expect(await recoverPickerResult(library)).toEqual({
-      bookId: book.id,
-      pickerUris: [expect.any(String)],
-    })
-  })
-
-  it("is null if the interrupted picker was canceled", async () => {
-    interruptPicker(book.id)
-    library.controls.photos.pendingPhotos = []
-
-    expect(await recoverPickerResult(library)).toBeNull()
-  })
-
-  it("does not assign a later picker's photo to a finished capture", async () => {
-    await trackPendingCapture(library.database, book.id, async () => [])
-
-    expect(await recoverPickerResult(library)).toBeNull()
-  })
-
-  it("deletes the photo if its book does not exist", async () => {
-    interruptPicker("deleted-book")
-
-    await recoverPickerResult(library)
-
-    expect(library.controls.files.listTemporaryUris()).toEqual([])
-  })
-})
-
-describe("recoverInterruptedCaptures", () => {
-  function storeTwoPhotos(bookId) {
-    const pickerFiles = [createTestPhoto(), createTestPhoto()]
-    const pickerUris = pickerFiles.map(library.controls.files.addTemporaryFile)
-    return storeUnsavedPhotos(library, bookId, pickerUris)
-  }
-
-  it("groups the photos by book", async () => {
+describe("recoverUnsavedPhotos", () => {
+  it("groups the photos by target", async () => {
     const otherBook = insertBook(library.database)
-    const expectedCaptures = [
-      { book, photos: await storeTwoPhotos(book.id) },
-      { book: otherBook, photos: await storeTwoPhotos(otherBook.id) },
+    const expectedGroups = [
+      await storeTwoPhotos(book.id),
+      await storeTwoPhotos(book.id, { purpose: "cover" }),
+      await storeTwoPhotos(book.id, { purpose: "addition", noteId: "first" }),
+      await storeTwoPhotos(book.id, { purpose: "addition", noteId: "second" }),
+      await storeTwoPhotos(otherBook.id),
     ]
 
-    expect(await recoverInterruptedCaptures(library)).toEqual(
-      expect.arrayContaining(expectedCaptures)
-    )
+    expect(await recoverUnsavedPhotos(library)).toEqual(expect.arrayContaining(expectedGroups))
   })
 
   it("omits a photo whose note was created before the kill", async () => {
     const [savedPhoto, unsavedPhoto] = await storeTwoPhotos(book.id)
     insertNote(library.database, { id: savedPhoto.noteId, bookId: book.id })
 
-    expect(await recoverInterruptedCaptures(library)).toEqual([{ book, photos: [unsavedPhoto] }])
+    expect(await recoverUnsavedPhotos(library)).toEqual([[unsavedPhoto]])
   })
 
   it("returns the photos again at the next launch", async () => {
     const photos = await storeTwoPhotos(book.id)
-    await recoverInterruptedCaptures(library)
+    await recoverUnsavedPhotos(library)
 
-    expect(await recoverInterruptedCaptures(library)).toEqual([{ book, photos }])
+    expect(await recoverUnsavedPhotos(library)).toEqual([photos])
   })
 
-  it("deletes the photos of a book that does not exist", async () => {
+  it("keeps the cover of a book that is not saved yet", async () => {
+    const photos = await storeTwoPhotos("new-book", { purpose: "cover" })
+
+    expect(await recoverUnsavedPhotos(library)).toEqual([photos])
+  })
+
+  it("deletes the pages of a book that does not exist", async () => {
     await storeTwoPhotos("deleted-book")
 
-    await recoverInterruptedCaptures(library)
+    await recoverUnsavedPhotos(library)
 
     expect(library.controls.files.listPaths()).toEqual([])
+  })
+})
+
+describe("retargetPhotos", () => {
+  async function retargetAdditions(noteId) {
+    await retargetPhotos(library, await storeTwoPhotos(book.id, { purpose: "addition", noteId }))
+    return (await recoverUnsavedPhotos(library)).flat().map(photo => photo.purpose)
+  }
+
+  it.each([
+    [4, "addition"],
+    [5, "page"],
+  ])("gives two additions to a note with %i images the purpose %s", async (imageCount, purpose) => {
+    const noteId = insertNote(library.database, { bookId: book.id }).id
+    for (let order = 0; order < imageCount; order++)
+      insertNoteImage(library.database, { noteId, order })
+
+    expect(await retargetAdditions(noteId)).toEqual([purpose, purpose])
+  })
+
+  it("makes pages of the additions to a deleted note", async () => {
+    expect(await retargetAdditions("deleted-note")).toEqual(["page", "page"])
   })
 })

@@ -1,74 +1,52 @@
 import { getBook } from "@/lib/books/repository"
-import type { Book } from "@/lib/database/schema"
-import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
+import { MAX_IMAGES_PER_NOTE } from "@/lib/database/schema"
 import {
   deleteUnsavedPhotos,
   listUnsavedPhotos,
+  storeUnsavedPhotos,
   type UnsavedPhoto,
 } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
-import { getNote } from "@/lib/notes/repository"
-import { getSettings, updateSettings } from "@/lib/settings/repository"
+import { getNote, listNoteImages } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
-export interface PickerResult {
-  bookId: string
-  pickerUris: string[]
+/** A cover's book need not exist, because the Book Form also adds books. */
+function isObsolete(database: Database, { purpose, bookId, noteId }: UnsavedPhoto): boolean {
+  if (purpose === "cover") return false
+  const isSavedPage = purpose === "page" && Boolean(getNote(database, noteId))
+  return isSavedPage || !getBook(database, bookId)
 }
 
-export interface InterruptedCapture {
-  book: Book
-  photos: UnsavedPhoto[]
+function getTargetKey({ purpose, bookId, noteId }: UnsavedPhoto): string {
+  return `${purpose} ${purpose === "addition" ? noteId : bookId}`
 }
 
-/** Records `bookId` while `openPicker` runs, because Android can kill the app during a picker. */
-export async function trackPendingCapture(
-  database: Database,
-  bookId: string,
-  openPicker: () => Promise<string[]>
-): Promise<PickerResult> {
-  updateSettings(database, { pendingCaptureBookId: bookId })
-  try {
-    return { bookId, pickerUris: await openPicker() }
-  } finally {
-    updateSettings(database, { pendingCaptureBookId: null })
-  }
-}
-
-/** Returns, once, the page photos of a picker during which the app was killed. */
-export async function recoverPickerResult({
+/** Returns the photos that an earlier launch left, grouped by target. Deletes the obsolete ones. */
+export async function recoverUnsavedPhotos({
   database,
   files,
-  photos,
-}: Library): Promise<PickerResult | null> {
-  const bookId = getSettings(database).pendingCaptureBookId
-  if (bookId !== null) updateSettings(database, { pendingCaptureBookId: null })
-
-  const pickerUris = await photos.getPendingPhotos()
-  if (pickerUris.length === 0) return null
-  if (bookId !== null && getBook(database, bookId)) return { bookId, pickerUris }
-
-  await deleteTemporaryFiles(files, pickerUris)
-  return null
+}: Library): Promise<UnsavedPhoto[][]> {
+  const photosByTarget = new Map<string, UnsavedPhoto[]>()
+  for (const photo of await listUnsavedPhotos(files)) {
+    const key = getTargetKey(photo)
+    if (isObsolete(database, photo)) await deleteUnsavedPhotos(files, [photo])
+    else photosByTarget.set(key, [...(photosByTarget.get(key) ?? []), photo])
+  }
+  return [...photosByTarget.values()]
 }
 
 /**
- * Returns, by book, the photos that a killed app left on the Mask screen or in an import. Deletes
- * those whose note exists or whose book does not.
+ * Returns `photos`, which share one target, as new pages of their book if they are additions to a
+ * note that has since been filled, merged or deleted. Returns any others unchanged.
  */
-export async function recoverInterruptedCaptures({
-  database,
-  files,
-}: Library): Promise<InterruptedCapture[]> {
-  const captureByBookId = new Map<string, InterruptedCapture>()
-  for (const photo of await listUnsavedPhotos(files)) {
-    const book = getBook(database, photo.bookId)
-    if (book && !getNote(database, photo.noteId)) {
-      const previousPhotos = captureByBookId.get(book.id)?.photos ?? []
-      captureByBookId.set(book.id, { book, photos: [...previousPhotos, photo] })
-    } else {
-      await deleteUnsavedPhotos(files, [photo])
-    }
-  }
-  return [...captureByBookId.values()]
+export async function retargetPhotos(
+  library: Library,
+  photos: UnsavedPhoto[]
+): Promise<UnsavedPhoto[]> {
+  const [{ purpose, bookId, noteId }] = photos
+  if (purpose !== "addition") return photos
+  const imageCount = listNoteImages(library.database, noteId).length + photos.length
+  if (getNote(library.database, noteId) && imageCount <= MAX_IMAGES_PER_NOTE) return photos
+  const uris = photos.map(photo => photo.uri)
+  return storeUnsavedPhotos(library, { purpose: "page", bookId }, uris)
 }

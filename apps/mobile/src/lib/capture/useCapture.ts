@@ -1,9 +1,5 @@
-import { useWrite } from "@/lib/database/useWrite"
-import { hideToast } from "@/lib/feedback/toast"
-
-import { trackPendingCapture } from "./recovery"
-import { useCaptureFlow } from "./useCaptureFlow"
-import { usePhotoPicker } from "./usePhotoPicker"
+import { useOpenPages } from "./useOpenPages"
+import { type PhotoSource, usePhotoPicker } from "./usePhotoPicker"
 
 const MAX_IMPORT_PHOTO_COUNT = 50
 
@@ -16,26 +12,17 @@ export interface Capture {
 }
 
 export function useCapture(): Capture {
-  const { write } = useWrite()
-  const { takePhoto, pickPhotos } = usePhotoPicker()
-  const { openPickerResult } = useCaptureFlow()
+  const pickPhotos = usePhotoPicker()
+  const openPages = useOpenPages()
 
-  async function startCapture(
-    bookId: string,
-    openPicker: (maxCount: number) => Promise<string[]>
-  ): Promise<void> {
-    hideToast()
-    await write("capture.pick", async ({ database }) => {
-      const result = await trackPendingCapture(database, bookId, () =>
-        openPicker(MAX_IMPORT_PHOTO_COUNT)
-      )
-      // Not awaited: the reader can capture the next page during an import.
-      void write("capture.open", () => openPickerResult(result))
-    })
+  async function startCapture(source: PhotoSource, bookId: string): Promise<void> {
+    const photos = await pickPhotos(source, { purpose: "page", bookId }, MAX_IMPORT_PHOTO_COUNT)
+    // Not awaited: the reader can capture the next page during an import.
+    if (photos.length > 0) void openPages(photos)
   }
 
   return {
-    capturePage: bookId => startCapture(bookId, takePhoto),
-    importPages: bookId => startCapture(bookId, pickPhotos),
+    capturePage: bookId => startCapture("camera", bookId),
+    importPages: bookId => startCapture("library", bookId),
   }
 }

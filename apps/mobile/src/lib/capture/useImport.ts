@@ -1,35 +1,47 @@
 import { useQueryClient } from "@tanstack/react-query"
-import { useTranslation } from "react-i18next"
 
 import { invalidateDatabaseQueries } from "@/lib/database/queries"
-import { showErrorToast, showToast } from "@/lib/feedback/toast"
+import { useWrite } from "@/lib/database/useWrite"
 import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
 import { importPhotos } from "./importPhotos"
 import { incrementImportCount } from "./importProgress"
+import { askToRetry, type PhotoFailure } from "./photoFailures"
 
-/** Returns a function that imports photos without review. It continues if its screen closes. */
-export function useImport(): (bookId: string, photos: UnsavedPhoto[]) => Promise<void> {
-  const { t } = useTranslation()
+interface Import {
+  /** Resolves to the number of saved photos. It continues if its screen closes. */
+  runImport: (photos: UnsavedPhoto[]) => Promise<number>
+  isImporting: boolean
+}
+
+/** Saves photos of one book without review, and offers a retry for those that fail. */
+export function useImport(): Import {
   const library = useLibrary()
   const queryClient = useQueryClient()
+  const { write, isWriting } = useWrite()
 
-  function reportResult(total: number, failedIndexes: number[]): void {
-    const count = failedIndexes.length
-    const importedCount = total - count
-    const positions = failedIndexes.map(photoIndex => photoIndex + 1).join(", ")
-    if (count === 0) return showToast(t("capture.notesSaved", { count: total }))
-    if (importedCount === 0) return showErrorToast(t("capture.import.failed"))
-    showErrorToast(t("capture.import.partlyFailed", { count, importedCount, total, positions }))
-  }
-
-  return async (bookId, photos) => {
+  async function importWithProgress(photos: UnsavedPhoto[]): Promise<PhotoFailure[]> {
+    const [{ bookId }] = photos
     incrementImportCount(bookId, "totalCount", photos.length)
-    const failedIndexes = await importPhotos(library, photos, () => {
+    return importPhotos(library, photos, () => {
       incrementImportCount(bookId, "processedCount", 1)
       void invalidateDatabaseQueries(queryClient)
     })
-    reportResult(photos.length, failedIndexes)
   }
+
+  async function runImport(photos: UnsavedPhoto[]): Promise<number> {
+    let savedCount = 0
+    await write("capture.import", async () => {
+      let remainingPhotos = photos
+      while (remainingPhotos.length > 0) {
+        const failures = await importWithProgress(remainingPhotos)
+        savedCount += remainingPhotos.length - failures.length
+        remainingPhotos = await askToRetry(library, failures, photos)
+      }
+    })
+    return savedCount
+  }
+
+  return { runImport, isImporting: isWriting }
 }

@@ -3,30 +3,33 @@ import Settings from "lucide-react-native/icons/settings"
 import { useTranslation } from "react-i18next"
 
 import { askChoice } from "@/lib/feedback/dialog"
-import { showErrorToast } from "@/lib/feedback/toast"
+import { hideToast, showErrorToast } from "@/lib/feedback/toast"
+import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
-/** Both resolve to URIs for `preparePhoto`, or to none after a cancel or a reported failure. */
-export interface PhotoPickerActions {
-  /** Without the camera permission it offers the library, for up to `maxLibraryCount` photos. */
-  takePhoto: (maxLibraryCount?: number) => Promise<string[]>
-  pickPhotos: (maxCount: number) => Promise<string[]>
-}
+import { type PickerRequest, runPicker } from "./pendingPicker"
 
-export function usePhotoPicker(): PhotoPickerActions {
+/** Android's picker copies the camera's file, and deletes it also if the copy fails. */
+const MIN_AVAILABLE_BYTES = 30_000_000
+
+export type PhotoSource = "camera" | "library"
+
+/**
+ * Resolves to no photos after a cancel or a reported failure. `maxCount` limits the library, which
+ * is also offered if the camera permission is denied.
+ */
+export type PickPhotos = (
+  source: PhotoSource,
+  request: PickerRequest,
+  maxCount: number
+) => Promise<UnsavedPhoto[]>
+
+export function usePhotoPicker(): PickPhotos {
   const { t } = useTranslation()
-  const { photos, system } = useLibrary()
+  const library = useLibrary()
+  const { errorLog, files, photos, system } = library
 
-  async function pickPhotos(maxCount: number): Promise<string[]> {
-    try {
-      return await photos.pickPhotos(maxCount)
-    } catch {
-      showErrorToast(t("capture.libraryFailed"))
-      return []
-    }
-  }
-
-  async function explainDeniedPermission(maxLibraryCount: number): Promise<string[]> {
+  async function explainDeniedPermission(maxCount: number): Promise<string[]> {
     const choice = await askChoice({
       title: t("capture.denied.title"),
       message: t("capture.denied.message"),
@@ -41,19 +44,27 @@ export function usePhotoPicker(): PhotoPickerActions {
       ],
     })
     if (choice === "settings") await system.openAppSettings()
-    return choice === "library" ? pickPhotos(maxLibraryCount) : []
+    return choice === "library" ? photos.pickPhotos(maxCount) : []
   }
 
-  async function takePhoto(maxLibraryCount = 1): Promise<string[]> {
+  async function openPicker(source: PhotoSource, maxCount: number): Promise<string[]> {
+    if (source === "library") return photos.pickPhotos(maxCount)
+    const result = await photos.takePhoto()
+    if (result.status === "denied") return explainDeniedPermission(maxCount)
+    return result.status === "captured" ? [result.uri] : []
+  }
+
+  return async (source, request, maxCount) => {
+    hideToast()
     try {
-      const result = await photos.takePhoto()
-      if (result.status === "captured") return [result.uri]
-      if (result.status === "denied") return await explainDeniedPermission(maxLibraryCount)
-    } catch {
-      showErrorToast(t("capture.cameraFailed"))
+      if ((await files.getAvailableByteCount()) >= MIN_AVAILABLE_BYTES) {
+        return await runPicker(library, request, () => openPicker(source, maxCount))
+      }
+      showErrorToast(t("capture.noSpace"))
+    } catch (error) {
+      errorLog.recordError("capture.pickPhotos", error)
+      showErrorToast(t(`capture.${source}Failed`))
     }
     return []
   }
-
-  return { takePhoto, pickPhotos }
 }

@@ -1,20 +1,12 @@
 import { and, eq, gt, sql } from "drizzle-orm"
 
-import { preparePhoto } from "@/lib/capture/preparePhoto"
 import { MAX_IMAGES_PER_NOTE, type NoteImage, noteImages } from "@/lib/database/schema"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
-import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_KINDS, updateBlock } from "@/lib/notes/blocks"
 import { listNoteImages, updateNote } from "@/lib/notes/repository"
 import { cancelJobs } from "@/lib/recognition/jobs"
 import type { ImageFile } from "@/services/imageProcessor"
-
-/** Counts the picked photos that were not added. */
-export interface RejectedPhotoCounts {
-  unreadableCount: number
-  overLimitCount: number
-}
 
 type NewImage = Pick<NoteImage, "noteId" | "localUri" | "width" | "height">
 
@@ -32,40 +24,18 @@ function insertLastImage({ database, createId }: Library, image: NewImage): void
   })
 }
 
-async function appendImage(library: Library, noteId: string, photo: ImageFile): Promise<void> {
-  let localUri: string | null = null
+export async function appendNoteImage(
+  library: Library,
+  noteId: string,
+  jpeg: ImageFile
+): Promise<void> {
+  const localUri = await storeImage(library, "photos", jpeg.uri)
   try {
-    localUri = await storeImage(library, "photos", photo.uri)
-    insertLastImage(library, { noteId, localUri, width: photo.width, height: photo.height })
+    insertLastImage(library, { noteId, localUri, width: jpeg.width, height: jpeg.height })
   } catch (error) {
     await deleteStoredFiles(library.files, [localUri])
     throw error
-  } finally {
-    await deleteTemporaryFiles(library.files, [photo.uri])
   }
-}
-
-/** Appends the readable photos, in order and up to the limit. Rejects if a write fails. */
-export async function addNoteImages(
-  library: Library,
-  noteId: string,
-  pickerUris: string[]
-): Promise<RejectedPhotoCounts> {
-  const counts = { unreadableCount: 0, overLimitCount: 0 }
-  try {
-    for (const pickerUri of pickerUris) {
-      if (listNoteImages(library.database, noteId).length >= MAX_IMAGES_PER_NOTE) {
-        counts.overLimitCount += 1
-        continue
-      }
-      const photo = await preparePhoto(library, pickerUri).catch(() => null)
-      if (photo) await appendImage(library, noteId, photo)
-      else counts.unreadableCount += 1
-    }
-  } finally {
-    await deleteTemporaryFiles(library.files, pickerUris)
-  }
-  return counts
 }
 
 /**

@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera"
 import Images from "lucide-react-native/icons/images"
 import { useTranslation } from "react-i18next"
 
-import { trackPendingCapture } from "@/lib/capture/recovery"
+import { useImport } from "@/lib/capture/useImport"
 import { usePhotoPicker } from "@/lib/capture/usePhotoPicker"
 import { MAX_IMAGES_PER_NOTE, type NoteImage } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
@@ -12,7 +12,7 @@ import { useLibrary } from "@/lib/library/LibraryContext"
 import { getNote } from "@/lib/notes/repository"
 
 import { selectImage } from "./editorStore"
-import { addNoteImages, type RejectedPhotoCounts, removeNoteImage } from "./noteImages"
+import { removeNoteImage } from "./noteImages"
 
 export interface ImageActions {
   addImages: () => Promise<void>
@@ -23,24 +23,15 @@ export interface ImageActions {
 export function useImageActions(noteId: string, imageCount: number): ImageActions {
   const { t } = useTranslation()
   const { database } = useLibrary()
-  const { takePhoto, pickPhotos } = usePhotoPicker()
+  const pickPhotos = usePhotoPicker()
   const { write } = useWrite()
-  const { write: writeAddition, isWriting: isAdding } = useWrite()
-
-  function showLimitMessage(): void {
-    showErrorToast(t("editor.photos.limit", { maxCount: MAX_IMAGES_PER_NOTE }))
-  }
-
-  function reportRejectedPhotos({ unreadableCount, overLimitCount }: RejectedPhotoCounts): void {
-    if (overLimitCount > 0) showLimitMessage()
-    if (unreadableCount > 0) {
-      showErrorToast(t("editor.photos.unreadable", { count: unreadableCount }))
-    }
-  }
+  const { runImport, isImporting: isAdding } = useImport()
 
   async function addImages(): Promise<void> {
     const freeCount = MAX_IMAGES_PER_NOTE - imageCount
-    if (freeCount <= 0) return showLimitMessage()
+    if (freeCount <= 0) {
+      return showErrorToast(t("editor.photos.limit", { maxCount: MAX_IMAGES_PER_NOTE }))
+    }
 
     const source = await showMenu({
       title: t("editor.photos.add"),
@@ -51,15 +42,9 @@ export function useImageActions(noteId: string, imageCount: number): ImageAction
     })
     const note = getNote(database, noteId)
     if (source === null || !note) return
-    // If Android kills the app during the picker, its photos return as new pages of the book.
-    const { pickerUris } = await trackPendingCapture(database, note.bookId, () =>
-      source === "camera" ? takePhoto(freeCount) : pickPhotos(freeCount)
-    )
-    if (pickerUris.length === 0) return
-    await writeAddition("editor.addImages", async library => {
-      reportRejectedPhotos(await addNoteImages(library, noteId, pickerUris))
-      selectImage(imageCount)
-    })
+    const request = { purpose: "addition", bookId: note.bookId, noteId } as const
+    const savedCount = await runImport(await pickPhotos(source, request, freeCount))
+    if (savedCount > 0) selectImage(imageCount)
   }
 
   async function removeImage(image: NoteImage): Promise<void> {

@@ -1,7 +1,7 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, storeTestFile } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { beforeEach, describe, expect, it } from "vitest"
+import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { deleteBook } from "@/lib/books/repository"
 
@@ -19,7 +19,7 @@ function storePhotos(photoCount, bookId = "book") {
   const pickerUris = Array.from({ length: photoCount }, () =>
     library.controls.files.addTemporaryFile(PHOTO)
   )
-  return storeUnsavedPhotos(library, bookId, pickerUris)
+  return storeUnsavedPhotos(library, { purpose: "page", bookId }, pickerUris)
 }
 
 describe("storeUnsavedPhotos", () => {
@@ -29,8 +29,8 @@ describe("storeUnsavedPhotos", () => {
     expect(library.controls.files.listTemporaryUris()).toEqual([])
   })
 
-  it("returns a readable photo if the disk is full", async () => {
-    library.controls.files.failWritesAfter(0)
+  it("returns a readable photo if the move fails", async () => {
+    vi.spyOn(library.files, "moveFile").mockRejectedValue(new Error("ENOSPC"))
 
     const [photo] = await storePhotos(1)
 
@@ -48,6 +48,14 @@ describe("listUnsavedPhotos", () => {
     expect(await listUnsavedPhotos(library.files)).toEqual(expectedPhotos)
   })
 
+  it("reads a file name of version 1.1.0", async () => {
+    await storeTestFile(library.files, "unsaved/1767225600000.book.note.image")
+
+    expect(await listUnsavedPhotos(library.files)).toMatchObject([
+      { purpose: "page", bookId: "book", noteId: "note" },
+    ])
+  })
+
   it("ignores a file with another name", async () => {
     await storeTestFile(library.files, "unsaved/.DS_Store")
 
@@ -57,7 +65,7 @@ describe("listUnsavedPhotos", () => {
 
 describe("deleteUnsavedPhotos", () => {
   it("deletes the picker's file of a photo that could not be stored", async () => {
-    library.controls.files.failWritesAfter(0)
+    vi.spyOn(library.files, "moveFile").mockRejectedValue(new Error("ENOSPC"))
 
     await deleteUnsavedPhotos(library.files, await storePhotos(1))
 

@@ -4,46 +4,60 @@ import type { FileStore } from "@/services/fileStore"
 import { deleteStoredFiles } from "./storedFiles"
 import { deleteTemporaryFiles } from "./temporaryFiles"
 
-/** A picker's photo that is not a note yet. It is kept in app storage, so it survives a kill. */
-export interface UnsavedPhoto {
+/** A page becomes a note, an addition joins an existing note, and a cover belongs to the book. */
+const EXTENSION_BY_PURPOSE = { page: "image", addition: "addition", cover: "cover" } as const
+
+export type PhotoPurpose = keyof typeof EXTENSION_BY_PURPOSE
+const PURPOSES = Object.keys(EXTENSION_BY_PURPOSE) as PhotoPurpose[]
+
+export interface PhotoTarget {
+  purpose: PhotoPurpose
   bookId: string
-  /** Assigned in advance, so that a photo cannot become two notes. */
+  /** The note of an addition. */
+  noteId?: string
+}
+
+/** A picker's original photo. It stays in app storage until it is saved or the reader discards it. */
+export interface UnsavedPhoto extends PhotoTarget {
+  /** A new id unless the target has one, so that a page cannot become two notes. */
   noteId: string
   path: string
   uri: string
 }
 
 const DIRECTORY = "unsaved"
-/** The path is the photo's only record: sort key, book id and note id. No id contains a dot. */
-const PATH_PATTERN = /\/\d+\.([\w-]+)\.([\w-]+)\.image$/
+/** The path is the photo's only record: sort key, book id, note id and purpose. No id has a dot. */
+const PATH_PATTERN = /\/\d+\.([\w-]+)\.([\w-]+)\.(\w+)$/
 
-function formatPath(sortKey: number, bookId: string, noteId: string): string {
-  return `${DIRECTORY}/${sortKey}.${bookId}.${noteId}.image`
-}
-
-/** Returns the file's new URI, or `pickerUri` if the copy fails, so that the capture can continue. */
-async function tryMoveFile(files: FileStore, pickerUri: string, path: string): Promise<string> {
+/** Returns the file's new URI, or `sourceUri` if the move fails, so that the capture can continue. */
+async function tryMoveFile(
+  { errorLog, files }: Library,
+  sourceUri: string,
+  path: string
+): Promise<string> {
   try {
-    await files.storeFile(pickerUri, path)
-  } catch {
-    return pickerUri
+    await files.moveFile(sourceUri, path)
+    return files.getUri(path)
+  } catch (error) {
+    errorLog.recordError("capture.storePhoto", error)
+    return sourceUri
   }
-  await deleteTemporaryFiles(files, [pickerUri])
-  return files.getUri(path)
 }
 
 /** Moves a picker's files into app storage unchanged: re-encoding 50 photos takes many seconds. */
 export async function storeUnsavedPhotos(
-  { files, createId }: Library,
-  bookId: string,
-  pickerUris: string[]
+  library: Library,
+  target: PhotoTarget,
+  sourceUris: string[]
 ): Promise<UnsavedPhoto[]> {
+  const { purpose, bookId } = target
   const startTimeMs = Date.now()
   const photos: UnsavedPhoto[] = []
-  for (const [photoIndex, pickerUri] of pickerUris.entries()) {
-    const noteId = createId()
-    const path = formatPath(startTimeMs + photoIndex, bookId, noteId)
-    photos.push({ bookId, noteId, path, uri: await tryMoveFile(files, pickerUri, path) })
+  for (const [photoIndex, sourceUri] of sourceUris.entries()) {
+    const noteId = target.noteId ?? library.createId()
+    const nameParts = [startTimeMs + photoIndex, bookId, noteId, EXTENSION_BY_PURPOSE[purpose]]
+    const path = `${DIRECTORY}/${nameParts.join(".")}`
+    photos.push({ purpose, bookId, noteId, path, uri: await tryMoveFile(library, sourceUri, path) })
   }
   return photos
 }
@@ -52,10 +66,9 @@ export async function storeUnsavedPhotos(
 export async function listUnsavedPhotos(files: FileStore): Promise<UnsavedPhoto[]> {
   const paths = (await files.listFiles(DIRECTORY)).map(file => file.path).sort()
   return paths.flatMap(path => {
-    const match = PATH_PATTERN.exec(path)
-    if (!match) return []
-    const [, bookId, noteId] = match
-    return { bookId, noteId, path, uri: files.getUri(path) }
+    const [, bookId, noteId, extension] = PATH_PATTERN.exec(path) ?? []
+    const purpose = PURPOSES.find(candidate => EXTENSION_BY_PURPOSE[candidate] === extension)
+    return purpose ? { purpose, bookId, noteId, path, uri: files.getUri(path) } : []
   })
 }
 

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query"
 import { type Dispatch, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 
-import { showErrorToast } from "@/lib/feedback/toast"
+import { hideToast, showErrorToast } from "@/lib/feedback/toast"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { ImageFile } from "@/services/imageProcessor"
@@ -21,7 +21,7 @@ export function usePhotoRotation(
   dispatch: Dispatch<MaskAction>
 ): PhotoRotation {
   const { t } = useTranslation()
-  const { files, images } = useLibrary()
+  const { errorLog, files, images } = useLibrary()
 
   const { mutate, isPending } = useMutation({
     mutationFn: async (quarterTurnCount: number) =>
@@ -29,8 +29,12 @@ export function usePhotoRotation(
         ? originalPhoto
         : images.rotateImage(originalPhoto.uri, quarterTurnCount),
     networkMode: "always",
+    onMutate: hideToast,
     onSuccess: rotatedPhoto => dispatch({ type: "rotate", rotatedPhoto }),
-    onError: () => showErrorToast(t("mask.rotateFailed")),
+    onError: error => {
+      errorLog.recordError("mask.rotate", error)
+      showErrorToast(t("mask.rotateFailed"))
+    },
   })
 
   const rotatedUri = draft.quarterTurnCount === 0 ? null : draft.photo.uri

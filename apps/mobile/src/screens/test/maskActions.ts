@@ -27,7 +27,7 @@ export function renderAppWithBook(prepare = undefined) {
   })
 }
 
-async function layOutCanvas() {
+export async function layOutCanvas() {
   const canvas = await screen.findByTestId("mask-canvas")
   await fireEvent(canvas, "layout", { nativeEvent: { layout: VIEWPORT_SIZE } })
 }

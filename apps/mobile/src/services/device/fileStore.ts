@@ -28,6 +28,12 @@ function getStoredFile(path: string): File {
   return new File(Paths.document, path)
 }
 
+async function moveFile(sourceUri: string, path: string): Promise<void> {
+  const destination = getStoredFile(path)
+  destination.parentDirectory.create({ intermediates: true, idempotent: true })
+  await new File(sourceUri).move(destination, { overwrite: true })
+}
+
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()
 }
@@ -58,18 +64,17 @@ export function createFileStore(): FileStore {
       return getFreeDiskStorageAsync()
     },
     async storeFile(sourceUri, path) {
-      const destination = getStoredFile(path)
-      destination.parentDirectory.create({ intermediates: true, idempotent: true })
       // An interrupted copy must leave no partial file at `path`.
       const copy = allocateTemporaryFile("copy")
       const copyDirectory = copy.parentDirectory
       try {
         await new File(sourceUri).copy(copy)
-        await copy.move(destination, { overwrite: true })
+        await moveFile(copy.uri, path)
       } finally {
         deleteIfPresent(copyDirectory)
       }
     },
+    moveFile,
     deleteFile: async path => deleteIfPresent(getStoredFile(path)),
     async listFiles(directoryPath) {
       const directory = new Directory(Paths.document, directoryPath)

@@ -4,8 +4,12 @@ import { captureRef, releaseCapture } from "react-native-view-shot"
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { imageProcessor } from "./imageProcessor"
+import { createAppDirectories, createCacheFile } from "./test/expoFileSystem"
 
 vi.mock("react-native", () => ({ Platform: {}, PixelRatio: { get: () => 3 } }))
+vi.mock("expo-crypto", () => import("node:crypto"))
+vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
+vi.mock("expo-file-system/legacy", () => ({}))
 vi.mock("react-native-view-shot", () => ({ captureRef: vi.fn(), releaseCapture: vi.fn() }))
 vi.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: vi.fn() },
@@ -13,14 +17,19 @@ vi.mock("expo-image-manipulator", () => ({
 }))
 
 const SIZE = { width: 1500, height: 2000 }
+const TRAILER_BY_FORMAT = { jpeg: Uint8Array.of(0xff, 0xd9), png: Uint8Array.of(0x60, 0x82) }
 const view = {}
 let image
 let context
 
 beforeEach(() => {
+  createAppDirectories()
   vi.clearAllMocks()
   image = {
-    saveAsync: vi.fn(async ({ format }) => ({ uri: `file:///cache/result.${format}`, ...SIZE })),
+    saveAsync: vi.fn(async ({ format }) => ({
+      uri: createCacheFile(`result.${format}`, TRAILER_BY_FORMAT[format]).uri,
+      ...SIZE,
+    })),
     release: vi.fn(),
   }
   context = {
@@ -36,7 +45,7 @@ beforeEach(() => {
 it("encodes a photo as JPEG", async () => {
   const result = await imageProcessor.encodeJpeg("file:///photo.heic", 2000)
 
-  expect(result).toEqual({ uri: "file:///cache/result.jpeg", ...SIZE })
+  expect(result).toEqual({ uri: expect.stringContaining("result.jpeg"), ...SIZE })
 })
 
 it("limits both edges while decoding", async () => {
@@ -88,6 +97,6 @@ it.each(["/tmp/capture.png", "file:///tmp/capture.png"])(
 it("deletes the capture when resizing fails", async () => {
   context.renderAsync.mockRejectedValue(new Error("corrupt image"))
 
-  await expect(imageProcessor.captureView(view, SIZE)).rejects.toThrow("corrupt image")
+  await expect(imageProcessor.captureView(view, SIZE)).rejects.toThrow("cannot be decoded")
   expect(releaseCapture).toHaveBeenCalledWith("/tmp/capture.png")
 })

@@ -7,7 +7,11 @@ import {
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { photoPicker } from "./photoPicker"
+import { createAppDirectories } from "./test/expoFileSystem"
 
+vi.mock("expo", () => ({}))
+vi.mock("react-native", () => ({}))
+vi.mock("expo-file-system", () => import("./test/expoFileSystem"))
 vi.mock("expo-image-picker", () => ({
   getPendingResultAsync: vi.fn(),
   launchCameraAsync: vi.fn(),
@@ -22,6 +26,7 @@ function createResult(...uris) {
 }
 
 beforeEach(() => {
+  createAppDirectories()
   vi.clearAllMocks()
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
   launchCameraAsync.mockResolvedValue(CANCELED_RESULT)
@@ -80,5 +85,5 @@ it.each([
 ])("converts a pending result that holds %s", async (_description, result, expectedUris) => {
   getPendingResultAsync.mockResolvedValue(result)
 
-  expect(await photoPicker.getPendingPhotos()).toEqual(expectedUris)
+  expect(await photoPicker.recoverPhotos(0)).toEqual(expectedUris)
 })

@@ -27,7 +27,6 @@ export const books = {
     takePhoto: "Take a photo",
     loadingCover: "Getting the cover",
     coverDownloadFailed: "The cover couldn't be downloaded. Choose one below.",
-    coverUnreadable: "That image couldn't be read. Try another one.",
     discardQuestion: "Discard your changes?",
     keepEditing: "Keep editing",
     errors: {

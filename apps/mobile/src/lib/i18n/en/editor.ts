@@ -59,8 +59,6 @@ export const editor = {
     takePhoto: "Take a photo",
     fromLibrary: "Choose from library",
     limit: "A note can hold up to {{maxCount}} photos. Remove one to add another.",
-    unreadable_one: "A photo couldn't be read and wasn't added.",
-    unreadable_other: "{{count}} photos couldn't be read and weren't added.",
     missing: "This photo is no longer on your phone.",
     remove: "Remove photo",
     removeTitle: "Remove this photo?",

@@ -50,8 +50,6 @@ export const mask = {
     reviewTitle: "Stop importing?",
     reviewMessage: "The remaining {{photoCount}} photos won't become notes.",
   },
-  unreadable: "That photo couldn't be read. Try another one.",
-  unreadableSkipped: "Photo {{position}} couldn't be read and was skipped.",
   rotateFailed: "The photo couldn't be rotated. Try again.",
   missingPhoto: {
     title: "The photo is missing",

@@ -26,7 +26,6 @@ export const books: ChineseCatalog<typeof english> = {
     takePhoto: "拍照",
     loadingCover: "正在获取封面",
     coverDownloadFailed: "封面下载失败，请在下方选择一个。",
-    coverUnreadable: "无法读取这张图片，请换一张。",
     discardQuestion: "放弃所做的更改？",
     keepEditing: "继续编辑",
     errors: {

@@ -5,9 +5,22 @@ export const capture: ChineseCatalog<typeof english> = {
   cameraFailed: "无法打开相机。请重试，或从相册选择照片。",
   libraryFailed: "无法打开相册，请重试。",
   recoveryFailed: "上一张照片未能恢复，请重新拍摄。",
-  interrupted: {
+  noSpace: "手机空间不足，无法再添加照片。请清理后重试。",
+  unwritable: {
+    title_other: "有 {{count}} 张照片未能保存",
+    message_other: "手机空间可能不足，请清理后重试。照片会一直保留，除非你选择不再保留。",
+  },
+  unreadable: {
+    title_other: "有 {{count}} 张照片无法读取",
+    titleInBatch_other: "第 {{positions}} 张照片无法读取",
+    message_other: "照片可能已损坏，或本机不支持其格式。",
+  },
+  unsaved: {
     title_other: "《{{bookTitle}}》有 {{count}} 张照片尚未保存",
-    message_other: "应用上次关闭时，照片还未生成笔记。",
+    newBookTitle: "新书的照片尚未保存",
+    page_other: "照片还未生成笔记。",
+    addition_other: "照片还未添加到笔记。",
+    cover_other: "照片还未保存为封面。",
     resume: "继续",
     discard: "不再保留",
     later: "下次再说",
@@ -27,8 +40,5 @@ export const capture: ChineseCatalog<typeof english> = {
     useDetected: "全部使用检测到的划线",
     reviewEach: "逐张确认",
     progress: "正在导入第 {{position}} 张，共 {{total}} 张",
-    partlyFailed_other:
-      "已导入 {{importedCount}} 张，共 {{total}} 张。第 {{positions}} 张无法读取或保存。",
-    failed: "照片均未能导入。请确认手机还有可用空间。",
   },
 }

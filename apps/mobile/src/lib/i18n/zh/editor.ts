@@ -62,7 +62,6 @@ export const editor: ChineseCatalog<typeof english> = {
     takePhoto: "拍照",
     fromLibrary: "从相册选择",
     limit: "每条笔记最多 {{maxCount}} 张照片。请先移除一张再添加。",
-    unreadable_other: "有 {{count}} 张照片无法读取，未能添加。",
     missing: "这张照片已不在手机上。",
     remove: "移除照片",
     removeTitle: "要移除这张照片吗？",

@@ -50,8 +50,6 @@ export const mask: ChineseCatalog<typeof english> = {
     reviewTitle: "停止导入？",
     reviewMessage: "剩下的 {{photoCount}} 张照片不会生成笔记。",
   },
-  unreadable: "无法读取这张照片，请换一张试试。",
-  unreadableSkipped: "第 {{position}} 张照片无法读取，已跳过。",
   rotateFailed: "无法旋转照片，请重试。",
   missingPhoto: {
     title: "照片已丢失",
