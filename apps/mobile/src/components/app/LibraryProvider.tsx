@@ -5,6 +5,7 @@ import { RecognitionProvider } from "@/components/recognition/RecognitionProvide
 import { deleteOrphanedFiles } from "@/lib/files/orphanedFiles"
 import type { Library } from "@/lib/library/library"
 import { LibraryContext } from "@/lib/library/LibraryContext"
+import { rebuildSearchText } from "@/lib/search/rebuildSearchText"
 
 interface LibraryProviderProps {
   library: Library
@@ -18,6 +19,9 @@ export function LibraryProvider({ library, children }: LibraryProviderProps): Re
 
   useEffect(() => {
     void deleteOrphanedFiles(library)
+    rebuildSearchText(library.database).catch(error =>
+      library.errorLog.recordError("search.rebuild", error)
+    )
   }, [library])
 
   return (

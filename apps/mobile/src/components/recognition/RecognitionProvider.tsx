@@ -25,9 +25,9 @@ export function RecognitionProvider({ children }: { children: ReactNode }): Reac
     }
   }, [queue, queryClient])
 
-  // Every write repeats this query, so no caller has to wake the queue.
+  // Every write repeats this query, so no caller has to notify the queue.
   const leadingJobIds = useDatabaseQuery(["leadingJobIds"], listLeadingJobIds)
-  useEffect(() => void queue.wake(), [queue, leadingJobIds])
+  useEffect(() => void queue.dispatchDueJobs(), [queue, leadingJobIds])
 
   return children
 }

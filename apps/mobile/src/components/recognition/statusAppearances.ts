@@ -4,6 +4,7 @@ import CheckCheck from "lucide-react-native/icons/check-check"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleDashed from "lucide-react-native/icons/circle-dashed"
 import CloudOff from "lucide-react-native/icons/cloud-off"
+import Copy from "lucide-react-native/icons/copy"
 import FileDiff from "lucide-react-native/icons/file-diff"
 import Info from "lucide-react-native/icons/info"
 import Loader from "lucide-react-native/icons/loader"
@@ -22,6 +23,7 @@ export const STATUS_APPEARANCES: Record<NoteStatus["state"], StatusAppearance> =
   recognizing: { icon: Loader, variant: "excerpt" },
   waiting: { icon: CloudOff, variant: "neutral" },
   failed: { icon: CircleAlert, variant: "destructive" },
+  conflict: { icon: Copy, variant: "thought" },
   suggestion: { icon: ScanText, variant: "thought" },
   unsaved: { icon: Pencil, variant: "thought" },
   changed: { icon: FileDiff, variant: "neutral" },

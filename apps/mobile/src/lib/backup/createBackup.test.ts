@@ -1,4 +1,4 @@
-import { insertBook } from "@test/factories"
+import { insertBook, insertNote, insertNoteImage } from "@test/factories"
 import { strFromU8, unzipSync } from "fflate"
 import { expect, it, vi } from "vitest"
 
@@ -7,7 +7,7 @@ import { getSettings, updateSettings } from "@/lib/settings/repository"
 
 import { createBackup } from "./createBackup"
 import { MAX_CONTENT_BYTES } from "./limits"
-import { MANIFEST_FILE_NAME } from "./manifest"
+import { MANIFEST_FILE_NAME, NOTES_PER_BATCH } from "./manifest"
 import { createArchive, createSmallLibrary, PHOTO_PATH } from "./test/libraries"
 
 it("writes a book's notes as Markdown", async () => {
@@ -53,6 +53,28 @@ it("gives an entry the same flags in its local header and in the central directo
   const directoryFlags = archive.readUint16LE(archive.lastIndexOf("PK\x01\x02") + 8)
 
   expect(directoryFlags).toBe(localFlags)
+})
+
+it("adds entries, and enlarges none, for more painted notes", async () => {
+  const library = await createSmallLibrary()
+  const strokes = [{ tool: "paint", width: 0.02, points: Array(200).fill({ x: 1 / 3, y: 2 / 3 }) }]
+  async function measureLargestEntry(addedNoteCount) {
+    for (let index = 0; index < addedNoteCount; index += 1) {
+      const noteId = insertNote(library.database, { bookId: "book" }).id
+      insertNoteImage(library.database, {
+        noteId,
+        localUri: PHOTO_PATH,
+        maskSelection: { passageIndexes: [], strokes },
+      })
+    }
+    return Math.max(
+      ...Object.values(unzipSync(await createArchive(library))).map(bytes => bytes.length)
+    )
+  }
+
+  const byteCount = await measureLargestEntry(NOTES_PER_BATCH)
+
+  expect(await measureLargestEntry(3 * NOTES_PER_BATCH)).toBeLessThan(1.1 * byteCount)
 })
 
 it("counts an image whose file is missing", async () => {

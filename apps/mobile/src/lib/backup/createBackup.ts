@@ -1,29 +1,23 @@
-import { sql } from "drizzle-orm"
-
-import {
-  type Book,
-  books,
-  type Note,
-  type NoteImage,
-  noteImages,
-  notes,
-} from "@/lib/database/schema"
+import { splitIntoBatches } from "@/lib/database/batches"
+import { type Book, books, type Note } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
+import { formatExport } from "@/lib/export/exportNotes"
 import { getMarkdownFileName } from "@/lib/export/fileName"
 import { listReferencedPaths } from "@/lib/files/orphanedFiles"
 import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
-import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
+import { getNotesWithImages } from "@/lib/notes/images"
+import { listNoteIds } from "@/lib/notes/repository"
+import { type Checkpoint, createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { FileStore } from "@/services/fileStore"
 import type { Database } from "@/services/services"
 
 import { BackupError } from "./backupError"
-import { type ImageSize, measureImages } from "./librarySize"
-import { assertDiskSpace, MAX_CONTENT_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./limits"
-import { bookSchema, MANIFEST_FILE_NAME, MANIFEST_HEADER, noteSchema } from "./manifest"
-import { type GetEntryName, toManifestBook, toManifestNote } from "./rowsToManifest"
+import { type ImageSize, measureDatabase, measureImages } from "./librarySize"
+import { assertDiskSpace, MAX_CONTENT_BYTES, MAX_ENTRY_COUNT, MAX_JSON_BYTES } from "./limits"
+import { MANIFEST_FILE_NAME, MANIFEST_HEADER, manifestSchema, NOTES_PER_BATCH } from "./manifest"
+import { type NoteRecord, noteRecordSchema } from "./rowSchemas"
 import {
-  createCheckpoint,
   createProgressReporter,
   sumByteCounts,
   type TransferOptions,
@@ -38,71 +32,66 @@ export interface Backup {
   missingFileCount: number
 }
 
-interface Snapshot {
-  books: Book[]
-  notesByBookId: Map<string, Note[]>
-  imagesByNoteId: Map<string, NoteImage[]>
-  paths: string[]
+interface BookWithNoteIds {
+  book: Book
+  /** In page order. */
+  noteIds: string[]
 }
 
-function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>()
-  for (const row of rows) {
-    const group = groups.get(getKey(row)) ?? []
-    group.push(row)
-    groups.set(getKey(row), group)
+function createJsonSource(name: string, readValue: () => Promise<unknown>): ZipSource {
+  async function readContent(): Promise<Uint8Array> {
+    const bytes = new TextEncoder().encode(JSON.stringify(await readValue()))
+    if (bytes.length > MAX_JSON_BYTES) {
+      throw new BackupError("libraryTooLarge", `entry ${name} has ${bytes.length} bytes`)
+    }
+    return bytes
   }
-  return groups
+  return { name, readContent }
 }
 
-/** Synchronous, so that no recognition result arrives between its queries. */
-function readSnapshot(database: Database): Snapshot {
-  const noteRows = database
-    .select()
-    .from(notes)
-    .orderBy(sql`rowid`)
-    .all()
-  const imageRows = database.select().from(noteImages).orderBy(noteImages.order).all()
-  return {
-    books: database.select().from(books).all(),
-    notesByBookId: groupRows(noteRows, note => note.bookId),
-    imagesByNoteId: groupRows(imageRows, image => image.noteId),
-    paths: listReferencedPaths(database),
-  }
-}
-
-function createTextSource(name: string, text: string): ZipSource {
-  const bytes = new TextEncoder().encode(text)
-  return { name, byteCount: bytes.length, readContent: async () => bytes }
-}
-
-function createImageSource(files: FileStore, { path, byteCount }: ImageSize): ZipSource {
+function createImageSource(files: FileStore, { path }: ImageSize): ZipSource {
   const readContent = (): Promise<Uint8Array> =>
     withFileReader(files, files.getUri(path), reader => reader.readBytes(0, reader.byteCount))
-  return { name: path, byteCount, readContent }
+  return { name: path, readContent }
+}
+
+/** A backup has no jobs, so nothing would finish a `processing` block. */
+function resetProcessingBlocks({ excerptStatus, thoughtStatus, ...note }: Note): Note {
+  return {
+    ...note,
+    excerptStatus: excerptStatus === "processing" ? "pending" : excerptStatus,
+    thoughtStatus: thoughtStatus === "processing" ? "pending" : thoughtStatus,
+  }
 }
 
 /** Validates each record as a restore does, so that no backup is written that would be refused. */
-async function createManifestSource(
-  snapshot: Snapshot,
-  existingPaths: Set<string | null>,
-  signal?: AbortSignal
-): Promise<ZipSource> {
-  const yieldIfDue = createCheckpoint(signal)
-  const getEntryName: GetEntryName = path => (existingPaths.has(path) ? path : null)
-  const manifestNotes = []
-  for (const note of [...snapshot.notesByBookId.values()].flat()) {
-    const images = snapshot.imagesByNoteId.get(note.id) ?? []
-    manifestNotes.push(noteSchema.parse(toManifestNote(note, images, getEntryName)))
+async function readNoteRecords(
+  database: Database,
+  noteIds: string[],
+  yieldIfDue: Checkpoint
+): Promise<NoteRecord[]> {
+  const records = []
+  for (const { images, ...note } of getNotesWithImages(database, noteIds)) {
+    records.push(noteRecordSchema.parse({ note: resetProcessingBlocks(note), images }))
     await yieldIfDue()
   }
-  const manifest = {
-    ...MANIFEST_HEADER,
-    createdAt: getTimestamp(),
-    books: snapshot.books.map(book => bookSchema.parse(toManifestBook(book, getEntryName))),
-    notes: manifestNotes,
-  }
-  return createTextSource(MANIFEST_FILE_NAME, JSON.stringify(manifest))
+  return records
+}
+
+function createNoteSources(
+  database: Database,
+  shelf: BookWithNoteIds[],
+  yieldIfDue: Checkpoint
+): ZipSource[] {
+  const batches = splitIntoBatches(
+    shelf.flatMap(({ noteIds }) => noteIds),
+    NOTES_PER_BATCH
+  )
+  return batches.map((noteIds, index) =>
+    createJsonSource(`notes/${index + 1}.json`, () =>
+      readNoteRecords(database, noteIds, yieldIfDue)
+    )
+  )
 }
 
 /** Returns a name that differs from `usedNames` in more than letter case, and adds it to them. */
@@ -115,19 +104,12 @@ function reserveFileName(title: string, usedNames: Set<string>): string {
   return name
 }
 
-async function createMarkdownSources(
-  snapshot: Snapshot,
-  signal?: AbortSignal
-): Promise<ZipSource[]> {
-  const yieldIfDue = createCheckpoint(signal)
+function createMarkdownSources(database: Database, shelf: BookWithNoteIds[]): ZipSource[] {
   const usedNames = new Set<string>()
-  const sources = []
-  for (const book of snapshot.books) {
-    const markdown = formatBookMarkdown(book, snapshot.notesByBookId.get(book.id) ?? [])
-    sources.push(createTextSource(`books/${reserveFileName(book.title, usedNames)}`, markdown))
-    await yieldIfDue()
-  }
-  return sources
+  return shelf.map(({ book, noteIds }) => ({
+    name: `books/${reserveFileName(book.title, usedNames)}`,
+    readContent: async () => new TextEncoder().encode(await formatExport(database, book, noteIds)),
+  }))
 }
 
 function getBackupFileName(date: Date): string {
@@ -140,23 +122,35 @@ export async function createBackup(
   { database, files }: Library,
   options: TransferOptions = {}
 ): Promise<Backup> {
-  const { signal } = options
-  const snapshot = readSnapshot(database)
-  const images = await measureImages(files, snapshot.paths, signal)
+  const yieldIfDue = createCheckpoint(options.signal)
+  // Read in one step, so that the notes and the files belong together.
+  const bookRows = database.select().from(books).all()
+  const shelf = bookRows.map(book => ({ book, noteIds: listNoteIds(database, book.id) }))
+  const paths = listReferencedPaths(database)
+  await yieldIfDue()
+
+  const images = await measureImages(files, paths, options.signal)
   const existingPaths = new Set(images.map(image => image.path))
-  const manifest = await createManifestSource(snapshot, existingPaths, signal)
+  const noteSources = createNoteSources(database, shelf, yieldIfDue)
+  const manifest = manifestSchema.parse({
+    books: bookRows,
+    noteFiles: noteSources.map(source => source.name),
+    missingFiles: paths.filter(path => !existingPaths.has(path)),
+  })
   const sources = [
-    manifest,
-    ...(await createMarkdownSources(snapshot, signal)),
+    createJsonSource(MANIFEST_FILE_NAME, async () => ({
+      ...MANIFEST_HEADER,
+      createdAt: getTimestamp(),
+      ...manifest,
+    })),
+    ...noteSources,
+    ...createMarkdownSources(database, shelf),
     ...images.map(image => createImageSource(files, image)),
   ]
 
-  const byteCount = sumByteCounts(sources)
-  if (
-    byteCount > MAX_CONTENT_BYTES ||
-    sources.length > MAX_ENTRY_COUNT ||
-    manifest.byteCount > MAX_MANIFEST_BYTES
-  ) {
+  // The notes take about as much space as JSON and Markdown as they do in the database.
+  const byteCount = sumByteCounts(images) + measureDatabase(database)
+  if (byteCount > MAX_CONTENT_BYTES || sources.length > MAX_ENTRY_COUNT) {
     throw new BackupError(
       "libraryTooLarge",
       `library has ${sources.length} files, ${byteCount} bytes`
@@ -167,5 +161,5 @@ export async function createBackup(
   const uri = await writeTemporaryFile(files, getBackupFileName(new Date()), writer =>
     writeZip(writer, sources, createProgressReporter(byteCount, options))
   )
-  return { uri, missingFileCount: snapshot.paths.length - images.length }
+  return { uri, missingFileCount: manifest.missingFiles.length }
 }

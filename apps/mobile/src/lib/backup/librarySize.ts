@@ -1,12 +1,11 @@
-import { count } from "drizzle-orm"
+import { count, sql } from "drizzle-orm"
 
 import { countBooks } from "@/lib/books/repository"
 import { noteImages, notes } from "@/lib/database/schema"
 import { listImageFiles } from "@/lib/files/storedFiles"
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { FileStore, StoredFile } from "@/services/fileStore"
 import type { Database } from "@/services/services"
-
-import { createCheckpoint } from "./transfer"
 
 export interface LibraryCounts {
   bookCount: number
@@ -18,6 +17,15 @@ export function getLibraryCounts(database: Database): LibraryCounts {
   const [{ noteCount }] = database.select({ noteCount: count() }).from(notes).all()
   const [{ photoCount }] = database.select({ photoCount: count() }).from(noteImages).all()
   return { bookCount: countBooks(database), noteCount, photoCount }
+}
+
+/** Returns the bytes in use. A restore leaves free pages, which later writes fill. */
+export function measureDatabase(database: Database): number {
+  const [[byteCount]] = database.values<[number]>(sql`
+    select (page_count - freelist_count) * page_size
+    from pragma_page_count(), pragma_freelist_count(), pragma_page_size()
+  `)
+  return byteCount
 }
 
 export type ImageSize = Pick<StoredFile, "path" | "byteCount">

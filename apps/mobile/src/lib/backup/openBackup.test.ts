@@ -9,7 +9,7 @@ import { MANIFEST_FILE_NAME } from "./manifest"
 import {
   createArchive,
   createSmallLibrary,
-  editManifest,
+  editJsonEntry,
   PHOTO_BYTES,
   PHOTO_PATH,
   readContent,
@@ -18,11 +18,20 @@ import {
 import { CHUNK_BYTES } from "./transfer"
 import { DIRECTORY_HEADER } from "./zip/records"
 
+const NOTES_PATH = "notes/1.json"
 const EMPTY_CONTENT = { books: [], notes: [], images: [], fileCount: 0 }
 
 const source = await createSmallLibrary()
 const archive = await createArchive(source)
 const entries = unzipSync(archive)
+
+const editManifest = edit => editJsonEntry(archive, MANIFEST_FILE_NAME, edit)
+const editNotes = edit => editJsonEntry(archive, NOTES_PATH, edit)
+
+function removeEntry(name) {
+  const { [name]: removedEntry, ...otherEntries } = entries
+  return zipSync(otherEntries)
+}
 
 function renameEntries(getName, content?) {
   return Object.fromEntries(
@@ -113,11 +122,8 @@ describe("refuses", () => {
     ["a text file", "notBackup", strToU8("## Walden\n".repeat(10))],
     ["another zip", "notBackup", zipSync({ "manifest.json": strToU8("{}") })],
     ["a partial download", "truncated", archive.slice(0, -10)],
-    [
-      "a removed photo",
-      "truncated",
-      zipSync({ [MANIFEST_FILE_NAME]: entries[MANIFEST_FILE_NAME] }),
-    ],
+    ["a removed photo", "truncated", removeEntry(PHOTO_PATH)],
+    ["a removed file of notes", "truncated", removeEntry(NOTES_PATH)],
     ["a changed photo byte", "corrupt", corruptPhotoArchive],
     ["a manifest that is not JSON", "corrupt", addEntry(MANIFEST_FILE_NAME)],
     [
@@ -126,9 +132,9 @@ describe("refuses", () => {
       patchHeader(zipSync(entries), PHOTO_PATH, "size", [1]),
     ],
     [
-      "version 2",
+      "version 3",
       "newerVersion",
-      editManifest(archive, manifest => Object.assign(manifest, { version: 2, books: {} })),
+      editManifest(manifest => Object.assign(manifest, { version: 3, books: {} })),
     ],
     ["a parent path", "unsafePath", addEntry("photos/../../file")],
     ["a parent path with backslashes", "unsafePath", addEntry("..\\file")],
@@ -150,22 +156,19 @@ describe("refuses", () => {
   })
 
   it.each([
-    ["preset cover 13", ({ books }) => (books[0].cover.presetCoverId = 13)],
-    ["page 10000", ({ notes }) => (notes[0].page = 10000)],
-    [
-      "7 images",
-      ({ notes }) => (notes[0].images = Array(7).fill({ ...notes[0].images[0], file: null })),
-    ],
-    ["an unknown bookId", ({ notes }) => (notes[0].bookId = "unknown")],
-    ["a duplicate id", ({ books }) => books.push(books[0])],
+    ["preset cover 13", editManifest(({ books }) => (books[0].presetCoverId = 13))],
+    ["a duplicate book", editManifest(({ books }) => books.push(books[0]))],
+    ["a duplicate note", editNotes(records => records.push(records[0]))],
+    ["page 10000", editNotes(([{ note }]) => (note.page = 10000))],
+    ["an unknown bookId", editNotes(([{ note }]) => (note.bookId = "unknown"))],
+    ["a malformed timestamp", editNotes(([{ note }]) => (note.updatedAt = "tomorrow"))],
+    ["a tag that is no text", editNotes(([{ note }]) => (note.tags = [1]))],
     [
       "a file outside the image directories",
-      ({ notes }) => (notes[0].images[0].file = "../margent.db"),
+      editNotes(([{ images }]) => (images[0].localUri = "../margent.db")),
     ],
-    ["two references to one file", ({ notes }) => (notes[0].images[0].maskFile = PHOTO_PATH)],
-    ["a malformed timestamp", ({ notes }) => (notes[0].updatedAt = "tomorrow")],
-  ])("a manifest with %s", async (_, edit) => {
-    expect(await restoreIntoEmptyLibrary(editManifest(archive, edit))).toMatchObject({
+  ])("a backup with %s", async (_, bytes) => {
+    expect(await restoreIntoEmptyLibrary(bytes)).toMatchObject({
       error: { reason: "corrupt" },
       content: EMPTY_CONTENT,
     })

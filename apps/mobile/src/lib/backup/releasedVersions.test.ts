@@ -1,14 +1,20 @@
 // Every release must pass this test. Never regenerate its fixtures.
 import { createTestLibrary } from "@test/createTestLibrary"
 import { readFixture } from "@test/fixtures/readFixture"
-import { books, noteImages, notes } from "@test/fixtures/version1/rows.json"
+import version1Rows from "@test/fixtures/version1/rows.json"
+import version2Rows from "@test/fixtures/version2/rows.json"
 import { unzipSync } from "fflate"
 import { expect, it } from "vitest"
 
 import { readContent, restoreArchive } from "./test/libraries"
 
-it("restores every book, note and image of a version 1 backup", async () => {
-  const archive = readFixture("version1/backup.zip")
+const getRestoredStatus = status => (status === "processing" ? "pending" : status)
+
+it.each([
+  ["version1/backup.zip", version1Rows],
+  ["version2/backup.zip", version2Rows],
+])("restores every book, note and image of %s", async (path, { books, notes, noteImages }) => {
+  const archive = readFixture(path)
   const entries = unzipSync(archive)
   const getBytes = path => path && entries[path]
   const library = await createTestLibrary()
@@ -21,7 +27,11 @@ it("restores every book, note and image of a version 1 backup", async () => {
       customCoverUri: getBytes(book.customCoverUri),
       vaultFileId: null,
     })),
-    notes,
+    notes: notes.map(({ searchText, ...note }) => ({
+      ...note,
+      excerptStatus: getRestoredStatus(note.excerptStatus),
+      thoughtStatus: getRestoredStatus(note.thoughtStatus),
+    })),
     images: noteImages.map(image => ({
       ...image,
       localUri: getBytes(image.localUri),

@@ -13,7 +13,8 @@ const text = fc.string({ unit: "grapheme" })
 const nonEmptyText = fc.string({ unit: "grapheme", minLength: 1 })
 const paragraphs = fc.array(text, { maxLength: 3 }).map(lines => lines.join("\n"))
 const fraction = fc.integer({ min: 1, max: 997 }).map(value => value / 997)
-const timestamp = fc.nat().map(seconds => new Date(seconds * 1000).toISOString())
+/** A restore limits `updatedAt` to the present. */
+const timestamp = fc.nat(1_700_000_000).map(seconds => new Date(seconds * 1000).toISOString())
 const bytes = fc.uint8Array({ maxLength: 200 })
 
 const stroke = fc.record({
@@ -57,6 +58,7 @@ const note = fc.record({
   thoughtSavedAt: fc.option(timestamp),
   thoughtDraft: fc.option(text),
   thoughtSuggestion: fc.option(text),
+  thoughtConflictingTexts: fc.array(nonEmptyText, { maxLength: 2 }),
   isThoughtEdited: fc.boolean(),
   isThoughtResultEmpty: fc.boolean(),
   lastExportedAt: fc.option(timestamp),
@@ -95,6 +97,8 @@ async function createLibrary(books) {
     }
     const bookId = insertBook(database, { ...bookColumns, ...coverColumns }).id
     for (const { images, ...noteColumns } of notes) {
+      // Only an appended note can have changed since.
+      noteColumns.isChangedSinceExport &&= noteColumns.lastExportedAt !== null
       const noteId = insertNote(database, { ...noteColumns, bookId }).id
       for (const [order, { photo, mask, ...imageColumns }] of images.entries()) {
         const localUri = await storeBytes("photos", photo)

@@ -1,9 +1,8 @@
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { FileReader, FileStore } from "@/services/fileStore"
 
 /** Hermes interprets the checksum loop, so a larger chunk would delay touches. */
 export const CHUNK_BYTES = 128 * 1024
-/** The longest time between two turns of the event loop, and between two progress reports. */
-const YIELD_INTERVAL_MS = 50
 
 export interface TransferOptions {
   signal?: AbortSignal
@@ -14,26 +13,13 @@ export interface TransferOptions {
 /** Counts processed bytes and lets the UI run. Rejects once the transfer is aborted. */
 export type ReportBytes = (byteCount: number) => Promise<void>
 
-/** Returns a function for a long loop to await. It lets the UI run, and rejects after an abort. */
-export function createCheckpoint(signal?: AbortSignal, onYield?: () => void): () => Promise<void> {
-  let lastYieldTimeMs = -Infinity
-  return async () => {
-    if (performance.now() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
-      onYield?.()
-      await new Promise(resolve => setTimeout(resolve, 0))
-      lastYieldTimeMs = performance.now()
-    }
-    if (signal?.aborted) throw new Error("transfer was aborted")
-  }
-}
-
 export function createProgressReporter(
   totalByteCount: number,
   { signal, onProgress }: TransferOptions
 ): ReportBytes {
   let processedByteCount = 0
   const yieldIfDue = createCheckpoint(signal, () =>
-    onProgress?.(processedByteCount / totalByteCount)
+    onProgress?.(Math.min(1, processedByteCount / Math.max(1, totalByteCount)))
   )
   return byteCount => {
     processedByteCount += byteCount

@@ -7,9 +7,9 @@ import type { Library } from "@/lib/library/library"
 import { updateSettings } from "@/lib/settings/repository"
 
 import { BackupError } from "./backupError"
+import type { RestoreSummary } from "./commitRestore"
 import { createBackup } from "./createBackup"
 import { exportBackup } from "./exportBackup"
-import type { RestoreSummary } from "./mergeManifest"
 import { restoreBackup } from "./restoreBackup"
 import type { TransferOptions } from "./transfer"
 import { type TransferKind, useTransferStore } from "./transferStore"
@@ -45,11 +45,12 @@ async function runBackupFlow(library: Library, options: TransferOptions): Promis
   }
 }
 
-function describeSummary(summary: RestoreSummary): string {
-  const keys = Object.keys(summary) as (keyof RestoreSummary)[]
+function describeSummary({ conflictNoteIds, ...rowCounts }: RestoreSummary): string {
+  const counts = { ...rowCounts, conflictCount: conflictNoteIds.length }
+  const keys = Object.keys(counts) as (keyof typeof counts)[]
   return keys
-    .filter(key => summary[key] > 0)
-    .map(key => i18n.t(`backup.summary.${key}`, { count: summary[key] }))
+    .filter(key => counts[key] > 0)
+    .map(key => i18n.t(`backup.summary.${key}`, { count: counts[key] }))
     .join("\n")
 }
 
@@ -85,6 +86,7 @@ export async function runTransfer(library: Library, kind: TransferKind): Promise
       showToast(i18n.t(`backup.${kind}.canceled`))
     } else {
       const reason = error instanceof BackupError ? error.reason : "unknown"
+      library.errorLog.recordError(kind === "backup" ? "backup.create" : "backup.restore", error)
       library.system.playHaptic("error")
       showNotice({
         title: i18n.t(`backup.${kind}.failed`),

@@ -4,7 +4,10 @@ import { createTestPhoto } from "@test/testPhotos"
 import { sql } from "drizzle-orm"
 import { beforeEach, describe, expect, it } from "vitest"
 
+import { discardDraft, saveDraft } from "@/lib/editor/blockEdits"
 import { deleteNotes, getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
+import { enqueueJobs } from "@/lib/recognition/jobs"
+import { setConsent } from "@/lib/recognition/test/fixtures"
 
 import { deleteBook, getBook, listShelfBooks, saveBook } from "./repository"
 
@@ -32,10 +35,31 @@ describe("listShelfBooks", () => {
     ])
   })
 
-  it("lists a book first after one of its notes changes", () => {
-    updateNote(database, "note", { page: 3 })
+  it("lists a book first after the reader edits one of its notes", () => {
+    updateNote(database, "note", { page: 3, pageSource: "typed" })
 
     expect(listShelfIds()).toEqual(["older", "newer"])
+  })
+
+  it("keeps the order when recognition is switched off", () => {
+    setConsent(library, true)
+    enqueueJobs(library, "note", ["thought"])
+    setConsent(library, false)
+
+    expect(listShelfIds()).toEqual(["newer", "older"])
+  })
+
+  it("keeps the order after a recognition result", () => {
+    updateNote(database, "note", { excerptText: "Recognized", page: 3, pageSource: "photo" })
+
+    expect(listShelfIds()).toEqual(["newer", "older"])
+  })
+
+  it("keeps the order after a discarded draft", () => {
+    saveDraft(database, "note", "thought", "x")
+    discardDraft(database, "note", "thought")
+
+    expect(listShelfIds()).toEqual(["newer", "older"])
   })
 
   it("lists a book first after one of its notes is deleted", async () => {

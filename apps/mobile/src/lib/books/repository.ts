@@ -2,11 +2,14 @@ import { count, desc, eq, getTableColumns, max, sql } from "drizzle-orm"
 
 import { type Book, books, noteImages, notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
-import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
+import { hasReaderEdit, recordEdits } from "@/lib/edits/fields"
+import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
+import { storeImage } from "@/lib/files/storedFiles"
 import { deleteUnsavedPhotosOfBook } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
 import type { Database } from "@/services/services"
 
+import { BOOK_FIELDS, type CoverColumns } from "./bookFields"
 import type { BookFormValues } from "./bookForm"
 import type { Cover } from "./cover"
 
@@ -14,7 +17,7 @@ export interface ShelfBook extends Book {
   noteCount: number
 }
 
-type CoverColumns = Pick<Book, "coverKind" | "presetCoverId" | "customCoverUri">
+type BookChanges = Partial<Omit<Book, "id" | "editIds" | "createdAt" | "updatedAt">>
 
 export function getBook(database: Database, bookId: string): Book | null {
   return database.select().from(books).where(eq(books.id, bookId)).get() ?? null
@@ -24,7 +27,7 @@ export function countBooks(database: Database): number {
   return database.select({ bookCount: count() }).from(books).all()[0].bookCount
 }
 
-/** Returns all books, ordered by the latest change to the book or to one of its notes. */
+/** Returns all books, ordered by the reader's latest edit of the book or of one of its notes. */
 export function listShelfBooks(database: Database): ShelfBook[] {
   const isInBook = eq(notes.bookId, books.id)
   const noteCount = database.select({ value: count() }).from(notes).where(isInBook)
@@ -47,40 +50,53 @@ async function storeCover(library: Library, cover: Cover): Promise<CoverColumns>
   return { coverKind: "custom", presetCoverId: null, customCoverUri: path }
 }
 
+function updateBook(database: Database, before: Book, changes: BookChanges): void {
+  const after = { ...before, ...changes }
+  if (!hasReaderEdit(BOOK_FIELDS, before, after)) return
+  database
+    .update(books)
+    .set({
+      ...changes,
+      editIds: recordEdits(BOOK_FIELDS, before, after),
+      updatedAt: getTimestamp(),
+    })
+    .where(eq(books.id, before.id))
+    .run()
+}
+
 /** Inserts the book, or updates it if `bookId` exists. */
 export async function saveBook(
   library: Library,
   bookId: string,
   values: BookFormValues
 ): Promise<void> {
-  const { database, files } = library
-  const previousCoverPath = getBook(database, bookId)?.customCoverUri ?? null
+  const { database } = library
   const cover = await storeCover(library, values.cover)
-  const now = getTimestamp()
+  const book = getBook(database, bookId)
   const columns = {
     ...cover,
     title: values.title,
     author: values.author || null,
     externalId: values.externalId,
-    updatedAt: now,
   }
+  const now = getTimestamp()
   try {
-    database
-      .insert(books)
-      .values({ ...columns, id: bookId, createdAt: now })
-      .onConflictDoUpdate({ target: books.id, set: columns })
-      .run()
+    if (book) {
+      updateBook(database, book, columns)
+    } else {
+      database
+        .insert(books)
+        .values({ ...columns, id: bookId, createdAt: now, updatedAt: now })
+        .run()
+    }
   } finally {
-    const currentCoverPath = getBook(database, bookId)?.customCoverUri
-    const unusedPaths = [previousCoverPath, cover.customCoverUri].filter(
-      path => path !== currentCoverPath
-    )
-    await deleteStoredFiles(files, unusedPaths)
+    await deleteUnreferencedFiles(library, [book?.customCoverUri ?? null, cover.customCoverUri])
   }
 }
 
 /** Deletes the book with its notes, jobs, images and files. */
-export async function deleteBook({ database, files }: Library, bookId: string): Promise<void> {
+export async function deleteBook(library: Library, bookId: string): Promise<void> {
+  const { database, files } = library
   const coverPath = getBook(database, bookId)?.customCoverUri ?? null
   const images = database
     .select({ localUri: noteImages.localUri, maskUri: noteImages.maskUri })
@@ -89,7 +105,7 @@ export async function deleteBook({ database, files }: Library, bookId: string): 
     .where(eq(notes.bookId, bookId))
     .all()
   database.delete(books).where(eq(books.id, bookId)).run()
-  await deleteStoredFiles(files, [
+  await deleteUnreferencedFiles(library, [
     coverPath,
     ...images.flatMap(image => [image.localUri, image.maskUri]),
   ])

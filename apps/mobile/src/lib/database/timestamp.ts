@@ -2,3 +2,9 @@
 export function getTimestamp(): string {
   return new Date().toISOString()
 }
+
+/** Another phone's clock can be ahead, which would keep its books at the front of the shelf. */
+export function clampTimestamp(timestamp: string): string {
+  const now = getTimestamp()
+  return timestamp < now ? timestamp : now
+}

@@ -9,6 +9,7 @@ import {
   applySuggestion,
   discardDraft,
   dismissSuggestion,
+  resolveConflict,
   saveBlock,
   saveDraft,
 } from "./blockEdits"
@@ -38,10 +39,11 @@ describe("saveDraft", () => {
     expect(readBlock()).toMatchObject({ text: "Stored", draft: "Typed", savedAt: null })
   })
 
-  it("marks the block edited", () => {
+  it("leaves no trace in the block once it is discarded", () => {
     saveDraft(database, note.id, "thought", "S")
+    discardDraft(database, note.id, "thought")
 
-    expect(readBlock().isEdited).toBe(true)
+    expect(readBlock()).toEqual(getBlock(note, "thought"))
   })
 
   it("stores a cleared field as an empty draft", () => {
@@ -133,5 +135,30 @@ describe("dismissSuggestion", () => {
     dismissSuggestion(database, note.id, "thought")
 
     expect(readBlock()).toMatchObject({ text: "Stored", suggestion: null })
+  })
+})
+
+describe("resolveConflict", () => {
+  beforeEach(() =>
+    updateBlock(database, note.id, "thought", { conflictingTexts: ["Other", "Third"] })
+  )
+
+  it.each([
+    ["keepOwn", "Stored"],
+    ["useOther", "Other"],
+    ["keepBoth", "Stored\n\nOther"],
+  ])("with %s leaves the text %j", (choice, text) => {
+    resolveConflict(database, note.id, "thought", "Other", choice)
+
+    expect(readBlock()).toMatchObject({ text, conflictingTexts: ["Third"] })
+  })
+
+  it("returns the changes that undo it", () => {
+    const expectedBlock = readBlock()
+
+    const replacedBlock = resolveConflict(database, note.id, "thought", "Other", "useOther")
+    updateBlock(database, note.id, "thought", replacedBlock)
+
+    expect(readBlock()).toEqual(expectedBlock)
   })
 })

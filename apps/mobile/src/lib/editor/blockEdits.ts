@@ -3,8 +3,13 @@ import { type BlockKind, getBlock, type NoteBlock, updateBlock } from "@/lib/not
 import { getNote } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
-/** What `applySuggestion` overwrote. Passing it to `updateBlock` undoes the replacement. */
-export type ReplacedBlock = Pick<NoteBlock, "text" | "draft" | "suggestion" | "isEdited">
+/** What a choice of the reader overwrote. Passing it to `updateBlock` undoes the choice. */
+export type ReplacedBlock = Pick<
+  NoteBlock,
+  "text" | "draft" | "savedAt" | "suggestion" | "conflictingTexts" | "isEdited"
+>
+
+export type ConflictChoice = "keepOwn" | "useOther" | "keepBoth"
 
 function readBlock(database: Database, noteId: string, kind: BlockKind): NoteBlock {
   const note = getNote(database, noteId)
@@ -12,10 +17,19 @@ function readBlock(database: Database, noteId: string, kind: BlockKind): NoteBlo
   return getBlock(note, kind)
 }
 
-/** Stores unsaved `text`, and marks the block edited so that recognition does not overwrite it. */
+function readReplacedBlock(database: Database, noteId: string, kind: BlockKind): ReplacedBlock {
+  const { text, draft, savedAt, suggestion, conflictingTexts, isEdited } = readBlock(
+    database,
+    noteId,
+    kind
+  )
+  return { text, draft, savedAt, suggestion, conflictingTexts, isEdited }
+}
+
+/** Stores unsaved `text`. Recognition does not overwrite a block that has a draft. */
 export function saveDraft(database: Database, noteId: string, kind: BlockKind, text: string): void {
   const draft = text === readBlock(database, noteId, kind).text ? null : text
-  updateBlock(database, noteId, kind, { draft, isEdited: true })
+  updateBlock(database, noteId, kind, { draft })
 }
 
 export function discardDraft(database: Database, noteId: string, kind: BlockKind): void {
@@ -23,12 +37,13 @@ export function discardDraft(database: Database, noteId: string, kind: BlockKind
 }
 
 export function saveBlock(database: Database, noteId: string, kind: BlockKind, text: string): void {
-  const { suggestion } = readBlock(database, noteId, kind)
+  const { suggestion, conflictingTexts } = readBlock(database, noteId, kind)
   updateBlock(database, noteId, kind, {
     text,
     savedAt: getTimestamp(),
     draft: null,
     suggestion: suggestion === text ? null : suggestion,
+    conflictingTexts: conflictingTexts.filter(otherText => otherText !== text),
     isEdited: true,
     isResultEmpty: false,
   })
@@ -41,16 +56,35 @@ export function applySuggestion(
   kind: BlockKind,
   recognizedText: string
 ): ReplacedBlock {
-  const { text, draft, suggestion, isEdited } = readBlock(database, noteId, kind)
+  const replacedBlock = readReplacedBlock(database, noteId, kind)
   updateBlock(database, noteId, kind, {
     text: recognizedText,
     draft: null,
     suggestion: null,
     isEdited: false,
   })
-  return { text, draft, suggestion, isEdited }
+  return replacedBlock
 }
 
 export function dismissSuggestion(database: Database, noteId: string, kind: BlockKind): void {
   updateBlock(database, noteId, kind, { suggestion: null })
+}
+
+/** Removes `otherText` from the block's conflicting texts, and saves the text that the reader chose. */
+export function resolveConflict(
+  database: Database,
+  noteId: string,
+  kind: BlockKind,
+  otherText: string,
+  choice: ConflictChoice
+): ReplacedBlock {
+  const block = readReplacedBlock(database, noteId, kind)
+  const bothTexts = [block.draft ?? block.text, otherText].filter(text => text !== "").join("\n\n")
+  database.transaction(transaction => {
+    const conflictingTexts = block.conflictingTexts.filter(text => text !== otherText)
+    updateBlock(transaction, noteId, kind, { conflictingTexts })
+    if (choice === "useOther") saveBlock(transaction, noteId, kind, otherText)
+    if (choice === "keepBoth") saveBlock(transaction, noteId, kind, bothTexts)
+  })
+  return block
 }

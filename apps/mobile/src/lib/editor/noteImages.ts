@@ -1,10 +1,12 @@
 import { and, eq, gt, sql } from "drizzle-orm"
 
 import { MAX_IMAGES_PER_NOTE, type NoteImage, noteImages } from "@/lib/database/schema"
+import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_KINDS, updateBlock } from "@/lib/notes/blocks"
-import { listNoteImages, updateNote } from "@/lib/notes/repository"
+import { getImageKey } from "@/lib/notes/images"
+import { getNote, listNoteImages, markNoteEdited, updateNote } from "@/lib/notes/repository"
 import { cancelJobs } from "@/lib/recognition/jobs"
 import type { ImageFile } from "@/services/imageProcessor"
 
@@ -20,7 +22,7 @@ function insertLastImage({ database, createId }: Library, image: NewImage): void
       .insert(noteImages)
       .values({ ...image, id: createId(), order })
       .run()
-    updateNote(transaction, image.noteId, {})
+    markNoteEdited(transaction, image.noteId)
   })
 }
 
@@ -42,10 +44,8 @@ export async function appendNoteImage(
  * Removing image 0 cancels its jobs and makes the next image the one for recognition. Both blocks
  * then count as edited, so that a result from that image cannot overwrite their text.
  */
-export async function removeNoteImage(
-  { database, files }: Library,
-  imageId: string
-): Promise<void> {
+export async function removeNoteImage(library: Library, imageId: string): Promise<void> {
+  const { database } = library
   const image = database.select().from(noteImages).where(eq(noteImages.id, imageId)).get()
   if (!image) return
 
@@ -57,10 +57,12 @@ export async function removeNoteImage(
       .set({ order: sql`${noteImages.order} - 1` })
       .where(and(eq(noteImages.noteId, noteId), gt(noteImages.order, image.order)))
       .run()
-    updateNote(transaction, noteId, {})
+    const removedKeys = getNote(transaction, noteId)?.removedImageKeys ?? []
+    updateNote(transaction, noteId, { removedImageKeys: [...removedKeys, getImageKey(image)] })
+    markNoteEdited(transaction, noteId)
     if (image.order > 0) return
     cancelJobs(transaction, noteId)
     for (const kind of BLOCK_KINDS) updateBlock(transaction, noteId, kind, { isEdited: true })
   })
-  await deleteStoredFiles(files, [image.localUri, image.maskUri])
+  await deleteUnreferencedFiles(library, [image.localUri, image.maskUri])
 }

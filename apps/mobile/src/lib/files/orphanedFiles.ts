@@ -1,3 +1,5 @@
+import { sql } from "drizzle-orm"
+
 import { books, noteImages } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { getSettings } from "@/lib/settings/repository"
@@ -9,12 +11,24 @@ const MIN_ORPHAN_AGE_MS = 7 * 24 * 60 * 60 * 1000
 
 /** Returns the path of every photo, mask and cover that a row refers to. */
 export function listReferencedPaths(database: Database): string[] {
-  const images = database
-    .select({ photo: noteImages.localUri, mask: noteImages.maskUri })
-    .from(noteImages)
-    .all()
-  const covers = database.select({ cover: books.customCoverUri }).from(books).all()
-  return [...images, ...covers].flatMap(row => Object.values(row)).filter(path => path !== null)
+  const rows = database.values<[string | null]>(sql`
+    select ${noteImages.localUri} from ${noteImages}
+    union select ${noteImages.maskUri} from ${noteImages}
+    union select ${books.customCoverUri} from ${books}
+  `)
+  return rows.flat().filter(path => path !== null)
+}
+
+/** Deletes those of `paths` that no row refers to. Several notes can share a file. */
+export async function deleteUnreferencedFiles(
+  { database, files }: Library,
+  paths: (string | null)[]
+): Promise<void> {
+  const referencedPaths = new Set<string | null>(listReferencedPaths(database))
+  await deleteStoredFiles(
+    files,
+    paths.filter(path => !referencedPaths.has(path))
+  )
 }
 
 /**

@@ -1,3 +1,4 @@
+import { dropStagingTables } from "@/lib/backup/stagingTables"
 import { migrateDatabase } from "@/lib/database/migrate"
 import { initializeSettings } from "@/lib/settings/repository"
 import type { Database, Services } from "@/services/services"
@@ -10,6 +11,7 @@ export interface Library extends Omit<Services, "openDatabase"> {
 export function openLibrary({ openDatabase, ...services }: Services): Library {
   const database = openDatabase()
   migrateDatabase(database)
+  dropStagingTables(database)
   initializeSettings(database, services.createId())
   return { ...services, database }
 }

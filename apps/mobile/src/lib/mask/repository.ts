@@ -1,10 +1,16 @@
-import { eq } from "drizzle-orm"
-
 import { type NoteImage, noteImages } from "@/lib/database/schema"
+import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
 import { updateBlock } from "@/lib/notes/blocks"
-import { createNote, getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
+import { updateNoteImage } from "@/lib/notes/images"
+import {
+  createNote,
+  getNote,
+  listNoteImages,
+  markNoteEdited,
+  updateNote,
+} from "@/lib/notes/repository"
 import { hasConsent } from "@/lib/recognition/consent"
 import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
 
@@ -25,7 +31,7 @@ export interface StoredMask extends MaskedPhoto {
   page: NotePage
 }
 
-type ImageColumns = Omit<NoteImage, "id" | "noteId" | "order">
+type ImageColumns = Omit<NoteImage, "id" | "noteId" | "order" | "originalId" | "editIds">
 
 /**
  * Stores the files, then calls `write` with a library whose database is an open transaction. The
@@ -113,14 +119,15 @@ export async function updateNoteMask(
 
   await commitMask(library, mask, photoPath, (transactionLibrary, imageColumns) => {
     const { database } = transactionLibrary
-    database.update(noteImages).set(imageColumns).where(eq(noteImages.id, imageId)).run()
+    updateNoteImage(database, imageId, imageColumns)
+    markNoteEdited(database, noteId)
     // An unchanged field must not overwrite a page that a detect job has set in the meantime.
-    updateNote(database, noteId, mask.page.page === storedMask.page.page ? {} : mask.page)
+    if (mask.page.page !== storedMask.page.page) updateNote(database, noteId, mask.page)
     scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
     // The result of a request for the replaced photo is dropped.
     if (isRotated && getNote(database, noteId)?.thoughtStatus === "processing") {
       enqueueJobs(transactionLibrary, noteId, ["thought"])
     }
   })
-  await deleteStoredFiles(library.files, isRotated ? [maskUri, localUri] : [maskUri])
+  await deleteUnreferencedFiles(library, [maskUri, localUri])
 }

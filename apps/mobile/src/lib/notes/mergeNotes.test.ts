@@ -1,40 +1,11 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote, insertNoteImage } from "@test/factories"
-import fc from "fast-check"
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { recognitionJobs } from "@/lib/database/schema"
 
-import { getMergeRefusal, joinBlockTexts, mergeNotes } from "./mergeNotes"
+import { getMergeRefusal, mergeNotes } from "./mergeNotes"
 import { getNote, listNoteIds, listNoteImages, updateNote } from "./repository"
-
-describe("joinBlockTexts", () => {
-  it.each([
-    [["I wished", "to live."], "I wished to live."],
-    [["Simplify.", "Our life"], "Simplify.\n\nOur life"],
-    [["one-", "half"], "one-half"],
-    [["学而时", "习之"], "学而时习之"],
-    [["不亦说乎？", "有朋"], "不亦说乎？\n\n有朋"],
-    [["", "Simplify."], "Simplify."],
-  ])("joins excerpts %j as %j", (texts, expected) => {
-    expect(joinBlockTexts("excerpt", texts)).toBe(expected)
-  })
-
-  it("keeps each thought a paragraph of its own", () => {
-    expect(joinBlockTexts("thought", ["why", "so true"])).toBe("why\n\nso true")
-  })
-
-  it("changes nothing but white space", () => {
-    const removeWhiteSpace = text => text.replace(/\s/g, "")
-    fc.assert(
-      fc.property(fc.array(fc.string({ unit: "grapheme" })), texts => {
-        expect(removeWhiteSpace(joinBlockTexts("excerpt", texts))).toBe(
-          removeWhiteSpace(texts.join(""))
-        )
-      })
-    )
-  })
-})
 
 describe("mergeNotes", () => {
   const noteIds = ["second", "first"]
@@ -98,8 +69,33 @@ describe("mergeNotes", () => {
     })
   })
 
-  it("counts as new if one part was not appended", () => {
-    expect(mergeAfterChanges({ lastExportedAt }).lastExportedAt).toBeNull()
+  it("counts as changed if only one part was appended", () => {
+    expect(mergeAfterChanges({}, { lastExportedAt })).toMatchObject({
+      lastExportedAt,
+      isChangedSinceExport: true,
+    })
+  })
+
+  it("keeps a suggestion, with the text of the other part", () => {
+    expect(mergeAfterChanges({}, { thoughtSuggestion: "Too" }).thoughtSuggestion).toBe("One\n\nToo")
+  })
+
+  it("keeps a conflicting text, with the text of the other part", () => {
+    expect(
+      mergeAfterChanges({}, { thoughtConflictingTexts: ["2"] }).thoughtConflictingTexts
+    ).toEqual(["One\n\n2"])
+  })
+
+  it("leaves a block pending that is pending in a typed note", () => {
+    expect(
+      mergeAfterChanges({}, { excerptStatus: "pending", isThoughtEdited: true }).excerptStatus
+    ).toBe("pending")
+  })
+
+  it.each(["failed", "pending"])("is refused with a %s note", excerptStatus => {
+    updateNote(database, "second", { excerptStatus })
+
+    expect(getMergeRefusal(database, noteIds)).toBe("unrecognizedNote")
   })
 
   it("is refused with seven images", () => {

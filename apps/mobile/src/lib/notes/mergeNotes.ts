@@ -1,68 +1,72 @@
-import { eq, inArray } from "drizzle-orm"
-
-import { MAX_IMAGES_PER_NOTE, type Note, noteImages, notes } from "@/lib/database/schema"
+import { isInList } from "@/lib/database/batches"
+import { type BlockStatus, MAX_IMAGES_PER_NOTE, type Note, notes } from "@/lib/database/schema"
+import { uniteLists } from "@/lib/edits/fields"
+import { getStoredSelection } from "@/lib/mask/passages"
 import { cancelJobs, countUnfinishedNotes } from "@/lib/recognition/jobs"
+import { isUnrecognized } from "@/lib/recognition/status"
 import { mergeTags } from "@/lib/tags/parseTags"
 import type { Database } from "@/services/services"
 
-import { BLOCK_KINDS, type BlockKind, getBlock, type NoteBlock, updateBlock } from "./blocks"
-import { getNotes, listNoteImages, type NoteChanges, updateNote } from "./repository"
+import { listEditIds } from "./absorbedNotes"
+import {
+  BLOCK_KINDS,
+  type BlockKind,
+  getBlock,
+  hasTypedText,
+  type NoteBlock,
+  updateBlock,
+} from "./blocks"
+import { getExportStateAfterMerge } from "./exportState"
+import { getNotesWithImages, type NoteWithImages, updateNoteImage } from "./images"
+import { joinBlockTexts } from "./joinBlockTexts"
+import { markNoteEdited, updateNote } from "./repository"
 
-export type MergeRefusal = "tooFewNotes" | "tooManyImages" | "unfinishedJob"
+export type MergeRefusal = "tooFewNotes" | "tooManyImages" | "unfinishedJob" | "unrecognizedNote"
 
-const UNFINISHED_HAN_SENTENCE = /[\p{Script=Han}，、]$/u
-const UNFINISHED_LATIN_SENTENCE = /[\p{Script=Latin}\d,;]$/u
-const UNFINISHED_WORD = /\p{L}[-—]$/u
-
-/** A sentence that continues on the next page stays one paragraph. */
-function getExcerptSeparator(previous: string, next: string): string {
-  if (/^\p{Script=Han}/u.test(next) && UNFINISHED_HAN_SENTENCE.test(previous)) return ""
-  if (/^\p{Ll}/u.test(next)) {
-    if (UNFINISHED_WORD.test(previous)) return ""
-    if (UNFINISHED_LATIN_SENTENCE.test(previous)) return " "
-  }
-  return "\n\n"
-}
-
-export function joinBlockTexts(kind: BlockKind, texts: string[]): string {
-  const parts = texts.map(text => text.trim()).filter(text => text !== "")
-  if (kind === "thought") return parts.join("\n\n")
-  return parts
-    .map((part, index) => (index === 0 ? part : getExcerptSeparator(parts[index - 1], part) + part))
-    .join("")
+/** A block that is still to be read on one page is still to be read in the merged note. */
+function mergeStatuses(blocks: NoteBlock[]): BlockStatus {
+  return blocks.some(block => block.status === "pending" && !hasTypedText(block))
+    ? "pending"
+    : "done"
 }
 
 function mergeBlocks(parts: Note[], kind: BlockKind): Partial<NoteBlock> {
   const blocks = parts.map(note => getBlock(note, kind))
-  const hasDraft = blocks.some(block => block.draft !== null)
-  const savedTexts = blocks.map(block => block.text)
-  const draftTexts = blocks.map(block => block.draft ?? block.text)
+  const joinTexts = (getText: (block: NoteBlock) => string): string =>
+    joinBlockTexts(kind, blocks.map(getText))
+  const joinIfPresent = (key: "draft" | "suggestion"): string | null =>
+    blocks.some(block => block[key] !== null) ? joinTexts(block => block[key] ?? block.text) : null
+  const conflictingTexts = blocks.flatMap(conflictingBlock =>
+    conflictingBlock.conflictingTexts.map(text =>
+      joinTexts(block => (block === conflictingBlock ? text : block.text))
+    )
+  )
   return {
-    text: joinBlockTexts(kind, savedTexts),
-    draft: hasDraft ? joinBlockTexts(kind, draftTexts) : null,
-    status: "done",
-    suggestion: null,
+    text: joinTexts(block => block.text),
+    draft: joinIfPresent("draft"),
+    suggestion: joinIfPresent("suggestion"),
+    conflictingTexts: conflictingTexts.filter(text => text !== ""),
+    status: mergeStatuses(blocks),
     isEdited: true,
     isResultEmpty: false,
   }
 }
 
-function mergeExportStates(parts: Note[]): NoteChanges {
-  const isExported = parts.every(note => note.lastExportedAt !== null)
-  if (!isExported) return { lastExportedAt: null, isChangedSinceExport: false }
-  return { isChangedSinceExport: parts.some(note => note.isChangedSinceExport) }
+function moveImages(database: Database, parts: NoteWithImages[], noteId: string): void {
+  for (const [order, image] of parts.flatMap(part => part.images).entries()) {
+    // A selection marks the image as a page of the passage: see `listPageImages`.
+    const maskSelection = image.order === 0 ? getStoredSelection(image) : image.maskSelection
+    updateNoteImage(database, image.id, { noteId, order, maskSelection })
+  }
 }
 
 /** Returns why the notes cannot be merged, or null if they can. */
 export function getMergeRefusal(database: Database, noteIds: string[]): MergeRefusal | null {
-  if (noteIds.length < 2) return "tooFewNotes"
-  const images = database
-    .select({ id: noteImages.id })
-    .from(noteImages)
-    .where(inArray(noteImages.noteId, noteIds))
-    .all()
-  if (images.length > MAX_IMAGES_PER_NOTE) return "tooManyImages"
-  return countUnfinishedNotes(database, noteIds) > 0 ? "unfinishedJob" : null
+  const parts = getNotesWithImages(database, noteIds)
+  if (parts.length < 2) return "tooFewNotes"
+  if (parts.flatMap(part => part.images).length > MAX_IMAGES_PER_NOTE) return "tooManyImages"
+  if (countUnfinishedNotes(database, noteIds) > 0) return "unfinishedJob"
+  return parts.some(isUnrecognized) ? "unrecognizedNote" : null
 }
 
 /** Merges the notes into the first in page order. Throws if `getMergeRefusal` gives a reason. */
@@ -70,23 +74,25 @@ export function mergeNotes(database: Database, noteIds: string[]): void {
   const refusal = getMergeRefusal(database, noteIds)
   if (refusal) throw new Error(`cannot merge ${noteIds.length} notes: ${refusal}`)
 
-  const parts = getNotes(database, noteIds)
-  const [targetId, ...otherIds] = parts.map(note => note.id)
-  const images = parts.flatMap(note => listNoteImages(database, note.id))
-  const tags = mergeTags(...parts.map(note => note.tags))
+  const parts = getNotesWithImages(database, noteIds)
+  const [target, ...otherParts] = parts
+  const editIdsByNoteId = Object.fromEntries(otherParts.map(part => [part.id, listEditIds(part)]))
   database.transaction(transaction => {
-    cancelJobs(transaction, targetId)
-    for (const [order, image] of images.entries()) {
-      transaction
-        .update(noteImages)
-        .set({ noteId: targetId, order })
-        .where(eq(noteImages.id, image.id))
-        .run()
-    }
+    cancelJobs(transaction, target.id)
+    moveImages(transaction, parts, target.id)
     for (const kind of BLOCK_KINDS) {
-      updateBlock(transaction, targetId, kind, mergeBlocks(parts, kind))
+      updateBlock(transaction, target.id, kind, mergeBlocks(parts, kind))
     }
-    updateNote(transaction, targetId, { tags, ...mergeExportStates(parts) })
-    transaction.delete(notes).where(inArray(notes.id, otherIds)).run()
+    updateNote(transaction, target.id, {
+      ...getExportStateAfterMerge(parts),
+      tags: mergeTags(...parts.map(part => part.tags)),
+      mergedNotes: Object.assign({}, ...parts.map(part => part.mergedNotes), editIdsByNoteId),
+      removedImageKeys: uniteLists(...parts.map(part => part.removedImageKeys)),
+    })
+    markNoteEdited(transaction, target.id)
+    transaction
+      .delete(notes)
+      .where(isInList(notes.id, Object.keys(editIdsByNoteId)))
+      .run()
   })
 }

@@ -35,3 +35,18 @@ it("deletes the files of the deleted note only", async () => {
 
   expect(controls.files.listPaths().sort()).toEqual(["masks/kept.png", "photos/kept.jpg"])
 })
+
+it("keeps a file that another note shares", async () => {
+  const library = await createTestLibrary()
+  const { database, files, controls } = library
+  const bookId = insertBook(database).id
+  for (const noteId of ["deleted", "kept"]) {
+    insertNote(database, { id: noteId, bookId })
+    insertNoteImage(database, { noteId, localUri: "photos/shared.jpg" })
+  }
+  await storeTestFile(files, "photos/shared.jpg")
+
+  await deleteNotes(library, ["deleted"])
+
+  expect(controls.files.listPaths()).toEqual(["photos/shared.jpg"])
+})

@@ -1,16 +1,24 @@
 import { asc, eq, inArray, sql } from "drizzle-orm"
 
+import { isInList, selectRows, upsertRows } from "@/lib/database/batches"
 import { books, type Note, type NoteImage, noteImages, notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
-import { deleteStoredFiles } from "@/lib/files/storedFiles"
+import { hasReaderEdit, recordEdits } from "@/lib/edits/fields"
+import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import type { Library } from "@/lib/library/library"
 import { getSearchText, SEARCHED_COLUMNS } from "@/lib/search/searchText"
+import { getAppendTarget } from "@/lib/vault/repository"
 import type { Database } from "@/services/services"
+
+import { getExportStateAfterMove, isChangedAfterEdit } from "./exportState"
+import { NOTE_FIELDS } from "./noteFields"
 
 /** By page, with notes without a page last, then by creation. */
 export const PAGE_ORDER = [sql`${notes.page} nulls last`, asc(notes.createdAt), sql`${notes}.rowid`]
 
-export type NoteChanges = Partial<Omit<Note, "id" | "searchText" | "createdAt" | "updatedAt">>
+export type NoteChanges = Partial<
+  Omit<Note, "id" | "searchText" | "editIds" | "createdAt" | "updatedAt">
+>
 
 export function getNote(database: Database, noteId: string): Note | null {
   return database.select().from(notes).where(eq(notes.id, noteId)).get() ?? null
@@ -21,20 +29,19 @@ export function getNotes(database: Database, noteIds: string[]): Note[] {
   return database
     .select()
     .from(notes)
-    .where(inArray(notes.id, noteIds))
+    .where(isInList(notes.id, noteIds))
     .orderBy(...PAGE_ORDER)
     .all()
 }
 
 /** Returns the ids of a book's notes in page order. */
 export function listNoteIds(database: Database, bookId: string): string[] {
-  const rows = database
+  const query = database
     .select({ id: notes.id })
     .from(notes)
     .where(eq(notes.bookId, bookId))
     .orderBy(...PAGE_ORDER)
-    .all()
-  return rows.map(row => row.id)
+  return database.values<[string]>(query).flat()
 }
 
 export function listNoteImages(database: Database, noteId: string): NoteImage[] {
@@ -57,22 +64,44 @@ export function createNote(
     .run()
 }
 
+/**
+ * Writes `changes` and what follows from them: the search text, the vault status, the edits for a
+ * later restore, and `updatedAt` if the reader made the change. Ignores a deleted note.
+ */
 export function updateNote(database: Database, noteId: string, changes: NoteChanges): void {
-  const isContentChanged = SEARCHED_COLUMNS.some(column => column in changes)
-  const searchText = isContentChanged
-    ? getSearchText({ ...getNote(database, noteId), ...changes })
-    : undefined
+  const before = getNote(database, noteId)
+  if (!before) return
+
+  const after = { ...before, ...changes }
+  const fields = NOTE_FIELDS.filter(field => field.columns.some(column => column in changes))
+  const isSearchTextChanged = SEARCHED_COLUMNS.some(column => column in changes)
   database
     .update(notes)
-    .set({ ...changes, searchText, updatedAt: getTimestamp() })
+    .set({
+      isChangedSinceExport: isChangedAfterEdit(before, after),
+      ...changes,
+      searchText: isSearchTextChanged ? getSearchText(after) : undefined,
+      editIds: recordEdits(fields, before, after),
+      updatedAt: hasReaderEdit(fields, before, after) ? getTimestamp() : undefined,
+    })
     .where(eq(notes.id, noteId))
     .run()
 }
 
+/** For an edit that changes no column of the note, such as adding a photo. */
+export function markNoteEdited(database: Database, noteId: string): void {
+  database.update(notes).set({ updatedAt: getTimestamp() }).where(eq(notes.id, noteId)).run()
+}
+
 /** Deletes the notes with their jobs, images and files. Counts as activity on their books. */
-export async function deleteNotes({ database, files }: Library, noteIds: string[]): Promise<void> {
-  const isSelected = inArray(notes.id, noteIds)
-  const images = database.select().from(noteImages).where(inArray(noteImages.noteId, noteIds)).all()
+export async function deleteNotes(library: Library, noteIds: string[]): Promise<void> {
+  const { database } = library
+  const isSelected = isInList(notes.id, noteIds)
+  const images = database
+    .select({ localUri: noteImages.localUri, maskUri: noteImages.maskUri })
+    .from(noteImages)
+    .where(isInList(noteImages.noteId, noteIds))
+    .all()
   database.transaction(transaction => {
     const bookIds = transaction.select({ id: notes.bookId }).from(notes).where(isSelected)
     transaction
@@ -82,16 +111,28 @@ export async function deleteNotes({ database, files }: Library, noteIds: string[
       .run()
     transaction.delete(notes).where(isSelected).run()
   })
-  await deleteStoredFiles(
-    files,
+  await deleteUnreferencedFiles(
+    library,
     images.flatMap(image => [image.localUri, image.maskUri])
   )
 }
 
 export function moveNotes(database: Database, noteIds: string[], bookId: string): void {
-  database
-    .update(notes)
-    .set({ bookId, updatedAt: getTimestamp() })
-    .where(inArray(notes.id, noteIds))
-    .run()
+  const storedNotes = getNotes(database, noteIds).filter(note => note.bookId !== bookId)
+  const getFileId = (bookId: string): string | undefined =>
+    getAppendTarget(database, bookId).file?.id
+  const previousBookIds = new Set(
+    storedNotes.flatMap(note => [note.bookId, ...Object.keys(note.exportTimesByBookId)])
+  )
+  const sameFileBookIds = [...previousBookIds].filter(id => getFileId(id) === getFileId(bookId))
+  const fields = NOTE_FIELDS.filter(field => field.columns.includes("bookId"))
+  const updatedAt = getTimestamp()
+  const movedNotes = storedNotes.map(note => ({
+    ...note,
+    ...getExportStateAfterMove(note, sameFileBookIds),
+    bookId,
+    editIds: recordEdits(fields, note, { ...note, bookId }),
+    updatedAt,
+  }))
+  upsertRows(database, notes, selectRows(notes, movedNotes))
 }

@@ -6,7 +6,7 @@ import type { Library } from "@/lib/library/library"
 import { updateBlock } from "@/lib/notes/blocks"
 import type { Database } from "@/services/services"
 
-import { enqueueJobs } from "./jobs"
+import { enqueueRequests, type JobRequest } from "./jobs"
 import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, NETWORK_FAILURE_REASONS } from "./rules"
 
 const IS_QUEUED = eq(recognitionJobs.status, "queued")
@@ -99,19 +99,17 @@ export function listLeadingJobIds(database: Database): string[] {
 }
 
 /** Returns the jobs that failed without a response from the server. */
-export function listNetworkFailures(database: Database): RecognitionJob[] {
+export function listNetworkFailures(database: Database): JobRequest[] {
   const isNetworkFailure = inArray(recognitionJobs.failureReason, NETWORK_FAILURE_REASONS)
   return database
-    .select()
+    .select({ noteId: recognitionJobs.noteId, kind: recognitionJobs.kind })
     .from(recognitionJobs)
     .where(and(eq(recognitionJobs.status, "failed"), isNetworkFailure))
     .all()
 }
 
 export function requeueNetworkFailures(library: Library): void {
-  library.database.transaction(transaction => {
-    for (const job of listNetworkFailures(transaction)) {
-      enqueueJobs({ ...library, database: transaction }, job.noteId, [job.kind])
-    }
-  })
+  const requests = listNetworkFailures(library.database)
+  if (requests.length === 0) return
+  library.database.transaction(database => enqueueRequests({ ...library, database }, requests))
 }

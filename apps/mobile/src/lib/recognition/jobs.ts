@@ -1,54 +1,98 @@
-import { and, countDistinct, eq, getTableColumns, inArray, ne, type SQL } from "drizzle-orm"
+import {
+  and,
+  count,
+  countDistinct,
+  eq,
+  getTableColumns,
+  inArray,
+  ne,
+  type SQL,
+  sql,
+} from "drizzle-orm"
 
+import { isInList } from "@/lib/database/batches"
 import { type JobKind, notes, type RecognitionJob, recognitionJobs } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
 import type { Library } from "@/lib/library/library"
-import { getBlock, updateBlock } from "@/lib/notes/blocks"
-import { getNote } from "@/lib/notes/repository"
+import {
+  BLOCK_COLUMNS,
+  BLOCK_KINDS,
+  type BlockKind,
+  type NoteBlock,
+  toNoteColumns,
+} from "@/lib/notes/blocks"
 import type { Database } from "@/services/services"
 
 import { hasConsent } from "./consent"
 import { getBlockKind } from "./rules"
 
 const JOB_KINDS_BY_BLOCK = { excerpt: ["excerpt", "detect"], thought: ["thought"] } as const
+const IS_OPEN = ne(recognitionJobs.status, "done")
 
-function matchJobs(noteId: string, kinds: readonly JobKind[]): SQL | undefined {
-  return and(eq(recognitionJobs.noteId, noteId), inArray(recognitionJobs.kind, kinds))
+export type JobRequest = Pick<RecognitionJob, "noteId" | "kind">
+
+function matchBlockJobs(kind: BlockKind): SQL {
+  return inArray(recognitionJobs.kind, JOB_KINDS_BY_BLOCK[kind])
+}
+
+/** The progress of recognition is no edit, so one statement can write it for many notes. */
+function updateProgress(
+  database: Database,
+  kind: BlockKind,
+  condition: SQL | undefined,
+  changes: Partial<Pick<NoteBlock, "status" | "isResultEmpty">>
+): void {
+  database.update(notes).set(toNoteColumns(kind, changes)).where(condition).run()
 }
 
 /**
- * Queues recognition of a note's image 0. Call it inside the transaction that changes the note.
- * Each job replaces its block's previous one, whose result is then dropped. Without consent it
- * creates no job and leaves the blocks `pending`.
+ * Queues the jobs in order. Call it inside a transaction. Each job replaces its block's previous
+ * one, whose result is then dropped. Without consent it creates no job and leaves the blocks
+ * `pending`.
  */
-export function enqueueJobs(library: Library, noteId: string, kinds: readonly JobKind[]): void {
+export function enqueueRequests(library: Library, requests: JobRequest[]): void {
   const { database, createId } = library
-  const note = getNote(database, noteId)
-  if (!note) return
-
   const isAllowed = hasConsent(library)
-  for (const kind of kinds) {
-    const blockKind = getBlockKind(kind)
-    const isRerun = isAllowed && getBlock(note, blockKind).status !== "pending"
-    const status = isRerun ? "processing" : "pending"
-    updateBlock(database, noteId, blockKind, { status, isResultEmpty: false })
-
-    database.delete(recognitionJobs).where(matchJobs(noteId, JOB_KINDS_BY_BLOCK[blockKind])).run()
-    if (isAllowed) {
-      database
-        .insert(recognitionJobs)
-        .values({ id: createId(), noteId, kind, status: "queued", nextRunAt: getTimestamp() })
-        .run()
-    }
+  for (const kind of BLOCK_KINDS) {
+    const noteIds = requests.filter(job => getBlockKind(job.kind) === kind).map(job => job.noteId)
+    if (noteIds.length === 0) continue
+    const isRerun = and(
+      isInList(notes.id, noteIds),
+      ne(notes[BLOCK_COLUMNS.status[kind]], "pending")
+    )
+    const status = isAllowed ? "processing" : "pending"
+    updateProgress(database, kind, isRerun, { status, isResultEmpty: false })
+    database
+      .delete(recognitionJobs)
+      .where(and(isInList(recognitionJobs.noteId, noteIds), matchBlockJobs(kind)))
+      .run()
   }
+  if (!isAllowed) return
+
+  database.run(sql`
+    insert into ${recognitionJobs} (id, note_id, kind, status, next_run_at)
+    select ${createId()} || '-' || key, value ->> 'noteId', value ->> 'kind', 'queued', ${getTimestamp()}
+    from json_each(${JSON.stringify(requests)}) where value ->> 'noteId' in (select id from ${notes})
+  `)
 }
 
-function deleteJobs(database: Database, condition?: SQL): number {
-  const deletedJobs = database.delete(recognitionJobs).where(condition).returning().all()
-  for (const job of deletedJobs.filter(job => job.status !== "done")) {
-    updateBlock(database, job.noteId, getBlockKind(job.kind), { status: "pending" })
+/** Queues recognition of one note, like `enqueueRequests`. */
+export function enqueueJobs(library: Library, noteId: string, kinds: readonly JobKind[]): void {
+  enqueueRequests(
+    library,
+    kinds.map(kind => ({ noteId, kind }))
+  )
+}
+
+function deleteJobs(database: Database, condition?: SQL): void {
+  for (const kind of BLOCK_KINDS) {
+    const noteIds = database
+      .select({ id: recognitionJobs.noteId })
+      .from(recognitionJobs)
+      .where(and(condition, matchBlockJobs(kind), IS_OPEN))
+    updateProgress(database, kind, inArray(notes.id, noteIds), { status: "pending" })
   }
-  return deletedJobs.length
+  database.delete(recognitionJobs).where(condition).run()
 }
 
 /** Deletes a note's jobs. A block whose job was not done becomes `pending`. */
@@ -57,12 +101,29 @@ export function cancelJobs(
   noteId: string,
   kinds: readonly JobKind[] = recognitionJobs.kind.enumValues
 ): void {
-  deleteJobs(database, matchJobs(noteId, kinds))
+  deleteJobs(
+    database,
+    and(eq(recognitionJobs.noteId, noteId), inArray(recognitionJobs.kind, kinds))
+  )
 }
 
 /** Cancels the jobs of every note, and returns their count. */
 export function cancelAllJobs(database: Database): number {
-  return deleteJobs(database)
+  const [{ jobCount }] = database.select({ jobCount: count() }).from(recognitionJobs).all()
+  if (jobCount > 0) deleteJobs(database)
+  return jobCount
+}
+
+/** A restore can bring the result for which a job is still waiting. */
+export function deleteJobsOfFinishedBlocks(database: Database): void {
+  for (const kind of BLOCK_KINDS) {
+    const isFinished = inArray(notes[BLOCK_COLUMNS.status[kind]], ["done", "skipped"])
+    const noteIds = database.select({ id: notes.id }).from(notes).where(isFinished)
+    database
+      .delete(recognitionJobs)
+      .where(and(matchBlockJobs(kind), IS_OPEN, inArray(recognitionJobs.noteId, noteIds)))
+      .run()
+  }
 }
 
 /** Returns a book's queued, running and failed jobs. */
@@ -71,7 +132,7 @@ export function listOpenJobs(database: Database, bookId: string): RecognitionJob
     .select(getTableColumns(recognitionJobs))
     .from(notes)
     .innerJoin(recognitionJobs, eq(recognitionJobs.noteId, notes.id))
-    .where(and(eq(notes.bookId, bookId), ne(recognitionJobs.status, "done")))
+    .where(and(eq(notes.bookId, bookId), IS_OPEN))
     .all()
 }
 

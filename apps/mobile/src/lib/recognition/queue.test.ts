@@ -173,7 +173,7 @@ describe("revoking consent", () => {
   it("aborts the request in flight", async () => {
     const { library, queue, server } = await startWithHandler(withholdResponse)
     setConsent(library, false)
-    await queue.wake()
+    await queue.dispatchDueJobs()
     expect(server.requests[0].signal.aborted).toBe(true)
   })
 

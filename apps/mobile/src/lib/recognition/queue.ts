@@ -68,17 +68,17 @@ export class RecognitionQueue {
 
   /** For launch, return to the foreground and a network change: the server may be reachable again. */
   async resume(): Promise<void> {
-    await this.wake()
-    if (await this.tryRequeueNetworkFailures()) await this.wake()
+    await this.dispatchDueJobs()
+    if (await this.tryRequeueNetworkFailures()) await this.dispatchDueJobs()
   }
 
   /** Aborts the requests of deleted jobs and starts the jobs that are due. Never rejects. */
-  async wake(): Promise<void> {
+  async dispatchDueJobs(): Promise<void> {
     try {
       const isConnected = await this.library.network.isConnected()
-      if (this.startCount > 0) this.dispatchJobs(isConnected)
-    } catch {
-      this.scheduleWake(ERROR_BACKOFF_MS)
+      if (this.startCount > 0) this.reconcileJobs(isConnected)
+    } catch (error) {
+      this.retryAfterError(error)
     }
   }
 
@@ -89,7 +89,7 @@ export class RecognitionQueue {
     }
   }
 
-  private dispatchJobs(isConnected: boolean): void {
+  private reconcileJobs(isConnected: boolean): void {
     const { database } = this.library
     if (isConnected !== this.isNetworkConnected) {
       this.isNetworkConnected = isConnected
@@ -106,7 +106,7 @@ export class RecognitionQueue {
 
     const startedCount = isConnected ? this.startDueJobs() : 0
     const canStartJob = isConnected && this.activeJobs.size < MAX_ACTIVE_JOBS
-    this.scheduleWake(canStartJob ? getNextRunDelayMs(database) : null)
+    this.scheduleDispatch(canStartJob ? getNextRunDelayMs(database) : null)
     if (canceledCount + interruptedJobIds.length + startedCount > 0) this.notifyListeners()
   }
 
@@ -131,34 +131,41 @@ export class RecognitionQueue {
   private async processJob(job: RecognitionJob, signal: AbortSignal): Promise<void> {
     const [outcome] = await Promise.allSettled([runJob(this.library, job, signal)])
     this.activeJobs.delete(job.id)
-    if (outcome.status === "rejected") return this.scheduleWake(ERROR_BACKOFF_MS)
+    if (outcome.status === "rejected") return this.retryAfterError(outcome.reason)
 
     this.notifyListeners()
-    await this.wake()
+    await this.dispatchDueJobs()
   }
 
   private async tryRequeueNetworkFailures(): Promise<boolean> {
     this.healthCheck?.abort()
     this.healthCheck = new AbortController()
+    const { signal } = this.healthCheck
     try {
       const serverUrl = getConsentedServerUrl(this.library)
       if (this.startCount === 0 || serverUrl === null) return false
       if (listNetworkFailures(this.library.database).length === 0) return false
 
-      await checkHealth(this.library.network, serverUrl, this.healthCheck.signal)
+      await checkHealth(this.library.network, serverUrl, signal)
       requeueNetworkFailures(this.library)
       this.notifyListeners()
       return true
-    } catch {
-      // The jobs stay failed, with their reason, until the next `resume` or "Retry all".
+    } catch (error) {
+      // The jobs stay failed until another job succeeds, the next `resume` or "Retry all".
+      if (!signal.aborted) this.library.errorLog.recordError("recognition.checkHealth", error)
       return false
     }
   }
 
-  private scheduleWake(delayMs: number | null): void {
+  private retryAfterError(error: unknown): void {
+    this.library.errorLog.recordError("recognition.dispatch", error)
+    this.scheduleDispatch(ERROR_BACKOFF_MS)
+  }
+
+  private scheduleDispatch(delayMs: number | null): void {
     clearTimeout(this.timer)
     if (delayMs === null || this.startCount === 0) return
-    this.timer = setTimeout(() => void this.wake(), delayMs)
+    this.timer = setTimeout(() => void this.dispatchDueJobs(), delayMs)
   }
 
   private notifyListeners(): void {

@@ -1,91 +1,76 @@
-import { and, eq, or, type SQL } from "drizzle-orm"
+import { and, eq, not, or, type SQL, sql } from "drizzle-orm"
 
-import { type BlockStatus, type Note, noteImages, notes } from "@/lib/database/schema"
+import { noteImages, notes } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
-import { BLOCK_KINDS, type BlockKind, getBlock, type NoteBlock } from "@/lib/notes/blocks"
+import { BLOCK_COLUMNS, BLOCK_KINDS, type BlockKind } from "@/lib/notes/blocks"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
 import { hasConsent } from "./consent"
-import { enqueueJobs } from "./jobs"
+import { enqueueRequests, type JobRequest } from "./jobs"
 import { getJobKind } from "./rules"
-import { hasUnresolvedFailure } from "./status"
 
-interface NoteWithPhoto {
-  note: Note
-  maskUri: string | null
+/** Returns the condition for the notes whose block of `kind` is selected. */
+type MatchBlocks = (kind: BlockKind) => SQL | undefined
+
+const matchPendingBlocks: MatchBlocks = kind => eq(notes[BLOCK_COLUMNS.status[kind]], "pending")
+
+/** `hasUnresolvedFailure` in SQL. */
+function matchFailedBlocks(bookId: string): MatchBlocks {
+  const { status, isEdited, text } = BLOCK_COLUMNS
+  return kind =>
+    and(
+      eq(notes.bookId, bookId),
+      eq(notes[status[kind]], "failed"),
+      or(not(notes[isEdited[kind]]), eq(notes[text[kind]], ""))
+    )
 }
 
-interface RerunTarget extends NoteWithPhoto {
-  blockKinds: BlockKind[]
-}
-
-function listNotesWithPhoto(database: Database, condition: SQL | undefined): NoteWithPhoto[] {
-  return database
-    .select({ note: notes, maskUri: noteImages.maskUri })
-    .from(notes)
-    .innerJoin(noteImages, and(eq(noteImages.noteId, notes.id), eq(noteImages.order, 0)))
-    .where(condition)
-    .orderBy(notes.bookId, ...PAGE_ORDER)
-    .all()
-}
-
-function matchBlockStatus(status: BlockStatus): SQL | undefined {
-  return or(eq(notes.excerptStatus, status), eq(notes.thoughtStatus, status))
-}
-
-function selectBlocks(
-  rows: NoteWithPhoto[],
-  isSelected: (block: NoteBlock) => boolean
-): RerunTarget[] {
-  return rows
-    .map(row => ({
-      ...row,
-      blockKinds: BLOCK_KINDS.filter(kind => isSelected(getBlock(row.note, kind))),
+/** Returns a request for each matching block of a note with a photo, in page order. */
+function listRequests(database: Database, matchBlocks: MatchBlocks): JobRequest[] {
+  const conditions = BLOCK_KINDS.map(matchBlocks)
+  const rows = database.values<[string, string | null, ...number[]]>(sql`
+    select ${notes.id}, ${noteImages.maskUri}, ${sql.join(conditions, sql`, `)}
+    from ${notes} join ${noteImages} on ${noteImages.noteId} = ${notes.id} and ${noteImages.order} = 0
+    where ${or(...conditions)} order by ${sql.join([notes.bookId, ...PAGE_ORDER], sql`, `)}
+  `)
+  return rows.flatMap(([noteId, maskUri, ...matches]) =>
+    BLOCK_KINDS.filter((_, index) => matches[index]).map(kind => ({
+      noteId,
+      kind: getJobKind(kind, maskUri),
     }))
-    .filter(target => target.blockKinds.length > 0)
+  )
 }
 
-function listFailedTargets(database: Database, bookId: string): RerunTarget[] {
-  const condition = and(eq(notes.bookId, bookId), matchBlockStatus("failed"))
-  return selectBlocks(listNotesWithPhoto(database, condition), hasUnresolvedFailure)
+function countNotes(database: Database, matchBlocks: MatchBlocks): number {
+  return new Set(listRequests(database, matchBlocks).map(request => request.noteId)).size
 }
 
-function listPendingTargets(database: Database): RerunTarget[] {
-  const rows = listNotesWithPhoto(database, matchBlockStatus("pending"))
-  return selectBlocks(rows, block => block.status === "pending")
-}
-
-function enqueueTargets(library: Library, targets: RerunTarget[]): void {
+function enqueueBlocks(library: Library, matchBlocks: MatchBlocks): void {
   if (!hasConsent(library)) return
-  library.database.transaction(transaction => {
-    for (const { note, maskUri, blockKinds } of targets) {
-      const jobKinds = blockKinds.map(kind => getJobKind(kind, maskUri))
-      enqueueJobs({ ...library, database: transaction }, note.id, jobKinds)
-    }
-  })
+  library.database.transaction(database =>
+    enqueueRequests({ ...library, database }, listRequests(database, matchBlocks))
+  )
 }
 
 /** Recognizes one block again. Does nothing without consent or without a photo. */
 export function rerunBlock(library: Library, noteId: string, kind: BlockKind): void {
-  const rows = listNotesWithPhoto(library.database, eq(notes.id, noteId))
-  const targets = rows.map(row => ({ ...row, blockKinds: [kind] }))
-  enqueueTargets(library, targets)
+  enqueueBlocks(library, blockKind => (blockKind === kind ? eq(notes.id, noteId) : sql`false`))
 }
 
 export function countFailedNotes(database: Database, bookId: string): number {
-  return listFailedTargets(database, bookId).length
+  return countNotes(database, matchFailedBlocks(bookId))
 }
 
 export function retryFailedNotes(library: Library, bookId: string): void {
-  enqueueTargets(library, listFailedTargets(library.database, bookId))
+  enqueueBlocks(library, matchFailedBlocks(bookId))
 }
 
 /** Counts the notes with a photo that was captured, or whose job was canceled, without consent. */
 export function countPendingNotes(database: Database): number {
-  return listPendingTargets(database).length
+  return countNotes(database, matchPendingBlocks)
 }
 
 export function recognizePendingNotes(library: Library): void {
-  enqueueTargets(library, listPendingTargets(library.database))
+  enqueueBlocks(library, matchPendingBlocks)
 }

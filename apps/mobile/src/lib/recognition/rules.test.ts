@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest"
 
-import { getRetryDelayMs, resolveDetectionResult, resolveRecognitionResult } from "./rules"
+import { getRetryDelayMs, resolvePageResults, resolveRecognitionResult } from "./rules"
 
 const BLOCK = { text: "Old", status: "processing", draft: null, suggestion: null, isEdited: false }
 
@@ -20,6 +20,12 @@ describe("resolveRecognitionResult", () => {
   it.each([
     ["replaces the text of an unedited block", {}, "New", { text: "New", suggestion: null }],
     ["suggests for an edited block", { isEdited: true }, "New", { text: "Old", suggestion: "New" }],
+    [
+      "fills an empty edited block",
+      { text: "", isEdited: true },
+      "New",
+      { text: "New", suggestion: null },
+    ],
     ["suggests beside a draft", { draft: "Typed" }, "New", { draft: "Typed", suggestion: "New" }],
     ["does not suggest the same text", { isEdited: true }, "Old", { suggestion: null }],
     ["keeps the text for an empty result", {}, " \n", { text: "Old", isResultEmpty: true }],
@@ -31,14 +37,14 @@ describe("resolveRecognitionResult", () => {
   })
 })
 
-describe("resolveDetectionResult", () => {
+describe("resolvePageResults", () => {
   it("skips the excerpt and keeps its text if no marks are found", () => {
-    const changes = resolveDetectionResult(BLOCK, { boxes: [], text: "" })
+    const changes = resolvePageResults(BLOCK, "excerpt", [{ boxes: [], text: "" }])
     expect({ ...BLOCK, ...changes }).toMatchObject({ status: "skipped", text: "Old" })
   })
 
   it("joins the boxes' texts if the response has no text", () => {
     const boxes = [{ text: "First" }, { text: "Second" }]
-    expect(resolveDetectionResult(BLOCK, { boxes }).text).toBe("First\nSecond")
+    expect(resolvePageResults(BLOCK, "excerpt", [{ boxes }]).text).toBe("First\nSecond")
   })
 })

@@ -1,7 +1,11 @@
-import type { DetectResponse } from "@margent/shared"
+import type { DetectResponse, TextResponse } from "@margent/shared"
 
 import type { FailureReason, JobKind } from "@/lib/database/schema"
-import type { BlockKind, NoteBlock } from "@/lib/notes/blocks"
+import { type BlockKind, hasTypedText, type NoteBlock } from "@/lib/notes/blocks"
+import { joinBlockTexts } from "@/lib/notes/joinBlockTexts"
+
+/** The response for one photo. */
+export type PageResult = DetectResponse | TextResponse
 
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000]
 export const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS)
@@ -35,15 +39,23 @@ export function resolveRecognitionResult(block: NoteBlock, resultText: string): 
   const finished = { status: "done", suggestion: null, isResultEmpty: text === "" } as const
 
   if (text === "") return finished
-  if (!block.isEdited && block.draft === null) return { ...finished, text }
+  if (!hasTypedText(block) && block.draft === null) return { ...finished, text, isEdited: false }
   return text === (block.draft ?? block.text) ? finished : { ...finished, suggestion: text }
 }
 
-/** Returns the changes that a detect job's `response` makes to the excerpt `block`. */
-export function resolveDetectionResult(
+function getResultText(result: PageResult): string {
+  return "boxes" in result
+    ? (result.text ?? result.boxes.map(box => box.text).join("\n"))
+    : result.text
+}
+
+/** Returns the changes that the `results` of a note's pages, in order, make to `block`. */
+export function resolvePageResults(
   block: NoteBlock,
-  { boxes, text }: DetectResponse
+  kind: BlockKind,
+  results: PageResult[]
 ): Partial<NoteBlock> {
-  if (boxes.length === 0) return { status: "skipped", suggestion: null, isResultEmpty: true }
-  return resolveRecognitionResult(block, text ?? boxes.map(box => box.text).join("\n"))
+  const hasNoMarks = results.every(result => "boxes" in result && result.boxes.length === 0)
+  if (hasNoMarks) return { status: "skipped", suggestion: null, isResultEmpty: true }
+  return resolveRecognitionResult(block, joinBlockTexts(kind, results.map(getResultText)))
 }

@@ -1,12 +1,16 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
-import { describe, expect, it } from "vitest"
+import { insertNoteImage } from "@test/factories"
+import { sql } from "drizzle-orm"
+import { describe, expect, it, vi } from "vitest"
 
 import { noteImages } from "@/lib/database/schema"
 import { saveDraft } from "@/lib/editor/blockEdits"
+import { mergeNotes } from "@/lib/notes/mergeNotes"
 import { deleteNotes, listNoteImages } from "@/lib/notes/repository"
 
 import { enqueueJobs } from "./jobs"
-import { holdRequests, listJobs } from "./test/fixtures"
+import { rerunBlock } from "./rerun"
+import { holdRequests, insertPhotoNote, listJobs, refuseConnection } from "./test/fixtures"
 import { advanceTime, createQueueFixture } from "./test/queueFixture"
 
 /** Runs an excerpt job, calls `interrupt` during its request, then responds with "Recognized". */
@@ -103,5 +107,85 @@ describe("a job whose photo file is missing", () => {
     await startQueue()
     expect(listJobs(library)).toMatchObject([{ status: "failed", failureReason: "missingFile" }])
     expect(server.requests).toEqual([])
+  })
+})
+
+describe("a re-run of a merged note", () => {
+  async function rerunMergedNote(kind, responses) {
+    const done = { excerptStatus: "done", thoughtStatus: "done", [`${kind}Text`]: "Old" }
+    const fixture = await createQueueFixture([], { ...done, page: 8 })
+    const { library, database, server, noteId, bookId } = fixture
+    insertNoteImage(database, { noteId, order: 1, localUri: "photos/reference.jpg" })
+    const nextNote = await insertPhotoNote(library, { ...done, bookId, page: 9 })
+    mergeNotes(database, [noteId, nextNote.id])
+    server.setHandler(`/recognize/${kind}`, () => responses.shift())
+    rerunBlock(library, noteId, kind)
+    await fixture.startQueue()
+    return fixture.readNote()
+  }
+
+  it.each([
+    ["excerpt", ["quiet des-", "peration"], "quiet desperation"],
+    ["thought", ["why", "so true"], "why\n\nso true"],
+  ])("suggests the %s of every page", async (kind, texts, expected) => {
+    const note = await rerunMergedNote(
+      kind,
+      texts.map(text => ({ data: { text } }))
+    )
+    expect(note[`${kind}Suggestion`]).toBe(expected)
+  })
+
+  it("suggests nothing if a later page fails", async () => {
+    const note = await rerunMergedNote("excerpt", [{ data: { text: "Half" } }, { status: 400 }])
+    expect(note).toMatchObject({ excerptSuggestion: null, excerptStatus: "failed" })
+  })
+})
+
+describe("a job that could not reach the server", () => {
+  it("runs again once another job succeeds", async () => {
+    const { library, server, queue, readNote, startQueue } = await createQueueFixture()
+    server.setHandler("/recognize/thought", refuseConnection)
+    await startQueue()
+    await advanceTime(300_000)
+    expect(readNote().thoughtStatus).toBe("failed")
+
+    server.setHandler("/recognize/thought", () => ({ data: { text: "Recognized" } }))
+    enqueueJobs(library, (await insertPhotoNote(library)).id, ["thought"])
+    void queue.dispatchDueJobs()
+    await advanceTime(0)
+
+    expect(readNote()).toMatchObject({ thoughtStatus: "done", thoughtText: "Recognized" })
+  })
+})
+
+describe("an error in the app", () => {
+  async function runWithDefect(error) {
+    const fixture = await createQueueFixture()
+    vi.spyOn(fixture.library.files, "getUri").mockImplementation(() => {
+      throw error
+    })
+    await fixture.startQueue()
+    return fixture
+  }
+
+  it("fails the job without blaming the storage", async () => {
+    const { library } = await runWithDefect(new TypeError("defect"))
+    expect(listJobs(library)).toMatchObject([{ status: "failed", failureReason: "unknown" }])
+  })
+
+  it("is recorded", async () => {
+    const error = new TypeError("defect")
+    const { errorLog } = await runWithDefect(error)
+    expect(errorLog.recordedErrors).toEqual([{ operation: "recognition.runJob", error }])
+  })
+
+  it("is a storage error if the disk is full", async () => {
+    const { library } = await interruptExcerptJob(({ database }) =>
+      database.run(sql`
+        CREATE TRIGGER fault BEFORE UPDATE OF excerpt_text ON notes
+        BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END
+      `)
+    )
+    expect(listJobs(library)).toMatchObject([{ status: "queued", failureReason: "storageError" }])
   })
 })

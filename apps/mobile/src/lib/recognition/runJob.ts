@@ -1,26 +1,27 @@
-import type { DetectResponse, TextResponse } from "@margent/shared"
-import { eq } from "drizzle-orm"
+import type { DetectResponse } from "@margent/shared"
 
-import {
-  type FailureReason,
-  type Note,
-  type NoteImage,
-  noteImages,
-  type RecognitionJob,
-} from "@/lib/database/schema"
+import type { FailureReason, JobKind, Note, NoteImage, RecognitionJob } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
+import { selectAllPassages } from "@/lib/mask/passages"
 import { getBlock, updateBlock } from "@/lib/notes/blocks"
-import { getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
+import { listPageImages, updateNoteImage } from "@/lib/notes/images"
+import { getNote, updateNote } from "@/lib/notes/repository"
 import { detectMarks, recognizeExcerpt, recognizeThought } from "@/lib/server/client"
 import { ServerError } from "@/lib/server/serverError"
 import type { FileStore } from "@/services/fileStore"
 import type { Database } from "@/services/services"
 
 import { cancelJobs } from "./jobs"
-import { listRunningJobIds, recordFailure, updateJob } from "./jobTransitions"
-import { getBlockKind, resolveDetectionResult, resolveRecognitionResult } from "./rules"
+import {
+  listRunningJobIds,
+  recordFailure,
+  requeueNetworkFailures,
+  updateJob,
+} from "./jobTransitions"
+import { getBlockKind, getJobKind, type PageResult, resolvePageResults } from "./rules"
 
-type JobResult = DetectResponse | TextResponse
+/** The messages of SQLITE_FULL, SQLITE_IOERR, SQLITE_BUSY and SQLITE_READONLY. */
+const STORAGE_ERROR_PATTERN = /disk is full|disk I\/O error|database is locked|readonly database/
 
 class MissingFileError extends Error {
   override name = "MissingFileError"
@@ -33,62 +34,71 @@ function getExistingUri(files: FileStore, path: string | null): string {
 
 function requestResult(
   library: Library,
-  job: RecognitionJob,
+  kind: JobKind,
   image: NoteImage,
   signal: AbortSignal
-): Promise<JobResult> {
+): Promise<PageResult> {
   const imageUri = getExistingUri(library.files, image.localUri)
-  if (job.kind === "detect") return detectMarks(library, imageUri, signal)
-  if (job.kind === "thought") return recognizeThought(library, imageUri, signal)
+  if (kind === "detect") return detectMarks(library, imageUri, signal)
+  if (kind === "thought") return recognizeThought(library, imageUri, signal)
   return recognizeExcerpt(library, imageUri, getExistingUri(library.files, image.maskUri), signal)
 }
 
 function storeDetection(
   database: Database,
   note: Note,
-  imageId: string,
-  result: DetectResponse
+  image: NoteImage,
+  { boxes, pageNumber }: DetectResponse
 ): void {
-  const changes = resolveDetectionResult(getBlock(note, "excerpt"), result)
-  updateBlock(database, note.id, "excerpt", changes)
-  database
-    .update(noteImages)
-    .set({ detectedBoxes: result.boxes, maskSelection: null })
-    .where(eq(noteImages.id, imageId))
-    .run()
-  if (result.pageNumber && note.pageSource !== "typed") {
-    updateNote(database, note.id, { page: result.pageNumber, pageSource: "photo" })
+  updateNoteImage(database, image.id, {
+    detectedBoxes: boxes,
+    maskSelection: selectAllPassages(boxes),
+  })
+  if (pageNumber && image.order === 0 && note.pageSource !== "typed") {
+    updateNote(database, note.id, { page: pageNumber, pageSource: "photo" })
   }
 }
 
-function isInputUnchanged(database: Database, job: RecognitionJob, sentImage: NoteImage): boolean {
-  const image = listNoteImages(database, job.noteId).at(0)
-  if (image?.localUri !== sentImage.localUri) return false
-  return job.kind === "thought" || image.maskUri === sentImage.maskUri
-}
-
-/** Drops `result` if the job, the note, the photo or the mask has changed during the request. */
-function storeResult(
+function isInputUnchanged(
   database: Database,
   job: RecognitionJob,
-  sentImage: NoteImage,
-  result: JobResult
+  sentImages: NoteImage[]
+): boolean {
+  const joinPaths = (images: NoteImage[]): string =>
+    images.map(image => [image.localUri, job.kind === "thought" ? null : image.maskUri]).join()
+  return joinPaths(listPageImages(database, job.noteId)) === joinPaths(sentImages)
+}
+
+/** Drops `results` if the job, the note, a photo or a mask has changed during the requests. */
+function storeResults(
+  database: Database,
+  job: RecognitionJob,
+  sentImages: NoteImage[],
+  results: PageResult[]
 ): void {
   const note = getNote(database, job.noteId)
   if (!note || !listRunningJobIds(database).includes(job.id)) return
-  if (!isInputUnchanged(database, job, sentImage)) return cancelJobs(database, note.id, [job.kind])
+  if (!isInputUnchanged(database, job, sentImages)) return cancelJobs(database, note.id, [job.kind])
 
   updateJob(database, job.id, { status: "done", failureReason: null })
-  if ("boxes" in result) return storeDetection(database, note, sentImage.id, result)
-
   const kind = getBlockKind(job.kind)
-  updateBlock(database, note.id, kind, resolveRecognitionResult(getBlock(note, kind), result.text))
+  updateBlock(database, note.id, kind, resolvePageResults(getBlock(note, kind), kind, results))
+  for (const [index, result] of results.entries()) {
+    if ("boxes" in result) storeDetection(database, note, sentImages[index], result)
+  }
+}
+
+function isStorageError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    (STORAGE_ERROR_PATTERN.test(error.message) || isStorageError(error.cause))
+  )
 }
 
 /** Returns null for an error that does not count as an attempt. */
 function getFailureReason(error: unknown): FailureReason | null {
   if (error instanceof MissingFileError) return "missingFile"
-  if (!(error instanceof ServerError)) return "storageError"
+  if (!(error instanceof ServerError)) return isStorageError(error) ? "storageError" : "unknown"
   const { reason } = error
   return reason === "offline" || reason === "noConsent" || reason === "noServer" ? null : reason
 }
@@ -104,12 +114,22 @@ export async function runJob(
 ): Promise<void> {
   const { database } = library
   try {
-    const image = listNoteImages(database, job.noteId).at(0)
-    if (!image) throw new MissingFileError(`note ${job.noteId} has no image`)
-    const result = await requestResult(library, job, image, signal)
-    database.transaction(transaction => storeResult(transaction, job, image, result))
+    const images = listPageImages(database, job.noteId)
+    if (images.length === 0) throw new MissingFileError(`note ${job.noteId} has no image`)
+    const results: PageResult[] = []
+    for (const image of images) {
+      const kind = getJobKind(getBlockKind(job.kind), image.maskUri)
+      results.push(await requestResult(library, kind, image, signal))
+    }
+    database.transaction(transaction => {
+      storeResults(transaction, job, images, results)
+      // The server has responded, so the jobs that could not reach it can succeed now.
+      requeueNetworkFailures({ ...library, database: transaction })
+    })
   } catch (error) {
     const reason = signal.aborted ? null : getFailureReason(error)
-    if (reason !== null) recordFailure(database, job, reason)
+    if (reason === null) return
+    library.errorLog.recordError("recognition.runJob", error)
+    recordFailure(database, job, reason)
   }
 }

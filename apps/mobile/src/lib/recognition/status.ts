@@ -1,5 +1,12 @@
 import type { FailureReason, Note, RecognitionJob } from "@/lib/database/schema"
-import { BLOCK_KINDS, type BlockKind, getBlock, type NoteBlock } from "@/lib/notes/blocks"
+import {
+  BLOCK_KINDS,
+  type BlockKind,
+  getBlock,
+  hasConflict,
+  hasTypedText,
+  type NoteBlock,
+} from "@/lib/notes/blocks"
 
 import { getBlockKind } from "./rules"
 
@@ -15,15 +22,19 @@ type CommonState = "recognizing" | "waiting" | "suggestion" | "notRecognized" | 
 
 export type BlockProgress = Failure | { state: CommonState | "noMarks" | "skipped" }
 
-export type NoteStatus = Failure | { state: CommonState | "unsaved" | "changed" | "appended" }
+export type NoteStatus =
+  Failure | { state: CommonState | "conflict" | "unsaved" | "changed" | "appended" }
 
 /** A failure no longer needs attention once the reader has typed the block's text. */
 export function hasUnresolvedFailure(block: NoteBlock): boolean {
   return block.status === "failed" && !hasTypedText(block)
 }
 
-function hasTypedText(block: NoteBlock): boolean {
-  return block.isEdited && block.text !== ""
+/** Whether the note's photo has text that neither recognition nor the reader has entered. */
+export function isUnrecognized(note: Note): boolean {
+  const blocks = BLOCK_KINDS.map(kind => getBlock(note, kind))
+  const isPending = blocks.some(block => block.status === "pending")
+  return blocks.some(hasUnresolvedFailure) || (isPending && !blocks.some(hasTypedText))
 }
 
 export function getBlockProgress(
@@ -53,6 +64,7 @@ export function getNoteStatus(note: Note, queueState: QueueState): NoteStatus {
   const hasState = (state: BlockProgress["state"]): boolean =>
     blocks.some(block => block.progress.state === state)
 
+  if (hasConflict(note)) return { state: "conflict" }
   if (hasState("waiting")) return { state: "waiting" }
   if (hasState("recognizing")) return { state: "recognizing" }
 

@@ -73,6 +73,8 @@ async function writeWithJournal(
   const bytes = new TextEncoder().encode(values.text)
   const append = {
     ...values,
+    bookId: null,
+    noteEndOffsets: [],
     id: createId(),
     displayName: file.displayName,
     byteOffset: content.bytes.length,

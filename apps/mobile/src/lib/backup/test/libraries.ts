@@ -5,7 +5,6 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import { books, noteImages, notes } from "@/lib/database/schema"
 
 import { createBackup } from "../createBackup"
-import { MANIFEST_FILE_NAME } from "../manifest"
 import { restoreBackup } from "../restoreBackup"
 
 export const PHOTO_PATH = "photos/page.jpg"
@@ -48,11 +47,11 @@ export async function restoreArchive(library, bytes, options = {}) {
   }
 }
 
-export function editManifest(archive, edit) {
+export function editJsonEntry(archive, name, edit) {
   const entries = unzipSync(archive)
-  const manifest = JSON.parse(strFromU8(entries[MANIFEST_FILE_NAME]))
-  edit(manifest)
-  return zipSync({ ...entries, [MANIFEST_FILE_NAME]: strToU8(JSON.stringify(manifest)) })
+  const json = JSON.parse(strFromU8(entries[name]))
+  edit(json)
+  return zipSync({ ...entries, [name]: strToU8(JSON.stringify(json)) })
 }
 
 /** Returns every row and the name of every file. */
@@ -67,7 +66,7 @@ export function readState({ database, controls }) {
   }
 }
 
-/** Returns the rows with each path replaced by its file's bytes, because a restore renames files. */
+/** Returns the rows with each path replaced by its file's bytes. */
 export function readContent(library) {
   const { files, controls } = library
   const readBytes = path => path && controls.files.readFile(files.getUri(path)).bytes

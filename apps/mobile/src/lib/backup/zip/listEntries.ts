@@ -1,6 +1,7 @@
 // No zip library reads a file of gigabytes on Hermes. fflate needs the whole archive in memory, or
 // scans for signatures that also occur in image bytes. unzipit needs DecompressionStream, and the
 // Hermes compiler rejects a dynamic import in zip.js.
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { FileReader } from "@/services/fileStore"
 
 import { BackupError } from "../backupError"
@@ -120,7 +121,10 @@ function parseDirectoryHeader(
   return { entry, endOffset }
 }
 
-export async function listEntries(reader: FileReader): Promise<ZipEntry[]> {
+export async function listEntries(
+  reader: FileReader,
+  yieldIfDue = createCheckpoint()
+): Promise<ZipEntry[]> {
   const { offset, length } = await locateDirectory(reader)
   if (length > MAX_DIRECTORY_BYTES) {
     const reason = length > reader.byteCount ? "corrupt" : "backupTooLarge"
@@ -135,6 +139,7 @@ export async function listEntries(reader: FileReader): Promise<ZipEntry[]> {
     const { entry, endOffset } = parseDirectoryHeader(directory, headerOffset)
     entries.push(entry)
     headerOffset = endOffset
+    await yieldIfDue()
   }
   return entries
 }

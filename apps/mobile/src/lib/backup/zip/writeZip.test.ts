@@ -9,7 +9,6 @@ async function createArchive(contentByName) {
   const chunks = []
   const sources = Object.entries(contentByName).map(([name, content]) => ({
     name,
-    byteCount: content.length,
     readContent: async () => content,
   }))
   await writeZip({ writeBytes: async chunk => chunks.push(chunk) }, sources, async () => {})

@@ -14,7 +14,6 @@ import {
 
 export interface ZipSource {
   name: string
-  byteCount: number
   readContent: () => Promise<Uint8Array>
 }
 
@@ -60,7 +59,10 @@ export async function writeZip(
   }
 
   const directoryOffset = offset
-  for (const entry of entries) await writeBytes(encodeDirectoryHeader(entry))
+  for (const entry of entries) {
+    await writeBytes(encodeDirectoryHeader(entry))
+    await reportBytes(0)
+  }
   const directory = {
     offset: directoryOffset,
     byteCount: offset - directoryOffset,

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
+import { defineJson, editIdsSchema } from "./columns"
 import { vaultFiles } from "./vaultFiles"
 
 export const books = sqliteTable(
@@ -14,7 +15,9 @@ export const books = sqliteTable(
     customCoverUri: text("custom_cover_uri"),
     externalId: text("external_id"),
     vaultFileId: text("vault_file_id").references(() => vaultFiles.id, { onDelete: "set null" }),
+    editIds: defineJson("edit_ids", editIdsSchema).notNull().default({}),
     createdAt: text("created_at").notNull(),
+    /** When the reader last edited the book or deleted one of its notes. */
     updatedAt: text("updated_at").notNull(),
   },
   table => [index("books_vault_file_index").on(table.vaultFileId)]

@@ -1,4 +1,5 @@
 export * from "./books"
+export * from "./columns"
 export * from "./noteImages"
 export * from "./notes"
 export * from "./recognitionJobs"

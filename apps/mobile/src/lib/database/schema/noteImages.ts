@@ -1,9 +1,11 @@
-import type { DetectedBox } from "@margent/shared"
+import { detectedBoxSchema } from "@margent/shared"
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 import { z } from "zod"
 
+import { defineJson, editIdsSchema } from "./columns"
 import { notes } from "./notes"
 
+/** A restore can exceed it, because it keeps the photos of both phones. */
 export const MAX_IMAGES_PER_NOTE = 6
 
 const strokeSchema = z.object({
@@ -16,7 +18,7 @@ const strokeSchema = z.object({
 export type Stroke = z.infer<typeof strokeSchema>
 
 /** The source of a mask: the boxes of the selected passages, then the strokes in order. */
-export const maskSelectionSchema = z.object({
+const maskSelectionSchema = z.object({
   passageIndexes: z.array(z.int().min(0)),
   strokes: z.array(strokeSchema),
 })
@@ -33,16 +35,16 @@ export const noteImages = sqliteTable(
     localUri: text("local_uri").notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
-    /** Consecutive from 0. Recognition reads image 0 only. */
+    /** Consecutive from 0. */
     order: integer().notNull(),
     /** A FileStore path to a PNG of the image's size, or null if the mask is empty. */
     maskUri: text("mask_uri"),
-    detectedBoxes: text("detected_boxes", { mode: "json" })
-      .$type<DetectedBox[]>()
-      .notNull()
-      .default([]),
-    /** Null selects all of `detectedBoxes`, as after a detect job. */
-    maskSelection: text("mask_selection", { mode: "json" }).$type<MaskSelection>(),
+    detectedBoxes: defineJson("detected_boxes", z.array(detectedBoxSchema)).notNull().default([]),
+    /** Null selects all of `detectedBoxes`. */
+    maskSelection: defineJson("mask_selection", maskSelectionSchema),
+    /** The id that the image had in a backup, if another note on this phone already used it. */
+    originalId: text("original_id"),
+    editIds: defineJson("edit_ids", editIdsSchema).notNull().default({}),
   },
   table => [index("note_images_note_index").on(table.noteId, table.order)]
 )

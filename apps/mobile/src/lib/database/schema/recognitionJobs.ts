@@ -13,6 +13,7 @@ const FAILURE_REASONS = [
   "refused",
   "missingFile",
   "storageError",
+  "unknown",
 ] as const
 export type FailureReason = (typeof FAILURE_REASONS)[number]
 

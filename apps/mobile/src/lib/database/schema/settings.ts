@@ -1,6 +1,7 @@
 import type { HandwritingLanguage } from "@margent/shared"
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
+import { defineFlag } from "./columns"
 import { vaultFiles } from "./vaultFiles"
 
 /** Has exactly one row. */
@@ -8,15 +9,13 @@ export const settings = sqliteTable("settings", {
   id: integer().primaryKey(),
   installId: text("install_id").notNull(),
   databaseCreatedAt: text("database_created_at").notNull(),
-  consentGiven: integer("consent_given", { mode: "boolean" }).notNull().default(false),
+  consentGiven: defineFlag("consent_given"),
   /** The server for which the reader answered the consent question, or null before the answer. */
   consentServerUrl: text("consent_server_url"),
   /** Overrides the build's server address. */
   serverUrl: text("server_url"),
   /** The reader was told at a capture that the build has no server address. */
-  isServerNoticeShown: integer("is_server_notice_shown", { mode: "boolean" })
-    .notNull()
-    .default(false),
+  isServerNoticeShown: defineFlag("is_server_notice_shown"),
   handwritingLang: text("handwriting_lang").$type<HandwritingLanguage>().notNull().default("mixed"),
   defaultVaultFileId: text("default_vault_file_id").references(() => vaultFiles.id, {
     onDelete: "set null",
@@ -28,6 +27,8 @@ export const settings = sqliteTable("settings", {
     .notNull()
     .default("system"),
   lastBackupAt: text("last_backup_at"),
+  /** A migration sets it to have `notes.searchText` recomputed after the launch. */
+  isSearchTextOutdated: defineFlag("is_search_text_outdated"),
   /** Set while a page picker is open, so that its result is recovered if Android kills the process. */
   pendingCaptureBookId: text("pending_capture_book_id"),
 })

@@ -23,6 +23,13 @@ export const pendingAppends = sqliteTable("pending_appends", {
   text: text().notNull(),
   /** Empty for a test append. */
   noteIds: text("note_ids", { mode: "json" }).$type<string[]>().notNull(),
+  /** For each of `noteIds`, the offset in `text` after its Markdown. */
+  noteEndOffsets: text("note_end_offsets", { mode: "json" })
+    .$type<number[]>()
+    .notNull()
+    .default([]),
+  /** Null for a test append, and for an append of database version 1 or 2. */
+  bookId: text("book_id"),
   createdAt: text("created_at").notNull(),
 })
 

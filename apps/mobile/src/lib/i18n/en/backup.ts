@@ -50,6 +50,12 @@ export const backup = {
     updatedBookCount_other: "{{count}} books updated",
     updatedNoteCount_one: "{{count}} note updated",
     updatedNoteCount_other: "{{count}} notes updated",
+    mergedNoteCount_one: "{{count}} note merged into another",
+    mergedNoteCount_other: "{{count}} notes merged into others",
+    conflictCount_one:
+      "{{count}} note has other text in the backup. Both versions are kept until you choose.",
+    conflictCount_other:
+      "{{count}} notes have other text in the backup. Both versions are kept until you choose.",
   },
   unchanged: {
     title: "Your library is up to date",
@@ -67,9 +73,9 @@ export const backup = {
     unsafePath:
       "This zip has files that point outside it, so it isn't safe. Choose the original backup.",
     backupTooLarge:
-      "This file unpacks to more than a backup can hold: 32 GB in all, or 100 MB of notes.",
+      "This file unpacks to more than a backup can hold: 32 GB in all, or 100 MB in one file of notes.",
     libraryTooLarge:
-      "One backup holds up to 32 GB, 150,000 files and 100 MB of notes. Remove photos you no longer need, then try again.",
+      "One backup holds up to 32 GB and 150,000 files. Remove photos you no longer need, then try again.",
     diskFull: "Your phone doesn't have enough free space. Free some, then try again.",
     unknown:
       "A file couldn't be read or written. Check that your phone has free space, then try again.",

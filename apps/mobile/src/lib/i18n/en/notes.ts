@@ -30,6 +30,8 @@ export const notes = {
     done: "Notes merged",
     tooFewNotes: "Select at least two notes to merge.",
     tooManyImages: "A note holds up to {{limit}} photos, and these notes have more.",
+    unrecognizedNote:
+      "One of these notes hasn't been recognized. Run recognition or type its text, then merge.",
     unfinishedJob: "One of these notes is still being recognized. Merge them when it's done.",
   },
 } as const

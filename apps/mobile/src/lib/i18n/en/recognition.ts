@@ -24,6 +24,7 @@ export const recognition = {
   status: {
     recognizing: "Recognizing",
     waiting: "Waiting for connection",
+    conflict: "Two versions · choose one",
     suggestion: "Recognized text to review",
     unsaved: "Unsaved changes",
     changed: "Changed since append",

@@ -46,6 +46,8 @@ export const backup: ChineseCatalog<typeof english> = {
     addedNoteCount_other: "新增 {{count}} 条笔记",
     updatedBookCount_other: "更新 {{count}} 本书",
     updatedNoteCount_other: "更新 {{count}} 条笔记",
+    mergedNoteCount_other: "{{count}} 条笔记已并入其他笔记",
+    conflictCount_other: "{{count}} 条笔记与备份中的文字不同。在你选择之前，两个版本都会保留。",
   },
   unchanged: {
     title: "书库已是最新",
@@ -60,9 +62,8 @@ export const backup: ChineseCatalog<typeof english> = {
       "此压缩包设有密码，或使用了 Margent 不支持的压缩方式。请选择原始备份，或用标准设置重新压缩。",
     newerVersion: "此备份来自更新版本的 Margent。请更新应用后再试。",
     unsafePath: "此压缩包中有文件指向包外的位置，并不安全。请选择原始备份。",
-    backupTooLarge: "此文件解压后超出了备份的上限：总计 32 GB，其中笔记 100 MB。",
-    libraryTooLarge:
-      "一个备份最多容纳 32 GB、150,000 个文件和 100 MB 笔记。请移除不再需要的照片后重试。",
+    backupTooLarge: "此文件解压后超出了备份的上限：总计 32 GB，单个笔记文件 100 MB。",
+    libraryTooLarge: "一个备份最多容纳 32 GB 和 150,000 个文件。请移除不再需要的照片后重试。",
     diskFull: "手机可用空间不足。请清理空间后重试。",
     unknown: "无法读取或写入文件。请确认手机还有可用空间，然后重试。",
   },

@@ -31,6 +31,7 @@ export const notes: ChineseCatalog<typeof english> = {
     done: "笔记已合并",
     tooFewNotes: "请至少选择两条笔记。",
     tooManyImages: "每条笔记最多 {{limit}} 张照片，所选笔记的照片超出了上限。",
+    unrecognizedNote: "其中有笔记尚未识别。请先识别或手动输入文字，再合并。",
     unfinishedJob: "其中有笔记仍在识别，请等识别完成后再合并。",
   },
 }

@@ -23,6 +23,7 @@ export const recognition: ChineseCatalog<typeof english> = {
   status: {
     recognizing: "正在识别",
     waiting: "等待连接",
+    conflict: "有两个版本 · 请选择",
     suggestion: "识别结果待确认",
     unsaved: "有未保存的更改",
     changed: "追加后有改动",

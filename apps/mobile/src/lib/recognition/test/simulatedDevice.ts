@@ -50,10 +50,10 @@ export class SimulatedDevice {
     this.uploads = []
   }
 
-  /** Wakes the queue under the same condition as RecognitionProvider. */
+  /** Dispatches jobs under the same condition as RecognitionProvider. */
   refreshQueries() {
     const leadingJobIds = listLeadingJobIds(this.library.database).join()
-    if (leadingJobIds !== this.leadingJobIds) void this.queue.wake()
+    if (leadingJobIds !== this.leadingJobIds) void this.queue.dispatchDueJobs()
     this.leadingJobIds = leadingJobIds
   }
 

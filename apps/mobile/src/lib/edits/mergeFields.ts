@@ -1,0 +1,70 @@
+import {
+  type EditedRow,
+  type EditOrder,
+  type Field,
+  getEditIds,
+  isFieldChanged,
+  isReaderValue,
+  isRecordedEditId,
+  isSameValue,
+  uniteLists,
+} from "./fields"
+
+export function pickColumns<Row>(row: Row, columns: readonly (keyof Row)[]): Partial<Row> {
+  return Object.fromEntries(columns.map(column => [column, row[column]])) as Partial<Row>
+}
+
+/** Returns null if `incomingIds` has nothing new. */
+function getEditOrder(
+  storedIds: string[],
+  incomingIds: string[],
+  isRowNewer: boolean
+): EditOrder | null {
+  const storedOnlyIds = storedIds.filter(id => !incomingIds.includes(id))
+  const incomingOnlyIds = incomingIds.filter(id => !storedIds.includes(id))
+  if (incomingOnlyIds.length === 0) return null
+  if (storedOnlyIds.length === 0) return "newer"
+  if (storedOnlyIds.some(isRecordedEditId)) return "concurrent"
+  return isRowNewer || incomingOnlyIds.some(isRecordedEditId) ? "probablyNewer" : "concurrent"
+}
+
+/** Where both phones changed the field, the reader's value wins, and then the stored one. */
+function mergeSingleValue<Row>(
+  field: Field<Row>,
+  stored: Row,
+  incoming: Row,
+  order: EditOrder
+): Partial<Row> {
+  const isSameOrigin = isReaderValue(field, stored) === isReaderValue(field, incoming)
+  const isPreferred = isSameOrigin ? order === "probablyNewer" : isReaderValue(field, incoming)
+  return order === "newer" || isPreferred ? pickColumns(incoming, field.columns) : {}
+}
+
+/**
+ * Returns `stored` with the edits of `incoming`. Each field sees the result of the earlier ones.
+ * `isRowNewer` decides between two values of which neither has a recorded edit.
+ */
+export function mergeFields<Row extends EditedRow>(
+  fields: Field<Row>[],
+  stored: Row,
+  incoming: Row,
+  isRowNewer: boolean
+): Row {
+  const merged = { ...stored, editIds: { ...stored.editIds } }
+  for (const field of fields) {
+    const [name] = field.columns
+    const hasSameEdits = isSameValue(stored.editIds[name], incoming.editIds[name])
+    if (hasSameEdits && !isFieldChanged(field, stored, incoming)) continue
+
+    const storedIds = getEditIds(field, stored)
+    const incomingIds = getEditIds(field, incoming)
+    const order = getEditOrder(storedIds, incomingIds, isRowNewer)
+    if (order === null) continue
+
+    const changes =
+      field.merge?.(merged, incoming, order) ?? mergeSingleValue(field, merged, incoming, order)
+    Object.assign(merged, changes)
+    Object.assign(merged.editIds, { [name]: uniteLists(storedIds, incomingIds) })
+  }
+  return merged
+}

@@ -1,0 +1,58 @@
+import { eq } from "drizzle-orm"
+
+import { isInList } from "@/lib/database/batches"
+import { type Note, type NoteImage, noteImages } from "@/lib/database/schema"
+import { recordEdits } from "@/lib/edits/fields"
+import type { Database } from "@/services/services"
+
+import { IMAGE_FIELDS } from "./noteFields"
+import { getNotes, listNoteImages } from "./repository"
+
+export interface NoteWithImages extends Note {
+  images: NoteImage[]
+}
+
+export type ImageChanges = Partial<Omit<NoteImage, "id" | "originalId" | "editIds">>
+
+/** Identifies an image on every phone. */
+export function getImageKey(image: NoteImage): string {
+  return image.originalId ?? image.id
+}
+
+/** Returns the notes in page order. */
+export function getNotesWithImages(database: Database, noteIds: string[]): NoteWithImages[] {
+  const notes = getNotes(database, noteIds).map((note): NoteWithImages => ({ ...note, images: [] }))
+  const noteById = new Map(notes.map(note => [note.id, note]))
+  const images = database
+    .select()
+    .from(noteImages)
+    .where(isInList(noteImages.noteId, noteIds))
+    .orderBy(noteImages.noteId, noteImages.order)
+    .all()
+  for (const image of images) noteById.get(image.noteId)?.images.push(image)
+  return notes
+}
+
+/**
+ * Returns the images that recognition reads: the first one, and the pages that Merge added. A photo
+ * that was added for reference has neither an area nor detected marks.
+ */
+export function listPageImages(database: Database, noteId: string): NoteImage[] {
+  return listNoteImages(database, noteId).filter(
+    (image, index) => index === 0 || image.maskSelection !== null || image.detectedBoxes.length > 0
+  )
+}
+
+/** Writes `changes` and records them as edits. Ignores a deleted image. */
+export function updateNoteImage(database: Database, imageId: string, changes: ImageChanges): void {
+  const isImage = eq(noteImages.id, imageId)
+  const image = database.select().from(noteImages).where(isImage).get()
+  if (!image) return
+
+  const editIds = recordEdits(IMAGE_FIELDS, image, { ...image, ...changes })
+  database
+    .update(noteImages)
+    .set({ ...changes, editIds })
+    .where(isImage)
+    .run()
+}

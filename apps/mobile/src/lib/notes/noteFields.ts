@@ -1,0 +1,45 @@
+import { noteImages, notes } from "@/lib/database/schema"
+import { defineFields } from "@/lib/edits/fields"
+import { mergeTags } from "@/lib/tags/parseTags"
+
+import { BLOCK_KINDS } from "./blockColumns"
+import { defineBlockFields } from "./blockFields"
+import { EXPORT_STATE_COLUMNS } from "./exportState"
+
+export const NOTE_FIELDS = defineFields(
+  notes,
+  [
+    ...BLOCK_KINDS.flatMap(defineBlockFields),
+    { columns: ["page", "pageSource"], isReaderValue: note => note.pageSource === "typed" },
+    {
+      columns: ["tags"],
+      getValue: ({ tags }) => (tags.length === 0 ? null : tags),
+      merge: (stored, { tags }, order) => ({
+        tags: order === "newer" ? tags : mergeTags(stored.tags, tags),
+      }),
+    },
+  ],
+  [
+    "id",
+    "searchText",
+    ...EXPORT_STATE_COLUMNS,
+    "editIds",
+    "mergedNotes",
+    "removedImageKeys",
+    "createdAt",
+    "updatedAt",
+  ]
+)
+
+export const IMAGE_FIELDS = defineFields(
+  noteImages,
+  [
+    {
+      columns: ["localUri", "width", "height", "maskUri", "detectedBoxes", "maskSelection"],
+      // A file never changes, so a rotation or another area has a new path.
+      getValue: image => [image.localUri, image.maskUri, image.detectedBoxes.length],
+      isReaderValue: image => image.maskUri !== null,
+    },
+  ],
+  ["id", "noteId", "order", "originalId", "editIds"]
+)
