@@ -1,7 +1,7 @@
 import { joinCharacters } from "../../language/characterClasses"
 import { normalizeTypography } from "../../language/typography"
 import type { Page, TextSelection } from "../page"
-import { joinWrappedLines } from "./joinWrappedLines"
+import { joinParagraphLines } from "./joinParagraphLines"
 import { type BreakKind, classifyBreaks } from "./lineBreaks"
 
 /** Groups `selections`, which are in reading order, into runs of uninterrupted text. */
@@ -18,7 +18,7 @@ export function assembleText(
   selections: readonly TextSelection[]
 ): string {
   return splitAtBreaks(page, selections, ["passage", "paragraph"])
-    .map(paragraph => normalizeTypography(getLineTexts(paragraph).reduce(joinWrappedLines)))
+    .map(paragraph => normalizeTypography(joinParagraphLines(getLineTexts(paragraph))))
     .join("\n\n")
 }
 

@@ -1,5 +1,5 @@
 import { normalizeTypography } from "../../language/typography"
-import { joinWrappedLines } from "./joinWrappedLines"
+import { joinParagraphLines } from "./joinParagraphLines"
 
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
@@ -9,7 +9,7 @@ const LEADING_PERIOD_PATTERN = /^\. /
 /** Returns one paragraph for each of `remarks`, whose lines are in reading order. */
 export function assembleThought(remarks: readonly { text: string }[][]): string {
   return remarks
-    .map(remark => normalizeTypography(remark.map(line => line.text).reduce(joinWrappedLines)))
+    .map(remark => normalizeTypography(joinParagraphLines(remark.map(line => line.text))))
     .map(text => text.replace(LEADING_PERIOD_PATTERN, ""))
     .filter(text => REMARK_PATTERN.test(text))
     .join("\n\n")
