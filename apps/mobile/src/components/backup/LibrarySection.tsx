@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import Archive from "lucide-react-native/icons/archive"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import type { ReactNode } from "react"
@@ -19,12 +20,14 @@ import { TransferSheet } from "./TransferSheet"
 
 export function LibrarySection(): ReactNode {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { lastBackupAt } = useSettings()
   const { bookCount, noteCount, byteCount } = useLibrarySize()
   const { write, isWriting } = useWrite()
   const isBackingUp = useTransferStore(state => state.kind === "backup") && isWriting
+  const openNote = (noteId: string): void => navigation.navigate("NoteEditor", { noteId })
   const startTransfer = (kind: TransferKind): Promise<boolean> =>
-    write("backup.transfer", library => runTransfer(library, kind))
+    write("backup.transfer", library => runTransfer(library, kind, openNote))
 
   const isEmpty = bookCount === 0
   const counts = t("backup.counts", {

@@ -1,9 +1,11 @@
+import { getBook } from "@/lib/books/repository"
 import { getTimestamp } from "@/lib/database/timestamp"
-import { showNotice } from "@/lib/feedback/dialog"
+import { askChoice, showNotice } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
+import { getNotes } from "@/lib/notes/repository"
 import { updateSettings } from "@/lib/settings/repository"
 
 import { BackupError } from "./backupError"
@@ -13,6 +15,10 @@ import { exportBackup } from "./exportBackup"
 import { restoreBackup } from "./restoreBackup"
 import type { TransferOptions } from "./transfer"
 import { type TransferKind, useTransferStore } from "./transferStore"
+
+const MAX_TITLE_COUNT = 8
+
+type OpenNote = (noteId: string) => void
 
 function closeProgressSheet({ system }: Library): void {
   system.setKeepAwake(false)
@@ -45,42 +51,77 @@ async function runBackupFlow(library: Library, options: TransferOptions): Promis
   }
 }
 
-function describeSummary({ conflictNoteIds, ...rowCounts }: RestoreSummary): string {
-  const counts = { ...rowCounts, conflictCount: conflictNoteIds.length }
-  const keys = Object.keys(counts) as (keyof typeof counts)[]
-  return keys
-    .filter(key => counts[key] > 0)
-    .map(key => i18n.t(`backup.summary.${key}`, { count: counts[key] }))
-    .join("\n")
+/** Names the books, because only their lists mark the notes. */
+function describeConflicts({ database }: Library, noteIds: string[]): string {
+  const bookIds = [...new Set(getNotes(database, noteIds).map(note => note.bookId))]
+  const titles = bookIds.slice(0, MAX_TITLE_COUNT).map(bookId => getBook(database, bookId)?.title)
+  if (bookIds.length > MAX_TITLE_COUNT) {
+    titles.push(i18n.t("backup.summary.otherBooks", { count: bookIds.length - MAX_TITLE_COUNT }))
+  }
+  const heading = i18n.t("backup.summary.conflicts", { count: noteIds.length })
+  return [heading, ...titles.map(title => `• ${title}`)].join("\n")
 }
 
-async function runRestoreFlow(library: Library, options: TransferOptions): Promise<void> {
+function describeSummary(library: Library, { conflictNoteIds, ...counts }: RestoreSummary): string {
+  const keys = Object.keys(counts) as (keyof typeof counts)[]
+  const lines = keys
+    .filter(key => counts[key] > 0)
+    .map(key => i18n.t(`backup.summary.${key}`, { count: counts[key] }))
+  if (conflictNoteIds.length > 0) lines.push("", describeConflicts(library, conflictNoteIds))
+  return lines.join("\n")
+}
+
+async function showSummary(
+  library: Library,
+  summary: RestoreSummary,
+  openNote: OpenNote
+): Promise<void> {
+  const description = describeSummary(library, summary)
+  const noteId = await askChoice({
+    title: i18n.t(description ? "backup.summary.title" : "backup.unchanged.title"),
+    message: description || i18n.t("backup.unchanged.message"),
+    cancelLabel: i18n.t("backup.done"),
+    choices: summary.conflictNoteIds.slice(0, 1).map(value => ({
+      value,
+      label: i18n.t("backup.summary.openConflict", { count: summary.conflictNoteIds.length }),
+      variant: "primary",
+    })),
+  })
+  if (noteId !== null) openNote(noteId)
+}
+
+async function runRestoreFlow(
+  library: Library,
+  options: TransferOptions,
+  openNote: OpenNote
+): Promise<void> {
   const uri = await library.sharing.pickDocument()
   if (uri === null) return
   try {
-    const description = describeSummary(await restoreBackup(library, uri, options))
+    const summary = await restoreBackup(library, uri, options)
     library.system.playHaptic("success")
-    showNotice({
-      title: i18n.t(description ? "backup.summary.title" : "backup.unchanged.title"),
-      message: description || i18n.t("backup.unchanged.message"),
-      cancelLabel: i18n.t("backup.done"),
-    })
+    void showSummary(library, summary, openNote)
   } finally {
     await deleteTemporaryFiles(library.files, [uri])
   }
 }
 
 /** Runs a backup or a restore behind the progress sheet, and tells the reader how it ended. */
-export async function runTransfer(library: Library, kind: TransferKind): Promise<void> {
+export async function runTransfer(
+  library: Library,
+  kind: TransferKind,
+  openNote: OpenNote
+): Promise<void> {
   const controller = new AbortController()
   useTransferStore.setState({ kind, controller, progress: 0, isSheetOpen: true })
   library.system.setKeepAwake(true)
-  const runFlow = kind === "backup" ? runBackupFlow : runRestoreFlow
+  const options: TransferOptions = {
+    signal: controller.signal,
+    onProgress: progress => useTransferStore.setState({ progress }),
+  }
   try {
-    await runFlow(library, {
-      signal: controller.signal,
-      onProgress: progress => useTransferStore.setState({ progress }),
-    })
+    if (kind === "backup") await runBackupFlow(library, options)
+    else await runRestoreFlow(library, options, openNote)
   } catch (error) {
     if (controller.signal.aborted) {
       showToast(i18n.t(`backup.${kind}.canceled`))

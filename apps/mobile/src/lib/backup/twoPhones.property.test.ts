@@ -1,6 +1,7 @@
 import fc from "fast-check"
 import { afterEach, expect, it, vi } from "vitest"
 
+import { MAX_IMAGES_PER_NOTE } from "@/lib/database/schema"
 import { createBlankNote } from "@/lib/editor/blankNotes"
 import {
   applySuggestion,
@@ -50,7 +51,9 @@ const EDITS = {
   removeTag: ({ database }, note) => removeNoteTag(database, note.id, note.tags[0]),
   setPage: ({ database }, note, { index }) =>
     updateNote(database, note.id, { page: 9 - index, pageSource: "typed" }),
-  addPhoto: (phone, note) => addPhoto(phone, note.id),
+  addPhoto: (phone, note) =>
+    listNoteImages(phone.database, note.id).length < MAX_IMAGES_PER_NOTE &&
+    addPhoto(phone, note.id),
   removePhoto: (phone, note) =>
     removeNoteImage(phone, listNoteImages(phone.database, note.id)[0]?.id ?? ""),
   moveNote: ({ database }, note, { bookId }) => moveNotes(database, [note.id], bookId),

@@ -23,7 +23,10 @@ describe.each([
 
   it.each(Object.entries(rowsByTable))("keeps its %s", (name, rows) => {
     const table = schema[name]
-    const expected = rows.map(({ searchText, ...storedColumns }) => storedColumns)
+    // The search text is recomputed, and the record of an open picker is now a file.
+    const expected = rows.map(
+      ({ searchText, pendingCaptureBookId, ...storedColumns }) => storedColumns
+    )
 
     expect(database.select().from(table).orderBy(table.id).all()).toMatchObject(expected)
   })

@@ -7,7 +7,7 @@ import { getBookCover } from "@/lib/books/cover"
 import { getBook, saveBook } from "@/lib/books/repository"
 import { notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
-import { addNoteImages } from "@/lib/editor/noteImages"
+import { appendNoteImage } from "@/lib/editor/noteImages"
 import { createPhotoNote } from "@/lib/mask/repository"
 import { getBlock } from "@/lib/notes/blocks"
 import { claimNextJob } from "@/lib/recognition/jobTransitions"
@@ -70,7 +70,7 @@ export function createPhotoUri({ controls }) {
 }
 
 export function addPhoto(phone, noteId) {
-  return addNoteImages(phone, noteId, [createPhotoUri(phone)])
+  return appendNoteImage(phone, noteId, { uri: createPhotoUri(phone), width: 1500, height: 2000 })
 }
 
 export function editBook(phone, changes) {

@@ -10,4 +10,5 @@ ALTER TABLE `notes` ADD `removed_image_keys` text DEFAULT '[]' NOT NULL;--> stat
 ALTER TABLE `settings` ADD `is_search_text_outdated` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `pending_appends` ADD `note_end_offsets` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `pending_appends` ADD `book_id` text;--> statement-breakpoint
-UPDATE `settings` SET `is_search_text_outdated` = true;
+UPDATE `settings` SET `is_search_text_outdated` = true;--> statement-breakpoint
+ALTER TABLE `settings` DROP COLUMN `pending_capture_book_id`;

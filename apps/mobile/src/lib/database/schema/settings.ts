@@ -29,8 +29,6 @@ export const settings = sqliteTable("settings", {
   lastBackupAt: text("last_backup_at"),
   /** A migration sets it to have `notes.searchText` recomputed after the launch. */
   isSearchTextOutdated: defineFlag("is_search_text_outdated"),
-  /** Set while a page picker is open, so that its result is recovered if Android kills the process. */
-  pendingCaptureBookId: text("pending_capture_book_id"),
 })
 
 export type Settings = typeof settings.$inferSelect

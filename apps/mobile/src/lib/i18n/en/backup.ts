@@ -52,10 +52,14 @@ export const backup = {
     updatedNoteCount_other: "{{count}} notes updated",
     mergedNoteCount_one: "{{count}} note merged into another",
     mergedNoteCount_other: "{{count}} notes merged into others",
-    conflictCount_one:
-      "{{count}} note has other text in the backup. Both versions are kept until you choose.",
-    conflictCount_other:
-      "{{count}} notes have other text in the backup. Both versions are kept until you choose.",
+    conflicts_one:
+      "{{count}} note has two versions of its text. Both are kept until you choose. It's in:",
+    conflicts_other:
+      "{{count}} notes have two versions of their text. Both are kept until you choose. They're in:",
+    otherBooks_one: "{{count}} more book",
+    otherBooks_other: "{{count}} more books",
+    openConflict_one: "Open the note",
+    openConflict_other: "Open the first note",
   },
   unchanged: {
     title: "Your library is up to date",

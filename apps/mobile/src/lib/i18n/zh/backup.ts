@@ -47,7 +47,9 @@ export const backup: ChineseCatalog<typeof english> = {
     updatedBookCount_other: "更新 {{count}} 本书",
     updatedNoteCount_other: "更新 {{count}} 条笔记",
     mergedNoteCount_other: "{{count}} 条笔记已并入其他笔记",
-    conflictCount_other: "{{count}} 条笔记与备份中的文字不同。在你选择之前，两个版本都会保留。",
+    conflicts_other: "{{count}} 条笔记的文字有两个版本，在你选择之前都会保留。所在的书：",
+    otherBooks_other: "另外 {{count}} 本书",
+    openConflict_other: "打开笔记",
   },
   unchanged: {
     title: "书库已是最新",
