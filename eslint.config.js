@@ -17,6 +17,12 @@ const ICON_INDEX_IMPORT = {
   allowTypeImports: true,
   message: "Import lucide-react-native/icons/NAME: the package index bundles every icon.",
 }
+const CONTROL_IMPORTS = {
+  regex: "^(react-native|react-native-gesture-handler|@gorhom/bottom-sheet)$",
+  importNamePattern: "^(Alert|BottomSheetModal|Modal|Pressable|Touchable\\w+|\\w*Button|default)$",
+  message: "Use Pressable, Sheet or askChoice: they handle double taps.",
+}
+const APP_IMPORTS = [DEVICE_IMPORTS, ICON_INDEX_IMPORT, CONTROL_IMPORTS]
 const HTTP_IMPORTS = {
   regex: "^(fastify|@fastify/)|/routes/",
   message: "Recognition knows nothing of HTTP.",
@@ -58,7 +64,7 @@ function restrictImports(directory, patterns) {
   }
 }
 
-function restrictAppLayer(layer, higherLayers, patterns = [DEVICE_IMPORTS, ICON_INDEX_IMPORT]) {
+function restrictAppLayer(layer, higherLayers, patterns = APP_IMPORTS) {
   const layerImports = {
     regex: `^(@/|(\\.\\./)+)(${higherLayers.join("|")})/`,
     message: "Imports run one way: screens, components, lib, service interfaces.",
@@ -131,6 +137,10 @@ export default defineConfig([
           message: "Use a color token from global.css.",
         },
         {
+          selector: "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='onPress']",
+          message: "Use Pressable: it handles double taps.",
+        },
+        {
           selector: "Identifier[name='__DEV__'], BinaryExpression > Literal[value='web']",
           message:
             "An entry point passes stand-ins in; the app does not switch on its environment.",
@@ -150,8 +160,9 @@ export default defineConfig([
     ])
   ),
   restrictImports("apps/mobile", []),
-  restrictImports("apps/mobile/src", [DEVICE_IMPORTS, ICON_INDEX_IMPORT]),
+  restrictImports("apps/mobile/src", APP_IMPORTS),
   restrictAppLayer("components", ["screens"]),
+  restrictAppLayer("components/ui", ["screens"], [DEVICE_IMPORTS, ICON_INDEX_IMPORT]),
   restrictAppLayer("lib", ["screens", "components"]),
   restrictAppLayer("services", ["screens", "components", "lib"]),
   restrictAppLayer("services/device", ["screens", "components", "lib"], []),

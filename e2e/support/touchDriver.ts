@@ -11,6 +11,8 @@ const MOVES_PER_SEGMENT = 8
 const LONG_PRESS_DURATION_MS = 800
 /** Fingers that rest this long start no fling. The tap that stops a fling produces no click. */
 const REST_DURATION_MS = 150
+/** A slow double tap, whose second tap arrives after a sheet has opened. */
+const DOUBLE_TAP_INTERVAL_MS = 400
 /** The smaller distance of each finger from the focal point. */
 const MIN_PINCH_RADIUS_PX = 40
 
@@ -18,10 +20,16 @@ function interpolatePoint(start: Point, end: Point, ratio: number): Point {
   return { x: start.x + (end.x - start.x) * ratio, y: start.y + (end.y - start.y) * ratio }
 }
 
+/** Waits as a person does after the content under the finger changes. `Locator.tap` does so itself. */
+function waitUntilUnblocked(page: Page): Promise<void> {
+  return page.getByTestId("blocked-area").waitFor({ state: "detached" })
+}
+
 /** Maps points from fractions of `target` to viewport pixels. */
 async function mapToViewport(target: Locator, points: Point[]): Promise<Point[]> {
   // This also waits until the element has stopped moving.
   await target.scrollIntoViewIfNeeded()
+  await waitUntilUnblocked(target.page())
   const box = await target.boundingBox()
   if (!box) throw new Error(`target ${target} is not visible`)
   return points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height }))
@@ -35,8 +43,15 @@ export class TouchDriver {
   ) {}
 
   async tap(target: Locator, point = CENTER): Promise<void> {
-    await this.dispatchEvent("touchStart", await mapToViewport(target, [point]))
-    await this.dispatchEvent("touchEnd", [])
+    await this.tapPoints(await mapToViewport(target, [point]))
+  }
+
+  /** Taps the same position twice, whatever is there by the second tap. */
+  async doubleTap(target: Locator): Promise<void> {
+    const points = await mapToViewport(target, [CENTER])
+    await Promise.all([this.tapPoints(points), this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS)])
+    await this.tapPoints(points)
+    await waitUntilUnblocked(this.page)
   }
 
   async longPress(target: Locator, point = CENTER): Promise<void> {
@@ -80,6 +95,11 @@ export class TouchDriver {
 
   async liftFingers(): Promise<void> {
     await this.page.waitForTimeout(REST_DURATION_MS)
+    await this.dispatchEvent("touchEnd", [])
+  }
+
+  private async tapPoints(points: Point[]): Promise<void> {
+    await this.dispatchEvent("touchStart", points)
     await this.dispatchEvent("touchEnd", [])
   }
 

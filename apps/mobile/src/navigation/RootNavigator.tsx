@@ -5,6 +5,7 @@ import { useUniwind } from "uniwind"
 
 import { ScreenErrorBoundary } from "@/components/app/ScreenErrorBoundary"
 import { DialogHost } from "@/components/ui/DialogHost"
+import { blockSecondTap, DoubleTapGuard } from "@/components/ui/DoubleTapGuard"
 import { SheetHost } from "@/components/ui/SheetHost"
 import { ToastHost } from "@/components/ui/ToastHost"
 import { useAppliedSettings } from "@/lib/settings/useAppliedSettings"
@@ -45,9 +46,11 @@ export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme()
   return (
     <NavigationContainer theme={theme}>
-      <SheetHost>
+<DoubleTapGuard>
+<SheetHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
+          screenListeners={{ focus: blockSecondTap }}
           screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -73,6 +76,7 @@ export function RootNavigator(): ReactNode {
         <DialogHost />
       </SheetHost>
       <ToastHost />
+</DoubleTapGuard>
     </NavigationContainer>
   )
 }

@@ -4,13 +4,14 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet"
 import { Portal } from "@gorhom/portal"
-import { type ComponentProps, type ReactNode, useEffect, useId, useRef, useState } from "react"
+import { type ComponentProps, type ReactNode, useEffect, useId, useLayoutEffect, useRef, useState } from "react"
 import { Keyboard, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
 import { useHardwareBack } from "@/lib/navigation/useHardwareBack"
 
+import { blockSecondTap } from "./DoubleTapGuard"
 import { useSheetRegistration } from "./SheetHost"
 
 const ANIMATION = { duration: 220 }
@@ -73,6 +74,13 @@ export function SheetFrame({
   useSheetRegistration(isOpen)
   useHardwareBack(isOpen, onClose)
   useAnnouncement(isOpen ? title : null)
+
+  // Opening and closing both change what is under the finger.
+  useLayoutEffect(() => {
+    if (!isOpen) return
+    blockSecondTap()
+    return blockSecondTap
+  }, [isOpen])
 
   useEffect(() => {
     if (!isOpen) return
