@@ -48,7 +48,12 @@ test.describe("a double tap", () => {
     await expect(getButton(page, "Type a note")).toBeVisible()
   })
 
-  test("on the Server screen's Save does not refuse consent", async ({ page, app, touch, backend }) => {
+  test("on the Server screen's Save does not refuse consent", async ({
+    page,
+    app,
+    touch,
+    backend,
+  }) => {
     await typeServerAddress(page, app, backend.url)
 
     await touch.doubleTap(getButton(page, "Save"))
@@ -125,7 +130,10 @@ test.describe("two quick taps", () => {
     await app.open({ ...LIBRARY, consent: false })
     await capturePage(page, app)
     for (const y of [0.3, 0.6]) {
-      await drawStroke(page, touch, [{ x: 0.2, y }, { x: 0.8, y }])
+      await drawStroke(page, touch, [
+        { x: 0.2, y },
+        { x: 0.8, y },
+      ])
     }
 
     await touch.doubleTap(getButton(page, "Undo"))

@@ -46,37 +46,37 @@ export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme()
   return (
     <NavigationContainer theme={theme}>
-<DoubleTapGuard>
-<SheetHost>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          screenListeners={{ focus: blockSecondTap }}
-          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-        >
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="BookForm"
-            component={BookFormScreen}
-            options={{ animation: "slide_from_bottom" }}
-          />
-          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
-          {/* The back swipe would intercept brush strokes. */}
-          <Stack.Screen name="Mask" component={MaskScreen} options={{ gestureEnabled: false }} />
-          {/* Only a swipe from the edge goes back, so that the carousel gets the others. */}
-          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <DoubleTapGuard>
+        <SheetHost>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenListeners={{ focus: blockSecondTap }}
+            screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen
-              name="NotePhotos"
-              component={NotePhotosScreen}
-              options={{ animation: "fade" }}
+              name="BookForm"
+              component={BookFormScreen}
+              options={{ animation: "slide_from_bottom" }}
             />
-          </Stack.Group>
-          <Stack.Screen name="Server" component={ServerScreen} />
-        </Stack.Navigator>
-        <DialogHost />
-      </SheetHost>
-      <ToastHost />
-</DoubleTapGuard>
+            <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+            {/* The back swipe would intercept brush strokes. */}
+            <Stack.Screen name="Mask" component={MaskScreen} options={{ gestureEnabled: false }} />
+            {/* Only a swipe from the edge goes back, so that the carousel gets the others. */}
+            <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+              <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+              <Stack.Screen
+                name="NotePhotos"
+                component={NotePhotosScreen}
+                options={{ animation: "fade" }}
+              />
+            </Stack.Group>
+            <Stack.Screen name="Server" component={ServerScreen} />
+          </Stack.Navigator>
+          <DialogHost />
+        </SheetHost>
+        <ToastHost />
+      </DoubleTapGuard>
     </NavigationContainer>
   )
 }

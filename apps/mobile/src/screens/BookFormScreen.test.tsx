@@ -1,6 +1,7 @@
+import { insertBook } from "@test/factories"
 import { renderApp } from "@test/renderApp"
 import { createTestPhoto } from "@test/testPhotos"
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { sql } from "drizzle-orm"
 
 import { listShelfBooks } from "@/lib/books/repository"
@@ -119,5 +120,98 @@ describe("metadata search", () => {
 
     expect(await screen.findByText(/cover couldn't be downloaded/)).toBeOnTheScreen()
     expect(screen.getByLabelText("Author")).toHaveDisplayValue("Henry David Thoreau")
+  })
+})
+
+describe("choosing a search result", () => {
+  const WITH_DETAILS = /Thoreau/
+  const WITHOUT_DETAILS = "Walden and Other Writings"
+
+  async function chooseResult(name) {
+    await pressButton("Look up")
+    await pressButton(name)
+  }
+
+  async function openFormWithPhoto() {
+    const library = await openForm()
+    library.controls.photos.enqueueResult([createTestPhoto()])
+    await pressButton("From library")
+    await screen.findByTestId("custom-cover", { hidden: true })
+    const [photoUri] = library.controls.files.listTemporaryUris()
+    return { photoUri, storeFile: jest.spyOn(library.files, "storeFile") }
+  }
+
+  it("removes the previous result's author and cover", async () => {
+    const { database } = await openForm()
+    await chooseResult(WITH_DETAILS)
+    await screen.findByTestId("custom-cover", { hidden: true })
+
+    await chooseResult(WITHOUT_DETAILS)
+
+    await saveForm()
+    expect(listShelfBooks(database)).toMatchObject([{ author: null, coverKind: "preset" }])
+  })
+
+  it("ignores the previous result's cover if it arrives late", async () => {
+    const { controls, files } = await openForm()
+    const download = Promise.withResolvers()
+    jest.spyOn(files, "downloadFile").mockReturnValue(download.promise)
+    await chooseResult(WITH_DETAILS)
+    await chooseResult(WITHOUT_DETAILS)
+
+    await act(async () => download.resolve(controls.files.addTemporaryFile(createTestPhoto())))
+
+    await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
+    expect(screen.queryByTestId("custom-cover", { hidden: true })).toBeNull()
+  })
+
+  it("restores the typed author if it has none", async () => {
+    await openForm()
+    await fireEvent.changeText(screen.getByLabelText("Author"), "梭罗")
+    await chooseResult(WITH_DETAILS)
+
+    await chooseResult(WITHOUT_DETAILS)
+
+    expect(screen.getByLabelText("Author")).toHaveDisplayValue("梭罗")
+  })
+
+  it.each([
+    ["keeps", "Keep mine", true],
+    ["replaces", "Replace cover", false],
+  ])("%s the reader's photo on %s", async (_, buttonName, isPhotoStored) => {
+    const { photoUri, storeFile } = await openFormWithPhoto()
+    await chooseResult(WITH_DETAILS)
+
+    await pressButton(buttonName)
+
+    await screen.findByRole("button", { name: "Save", busy: false })
+    await saveForm()
+    expect(storeFile.mock.lastCall[0] === photoUri).toBe(isPhotoStored)
+  })
+})
+
+describe("a title that is on the shelf", () => {
+  async function saveDuplicate() {
+    const { database } = await openForm("WALDEN", library => insertBook(library.database))
+    await pressButton("Save")
+    await screen.findByText("“Walden” is already on your shelf")
+    return database
+  }
+
+  it("leads to the existing book", async () => {
+    const database = await saveDuplicate()
+
+    await pressButton("Open that book instead")
+
+    await screen.findByRole("button", { name: "Type a note" })
+    expect(listShelfBooks(database)).toHaveLength(1)
+  })
+
+  it("is added on Save anyway", async () => {
+    await saveDuplicate()
+
+    await pressButton("Save anyway")
+
+    expect(await screen.findByRole("button", { name: "WALDEN, 0 notes" })).toBeOnTheScreen()
   })
 })

@@ -54,9 +54,9 @@ export function BookFields({ form }: { form: BookForm }): ReactNode {
     search.startSearch(title)
   }
 
-  function chooseResult(result: BookSearchResult): void {
+  async function chooseResult(result: BookSearchResult): Promise<void> {
     search.clearSearch()
-    form.applySearchResult(result)
+    await form.applySearchResult(result)
   }
 
   return (

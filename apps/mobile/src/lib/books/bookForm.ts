@@ -4,6 +4,7 @@ import { z } from "zod"
 import type { BookDraft } from "@/lib/capture/pendingPicker"
 import type { Book } from "@/lib/database/schema"
 import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
+import { normalizeForSearch } from "@/lib/search/searchText"
 
 import { type Cover, getBookCover } from "./cover"
 import { PRESET_COVERS } from "./presetCovers"
@@ -45,4 +46,20 @@ export function getBookFormValues(book: Book): BookFormValues {
 export function createEmptyFormValues(bookCount: number): BookFormValues {
   const presetCoverId = (bookCount % PRESET_COVERS.length) + 1
   return { title: "", author: "", externalId: null, cover: { kind: "preset", presetCoverId } }
+}
+
+type BookIdentity = Pick<Book, "id" | "title" | "externalId">
+
+/** Ignores the author, whose name is spelled in too many ways. */
+function isSameWork(first: BookIdentity, second: BookIdentity): boolean {
+  if (first.externalId !== null && first.externalId === second.externalId) return true
+  return normalizeForSearch(first.title) === normalizeForSearch(second.title)
+}
+
+/** Returns a book on the shelf that `editedBook` duplicates, and did not before this edit. */
+export function findDuplicateBook(shelf: Book[], editedBook: BookIdentity): Book | undefined {
+  const savedBook = shelf.find(book => book.id === editedBook.id)
+  return shelf.find(
+    book => isSameWork(book, editedBook) && !(savedBook && isSameWork(book, savedBook))
+  )
 }

@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import type { BookSearchResult } from "@margent/shared"
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
-import { useEffect, useState } from "react"
+import { CommonActions, type NavigationAction, StackActions, useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useEffect, useRef, useState } from "react"
 import { type Control, useForm, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { type PhotoSource, usePhotoPicker } from "@/lib/capture/usePhotoPicker"
+import type { Book } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
-import { confirmAction } from "@/lib/feedback/dialog"
+import { askChoice, confirmAction } from "@/lib/feedback/dialog"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
+import { i18n } from "@/lib/i18n/i18n"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { Database } from "@/services/services"
 
@@ -17,12 +19,13 @@ import {
   type BookFormParams,
   type BookFormValues,
   createEmptyFormValues,
+  findDuplicateBook,
   getBookFormValues,
 } from "./bookForm"
 import type { Cover } from "./cover"
-import { countBooks, getBook, saveBook } from "./repository"
-import { useCoverLoader } from "./useCoverLoader"
+import { countBooks, getBook, listShelfBooks, saveBook } from "./repository"
 import { useCoverPhoto } from "./useCoverPhoto"
+import { useResultCover } from "./useResultCover"
 
 export interface BookForm {
   control: Control<BookFormValues>
@@ -32,7 +35,7 @@ export interface BookForm {
   isSaving: boolean
   chooseCover: (cover: Cover) => void
   pickCover: (source: PhotoSource) => Promise<void>
-  applySearchResult: (result: BookSearchResult) => void
+  applySearchResult: (result: BookSearchResult) => Promise<void>
   submitForm: () => Promise<void>
 }
 
@@ -57,11 +60,43 @@ function useDiscardPrompt(hasUnsavedChanges: boolean, onDiscard: () => void): vo
   })
 }
 
-/** The state of the Book Form. It leaves the screen after a successful save. */
+/** Deletes the file of a temporary `cover` when it is replaced or the form closes. */
+function useCoverCleanup(cover: Cover | null): void {
+  const { files } = useLibrary()
+  const temporaryUri = cover?.kind === "temporary" ? cover.uri : null
+  useEffect(() => {
+    if (temporaryUri !== null) return () => void deleteTemporaryFiles(files, [temporaryUri])
+  }, [temporaryUri, files])
+}
+
+function confirmCoverReplacement(): Promise<boolean> {
+  return confirmAction({
+    title: i18n.t("books.lookUp.replaceCover.title"),
+    message: i18n.t("books.lookUp.replaceCover.message"),
+    confirmLabel: i18n.t("books.lookUp.replaceCover.replace"),
+    cancelLabel: i18n.t("books.lookUp.replaceCover.keep"),
+  })
+}
+
+function askAboutDuplicate({ title, author }: Book): Promise<"open" | "save" | null> {
+  return askChoice({
+    title: i18n.t("books.duplicate.title", { title }),
+    message: author ?? undefined,
+    choices: [
+      { value: "open", label: i18n.t("books.duplicate.open"), variant: "primary" },
+      { value: "save", label: i18n.t("books.duplicate.save") },
+    ],
+    cancelLabel: i18n.t("books.form.keepEditing"),
+  })
+}
+
+/**
+ * The state of the Book Form. It keeps the reader's own author and cover while a search result is
+ * shown, because they return when the next result has none.
+ */
 export function useBookForm(params: BookFormParams): BookForm {
-  const { database, files, createId } = useLibrary()
+  const { database, createId } = useLibrary()
   const navigation = useNavigation()
-  // The id is fixed before the first save, so a double tap writes one row.
   const [bookId] = useState(() => params.bookId ?? createId())
   const [isNewBook] = useState(() => !getBook(database, bookId))
   const [defaultValues] = useState(() => getDefaultValues(database, bookId))
@@ -72,32 +107,38 @@ export function useBookForm(params: BookFormParams): BookForm {
     resolver: zodResolver(bookFormSchema),
   })
   const { isDirty } = useFormState({ control })
-  const cover = useWatch({ control, name: "cover" })
-
-  const setCover = (newCover: Cover): void => setValue("cover", newCover, { shouldDirty: true })
-  const coverLoader = useCoverLoader(setCover)
-  const coverPhoto = useCoverPhoto(params.coverPhotos ?? [], uri => {
-    coverLoader.cancelLoad()
-    setCover({ kind: "temporary", uri })
-  })
-  const pickPhotos = usePhotoPicker()
   const { write, isWriting } = useWrite()
-  const [isSaved, setIsSaved] = useState(false)
+  const authorsRef = useRef<{ own: string; result: string | null }>(null)
 
-  useDiscardPrompt(isDirty && !isSaved, coverPhoto.deleteOriginals)
-  useEffect(() => {
-    if (isSaved) navigation.goBack()
-  }, [isSaved, navigation])
+  const pickPhotos = usePhotoPicker()
+  const ownCover = useWatch({ control, name: "cover" })
+  const resultCover = useResultCover()
+  const coverPhoto = useCoverPhoto(params.coverPhotos ?? [], uri => setOwnCover({ kind: "temporary", uri }))
+  const cover = resultCover.cover ?? ownCover
+  useCoverCleanup(ownCover)
+  useCoverCleanup(resultCover.cover)
 
-  const temporaryUri = cover.kind === "temporary" ? cover.uri : null
+  // Dispatched after the render that turns the discard prompt off.
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null)
+  const hasChanges = isDirty || resultCover.cover !== null
+  useDiscardPrompt(hasChanges && exitAction === null, coverPhoto.deleteOriginals)
   useEffect(() => {
-    if (temporaryUri !== null) return () => void deleteTemporaryFiles(files, [temporaryUri])
-  }, [temporaryUri, files])
+    if (exitAction) navigation.dispatch(exitAction)
+  }, [exitAction, navigation])
+
+  function closeForm(action: NavigationAction): void {
+    coverPhoto.deleteOriginals()
+    setExitAction(action)
+  }
+
+  function setOwnCover(newCover: Cover): void {
+    resultCover.clearCover()
+    setValue("cover", newCover, { shouldDirty: true })
+  }
 
   function chooseCover(newCover: Cover): void {
-    coverLoader.cancelLoad()
     coverPhoto.deleteOriginals()
-    setCover(newCover)
+    setOwnCover(newCover)
   }
 
   async function pickCover(source: PhotoSource): Promise<void> {
@@ -107,25 +148,39 @@ export function useBookForm(params: BookFormParams): BookForm {
   }
 
   async function saveValues(values: BookFormValues): Promise<void> {
-    if (!(await write("books.save", library => saveBook(library, bookId, values)))) return
-    coverPhoto.deleteOriginals()
-    setIsSaved(true)
+    const duplicate = findDuplicateBook(listShelfBooks(database), { ...values, id: bookId })
+    if (duplicate) {
+      const choice = await askAboutDuplicate(duplicate)
+      if (choice === "open") closeForm(StackActions.popTo("BookDetail", { bookId: duplicate.id }))
+      if (choice !== "save") return
+    }
+    if (await write("books.save", library => saveBook(library, bookId, { ...values, cover }))) {
+      closeForm(CommonActions.goBack())
+    }
   }
 
-  function applySearchResult({ title, author, externalId, coverUrl }: BookSearchResult): void {
+  async function applySearchResult(result: BookSearchResult): Promise<void> {
+    const shownAuthor = getValues("author")
+    const ownAuthor = shownAuthor === authorsRef.current?.result ? authorsRef.current.own : shownAuthor
+    authorsRef.current = { own: ownAuthor, result: result.author }
+
     const options = { shouldDirty: true, shouldValidate: true }
-    setValue("title", title, options)
-    setValue("externalId", externalId, options)
-    if (author !== null) setValue("author", author, options)
-    if (coverUrl !== null) coverLoader.loadCover(coverUrl)
+    setValue("title", result.title, options)
+    setValue("author", result.author ?? ownAuthor, options)
+    setValue("externalId", result.externalId, options)
+
+    resultCover.clearCover()
+    if (result.coverUrl === null) return
+    const hasOwnImage = ownCover.kind !== "preset" || coverPhoto.isLoading
+    if (!hasOwnImage || (await confirmCoverReplacement())) resultCover.loadCover(result.coverUrl)
   }
 
   return {
     control,
     cover,
     isNewBook,
-    isCoverLoading: coverLoader.isLoading || coverPhoto.isLoading,
-    isSaving: isWriting || isSaved,
+    isCoverLoading: resultCover.isLoading || coverPhoto.isLoading,
+    isSaving: isWriting || exitAction !== null,
     chooseCover,
     pickCover,
     applySearchResult,

@@ -16,6 +16,11 @@ export const books = {
   deleteEmptyMessage: "This book has no notes.",
   deleteBook: "Delete book",
   deleted: "Book deleted",
+  duplicate: {
+    title: "“{{title}}” is already on your shelf",
+    open: "Open that book instead",
+    save: "Save anyway",
+  },
   form: {
     title: "Title",
     titlePlaceholder: "Title or ISBN",
@@ -45,6 +50,13 @@ export const books = {
     noServer:
       "Looking up books needs a server address in Settings. You can fill in the details yourself.",
     failed: "The search didn't work. Try again, or fill in the details yourself.",
+    replaceCover: {
+      title: "Replace your cover?",
+      message:
+        "This match has a cover of its own. If you use it, your picture is deleted when you save.",
+      replace: "Replace cover",
+      keep: "Keep mine",
+    },
   },
   covers: {
     sun: "red with a sun",

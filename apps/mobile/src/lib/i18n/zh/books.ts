@@ -15,6 +15,11 @@ export const books: ChineseCatalog<typeof english> = {
   deleteEmptyMessage: "这本书还没有笔记。",
   deleteBook: "删除书籍",
   deleted: "书籍已删除",
+  duplicate: {
+    title: "书架上已有“{{title}}”",
+    open: "打开已有的书",
+    save: "仍然保存",
+  },
   form: {
     title: "书名",
     titlePlaceholder: "书名或 ISBN",
@@ -42,6 +47,12 @@ export const books: ChineseCatalog<typeof english> = {
     offline: "当前没有网络，你可以手动填写。",
     noServer: "查找书籍需要先在设置中填写服务器地址。你也可以手动填写。",
     failed: "搜索失败。请重试，或手动填写。",
+    replaceCover: {
+      title: "要替换你的封面吗？",
+      message: "这个结果自带封面。替换并保存后，你原来的图片会被删除。",
+      replace: "替换封面",
+      keep: "保留我的",
+    },
   },
   covers: {
     sun: "红色太阳",
