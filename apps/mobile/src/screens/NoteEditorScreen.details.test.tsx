@@ -183,13 +183,27 @@ describe("a note without a photo", () => {
     await pressButton("Back")
     await pressButton("Type a note")
     await screen.findByLabelText("Thought")
-    return () => listNoteIds(library.database, readNote().bookId).length
+    return { library, countNotes: () => listNoteIds(library.database, readNote().bookId).length }
   }
 
   it("leaves no row if it stays empty", async () => {
-    const countNotes = await openTypedNote()
+    const { countNotes } = await openTypedNote()
 
     await pressButton("Back")
+
+    await waitFor(() => expect(countNotes()).toBe(2))
+  })
+
+  it("leaves no row if its draft is discarded after a restart", async () => {
+    const { library, countNotes } = await openTypedNote()
+    await typeInField("Thought", "Typed")
+    await screen.unmount()
+    await launchApp(library)
+    await pressButton(/^Walden/)
+    await pressButton(/^No page/)
+
+    await pressButton("Back")
+    await pressButton("Discard")
 
     await waitFor(() => expect(countNotes()).toBe(2))
   })

@@ -42,6 +42,30 @@ describe("saving", () => {
     expect(readNote().thoughtText).toBe("Typed")
   })
 
+  it("hides the error after a successful retry", async () => {
+    const { setReadOnly } = await renderEditor()
+    setReadOnly(true)
+    await typeInField("Thought", "Typed")
+    await screen.findByText(WRITE_FAILED)
+
+    setReadOnly(false)
+    await pressButton("Save thought")
+
+    await waitUntilThoughtIsSaved()
+    expect(screen.queryByText(WRITE_FAILED)).toBeNull()
+  })
+
+  it("logs a failed write with its cause", async () => {
+    const { library, setReadOnly } = await renderEditor({ thoughtDraft: "Typed" })
+    setReadOnly(true)
+
+    await pressButton("Save thought")
+
+    expect(library.controls.errorLog.recordedErrors).toMatchObject([
+      { operation: "editor.saveText", error: { message: expect.stringContaining("readonly") } },
+    ])
+  })
+
   it("restores unsaved text after a restart", async () => {
     const { library } = await renderEditor()
     await typeInField("Excerpt", "Half a sent")
@@ -170,6 +194,35 @@ describe("a suggestion", () => {
     await pressButton("Keep mine")
 
     await waitFor(() => expect(screen.queryByText("Recognized")).toBeNull())
+    expect(getField("Thought")).toHaveDisplayValue("Typed")
+  })
+})
+
+describe("a backup's version of a block", () => {
+  const NOTE_VALUES = { thoughtConflictingTexts: ["Restored"] }
+  const QUESTION = /^Your backup has another version/
+
+  it.each([
+    ["This phone's", "But how?"],
+    ["The backup's", "Restored"],
+    ["Both", "But how?\n\nRestored"],
+  ])("is resolved by %s", async (buttonName, expectedText) => {
+    const { readNote } = await renderEditor(NOTE_VALUES)
+
+    await pressButton(buttonName)
+
+    await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull())
+    expect(getField("Thought")).toHaveProp("value", expectedText)
+    expect(readNote().thoughtText).toBe(expectedText)
+  })
+
+  it("can be undone after it replaced unsaved text", async () => {
+    await renderEditor({ ...NOTE_VALUES, thoughtDraft: "Typed" })
+    await pressButton("The backup's")
+
+    await pressButton("Bring my text back")
+
+    await screen.findByText(QUESTION)
     expect(getField("Thought")).toHaveDisplayValue("Typed")
   })
 })

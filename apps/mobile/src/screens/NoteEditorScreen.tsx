@@ -4,6 +4,7 @@ import { NoteEditor } from "@/components/editor/NoteEditor"
 import { Screen } from "@/components/ui/Screen"
 import { resetEditor, resetEditorForNextNote } from "@/lib/editor/editorStore"
 import { useEditorNote, useInitialNoteOrder } from "@/lib/editor/queries"
+import { useBlankNoteCleanup } from "@/lib/editor/useTypedNote"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function NoteEditorScreen({ navigation, route }: RootScreenProps<"NoteEditor">): ReactNode {
@@ -11,6 +12,7 @@ export function NoteEditorScreen({ navigation, route }: RootScreenProps<"NoteEdi
   const noteIds = useInitialNoteOrder(note)
   const isDeleted = note === null
 
+  useBlankNoteCleanup()
   useEffect(() => resetEditor, [])
 
   useEffect(() => {
@@ -23,8 +25,6 @@ export function NoteEditorScreen({ navigation, route }: RootScreenProps<"NoteEdi
   }
 
   return (
-    <Screen>
-      {note && <NoteEditor key={note.id} note={note} noteIds={noteIds} onOpenNote={openNote} />}
-    </Screen>
+    <Screen>{note && <NoteEditor note={note} noteIds={noteIds} onOpenNote={openNote} />}</Screen>
   )
 }

@@ -1,23 +1,23 @@
-import Undo2 from "lucide-react-native/icons/undo-2"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { BlockStatusBadge } from "@/components/recognition/BlockStatusBadge"
-import { Button } from "@/components/ui/Button"
 import { TEXT_VARIANT_CLASSES } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
 import type { Note } from "@/lib/database/schema"
 import { blurField, focusField, useEditorStore } from "@/lib/editor/editorStore"
-import { useBlockField } from "@/lib/editor/useBlockField"
+import { getSaveState } from "@/lib/editor/editorText"
+import { useField } from "@/lib/editor/fieldStore"
+import { useBlockActions } from "@/lib/editor/useBlockActions"
 import { useCaretTracking } from "@/lib/editor/useCaretTracking"
 import { type BlockKind, getBlock } from "@/lib/notes/blocks"
 import { useRerun } from "@/lib/recognition/useRerun"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { BLOCK_APPEARANCES } from "./blockAppearance"
+import { BlockChoices } from "./BlockChoices"
 import { BlockHeader } from "./BlockHeader"
-import { SuggestionCard } from "./SuggestionCard"
 
 interface BlockEditorProps {
   note: Note
@@ -34,12 +34,13 @@ export function BlockEditor({
   maxFocusedHeight,
 }: BlockEditorProps): ReactNode {
   const { t } = useTranslation()
-  const field = useBlockField(note, kind)
+  const field = useField(kind)
+  const { changeText, saveText } = useBlockActions(kind)
   const rerunBlock = useRerun(note.id)
   const trackCaret = useCaretTracking(note.id)
   const isFocused = useEditorStore(state => state.focusedField === kind)
   const { textVariant, surfaceClassName, focusClassName } = BLOCK_APPEARANCES[kind]
-  const { suggestion } = getBlock(note, kind)
+  const block = getBlock(note, kind)
 
   return (
     <View
@@ -53,8 +54,8 @@ export function BlockEditor({
       <View style={{ maxHeight: isFocused ? maxFocusedHeight : undefined }}>
         <BlockHeader
           kind={kind}
-          saveState={field.saveState}
-          onSave={field.saveText}
+          saveState={getSaveState(field, block.savedAt)}
+          onSave={saveText}
           onRerun={hasPhoto ? () => rerunBlock(kind) : null}
         />
         <View className="shrink gap-2 px-3 pt-0.5 pb-3">
@@ -64,7 +65,7 @@ export function BlockEditor({
             label={t(`editor.${kind}.label`)}
             placeholder={t(`editor.${kind}.placeholder`)}
             value={field.text}
-            onChangeText={field.changeText}
+            onChangeText={changeText}
             onSelectionChange={kind === "excerpt" ? trackCaret : undefined}
             onFocus={() => focusField(kind)}
             onBlur={() => blurField(kind)}
@@ -76,24 +77,7 @@ export function BlockEditor({
           />
         </View>
       </View>
-      {suggestion !== null && (
-        <SuggestionCard
-          kind={kind}
-          suggestion={suggestion}
-          onAccept={field.acceptSuggestion}
-          onReject={field.rejectSuggestion}
-        />
-      )}
-      {field.undoReplacement && (
-        <Button
-          label={t("editor.suggestion.undo")}
-          icon={Undo2}
-          variant="plain"
-          size="small"
-          onPress={field.undoReplacement}
-          className="-mt-2 self-start"
-        />
-      )}
+      <BlockChoices kind={kind} block={block} />
     </View>
   )
 }

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
-import type { SaveState } from "@/lib/editor/useBlockField"
+import type { SaveState } from "@/lib/editor/editorText"
 import type { BlockKind } from "@/lib/notes/blocks"
 
 import { BLOCK_APPEARANCES } from "./blockAppearance"

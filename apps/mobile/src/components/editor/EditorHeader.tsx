@@ -34,8 +34,8 @@ export function EditorHeader({
   const { t } = useTranslation()
   const book = useBook(note.bookId)
   const isPreviewVisible = useEditorStore(state => state.isPreviewVisible)
-  const confirmLeave = useLeaveGuard(note)
-  const { commitDetails } = useDetailCommits(note)
+  const confirmLeave = useLeaveGuard()
+  const { commitDetails } = useDetailCommits()
   const showNoteMenu = useNoteMenu(note.id, hasPhoto)
   const noteIndex = noteIds.indexOf(note.id)
   const position = t("editor.position", { position: noteIndex + 1, total: noteIds.length })
@@ -46,7 +46,7 @@ export function EditorHeader({
   }
 
   function switchView(): void {
-    commitDetails()
+    void commitDetails()
     Keyboard.dismiss()
     togglePreview()
   }

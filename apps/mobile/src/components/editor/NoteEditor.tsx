@@ -1,13 +1,12 @@
 import type { ReactNode } from "react"
-import { FormProvider, useForm } from "react-hook-form"
 import { useWindowDimensions, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 
 import { READABLE_WIDTH_CLASSES } from "@/components/ui/Screen"
 import type { Note } from "@/lib/database/schema"
-import { getInitialFields } from "@/lib/editor/editorForm"
 import { isWideLayout } from "@/lib/editor/editorLayout"
 import { useEditorStore } from "@/lib/editor/editorStore"
+import { FieldStoreContext, useNoteFieldStore } from "@/lib/editor/fieldStore"
 import { useNoteImages } from "@/lib/editor/queries"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
@@ -17,7 +16,6 @@ import { NotePreview } from "./NotePreview"
 import { PhotoPane } from "./PhotoPane"
 
 interface NoteEditorProps {
-  /** The form takes its texts once, so another note needs another `key`. */
   note: Note
   noteIds: string[]
   onOpenNote: (noteId: string) => void
@@ -25,22 +23,23 @@ interface NoteEditorProps {
 
 /** Must be a direct child of `Screen`: KeyboardAvoidingView measures itself within its parent. */
 export function NoteEditor({ note, noteIds, onOpenNote }: NoteEditorProps): ReactNode {
-  const form = useForm({ defaultValues: getInitialFields(note) })
+  const fieldStore = useNoteFieldStore(note)
   const images = useNoteImages(note.id)
   const isPreviewVisible = useEditorStore(state => state.isPreviewVisible)
   const hasPhoto = images.length > 0
   const hasTwoColumns = isWideLayout(useWindowDimensions()) && hasPhoto
 
   return (
-    <FormProvider {...form}>
+    <FieldStoreContext value={fieldStore}>
       <EditorHeader note={note} hasPhoto={hasPhoto} noteIds={noteIds} onOpenNote={onOpenNote} />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {/* The header has no key, so that its buttons stay while the reader pages through notes. */}
+      <KeyboardAvoidingView key={note.id} behavior="padding" style={{ flex: 1 }}>
         <View
           className={mergeClassNames("flex-1", hasTwoColumns ? "flex-row" : READABLE_WIDTH_CLASSES)}
         >
           {hasPhoto && <PhotoPane noteId={note.id} images={images} isColumn={hasTwoColumns} />}
           <View className="flex-1">
-            {/* The fields stay mounted under the preview, to take recognition results. */}
+            {/* The fields stay mounted under the preview, to keep their scroll position. */}
             <View className="flex-1" style={{ display: isPreviewVisible ? "none" : "flex" }}>
               <NoteFields note={note} hasPhoto={hasPhoto} />
             </View>
@@ -48,6 +47,6 @@ export function NoteEditor({ note, noteIds, onOpenNote }: NoteEditorProps): Reac
           </View>
         </View>
       </KeyboardAvoidingView>
-    </FormProvider>
+    </FieldStoreContext>
   )
 }

@@ -1,43 +1,34 @@
 import { type ComponentRef, type ReactNode, useRef } from "react"
-import { useController, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { type TextInput as NativeTextInput, useWindowDimensions } from "react-native"
 
 import { Pressable } from "@/components/ui/Pressable"
 import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
-import type { Note } from "@/lib/database/schema"
-import { type EditorFields, formatPageField } from "@/lib/editor/editorForm"
 import { blurField, focusField } from "@/lib/editor/editorStore"
+import { useField, useFieldStore } from "@/lib/editor/fieldStore"
 import { useDetailCommits } from "@/lib/editor/useDetailCommits"
-import { useStoredText } from "@/lib/editor/useStoredText"
 
 import { DetailFrame } from "./DetailFrame"
 
 /** Four digits at the default font size. */
 const INPUT_WIDTH_PT = 52
 
-export function PageField({ note }: { note: Note }): ReactNode {
+export function PageField(): ReactNode {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
   const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null)
-  const { clearErrors } = useFormContext<EditorFields>()
-  const { field, fieldState } = useController<EditorFields>({ name: "page" })
-  const { commitPage } = useDetailCommits(note)
-  useStoredText("page", formatPageField(note.page))
-
-  function changeText(text: string): void {
-    field.onChange(text)
-    clearErrors("page")
-  }
+  const { setField } = useFieldStore()
+  const field = useField("page")
+  const { commitPage } = useDetailCommits()
 
   function endEditing(): void {
     blurField("page")
-    commitPage()
+    void commitPage()
   }
 
   return (
-    <DetailFrame name="page" isInvalid={fieldState.invalid} className="self-start">
+    <DetailFrame name="page" className="self-start">
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -55,8 +46,8 @@ export function PageField({ note }: { note: Note }): ReactNode {
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        value={field.value}
-        onChangeText={changeText}
+        value={field.text}
+        onChangeText={text => setField("page", { text })}
         onFocus={() => focusField("page")}
         onBlur={endEditing}
         className="font-sans-semibold"

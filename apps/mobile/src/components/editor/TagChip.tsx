@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
-import { Pressable } from "@/components/ui/Pressable"
+import { Pressable, type PressHandler } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 
 interface TagChipProps {
@@ -11,7 +11,7 @@ interface TagChipProps {
   icon: LucideIcon
   /** Read by screen readers. */
   label: string
-  onPress: () => void
+  onPress: PressHandler
 }
 
 export function TagChip({ tag, icon, label, onPress }: TagChipProps): ReactNode {

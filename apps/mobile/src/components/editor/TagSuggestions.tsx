@@ -1,11 +1,10 @@
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
-import { useFormContext, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 
 import type { Note } from "@/lib/database/schema"
-import type { EditorFields } from "@/lib/editor/editorForm"
+import { useField, useFieldStore } from "@/lib/editor/fieldStore"
 import { useDetailCommits } from "@/lib/editor/useDetailCommits"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { suggestTags } from "@/lib/tags/parseTags"
@@ -19,15 +18,14 @@ export function TagSuggestions({ note }: { note: Note }): ReactNode {
   const { database } = useLibrary()
   // Read once: a query would scan every note again after each save.
   const [existingTags] = useState(() => listTags(database))
-  const { control, setValue, clearErrors } = useFormContext<EditorFields>()
-  const input = useWatch({ control, name: "tagInput" })
-  const { commitTags } = useDetailCommits(note)
+  const { setField } = useFieldStore()
+  const input = useField("tagInput").text
+  const { commitTags } = useDetailCommits()
   const suggestions = suggestTags(existingTags, note.tags, input)
 
-  function addTag(tag: string): void {
-    setValue("tagInput", tag)
-    clearErrors("tagInput")
-    commitTags()
+  async function addTag(tag: string): Promise<void> {
+    setField("tagInput", { text: tag })
+    await commitTags()
   }
 
   if (suggestions.length === 0) return null

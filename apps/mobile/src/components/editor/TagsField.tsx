@@ -1,13 +1,12 @@
 import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
-import { useController, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { TextInput } from "@/components/ui/TextInput"
 import type { Note } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
-import type { EditorFields } from "@/lib/editor/editorForm"
 import { blurField, focusField } from "@/lib/editor/editorStore"
+import { useField, useFieldStore } from "@/lib/editor/fieldStore"
 import { useDetailCommits } from "@/lib/editor/useDetailCommits"
 import { isTagInputComplete } from "@/lib/tags/parseTags"
 import { removeNoteTag } from "@/lib/tags/repository"
@@ -17,28 +16,23 @@ import { TagChip } from "./TagChip"
 
 export function TagsField({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation()
-  const { clearErrors } = useFormContext<EditorFields>()
-  const { field, fieldState } = useController<EditorFields>({ name: "tagInput" })
-  const { commitTags } = useDetailCommits(note)
+  const { setField } = useFieldStore()
+  const field = useField("tagInput")
+  const { commitTags } = useDetailCommits()
   const { write } = useWrite()
 
   function changeText(text: string): void {
-    field.onChange(text)
-    clearErrors("tagInput")
-    if (isTagInputComplete(text)) commitTags()
+    setField("tagInput", { text })
+    if (isTagInputComplete(text)) void commitTags()
   }
 
   function endEditing(): void {
     blurField("tagInput")
-    commitTags()
+    void commitTags()
   }
 
   return (
-    <DetailFrame
-      name="tagInput"
-      isInvalid={fieldState.invalid}
-      className="min-w-54 flex-1 flex-wrap gap-x-1.5 px-2.5"
-    >
+    <DetailFrame name="tagInput" className="min-w-54 flex-1 flex-wrap gap-x-1.5 px-2.5">
       {note.tags.map(tag => (
         <TagChip
           key={tag}
@@ -56,8 +50,8 @@ export function TagsField({ note }: { note: Note }): ReactNode {
         autoCapitalize="none"
         returnKeyType="done"
         // Enter adds the tag and keeps the keyboard open. In an empty field it closes the keyboard.
-        submitBehavior={field.value === "" ? "blurAndSubmit" : "submit"}
-        value={field.value}
+        submitBehavior={field.text === "" ? "blurAndSubmit" : "submit"}
+        value={field.text}
         onChangeText={changeText}
         onSubmitEditing={commitTags}
         onFocus={() => focusField("tagInput")}

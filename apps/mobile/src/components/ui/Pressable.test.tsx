@@ -18,11 +18,11 @@ it("ignores a press while the previous one is running", async () => {
 })
 
 it("accepts a press after the previous one has ended", async () => {
-  const { promise, resolve } = Promise.withResolvers()
-  const onPress = jest.fn(() => promise)
+  let finishPress
+  const onPress = jest.fn(() => new Promise(resolve => (finishPress = resolve)))
   const pressButton = await renderButton(onPress)
   await pressButton()
-  await act(async () => resolve(undefined))
+  await act(async () => finishPress())
 
   await pressButton()
 

@@ -1,6 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import type { BookSearchResult } from "@margent/shared"
-import { CommonActions, type NavigationAction, StackActions, useNavigation, usePreventRemove } from "@react-navigation/native"
+import {
+  CommonActions,
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native"
 import { useEffect, useRef, useState } from "react"
 import { type Control, useForm, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -113,7 +119,9 @@ export function useBookForm(params: BookFormParams): BookForm {
   const pickPhotos = usePhotoPicker()
   const ownCover = useWatch({ control, name: "cover" })
   const resultCover = useResultCover()
-  const coverPhoto = useCoverPhoto(params.coverPhotos ?? [], uri => setOwnCover({ kind: "temporary", uri }))
+  const coverPhoto = useCoverPhoto(params.coverPhotos ?? [], uri =>
+    setOwnCover({ kind: "temporary", uri })
+  )
   const cover = resultCover.cover ?? ownCover
   useCoverCleanup(ownCover)
   useCoverCleanup(resultCover.cover)
@@ -161,7 +169,8 @@ export function useBookForm(params: BookFormParams): BookForm {
 
   async function applySearchResult(result: BookSearchResult): Promise<void> {
     const shownAuthor = getValues("author")
-    const ownAuthor = shownAuthor === authorsRef.current?.result ? authorsRef.current.own : shownAuthor
+    const ownAuthor =
+      shownAuthor === authorsRef.current?.result ? authorsRef.current.own : shownAuthor
     authorsRef.current = { own: ownAuthor, result: result.author }
 
     const options = { shouldDirty: true, shouldValidate: true }

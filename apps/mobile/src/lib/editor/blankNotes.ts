@@ -1,4 +1,4 @@
-import { and, eq, isNull, notExists } from "drizzle-orm"
+import { and, eq, isNull, notExists, type SQL } from "drizzle-orm"
 
 import { noteImages, notes } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
@@ -12,10 +12,10 @@ export function createBlankNote({ database, createId }: Library, bookId: string)
   return id
 }
 
-/** Deletes the notes of `createBlankNote` that are still blank: all of them, or only `noteId`. */
-export function deleteBlankNotes(database: Database, noteId?: string): void {
+/** Matches the notes of `createBlankNote` that are still blank. */
+function getBlankCondition(database: Database): SQL | undefined {
   const images = database.select().from(noteImages).where(eq(noteImages.noteId, notes.id))
-  const isBlank = and(
+  return and(
     eq(notes.thoughtStatus, "skipped"),
     eq(notes.excerptText, ""),
     eq(notes.thoughtText, ""),
@@ -25,8 +25,17 @@ export function deleteBlankNotes(database: Database, noteId?: string): void {
     eq(notes.tags, []),
     notExists(images)
   )
-  database
-    .delete(notes)
-    .where(noteId === undefined ? isBlank : and(eq(notes.id, noteId), isBlank))
-    .run()
+}
+
+export function hasBlankNotes(database: Database): boolean {
+  const blankNote = database
+    .select({ id: notes.id })
+    .from(notes)
+    .where(getBlankCondition(database))
+    .get()
+  return blankNote !== undefined
+}
+
+export function deleteBlankNotes(database: Database): void {
+  database.delete(notes).where(getBlankCondition(database)).run()
 }

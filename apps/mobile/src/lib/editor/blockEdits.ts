@@ -11,7 +11,7 @@ export type ReplacedBlock = Pick<
 
 export type ConflictChoice = "keepOwn" | "useOther" | "keepBoth"
 
-function readBlock(database: Database, noteId: string, kind: BlockKind): NoteBlock {
+export function readBlock(database: Database, noteId: string, kind: BlockKind): NoteBlock {
   const note = getNote(database, noteId)
   if (!note) throw new Error(`note ${noteId} does not exist`)
   return getBlock(note, kind)

@@ -2,9 +2,9 @@ import { create } from "zustand"
 
 import type { BlockKind } from "@/lib/notes/blocks"
 
-import type { FieldName } from "./editorForm"
+import type { FieldName } from "./editorText"
 
-/** What the editor shows. The texts of its fields are in the form. */
+/** What the editor shows. The texts of its fields are in `FieldStore`. */
 interface EditorState {
   focusedField: FieldName | null
   /** The photo shows the excerpt area or, for the thought, the whole page. */

@@ -1,59 +1,61 @@
-import { useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import type { Note } from "@/lib/database/schema"
-import { parsePageNumber } from "@/lib/notes/pageNumber"
+import { useWrite } from "@/lib/database/useWrite"
 import { updateNote } from "@/lib/notes/repository"
 import { parseTags } from "@/lib/tags/parseTags"
 import { addNoteTags } from "@/lib/tags/repository"
 
-import { type EditorFields, formatPageField } from "./editorForm"
-import { useSynchronousWrite } from "./useSynchronousWrite"
+import {
+  type CommitOutcome,
+  type DetailOutcomes,
+  formatPageField,
+  resolvePageInput,
+} from "./editorText"
+import { useFieldStore } from "./fieldStore"
 
-/**
- * Each function stores the text of a field and returns false if the write failed. Invalid text
- * remains in the field and becomes its error.
- */
+/** Each function stores the text of a field. Text that is not stored remains in the field. */
 export interface DetailCommits {
-  commitPage: () => boolean
-  commitTags: () => boolean
-  /** Commits both fields. */
-  commitDetails: () => boolean
+  commitPage: () => Promise<CommitOutcome>
+  commitTags: () => Promise<CommitOutcome>
+  commitDetails: () => Promise<DetailOutcomes>
 }
 
 /** The page and the tags, a note's details, have no Save button. */
-export function useDetailCommits(note: Note): DetailCommits {
+export function useDetailCommits(): DetailCommits {
   const { t } = useTranslation()
-  const { getValues, setValue, setError } = useFormContext<EditorFields>()
-  const tryWrite = useSynchronousWrite()
+  const { noteId, getState, setField } = useFieldStore()
+  const { write } = useWrite()
 
-  function commitPage(): boolean {
-    const parsedPage = parsePageNumber(getValues("page"))
-    if (!parsedPage.isValid) {
-      setError("page", { message: t("common.invalidPage") })
-      return true
+  async function commitPage(): Promise<CommitOutcome> {
+    const field = getState().page
+    const input = resolvePageInput(field)
+    if (input.outcome === "invalid") {
+      setField("page", { text: field.text, error: t("common.invalidPage") })
+      return "invalid"
     }
-    const { page } = parsedPage
-    setValue("page", formatPageField(page))
-    if (page === note.page) return true
-    return tryWrite(database => updateNote(database, note.id, { page, pageSource: "typed" }))
+    setField("page", { text: formatPageField(input.page) })
+    if (input.outcome === "unchanged") return "saved"
+
+    const isSaved = await write("editor.savePage", ({ database }) =>
+      updateNote(database, noteId, { page: input.page, pageSource: "typed" })
+    )
+    return isSaved ? "saved" : "failed"
   }
 
-  function commitTags(): boolean {
-    const { tags, rejectedTags } = parseTags(getValues("tagInput"))
-    const isStored = tags.length === 0 || tryWrite(database => addNoteTags(database, note.id, tags))
-    if (!isStored) return false
-    setValue("tagInput", rejectedTags.map(tag => tag.text).join(", "))
-    if (rejectedTags.length > 0) {
-      setError("tagInput", { message: t(`editor.tags.${rejectedTags[0].problem}`) })
+  async function commitTags(): Promise<CommitOutcome> {
+    const { tags, rejectedTags } = parseTags(getState().tagInput.text)
+    if (tags.length > 0) {
+      const isSaved = await write("tags.add", ({ database }) => addNoteTags(database, noteId, tags))
+      if (!isSaved) return "failed"
     }
-    return true
+    const problem = rejectedTags.at(0)?.problem
+    const text = rejectedTags.map(tag => tag.text).join(", ")
+    setField("tagInput", { text, error: problem && t(`editor.tags.${problem}`) })
+    return problem ? "invalid" : "saved"
   }
 
-  function commitDetails(): boolean {
-    const isPageStored = commitPage()
-    const areTagsStored = commitTags()
-    return isPageStored && areTagsStored
+  async function commitDetails(): Promise<DetailOutcomes> {
+    return { page: await commitPage(), tags: await commitTags() }
   }
 
   return { commitPage, commitTags, commitDetails }

@@ -1,73 +1,78 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
-import { useFormContext, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { useStore } from "zustand"
 
-import type { Note } from "@/lib/database/schema"
+import { useWrite } from "@/lib/database/useWrite"
 import { askChoice } from "@/lib/feedback/dialog"
 import { showErrorToast } from "@/lib/feedback/toast"
-import type { BlockKind } from "@/lib/notes/blocks"
 
 import { discardDraft, saveBlock } from "./blockEdits"
-import { type EditorFields, getUnsavedBlocks, hasUnsavedText } from "./editorForm"
+import { getUnsavedBlocks, getUnsavedSubject, isUnsaved, type UnsavedSubject } from "./editorText"
+import { useFieldStore } from "./fieldStore"
+import { SAVE_TEXT_OPERATION } from "./useBlockActions"
 import { useDetailCommits } from "./useDetailCommits"
-import { useSynchronousWrite } from "./useSynchronousWrite"
-
-function getUnsavedSubject(unsavedBlocks: BlockKind[]): BlockKind | "both" | "details" {
-  if (unsavedBlocks.length === 0) return "details"
-  return unsavedBlocks.length === 1 ? unsavedBlocks[0] : "both"
-}
 
 /**
  * Asks Save, Discard or Cancel before any navigation removes the screen. For a switch to another
  * note, it returns the same check, which resolves to true if the reader can leave.
  */
-export function useLeaveGuard(note: Note): () => Promise<boolean> {
+export function useLeaveGuard(): () => Promise<boolean> {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { control, getValues, getFieldState } = useFormContext<EditorFields>()
-  const [excerpt, thought, page, tagInput] = useWatch({
-    control,
-    name: ["excerpt", "thought", "page", "tagInput"],
-  })
-  const { commitDetails } = useDetailCommits(note)
-  const tryWrite = useSynchronousWrite()
+  const store = useFieldStore()
+  const hasUnsavedText = useStore(store, fields => Object.values(fields).some(isUnsaved))
+  const { commitDetails } = useDetailCommits()
+  const { write } = useWrite()
 
-  async function askToSave(unsavedBlocks: BlockKind[]): Promise<boolean> {
+  async function saveFields(): Promise<boolean> {
+    const fields = store.getState()
+    const areBlocksSaved = await write(SAVE_TEXT_OPERATION, ({ database }) => {
+      for (const kind of getUnsavedBlocks(fields)) {
+        saveBlock(database, store.noteId, kind, fields[kind].text)
+      }
+    })
+    return areBlocksSaved && !Object.values(await commitDetails()).includes("failed")
+  }
+
+  /** If the write fails, the drafts are restored later. The reader can leave in either case. */
+  async function discardDrafts(): Promise<void> {
+    const unsavedBlocks = getUnsavedBlocks(store.getState())
+    await write("editor.discardText", ({ database }) => {
+      for (const kind of unsavedBlocks) discardDraft(database, store.noteId, kind)
+    })
+  }
+
+  async function askToSave(subject: UnsavedSubject): Promise<boolean> {
     const choice = await askChoice({
       title: t("editor.unsaved.title"),
-      message: t(`editor.unsaved.${getUnsavedSubject(unsavedBlocks)}`),
+      message: t(`editor.unsaved.${subject}`),
       choices: [
         { value: "save", label: t("common.save"), variant: "primary" },
         { value: "discard", label: t("common.discard"), variant: "destructive" },
       ],
     })
     if (choice === null) return false
-    if (choice === "discard") {
-      // If this write fails, the drafts are restored later. The reader can leave in either case.
-      tryWrite(database => unsavedBlocks.forEach(kind => discardDraft(database, note.id, kind)))
-      return true
-    }
-    const areBlocksSaved = tryWrite(database =>
-      unsavedBlocks.forEach(kind => saveBlock(database, note.id, kind, getValues(kind)))
-    )
-    return areBlocksSaved && commitDetails()
+    if (choice === "save") return saveFields()
+    await discardDrafts()
+    return true
   }
 
   /** A field's own error message disappears with the screen. */
   function reportInvalidDetails(): void {
-    if (getFieldState("page").invalid) showErrorToast(t("editor.page.notChanged"))
-    else if (getFieldState("tagInput").invalid) showErrorToast(t("editor.tags.numeric"))
+    const { page, tagInput } = store.getState()
+    if (page.error) showErrorToast(t("editor.page.notChanged"))
+    else if (tagInput.error) showErrorToast(tagInput.error)
   }
 
   async function confirmLeave(): Promise<boolean> {
-    const unsavedBlocks = getUnsavedBlocks(getValues(), note)
-    const isAllStored = commitDetails() && unsavedBlocks.length === 0
-    const canLeave = isAllStored || (await askToSave(unsavedBlocks))
+    const detailOutcomes = await commitDetails()
+    const subject = getUnsavedSubject(store.getState(), detailOutcomes)
+    const canLeave = subject === "none" || (await askToSave(subject))
     if (canLeave) reportInvalidDetails()
     return canLeave
   }
 
-  usePreventRemove(hasUnsavedText({ excerpt, thought, page, tagInput }, note), async ({ data }) => {
+  usePreventRemove(hasUnsavedText, async ({ data }) => {
     if (await confirmLeave()) navigation.dispatch(data.action)
   })
 

@@ -1,33 +1,29 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect, useRef } from "react"
+import { useEffect } from "react"
 
 import { useWrite } from "@/lib/database/useWrite"
+import { useLibrary } from "@/lib/library/LibraryContext"
 
-import { createBlankNote, deleteBlankNotes } from "./blankNotes"
+import { createBlankNote, deleteBlankNotes, hasBlankNotes } from "./blankNotes"
 
-/**
- * Returns a function that opens the editor on a new note without a photo. If the note is still
- * blank when the calling screen regains focus, it is deleted.
- */
-export function useTypedNote(): (bookId: string) => void {
+/** Returns a function that opens the editor on a new note without a photo. */
+export function useTypedNote(): (bookId: string) => Promise<boolean> {
   const navigation = useNavigation()
-  const openNoteIdRef = useRef<string | null>(null)
   const { write } = useWrite()
-
-  useEffect(
-    () =>
-      navigation.addListener("focus", () => {
-        const noteId = openNoteIdRef.current
-        openNoteIdRef.current = null
-        if (noteId === null) return
-        void write("notes.deleteBlank", ({ database }) => deleteBlankNotes(database, noteId))
-      }),
-    [navigation, write]
-  )
-
   return bookId =>
-    write("notes.create", library => {
-      openNoteIdRef.current ??= createBlankNote(library, bookId)
-      navigation.navigate("NoteEditor", { noteId: openNoteIdRef.current })
-    })
+    write("notes.create", library =>
+      navigation.navigate("NoteEditor", { noteId: createBlankNote(library, bookId) })
+    )
+}
+
+/** Deletes the typed notes that are blank when the editor closes, however it was opened. */
+export function useBlankNoteCleanup(): void {
+  const { database } = useLibrary()
+  const { write } = useWrite()
+  useEffect(
+    () => () => {
+      if (hasBlankNotes(database)) void write("notes.deleteBlank", () => deleteBlankNotes(database))
+    },
+    [database, write]
+  )
 }

@@ -24,6 +24,12 @@ export const editor = {
     keep: "Keep mine",
     undo: "Bring my text back",
   },
+  conflict: {
+    question: "Your backup has another version. Which do you want to keep?",
+    keepOwn: "This phone's",
+    useOther: "The backup's",
+    keepBoth: "Both",
+  },
   unsaved: {
     title: "Save your changes?",
     excerpt: "The excerpt has changes that aren't saved.",

@@ -27,6 +27,12 @@ export const editor: ChineseCatalog<typeof english> = {
     keep: "保留我的",
     undo: "恢复我的文字",
   },
+  conflict: {
+    question: "备份中有另一个版本，要保留哪个？",
+    keepOwn: "本机的",
+    useOther: "备份的",
+    keepBoth: "都保留",
+  },
   unsaved: {
     title: "要保存更改吗？",
     excerpt: "摘录有尚未保存的更改。",
