@@ -4,13 +4,17 @@ import { join } from "node:path"
 import { parseArgs } from "node:util"
 
 import { parseConfig } from "@margent/backend/config"
+import { decodeImage } from "@margent/backend/recognition/image/decodeImage"
 import { detectMarks } from "@margent/backend/recognition/pipelines/detectMarks"
 import { recognizeExcerpt } from "@margent/backend/recognition/pipelines/recognizeExcerpt"
 import { recognizeThought } from "@margent/backend/recognition/pipelines/recognizeThought"
 import { createModels } from "@margent/backend/recognition/runtime/models"
 import type { TaskRunner } from "@margent/backend/recognition/runtime/task"
+import { MAP_NAMES } from "@margent/backend/recognition/stages/segmentation/pageMaps"
+import { segmentPage } from "@margent/backend/recognition/stages/segmentation/segmentPage"
 import { selectModelSet } from "@margent/dev-backend/selectModelSet"
 
+import { drawMap } from "./drawMap"
 import { DETECT_VIEWS, EXCERPT_VIEWS, type StageViews, THOUGHT_VIEWS } from "./stageViews"
 
 const { values: options, positionals } = parseArgs({
@@ -37,6 +41,16 @@ async function writeOutputs<Outputs extends { response: object }>(
   console.log(responsePath)
 }
 
+async function writeMaps(photo: Uint8Array, runner: TaskRunner): Promise<void> {
+  const image = await decodeImage(photo)
+  const maps = await segmentPage(image, runner)
+  for (const name of MAP_NAMES) {
+    const imagePath = join(outputDirectory, `segmentation-${name}.jpg`)
+    await drawMap(image, maps, name).toFile(imagePath)
+    console.log(imagePath)
+  }
+}
+
 const photo = await readFile(photoPath)
 const config = parseConfig(process.env)
 const modelSet = await selectModelSet({ ...config.models, logProgress: console.log })
@@ -46,6 +60,7 @@ const models = createModels(modelSet, config.threadCount)
 const runner: TaskRunner = { run: async (task, input) => task.execute(input, models) }
 
 await mkdir(outputDirectory, { recursive: true })
+await writeMaps(photo, runner)
 await writeOutputs("detect", await detectMarks(photo, runner), DETECT_VIEWS)
 if (options.mask) {
   const mask = await readFile(options.mask)

@@ -22,7 +22,7 @@ def read_sample(image_path: Path) -> tuple[Tensor, Tensor]:
     """Returns the bytes of an image [3, H, W] and of its labels [maps, H/2, W/2]."""
     image = torch.from_numpy(np.array(Image.open(image_path))).permute(2, 0, 1)
     labels = torch.from_numpy(np.array(Image.open(image_path.with_suffix(".png"))))
-    return image, labels.unflatten(0, (len(MAP_NAMES), -1))
+    return image, labels.view(len(MAP_NAMES), -1, labels.shape[-1])
 
 
 def pick_crop_corner(labels: Tensor, size: int) -> list[int]:

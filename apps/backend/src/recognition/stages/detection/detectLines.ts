@@ -1,4 +1,5 @@
 import type { ImageRectangle } from "../../geometry/coordinates"
+import { roundToNetworkStride } from "../../image/networkSize"
 import { openRasterImage, renderRasterImage, type RgbImage } from "../../image/rasterImage"
 import type { TaskRunner } from "../../runtime/task"
 import { getMedian } from "../../statistics"
@@ -8,9 +9,6 @@ import { runDetectorTask } from "./runDetector"
 import { DETECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = DETECTION_THRESHOLDS.detectLines
-
-/** The detector accepts only multiples of its coarsest stride. */
-const SIZE_MULTIPLE_PX = 32
 
 export interface DetectionOptions {
   /** The part of the image to search, in whole pixels. Defaults to all of it. */
@@ -29,7 +27,7 @@ export async function detectLines(
   const scale =
     (options.longEdge ?? thresholds.defaultLongEdgePx) / Math.max(region.width, region.height)
   const [width, height] = [region.width, region.height].map(
-    size => Math.max(1, Math.round((size * scale) / SIZE_MULTIPLE_PX)) * SIZE_MULTIPLE_PX
+    size => roundToNetworkStride(size * scale)
   )
   const pipeline = openRasterImage(image)
     .extract(region)
