@@ -9,7 +9,10 @@ const DEFAULT_MARGIN_DISTANCE_EM = 0.7
 const MARGIN_OVERSHOOT_EM = 0.1
 
 /** In vertical text, x runs down the column and y runs to the left. */
-function getExtent({ x, y, width, height }: SheetRectangle, isVertical: boolean): LineExtent {
+export function getLineExtent(
+  { x, y, width, height }: SheetRectangle,
+  isVertical: boolean
+): LineExtent {
   return isVertical
     ? { left: y / width, right: (y + height) / width, top: -x / width - 1 }
     : { left: x / height, right: (x + width) / height, top: y / height }
@@ -45,10 +48,10 @@ export function drawEnclosingMark(
 ): void {
   const [{ isVertical }] = lines
   const em = isVertical ? boxes[0].width : boxes[0].height
-  const passageExtents = boxes.map(box => getExtent(box, isVertical))
+  const passageExtents = boxes.map(box => getLineExtent(box, isVertical))
   const lineExtents = lines
     .filter(line => boxes.some(box => containsBox(line, box)))
-    .map(line => getExtent(line.box, isVertical))
+    .map(line => getLineExtent(line.box, isVertical))
   const paths =
     style.kind === "margin"
       ? createMarginPaths(lineExtents, style, random)

@@ -1,6 +1,6 @@
 import type { SheetRectangle } from "@margent/samples/types"
 
-import { type Color, formatColor, PALETTES, pickLevels, WHITE } from "./colors"
+import { type Color, formatColor, PALETTES, pickLevels, scaleColor, WHITE } from "./colors"
 import { pickFamily, type TextStyle } from "./drawText"
 import { type Pen, pickPen } from "./pens"
 import { isChinese } from "./randomText"
@@ -25,14 +25,14 @@ export interface Book {
 }
 
 /** From a spread photographed at a distance to a close-up of a few lines. */
-const EM_RANGES_PX = { small: [10, 16], medium: [16, 36], large: [36, 64] } as const
+const EM_RANGES_PX = { small: [10, 16], medium: [16, 36], large: [36, 60] } as const
 
 function pickBodyStyle(scene: Scene, bookKind: Book["kind"]): TextStyle {
   const { random } = scene
   const simplified = bookKind === "workbook" ? 14 : 2
   const kind = random.pickKey({ english: 8, simplified, traditional: 1.3 })
-  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 2.3, medium: 6.3, large: 1.4 })]
-  const inkLevel = random.getLogFloat(15, 115)
+  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 2, medium: 6.1, large: 1.9 })]
+  const inkLevel = random.getLogFloat(15, 135)
   const verticalProbability = kind === "traditional" ? 0.6 : 0.15
   const minLineHeight = isChinese(kind) ? 1.45 : 1.1
   return {
@@ -55,15 +55,22 @@ function pickFocus({ random }: Scene, length: number, endProbability: number): n
   return random.getBoolean() ? inset : length - inset
 }
 
+function pickPaperColor({ random }: Scene, kind: Book["kind"], capture: Book["capture"]): Color {
+  if (capture === "scan" && random.getBoolean(0.6)) return WHITE
+  const isColored = kind === "notebook" && random.getBoolean(0.25)
+  const color = pickLevels(random, isColored ? PALETTES.stickyNote : PALETTES.paper, 5)
+  return scaleColor(color, capture === "scan" ? 1 : random.getFloat(0.82, 1))
+}
+
 export function pickBook(scene: Scene): Book {
   const { random } = scene
   const kind = random.pickKey({ prose: 62, textbook: 14, workbook: 16, notebook: 8 })
-  const capture = random.pickKey({ photo: 76, blurredPhoto: 7, scan: 17 })
+  const capture = random.pickKey({ photo: 74, blurredPhoto: 11, scan: 15 })
   const style = pickBodyStyle(scene, kind)
   const pickLength = (min: number, max: number): number => style.em * random.getLogFloat(min, max)
   const width = Math.max(0.65 * SCENE_SIZE_PX, pickLength(17, 34))
   const height = Math.max(SCENE_SIZE_PX, pickLength(24, 40))
-  const [inner, outer, top] = [pickLength(1.3, 6), pickLength(2, 10), pickLength(3.5, 9)]
+  const [inner, outer, top] = [pickLength(1.2, 5), pickLength(2, 10), pickLength(3.5, 9)]
   const x = SCENE_SIZE_PX / 2 - pickFocus(scene, width, 0.75)
   const y = SCENE_SIZE_PX / 2 - pickFocus(scene, height, 0.35)
 
@@ -79,13 +86,12 @@ export function pickBook(scene: Scene): Book {
     typeArea: { x: spineX + inner, y, width, height },
   }
   const isLooseSheet = random.getBoolean(0.15)
-  const isWhite = capture === "scan" && random.getBoolean(0.6)
   return {
     kind,
     pages: isLooseSheet ? [isLeftPage ? leftPage : rightPage] : [leftPage, rightPage],
     spineX,
     style,
-    paperColor: isWhite ? WHITE : pickLevels(random, PALETTES.paper, 5),
+    paperColor: pickPaperColor(scene, kind, capture),
     pen: pickPen(random, style.em),
     capture,
   }

@@ -1,14 +1,14 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import type { Book } from "./book"
-import { WHITE } from "./colors"
+import { BLACK, WHITE } from "./colors"
 import { createContext, drawNoise, type LayerName, type Scene, SCENE_SIZE_PX } from "./scene"
 
 /** Layers that share one texture, and the largest part of their ink that the texture removes. */
 const INK_GROUPS: { names: LayerName[]; maxFading: number }[] = [
   { names: ["highlight"], maxFading: 0.6 },
   { names: ["artwork", "print"], maxFading: 0.5 },
-  { names: ["marginMark", "underline", "enclosure", "symbols", "handwriting"], maxFading: 0.9 },
+  { names: ["marginMark", "underline", "enclosure", "symbols", "handwriting"], maxFading: 0.8 },
 ]
 
 /** Returns all ink on a transparent ground, with the uneven density of pencil, pen and press. */
@@ -32,23 +32,43 @@ function mergeInk({ usedLayers, random }: Scene): SKRSContext2D {
 
 /** Adds a faint mirror image of `ink` to it, blurred by a round trip through a smaller canvas. */
 function addShowThrough({ random }: Scene, ink: SKRSContext2D, em: number): void {
-  const size = Math.round(SCENE_SIZE_PX / Math.max(1.5, em * random.getFloat(0.06, 0.18)))
+  const size = Math.round(SCENE_SIZE_PX / Math.max(1.7, em * random.getFloat(0.05, 0.15)))
   const reverse = createContext(size)
   reverse.imageSmoothingQuality = "medium"
   reverse.setTransform(-1, 0, 0, 1, size, 0)
   reverse.drawImage(ink.canvas, 0, 0, size, size)
-  ink.globalAlpha = random.getLogFloat(0.04, 0.24)
-  ink.drawImage(reverse.canvas, 0, random.getJitter(4 * em), SCENE_SIZE_PX, SCENE_SIZE_PX)
+  ink.globalAlpha = random.getFloat(0.05, 0.3)
+  const [x, y] = [random.getJitter(2 * em), random.getFloat(0, SCENE_SIZE_PX)]
+  for (const top of [y, y - SCENE_SIZE_PX]) {
+    ink.drawImage(reverse.canvas, x, top, SCENE_SIZE_PX, SCENE_SIZE_PX)
+  }
   ink.globalAlpha = 1
+}
+
+/** Adds the fibers of rough paper under a low light, or a sensor's coarse noise. */
+function drawGrain({ layers: { background }, random }: Scene): void {
+  const [cellWidth, cellHeight] = [random.getLogFloat(2.5, 8), random.getLogFloat(2.5, 5)]
+  const maxOpacity = random.getLogFloat(0.04, 0.35)
+  drawNoise(background, random, { color: BLACK, maxOpacity, cellWidth, cellHeight })
+}
+
+/** Makes the highlights brighter than the paper, as fluorescent ink is in daylight. */
+function drawFluorescence({ layers: { background, highlight }, random }: Scene): void {
+  background.globalCompositeOperation = "screen"
+  background.globalAlpha = random.getFloat(0.05, 0.3)
+  background.drawImage(highlight.canvas, 0, 0)
 }
 
 /** Puts the ink layers on the paper of the background layer. */
 export function composeScene(scene: Scene, book: Book): void {
+  const { random, usedLayers } = scene
   const { background, page } = scene.layers
   const ink = mergeInk(scene)
-  if (scene.random.getBoolean(0.45)) addShowThrough(scene, ink, book.style.em)
+  if (random.getBoolean(0.55)) addShowThrough(scene, ink, book.style.em)
   ink.globalCompositeOperation = "destination-in"
   ink.drawImage(page.canvas, 0, 0)
   background.globalCompositeOperation = "multiply"
   background.drawImage(ink.canvas, 0, 0)
+  if (random.getBoolean(0.3)) drawGrain(scene)
+  if (usedLayers.has("highlight") && random.getBoolean(0.3)) drawFluorescence(scene)
 }

@@ -83,7 +83,7 @@ function pickWritingStyle(random: Random, { height, pen }: Hand): WritingStyle {
     aspectRatio: random.getFloat(0.62, 1.1),
     rise: random.getFloat(-0.25, 0.1),
     slant: random.getJitter(0.11) - 0.05,
-    penWidth: Math.min(pen.width, 0.09 * height),
+    penWidth: Math.min(pen.width, 0.1 * height),
     tailWidthRatio: random.getFloat(0.4, 1),
     irregularity: 0.35 * 4 ** random.getFloat(),
     ligatureProbability: isCursive ? random.getFloat(0.2, 0.8) : 0.03,

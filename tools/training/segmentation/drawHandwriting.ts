@@ -110,7 +110,7 @@ function createRenderer(scene: Scene, hand: Hand): SpanRenderer {
 /** Returns a function that writes and labels lines in one person's handwriting. */
 export function createLineWriter(scene: Scene, hand: Hand): LineWriter {
   const { handwriting, handwritingLine } = scene.layers
-  const pen = { ...hand.pen, width: Math.min(hand.pen.width, 0.1 * hand.height) }
+  const pen = { ...hand.pen, width: Math.min(hand.pen.width, 0.11 * hand.height) }
   const renderSpan = createRenderer(scene, { ...hand, pen })
   const bandHeight = LINE_BAND_RATIO * hand.height
   return (start, width, angle = 0) => {

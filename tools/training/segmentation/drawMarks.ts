@@ -1,10 +1,12 @@
+import { createMarginPaths, getLineExtent } from "@margent/samples/drawEnclosingMark"
 import { drawMark } from "@margent/samples/drawMark"
-import { ENCLOSURE_SHAPES, MARGIN_SHAPES, SYMBOL_PATHS } from "@margent/samples/markShapes"
-import { type PenPath, strokeByHand } from "@margent/samples/penStrokes"
+import { ENCLOSURE_SHAPES } from "@margent/samples/markShapes"
+import { strokeByHand } from "@margent/samples/penStrokes"
 import type { MarkStyle, SheetRectangle } from "@margent/samples/types"
 
 import type { Book } from "./book"
 import { formatColor } from "./colors"
+import { drawSymbol } from "./drawSymbols"
 import type { PrintedLine } from "./drawText"
 import { applyPen, type Pen, pickHighlighterColor, pickPen } from "./pens"
 import { isChinese } from "./randomText"
@@ -96,7 +98,7 @@ const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
   const form = random.pickKey({ plain: 6, broken: 2.2, wavy: 1.3, double: 0.6 })
   // Latin letters end above the bottom of their em box, and Han characters fill it.
   const minOffset = isChinese(kind) ? -0.1 : -0.24
-  const distance = random.getFloat(minOffset, Math.min(0.16, 0.4 * (lineHeight - 1) - 0.08))
+  const distance = random.getFloat(minOffset, Math.min(0.24, 0.4 * (lineHeight - 1) - 0.08))
   // The top of a line becomes the right side of a column, where most side lines are.
   const offset = isVertical && random.getBoolean(0.6) ? -1.2 - distance : distance
   for (const box of pickPassage(scene, paragraph, 5)) {
@@ -112,7 +114,7 @@ const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
     if (form === "double") parts.push({ ...box, y: box.y + 1.5 * pen.width + 0.05 * em })
     for (const part of parts) {
       const partOffset = offset + random.getJitter(0.04 * unsteadiness)
-      const rise = random.getJitter(0.09 * unsteadiness * em)
+      const rise = random.getJitter(0.11 * unsteadiness * em)
       drawTiltedMark(scene, part, { ...style, offset: partOffset }, rise)
     }
     fillArea(scene.layers.underlinedText, box, "black")
@@ -132,16 +134,17 @@ const drawMarginMark: MarkRenderer = (scene, book, paragraph) => {
   const isRightVisible = isVisible({ ...words[0], x: right, width: 0 })
   const isLeft = isLeftVisible === isRightVisible ? random.getBoolean() : isLeftVisible
   const distance = random.getLogFloat(0.25, 1.5) + pen.width / em / 2
-  const boxes = pickPassage(scene, paragraph, 10)
-  const top = boxes[0].y / em - random.getFloat(0, 0.3)
-  const length = boxes[boxes.length - 1].y / em + random.getFloat(1, 1.4) - top
+  const extents = pickPassage(scene, paragraph, 10).map(({ y }) => ({
+    left: left / em,
+    right: right / em,
+    top: y / em + random.getJitter(0.12),
+  }))
   // prettier-ignore
   const shape = random.pickKey({
     line: 5, doubleLine: 2, retracedLine: 1, squiggle: 1.5, arc: 1.5, brace: 2, bracket: 4, corners: 1.5,
   })
-  const paths = MARGIN_SHAPES[shape](length, random).map(path =>
-    path.map(([x, y]) => [isLeft ? left / em - distance - x : right / em + distance + x, top + y])
-  )
+  const side = isLeft ? "start" : "end"
+  const paths = createMarginPaths(extents, { kind: "margin", shape, side, distance }, random)
   applyPen(layers.marginMark, pen)
   strokeByHand(layers.marginMark, paths, em, random)
 }
@@ -150,48 +153,19 @@ const drawEnclosure: MarkRenderer = (scene, book, paragraph) => {
   const { random, layers } = scene
   const weights = { circle: 4, box: 3, brackets: 3.5, parentheses: 1, cornerBrackets: 1 }
   const shape = random.pickKey(weights)
-  const isPhrase = shape === "circle" || random.getBoolean(0.55)
+  const isPhrase = shape === "circle" || random.getBoolean(shape === "box" ? 0.8 : 0.5)
   const boxes = isPhrase ? [pickPhrase(scene, paragraph)] : pickPassage(scene, paragraph, 5)
   const em = boxes[0].height
-  const extents = boxes.map(box => ({
-    left: box.x / em,
-    right: getRight(box) / em,
-    top: box.y / em,
-  }))
+  const extents = boxes.map(box => getLineExtent(box, false))
   applyPen(layers.enclosure, pickMarkPen(scene, book))
   strokeByHand(layers.enclosure, ENCLOSURE_SHAPES[shape](extents, random), em, random)
-}
-
-/** Returns a bent arrow that starts at the origin, in em. */
-function createLongArrow({ random }: Scene): PenPath[] {
-  const length = random.getFloat(1.5, 5)
-  const bend = random.getJitter(0.15 * length)
-  const shaft = [0, 0.2, 0.4, 0.6, 0.8, 1].map(t => [t * length, bend * Math.sin(Math.PI * t)])
-  const [, head] = SYMBOL_PATHS.arrow
-  return [shaft, head.map(([x, y]) => [x - 1 + length, y])]
-}
-
-/** Draws a star, tick, cross or arrow of `size` pixels per em at `x`, `y`. */
-export function drawSymbol(scene: Scene, pen: Pen, x: number, y: number, size: number): void {
-  const { random } = scene
-  const { symbols } = scene.layers
-  const kind = random.pickKey({ star: 2, asterisk: 2, cross: 1, tick: 4, arrow: 1, longArrow: 2.5 })
-  const isArrow = kind === "arrow" || kind === "longArrow"
-  symbols.translate(x, y)
-  symbols.rotate(isArrow ? random.getFloat(0, 2 * Math.PI) : random.getJitter(0.2))
-  const paths = (kind === "longArrow" ? createLongArrow(scene) : SYMBOL_PATHS[kind]).map(path =>
-    path.map(point => point.map(value => value + random.getJitter(isArrow ? 0.03 : 0.1)))
-  )
-  applyPen(symbols, pen)
-  strokeByHand(symbols, paths, size, random)
-  symbols.resetTransform()
 }
 
 const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
   const { random } = scene
   const { em } = book.style
   const words = random.pickItem(paragraph)
-  const distance = em * random.getFloat(1, 2.8)
+  const distance = em * random.getFloat(0.8, 2.5)
   for (const x of [words[0].x - distance, getRight(words[words.length - 1]) + distance]) {
     drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getFloat(0.6, 1.6))
   }
@@ -206,11 +180,11 @@ const drawStrikeThrough: MarkRenderer = (scene, book, paragraph) => {
 
 /** The probability that a reader makes each kind of mark, and the most that a paragraph gets. */
 const MARK_KINDS = [
-  { draw: drawHighlight, probability: 0.36, maxCount: 1 },
-  { draw: drawUnderline, probability: 0.5, maxCount: 1 },
+  { draw: drawHighlight, probability: 0.42, maxCount: 1 },
+  { draw: drawUnderline, probability: 0.6, maxCount: 1 },
   { draw: drawMarginMark, probability: 0.7, maxCount: 1 },
   { draw: drawEnclosure, probability: 0.38, maxCount: 2 },
-  { draw: drawMarginSymbol, probability: 0.35, maxCount: 1 },
+  { draw: drawMarginSymbol, probability: 0.45, maxCount: 2 },
   { draw: drawStrikeThrough, probability: 0.08, maxCount: 2 },
 ]
 
@@ -218,6 +192,8 @@ const MARK_KINDS = [
 export function drawMarks(scene: Scene, book: Book, paragraphs: PrintedLine[][]): void {
   const { random } = scene
   for (const { draw, probability, maxCount } of MARK_KINDS) {
+    // Blur erases a pen line, and a label without a visible cause would teach guessing.
+    if (book.capture === "blurredPhoto" && draw !== drawHighlight) continue
     if (!random.getBoolean(probability)) continue
     for (const paragraph of paragraphs.filter(() => random.getBoolean(0.7))) {
       repeatCall(random.getInteger(1, maxCount), () => draw(scene, book, paragraph))

@@ -76,7 +76,7 @@ function drawPageFurniture(scene: Scene, book: Book, { typeArea, paper }: Page):
   const alignment = random.pickItem(["left", "center", "center", "right"] as const)
   const headSlot = prose.insetArea(typeArea, width * random.getFloat(0.14, 0.36), 0)
   if (random.getBoolean(0.8)) drawTextLine(scene, style, { ...headSlot, y: headY }, alignment)
-  if (random.getBoolean(0.25)) prose.drawRule(scene, x, headY + 1.25 * style.em, width)
+  if (random.getBoolean(0.4)) prose.drawRule(scene, x, headY + 1.25 * style.em, width)
 
   const label = random.getBoolean(0.9) ? String(Math.floor(random.getLogFloat(1, 999))) : "xiv"
   const isAtTop = random.getBoolean()

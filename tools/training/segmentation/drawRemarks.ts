@@ -138,9 +138,13 @@ export function drawRemarks(scene: Scene, book: Book, page: Page, lines: Printed
   const { paper, typeArea } = page
   const { em } = book.style
   const textRight = typeArea.x + typeArea.width
+  // A pen does not reach into the gutter.
+  const gutter = book.pages.length > 1 ? 1.2 * em : 0
+  const left = paper.x + (paper.x < book.spineX ? 0 : gutter)
+  const right = left + paper.width - gutter
   const sideMargins = [
-    { x: paper.x, width: typeArea.x - paper.x },
-    { x: textRight, width: paper.x + paper.width - textRight },
+    { x: left, width: typeArea.x - left },
+    { x: textRight, width: right - textRight },
   ]
   const density = random.getFloat(0.35, 0.95)
   const slotCount = random.getInteger(3, 5)
@@ -157,7 +161,7 @@ export function drawRemarks(scene: Scene, book: Book, page: Page, lines: Printed
     drawRemarkInArea(scene, book, { ...typeArea, y, height: marginHeight })
   }
   const words = lines.flat().filter(isVisible)
-  if (words.length > 0 && random.getBoolean(0.3)) {
+  if (words.length > 0 && random.getBoolean(0.4)) {
     const count = random.getInteger(1, 5)
     repeatCall(count, () => drawInterlinearRemark(scene, book, random.pickItem(words)))
   }

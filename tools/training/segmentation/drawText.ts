@@ -53,7 +53,7 @@ export function pickDisplayStyle(scene: Scene, body: TextStyle, scale: number): 
     variant: random.pickItem(["", "bold", isChinese(kind) ? "" : "italic"] as const),
     em: body.em * scale,
     letterSpacingEm: kind !== "english" && random.getBoolean() ? random.getFloat(0, 0.3) : 0,
-    color: random.getBoolean(0.25) ? pickColor(random, PALETTES.coloredType) : body.color,
+    color: random.getBoolean(0.4) ? pickColor(random, PALETTES.coloredType) : body.color,
   }
 }
 

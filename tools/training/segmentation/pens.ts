@@ -30,10 +30,10 @@ const GRAY_HIGHLIGHTER: Color = [175, 175, 178]
 
 /** Returns a pen or pencil, as wide as it appears beside print of size `em`. */
 export function pickPen(random: Random, em: number): Pen {
-  const isPencil = random.getBoolean(0.4)
+  const isPencil = random.getBoolean(0.35)
   const color = isPencil ? pickLevels(random, PALETTES.pencil, 4) : pickLevels(random, PALETTES.pen)
-  const strength = isPencil ? random.getFloat(0.3, 1) : random.getFloat(0.8, 1.05)
-  const width = Math.max(MIN_PEN_WIDTH_PX, em * random.getLogFloat(0.045, 0.15))
+  const strength = isPencil ? random.getFloat(0.36, 1) : random.getFloat(0.88, 1.1)
+  const width = Math.max(MIN_PEN_WIDTH_PX, em * random.getLogFloat(0.05, 0.16))
   return { color: diluteColor(color, strength), width }
 }
 

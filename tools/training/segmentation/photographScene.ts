@@ -29,7 +29,7 @@ const AREA_MAPS: MapName[] = ["handwritingLine", "highlight", "underlinedText"]
 
 /** Returns a view with slant, perspective, and pages that curve into the spine. */
 function pickCamera({ random }: Scene, { capture, spineX, style, pages }: Book): Camera {
-  const distortion = capture === "scan" ? 0.15 : random.pickItem([0.2, 0.4, 0.6, 1, 1.5])
+  const distortion = capture === "scan" ? 0.15 : random.pickItem([0.2, 0.5, 0.8, 1, 1.4])
   const turnCount =
     Number(style.isVertical) + (random.getBoolean(0.07) ? random.getInteger(1, 3) : 0)
   const angle = random.getJitter(0.08 * distortion) - (turnCount * Math.PI) / 2
@@ -43,11 +43,15 @@ function pickCamera({ random }: Scene, { capture, spineX, style, pages }: Book):
   ]
   // Within about this distance of the spine, the page turns away from the camera.
   const radius = pages.length > 1 ? style.em * distortion * random.getFloat(0.3, 4.5) : 0
-  const curlLength = style.em * random.getFloat(3, 9)
-  const curl = random.getJitter(0.35 * distortion) * curlLength
+  const curlLength = style.em * random.getFloat(3, 10)
+  const spineSlope = random.getFloat(-1.1, 1.1) * distortion
+  const [leftSlope, rightSlope] = [0, 1].map(() => spineSlope * random.getFloat(0.2, 1.3))
   const center = SCENE_SIZE_PX / 2
   const centerOffset = Math.sign(center - spineX) * (Math.hypot(center - spineX, radius) - radius)
-  const getCurl = (x: number): number => curl * Math.exp(-Math.abs(x - spineX) / curlLength)
+  const getCurl = (x: number): number =>
+    (x < spineX ? leftSlope : rightSlope) *
+    curlLength *
+    Math.exp(-Math.abs(x - spineX) / curlLength)
   const centerCurl = getCurl(center)
 
   return (sampleX, sampleY) => {
@@ -145,7 +149,7 @@ function encodeImage({ random }: Scene, book: Book, pixels: Uint8ClampedArray): 
     raw: { width: SAMPLE_SIZE_PX, height: SAMPLE_SIZE_PX, channels: 3 },
   })
   const blurEm =
-    book.capture === "blurredPhoto" ? random.getFloat(0.05, 0.12) : random.getFloat(0, 0.033)
+    book.capture === "blurredPhoto" ? random.getFloat(0.035, 0.11) : random.getFloat(0, 0.033)
   const sigma = blurEm * book.style.em
   if (sigma > 0.4) image.blur({ sigma, minAmplitude: 0.05, precision: "float" })
   if (random.getBoolean(0.45)) {

@@ -60,8 +60,10 @@ export const drawParagraph: BlockRenderer = (scene, { style }, area) => {
 }
 
 function pickQuotationStyle(scene: Scene, style: TextStyle): TextStyle {
-  if (isChinese(style.kind)) return { ...style, family: pickFamily(scene, style.kind) }
-  return { ...style, variant: scene.random.pickItem(["", "italic", "italic", "bold"] as const) }
+  const { random } = scene
+  const color = random.getBoolean(0.3) ? pickColor(random, PALETTES.coloredType) : style.color
+  if (isChinese(style.kind)) return { ...style, color, family: pickFamily(scene, style.kind) }
+  return { ...style, color, variant: random.pickItem(["", "italic", "italic", "bold"] as const) }
 }
 
 /** An indented paragraph, sometimes with a printed bar beside it. */
@@ -113,7 +115,12 @@ export const drawHeading: BlockRenderer = (scene, book, area) => {
   const width = area.width * random.getFloat(0.15, 0.9)
   const y = area.y + (area.height - style.em) / 2
   const isCentered = random.getBoolean()
-  const decoration = random.pickKey({ none: 8, rule: 1, banner: book.kind === "prose" ? 0.3 : 3 })
+  const decoration = random.pickKey({
+    none: 8,
+    rule: 1,
+    frame: 1,
+    banner: book.kind === "prose" ? 0.3 : 3,
+  })
   if (decoration === "rule") drawRule(scene, area.x, y + 1.3 * style.em, area.width)
   if (decoration === "banner") {
     const banner = { ...area, y: y - 0.45 * style.em, height: 1.9 * style.em }
@@ -122,6 +129,10 @@ export const drawHeading: BlockRenderer = (scene, book, area) => {
   }
   const slot = { x: area.x + (isCentered ? (area.width - width) / 2 : 0), y, width }
   drawTextLine(scene, style, slot, isCentered ? "center" : "left")
+  if (decoration === "frame") {
+    const frame = insetArea({ ...slot, height: style.em }, -0.4 * style.em, -0.3 * style.em)
+    scene.layers.artwork.strokeRect(frame.x, frame.y, frame.width, frame.height)
+  }
   return []
 }
 

@@ -43,7 +43,7 @@ def create_light(size: int) -> Tensor:
     log_gain = random.gauss(0, 0.06) * warmth + 0.025 * torch.randn(3, 1, 1)
     log_gain = (
         log_gain
-        - abs(random.gauss(0, 0.33))
+        - abs(random.gauss(0, 0.4))
         + random.gauss(0, 0.07) * x
         + random.gauss(0, 0.07) * y
     )

@@ -21,7 +21,7 @@ CROSS_ENTROPY_WEIGHT = 4.0
 # Keeps the Dice loss of a map that is absent from a batch from vanishing, in pixels.
 DICE_SMOOTHING = 100.0
 # Large, easy maps would otherwise take most of the network's capacity.
-MAP_WEIGHTS = {"print": 0.4, "page": 0.15, "handwriting": 1.5, "handwritingLine": 0.7}
+MAP_WEIGHTS = {"print": 0.4, "page": 0.2, "handwriting": 1.5, "handwritingLine": 0.7}
 
 
 def compute_dice(probabilities: Tensor, targets: Tensor) -> Tensor:

@@ -1,6 +1,6 @@
 import { createLineWriter } from "./drawHandwriting"
-import { drawSymbol } from "./drawMarks"
 import { pickHand } from "./drawRemarks"
+import { drawSymbol } from "./drawSymbols"
 import { drawTextLine, drawWord, pickFamily } from "./drawText"
 import { type BlockRenderer, drawRule, getLineTops, insetArea } from "./proseBlocks"
 import { isVisible, repeatCall } from "./scene"

@@ -26,8 +26,8 @@ export async function detectLines(
   const region = options.region ?? { left: 0, top: 0, width: image.width, height: image.height }
   const scale =
     (options.longEdge ?? thresholds.defaultLongEdgePx) / Math.max(region.width, region.height)
-  const [width, height] = [region.width, region.height].map(
-    size => roundToNetworkStride(size * scale)
+  const [width, height] = [region.width, region.height].map(size =>
+    roundToNetworkStride(size * scale)
   )
   const pipeline = openRasterImage(image)
     .extract(region)

@@ -18,7 +18,9 @@ export async function segmentPage(image: RgbImage, runner: TaskRunner): Promise<
     Math.sqrt(thresholds.inputPixelCount / (image.width * image.height)),
     thresholds.maxEnlargement
   )
-  const [width, height] = [image.width, image.height].map(size => roundToNetworkStride(size * scale))
+  const [width, height] = [image.width, image.height].map(size =>
+    roundToNetworkStride(size * scale)
+  )
   const pipeline = openRasterImage(image).resize(width, height, { fit: "fill", kernel: "cubic" })
   return runner.run(runSegmentationTask, { resizedImage: await renderRasterImage(pipeline, 3) })
 }
