@@ -1,3 +1,6 @@
+import { cpSync } from "node:fs"
+import { join } from "node:path"
+
 import { expect } from "vitest"
 
 import { test } from "../src/fixtures"
@@ -45,3 +48,19 @@ test("a book is on the shelf after the surface is recreated", async ({ app }) =>
 
   await app.waitForText("Walden, 0 notes")
 })
+
+test.for(["version1", "version2"])(
+  "the database of %s is migrated",
+  async (version, { app, phone }) => {
+    const fixtureUrl = new URL(
+      `../../../apps/mobile/test/fixtures/${version}/margent.db`,
+      import.meta.url
+    )
+    cpSync(fixtureUrl, join(phone.documentDirectory, "SQLite/margent.db"))
+
+    await app.launch()
+
+    // Both fixtures have the language set to Chinese.
+    await app.waitForText(/^Walden, Henry D. Thoreau, [1-9] 条笔记$/)
+  }
+)

@@ -32,12 +32,13 @@ export async function allowRecognition(app: AppDriver, serverUrl: string): Promi
 export async function captureFirstPage(
   app: AppDriver,
   phone: Phone,
-  serverUrl: string
+  serverUrl: string,
+  photoPath = PHOTO_PATH
 ): Promise<void> {
   await app.launch()
   await addBook(app)
   await allowRecognition(app, serverUrl)
-  phone.pickerResults.push([PHOTO_PATH])
+  phone.pickerResults.push([photoPath])
   await app.tap(/^Capture/)
   await app.waitForText(/^2 passages found/)
 }

@@ -36,6 +36,7 @@ function matchesPattern(text: string | undefined, pattern: Pattern): boolean {
 /** Operates the app as a reader does. Every method rejects once the app has reported an error. */
 export class AppDriver {
   private currentEngine: EngineProcess | null = null
+  private readonly allowedErrorPatterns: RegExp[] = []
 
   constructor(private readonly phone: Phone) {}
 
@@ -68,6 +69,11 @@ export class AppDriver {
   /** Waits for late errors, then kills the app. */
   async close(): Promise<void> {
     if (this.currentEngine) await this.wait(REJECTION_DELAY_MS).finally(() => this.kill())
+  }
+
+  /** For a flow that provokes a failure: entries of the error log that match do not fail it. */
+  allowLoggedError(pattern: RegExp): void {
+    this.allowedErrorPatterns.push(pattern)
   }
 
   async wait(durationMs: number): Promise<void> {
@@ -203,7 +209,10 @@ export class AppDriver {
   private async assertNoErrors(): Promise<void> {
     const logPath = join(this.phone.documentDirectory, ERROR_LOG_NAME)
     const logText = existsSync(logPath) ? readFileSync(logPath, "utf8") : ""
-    const errors = [...this.engine.errors, ...(logText ? [`error log: ${logText}`] : [])]
+    const loggedErrors = logText
+      .split("\n\n")
+      .filter(entry => entry && !this.allowedErrorPatterns.some(pattern => pattern.test(entry)))
+    const errors = [...this.engine.errors, ...loggedErrors.map(entry => `error log: ${entry}`)]
     if (errors.length > 0) throw await this.createFailure(errors.join("\n\n"))
   }
 

@@ -1,5 +1,5 @@
-import { execFile } from "node:child_process"
-import { existsSync, readdirSync, readFileSync, renameSync } from "node:fs"
+import { execFile, execFileSync } from "node:child_process"
+import { existsSync, readdirSync, readFileSync, renameSync, statSync } from "node:fs"
 import { createRequire, SourceMap } from "node:module"
 import { basename, dirname, join } from "node:path"
 import { fileURLToPath } from "node:url"
@@ -8,18 +8,42 @@ import { promisify } from "node:util"
 export const PLATFORMS = ["ios", "android"] as const
 export type Platform = (typeof PLATFORMS)[number]
 
-const BUNDLE_DIRECTORY = fileURLToPath(
-  new URL("../../../apps/mobile/dist/_expo/static/js", import.meta.url)
-)
+const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url))
+const EXPORT_DIRECTORY = join(ROOT_DIRECTORY, "apps/mobile/dist")
+const SOURCE_PATHS = [
+  "apps/mobile/app.json",
+  "apps/mobile/babel.config.js",
+  "apps/mobile/index.ts",
+  "apps/mobile/metro.config.js",
+  "apps/mobile/src",
+  "package-lock.json",
+  "packages/shared/src",
+]
 const COMPILER_BY_SYSTEM: Record<string, string> = {
   darwin: "osx-bin/hermesc",
   linux: "linux64-bin/hermesc",
   win32: "win64-bin/hermesc.exe",
 }
 
+function getLatestChangeMs(path: string): number {
+  const stats = statSync(path)
+  const childNames = stats.isDirectory() ? readdirSync(path) : []
+  return Math.max(stats.mtimeMs, ...childNames.map(name => getLatestChangeMs(join(path, name))))
+}
+
+/** Runs `npm run bundle`, unless its output is newer than the app's sources. */
+export function updateBundles(): void {
+  const builtMs =
+    statSync(join(EXPORT_DIRECTORY, "metadata.json"), { throwIfNoEntry: false })?.mtimeMs ?? 0
+  if (SOURCE_PATHS.every(path => getLatestChangeMs(join(ROOT_DIRECTORY, path)) < builtMs)) return
+  // Vitest sets NODE_ENV to "test", which would change how Babel transforms the app.
+  const env = { ...process.env, NODE_ENV: "production" as const }
+  execFileSync("npm", ["run", "bundle"], { cwd: ROOT_DIRECTORY, env, stdio: "inherit" })
+}
+
 /** Returns the path of the JavaScript that `npm run bundle` wrote. Its source map is beside it. */
 export function findBundle(platform: Platform): string {
-  const directory = join(BUNDLE_DIRECTORY, platform)
+  const directory = join(EXPORT_DIRECTORY, "_expo/static/js", platform)
   const fileNames = existsSync(directory) ? readdirSync(directory) : []
   const fileName = fileNames.find(name => name.endsWith(".js"))
   if (!fileName) throw new Error(`${directory} has no bundle; run "npm run bundle" first`)

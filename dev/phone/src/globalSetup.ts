@@ -4,7 +4,7 @@ import { join } from "node:path"
 
 import type { TestProject } from "vitest/node"
 
-import { compileBundle, findBundle, type Platform } from "./bundles"
+import { compileBundle, findBundle, type Platform, updateBundles } from "./bundles"
 import { buildScript, compileScript, getHermesCommand, getHermesPath } from "./hermes"
 
 declare module "vitest" {
@@ -20,6 +20,7 @@ export default async function prepareEngine(project: TestProject): Promise<() =>
   const isHermes = project.getProvidedContext().engineName === "hermes"
   const engine = isHermes ? `Hermes (${getHermesPath()})` : `Node ${process.version} vm, not Hermes`
   console.log(`Engine: ${engine}`)
+  updateBundles()
   const bundlePaths = project.vitest.projects.map(({ name }) => findBundle(name as Platform))
 
   const directory = mkdtempSync(join(tmpdir(), "margent-engine-"))

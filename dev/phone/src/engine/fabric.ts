@@ -113,6 +113,7 @@ export const fabricUiManager: object = {
     if (commandName === "blur" && tag === focusedTag) scheduleTask(() => setFocus(null))
   },
   setIsJSResponder() {},
+  suspendOnActiveViewTransition() {},
   sendAccessibilityEvent() {},
   unstable_DefaultEventPriority: 0,
   unstable_DiscreteEventPriority: 1,

@@ -1,6 +1,6 @@
 // expo-document-picker and @react-native-documents/picker (DocPicker.swift, DocSaver.swift and
 // RNDocumentPickerModule.kt).
-import { readFileSync } from "node:fs"
+import { readFileSync, rmSync } from "node:fs"
 import { basename, extname } from "node:path"
 
 import { createCodedError } from "../bridge"
@@ -9,13 +9,24 @@ import type { Phone } from "../phone"
 interface SaveOptions {
   sourceUris: string[]
   fileName?: string
+  copy?: boolean
+}
+
+interface PickOptions {
+  mode: "import" | "open"
+  requestLongTermAccess?: boolean
 }
 
 export function createDocumentPickerModules(phone: Phone): Record<string, object> {
-  function saveFile({ sourceUris, fileName }: SaveOptions): object {
+  function copyToCache(path: string): string {
+    return phone.writeCacheFile("DocumentPicker", extname(path), readFileSync(path))
+  }
+
+  function saveFile({ sourceUris, fileName, copy }: SaveOptions): object {
     const sourcePath = phone.getPath(sourceUris[0])
     const name = (phone.platform === "android" && fileName) || basename(sourcePath)
     const path = phone.writeExternalFile(name, readFileSync(sourcePath))
+    if (phone.platform === "ios" && !copy) rmSync(sourcePath)
     phone.exportedPaths.push(path)
     return { uri: phone.getUri(path), name, error: null }
   }
@@ -25,19 +36,17 @@ export function createDocumentPickerModules(phone: Phone): Record<string, object
       async getDocumentAsync({ copyToCacheDirectory }: { copyToCacheDirectory: boolean }) {
         const [path] = phone.pickerResults.shift() ?? []
         if (!path) return { canceled: true, assets: null }
-        const uri = copyToCacheDirectory
-          ? phone.writeCacheFile("DocumentPicker", extname(path), readFileSync(path))
-          : phone.getUri(path)
+        const uri = copyToCacheDirectory ? copyToCache(path) : phone.getUri(path)
         return { canceled: false, assets: [{ uri, name: basename(path) }] }
       },
     },
     RNDocumentPicker: {
       /** A bookmark is the URI in base64, as on Android. */
-      async pick({ requestLongTermAccess }: { requestLongTermAccess?: boolean }) {
+      async pick({ mode, requestLongTermAccess }: PickOptions) {
         const paths = phone.pickerResults.shift()
         if (!paths) throw createCodedError("OPERATION_CANCELED", "the picker was canceled")
         return paths.map(path => {
-          const uri = phone.getUri(path)
+          const uri = mode === "open" ? phone.getUri(path) : copyToCache(path)
           const access = requestLongTermAccess && { bookmarkStatus: "success", bookmark: btoa(uri) }
           return { uri, name: basename(path), type: "application/octet-stream", ...access }
         })

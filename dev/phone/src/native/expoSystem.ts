@@ -32,7 +32,13 @@ export function createExpoSystemModules(phone: Phone): Record<string, object> {
       manifest: null,
       name: undefined,
     },
-    ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: phone.isConnected }) },
+    // A local network without internet, on which the reader's own server still works.
+    ExpoNetwork: {
+      getNetworkStateAsync: async () => ({
+        isConnected: phone.isConnected,
+        isInternetReachable: false,
+      }),
+    },
     ExpoSharing: {
       async shareAsync(uri: string) {
         const path = phone.getPath(uri)
