@@ -1,3 +1,5 @@
 export * from "./api"
+export * from "./excerpt"
 export * from "./limits"
+export * from "./sentences"
 export * from "./text"

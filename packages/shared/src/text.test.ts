@@ -12,6 +12,7 @@ it.each([
   ["a non-", "English word", "a non-English word"],
   ["from 1845-", "1847", "from 1845-1847"],
   ["life—", "living", "life—living"],
+  ["小道のよう", "なものだ", "小道のようなものだ"],
   ["本没有路，", "走的人", "本没有路，走的人"],
 ])("joins %s and %s without a word list", (text, nextLine, expected) => {
   expect(joinWrappedLines(text, nextLine)).toBe(expected)

@@ -1,3 +1,5 @@
+import type { TextRange } from "./api"
+
 /** Tests `word`, in any letter case, against a list of English words. */
 export type IsKnownWord = (word: string) => boolean
 
@@ -6,9 +8,31 @@ const COMPOUND_HEAD_PATTERN =
   /^(self|well|half|one|two|three|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/i
 const SUFFIX_PATTERN = /^(ish|less|ness|self|fold|hood|way|ed|ing)(ly|ness)?$/i
 
-/** Whether `text` has a Han character or full-width punctuation, which take no spaces. */
+const HAN_OR_KANA = "[\\p{Script=Han}\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc]"
+const LETTERS = `(?:(?!${HAN_OR_KANA})[\\p{L}\\p{N}])+`
+const WORD_PATTERN = new RegExp(
+  `(?=[\\p{L}\\p{N}])${HAN_OR_KANA}|${LETTERS}(?:(?:['’-]|[.,](?=\\d))${LETTERS})*`,
+  "gu"
+)
+
+/** Returns the words of `text` without the punctuation around them. A Han character or kana is one. */
+export function findWords(text: string): TextRange[] {
+  return Array.from(text.matchAll(WORD_PATTERN), match => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }))
+}
+
+/** Whether `line` starts with a bullet, or with the number or letter of a list item. */
+export function startsWithListMarker(line: string): boolean {
+  return /^([•◦▪■□●○◆◇▶★①-⑳]|[-–*] |(\d{1,2}|[a-z])[.)] |\d{1,2}[.．、](?!\d)|[一二三四五六七八九十]+、|[(（](\d{1,2}|[a-z]|[ivx]+|[一二三四五六七八九十]+)[)）])/.test(
+    line
+  )
+}
+
+/** Whether `text` has a Han character, kana or full-width punctuation, which take no spaces. */
 export function hasFullWidth(text: string): boolean {
-  return /[\p{Script=Han}\u3001-\u303f\ufe10-\ufe4f\uff00-\uffef]/u.test(text)
+  return /[\p{Script=Han}\u3001-\u30ff\ufe10-\ufe4f\uff00-\uffef]/u.test(text)
 }
 
 export function isSentenceEnd(text: string): boolean {

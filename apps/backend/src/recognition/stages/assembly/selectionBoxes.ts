@@ -2,12 +2,13 @@ import type { DetectedBox } from "@margent/shared"
 
 import {
   getBoundingRectangle,
+  type ImagePoint,
   type ImageSize,
   type LineSpan,
   type NormalizedRectangle,
   rotateCounterclockwise,
 } from "../../geometry/coordinates"
-import { getLineFrame, type TextLine } from "../../geometry/textLine"
+import { getLineFrame, mapLineToImage, type TextLine } from "../../geometry/textLine"
 import { joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
 import { splitWords } from "../../language/splitWords"
@@ -60,6 +61,10 @@ function getSpanRectangle(
         { x: first.x, y: center.y - radius },
         { x: last.x, y: center.y + radius },
       ]
+  return getNormalizedBounds(corners, image)
+}
+
+function getNormalizedBounds(corners: ImagePoint[], image: ImageSize): NormalizedRectangle {
   const { left, top, width, height } = getBoundingRectangle(
     corners.map(({ x, y }) => ({
       x: clampNumber(x / image.width, 0, 1),
@@ -67,6 +72,19 @@ function getSpanRectangle(
     }))
   )
   return { x: left, y: top, w: width, h: height }
+}
+
+/** Returns the box around `span` of a `line` at any angle, normalized to the uploaded photo. */
+export function getSpanBox(
+  { image, quarterTurnCount }: { image: ImageSize; quarterTurnCount: number },
+  line: TextLine,
+  { start, end }: LineSpan
+): NormalizedRectangle {
+  const radius = thresholds.boxHalfHeight * line.height
+  const corners = [start, end].flatMap(offset =>
+    [-radius, radius].map(depth => mapLineToImage(line, { offset, depth }))
+  )
+  return rotateCounterclockwise(getNormalizedBounds(corners, image), quarterTurnCount)
 }
 
 /** Returns the whole words whose centers lie in `span`. */
