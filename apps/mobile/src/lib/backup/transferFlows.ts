@@ -64,7 +64,7 @@ function describeConflicts({ database }: Library, noteIds: string[]): string {
 
 function describeSummary(library: Library, { conflictNoteIds, ...counts }: RestoreSummary): string {
   const keys = Object.keys(counts) as (keyof typeof counts)[]
-  const lines = keys
+  const lines: string[] = keys
     .filter(key => counts[key] > 0)
     .map(key => i18n.t(`backup.summary.${key}`, { count: counts[key] }))
   if (conflictNoteIds.length > 0) lines.push("", describeConflicts(library, conflictNoteIds))
