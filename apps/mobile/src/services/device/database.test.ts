@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm"
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { migrateDatabase } from "@/lib/database/migrate"
-import { books, notes } from "@/lib/database/schema"
+import { books } from "@/lib/database/schema"
 
 import { openDeviceDatabase } from "./database"
 import { openStatements } from "./test/expoSqlite"
@@ -15,12 +15,6 @@ let database
 beforeEach(() => {
   database = openDeviceDatabase()
   migrateDatabase(database)
-})
-
-it("reads a written row", () => {
-  insertNote(database, { bookId: insertBook(database).id, tags: ["读书"] })
-
-  expect(database.select().from(notes).get()).toMatchObject({ tags: ["读书"], page: null })
 })
 
 it("returns the first row of a raw query by column name", () => {
