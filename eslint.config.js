@@ -145,6 +145,10 @@ export default defineConfig([
           message:
             "An entry point passes stand-ins in; the app does not switch on its environment.",
         },
+        {
+          selector: "MemberExpression[property.name='toSorted']",
+          message: "Hermes has no toSorted; sort a copy.",
+        },
       ],
     },
   },

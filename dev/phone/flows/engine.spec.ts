@@ -1,4 +1,7 @@
 // Shows that an engine is as strict as a phone. Passing on Hermes validates the vm's imitation.
+import { writeFileSync } from "node:fs"
+import { join } from "node:path"
+
 import { expect, onTestFinished } from "vitest"
 
 import { EngineProcess } from "../src/engineProcess"
@@ -57,4 +60,13 @@ test("a native call without a stand-in is reported, even if it is caught", async
   const source = "Promise.resolve().then(expo.modules.ExpoHaptics.unknownMethod).catch(() => {})"
 
   expect(await collectErrors(phone, source)).toContain("ExpoHaptics.unknownMethod has no stand-in")
+})
+
+test("an entry in the app's error log fails a flow", async ({ app, phone }) => {
+  writeFileSync(join(phone.documentDirectory, "SQLite"), "a file in place of the directory")
+
+  await expect(app.launch()).rejects.toThrow(
+    /error log: [^]*@apps\/mobile\/src\/services\/device\/database.ts:\d+/
+  )
+  app.kill()
 })

@@ -19,6 +19,7 @@ const SOURCE_PATHS = [
   "package-lock.json",
   "packages/shared/src",
 ]
+const TEST_FILE_PATTERN = /\.test\.tsx?$/
 const COMPILER_BY_SYSTEM: Record<string, string> = {
   darwin: "osx-bin/hermesc",
   linux: "linux64-bin/hermesc",
@@ -26,6 +27,7 @@ const COMPILER_BY_SYSTEM: Record<string, string> = {
 }
 
 function getLatestChangeMs(path: string): number {
+  if (TEST_FILE_PATTERN.test(path)) return 0
   const stats = statSync(path)
   const childNames = stats.isDirectory() ? readdirSync(path) : []
   return Math.max(stats.mtimeMs, ...childNames.map(name => getLatestChangeMs(join(path, name))))

@@ -13,13 +13,15 @@ interface RejectionTracker {
 const STANDARD_OUTPUT_DESCRIPTOR = 1
 
 const context = createContext()
+// An error or an array from Node would fail `instanceof` in the context.
+const ContextError: ErrorConstructor = runInContext("Error", context)
 const ContextUint8Array: Uint8ArrayConstructor = runInContext("Uint8Array", context)
 let rejectionTracker: RejectionTracker | undefined
 
 /** Hermes converts no option to a boolean. */
 function checkBooleans(...values: unknown[]): void {
   const value = values.find(item => item !== undefined && typeof item !== "boolean")
-  if (value !== undefined) throw new Error(`Value is a ${typeof value}, expected a boolean`)
+  if (value !== undefined) throw new ContextError(`Value is a ${typeof value}, expected a boolean`)
 }
 
 class HermesTextDecoder extends TextDecoder {
@@ -35,7 +37,6 @@ class HermesTextDecoder extends TextDecoder {
 }
 
 class HermesTextEncoder extends TextEncoder {
-  /** An array from Node would fail `instanceof Uint8Array` in the context. */
   encode(text?: string): Uint8Array<ArrayBuffer> {
     return new ContextUint8Array(super.encode(text))
   }
