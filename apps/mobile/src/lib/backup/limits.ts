@@ -8,7 +8,7 @@ export const MAX_CONTENT_BYTES = 32_000_000_000
 export const MAX_ENTRY_COUNT = 150_000
 /** Above `MAX_CONTENT_BYTES`, because an archiver can add metadata files. */
 export const MAX_UNPACKED_BYTES = 33_000_000_000
-/** A JSON entry is parsed in memory. In format 1, the manifest holds every note. */
+/** A JSON entry is held in memory. In format 1, the manifest holds every note. */
 export const MAX_JSON_BYTES = 100_000_000
 /** Stays free for the database and the system. */
 const DISK_RESERVE_BYTES = 50_000_000

@@ -15,8 +15,14 @@ import {
   noteRecordSchema,
   parseBackupValue,
 } from "./rowSchemas"
+import { parseJson, type SplitJson, splitJson } from "./splitJson"
 import { sumByteCounts } from "./transfer"
-import { MISSING_PHOTO_PATH, version1ManifestSchema, version1NoteSchema } from "./version1"
+import {
+  MISSING_PHOTO_PATH,
+  version1BookSchema,
+  version1OutlineSchema,
+  version1NoteSchema,
+} from "./version1"
 import { listEntries, type ZipEntry } from "./zip/listEntries"
 import { readEntry } from "./zip/readEntry"
 
@@ -84,7 +90,10 @@ function getEntry({ entries }: Archive, name: string): ZipEntry {
   return entry
 }
 
-async function readJson({ reader, yieldIfDue }: Archive, entry: ZipEntry): Promise<unknown> {
+async function readJsonBytes(
+  { reader, yieldIfDue }: Archive,
+  entry: ZipEntry
+): Promise<Uint8Array> {
   if (entry.byteCount > MAX_JSON_BYTES) {
     throw new BackupError("backupTooLarge", `entry ${entry.name} has ${entry.byteCount} bytes`)
   }
@@ -95,37 +104,36 @@ async function readJson({ reader, yieldIfDue }: Archive, entry: ZipEntry): Promi
     offset += chunk.length
     await yieldIfDue()
   })
-  try {
-    return JSON.parse(new TextDecoder().decode(bytes))
-  } catch (cause) {
-    throw new BackupError("corrupt", `entry ${entry.name} is not JSON`, { cause })
-  }
+  return bytes
 }
 
-function parseVersion1Content(json: unknown, byteCount: number): Content {
-  const { books, notes } = parseBackupValue(version1ManifestSchema, json)
+function parseVersion1Content({ outline, records }: SplitJson): Content {
+  const { books, notes } = parseBackupValue(version1OutlineSchema, outline)
+  const readRecord = (schema: z.ZodType, index: number): unknown =>
+    parseBackupValue(schema, parseJson(records[index] ?? ""))
   return {
-    books: books.map(book => parseBackupValue(bookSchema, book)),
-    noteBatches: splitIntoBatches(notes, NOTES_PER_BATCH).map(batch => ({
-      byteCount: (byteCount * batch.length) / notes.length,
-      readRecords: async () => batch.map(note => parseBackupValue(version1NoteSchema, note)),
+    books: books.map(index => parseBackupValue(bookSchema, readRecord(version1BookSchema, index))),
+    noteBatches: splitIntoBatches(notes, NOTES_PER_BATCH).map(indexes => ({
+      byteCount: indexes.reduce((sum, index) => sum + (records.at(index)?.length ?? 0), 0),
+      readRecords: async () => indexes.map(index => readRecord(version1NoteSchema, index)),
     })),
     missingFiles: [MISSING_PHOTO_PATH],
   }
 }
 
 async function readContent(archive: Archive): Promise<Content> {
-  const manifestEntry = getEntry(archive, MANIFEST_FILE_NAME)
-  const json = await readJson(archive, manifestEntry)
-  if (getManifestVersion(json) === 1) return parseVersion1Content(json, manifestEntry.byteCount)
+  const bytes = await readJsonBytes(archive, getEntry(archive, MANIFEST_FILE_NAME))
+  const manifest = await splitJson(bytes, archive.yieldIfDue)
+  if (getManifestVersion(manifest.outline) === 1) return parseVersion1Content(manifest)
 
-  const { books, noteFiles, missingFiles } = parseBackupValue(manifestSchema, json)
+  const { books, noteFiles, missingFiles } = parseBackupValue(manifestSchema, parseJson(bytes))
   const listSchema = z.array(z.unknown())
   const noteBatches = noteFiles
     .map(name => getEntry(archive, name))
     .map(entry => ({
       byteCount: entry.byteCount,
-      readRecords: async () => parseBackupValue(listSchema, await readJson(archive, entry)),
+      readRecords: async () =>
+        parseBackupValue(listSchema, parseJson(await readJsonBytes(archive, entry))),
     }))
   return { books, noteBatches, missingFiles }
 }

@@ -25,15 +25,9 @@ import { rerunBlock } from "@/lib/recognition/rerun"
 import { createUniqueText } from "@/lib/recognition/test/uniqueContent"
 import { addNoteTags, removeNoteTag } from "@/lib/tags/repository"
 
+import { convertToFormat1 } from "./test/convertToFormat1"
 import { createArchive, readState, restoreArchive } from "./test/libraries"
-import {
-  addPhoto,
-  BOOK_IDS,
-  convertToFormat1,
-  createPhones,
-  finishRecognition,
-  markAppended,
-} from "./test/phones"
+import { addPhoto, BOOK_IDS, createPhones, finishRecognition, markAppended } from "./test/phones"
 
 const RUN_COUNT = 40
 const MAX_STEP_COUNT = 50

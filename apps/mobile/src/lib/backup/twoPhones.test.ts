@@ -13,10 +13,10 @@ import { listJobs, setConsent } from "@/lib/recognition/test/fixtures"
 import { createMask } from "@/lib/recognition/test/uniqueContent"
 import { addNoteTags, removeNoteTag } from "@/lib/tags/repository"
 
+import { convertToFormat1 } from "./test/convertToFormat1"
 import { createArchive, readContent, readState, restoreArchive } from "./test/libraries"
 import {
   addPhoto,
-  convertToFormat1,
   createPhones,
   createPhotoUri,
   editBook,
@@ -166,6 +166,13 @@ describe.each([
     await restoreOnB()
 
     expect(readContent(phoneB).books).toEqual(expected)
+  })
+
+  it("brings a title that only A changed", async () => {
+    await editBook(phoneA, { title: "Renamed" })
+
+    expect(await restoreOnB()).toMatchObject({ updatedBookCount: 1, updatedNoteCount: 0 })
+    expect(getBook(phoneB.database, "book").title).toBe("Renamed")
   })
 
   it("carries over an append", async () => {

@@ -8,7 +8,7 @@ export const MISSING_PHOTO_PATH = "photos/missing.jpg"
 
 const fileSchema = z.string().nullish()
 
-const bookSchema = z
+export const version1BookSchema = z
   .looseObject({ cover: z.object({ presetCoverId: z.int().default(1), file: fileSchema }) })
   .transform(({ cover, ...book }) =>
     cover.file
@@ -39,8 +39,5 @@ export const version1NoteSchema = z
     images,
   }))
 
-/** The notes are converted later, in batches. */
-export const version1ManifestSchema = z.object({
-  books: z.array(bookSchema),
-  notes: z.array(z.unknown()),
-})
+/** The manifest holds every book and note, so it is read with `splitJson`. */
+export const version1OutlineSchema = z.object({ books: z.array(z.int()), notes: z.array(z.int()) })

@@ -28,6 +28,7 @@ describe("deleteBlankNotes", () => {
     { thoughtText: "Text" },
     { excerptDraft: "Text" },
     { thoughtDraft: "Text" },
+    { thoughtConflictingTexts: ["Text"] },
     { page: 12 },
     { tags: ["work"] },
   ])("keeps a note with %j", changes => {

@@ -21,6 +21,8 @@ function getBlankCondition(database: Database): SQL | undefined {
     eq(notes.thoughtText, ""),
     isNull(notes.excerptDraft),
     isNull(notes.thoughtDraft),
+    eq(notes.excerptConflictingTexts, []),
+    eq(notes.thoughtConflictingTexts, []),
     isNull(notes.page),
     eq(notes.tags, []),
     notExists(images)

@@ -60,6 +60,15 @@ describe("removeNoteImage", () => {
     })
   })
 
+  it("marks the blocks edited if a later page of the passage is removed", async () => {
+    const maskSelection = { passageIndexes: [], strokes: [] }
+    const { id } = insertNoteImage(library.database, { noteId, order: 3, maskSelection })
+
+    await removeNoteImage(library, id)
+
+    expect(getNote(library.database, noteId).isExcerptEdited).toBe(true)
+  })
+
   it("cancels the jobs of image 0", async () => {
     await removeNoteImage(library, images[0].id)
 

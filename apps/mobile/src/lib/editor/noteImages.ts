@@ -5,7 +5,7 @@ import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_KINDS, updateBlock } from "@/lib/notes/blocks"
-import { getImageKey } from "@/lib/notes/images"
+import { getImageKey, isPageImage } from "@/lib/notes/images"
 import { getNote, listNoteImages, markNoteEdited, updateNote } from "@/lib/notes/repository"
 import { cancelJobs } from "@/lib/recognition/jobs"
 import type { ImageFile } from "@/services/imageProcessor"
@@ -41,8 +41,8 @@ export async function appendNoteImage(
 }
 
 /**
- * Removing image 0 cancels its jobs and makes the next image the one for recognition. Both blocks
- * then count as edited, so that a result from that image cannot overwrite their text.
+ * Removing an image that recognition reads cancels the note's jobs. Both blocks then count as
+ * edited, so that a result from the remaining images cannot overwrite their text.
  */
 export async function removeNoteImage(library: Library, imageId: string): Promise<void> {
   const { database } = library
@@ -60,7 +60,7 @@ export async function removeNoteImage(library: Library, imageId: string): Promis
     const removedKeys = getNote(transaction, noteId)?.removedImageKeys ?? []
     updateNote(transaction, noteId, { removedImageKeys: [...removedKeys, getImageKey(image)] })
     markNoteEdited(transaction, noteId)
-    if (image.order > 0) return
+    if (!isPageImage(image)) return
     cancelJobs(transaction, noteId)
     for (const kind of BLOCK_KINDS) updateBlock(transaction, noteId, kind, { isEdited: true })
   })

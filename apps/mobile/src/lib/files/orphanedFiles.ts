@@ -9,13 +9,15 @@ import { deleteStoredFiles, listImageFiles } from "./storedFiles"
 
 const MIN_ORPHAN_AGE_MS = 7 * 24 * 60 * 60 * 1000
 
+const REFERENCED_PATHS = sql`
+  select ${noteImages.localUri} from ${noteImages}
+  union select ${noteImages.maskUri} from ${noteImages}
+  union select ${books.customCoverUri} from ${books}
+`
+
 /** Returns the path of every photo, mask and cover that a row refers to. */
 export function listReferencedPaths(database: Database): string[] {
-  const rows = database.values<[string | null]>(sql`
-    select ${noteImages.localUri} from ${noteImages}
-    union select ${noteImages.maskUri} from ${noteImages}
-    union select ${books.customCoverUri} from ${books}
-  `)
+  const rows = database.values<[string | null]>(REFERENCED_PATHS)
   return rows.flat().filter(path => path !== null)
 }
 
@@ -24,11 +26,10 @@ export async function deleteUnreferencedFiles(
   { database, files }: Library,
   paths: (string | null)[]
 ): Promise<void> {
-  const referencedPaths = new Set<string | null>(listReferencedPaths(database))
-  await deleteStoredFiles(
-    files,
-    paths.filter(path => !referencedPaths.has(path))
-  )
+  const rows = database.values<[string | null]>(sql`
+    select value from json_each(${JSON.stringify(paths)}) except select * from (${REFERENCED_PATHS})
+  `)
+  await deleteStoredFiles(files, rows.flat())
 }
 
 /**

@@ -1,13 +1,8 @@
 import { beforeEach, describe, expect, it } from "vitest"
 
+import { convertToFormat1 } from "@/lib/backup/test/convertToFormat1"
 import { createArchive, readContent, readState, restoreArchive } from "@/lib/backup/test/libraries"
-import {
-  addPhoto,
-  convertToFormat1,
-  createPhones,
-  finishRecognition,
-  markAppended,
-} from "@/lib/backup/test/phones"
+import { addPhoto, createPhones, finishRecognition, markAppended } from "@/lib/backup/test/phones"
 import { saveBlock, saveDraft } from "@/lib/editor/blockEdits"
 import { addNoteTags } from "@/lib/tags/repository"
 

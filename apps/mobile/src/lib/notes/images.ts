@@ -34,13 +34,15 @@ export function getNotesWithImages(database: Database, noteIds: string[]): NoteW
 }
 
 /**
- * Returns the images that recognition reads: the first one, and the pages that Merge added. A photo
- * that was added for reference has neither an area nor detected marks.
+ * Whether recognition reads the image: the first one, or a page that Merge added. A photo that was
+ * added for reference has neither an area nor detected marks.
  */
+export function isPageImage(image: NoteImage): boolean {
+  return image.order === 0 || image.maskSelection !== null || image.detectedBoxes.length > 0
+}
+
 export function listPageImages(database: Database, noteId: string): NoteImage[] {
-  return listNoteImages(database, noteId).filter(
-    (image, index) => index === 0 || image.maskSelection !== null || image.detectedBoxes.length > 0
-  )
+  return listNoteImages(database, noteId).filter(isPageImage)
 }
 
 /** Writes `changes` and records them as edits. Ignores a deleted image. */

@@ -54,7 +54,7 @@ function mergeBlocks(parts: Note[], kind: BlockKind): Partial<NoteBlock> {
 
 function moveImages(database: Database, parts: NoteWithImages[], noteId: string): void {
   for (const [order, image] of parts.flatMap(part => part.images).entries()) {
-    // A selection marks the image as a page of the passage: see `listPageImages`.
+    // A selection marks the image as a page of the passage: see `isPageImage`.
     const maskSelection = image.order === 0 ? getStoredSelection(image) : image.maskSelection
     updateNoteImage(database, image.id, { noteId, order, maskSelection })
   }

@@ -1,7 +1,6 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { createTestPhoto } from "@test/testPhotos"
 import { eq } from "drizzle-orm"
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 
 import { getBookCover } from "@/lib/books/cover"
 import { getBook, saveBook } from "@/lib/books/repository"
@@ -9,14 +8,12 @@ import { notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
 import { appendNoteImage } from "@/lib/editor/noteImages"
 import { createPhotoNote } from "@/lib/mask/repository"
-import { getBlock } from "@/lib/notes/blocks"
 import { claimNextJob } from "@/lib/recognition/jobTransitions"
 import { recognizePendingNotes } from "@/lib/recognition/rerun"
 import { runJob } from "@/lib/recognition/runJob"
 import { setConsent } from "@/lib/recognition/test/fixtures"
 import { createMask, createUniqueText } from "@/lib/recognition/test/uniqueContent"
 
-import { MANIFEST_FILE_NAME } from "../manifest"
 import { createArchive, restoreArchive } from "./libraries"
 
 export const BOOK_IDS = ["book", "other-book"]
@@ -84,40 +81,4 @@ export function markAppended({ database }, noteId) {
     .set({ lastExportedAt: getTimestamp(), isChangedSinceExport: false })
     .where(eq(notes.id, noteId))
     .run()
-}
-
-/** Returns the backup in format 1, which records no edits and no merges. */
-export function convertToFormat1(archive) {
-  const entries = unzipSync(archive)
-  const readJson = name => JSON.parse(strFromU8(entries[name]))
-  const { books, noteFiles } = readJson(MANIFEST_FILE_NAME)
-  const manifest = {
-    format: "margent-backup",
-    version: 1,
-    books: books.map(({ editIds, coverKind, presetCoverId, customCoverUri, ...book }) => ({
-      ...book,
-      cover: customCoverUri
-        ? { kind: coverKind, file: customCoverUri }
-        : { kind: coverKind, presetCoverId },
-    })),
-    notes: noteFiles.flatMap(readJson).map(({ note, images }) => {
-      const { id, bookId, page, pageSource, tags } = note
-      const { lastExportedAt, isChangedSinceExport, createdAt, updatedAt } = note
-      return {
-        ...{ id, bookId, page, pageSource, tags },
-        ...{ lastExportedAt, isChangedSinceExport, createdAt, updatedAt },
-        excerpt: getBlock(note, "excerpt"),
-        thought: getBlock(note, "thought"),
-        images: images.map(({ editIds, originalId, localUri, maskUri, ...image }) => ({
-          ...image,
-          file: localUri,
-          maskFile: maskUri,
-        })),
-      }
-    }),
-  }
-  return zipSync(
-    { ...entries, [MANIFEST_FILE_NAME]: strToU8(JSON.stringify(manifest)) },
-    { level: 0 }
-  )
 }
