@@ -21,11 +21,14 @@ function postPage(endpoint, headers = {}) {
 }
 
 describe("stand-in backend", () => {
-  it.each(["detect", "excerpt", "thought"])("returns the fixed %s response", async endpoint => {
-    const response = await postPage(endpoint)
+  it.each(["detect", "excerpt", "page", "thought"])(
+    "returns the fixed %s response",
+    async endpoint => {
+      const response = await postPage(endpoint)
 
-    expect(await response.json()).toEqual(DEFAULT_RESPONSES[endpoint])
-  })
+      expect(await response.json()).toEqual(DEFAULT_RESPONSES[endpoint])
+    }
+  )
 
   it("serves the cover of its search result", async () => {
     const [book] = await (await fetch(`${backend.url}/books/search?title=walden`)).json()

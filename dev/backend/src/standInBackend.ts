@@ -43,6 +43,7 @@ export function createStandInApp(
   const recognizer: Recognizer = {
     detectMarks: async () => DEFAULT_RESPONSES.detect,
     recognizeExcerpt: async () => DEFAULT_RESPONSES.excerpt,
+    recognizePage: async () => DEFAULT_RESPONSES.page,
     recognizeThought: async () => DEFAULT_RESPONSES.thought,
     close: async () => {},
   }

@@ -23,7 +23,7 @@ it.each([
   ["keeps attached punctuation", "He said, “Go (now),” twice.", [2, 3], "“Go (now),”"],
   ["keeps French spaced punctuation", "Il dit « Où ? » et part.", [2], "« Où ? »"],
   ["keeps Chinese quotation marks", "他说：“走吧。”风停了", [2, 3], "“走吧。”"],
-  ["leaves the next quotation's mark", "他说：“走吧。”", [0, 1], "他说："],
+  ["leaves out Chinese marks that lead on", "他说：“走吧。”", [0, 1], "他说"],
   ["leaves out a dash to an unselected word", "life—living – dear", [1], "living"],
   ["keeps bullets and lines", "Bring:\n• ropes\n• oars", [1, 2], "• ropes\n• oars"],
   ["takes indexes in any order", "I went home.", [1, 0, 1], "I went"],

@@ -73,7 +73,7 @@ function isInOneSentence(
 }
 
 function appendEllipsis(text: string, nextCharacter: string): string {
-  if (hasFullWidth(text.slice(-1) + nextCharacter)) return `${text.replace(/[，、…]+$/, "")}……`
+  if (hasFullWidth(text.slice(-1) + nextCharacter)) return `${text.replace(/[，…]+$/, "")}……`
   return /(…|\. ?\. ?\.)$/.test(text) ? `${text} ` : `${text} … `
 }
 
@@ -95,8 +95,7 @@ function getLeadingPunctuation(page: PageText<TextRange>, index: number): string
 function getTrailingPunctuation(page: PageText<TextRange>, index: number): string {
   const gap = getGapBefore(page, index + 1)
   if (gap.includes("\n")) return gap.slice(0, gap.indexOf("\n")).replace(/^-$/, "")
-  const pattern = gap.includes(" ")
-    ? /^\S*(?: [.…;:!?»]\S*(?= ))*/
-    : /^[^\p{Ps}\p{Pi}\p{Sc}\p{Pd}/·]*/u
-  return pattern.exec(gap)?.[0] ?? ""
+  if (gap.includes(" ")) return /^\S*(?: [.…;:!?»]\S*(?= ))*/.exec(gap)?.[0] ?? ""
+  // Without a space, a dash or a Chinese comma belongs to neither word.
+  return gap.replace(/[\p{Ps}\p{Pi}\p{Sc}\p{Pd}/·].*/u, "").replace(/[，、；：.]$/, "")
 }

@@ -1,13 +1,14 @@
 import { getWordProbabilities } from "./language/lexicon"
 import { detectMarks } from "./pipelines/detectMarks"
 import { recognizeExcerpt } from "./pipelines/recognizeExcerpt"
+import { recognizePage } from "./pipelines/recognizePage"
 import { recognizeThought } from "./pipelines/recognizeThought"
 import type { Recognizer } from "./recognizer"
 import type { TaskRunner } from "./runtime/task"
 import { createWorkerPool, type RunnerOptions, type WorkerPoolOptions } from "./runtime/workerPool"
 
-/** The user waits for detect, whereas the app sends the other requests in the background. */
-const DETECT_PRIORITY = 1
+/** The user waits for detect and page, whereas the app sends the other requests in the background. */
+const FOREGROUND_PRIORITY = 1
 
 /** Resolves once the models are loaded. The calling thread only coordinates the workers. */
 export async function createRecognizer(
@@ -32,9 +33,14 @@ export async function createRecognizer(
 
   return {
     detectMarks: (image, signal) =>
-      runPipeline(runner => detectMarks(image, runner), { signal, priority: DETECT_PRIORITY }),
+      runPipeline(runner => detectMarks(image, runner), { signal, priority: FOREGROUND_PRIORITY }),
     recognizeExcerpt: (image, mask, signal) =>
       runPipeline(runner => recognizeExcerpt(image, mask, runner), { signal }),
+    recognizePage: (image, signal) =>
+      runPipeline(runner => recognizePage(image, runner), {
+        signal,
+        priority: FOREGROUND_PRIORITY,
+      }),
     recognizeThought: (image, language, signal) =>
       runPipeline(runner => recognizeThought(image, language, runner), { signal }),
     close: pool.close,

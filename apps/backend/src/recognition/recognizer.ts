@@ -1,4 +1,11 @@
-import type { DetectResponse, HandwritingLanguage, TextResponse } from "@margent/shared"
+import type {
+  DetectResponse,
+  ExcerptResponse,
+  HandwritingLanguage,
+  PageResponse,
+  TextResponse,
+  ThoughtResponse,
+} from "@margent/shared"
 
 /**
  * The boundary between HTTP and recognition. `image` and `mask` are encoded files whose format
@@ -6,12 +13,17 @@ import type { DetectResponse, HandwritingLanguage, TextResponse } from "@margent
  */
 export interface Recognizer {
   detectMarks(image: Uint8Array, signal?: AbortSignal): Promise<DetectResponse & TextResponse>
-  recognizeExcerpt(image: Uint8Array, mask: Uint8Array, signal?: AbortSignal): Promise<TextResponse>
+  recognizeExcerpt(
+    image: Uint8Array,
+    mask: Uint8Array,
+    signal?: AbortSignal
+  ): Promise<ExcerptResponse>
+  recognizePage(image: Uint8Array, signal?: AbortSignal): Promise<PageResponse>
   recognizeThought(
     image: Uint8Array,
     language: HandwritingLanguage,
     signal?: AbortSignal
-  ): Promise<TextResponse>
+  ): Promise<ThoughtResponse>
   close(): Promise<void>
 }
 

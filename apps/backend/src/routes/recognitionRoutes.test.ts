@@ -25,6 +25,15 @@ describe("recognition routes", () => {
     expect(recognizer.recognizeExcerpt).toHaveBeenCalledWith(image, mask, expect.any(AbortSignal))
   })
 
+  it("returns the print of a whole page", async () => {
+    const { post, recognizer } = await startTestApp()
+
+    const response = await post("page", { image })
+
+    expect(response.body).toEqual({ text: "", words: [], sentences: [], hasUnreadableText: true })
+    expect(recognizer.recognizePage).toHaveBeenCalledWith(image, expect.any(AbortSignal))
+  })
+
   it.each(["zh", "en", "mixed"])("passes lang %s to the recognizer", async lang => {
     const { post, recognizer } = await startTestApp()
 
@@ -37,6 +46,7 @@ describe("recognition routes", () => {
   it.each([
     ["image is missing, expected a file", "detect", { photo: image }],
     ["image is a text field, expected a file", "detect", { image: "page.jpg" }],
+    ["image is missing, expected a file", "page", { photo: image }],
     ["mask is missing, expected a file", "excerpt", { image }],
     ["lang is missing, expected one of zh, en, mixed", "thought", { image }],
     ['lang is "fr", expected one of zh, en, mixed', "thought", { image, lang: "fr" }],

@@ -7,7 +7,12 @@ import type { Limits } from "../config"
 import type { Recognizer } from "../recognition/recognizer"
 import { assertSameAspectRatio, validateImage } from "./imageValidation"
 import { readMultipartForm } from "./multipartForm"
-import { detectRouteSchema, excerptRouteSchema, thoughtRouteSchema } from "./recognitionSchemas"
+import {
+  detectRouteSchema,
+  excerptRouteSchema,
+  pageRouteSchema,
+  thoughtRouteSchema,
+} from "./recognitionSchemas"
 import { createRequestSignal } from "./requestSignal"
 import { createWorkQueue } from "./workQueue"
 
@@ -51,6 +56,11 @@ export const recognitionRoutes: FastifyPluginAsyncZod<RecognitionRouteOptions> =
     const maskSize = await validateImage(mask, "mask", limits.maxImagePixels)
     assertSameAspectRatio(maskSize, imageSize)
     return queue.runTask(() => recognizer.recognizeExcerpt(image, mask, workSignal), workSignal)
+  })
+
+  app.post("/recognize/page", { schema: pageRouteSchema }, async ({ body, workSignal }) => {
+    await validateImage(body.image, "image", limits.maxImagePixels)
+    return queue.runTask(() => recognizer.recognizePage(body.image, workSignal), workSignal)
   })
 
   app.post("/recognize/thought", { schema: thoughtRouteSchema }, async ({ body, workSignal }) => {

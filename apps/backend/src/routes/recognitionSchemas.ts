@@ -1,4 +1,10 @@
-import { detectResponseSchema, HANDWRITING_LANGUAGES, textResponseSchema } from "@margent/shared"
+import {
+  detectResponseSchema,
+  excerptResponseSchema,
+  HANDWRITING_LANGUAGES,
+  pageResponseSchema,
+  thoughtResponseSchema,
+} from "@margent/shared"
 import { z } from "zod"
 
 import { describeErrors, type ErrorCode } from "./apiError"
@@ -57,8 +63,19 @@ export const excerptRouteSchema = {
   consumes: ["multipart/form-data"],
   body: z.object({ image: imageSchema, mask: maskSchema }),
   response: {
-    200: textResponseSchema.describe("The text inside the mask, or an empty string."),
+    200: excerptResponseSchema.describe("The text inside the mask, or an empty string."),
     ...describeErrors([...UPLOAD_ERROR_CODES, "mask_mismatch"]),
+  },
+}
+
+export const pageRouteSchema = {
+  operationId: "recognizePage",
+  summary: "Reads all the print of the page, so that a client can select words from it.",
+  consumes: ["multipart/form-data"],
+  body: z.object({ image: imageSchema }),
+  response: {
+    200: pageResponseSchema.describe("The print with its words and sentences."),
+    ...describeErrors(UPLOAD_ERROR_CODES),
   },
 }
 
@@ -68,7 +85,7 @@ export const thoughtRouteSchema = {
   consumes: ["multipart/form-data"],
   body: z.object({ image: imageSchema, lang: languageSchema }),
   response: {
-    200: textResponseSchema.describe("The handwriting, or an empty string."),
+    200: thoughtResponseSchema.describe("The handwriting, or an empty string."),
     ...describeErrors(UPLOAD_ERROR_CODES),
   },
 }

@@ -8,6 +8,12 @@ export function createFakeRecognizer(overrides = {}) {
   return {
     detectMarks: vi.fn(async () => ({ boxes: [], text: "", pageNumber: null })),
     recognizeExcerpt: vi.fn(async () => ({ text: "printed text" })),
+    recognizePage: vi.fn(async () => ({
+      text: "",
+      words: [],
+      sentences: [],
+      hasUnreadableText: true,
+    })),
     recognizeThought: vi.fn(async () => ({ text: "handwritten text" })),
     close: vi.fn(async () => {}),
     ...overrides,

@@ -3,7 +3,7 @@ import type { DetectResponse, TextResponse } from "@margent/shared"
 import type { LineSpan } from "../geometry/coordinates"
 import { decodeImage } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
-import { assembleText, groupPassages } from "../stages/assembly/assembleText"
+import { assembleExcerpt, groupRuns } from "../stages/assembly/assemblePrint"
 import { getPassageBoxes } from "../stages/assembly/selectionBoxes"
 import { analyzePage } from "../stages/layout/analyzePage"
 import { removeFacingPage } from "../stages/layout/facingPage"
@@ -28,13 +28,20 @@ export async function detectMarks(
   const photo = await decodeImage(imageFile)
   const page = removeFacingPage(await analyzePage(photo, runner))
   const spansByLine = await findPageMarks(page, runner)
-  const markedWords = await readSelections(page, spansByLine, runner, completePassageEnds)
-  const passages = groupPassages(page, markedWords).filter(hasMultipleLetters)
-  const selections = passages.flat()
+  const { print, selections: markedWords } = await readSelections(
+    page,
+    spansByLine,
+    runner,
+    completePassageEnds
+  )
+  const selections = groupRuns(print, markedWords).filter(hasMultipleLetters).flat()
+  const { selectionsByPassage, ...excerpt } = assembleExcerpt(print, selections)
+  const pageNumber = await readPageNumber(page, selections.at(0)?.lineIndex, runner)
   const response = {
-    boxes: getPassageBoxes(page, passages),
-    text: assembleText(page, selections),
-    pageNumber: await readPageNumber(page, selections.at(0)?.lineIndex, runner),
+    ...excerpt,
+    boxes: getPassageBoxes(page, selectionsByPassage),
+    pageNumber,
+    pageLabel: pageNumber?.toString() ?? null,
   }
   return { page, spansByLine, selections, response }
 }

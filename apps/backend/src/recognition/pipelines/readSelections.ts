@@ -1,5 +1,7 @@
 import type { LineSpan } from "../geometry/coordinates"
 import type { TaskRunner } from "../runtime/task"
+import { assemblePrint, type PrintText } from "../stages/assembly/assemblePrint"
+import { findOmissionSpans, mergeOmissionLines } from "../stages/assembly/omissions"
 import { correctLines } from "../stages/correction/correctLines"
 import { refineTargetLines } from "../stages/detection/refineCenterline"
 import { excludeHandwriting } from "../stages/inkClassification/classifyInk"
@@ -8,22 +10,33 @@ import { readPrintedLines } from "../stages/reading/print/readPrintedLines"
 import { selectWords } from "../stages/selection/selectWords"
 
 /**
- * The stages that detect and excerpt share. Returns the printed words that `spansByLine` cover, as
- * `adjustSelections` changes them.
+ * The stages that detect, excerpt and page share. Returns the print that was read, and its words
+ * that `spansByLine` cover, as `adjustSelections` changes them.
  */
 export async function readSelections(
   page: Page,
   spansByLine: readonly LineSpan[][],
   runner: TaskRunner,
   adjustSelections: (selections: TextSelection[]) => TextSelection[] = selections => selections
-): Promise<TextSelection[]> {
+): Promise<{ print: PrintText; selections: TextSelection[] }> {
   const selectText = (lines: PrintedLine[]): TextSelection[] =>
     adjustSelections(
       lines.flatMap(line => selectWords(line.lineIndex, line.characters, line.targetSpans))
     )
 
+  const targetLines = await readSpans(page, spansByLine, runner)
+  const omissionSpans = findOmissionSpans(page, targetLines, selectText(targetLines))
+  const printedLines = mergeOmissionLines(targetLines, await readSpans(page, omissionSpans, runner))
+  const lines = await correctLines(page.image, printedLines, selectText(printedLines), runner)
+  return { print: assemblePrint(page, lines), selections: selectText(lines) }
+}
+
+async function readSpans(
+  page: Page,
+  spansByLine: readonly LineSpan[][],
+  runner: TaskRunner
+): Promise<PrintedLine[]> {
   const refinedLines = await refineTargetLines(page, spansByLine, runner)
   const targetLines = await excludeHandwriting(page.image, refinedLines, runner)
-  const printedLines = await readPrintedLines(page.image, targetLines, runner)
-  return selectText(await correctLines(page.image, printedLines, selectText(printedLines), runner))
+  return readPrintedLines(page.image, targetLines, runner)
 }

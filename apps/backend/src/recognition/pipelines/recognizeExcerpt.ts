@@ -1,9 +1,9 @@
-import type { TextResponse } from "@margent/shared"
+import type { ExcerptResponse } from "@margent/shared"
 
 import type { LineSpan } from "../geometry/coordinates"
 import { decodeImage, decodeMask } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
-import { assembleText } from "../stages/assembly/assembleText"
+import { assembleExcerpt } from "../stages/assembly/assemblePrint"
 import { analyzePage } from "../stages/layout/analyzePage"
 import { removeFacingPage } from "../stages/layout/facingPage"
 import type { Page, TextSelection } from "../stages/page"
@@ -15,7 +15,7 @@ export interface ExcerptOutputs {
   page: Page
   spansByLine: LineSpan[][]
   selections: TextSelection[]
-  response: TextResponse
+  response: ExcerptResponse
 }
 
 /** Reads the printed text of a photo that lies under the paint of a mask. */
@@ -27,6 +27,7 @@ export async function recognizeExcerpt(
   const [photo, mask] = await Promise.all([decodeImage(imageFile), decodeMask(maskFile)])
   const page = removeFacingPage(await analyzePage(photo, runner, findPaintedBand(mask)))
   const spansByLine = await findMaskSpans(page, mask, runner)
-  const selections = await readSelections(page, spansByLine, runner)
-  return { page, spansByLine, selections, response: { text: assembleText(page, selections) } }
+  const { print, selections } = await readSelections(page, spansByLine, runner)
+  const { text, words, hasUnreadableText } = assembleExcerpt(print, selections)
+  return { page, spansByLine, selections, response: { text, words, hasUnreadableText } }
 }

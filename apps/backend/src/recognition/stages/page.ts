@@ -30,7 +30,7 @@ export interface TargetLine {
   lineIndex: number
   /** That line with its centerline refined. */
   line: TextLine
-  /** The marked or painted parts, sorted. There is at least one. */
+  /** The marked or painted parts, sorted. A line that is read as context has none. */
   targetSpans: LineSpan[]
   /** The parts whose characters are dropped, such as handwriting. */
   excludedSpans: LineSpan[]
@@ -38,6 +38,8 @@ export interface TargetLine {
 
 export interface PrintedLine extends TargetLine {
   characters: RecognizedCharacter[]
+  /** Whether print in a script that the models lack was left out of `characters`. */
+  isUnreadable?: boolean
 }
 
 /** The characters from `startIndex` up to but excluding `endIndex` of one line. */

@@ -1,95 +1,108 @@
+import { startsWithListMarker } from "@margent/shared"
+
 import { selectBodyLines } from "../../geometry/bodyLines"
-import {
-  type FrameLine,
-  getOverlap,
-  getVerticalDistance,
-  getWidth,
-  mapToReadingFrame,
-} from "../../geometry/readingFrame"
-import { hasLetterOrDigit, isSentenceEnd, joinCharacters } from "../../language/characterClasses"
-import { getMedian } from "../../statistics"
-import type { Page, TextSelection } from "../page"
-import { getSkippedText } from "../selection/selectWords"
+import { getVerticalDistance, getWidth } from "../../geometry/readingFrame"
+import { isSentenceEnd } from "../../language/characterClasses"
+import { findRuns } from "../../statistics"
+import type { Page, PrintedLine } from "../page"
+import type { BreakKind } from "./composeText"
+import { fitsFirstWord, getTextRows, type TextRow } from "./textRows"
 import { ASSEMBLY_THRESHOLDS } from "./thresholds"
+import { findVerseRows } from "./verse"
 
 const thresholds = ASSEMBLY_THRESHOLDS.lineBreaks
 
-/** What lies between two selections: a line wrap, a paragraph's end, or unselected text. */
-export type BreakKind = "line" | "paragraph" | "passage"
+export interface ArrangedLine extends PrintedLine {
+  breakBefore: BreakKind
+}
 
-/** Returns the kind of break before each selection. That of the first is "passage". */
-export function classifyBreaks(
-  { lines }: Pick<Page, "lines">,
-  selections: readonly TextSelection[]
-): BreakKind[] {
-  const frameLines = mapToReadingFrame(lines)
-  return selections.map((next, index) => {
-    if (index === 0) return "passage"
-    const previous = selections[index - 1]
-    if (hasLetterOrDigit(getSkippedText(previous, next))) return "passage"
-    if (previous.lineIndex === next.lineIndex) return "line"
-    return lines[previous.lineIndex].blockIndex === lines[next.lineIndex].blockIndex
-      ? classifyBreakInBlock(frameLines, previous, next)
-      : classifyBreakBetweenBlocks(frameLines, previous, next)
+/** Returns the `lines` that have text, in the order of the text. A skipped line ends a paragraph. */
+export function arrangeLines(
+  page: Pick<Page, "lines">,
+  lines: readonly PrintedLine[]
+): ArrangedLine[] {
+  const pageRows = getTextRows(page, lines)
+  const rows = deferInterruptions(pageRows)
+  const isAdjacent = rows.map(
+    (row, index) => index > 0 && isNextRow(pageRows, rows[index - 1], row)
+  )
+  const verseRows = findRuns(isAdjacent).flatMap(({ start, end }) =>
+    findVerseRows(rows.slice(start - 1, end))
+  )
+  let isInListItem = false
+
+  function classifyBreak(row: TextRow, index: number): BreakKind {
+    const upper = rows[index - 1]
+    if (!isAdjacent[index]) return isInListItem && startsItem(upper, row) ? "line" : "paragraph"
+    if (verseRows.includes(row) || startsItem(upper, row)) return "line"
+    return isParagraphEnd(upper, row, isInListItem) ? "paragraph" : "wrap"
+  }
+
+  return rows.flatMap((row, index) => {
+    const breakBefore = classifyBreak(row, index)
+    if (breakBefore !== "wrap") isInListItem = startsWithListMarker(row.text)
+    return row.lines.map((line, partIndex) => ({
+      ...line,
+      breakBefore: partIndex === 0 ? breakBefore : "wrap",
+    }))
   })
 }
 
-function classifyBreakInBlock(
-  lines: FrameLine[],
-  previous: TextSelection,
-  next: TextSelection
-): BreakKind {
-  const upper = lines[previous.lineIndex]
-  const lower = lines[next.lineIndex]
-  const distance = getVerticalDistance(upper, lower)
-  const isDistant =
-    distance > thresholds.minParagraphPitchRatio * getPitch(lines, previous.lineIndex)
-  // Lines between two neighbors are interlinear notes or noise.
-  if (isDistant) return next.lineIndex - previous.lineIndex > 1 ? "passage" : "paragraph"
-  const isSameRow = distance < upper.height / 2
-  return !isSameRow && isParagraphEnd(lines, previous, next) ? "paragraph" : "line"
+/**
+ * Returns the rows that were read. Those that interrupt a sentence come last: a page number or a
+ * running head between two columns, and a gloss between two lines.
+ */
+function deferInterruptions(pageRows: TextRow[]): TextRow[] {
+  const rows = pageRows.filter(row => row.lines.length > 0)
+  const deferredRows: TextRow[] = []
+  for (let index = 0; index < rows.length; index++) {
+    const upper = rows[index]
+    const laterRows = rows.slice(index + 1, index + 2 + thresholds.maxInterruptionRowCount)
+    const [lower] = laterRows
+      .filter(row => isNextRow(pageRows, upper, row))
+      .sort(
+        (first, second) =>
+          first.blockIndex - second.blockIndex || getWidth(second) - getWidth(first)
+      )
+    if (lower && !isParagraphEnd(upper, lower)) {
+      deferredRows.push(...rows.splice(index + 1, laterRows.indexOf(lower)))
+    }
+  }
+  return [...rows, ...deferredRows]
 }
 
-/** Whether a sentence ends with a short line or before an indented one. */
-function isParagraphEnd(lines: FrameLine[], previous: TextSelection, next: TextSelection): boolean {
-  if (!isSentenceEnd(joinCharacters(previous.characters).trim())) return false
-  const [upperColumn, lowerColumn] = [previous, next].map(({ lineIndex }) =>
-    getNeighborLines(lines, lineIndex, 2).filter(line => getOverlap(line, lines[lineIndex]) > 0)
-  )
-  const upper = lines[previous.lineIndex]
-  const lower = lines[next.lineIndex]
-  const shortfall = Math.max(...upperColumn.map(line => line.right)) - upper.right
-  const indent = lower.left - Math.min(...lowerColumn.map(line => line.left))
+/** Whether the running text goes from `upper` to `lower` without a gap. */
+function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean {
+  const [upperIndex, lowerIndex] = [pageRows.indexOf(upper), pageRows.indexOf(lower)]
+  if (lowerIndex < upperIndex) return false
+  if (upper.blockIndex === lower.blockIndex) {
+    return getVerticalDistance(upper, lower) <= thresholds.minParagraphPitchRatio * upper.pitch
+  }
+  const skippedRows = pageRows.slice(upperIndex + 1, lowerIndex)
+  const bodyWidth = Math.max(getWidth(upper), getWidth(lower))
+  const isRunningText = (row: TextRow): boolean =>
+    getWidth(row) >= thresholds.minColumnWidthRatio * bodyWidth
   return (
-    indent > thresholds.minIndent * lower.height ||
-    shortfall > thresholds.minLastLineShortfall * upper.height
+    isRunningText(upper) &&
+    (isRunningText(lower) || isSentenceEnd(lower.text)) &&
+    skippedRows.length <= thresholds.maxInterruptionRowCount &&
+    selectBodyLines(skippedRows, thresholds.minBodyWidthRatio, bodyWidth).length === 0
   )
 }
 
-function classifyBreakBetweenBlocks(
-  lines: FrameLine[],
-  previous: TextSelection,
-  next: TextSelection
-): BreakKind {
-  const bodyWidth = Math.min(getWidth(lines[previous.lineIndex]), getWidth(lines[next.lineIndex]))
-  const skippedLines = lines.slice(previous.lineIndex + 1, next.lineIndex)
-  const isContinued =
-    !isParagraphEnd(lines, previous, next) &&
-    skippedLines.length <= thresholds.maxLineCountBetweenBlocks &&
-    selectBodyLines(skippedLines, thresholds.minBodyWidthRatio, bodyWidth).length === 0
-  return isContinued ? "line" : "passage"
+/** A number or a dash at the start of a row may also continue the full row above it. */
+function startsItem(upper: TextRow, lower: TextRow): boolean {
+  return (
+    startsWithListMarker(lower.text) &&
+    (/^[•\p{So}]/u.test(lower.text) ||
+      /[.:;。：；]$/.test(upper.text) ||
+      fitsFirstWord(lower, upper.shortfall))
+  )
 }
 
-function getNeighborLines(lines: FrameLine[], lineIndex: number, lineCount: number): FrameLine[] {
-  return lines.slice(Math.max(0, lineIndex - lineCount), lineIndex + lineCount + 1)
-}
-
-/** Returns the usual distance between consecutive lines around `lineIndex`. */
-function getPitch(lines: FrameLine[], lineIndex: number): number {
-  const neighbors = getNeighborLines(lines, lineIndex, thresholds.pitchWindowLineCount)
-  const distances = neighbors
-    .slice(1)
-    .map((line, index) => getVerticalDistance(neighbors[index], line))
-    .filter(distance => distance > lines[lineIndex].height / 2)
-  return distances.length > 0 ? getMedian(distances) : Infinity
+/** Whether a sentence ends with a short row, or before an indent that is not a hanging one. */
+function isParagraphEnd(upper: TextRow, lower: TextRow, isInListItem = false): boolean {
+  const isIndented = !isInListItem && lower.indent > thresholds.minIndent * lower.height
+  const isShort = upper.shortfall > thresholds.minLastLineShortfall * upper.height
+  return isSentenceEnd(upper.text) && (isIndented || isShort)
 }

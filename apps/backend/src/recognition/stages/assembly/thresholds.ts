@@ -8,11 +8,16 @@ export const ASSEMBLY_THRESHOLDS = {
     /** Relative to the usual distance between lines. */
     minParagraphPitchRatio: 1.45,
     /** A running head, a footer and two page numbers may lie between the texts of two pages. */
-    maxLineCountBetweenBlocks: 4,
-    /** Lines on each side from which the usual distance is taken. Perspective changes it further off. */
-    pitchWindowLineCount: 4,
-    /** Relative to the selected lines. A narrower line between two blocks is not body text. */
+    maxInterruptionRowCount: 4,
+    /** Relative to the rows around it. A narrower row between two blocks is not body text. */
     minBodyWidthRatio: 0.85,
+    /** Of two columns. Perspective narrows the far page of a spread. */
+    minColumnWidthRatio: 0.6,
+  },
+
+  omissions: {
+    /** Between two selections. Few sentences are longer. */
+    maxLineCount: 5,
   },
 
   selectionBoxes: {
@@ -21,5 +26,24 @@ export const ASSEMBLY_THRESHOLDS = {
     /** How far the centerline may rise or fall within a box before the box nears the next line. */
     maxCenterlineDrift: 0.3,
     minBoxLength: 0.4,
+  },
+
+  textRows: {
+    // Rows on each side that show the column's edges and pitch. Perspective changes them further off.
+    nearRowCount: 2,
+    columnRowCount: 5,
+    // All in line heights.
+    maxFlushDistance: 0.4,
+    /** How far the edge of a justified column moves within `columnRowCount` rows. */
+    maxEdgeDrift: 1.5,
+    /** A word space, and what a typesetter leaves empty to even out ragged lines. */
+    minSpareWidth: 1.5,
+  },
+
+  verse: {
+    /** Of a stanza's line breaks, the fraction that lies inside a sentence. */
+    minInnerBreakRatio: 0.3,
+    /** Capitals inside a sentence. Two in a row also start lines of ragged prose. */
+    minCapitalCount: 3,
   },
 }

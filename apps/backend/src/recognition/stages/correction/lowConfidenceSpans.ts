@@ -31,11 +31,13 @@ export function findLowConfidenceSpans(
   const isWholeLineIncluded = isTraditional && hasHan(joinCharacters(characters))
   const wordHead = /(\p{L}+)-\s*$/u.exec(previousLineText)?.[1] ?? ""
   const spans: LineSpan[] = []
+  let isTarget = false
   for (const { startIndex, endIndex } of splitWords(characters)) {
     const word = characters.slice(startIndex, endIndex)
-    const isTarget = targetSpans.some(
-      ({ start, end }) => start < word[word.length - 1].end && end > word[0].start
-    )
+    // An excerpt includes the punctuation after its last word.
+    isTarget =
+      (isTarget && !hasLetterOrDigit(joinCharacters(word))) ||
+      targetSpans.some(({ start, end }) => start < word[word.length - 1].end && end > word[0].start)
     if (!isTarget) continue
     if (
       !isWholeLineIncluded &&

@@ -29,4 +29,8 @@ export const CORRECTION_THRESHOLDS = {
     /** Characters on each side that a word can span. */
     contextCharacterCount: 3,
   },
+
+  wordConfidence: {
+    minConfidence: 0.6,
+  },
 }

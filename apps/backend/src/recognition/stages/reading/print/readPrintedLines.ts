@@ -20,7 +20,7 @@ export function readPrintedLines(
   return Promise.all(
     lines.map(async targetLine => {
       const { line, excludedSpans } = targetLine
-      const characters = await readSpan({ image, line }, getSurroundingSpan(targetLine), runner)
+      const characters = await readSpan({ image, line }, getReadSpan(targetLine), runner)
       const isText =
         getMean(characters.map(({ confidence }) => confidence)) >= thresholds.minLineConfidence
       return { ...targetLine, characters: isText ? removeSpans(characters, excludedSpans) : [] }
@@ -28,7 +28,8 @@ export function readPrintedLines(
   )
 }
 
-function getSurroundingSpan({ line, targetSpans }: TargetLine): LineSpan {
+/** Returns the part of a line that `readPrintedLines` reads. It may reach past the line's ends. */
+export function getReadSpan({ line, targetSpans }: TargetLine): LineSpan {
   const margin = thresholds.surroundingLength * line.height
   return {
     start: targetSpans[0].start - margin,
