@@ -1,3 +1,4 @@
+import { scanBlocks } from "./blockScanner"
 import { splitAtCodeBlocks } from "./codeFences"
 import { escapeMarker } from "./escapeText"
 import { normalizeText } from "./normalizeText"
@@ -24,8 +25,9 @@ const STRUCTURE_LINE_PATTERN = new RegExp(
   "gm"
 )
 
-// Both patterns first match escapes and code spans, to skip them, and capture only an opener.
-const UNCLOSED_DELIMITER_PATTERN = /\\.|`[^`\n]+`|%%[^]*?%%|\$\$[^]*?\$\$|(%{2,}|\${2,})/g
+// These patterns first match escapes, code spans and pairs, to skip them, and capture only an opener.
+const COMMENT_OPENER_PATTERN = /\\.|`[^`\n]+`|%%.*?%%|(%{2,})/g
+const MATH_OPENER_PATTERN = /\\.|`[^`\n]+`|\$\$[^]*?\$\$|(\${2,})/g
 const HTML_OPENER_PATTERN = /\\.|`[^`\n]+`|<(!--|[!?]|[a-z][a-z\d-]*(?=[\s/>]|$))/gi
 const HTML_CLOSER_PATTERN = /-->|<\/[a-z\d-]+>/gi
 
@@ -38,11 +40,25 @@ function escapeStructureLines(text: string): string {
   )
 }
 
+function escapeOpener(match: string, opener: string | undefined): string {
+  return opener ? escapeMarker(opener) : match
+}
+
 /** In Obsidian, an unclosed comment or math block extends to the end of the file. */
 function escapeUnclosedDelimiters(text: string): string {
-  return text.replace(UNCLOSED_DELIMITER_PATTERN, (match, opener: string | undefined) =>
-    opener ? escapeMarker(opener) : match
-  )
+  if (!/%%|\$\$/.test(text)) return text
+
+  const lines = text.split("\n")
+  for (const { type, map: lineRange } of scanBlocks(text)) {
+    if (type !== "inline" || !lineRange) continue
+    const paragraph = lines.slice(...lineRange).join("\n")
+    paragraph
+      .replace(COMMENT_OPENER_PATTERN, escapeOpener)
+      .replace(MATH_OPENER_PATTERN, escapeOpener)
+      .split("\n")
+      .forEach((line, lineOffset) => (lines[lineRange[0] + lineOffset] = line))
+  }
+  return lines.join("\n")
 }
 
 function escapeUnclosedHtml(text: string): string {
@@ -68,9 +84,10 @@ export function escapeThought(thought: string): string {
   const segments = splitAtCodeBlocks(normalizeText(thought))
   const escapedSegments = segments.map(({ text, isCode }, segmentIndex) => {
     if (isCode) return text
-    const escapedText = escapeUnclosedHtml(escapeUnclosedDelimiters(escapeStructureLines(text)))
+    const escapedText = escapeUnclosedDelimiters(escapeUnclosedHtml(escapeStructureLines(text)))
     const precedesCode = segmentIndex < segments.length - 1
     return precedesCode && canEndInHtmlBlock(text) ? `${escapedText}\n` : escapedText
   })
-  return escapedSegments.join("\n")
+  // A list item can continue after a code block, which changes how its delimiters pair.
+  return escapeUnclosedDelimiters(escapedSegments.join("\n"))
 }

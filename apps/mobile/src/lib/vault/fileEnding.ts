@@ -1,64 +1,127 @@
-import MarkdownIt from "markdown-it"
+import type { Token } from "markdown-it"
 
-/** A block that includes all following text until a line closes it. */
+import { scanBlocks } from "@/lib/markdown/blockScanner"
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
+
+/** A block that includes the following text. */
 interface OpenBlock {
-  /** Reproduces the block's state at the start of the next section. */
+  /** A line that opens a block of the same kind. */
   opener: string
+  /** Null if a blank line ends the block. */
   closer: string | null
 }
 
 export interface FileEnding {
-  /** The last "##" line outside front matter, code and comments. */
+  /** The last top-level heading of level 1 or 2, with "#" markers. */
   lastHeading: string | null
-  /** Ends the block that the file leaves open, which would otherwise include appended notes. */
-  closingLine: string | null
+  /** Ends the last line and any open block, which would otherwise include appended notes. */
+  closingText: string
+  /** Line 1 is the only "---" line, so a second one would turn the file into front matter. */
+  hasLoneRule: boolean
+  lineEnd: "\n" | "\r\n"
 }
 
-const HTML_COMMENT: OpenBlock = { opener: "<!--", closer: "-->" }
-const OBSIDIAN_BLOCK_COMMENT: OpenBlock = { opener: "%%", closer: "%%" }
-/** Pairs with a later "%%", but is plain text if there is none. */
-const OBSIDIAN_INLINE_COMMENT: OpenBlock = { opener: "text %%", closer: null }
+const FRONT_MATTER_OPENER_PATTERN = /^---[ \t]*(?=[\r\n]|$)/
+const FRONT_MATTER_CLOSER_PATTERN = /[\r\n]---[ \t]*$/m
+/** After line 1, a line that is no YAML property, list item, comment or continuation. */
+const PROSE_LINE_PATTERN = /[\r\n](?![\s#]|- |[^\s:]+:(?:\s|$)|$)|\n\r?\n\S/
 
-const FRONT_MATTER_OPENER_PATTERN = /^---[ \t]*(?:\n|$)/
-const FRONT_MATTER_PATTERN = /^---[ \t]*(?=\n)[^]*?\n---[ \t]*(?:\n|$)/
-/** The line end before a heading. A heading ends every list and quote before it. */
-const SECTION_BREAK_PATTERN = /\n(?=#{1,6} )/
-const BLOCK_OPENER_PATTERN = /```|~~~|<!--|%%/
-/** An escape, a code span or a closed Obsidian comment. */
-const CLOSED_INLINE_PATTERN = /\\.|`[^`\n]+`|%%[^]*?%%/g
+/** In characters. Hermes scans the longest chunk well within 100 ms. */
+const MIN_CHUNK_LENGTH = 1000
+const MAX_CHUNK_LENGTH = 16_000
+/** The line end before a heading, a list item or a paragraph that is in no list or quote. */
+const BLOCK_BOUNDARY_PATTERN = /\n(?=#{1,6} |[-*] \S)|\n(?<=\n\r?\n)(?=\S)/
+/** A line that can open a block, a heading of level 1 or 2, or a heading's underline. */
+const SIGNIFICANT_LINE_PATTERN =
+  /^ {0,3}(?:```|~~~|%%|\$\$|<|##?(?!\S)|[=-](?<=.(?:\r\n?|\n) *.)[=-]*[ \t]*$)/m
 
-const blockParser = new MarkdownIt("commonmark").disable("inline")
+/** The last block of a scan, unless an open block includes it. */
+const PROBE_HEADING = "### %% $$"
 
-function findOpenBlock(markdown: string): OpenBlock | null {
-  // The added heading is the last block, unless an open block includes it.
-  const tokens = blockParser.parse(`${markdown}\n\n# end`, {})
-  const { type, markup, content } = tokens[tokens.length - 1]
-  if (type === "fence") return { opener: markup, closer: markup }
-  if (type === "html_block" && content.trimStart().startsWith("<!--")) return HTML_COMMENT
+const RAW_ELEMENT_PATTERN = /^<(script|pre|style|textarea)(?=[ \t>]|$)/i
+const HTML_BLOCKS: [openerPattern: RegExp, closer: string][] = [
+  [/^<!--/, "-->"],
+  [/^<\?/, "?>"],
+  [/^<!\[CDATA\[/, "]]>"],
+  [/^<![a-z]/i, ">"],
+]
 
-  const paragraphs = tokens.filter(token => token.type === "inline").map(token => token.content)
-  const unpairedText = paragraphs.join("\n").replace(CLOSED_INLINE_PATTERN, " ")
-  if (/^%%/m.test(unpairedText)) return OBSIDIAN_BLOCK_COMMENT
-  return unpairedText.includes("%%") ? OBSIDIAN_INLINE_COMMENT : null
+function getHtmlCloser(opener: string): string | null {
+  const elementName = RAW_ELEMENT_PATTERN.exec(opener)?.[1]
+  if (elementName) return `</${elementName}>`
+  return HTML_BLOCKS.find(([pattern]) => pattern.test(opener))?.[1] ?? null
 }
 
-/** Parses only the sections that can open a block, so that a file of many megabytes stays fast. */
-export function analyzeFileEnding(fileText: string): FileEnding {
-  const text = fileText.replace(/\r\n?/g, "\n")
-  const frontMatter = FRONT_MATTER_PATTERN.exec(text)?.[0] ?? ""
-  if (frontMatter === "" && FRONT_MATTER_OPENER_PATTERN.test(text)) {
-    // The separator after the first note would otherwise turn that note into front matter.
-    return { lastHeading: null, closingLine: "---" }
+function getOpenBlock({ type, markup, content }: Token): OpenBlock | null {
+  if (type === "fence" || type === "delimited_block") return { opener: markup, closer: markup }
+  if (type !== "html_block") return null
+  const [opener] = content.trimStart().split("\n", 1)
+  return { opener, closer: getHtmlCloser(opener) }
+}
+
+function findLastHeading(tokens: Token[]): string | null {
+  const index = tokens.findLastIndex(
+    ({ type, tag, level }) => type === "heading_open" && level === 0 && /h[12]/.test(tag)
+  )
+  if (index < 0) return null
+  return `${tokens[index].tag === "h1" ? "#" : "##"} ${tokens[index + 1].content}`
+}
+
+/** Ends a chunk at a block boundary, or inside a very long block at a line end. */
+function* splitIntoChunks(text: string): Generator<string> {
+  for (let start = 0; start < text.length; ) {
+    const minEnd = start + MIN_CHUNK_LENGTH
+    const maxEnd = start + MAX_CHUNK_LENGTH
+    const boundaryOffset = text.slice(minEnd, maxEnd).search(BLOCK_BOUNDARY_PATTERN)
+    const lineEndIndex = boundaryOffset >= 0 ? minEnd + boundaryOffset : text.indexOf("\n", maxEnd)
+    const end = lineEndIndex >= 0 ? lineEndIndex + 1 : text.length
+    yield text.slice(start, end)
+    start = end
   }
+}
 
+function getMissingLineEnd(text: string): string {
+  return text === "" || text.endsWith("\n") ? "" : "\n"
+}
+
+/** Skips chunks without a significant line, so that a file of many megabytes stays fast. */
+async function scanBody(
+  body: string
+): Promise<{ lastHeading: string | null; openBlock: OpenBlock | null }> {
+  const yieldIfDue = createCheckpoint()
   let lastHeading: string | null = null
   let openBlock: OpenBlock | null = null
-  for (const section of text.slice(frontMatter.length).split(SECTION_BREAK_PATTERN)) {
-    if (!openBlock?.closer && section.startsWith("## ")) {
-      lastHeading = section.split("\n", 1)[0].trimEnd()
-    }
-    const markdown: string = openBlock ? `${openBlock.opener}\n${section}` : section
-    openBlock = BLOCK_OPENER_PATTERN.test(markdown) ? findOpenBlock(markdown) : null
+  for (const chunk of splitIntoChunks(body)) {
+    await yieldIfDue()
+    const markdown: string = openBlock ? `${openBlock.opener}\n${chunk}` : chunk
+    if (!SIGNIFICANT_LINE_PATTERN.test(markdown)) continue
+
+    const tokens = scanBlocks(markdown + getMissingLineEnd(markdown) + PROBE_HEADING)
+    lastHeading = findLastHeading(tokens) ?? lastHeading
+    openBlock = getOpenBlock(tokens[tokens.length - 1])
   }
-  return { lastHeading, closingLine: openBlock?.closer ?? null }
+  return { lastHeading, openBlock }
+}
+
+/** Returns the text after the front matter, or null if line 1 opens one that never closes. */
+function getBody(fileText: string): string | null {
+  if (!FRONT_MATTER_OPENER_PATTERN.test(fileText)) return fileText
+  const closer = FRONT_MATTER_CLOSER_PATTERN.exec(fileText)
+  return closer && fileText.slice(closer.index + closer[0].length)
+}
+
+export async function analyzeFileEnding(fileText: string): Promise<FileEnding> {
+  const lineEnd = fileText[fileText.lastIndexOf("\n") - 1] === "\r" ? "\r\n" : "\n"
+  const missingLineEnd = getMissingLineEnd(fileText)
+  const body = getBody(fileText)
+  const isUnclosedFrontMatter = body === null && !PROSE_LINE_PATTERN.test(fileText)
+  if (isUnclosedFrontMatter) {
+    // Without the blank line, a viewer that knows no front matter shows a heading.
+    const closingText = `${missingLineEnd}\n---\n`
+    return { lastHeading: null, closingText, hasLoneRule: false, lineEnd }
+  }
+
+  const { lastHeading, openBlock } = await scanBody(body ?? fileText)
+  const closingText = missingLineEnd + (openBlock?.closer ? `${openBlock.closer}\n` : "")
+  return { lastHeading, closingText, hasLoneRule: body === null, lineEnd }
 }

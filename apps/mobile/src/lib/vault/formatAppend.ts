@@ -1,35 +1,47 @@
-import {
-  formatBookHeading,
-  formatBookMarkdown,
-  type MarkdownBook,
-  type SortableNote,
-} from "@/lib/markdown/formatBookMarkdown"
+import type { PendingAppend } from "@/lib/database/schema"
+import type { FormattedNote } from "@/lib/export/exportNotes"
+import { formatBookHeading, type MarkdownBook } from "@/lib/markdown/formatBookMarkdown"
 
-import { analyzeFileEnding, type FileEnding } from "./fileEnding"
+import type { FileEnding } from "./fileEnding"
 
-/** Ends the file's last line and open block, adds a blank line, and uses the file's line end. */
-function formatContinuation(fileText: string, ending: FileEnding, markdown: string): string {
-  const isLastLineOpen = fileText !== "" && !fileText.endsWith("\n")
-  const lineEnd = isLastLineOpen ? "\n" : ""
-  const blockEnd = ending.closingLine === null ? "" : `${ending.closingLine}\n`
-  const text = `${lineEnd}${blockEnd}\n${markdown}`
+export type AppendText = Pick<PendingAppend, "text" | "noteIds" | "noteEndOffsets">
 
-  const usesCrlf = fileText[fileText.lastIndexOf("\n") - 1] === "\r"
-  return usesCrlf ? text.replaceAll("\n", "\r\n") : text
+function convertLineEnds(text: string, { lineEnd }: FileEnding): string {
+  return text.replaceAll("\n", lineEnd)
 }
 
-/** Returns the text that adds `notes` to a file with the content `fileText`. */
+/** Starts with a blank line. An indented separator renders the same, but ends no front matter. */
+function formatNoteSection(markdown: string, ending: FileEnding): string {
+  const section = ending.hasLoneRule ? markdown.replace(/---\n$/, " $&") : markdown
+  return convertLineEnds(`\n${section}`, ending)
+}
+
+/** Whether `text` ends with `markdown` in any form that `formatNoteSection` gives it. */
+export function endsWithNote(text: string, markdown: string): boolean {
+  return text
+    .replaceAll("\r\n", "\n")
+    .replace(/ (---\n)$/, "$1")
+    .endsWith(markdown)
+}
+
+/** Returns the text that adds `notes` to a file with `ending`. */
 export function formatNotesAppend(
-  fileText: string,
+  ending: FileEnding,
   book: MarkdownBook,
-  notes: readonly SortableNote[]
-): string {
-  const ending = analyzeFileEnding(fileText)
-  const includeHeading = ending.lastHeading?.normalize() !== formatBookHeading(book).normalize()
-  return formatContinuation(fileText, ending, formatBookMarkdown(book, notes, { includeHeading }))
+  notes: FormattedNote[]
+): AppendText {
+  const heading = formatBookHeading(book)
+  const hasHeading = ending.lastHeading?.normalize() === heading.normalize()
+  let text = convertLineEnds(ending.closingText + (hasHeading ? "" : `\n${heading}\n`), ending)
+  const noteEndOffsets: number[] = []
+  for (const { markdown } of notes) {
+    text += formatNoteSection(markdown, ending)
+    noteEndOffsets.push(text.length)
+  }
+  return { text, noteIds: notes.map(note => note.id), noteEndOffsets }
 }
 
-export function formatTestAppend(fileText: string, timestamp: string): string {
-  const comment = `<!-- Margent test ${timestamp} -->\n`
-  return formatContinuation(fileText, analyzeFileEnding(fileText), comment)
+export function formatTestAppend(ending: FileEnding, timestamp: string): AppendText {
+  const text = `${ending.closingText}\n<!-- Margent test ${timestamp} -->\n`
+  return { text: convertLineEnds(text, ending), noteIds: [], noteEndOffsets: [] }
 }
