@@ -14,7 +14,8 @@ export function showExportToast(message: string, skippedCount: number): void {
 export async function shareNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
   try {
     await shareExport(library, book, noteIds)
-  } catch {
+  } catch (error) {
+    library.errorLog.recordError("export.share", error)
     showErrorToast(i18n.t("exporting.shareFailed"))
   }
 }
@@ -27,10 +28,11 @@ export async function copyNotes(library: Library, book: Book, noteIds: string[])
     return
   }
   try {
-    await sharing.copyText(formatExport(database, book, noteIds))
+    await sharing.copyText(await formatExport(database, book, noteIds))
     system.playHaptic("success")
     showExportToast(i18n.t("exporting.copied", { count }), noteIds.length - count)
-  } catch {
+  } catch (error) {
+    library.errorLog.recordError("export.copy", error)
     showErrorToast(i18n.t("exporting.copyFailed"), {
       label: i18n.t("exporting.share"),
       onPress: () => void shareNotes(library, book, noteIds),

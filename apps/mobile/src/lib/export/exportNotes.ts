@@ -1,17 +1,21 @@
 import { and, eq, sql } from "drizzle-orm"
 
+import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Book, notes } from "@/lib/database/schema"
 import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
 import type { Library } from "@/lib/library/library"
 import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
 import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
-import { getNotes } from "@/lib/notes/repository"
+import { getNotes, PAGE_ORDER } from "@/lib/notes/repository"
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { Database } from "@/services/services"
 
 import { getMarkdownFileName } from "./fileName"
 
 /** The number of notes that the Export Sheet formats when it opens. */
 export const INITIAL_PREVIEW_NOTE_COUNT = 10
+/** The number of notes that are read and formatted between two checkpoints. */
+export const FORMAT_BATCH_SIZE = 50
 
 /** A block that matches is not empty, so SQLite can exclude nearly every note by itself. */
 const TEXT_GLOB = "*[!-~À-ӿ一-鿿]*"
@@ -38,13 +42,50 @@ export function excludeIds(ids: string[], excludedIds: string[]): string[] {
   return ids.filter(id => !excludedIdSet.has(id))
 }
 
-export function formatExport(database: Database, book: Book, noteIds: string[]): string {
+export interface FormattedNote {
+  id: string
+  markdown: string
+}
+
+/** Returns the notes that have text, in page order. Lets the UI run between batches. */
+export async function formatNotes(database: Database, noteIds: string[]): Promise<FormattedNote[]> {
+  const yieldIfDue = createCheckpoint()
+  await yieldIfDue()
+  const orderedIds = database
+    .select({ id: notes.id })
+    .from(notes)
+    .where(isInList(notes.id, noteIds))
+    .orderBy(...PAGE_ORDER)
+    .all()
+    .map(row => row.id)
+
+  const formattedNotes: FormattedNote[] = []
+  for (const batchIds of splitIntoBatches(orderedIds, FORMAT_BATCH_SIZE)) {
+    await yieldIfDue()
+    for (const note of getNotes(database, batchIds).filter(hasNoteText)) {
+      formattedNotes.push({ id: note.id, markdown: formatNoteMarkdown(note) })
+    }
+  }
+  return formattedNotes
+}
+
+export async function formatExport(
+  database: Database,
+  book: Book,
+  noteIds: string[]
+): Promise<string> {
+  const formattedNotes = await formatNotes(database, noteIds)
+  return [formatBookMarkdown(book, []), ...formattedNotes.map(note => note.markdown)].join("\n")
+}
+
+/** Like `formatExport` but synchronous, for the few notes of a preview. */
+export function formatPreview(database: Database, book: Book, noteIds: string[]): string {
   return formatBookMarkdown(book, getNotes(database, noteIds))
 }
 
 /** Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. */
 export async function shareExport(library: Library, book: Book, noteIds: string[]): Promise<void> {
-  const markdown = formatExport(library.database, book, noteIds)
+  const markdown = await formatExport(library.database, book, noteIds)
   const uri = await writeTemporaryFile(library.files, getMarkdownFileName(book.title), writer =>
     writer.writeBytes(new TextEncoder().encode(markdown))
   )

@@ -158,6 +158,14 @@ describe("a failed append", () => {
       expect(getDefaultFile(database)).toMatchObject({ lastError: reason, lastWriteAt: null })
     })
 
+    it("records the error", async () => {
+      const { library } = await runFailingAppend()
+
+      expect(library.controls.errorLog.recordedErrors).toMatchObject([
+        { operation: "vault.append" },
+      ])
+    })
+
     it("marks no note as exported", async () => {
       const { database, note } = await runFailingAppend()
 
@@ -187,6 +195,7 @@ describe("a failed append", () => {
     ["UTF-16LE", Buffer.from("\ufeff读书", "utf16le")],
     ["UTF-16BE", Buffer.from("\ufeff读书", "utf16le").swap16()],
     ["UTF-16 without a BOM", Buffer.from("Old text", "utf16le")],
+    ["Latin-1 that ends like a truncated character", Buffer.from("café", "latin1")],
     ["Latin-1", Buffer.from("café\n", "latin1")],
   ])("leaves a file in %s unchanged", async (_name, oldBytes) => {
     const { runAppend, path } = await createDiskFixture(oldBytes)

@@ -73,6 +73,28 @@ it.each([
   expect(readThoughts()).toEqual(expected)
 })
 
+describe("with unsaved text", () => {
+  beforeEach(() => {
+    addNote({ id: "edited", thoughtText: "Saved thought", thoughtDraft: "Typed thought" })
+  })
+
+  it.each([
+    ["save", ["New thought", "Typed thought"]],
+    ["omit", ["New thought", "Saved thought"]],
+    [null, []],
+  ])("the answer %s writes %j", async (answer, expected) => {
+    await appendAndAnswer("1 note has unsaved changes", answer)
+
+    expect(readThoughts()).toEqual(expected)
+  })
+
+  it("the answer omit keeps the draft", async () => {
+    await appendAndAnswer("1 note has unsaved changes", "omit")
+
+    expect(getNote(library.database, "edited").thoughtDraft).toBe("Typed thought")
+  })
+})
+
 describe("after an interrupted append and an edit of the file", () => {
   beforeEach(async () => {
     library.controls.vault.failNextAppendAfter(5)

@@ -1,10 +1,10 @@
-import type { Book, Note, PendingAppend } from "@/lib/database/schema"
+import type { Book, PendingAppend } from "@/lib/database/schema"
 import { shareNotes, showExportToast } from "@/lib/export/exportActions"
+import { excludeIds, listEmptyNoteIds } from "@/lib/export/exportNotes"
+import { resolveUnsavedText } from "@/lib/export/unsavedText"
 import { showErrorToast } from "@/lib/feedback/toast"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
-import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
-import { getNotes } from "@/lib/notes/repository"
 import { countUnfinishedNotes } from "@/lib/recognition/jobs"
 import type { Database } from "@/services/services"
 
@@ -17,11 +17,16 @@ import {
   confirmUnfinishedNotes,
 } from "./appendPrompts"
 import { chooseFile } from "./fileActions"
-import { commitPendingAppend, deletePendingAppend } from "./journal"
+import {
+  commitPendingAppend,
+  deletePendingAppend,
+  listExportTimes,
+  type NoteExportTime,
+} from "./journal"
 import { getAppendTarget } from "./repository"
 
 /** Asks about notes that were appended before. Returns null if the reader cancels. */
-async function createRequest(book: Book, notes: Note[]): Promise<AppendRequest | null> {
+async function createRequest(book: Book, notes: NoteExportTime[]): Promise<AppendRequest | null> {
   const newNotes = notes.filter(note => note.lastExportedAt === null)
   const exportedCount = notes.length - newNotes.length
   const scope = exportedCount > 0 ? await askAppendScope(exportedCount, newNotes.length) : "new"
@@ -34,7 +39,7 @@ async function resolveUnconfirmedAppend(
   append: PendingAppend
 ): Promise<boolean> {
   const state = await askAppendState(append)
-  if (state === "complete") commitPendingAppend(database, append)
+  if (state === "complete") await commitPendingAppend(database, append)
   if (state === "absent") deletePendingAppend(database, append)
   return state !== null
 }
@@ -67,7 +72,9 @@ export async function runAppendFlow(
   noteIds: string[]
 ): Promise<boolean> {
   const { database, system, vault } = library
-  const notes = getNotes(database, noteIds).filter(hasNoteText)
+  if (!(await resolveUnsavedText(database, noteIds))) return false
+
+  const notes = listExportTimes(database, excludeIds(noteIds, listEmptyNoteIds(database, book.id)))
   if (notes.length === 0) {
     showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
     return false

@@ -21,7 +21,7 @@ async function getRefusalMessage(
   if (!isMarkdownFileName(displayName)) return i18n.t("vault.notMarkdown")
   try {
     const { bytes } = await readFileContent(vault, bookmark)
-    decodeUtf8(bytes)
+    decodeUtf8(bytes, { allowTruncation: true })
     return null
   } catch (error) {
     if (error instanceof UnsupportedFileError) return describeFailure(error.reason, displayName)
@@ -30,13 +30,14 @@ async function getRefusalMessage(
 }
 
 /** Returns null if the picker is canceled, or after it has shown why the file is refused. */
-async function pickSupportedFile(vault: VaultAccess): Promise<PickedVaultFile | null> {
+async function pickSupportedFile({ errorLog, vault }: Library): Promise<PickedVaultFile | null> {
   try {
     const file = await vault.pickFile()
     const refusalMessage = file && (await getRefusalMessage(vault, file))
     if (refusalMessage === null) return file
     showErrorToast(refusalMessage)
-  } catch {
+  } catch (error) {
+    errorLog.recordError("vault.pick", error)
     showErrorToast(i18n.t("vault.pickFailed"))
   }
   return null
@@ -48,7 +49,7 @@ export async function chooseFile(library: Library, target: VaultTarget): Promise
     showErrorToast(i18n.t("vault.unavailable.title"))
     return false
   }
-  const file = await pickSupportedFile(library.vault)
+  const file = await pickSupportedFile(library)
   if (file) savePickedFile(library, target, file)
   return file !== null
 }

@@ -28,20 +28,23 @@ export async function readFileContent(
   return { bytes: await vault.readBytes(bookmark, 0, byteCount), bookmark }
 }
 
-/** Returns the text without a BOM. Throws for any other encoding, which an append would corrupt. */
-export function decodeUtf8(bytes: Uint8Array): string {
+/**
+ * Returns the text without a BOM. Throws for any other encoding, which an append would corrupt.
+ * `allowTruncation` accepts an incomplete last character, as an interrupted write leaves it.
+ */
+export function decodeUtf8(bytes: Uint8Array, { allowTruncation = false } = {}): string {
   // UTF-16 without a BOM can be valid UTF-8, with a NUL byte beside each ASCII character.
   if (bytes.includes(0)) throw new UnsupportedFileError("notUtf8", "file contains a NUL byte")
   try {
-    // With `stream`, a last character that an interrupted write truncated is no error.
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true })
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: allowTruncation })
   } catch (cause) {
     throw new UnsupportedFileError("notUtf8", "file is not valid UTF-8", { cause })
   }
 }
 
-export function hasPrefix(bytes: Uint8Array, prefix: Uint8Array): boolean {
-  return prefix.every((byte, index) => byte === bytes[index])
+/** Omits an incomplete last character, and turns other invalid bytes into U+FFFD. */
+export function decodeLeniently(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes, { stream: true })
 }
 
 /** Throws unless the file ends with `expectedBytes` and has grown by at least their length. */
@@ -57,7 +60,8 @@ export async function verifyAppend(
     throw new Error(`file has ${byteCount} bytes, expected at least ${minByteCount}`)
   }
   const lastBytes = await vault.readBytes(bookmark, byteCount - length, length)
-  if (!hasPrefix(lastBytes, expectedBytes)) {
+  // Hermes compares strings natively, and bytes only in an interpreted loop.
+  if (decodeLeniently(lastBytes) !== decodeLeniently(expectedBytes)) {
     throw new Error(`the last ${length} bytes of the file differ from the appended bytes`)
   }
 }

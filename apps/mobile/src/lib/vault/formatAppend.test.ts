@@ -5,7 +5,7 @@ import { describe, expect, it } from "vitest"
 import { formatNoteMarkdown } from "@/lib/markdown/formatNoteMarkdown"
 
 import { analyzeFileEnding } from "./fileEnding"
-import { endsWithNote, formatNotesAppend } from "./formatAppend"
+import { containsNote, formatNotesAppend } from "./formatAppend"
 
 const RUN_OPTIONS = { numRuns: 2000 }
 
@@ -102,7 +102,7 @@ it("finds no open block after any thought", async () => {
 
 it("recognizes an appended note after any text", async () => {
   const property = fc.asyncProperty(textArbitrary, async oldText => {
-    expect(endsWithNote(await appendMarkdown(oldText), NOTE_MARKDOWN)).toBe(true)
+    expect(containsNote(await appendMarkdown(oldText), NOTE_MARKDOWN)).toBe(true)
   })
   await fc.assert(property, RUN_OPTIONS)
 })

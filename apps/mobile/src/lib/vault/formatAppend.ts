@@ -16,12 +16,12 @@ function formatNoteSection(markdown: string, ending: FileEnding): string {
   return convertLineEnds(`\n${section}`, ending)
 }
 
-/** Whether `text` ends with `markdown` in any form that `formatNoteSection` gives it. */
-export function endsWithNote(text: string, markdown: string): boolean {
+/** Whether `text` contains `markdown` in any form that `formatNoteSection` gives it. */
+export function containsNote(text: string, markdown: string): boolean {
   return text
     .replaceAll("\r\n", "\n")
     .replace(/ (---\n)$/, "$1")
-    .endsWith(markdown)
+    .includes(markdown)
 }
 
 /** Returns the text that adds `notes` to a file with `ending`. */

@@ -1,8 +1,21 @@
-import { and, eq, gte, inArray } from "drizzle-orm"
+import { and, eq, type SQL } from "drizzle-orm"
 
-import { notes, type PendingAppend, pendingAppends } from "@/lib/database/schema"
+import { isInList, splitIntoBatches } from "@/lib/database/batches"
+import { type Note, notes, type PendingAppend, pendingAppends } from "@/lib/database/schema"
+import { FORMAT_BATCH_SIZE } from "@/lib/export/exportNotes"
 import { formatNoteMarkdown } from "@/lib/markdown/formatNoteMarkdown"
+import { getNotes } from "@/lib/notes/repository"
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { Database } from "@/services/services"
+
+import { containsNote } from "./formatAppend"
+
+export type NoteExportTime = Pick<Note, "id" | "lastExportedAt">
+
+export function listExportTimes(database: Database, noteIds: string[]): NoteExportTime[] {
+  const { id, lastExportedAt } = notes
+  return database.select({ id, lastExportedAt }).from(notes).where(isInList(id, noteIds)).all()
+}
 
 export function listPendingAppends(database: Database): PendingAppend[] {
   return database.select().from(pendingAppends).all()
@@ -16,30 +29,45 @@ export function deletePendingAppend(database: Database, append: PendingAppend): 
   database.delete(pendingAppends).where(eq(pendingAppends.id, append.id)).run()
 }
 
-/** Returns the notes whose Markdown has changed since `append` was formatted. */
-function listChangedNoteIds(database: Database, append: PendingAppend): string[] {
-  const updatedNotes = database
-    .select()
-    .from(notes)
-    .where(and(inArray(notes.id, append.noteIds), gte(notes.updatedAt, append.createdAt)))
-    .all()
-  const markdown = append.text.replaceAll("\r\n", "\n")
-  const changedNotes = updatedNotes.filter(note => !markdown.includes(formatNoteMarkdown(note)))
-  return changedNotes.map(note => note.id)
+function isRemainingNote(noteIds: string[], bookId: string | null): SQL | undefined {
+  return and(isInList(notes.id, noteIds), bookId === null ? undefined : eq(notes.bookId, bookId))
+}
+
+/** Returns the notes of `append` that were neither deleted nor moved to another book since. */
+export function listRemainingNoteIds(database: Database, append: PendingAppend): string[] {
+  const condition = isRemainingNote(append.noteIds, append.bookId)
+  const rows = database.select({ id: notes.id }).from(notes).where(condition).all()
+  return rows.map(row => row.id)
 }
 
 /**
- * Marks the notes of `append` as exported and removes it from the journal. `updatedAt` keeps its
- * value, because a restore uses it to choose between two versions of a note's text.
+ * Marks the remaining notes of `append` as exported, and as changed if their Markdown is no longer
+ * the written one. The journal row is deleted last, so recovery repeats an interrupted commit.
  */
-export function commitPendingAppend(database: Database, append: PendingAppend): void {
-  const isChangedSinceExport = inArray(notes.id, listChangedNoteIds(database, append))
-  database.transaction(transaction => {
-    transaction
+export async function commitPendingAppend(
+  database: Database,
+  append: PendingAppend
+): Promise<void> {
+  const { text, noteIds, noteEndOffsets, bookId, createdAt } = append
+  const indexById = new Map(noteIds.map((id, index) => [id, index]))
+
+  function isChanged(note: Note): boolean {
+    const index = indexById.get(note.id)!
+    const writtenText = text.slice(noteEndOffsets[index - 1], noteEndOffsets[index])
+    return !containsNote(writtenText, formatNoteMarkdown(note))
+  }
+
+  const yieldIfDue = createCheckpoint()
+  for (const batchIds of splitIntoBatches(noteIds, FORMAT_BATCH_SIZE)) {
+    await yieldIfDue()
+    const changedIds = getNotes(database, batchIds)
+      .filter(isChanged)
+      .map(note => note.id)
+    database
       .update(notes)
-      .set({ lastExportedAt: append.createdAt, isChangedSinceExport })
-      .where(inArray(notes.id, append.noteIds))
+      .set({ lastExportedAt: createdAt, isChangedSinceExport: isInList(notes.id, changedIds) })
+      .where(isRemainingNote(batchIds, bookId))
       .run()
-    deletePendingAppend(transaction, append)
-  })
+  }
+  deletePendingAppend(database, append)
 }

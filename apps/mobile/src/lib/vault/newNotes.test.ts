@@ -20,6 +20,7 @@ async function listNewIdsForNote({ jobStatus = "done", ...values }) {
 it.each([
   ["an excerpt", {}],
   ["only a Korean thought", { excerptText: "", thoughtText: "생각" }],
+  ["only unsaved text", { excerptText: "", thoughtDraft: "Typed" }],
   ["a failed block that has text", { thoughtStatus: "failed", thoughtText: "Typed" }],
   ["a pending block without a job", { thoughtStatus: "pending" }],
 ])("includes a note with %s", async (_name, values) => {

@@ -1,17 +1,18 @@
-import { and, eq, inArray, isNull, ne, notInArray, or } from "drizzle-orm"
+import { and, eq, inArray, isNull, ne, notInArray, or, sql } from "drizzle-orm"
 
 import { notes, recognitionJobs } from "@/lib/database/schema"
-import { excludeIds, listEmptyNoteIds } from "@/lib/export/exportNotes"
+import { listEmptyNoteIds } from "@/lib/export/exportNotes"
+import { HAS_DRAFT } from "@/lib/export/unsavedText"
 import type { Database } from "@/services/services"
 
-/** Returns the notes that have text, were never appended and expect no more text. */
+/** Returns the notes that have text or a draft, were never appended and expect no more text. */
 export function listNewNoteIds(database: Database, bookId: string): string[] {
   const unfinishedNoteIds = database
     .select({ id: recognitionJobs.noteId })
     .from(recognitionJobs)
     .where(inArray(recognitionJobs.status, ["queued", "running"]))
   const rows = database
-    .select({ id: notes.id })
+    .select({ id: notes.id, hasDraft: sql`${HAS_DRAFT}`.mapWith(Boolean) })
     .from(notes)
     .where(
       and(
@@ -23,6 +24,6 @@ export function listNewNoteIds(database: Database, bookId: string): string[] {
       )
     )
     .all()
-  const noteIds = rows.map(row => row.id)
-  return excludeIds(noteIds, listEmptyNoteIds(database, bookId))
+  const emptyIds = new Set(listEmptyNoteIds(database, bookId))
+  return rows.filter(row => row.hasDraft || !emptyIds.has(row.id)).map(row => row.id)
 }

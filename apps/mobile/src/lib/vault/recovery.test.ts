@@ -1,16 +1,20 @@
-import { appendFileSync, writeFileSync } from "node:fs"
+import { appendFileSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 
 import { insertBook, insertNote } from "@test/factories"
-import { expect, it, vi } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 
-import { getNote } from "@/lib/notes/repository"
+import { deleteNotes, getNote, moveNotes } from "@/lib/notes/repository"
 
 import { appendTestLine } from "./append"
-import { getAppendTarget, savePickedFile } from "./repository"
+import { chooseFile } from "./fileActions"
+import { getAppendTarget, getDefaultFile, savePickedFile } from "./repository"
 import { BOOK_MARKDOWN, createDiskFixture } from "./test/diskVault"
 
 const APPENDED_BYTES = Buffer.from(`\n${BOOK_MARKDOWN}`)
+const INSIDE_CHARACTER_OFFSET = APPENDED_BYTES.indexOf("读") + 1
 const EXPECTED_TEXT = `Old text\n\n${BOOK_MARKDOWN}`
+
+const removeTestLine = text => text.replace(/\n<!-- Margent test \S+ -->\n$/, "")
 
 /** Leaves the file and the journal as a full disk or a kill after `byteCount` bytes does. */
 async function interruptAppend({ vault, runAppend }, byteCount, request = {}) {
@@ -36,7 +40,7 @@ it("marks no note after a partial write", async () => {
 it.each([
   ["before the first byte", 0],
   ["inside the heading", 5],
-  ["inside a Chinese character", APPENDED_BYTES.indexOf("读") + 1],
+  ["inside a Chinese character", INSIDE_CHARACTER_OFFSET],
   ["after the last byte", APPENDED_BYTES.length],
 ])("writes the text exactly once after an interruption %s", async (_name, byteCount) => {
   const { runAppend, readText, database, note } = await createInterruptedFixture(byteCount)
@@ -112,4 +116,70 @@ it("keeps an interrupted append while another file of the same name is written",
   await runAppend()
 
   expect(readText()).toBe(EXPECTED_TEXT)
+})
+
+describe("a write that stops inside a character", () => {
+  it("is completed after the file is renamed and chosen again", async () => {
+    const { library, vault, path, runAppend } =
+      await createInterruptedFixture(INSIDE_CHARACTER_OFFSET)
+    const bookmark = path.replace("Reading.md", "Renamed.md")
+    renameSync(path, bookmark)
+    vi.spyOn(vault, "pickFile").mockResolvedValue({ displayName: "Renamed.md", bookmark })
+    await chooseFile(library, { book: null, file: null })
+
+    await runAppend()
+
+    expect(readFileSync(bookmark, "utf8")).toBe(EXPECTED_TEXT)
+  })
+
+  it("is completed through a second book's bookmark of the file", async () => {
+    const { library, database, path, readText } =
+      await createInterruptedFixture(INSIDE_CHARACTER_OFFSET)
+    const book = insertBook(database)
+    const bookmark = path.replace("Reading.md", "./Reading.md")
+    savePickedFile(library, { book, file: null }, { displayName: "Reading.md", bookmark })
+
+    await appendTestLine(library, getAppendTarget(database, book.id).file)
+
+    expect(removeTestLine(readText())).toBe(EXPECTED_TEXT)
+  })
+})
+
+describe("a test append after a write that stopped in the first of three notes", () => {
+  async function recoverAfter(changeLibrary) {
+    const fixture = await createDiskFixture()
+    const { library, database, book, note } = fixture
+    const laterNotes = ["second", "third"].map(id =>
+      insertNote(database, { id, bookId: book.id, thoughtText: id })
+    )
+    await interruptAppend(fixture, INSIDE_CHARACTER_OFFSET, { notes: [note, ...laterNotes] })
+    await changeLibrary(fixture)
+    await appendTestLine(library, getDefaultFile(database))
+    return fixture
+  }
+
+  const deleteSecondNote = ({ library }) => deleteNotes(library, ["second"])
+  const moveSecondNote = ({ database }) => moveNotes(database, ["second"], insertBook(database).id)
+
+  it.each([
+    ["deleted", deleteSecondNote],
+    ["moved to another book", moveSecondNote],
+  ])("stops before a note that was %s", async (_name, changeLibrary) => {
+    const { readText } = await recoverAfter(changeLibrary)
+
+    expect(removeTestLine(readText())).toBe(EXPECTED_TEXT)
+  })
+
+  it("marks only the notes that are in the file", async () => {
+    const { database, note } = await recoverAfter(deleteSecondNote)
+
+    expect(getNote(database, note.id).lastExportedAt).not.toBeNull()
+    expect(getNote(database, "third").lastExportedAt).toBeNull()
+  })
+
+  it("completes only the truncated character of a deleted note", async () => {
+    const { readText } = await recoverAfter(({ library, note }) => deleteNotes(library, [note.id]))
+
+    expect(removeTestLine(readText())).toBe("Old text\n\n## Walden\n\n### p.5\n\n> 读\n")
+  })
 })

@@ -1,54 +1,113 @@
 import type { PendingAppend, VaultFile } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
-import { getNotes } from "@/lib/notes/repository"
+import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 
-import { decodeUtf8, hasPrefix, readFileContent, verifyAppend } from "./fileContent"
-import { commitPendingAppend, deletePendingAppend, listPendingAppends } from "./journal"
+import { decodeLeniently, type FileContent, readFileContent, verifyAppend } from "./fileContent"
+import {
+  commitPendingAppend,
+  deletePendingAppend,
+  listPendingAppends,
+  listRemainingNoteIds,
+} from "./journal"
 import { countFilesByName, updateVaultFile } from "./repository"
 
 /** "unknown" means that another program has changed the file since the append. */
 type AppendState = "complete" | "partial" | "absent" | "unknown"
 
-function getAppendState(fileBytes: Uint8Array, { byteOffset, text }: PendingAppend): AppendState {
-  if (fileBytes.length === byteOffset) return "absent"
-
-  const expectedBytes = new TextEncoder().encode(text)
-  const writtenBytes = fileBytes.subarray(byteOffset)
-  if (hasPrefix(writtenBytes, expectedBytes)) return "complete"
-  if (writtenBytes.length > 0 && hasPrefix(expectedBytes, writtenBytes)) return "partial"
-  return decodeUtf8(fileBytes).includes(text.trim()) ? "complete" : "unknown"
+function getWrittenText(fileBytes: Uint8Array, { byteOffset }: PendingAppend): string {
+  return decodeLeniently(fileBytes.subarray(byteOffset))
 }
 
-async function recoverAppend(
-  { database, vault }: Library,
-  file: VaultFile,
-  append: PendingAppend
-): Promise<void> {
-  const content = await readFileContent(vault, file.bookmark)
-  const state = getAppendState(content.bytes, append)
-  // The journal identifies a file by its name, so the append may belong to the other file.
-  if (state !== "complete" && countFilesByName(database, file.displayName) > 1) return
-  if (state === "absent" || state === "unknown") {
-    const canDuplicateNotes = state === "unknown" && getNotes(database, append.noteIds).length > 0
-    if (!canDuplicateNotes) deletePendingAppend(database, append)
-    return
+function getAppendState(fileBytes: Uint8Array, append: PendingAppend): AppendState {
+  if (fileBytes.length >= append.byteOffset) {
+    const writtenText = getWrittenText(fileBytes, append)
+    if (writtenText.trim() === "") return "absent"
+    if (writtenText.startsWith(append.text)) return "complete"
+    if (append.text.startsWith(writtenText)) return "partial"
   }
-  if (state === "partial") {
-    const writtenByteCount = content.bytes.length - append.byteOffset
-    const missingBytes = new TextEncoder().encode(append.text).slice(writtenByteCount)
+  return decodeLeniently(fileBytes).includes(append.text.trim()) ? "complete" : "unknown"
+}
+
+/** Ends `append` before its first unwritten note that is not among `remainingNoteIds`. */
+function truncateAppend(
+  append: PendingAppend,
+  writtenLength: number,
+  remainingNoteIds: Set<string>
+): PendingAppend {
+  const { text, noteIds, noteEndOffsets } = append
+  const removedIndex = noteIds.findIndex((id, index) => {
+    const isWritten = noteEndOffsets[index] <= writtenLength
+    return !isWritten && !remainingNoteIds.has(id)
+  })
+  if (removedIndex < 0) return append
+
+  const endOffset = noteEndOffsets[removedIndex - 1] ?? 0
+  return {
+    ...append,
+    text: text.slice(0, endOffset),
+    noteIds: noteIds.filter((_, index) => noteEndOffsets[index] <= endOffset),
+  }
+}
+
+function isContinuationByte(byte: number): boolean {
+  return byte >= 0x80 && byte < 0xc0
+}
+
+/** Writes what is missing, except notes that were deleted or moved. Returns what the file has. */
+async function completePartialAppend(
+  { database, vault }: Library,
+  content: FileContent,
+  append: PendingAppend
+): Promise<PendingAppend> {
+  const writtenLength = getWrittenText(content.bytes, append).length
+  const remainingNoteIds = new Set(listRemainingNoteIds(database, append))
+  const completedAppend = truncateAppend(append, writtenLength, remainingNoteIds)
+
+  const encoder = new TextEncoder()
+  const bytes = encoder.encode(append.text)
+  const startOffset = content.bytes.length - append.byteOffset
+  let endOffset = Math.max(startOffset, encoder.encode(completedAppend.text).length)
+  // A truncated character is completed even in a deleted note, or the file would be invalid UTF-8.
+  while (isContinuationByte(bytes[endOffset])) endOffset++
+
+  if (endOffset > startOffset) {
+    const missingBytes = bytes.slice(startOffset, endOffset)
     await vault.appendBytes(content.bookmark, missingBytes)
     await verifyAppend(vault, content, missingBytes)
   }
-  commitPendingAppend(database, append)
-  updateVaultFile(database, file.id, { lastWriteAt: append.createdAt, lastError: null })
+  return completedAppend
+}
+
+async function recoverAppend(
+  library: Library,
+  file: VaultFile,
+  append: PendingAppend
+): Promise<void> {
+  const { database, vault } = library
+  const content = await readFileContent(vault, file.bookmark)
+  const state = getAppendState(content.bytes, append)
+  const hasSameName = append.displayName === file.displayName
+  await createCheckpoint()()
+
+  // A partial append at its exact offset identifies the file, under any name and bookmark.
+  if (state === "partial" || (state === "complete" && hasSameName)) {
+    const writtenAppend =
+      state === "partial" ? await completePartialAppend(library, content, append) : append
+    await commitPendingAppend(database, writtenAppend)
+    updateVaultFile(database, file.id, { lastWriteAt: append.createdAt })
+  } else if (hasSameName && countFilesByName(database, file.displayName) === 1) {
+    const canDuplicateNotes =
+      state === "unknown" && listRemainingNoteIds(database, append).length > 0
+    if (!canDuplicateNotes) deletePendingAppend(database, append)
+  }
 }
 
 /**
  * Compares `file` with the appends that an error or a kill interrupted, and completes a partial
- * one. An append whose state is unknown stays in the journal, for the reader to decide.
+ * one. An append whose state or file is unknown stays in the journal, for the reader to decide.
  */
 export async function recoverAppends(library: Library, file: VaultFile): Promise<void> {
   for (const append of listPendingAppends(library.database)) {
-    if (append.displayName === file.displayName) await recoverAppend(library, file, append)
+    await recoverAppend(library, file, append)
   }
 }

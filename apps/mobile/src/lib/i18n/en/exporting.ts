@@ -17,4 +17,11 @@ export const exporting = {
   copied_other: "{{count}} notes copied",
   copyFailed: "The clipboard didn't accept the text. Share it as a file instead.",
   shareFailed: "The file couldn't be shared. Check that your phone has free space, then try again.",
+  unsaved: {
+    title_one: "{{count}} note has unsaved changes",
+    title_other: "{{count}} notes have unsaved changes",
+    message: "Only saved text is included. Changes that you leave out stay in the note.",
+    save: "Save and continue",
+    omit: "Leave the changes out",
+  },
 } as const

@@ -16,4 +16,10 @@ export const exporting: ChineseCatalog<typeof english> = {
   copied_other: "已复制 {{count}} 条笔记",
   copyFailed: "无法复制到剪贴板，请改为分享文件。",
   shareFailed: "无法分享文件。请确认手机还有存储空间，然后重试。",
+  unsaved: {
+    title_other: "{{count}} 条笔记有未保存的更改",
+    message: "只有已保存的文字会被导出。未包含的更改仍会留在笔记中。",
+    save: "保存并继续",
+    omit: "不包含这些更改",
+  },
 }
