@@ -13,7 +13,11 @@ import { Text } from "@/components/ui/Text"
 const CREDITS = [
   { use: "recognition", works: "PP-OCR, PaddlePaddle (Apache-2.0)" },
   { use: "handwriting", works: "GNHK (CC BY 4.0) · Make Me a Hanzi (Arphic Public License)" },
-  { use: "wordLists", works: "SymSpell (MIT) · Google Books Ngram (CC BY 3.0) · SUBTLEXus (ISC)" },
+  {
+    use: "wordLists",
+    works:
+      "SymSpell (MIT) · Google Books Ngram (CC BY 3.0) · SUBTLEXus (ISC) · OpenCC (Apache-2.0)",
+  },
   { use: "bookData", works: "Open Library, Internet Archive" },
   { use: "typefaces", works: "Literata · Inter (SIL Open Font License 1.1)" },
   { use: "icons", works: "Lucide (ISC)" },

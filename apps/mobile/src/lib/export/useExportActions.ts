@@ -18,12 +18,18 @@ export function useExportActions(book: Book, noteIds: string[]): ExportActions {
   const { write } = useWrite()
   const { write: writeAppend, isWriting: isAppending } = useWrite()
   return {
-    copySelection: () => write("export.copy", async library => {
-if (await resolveUnsavedText(library.database, noteIds)) { await copyNotes(library, book, noteIds) }
-}),
-    shareSelection: () => write("export.share", async library => {
-if (await resolveUnsavedText(library.database, noteIds)) { await shareNotes(library, book, noteIds) }
-}),
+    copySelection: () =>
+      write("export.copy", async library => {
+        if (await resolveUnsavedText(library.database, noteIds)) {
+          await copyNotes(library, book, noteIds)
+        }
+      }),
+    shareSelection: () =>
+      write("export.share", async library => {
+        if (await resolveUnsavedText(library.database, noteIds)) {
+          await shareNotes(library, book, noteIds)
+        }
+      }),
     appendSelection: () =>
       writeAppend("vault.append", async library => {
         if (await runAppendFlow(library, book, noteIds)) exitSelectionMode()

@@ -23,6 +23,7 @@ export interface FileEnding {
 
 const FRONT_MATTER_OPENER_PATTERN = /^---[ \t]*(?=[\r\n]|$)/
 const FRONT_MATTER_CLOSER_PATTERN = /[\r\n]---[ \t]*$/m
+const FIRST_PROPERTY_PATTERN = /^---\s+[^\s:]+:/
 /** After line 1, a line that is no YAML property, list item, comment or continuation. */
 const PROSE_LINE_PATTERN = /[\r\n](?![\s#]|- |[^\s:]+:(?:\s|$)|$)|\n\r?\n\S/
 
@@ -69,7 +70,7 @@ function findLastHeading(tokens: Token[]): string | null {
 
 /** Ends a chunk at a block boundary, or inside a very long block at a line end. */
 function* splitIntoChunks(text: string): Generator<string> {
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const minEnd = start + MIN_CHUNK_LENGTH
     const maxEnd = start + MAX_CHUNK_LENGTH
     const boundaryOffset = text.slice(minEnd, maxEnd).search(BLOCK_BOUNDARY_PATTERN)
@@ -114,7 +115,8 @@ export async function analyzeFileEnding(fileText: string): Promise<FileEnding> {
   const lineEnd = fileText[fileText.lastIndexOf("\n") - 1] === "\r" ? "\r\n" : "\n"
   const missingLineEnd = getMissingLineEnd(fileText)
   const body = getBody(fileText)
-  const isUnclosedFrontMatter = body === null && !PROSE_LINE_PATTERN.test(fileText)
+  const isUnclosedFrontMatter =
+    body === null && FIRST_PROPERTY_PATTERN.test(fileText) && !PROSE_LINE_PATTERN.test(fileText)
   if (isUnclosedFrontMatter) {
     // Without the blank line, a viewer that knows no front matter shows a heading.
     const closingText = `${missingLineEnd}\n---\n`
