@@ -30,7 +30,7 @@ export interface FileStore {
   storeFile(sourceUri: string, path: string): Promise<void>
   /** Like `storeFile`, but renames the app's own file at `sourceUri`, which needs no free space. */
   moveFile(sourceUri: string, path: string): Promise<void>
-  /** Does nothing if `path` does not exist. */
+  /** Does nothing if `path` does not exist. Logs a failure and never rejects. */
   deleteFile(path: string): Promise<void>
   /** Returns an empty array if `directory` does not exist. */
   listFiles(directory: string): Promise<StoredFile[]>
@@ -38,6 +38,6 @@ export interface FileStore {
   downloadFile(url: string, signal: AbortSignal): Promise<string>
   openReader(uri: string): Promise<FileReader>
   createTemporaryFile(fileName: string): Promise<FileWriter>
-  /** Does nothing if `uri` does not exist or is outside the app's cache. */
+  /** Like `deleteFile`. Does nothing if `uri` is outside the app's cache. */
   deleteTemporaryFile(uri: string): Promise<void>
 }

@@ -25,5 +25,5 @@ export async function storeImage(
 
 /** Deletes files that no row refers to. Never rejects: `deleteOrphanedFiles` removes what remains. */
 export async function deleteStoredFiles(files: FileStore, paths: (string | null)[]): Promise<void> {
-  await Promise.allSettled(paths.filter(path => path !== null).map(path => files.deleteFile(path)))
+  await Promise.all(paths.filter(path => path !== null).map(path => files.deleteFile(path)))
 }

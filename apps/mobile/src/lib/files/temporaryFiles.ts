@@ -18,5 +18,5 @@ export async function writeTemporaryFile(
 
 /** Never rejects: the system purges what remains in the cache. */
 export async function deleteTemporaryFiles(files: FileStore, uris: string[]): Promise<void> {
-  await Promise.allSettled(uris.map(uri => files.deleteTemporaryFile(uri)))
+  await Promise.all(uris.map(uri => files.deleteTemporaryFile(uri)))
 }

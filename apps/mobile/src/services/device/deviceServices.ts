@@ -30,7 +30,7 @@ export function createDeviceServices(): Services {
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || null,
     privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
     errorLog,
-    files: createFileStore(),
+    files: createFileStore(errorLog),
     images: imageProcessor,
     network,
     photos: photoPicker,

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto"
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 import { getFreeDiskStorageAsync } from "expo-file-system/legacy"
 
+import type { ErrorLog } from "../errorLog"
 import type { FileReader, FileStore } from "../fileStore"
 
 const TEMPORARY_DIRECTORY_NAME = "temporary"
@@ -38,7 +39,7 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()
 }
 
-export function createFileStore(): FileStore {
+export function createFileStore(errorLog: ErrorLog): FileStore {
   let hasStaleFiles = true
 
   /** Removes the exports, backups and interrupted restores of earlier launches, once. */
@@ -53,6 +54,14 @@ export function createFileStore(): FileStore {
     const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID())
     directory.create({ intermediates: true })
     return new File(directory, fileName)
+  }
+
+  function tryDelete(entry: File | Directory): void {
+    try {
+      deleteIfPresent(entry)
+    } catch (error) {
+      errorLog.recordError("files.delete", error)
+    }
   }
 
   return {
@@ -75,7 +84,7 @@ export function createFileStore(): FileStore {
       }
     },
     moveFile,
-    deleteFile: async path => deleteIfPresent(getStoredFile(path)),
+    deleteFile: async path => tryDelete(getStoredFile(path)),
     async listFiles(directoryPath) {
       const directory = new Directory(Paths.document, directoryPath)
       if (!directory.exists) return []
@@ -115,7 +124,7 @@ export function createFileStore(): FileStore {
       if (!uri.startsWith(Paths.cache.uri)) return
       const file = new File(uri)
       const hasOwnDirectory = file.parentDirectory.parentDirectory.name === TEMPORARY_DIRECTORY_NAME
-      deleteIfPresent(hasOwnDirectory ? file.parentDirectory : file)
+      tryDelete(hasOwnDirectory ? file.parentDirectory : file)
     },
   }
 }
