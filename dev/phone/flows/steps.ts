@@ -54,3 +54,12 @@ export async function createFirstNote(
   await app.waitForText(EXCERPT_PATTERN)
   await app.waitForText(THOUGHT_PATTERN)
 }
+
+/** Starts on the empty bookshelf, and ends in the editor of a note without a photo. */
+export async function addTypedNote(app: AppDriver): Promise<void> {
+  await addBook(app)
+  await app.tap("Walden, 0 notes")
+  await app.tap("Type a note")
+  await app.typeText("Thought", "Simplify.")
+  await app.tap("Save thought")
+}

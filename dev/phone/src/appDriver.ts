@@ -47,11 +47,20 @@ export class AppDriver {
 
   /** Starts a new process on the phone's storage. A running one is killed first. */
   async launch(): Promise<void> {
-    this.kill()
-    this.currentEngine = new EngineProcess(this.phone)
-    await this.engine.loadBundle(findBundle(this.phone.platform), this.phone.nowMs)
-    await this.assertNoErrors()
+    await this.startProcess()
     await this.startSurface()
+  }
+
+  /** Starts a new process without a surface, as the system does for a background task. */
+  async launchBackgroundTask(taskName: string): Promise<void> {
+    await this.startProcess()
+    const event = { data: {}, error: null, executionInfo: { eventId: "1", taskName } }
+    await this.engine.runCommand(
+      "emitExpoEvent",
+      "ExpoTaskManager",
+      "TaskManager.executeTask",
+      event
+    )
   }
 
   /** Remounts the app in the same JavaScript runtime, as when Android recreates its activity. */
@@ -80,6 +89,8 @@ export class AppDriver {
     await this.engine.runCommand("advanceClock", durationMs)
     this.phone.nowMs += durationMs
     await this.assertNoErrors()
+    // A reload replaces the runtime and every native module, as a new process does.
+    if (this.engine.isReloadRequested) await this.launch()
   }
 
   /** Returns the visible texts, input values and labels. */
@@ -165,6 +176,13 @@ export class AppDriver {
     await this.engine.runCommand("emitExpoEvent", "ExpoNetwork", "onNetworkStateChanged", {
       isConnected,
     })
+  }
+
+  private async startProcess(): Promise<void> {
+    this.kill()
+    this.currentEngine = new EngineProcess(this.phone)
+    await this.engine.loadBundle(findBundle(this.phone.platform), this.phone.nowMs)
+    await this.assertNoErrors()
   }
 
   private async startSurface(): Promise<void> {

@@ -13,10 +13,15 @@ import { createNativeRoot } from "./native/modules"
 import type { Phone } from "./phone"
 import { type Command, type EngineMessage, type NodeMessage, PIPE_NAME } from "./protocol"
 
+async function compileForEngine(path: string): Promise<string> {
+  return inject("engineName") === "hermes" ? compileBundle(path) : path
+}
+
 /** One run of the app's process. It executes only during `runCommand`. */
 export class EngineProcess {
   /** Uncaught errors, unhandled rejections, console errors and calls without a stand-in. */
   readonly errors: string[] = []
+  isReloadRequested = false
   private readonly directory = mkdtempSync(join(tmpdir(), "margent-process-"))
   private readonly child: ChildProcess
   private readonly lines: AsyncIterator<string>
@@ -40,8 +45,12 @@ export class EngineProcess {
 
   /** Runs the JavaScript file `bundlePath`, on Hermes as bytecode, with the clock at `nowMs`. */
   async loadBundle(bundlePath: string, nowMs: number): Promise<void> {
-    const path = inject("engineName") === "hermes" ? await compileBundle(bundlePath) : bundlePath
-    await this.runCommand("loadBundle", path, nowMs)
+    await this.runCommand("loadBundle", await compileForEngine(bundlePath), nowMs)
+  }
+
+  /** Runs another JavaScript file in the runtime of the loaded bundle. */
+  async runScript(scriptPath: string): Promise<void> {
+    await this.runCommand("runFile", await compileForEngine(scriptPath))
   }
 
   /** Answers the engine's native calls until the command has a result. */

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs"
+import { copyFileSync, mkdirSync, mkdtempSync, rmSync, utimesSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { dirname, join, relative } from "node:path"
 import { fileURLToPath, pathToFileURL } from "node:url"
@@ -22,7 +22,15 @@ export class Phone {
   isConnected = true
   /** A request to any other origin fails. */
   reachableOrigins: string[] = []
+  /** While true, a request gets no response and no error. */
+  isNetworkStalled = false
+  availableByteCount = 20e9
+  /** The part of `availableByteCount` that iOS has to purge first. */
+  purgeableByteCount = 0
   isCameraAllowed = true
+  /** If true, the next camera returns no result to the app, and waits for `closeCamera`. */
+  keepsCameraOpen = false
+  cameraOutputUri: string | null = null
   /** The paths that the next cameras and pickers return, a list each. With none left, they cancel. */
   readonly pickerResults: string[][] = []
 
@@ -30,6 +38,8 @@ export class Phone {
   clipboardText = ""
   /** Copies of what the app has handed to the share sheet or the save dialog. */
   readonly exportedPaths: string[] = []
+  readonly sharedTexts: string[] = []
+  readonly backgroundTaskResults: number[] = []
   readonly backgroundTasks = new Map<string, object>()
   readonly gestureHandlerNames = new Map<number, string>()
 
@@ -44,6 +54,16 @@ export class Phone {
       rmSync(path, { recursive: true, force: true })
       mkdirSync(path)
     }
+  }
+
+  /** Has the open camera write the photo at `photoPath` to its output file. Null cancels it. */
+  closeCamera(photoPath: string | null): void {
+    if (this.cameraOutputUri === null) throw new Error("the camera is not open")
+    const outputPath = this.getPath(this.cameraOutputUri)
+    if (photoPath !== null) copyFileSync(photoPath, outputPath)
+    utimesSync(outputPath, new Date(this.nowMs), new Date(this.nowMs))
+    this.keepsCameraOpen = false
+    this.cameraOutputUri = null
   }
 
   /** Returns the file's path. */

@@ -103,6 +103,7 @@ export function installGlobals(startMs: number): void {
     expo: {
       ...expoClasses,
       modules: nativeModules,
+      reloadAppAsync: () => callNativeRoot("reloadApp"),
       uuidv4: () => callNativeRoot("createUuid"),
       getViewConfig: (moduleName: string) => callNativeRoot("getViewConfig", moduleName),
     },

@@ -14,9 +14,13 @@ function resolveLength(length: unknown, parentLength: number): number | undefine
   return (parseFloat(length) / 100) * parentLength
 }
 
-function isFlexible({ flex, flexGrow, position, inset, top, bottom }: View["props"]): boolean {
+function isFlexible(
+  { flex, flexGrow, position, inset, top, bottom }: View["props"],
+  isInRow: boolean
+): boolean {
   if (position === "absolute") return inset != null || (top != null && bottom != null)
-  return Number(flex) > 0 || Number(flexGrow) > 0
+  // In a row, flex sets the width. A list cell as high as its list would grow without end.
+  return !isInRow && (Number(flex) > 0 || Number(flexGrow) > 0)
 }
 
 function getContentHeight({ name, props }: UnmeasuredView, children: View[]): number {
@@ -28,13 +32,15 @@ function getContentHeight({ name, props }: UnmeasuredView, children: View[]): nu
   return heights.reduce((sum, height) => sum + height, 0)
 }
 
-export function measureView(view: UnmeasuredView, parentSize: Size): View {
+export function measureView(view: UnmeasuredView, parentSize: Size, isInRow = false): View {
   const { tag, name, props } = view
   const width = resolveLength(props.width, parentSize.width) ?? parentSize.width
   const fixedHeight = resolveLength(props.height, parentSize.height)
   const availableSize = { width, height: fixedHeight ?? parentSize.height }
-  const children = view.children.map(child => measureView(child, availableSize))
-  const isSizedByContent = fixedHeight === undefined && !isFlexible(props)
+  const children = view.children.map(child =>
+    measureView(child, availableSize, props.flexDirection === "row")
+  )
+  const isSizedByContent = fixedHeight === undefined && !isFlexible(props, isInRow)
   const height = isSizedByContent ? getContentHeight(view, children) : availableSize.height
   return { tag, name, props, width, height, children }
 }

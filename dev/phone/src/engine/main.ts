@@ -16,6 +16,7 @@ const commands = {
     installGlobals(startMs)
     host.runFile(path)
   },
+  runFile: (path: string): void => void host.runFile(path),
   callModule(moduleName: string, methodName: string, args: unknown[]): void {
     const module = callableModules.get(moduleName)?.()
     if (!module) throw new Error(`the bundle has not registered the module ${moduleName}`)

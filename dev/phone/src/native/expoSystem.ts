@@ -51,6 +51,9 @@ export function createExpoSystemModules(phone: Phone): Record<string, object> {
     },
     ExpoTaskManager: {
       EVENT_NAME: "TaskManager.executeTask",
+      async notifyTaskFinishedAsync(_name: string, { result }: { result: number }) {
+        phone.backgroundTaskResults.push(result)
+      },
       isTaskRegisteredAsync: async (name: string) => phone.backgroundTasks.has(name),
     },
   }

@@ -7,8 +7,6 @@ import { SharedObject } from "../bridge"
 import type { Phone } from "../phone"
 import { sendHttpRequest } from "./networking"
 
-const FREE_BYTE_COUNT = 20e9
-
 class FileHandle extends SharedObject {
   private readonly descriptor: number
   /** Starts at 0 in every mode, as with a document provider that ignores the append flag. */
@@ -126,7 +124,9 @@ export function createFileSystemModules(phone: Phone): Record<string, object> {
   return {
     FileSystem: {
       ...directories,
-      availableDiskSpace: FREE_BYTE_COUNT,
+      get availableDiskSpace() {
+        return phone.availableByteCount - (phone.platform === "ios" ? phone.purgeableByteCount : 0)
+      },
       FileSystemFile: class extends File {
         constructor(uri: string) {
           super(phone, uri)
@@ -144,6 +144,9 @@ export function createFileSystemModules(phone: Phone): Record<string, object> {
         return destination.uri
       },
     },
-    ExponentFileSystem: { ...directories, getFreeDiskStorageAsync: async () => FREE_BYTE_COUNT },
+    ExponentFileSystem: {
+      ...directories,
+      getFreeDiskStorageAsync: async () => phone.availableByteCount,
+    },
   }
 }

@@ -1,7 +1,7 @@
 // expo-image-manipulator (ImageManipulatorModule.swift and .kt), on sharp.
 import sharp, { type Sharp } from "sharp"
 
-import { SharedObject } from "../bridge"
+import { createCodedError, SharedObject } from "../bridge"
 import type { Phone } from "../phone"
 import type { Size } from "../protocol"
 
@@ -22,10 +22,16 @@ class ImageRef extends SharedObject {
     const encoder =
       format === "png" ? this.image.png() : this.image.jpeg({ quality: Math.round(compress * 100) })
     const { data, info } = await encoder.toBuffer({ resolveWithObject: true })
+    const { availableByteCount, platform } = this.phone
+    if (platform === "ios" && data.length > availableByteCount) {
+      throw createCodedError("ERR_IMAGE_WRITE_FAILED", "Writing image data to the file has failed")
+    }
+    // Android ignores a failed write, and returns the truncated file.
+    const bytes = data.subarray(0, availableByteCount)
     const uri = this.phone.writeCacheFile(
       "ImageManipulator",
       format === "png" ? ".png" : ".jpg",
-      data
+      bytes
     )
     return { uri, width: info.width, height: info.height }
   }

@@ -55,6 +55,9 @@ export function createNativeRoot(phone: Phone, engine: EngineProcess): object {
     getModule: (name: string) => modules[name] && new NativeModule(name, modules[name]),
     getIntl: () => INTL,
     getViewConfig,
+    async reloadApp() {
+      engine.isReloadRequested = true
+    },
     createUuid: randomUUID,
     createRandomBytes: randomBytes,
   }

@@ -48,6 +48,7 @@ export function createNetworking(phone: Phone, engine: EngineProcess): object {
   async function sendRequest(requestId: number, request: NativeHttpRequest): Promise<void> {
     const { method, url, data, responseType } = request
     if (responseType !== "text") throw new Error(`responseType is ${responseType}, expected text`)
+    if (phone.isNetworkStalled) return
     try {
       const headers = new Headers(request.headers)
       if (data.formData) headers.set("content-type", `multipart/form-data; boundary=${BOUNDARY}`)

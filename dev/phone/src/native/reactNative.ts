@@ -58,6 +58,16 @@ export function createReactNativeModules(
       getCurrentReduceMotionState: answerFalse,
       getCurrentVoiceOverState: answerFalse,
     },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions(
+        { message }: { message: string },
+        _onFailure: unknown,
+        onSuccess: (isShared: boolean) => void
+      ) {
+        phone.sharedTexts.push(message)
+        onSuccess(true)
+      },
+    },
     Appearance: {
       ...eventEmitterMethods,
       ...ignoreCalls("setColorScheme"),
@@ -91,6 +101,12 @@ export function createReactNativeModules(
         isTesting: false,
         reactNativeVersion: { major: 0, minor: 88, patch: 2 },
       }),
+    },
+    ShareModule: {
+      async share({ message }: { message: string }) {
+        phone.sharedTexts.push(message)
+        return { action: "sharedAction" }
+      },
     },
     SoundManager: ignoreCalls("playTouchSound"),
     SourceCode: { getConstants: () => ({ scriptURL: BUNDLE_URLS[phone.platform] }) },
