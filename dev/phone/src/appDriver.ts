@@ -24,6 +24,8 @@ const REACTION_TIME_MS = 700
 const TOUCH_INTERVAL_MS = 50
 /** Hermes reports a rejection once it has had no handler for 2 s. */
 const REJECTION_DELAY_MS = 2100
+/** Separates the touches on two views, which the app would otherwise treat as a double tap. */
+const VIEW_SPACING_PT = 100
 const ERROR_LOG_NAME = "error-log.txt"
 
 /** A string matches the whole text. */
@@ -116,7 +118,7 @@ export class AppDriver {
       target: tag,
       timestamp: this.phone.nowMs,
       pageX: 1,
-      pageY: 1,
+      pageY: tag * VIEW_SPACING_PT,
     })
     const touches = [createTouch()]
     await this.engine.runCommand("dispatchEvent", tag, "TouchStart", {
