@@ -64,6 +64,18 @@ test("backup: a second restore changes nothing", async ({ page, app }) => {
   expect(await app.listStoredPaths()).toEqual(expectedPaths)
 })
 
+test("backup: the summary leads to a note with two versions", async ({ page, app }) => {
+  const note = { id: "note-3", thoughtText: "Typed on this phone.", isThoughtEdited: true }
+  await app.open({ books: [{ id: "book-1", notes: [note] }] })
+  await startRestore(page, app, BACKUP_BYTES)
+  await expect(page.getByText(/1 note has two versions[^]*Walden/)).toBeVisible()
+
+  await tapButton(page, "Open the note")
+
+  await expect(page.getByRole("textbox", { name: "Thought" })).toHaveValue(note.thoughtText)
+  await expect(page.getByText("Typed without a photo.")).toBeVisible()
+})
+
 test("backup: a truncated file is refused with the reason", async ({ page, app }) => {
   await app.open()
 
