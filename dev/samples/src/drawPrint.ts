@@ -3,7 +3,7 @@ import type { SKRSContext2D } from "@napi-rs/canvas"
 import { containsChinese, setFont } from "./fonts"
 import type { Random } from "./random"
 import type { PrintOptions, SheetLine } from "./types"
-import { getTypeAreas } from "./typeset"
+import { getDropCapSize, getTypeAreas, measureText, splitSuperscripts } from "./typeset"
 
 /** Distance from the top of a word's box to its baseline. */
 const BASELINE_EM = { english: 0.76, chinese: 0.88 }
@@ -20,10 +20,19 @@ function drawLines(context: SKRSContext2D, lines: SheetLine[], options: PrintOpt
     for (const { text, font, color, box } of words) {
       const isShifted = isVertical && "，。、".includes(text)
       const shift = isShifted ? VERTICAL_PUNCTUATION_SHIFT_EM * fontSize : 0
-      setFont(context, font, fontSize, text)
       context.fillStyle = color
-      context.fillText(text, box.x + shift, box.y + baseline - shift)
+      let x = box.x + shift
+      for (const part of splitSuperscripts(text, fontSize)) {
+        const width = measureText(context, font, part.size, part.text)
+        context.fillText(part.text, x, box.y + baseline - shift - part.rise)
+        x += width
+      }
     }
+  }
+  if (options.dropCapLineCount > 0) {
+    const [{ x }] = getTypeAreas(options)
+    setFont(context, options.font, getDropCapSize(options), options.text[0])
+    context.fillText(options.text[0], x, lines[options.dropCapLineCount - 1].box.y + baseline)
   }
 }
 

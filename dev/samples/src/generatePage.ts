@@ -45,6 +45,7 @@ function getPrintOptions(options: PageOptions): PrintOptions {
   const isSpread = options.layout === "spread"
   return {
     text,
+    dropCapLineCount: 0,
     layout: "single",
     width: isSpread ? 2000 : 1200,
     height: isSpread ? 1400 : 1600,

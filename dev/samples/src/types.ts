@@ -87,6 +87,8 @@ export interface SpanOptions {
 export interface PrintOptions {
   /** "\n" starts a paragraph, LINE_BREAK a line; SOFT_HYPHEN + LINE_BREAK splits a word. */
   text: string
+  /** The number of lines beside the text's first letter. 0 sets no drop cap. */
+  dropCapLineCount: number
   layout: "single" | "two-columns" | "spread" | "vertical"
   /** Size of the sheet and of the photo, in pixels. */
   width: number

@@ -8,7 +8,11 @@ export const SOFT_HYPHEN = "\u00ad"
 
 const SPACE_WIDTH_EM = 0.27
 const COLUMN_GAP_EM = 2
-const FULL_WIDTH = String.raw`\p{Script=Han}\u3001-\u303f\uff00-\uffef`
+const CAP_HEIGHT_EM = 0.67
+const DROP_CAP_GAP_EM = 0.15
+const SUPERSCRIPT_SIZE_EM = 0.62
+const SUPERSCRIPT_RISE_EM = 0.36
+const FULL_WIDTH = String.raw`\p{Script=Han}\u3001-\u30ff\uff00-\uffef`
 const WORD_PATTERN = new RegExp(`[${FULL_WIDTH}]|[^\\s${FULL_WIDTH}]+`, "gu")
 const CLOSING_PUNCTUATION_PATTERN = /^[，。、；：？！」』》）]/
 
@@ -49,6 +53,36 @@ function getColumns(options: PrintOptions): SheetRectangle[] {
   return [area.x, area.x + area.width - width].map(x => ({ ...area, x, width }))
 }
 
+/** Splits a word at its superscript digits, which are set as small raised digits. */
+export function splitSuperscripts(
+  word: string,
+  fontSize: number
+): { text: string; size: number; rise: number }[] {
+  return word.split(/([⁰¹²³⁴-⁹]+)/).flatMap((text, index) => {
+    if (index % 2 === 0) return text === "" ? [] : { text, size: fontSize, rise: 0 }
+    return {
+      text: text.normalize("NFKC"),
+      size: SUPERSCRIPT_SIZE_EM * fontSize,
+      rise: SUPERSCRIPT_RISE_EM * fontSize,
+    }
+  })
+}
+
+/** Prepares `context` to draw `text`, and returns its width. */
+export function measureText(
+  context: SKRSContext2D,
+  font: Font,
+  fontSize: number,
+  text: string
+): number {
+  setFont(context, font, fontSize, text)
+  return context.measureText(text).width
+}
+
+export function getDropCapSize({ dropCapLineCount, fontSize, lineHeight }: PrintOptions): number {
+  return fontSize * (1 + ((dropCapLineCount - 1) * lineHeight) / CAP_HEIGHT_EM)
+}
+
 function measureWords(context: SKRSContext2D, options: PrintOptions): MeasuredWord[] {
   const { fontSize } = options
   const spans = options.spans.map(span => ({ ...span, start: options.text.indexOf(span.text) }))
@@ -56,10 +90,14 @@ function measureWords(context: SKRSContext2D, options: PrintOptions): MeasuredWo
   return [...options.text.matchAll(WORD_PATTERN)].map(({ 0: source, index }) => {
     const span = spans.find(({ start, text }) => start <= index && index < start + text.length)
     const font = span?.font ?? options.font
-    const text = source.replace(SOFT_HYPHEN, "-")
-    const separator = index === 0 ? "\n" : options.text.slice(previousEnd, index)
+    const hasDropCap = index === 0 && options.dropCapLineCount > 0
+    const text = source.slice(Number(hasDropCap)).replace(SOFT_HYPHEN, "-")
+    const separator = index === 0 && !hasDropCap ? "\n" : options.text.slice(previousEnd, index)
     previousEnd = index + source.length
-    setFont(context, font, fontSize, text)
+    const width = splitSuperscripts(text, fontSize).reduce(
+      (sum, part) => sum + measureText(context, font, part.size, part.text),
+      0
+    )
     return {
       text,
       textIndex: index,
@@ -67,7 +105,7 @@ function measureWords(context: SKRSContext2D, options: PrintOptions): MeasuredWo
       color: span?.color ?? options.inkColor,
       separator,
       spaceWidth: separator === " " ? SPACE_WIDTH_EM * fontSize : 0,
-      width: options.layout === "vertical" ? fontSize : context.measureText(text).width,
+      width: options.layout === "vertical" ? fontSize : width,
     }
   })
 }
@@ -133,6 +171,12 @@ export function typesetText(context: SKRSContext2D, options: PrintOptions): Shee
   const queue = measureWords(context, options)
   return getColumns(options)
     .flatMap(column => getLineSlots(column, options))
+    .map((slot, index) => {
+      if (index >= options.dropCapLineCount) return slot
+      const capWidth = measureText(context, options.font, getDropCapSize(options), options.text[0])
+      const indent = capWidth + DROP_CAP_GAP_EM * options.fontSize
+      return { ...slot, x: slot.x + indent, width: slot.width - indent }
+    })
     .flatMap(slot => (queue.length > 0 ? [takeLine(queue, slot, options)] : []))
 }
 
