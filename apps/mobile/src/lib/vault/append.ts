@@ -84,6 +84,7 @@ async function writeWithJournal(
 
   const bytes = new TextEncoder().encode(append.text)
   insertPendingAppend(database, append)
+  await yieldIfDue()
   try {
     await vault.appendBytes(content.bookmark, bytes)
   } catch (error) {
