@@ -46,6 +46,10 @@ export function App({ services }: { services: Services }): ReactNode {
     if (isReady) services.system.hideSplashScreen()
   }, [isReady, services])
 
+  useEffect(() => {
+    if (fontError) services.errorLog.recordError("fonts.load", fontError)
+  }, [fontError, services])
+
   if (!isReady) return null
   return (
     <GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query"
+import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query"
 import { type ReactNode, useEffect, useState } from "react"
 
 import { RecognitionProvider } from "@/components/recognition/RecognitionProvider"
@@ -12,10 +12,15 @@ interface LibraryProviderProps {
   children: ReactNode
 }
 
+function createQueryClient({ errorLog }: Library): QueryClient {
+  return new QueryClient({
+    defaultOptions: { mutations: { gcTime: 0 } },
+    queryCache: new QueryCache({ onError: error => errorLog.recordError("query.fetch", error) }),
+  })
+}
+
 export function LibraryProvider({ library, children }: LibraryProviderProps): ReactNode {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } })
-  )
+  const [queryClient] = useState(() => createQueryClient(library))
 
   useEffect(() => {
     void deleteOrphanedFiles(library)

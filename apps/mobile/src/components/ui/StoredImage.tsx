@@ -27,7 +27,7 @@ export function StoredImage({
   isZoomable = false,
   placeholder,
 }: StoredImageProps): ReactNode {
-  const { files } = useLibrary()
+  const { errorLog, files } = useLibrary()
   const [failedPath, setFailedPath] = useState<string | null>(null)
 
   if (failedPath === path || !files.hasFile(path)) {
@@ -46,7 +46,10 @@ export function StoredImage({
       recyclingKey={path}
       // A disk cache would keep a copy after the reader deletes the image.
       cachePolicy="memory"
-      onError={() => setFailedPath(path)}
+      onError={({ error: message }) => {
+        errorLog.recordError("image.load", new Error(message))
+        setFailedPath(path)
+      }}
       style={StyleSheet.absoluteFill}
     />
   )

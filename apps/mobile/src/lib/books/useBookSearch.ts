@@ -28,6 +28,9 @@ export function useBookSearch(): BookSearch {
     networkMode: "always",
     mutationFn: ({ title, signal }: { title: string; signal: AbortSignal }) =>
       searchBooks(library, title, signal),
+    onError(error, { signal }) {
+      if (!signal.aborted) library.errorLog.recordError("books.search", error)
+    },
   })
   const results = search.data ?? []
 
