@@ -118,8 +118,9 @@ test.describe("two quick taps", () => {
 
   test("on a checkbox row toggle it twice", async ({ page, app, touch }) => {
     await openBook(page, app)
-    await touch.longPress(getButton(page, /^p\. 1/))
+    await tapButton(page, "Select")
     const row = page.getByRole("checkbox", { name: /^p\. 1/ })
+    await row.tap()
 
     await touch.doubleTap(row)
 

@@ -51,7 +51,8 @@ export class TouchDriver {
     const points = await mapToViewport(target, [CENTER])
     await Promise.all([this.tapPoints(points), this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS)])
     await this.tapPoints(points)
-    await waitUntilUnblocked(this.page)
+    // An unwanted effect of the second tap, such as a closing sheet, needs time to appear.
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS)
   }
 
   async longPress(target: Locator, point = CENTER): Promise<void> {
