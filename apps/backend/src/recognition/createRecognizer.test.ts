@@ -1,4 +1,4 @@
-import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
+import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { generatePage } from "@margent/samples/generatePage"
 import { renderMask } from "@margent/samples/renderMask"
 import { readManifest, readSamplePage } from "@margent/samples/samplePages"
@@ -20,7 +20,7 @@ const SMALL_PAGE = { width: 900, height: 560, fontSize: 28, header: "", pageNumb
 let recognizer
 
 beforeAll(async () => {
-  recognizer = await createRecognizer({ modelSet: fallbackModelSet, threadCount: 2 })
+  recognizer = await createRecognizer({ modelSet: testModelSet, threadCount: 2 })
 })
 
 afterAll(() => recognizer.close())

@@ -1,4 +1,4 @@
-import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
+import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { generatePage } from "@margent/samples/generatePage"
 import { renderMask } from "@margent/samples/renderMask"
 import { readManifest, readSamplePage } from "@margent/samples/samplePages"
@@ -16,7 +16,7 @@ const CHINESE_PASSAGE = "桃花谢了，有再开的时候。"
 let recognizer: Recognizer
 
 beforeAll(async () => {
-  recognizer = await createRecognizer({ modelSet: fallbackModelSet, threadCount: 1 })
+  recognizer = await createRecognizer({ modelSet: testModelSet, threadCount: 1 })
 })
 afterAll(() => recognizer.close())
 

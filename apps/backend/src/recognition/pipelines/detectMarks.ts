@@ -5,12 +5,11 @@ import { decodeImage } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleExcerpt, groupRuns } from "../stages/assembly/assemblePrint"
 import { getPassageBoxes } from "../stages/assembly/selectionBoxes"
-import { analyzePage } from "../stages/layout/analyzePage"
-import { removeFacingPage } from "../stages/layout/facingPage"
 import { findPageMarks } from "../stages/markClassification/findPageMarks"
 import type { Page, TextSelection } from "../stages/page"
 import { readPageNumber } from "../stages/pageNumber/readPageNumber"
 import { completePassageEnds, hasMultipleLetters } from "../stages/selection/passageEnds"
+import { preparePage } from "./preparePage"
 import { readSelections } from "./readSelections"
 
 export interface DetectOutputs {
@@ -26,7 +25,7 @@ export async function detectMarks(
   runner: TaskRunner
 ): Promise<DetectOutputs> {
   const photo = await decodeImage(imageFile)
-  const page = removeFacingPage(await analyzePage(photo, runner))
+  const page = await preparePage(photo, runner)
   const spansByLine = await findPageMarks(page, runner)
   const { print, selections: markedWords } = await readSelections(
     page,

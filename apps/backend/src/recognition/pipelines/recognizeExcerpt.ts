@@ -4,11 +4,10 @@ import type { LineSpan } from "../geometry/coordinates"
 import { decodeImage, decodeMask } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleExcerpt } from "../stages/assembly/assemblePrint"
-import { analyzePage } from "../stages/layout/analyzePage"
-import { removeFacingPage } from "../stages/layout/facingPage"
 import type { Page, TextSelection } from "../stages/page"
 import { findPaintedBand } from "../stages/selection/paintedBand"
 import { findMaskSpans } from "../stages/selection/paintedSpans"
+import { preparePage } from "./preparePage"
 import { readSelections } from "./readSelections"
 
 export interface ExcerptOutputs {
@@ -25,7 +24,7 @@ export async function recognizeExcerpt(
   runner: TaskRunner
 ): Promise<ExcerptOutputs> {
   const [photo, mask] = await Promise.all([decodeImage(imageFile), decodeMask(maskFile)])
-  const page = removeFacingPage(await analyzePage(photo, runner, findPaintedBand(mask)))
+  const page = await preparePage(photo, runner, findPaintedBand(mask))
   const spansByLine = await findMaskSpans(page, mask, runner)
   const { print, selections } = await readSelections(page, spansByLine, runner)
   const { text, words, hasUnreadableText } = assembleExcerpt(print, selections)

@@ -1,4 +1,4 @@
-import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
+import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { FONTS } from "@margent/samples/fonts"
 import { generatePage } from "@margent/samples/generatePage"
 import { readSamplePage } from "@margent/samples/samplePages"
@@ -14,7 +14,7 @@ const KAI_PAGE = { text: TEXTS.peachBlossomSpring.slice(0, 60), font: FONTS.chin
 let recognizer
 
 beforeAll(async () => {
-  recognizer = await createRecognizer({ modelSet: fallbackModelSet, threadCount: 1 })
+  recognizer = await createRecognizer({ modelSet: testModelSet, threadCount: 1 })
 })
 
 afterAll(() => recognizer.close())

@@ -2,6 +2,7 @@ import type { LineSpan } from "../geometry/coordinates"
 import type { TextLine } from "../geometry/textLine"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../language/ctc"
+import type { PageMaps } from "./segmentation/pageMaps"
 
 export interface DetectedLine extends TextLine {
   /** Mean text probability of the line's core. */
@@ -22,6 +23,11 @@ export interface Page {
   isVertical: boolean
   /** Print and handwriting, in reading order. */
   lines: PageLine[]
+}
+
+export interface SegmentedPage extends Page {
+  /** They lie like `image`. */
+  maps: PageMaps
 }
 
 /** A line of which some part is to be read. */

@@ -1,4 +1,4 @@
-import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
+import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { generatePage } from "@margent/samples/generatePage"
 import { expect, it } from "vitest"
 
@@ -24,7 +24,7 @@ it.each([32, 48])("reads a strip of %i rows", async height => {
   })
   const strip = sampleStrip(await decodeImage(page.image), line, { height })
 
-  const { characters } = await readStrip(strip, createModels(fallbackModelSet, 1))
+  const { characters } = await readStrip(strip, createModels(testModelSet, 1))
 
   expect(joinCharacters(characters)).toBe(TEXT)
 })
