@@ -13,7 +13,13 @@ export class ExpectedState {
   }
 
   protectColumns(noteId, columns) {
-    this.protectedColumns.set(noteId, { ...this.protectedColumns.get(noteId), ...columns })
+    const expected = { ...this.protectedColumns.get(noteId), ...columns }
+    for (const kind of ["excerpt", "thought"]) {
+      // Recognition fills an empty block that has no draft.
+      if (expected[`${kind}Text`] === "" && !expected[`${kind}Draft`])
+        delete expected[`${kind}Text`]
+    }
+    this.protectedColumns.set(noteId, expected)
   }
 
   recordRequest(noteId, isRequestedByBlock) {

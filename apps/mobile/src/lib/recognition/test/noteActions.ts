@@ -1,8 +1,9 @@
 import { createTestPhoto } from "@test/testPhotos"
 import { expect } from "vitest"
 
+import { MAX_IMAGES_PER_NOTE } from "@/lib/database/schema"
 import { applySuggestion, saveBlock, saveDraft } from "@/lib/editor/blockEdits"
-import { addNoteImages, removeNoteImage } from "@/lib/editor/noteImages"
+import { appendNoteImage, removeNoteImage } from "@/lib/editor/noteImages"
 import { readStoredMask, updateNoteMask } from "@/lib/mask/repository"
 import { getBlock } from "@/lib/notes/blocks"
 import { getMergeRefusal, mergeNotes } from "@/lib/notes/mergeNotes"
@@ -53,8 +54,9 @@ export const NOTE_ACTIONS = {
   },
 
   async addImage({ library }, _, note) {
-    const pickerUri = library.controls.files.addTemporaryFile(createTestPhoto())
-    await addNoteImages(library, note.id, [pickerUri])
+    if (listNoteImages(library.database, note.id).length >= MAX_IMAGES_PER_NOTE) return
+    const uri = library.controls.files.addTemporaryFile(createTestPhoto())
+    await appendNoteImage(library, note.id, { uri, width: 1500, height: 2000 })
   },
 
   async removeFirstImage(device, _, note) {
