@@ -47,7 +47,7 @@ export const recognitionRoutes: FastifyPluginAsyncZod<RecognitionRouteOptions> =
 
   app.post("/recognize/detect", { schema: detectRouteSchema }, async ({ body, workSignal }) => {
     await validateImage(body.image, "image", limits.maxImagePixels)
-    return queue.runTask(() => recognizer.detectMarks(body.image, workSignal), workSignal)
+    return queue.runForegroundTask(() => recognizer.detectMarks(body.image, workSignal), workSignal)
   })
 
   app.post("/recognize/excerpt", { schema: excerptRouteSchema }, async ({ body, workSignal }) => {
@@ -60,7 +60,10 @@ export const recognitionRoutes: FastifyPluginAsyncZod<RecognitionRouteOptions> =
 
   app.post("/recognize/page", { schema: pageRouteSchema }, async ({ body, workSignal }) => {
     await validateImage(body.image, "image", limits.maxImagePixels)
-    return queue.runTask(() => recognizer.recognizePage(body.image, workSignal), workSignal)
+    return queue.runForegroundTask(
+      () => recognizer.recognizePage(body.image, workSignal),
+      workSignal
+    )
   })
 
   app.post("/recognize/thought", { schema: thoughtRouteSchema }, async ({ body, workSignal }) => {

@@ -27,6 +27,26 @@ describe("work queue", () => {
     expect(task).toHaveBeenCalled()
   })
 
+  it("starts a foreground task while the queue is busy", () => {
+    const task = vi.fn()
+
+    createBusyQueue(1_000).runForegroundTask(task, new AbortController().signal)
+
+    expect(task).toHaveBeenCalled()
+  })
+
+  it("queues a foreground task while another one bypasses the queue", async () => {
+    const task = vi.fn()
+    const queue = createBusyQueue(1_000)
+    queue.runForegroundTask(() => new Promise(() => {}), new AbortController().signal)
+
+    queue.runForegroundTask(task, new AbortController().signal)
+
+    expect(task).not.toHaveBeenCalled()
+    await vi.advanceTimersByTimeAsync(1_000)
+    expect(task).toHaveBeenCalled()
+  })
+
   it("never starts a task that was aborted while waiting", async () => {
     const task = vi.fn()
     const controller = new AbortController()

@@ -20,12 +20,31 @@ export interface WorkQueue {
   acquireSlot(): () => void
   /** Runs tasks in order of arrival. Aborting `signal` rejects at once and drops a waiting task. */
   runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result>
+  /**
+   * Like `runTask`, for a task that the user waits for. One such task at a time bypasses the queue,
+   * so that long background tasks do not delay it, and it cannot starve them.
+   */
+  runForegroundTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result>
 }
 
 export function createWorkQueue(threadCount: number, limits: Limits): WorkQueue {
   const queue = new PQueue({ concurrency: threadCount + EXTRA_REQUEST_COUNT })
+  const bypassQueue = new PQueue()
   const maxWaitMs = Math.round(limits.maxRequestTimeMs * MAX_WAIT_RATIO)
   let usedSlotCount = 0
+
+  function runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
+    const latestStartTime = performance.now() + maxWaitMs
+    return queue.add(
+      () => {
+        if (performance.now() > latestStartTime) {
+          throw new ApiError("overloaded", `queue wait exceeds the limit of ${maxWaitMs} ms`)
+        }
+        return task()
+      },
+      { signal }
+    )
+  }
 
   return {
     acquireSlot() {
@@ -39,17 +58,9 @@ export function createWorkQueue(threadCount: number, limits: Limits): WorkQueue 
       }
     },
 
-    runTask(task, signal) {
-      const latestStartTime = performance.now() + maxWaitMs
-      return queue.add(
-        () => {
-          if (performance.now() > latestStartTime) {
-            throw new ApiError("overloaded", `queue wait exceeds the limit of ${maxWaitMs} ms`)
-          }
-          return task()
-        },
-        { signal }
-      )
-    },
+    runTask,
+
+    runForegroundTask: (task, signal) =>
+      bypassQueue.pending === 0 ? bypassQueue.add(task, { signal }) : runTask(task, signal),
   }
 }
