@@ -9,9 +9,14 @@ import { findDevelopmentSources } from "./bundleSources"
 /** Its presence also shows that the source paths have the form that the patterns expect. */
 const ENTRY_SOURCE = "/apps/mobile/index.ts"
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[]
+}
+
 async function checkBundle(platform: Platform): Promise<void> {
   const bundlePath = findBundle(platform)
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"))
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"))
+  const sources = sections.flatMap(section => section.map.sources)
   assert(sources.includes(ENTRY_SOURCE), `the ${platform} source map lacks ${ENTRY_SOURCE}`)
   assert.deepEqual({ [platform]: findDevelopmentSources(sources) }, { [platform]: [] })
   await compileBundle(bundlePath)
