@@ -1,5 +1,6 @@
 export * from "./api"
 export * from "./excerpt"
 export * from "./limits"
+export * from "./marginMarks"
 export * from "./sentences"
 export * from "./text"

@@ -3,10 +3,10 @@ import { View } from "react-native"
 import { Rect } from "react-native-svg"
 
 import type { MaskedPhoto } from "@/lib/mask/maskDraft"
-import { getSelectedBoxes } from "@/lib/mask/passages"
+import { listEdits } from "@/lib/mask/passages"
 import type { Size } from "@/lib/zoom/zoomTransform"
 
-import { ImageSvg, StrokePaths, type ToolColors } from "./MaskShapes"
+import { EditPaths, ImageSvg, type ToolColors } from "./MaskShapes"
 
 const COLORS: ToolColors = { paint: "white", erase: "black" }
 
@@ -27,17 +27,7 @@ export function MaskBitmap({ ref, mask, displaySize }: MaskBitmapProps): ReactNo
     <View ref={ref} collapsable={false} aria-hidden style={displaySize}>
       <ImageSvg imageSize={photo}>
         <Rect width={width} height={height} fill={COLORS.erase} />
-        {getSelectedBoxes(boxes, selection).map((box, boxIndex) => (
-          <Rect
-            key={boxIndex}
-            x={box.x * width}
-            y={box.y * height}
-            width={box.w * width}
-            height={box.h * height}
-            fill={COLORS.paint}
-          />
-        ))}
-        <StrokePaths strokes={selection.strokes} imageSize={photo} colors={COLORS} />
+        <EditPaths edits={listEdits(boxes, selection)} imageSize={photo} colors={COLORS} />
       </ImageSvg>
     </View>
   )

@@ -10,7 +10,7 @@ import { groupPassages, isPassageSelected, type Passage } from "@/lib/mask/passa
 import { useColor } from "@/lib/theme/colors"
 import type { Point, Size } from "@/lib/zoom/zoomTransform"
 
-import { getBrushProps, ImageSvg, StrokePaths, type ToolColors } from "./MaskShapes"
+import { EditPaths, getBrushProps, ImageSvg, type ToolColors } from "./MaskShapes"
 
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 
@@ -74,7 +74,7 @@ export function MaskOverlay({ mask, displaySize, brush, livePoints }: MaskOverla
           strokeWidth={2 * outlineWidth}
         />
         <PassagePath passages={selectedPassages} imageSize={photo} fill={colors.paint} />
-        <StrokePaths strokes={selection.strokes} imageSize={photo} colors={colors} />
+        <EditPaths edits={selection.strokes} imageSize={photo} colors={colors} />
         <PassagePath
           passages={passages.filter(passage => !isPassageSelected(passage, selection))}
           imageSize={photo}

@@ -2,9 +2,9 @@ import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import Svg, { Path, type PathProps } from "react-native-svg"
 
-import type { Stroke } from "@/lib/database/schema"
+import type { MaskEdit } from "@/lib/database/schema"
 import { type Brush, formatPolyline, scaleBrushWidth } from "@/lib/mask/brush"
-import type { Size } from "@/lib/zoom/zoomTransform"
+import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 
 /** Erasing paints the background color: an SVG mask is computed pixel by pixel on every frame. */
 export type ToolColors = Record<Brush["tool"], string>
@@ -39,18 +39,29 @@ export function ImageSvg({ imageSize, children }: ImageSvgProps): ReactNode {
   )
 }
 
-interface StrokePathsProps {
-  strokes: Stroke[]
+function formatBoxes(boxes: NormalizedRect[], { width, height }: Size): string {
+  const rectangles = boxes.map(
+    ({ x, y, w, h }) => `M${x * width} ${y * height}h${w * width}v${h * height}h${-w * width}Z`
+  )
+  return rectangles.join("")
+}
+
+interface EditPathsProps {
+  edits: MaskEdit[]
   imageSize: Size
   colors: ToolColors
 }
 
-export function StrokePaths({ strokes, imageSize, colors }: StrokePathsProps): ReactNode {
-  return strokes.map((stroke, strokeIndex) => (
-    <Path
-      key={strokeIndex}
-      d={formatPolyline(stroke.points, imageSize)}
-      {...getBrushProps(stroke, imageSize, colors)}
-    />
-  ))
+export function EditPaths({ edits, imageSize, colors }: EditPathsProps): ReactNode {
+  return edits.map((edit, editIndex) =>
+    "boxes" in edit ? (
+      <Path key={editIndex} d={formatBoxes(edit.boxes, imageSize)} fill={colors[edit.tool]} />
+    ) : (
+      <Path
+        key={editIndex}
+        d={formatPolyline(edit.points, imageSize)}
+        {...getBrushProps(edit, imageSize, colors)}
+      />
+    )
+  )
 }

@@ -11,6 +11,14 @@ export type Brush = Omit<Stroke, "points">
 
 export const DEFAULT_BRUSH: Brush = { tool: "paint", width: BRUSH_WIDTHS.medium }
 
+/** Four decimals resolve a fifth of a pixel and keep the stored strokes short. */
+const COORDINATE_PRECISION = 10_000
+
+export function roundCoordinate(coordinate: number): number {
+  "worklet"
+  return Math.round(coordinate * COORDINATE_PRECISION) / COORDINATE_PRECISION
+}
+
 /** Returns the width in the unit of `imageSize`. */
 export function scaleBrushWidth(brush: Brush, imageSize: Size): number {
   return brush.width * Math.max(imageSize.width, imageSize.height)

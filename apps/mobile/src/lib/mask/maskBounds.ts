@@ -1,10 +1,10 @@
 import type { DetectedBox } from "@margent/shared"
 
-import type { MaskSelection, NoteImage, Stroke } from "@/lib/database/schema"
+import type { BoxFill, MaskSelection, NoteImage, Stroke } from "@/lib/database/schema"
 import { fitSize, type NormalizedRect, type Point, type Size } from "@/lib/zoom/zoomTransform"
 
 import { scaleBrushWidth } from "./brush"
-import { getSelectedBoxes, getStoredSelection } from "./passages"
+import { getStoredSelection, listEdits } from "./passages"
 
 /** In cells. The smallest brush is over two cells wide, and a scan takes a few milliseconds. */
 const MAX_GRID_SIZE = { width: 200, height: 200 }
@@ -36,11 +36,18 @@ function mapToGrid({ x, y }: Point, grid: Grid): Point {
   return { x: x * grid.width, y: y * grid.height }
 }
 
-function drawBox(grid: Grid, box: NormalizedRect): void {
-  const end = mapToGrid({ x: box.x + box.w, y: box.y + box.h }, grid)
-  visitCells(grid, mapToGrid(box, grid), end, cellIndex => {
-    grid.cells[cellIndex] = 1
-  })
+function listCellIndexes(grid: Grid, boxes: NormalizedRect[]): number[] {
+  const cellIndexes: number[] = []
+  for (const box of boxes) {
+    const end = mapToGrid({ x: box.x + box.w, y: box.y + box.h }, grid)
+    visitCells(grid, mapToGrid(box, grid), end, cellIndex => cellIndexes.push(cellIndex))
+  }
+  return cellIndexes
+}
+
+function drawFill(grid: Grid, { tool, boxes }: BoxFill): void {
+  for (const cellIndex of listCellIndexes(grid, boxes))
+    grid.cells[cellIndex] = tool === "paint" ? 1 : 0
 }
 
 function getDistanceToSegment(point: Point, start: Point, end: Point): number {
@@ -97,8 +104,10 @@ export function getMaskBounds(
 ): NormalizedRect | null {
   const gridSize = fitSize(imageSize, MAX_GRID_SIZE)
   const grid = { ...gridSize, cells: new Uint8Array(gridSize.width * gridSize.height) }
-  for (const box of getSelectedBoxes(boxes, selection)) drawBox(grid, box)
-  for (const stroke of selection.strokes) drawStroke(grid, stroke)
+  for (const edit of listEdits(boxes, selection)) {
+    if ("boxes" in edit) drawFill(grid, edit)
+    else drawStroke(grid, edit)
+  }
   return getGridBounds(grid)
 }
 

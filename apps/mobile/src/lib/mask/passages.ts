@@ -1,7 +1,9 @@
 import type { DetectedBox } from "@margent/shared"
 
-import type { MaskSelection, NoteImage } from "@/lib/database/schema"
+import type { BoxFill, MaskEdit, MaskSelection, NoteImage } from "@/lib/database/schema"
 import type { NormalizedRect, Point, Size } from "@/lib/zoom/zoomTransform"
+
+import { roundCoordinate } from "./brush"
 
 /** Lines are lower than a fingertip, so a tap this close to a box counts as a tap on it. */
 const TAP_TOLERANCE_PT = 6
@@ -34,6 +36,18 @@ export function selectAllPassages(boxes: DetectedBox[]): MaskSelection {
   return { passageIndexes: groupPassages(boxes).map(passage => passage.index), strokes: [] }
 }
 
+export function createBoxFill(tool: BoxFill["tool"], boxes: readonly NormalizedRect[]): BoxFill {
+  const roundedBoxes = boxes.map(box => {
+    const [x, y, w, h] = [box.x, box.y, box.w, box.h].map(roundCoordinate)
+    return { x, y, w, h }
+  })
+  return { tool, boxes: roundedBoxes }
+}
+
+export function selectBoxes(boxes: readonly NormalizedRect[]): MaskSelection {
+  return { passageIndexes: [], strokes: [createBoxFill("paint", boxes)] }
+}
+
 export function getStoredSelection(
   image: Pick<NoteImage, "maskSelection" | "detectedBoxes">
 ): MaskSelection {
@@ -44,10 +58,12 @@ export function isPassageSelected(passage: Passage, selection: MaskSelection): b
   return selection.passageIndexes.includes(passage.index)
 }
 
-export function getSelectedBoxes(boxes: DetectedBox[], selection: MaskSelection): DetectedBox[] {
-  return groupPassages(boxes)
+/** Returns all that `selection` paints and erases, in order. */
+export function listEdits(boxes: DetectedBox[], selection: MaskSelection): MaskEdit[] {
+  const fills = groupPassages(boxes)
     .filter(passage => isPassageSelected(passage, selection))
-    .flatMap(passage => passage.boxes)
+    .map((passage): BoxFill => ({ tool: "paint", boxes: passage.boxes }))
+  return [...fills, ...selection.strokes]
 }
 
 export function getPassageBounds({ boxes }: Passage): NormalizedRect {

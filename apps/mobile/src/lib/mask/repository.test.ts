@@ -1,11 +1,12 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { beforeEach, describe, expect, it } from "vitest"
+import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { notes, recognitionJobs } from "@/lib/database/schema"
 import { getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
 import { setConsent } from "@/lib/recognition/test/fixtures"
+import { requestThought } from "@/lib/recognition/thoughtRequests"
 
 import { EMPTY_SELECTION } from "./passages"
 import { createPhotoNote, readStoredMask, updateNoteMask } from "./repository"
@@ -40,6 +41,14 @@ function createMask(values = {}) {
   }
 }
 
+function createWordSource(text) {
+  return {
+    kind: "words",
+    pngUri: createPhoto().uri,
+    excerpt: { text, words: [], passages: [{ start: 0, end: text.length }] },
+  }
+}
+
 function saveNote(mask, noteBookId = bookId) {
   return createPhotoNote(library, { noteId: NOTE_ID, bookId: noteBookId }, mask)
 }
@@ -68,6 +77,16 @@ describe("createPhotoNote", () => {
     await saveNote(createMask())
 
     expect(listJobKinds()).toEqual(["excerpt", "thought"])
+  })
+
+  it("stores selected words as the finished excerpt", async () => {
+    await saveNote(createMask({ excerptSource: createWordSource("Our life") }))
+
+    expect(getNote(library.database, NOTE_ID)).toMatchObject({
+      excerptText: "Our life",
+      excerptStatus: "done",
+    })
+    expect(listJobKinds()).toEqual(["thought"])
   })
 
   it("queues a detect job for the source detect", async () => {
@@ -119,6 +138,45 @@ describe("createPhotoNote", () => {
   })
 })
 
+describe("a thought request of the Mask screen", () => {
+  const THOUGHT = { text: "compare Marx" }
+
+  async function saveWithRequest() {
+    const thoughtRequest = { response: Promise.resolve(THOUGHT), abort: vi.fn() }
+    await saveNote(createMask({ thoughtRequest }))
+    const controller = new AbortController()
+    const { uri } = readStoredMask(library, NOTE_ID).photo
+    return {
+      ...thoughtRequest,
+      controller,
+      runJob: () => requestThought(library, uri, controller.signal),
+    }
+  }
+
+  it("answers the thought job without an upload", async () => {
+    const { runJob } = await saveWithRequest()
+
+    expect(await runJob()).toBe(THOUGHT)
+    expect(library.controls.server.requests).toEqual([])
+  })
+
+  it("does not answer a second job", async () => {
+    const { runJob } = await saveWithRequest()
+    await runJob()
+
+    expect(await runJob()).not.toEqual(THOUGHT)
+  })
+
+  it("is aborted with its job", async () => {
+    const { runJob, controller, abort } = await saveWithRequest()
+    void runJob()
+
+    controller.abort()
+
+    expect(abort).toHaveBeenCalled()
+  })
+})
+
 describe("a stored mask", () => {
   let storedMask
 
@@ -157,6 +215,15 @@ describe("a stored mask", () => {
     expect(listJobs()).toEqual([expect.not.objectContaining({ id: excerptJob.id }), thoughtJob])
   })
 
+  it("replaces the excerpt and its job with selected words", async () => {
+    updateNote(library.database, NOTE_ID, { excerptText: "Simplify" })
+
+    await updateMask({ excerptSource: createWordSource("Our life") })
+
+    expect(getNote(library.database, NOTE_ID).excerptText).toBe("Our life")
+    expect(listJobKinds()).toEqual(["thought"])
+  })
+
   it("replaces the photo after a rotation", async () => {
     await updateMask({ photo: createPhoto({ width: 2000, height: 1500 }) })
 
@@ -174,13 +241,13 @@ describe("a stored mask", () => {
     expect(listJobs()[1].id).not.toBe(thoughtJob.id)
   })
 
-  it("keeps the excerpt's text when it is emptied", async () => {
+  it("deletes the excerpt's text when it is emptied", async () => {
     updateNote(library.database, NOTE_ID, { excerptText: "Simplify" })
 
     await updateMask(EMPTY_MASK)
 
     expect(getNote(library.database, NOTE_ID)).toMatchObject({
-      excerptText: "Simplify",
+      excerptText: "",
       excerptStatus: "skipped",
     })
   })

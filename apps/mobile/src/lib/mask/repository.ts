@@ -1,9 +1,11 @@
+import type { Excerpt, RecognizedWord } from "@margent/shared"
+
 import { type NoteImage, noteImages } from "@/lib/database/schema"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
-import { updateBlock } from "@/lib/notes/blocks"
-import { updateNoteImage } from "@/lib/notes/images"
+import { getBlock, updateBlock } from "@/lib/notes/blocks"
+import { listPageImages, updateNoteImage } from "@/lib/notes/images"
 import {
   createNote,
   getNote,
@@ -13,17 +15,28 @@ import {
 } from "@/lib/notes/repository"
 import { hasConsent } from "@/lib/recognition/consent"
 import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
+import { resolveRecognitionResult } from "@/lib/recognition/rules"
+import { handOverThought, type ThoughtRequest } from "@/lib/recognition/thoughtRequests"
 
 import type { MaskedPhoto } from "./maskDraft"
 import type { NotePage } from "./pageField"
 import { EMPTY_SELECTION, getStoredSelection } from "./passages"
 
-/** Where the excerpt comes from: a temporary mask PNG, a later detect job, or nowhere. */
-export type ExcerptSource = { kind: "mask"; pngUri: string } | { kind: "detect" | "none" }
+/** Where the excerpt comes from. `pngUri` is a temporary mask PNG. */
+export type ExcerptSource =
+  /** The text that the Mask screen shows. */
+  | { kind: "words"; pngUri: string; excerpt: Excerpt<RecognizedWord> }
+  /** A later excerpt job. */
+  | { kind: "mask"; pngUri: string }
+  /** A later detect job. */
+  | { kind: "detect" }
+  | { kind: "none" }
 
 export interface ConfirmedMask extends MaskedPhoto {
   excerptSource: ExcerptSource
   page: NotePage
+  /** Its coordinates are normalized to `photo`. */
+  thoughtRequest?: ThoughtRequest
 }
 
 export interface StoredMask extends MaskedPhoto {
@@ -39,7 +52,7 @@ type ImageColumns = Omit<NoteImage, "id" | "noteId" | "order" | "originalId" | "
  */
 async function commitMask(
   library: Library,
-  { photo, boxes, selection, excerptSource }: ConfirmedMask,
+  { photo, boxes, selection, excerptSource, thoughtRequest }: ConfirmedMask,
   photoPath: string | null,
   write: (transactionLibrary: Library, imageColumns: ImageColumns) => void
 ): Promise<void> {
@@ -55,24 +68,55 @@ async function commitMask(
       localUri: photoPath ?? (await storeFile("photos", photo.uri)),
       width: photo.width,
       height: photo.height,
-      maskUri:
-        excerptSource.kind === "mask" ? await storeFile("masks", excerptSource.pngUri) : null,
+      maskUri: "pngUri" in excerptSource ? await storeFile("masks", excerptSource.pngUri) : null,
       detectedBoxes: boxes,
-      maskSelection: excerptSource.kind === "mask" ? selection : EMPTY_SELECTION,
+      maskSelection: "pngUri" in excerptSource ? selection : EMPTY_SELECTION,
     }
     library.database.transaction(database => write({ ...library, database }, imageColumns))
+    if (thoughtRequest) {
+      handOverThought(library, library.files.getUri(imageColumns.localUri), thoughtRequest)
+    }
   } catch (error) {
     await deleteStoredFiles(library.files, newPaths)
     throw error
   }
 }
 
-function scheduleExcerpt(library: Library, noteId: string, { kind }: ExcerptSource): void {
-  if (kind !== "none") return enqueueJobs(library, noteId, [kind === "mask" ? "excerpt" : "detect"])
+function storeExcerpt(
+  { database }: Library,
+  noteId: string,
+  { text }: Excerpt<RecognizedWord>
+): void {
+  cancelJobs(database, noteId, ["excerpt", "detect"])
+  const note = getNote(database, noteId)
+  if (!note) return
+  updateBlock(
+    database,
+    noteId,
+    "excerpt",
+    resolveRecognitionResult(getBlock(note, "excerpt"), text)
+  )
+}
 
+function clearExcerpt(library: Library, noteId: string): void {
   cancelJobs(library.database, noteId, ["excerpt", "detect"])
   // Without consent the excerpt stays pending, so that it is offered for recognition later.
-  if (hasConsent(library)) updateBlock(library.database, noteId, "excerpt", { status: "skipped" })
+  const status = hasConsent(library) ? "skipped" : "pending"
+  updateBlock(library.database, noteId, "excerpt", {
+    status,
+    text: "",
+    suggestion: null,
+    isEdited: false,
+  })
+}
+
+function scheduleExcerpt(library: Library, noteId: string, source: ExcerptSource): void {
+  if (source.kind === "none") return clearExcerpt(library, noteId)
+  // The excerpt of a merged note also holds its other pages, which a job reads and joins.
+  if (source.kind === "words" && listPageImages(library.database, noteId).length === 1) {
+    return storeExcerpt(library, noteId, source.excerpt)
+  }
+  enqueueJobs(library, noteId, [source.kind === "detect" ? "detect" : "excerpt"])
 }
 
 /** Creates a note with its image and jobs. */
@@ -107,7 +151,7 @@ export function readStoredMask({ database, files }: Library, noteId: string): St
   }
 }
 
-/** Replaces `storedMask` with `mask` and recognizes the excerpt again. */
+/** Replaces `storedMask` with `mask` and the excerpt with that of `mask`. */
 export async function updateNoteMask(
   library: Library,
   storedMask: StoredMask,

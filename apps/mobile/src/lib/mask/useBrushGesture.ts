@@ -8,7 +8,7 @@ import {
 import { type SharedValue, useSharedValue } from "react-native-reanimated"
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets"
 
-import type { Stroke } from "@/lib/database/schema"
+import type { MaskEdit } from "@/lib/database/schema"
 import {
   mapViewportToContent,
   type Point,
@@ -16,18 +16,18 @@ import {
   type ZoomTransform,
 } from "@/lib/zoom/zoomTransform"
 
+import { roundCoordinate } from "./brush"
+
 /** A finger that moves less than this taps; one that moves farther paints. */
 const TAP_SLOP_PT = 8
 /** Normalized. Closer touch points add nothing visible to a stroke. */
 const MIN_POINT_DISTANCE = 0.002
-/** Four decimals resolve a fifth of a pixel and keep the stored strokes short. */
-const COORDINATE_PRECISION = 10_000
 
 interface BrushGestureOptions {
   layout: ZoomLayout
   transform: SharedValue<ZoomTransform>
   /** The rendered strokes. A finished stroke stays in `livePoints` until these change. */
-  strokes: Stroke[]
+  strokes: MaskEdit[]
   onStroke: (points: Point[]) => void
   onTap: (point: Point, scale: number) => void
 }
@@ -37,11 +37,6 @@ interface BrushGesture {
   brushGesture: ComposedGesture
   /** The stroke under the finger. */
   livePoints: SharedValue<Point[]>
-}
-
-function roundCoordinate(coordinate: number): number {
-  "worklet"
-  return Math.round(coordinate * COORDINATE_PRECISION) / COORDINATE_PRECISION
 }
 
 /** Collects normalized points on the UI thread, and calls React once per finished stroke or tap. */

@@ -11,7 +11,7 @@ import { getMaskBounds } from "./maskBounds"
 import type { MaskedPhoto } from "./maskDraft"
 import type { ExcerptSource } from "./repository"
 
-type ExcerptKind = ExcerptSource["kind"]
+type EmptyMaskChoice = "detect" | "none"
 
 interface MaskConfirmationOptions {
   mask: MaskedPhoto
@@ -48,10 +48,10 @@ export function useMaskConfirmation({
     return saveMask({ kind: "mask", pngUri }).finally(() => deleteTemporaryFiles(files, [pngUri]))
   }
 
-  function askAboutEmptyMask(): Promise<ExcerptKind | null> {
+  function askAboutEmptyMask(): Promise<EmptyMaskChoice | null> {
     const thoughtOnly = { value: "none", label: t("mask.empty.thoughtOnly") } as const
     const detectLater = { value: "detect", label: t("mask.empty.detectLater") } as const
-    const choices: DialogChoice<ExcerptKind>[] = canDetectLater
+    const choices: DialogChoice<EmptyMaskChoice>[] = canDetectLater
       ? [{ ...detectLater, variant: "primary" }, thoughtOnly]
       : [{ ...thoughtOnly, variant: "primary" }]
     return askChoice({

@@ -3,10 +3,14 @@ import {
   type BookSearchResult,
   type DetectResponse,
   detectResponseSchema,
+  type ExcerptResponse,
+  excerptResponseSchema,
   healthResponseSchema,
   INSTALL_ID_HEADER,
-  type TextResponse,
-  textResponseSchema,
+  type PageResponse,
+  pageResponseSchema,
+  type ThoughtResponse,
+  thoughtResponseSchema,
 } from "@margent/shared"
 import type { AxiosResponse } from "axios"
 
@@ -88,26 +92,36 @@ export async function detectMarks(
   return parseResponse(response, detectResponseSchema)
 }
 
+export async function recognizePage(
+  library: Library,
+  imageUri: string,
+  signal: AbortSignal
+): Promise<PageResponse> {
+  const form = await createImageForm(library.network, imageUri)
+  const response = await uploadForm(library, "/recognize/page", form, signal)
+  return parseResponse(response, pageResponseSchema)
+}
+
 export async function recognizeExcerpt(
   library: Library,
   imageUri: string,
   maskUri: string,
   signal: AbortSignal
-): Promise<TextResponse> {
+): Promise<ExcerptResponse> {
   const { network } = library
   const form = await createImageForm(network, imageUri)
   await network.appendFile(form, "mask", { uri: maskUri, name: "mask.png", type: "image/png" })
   const response = await uploadForm(library, "/recognize/excerpt", form, signal)
-  return parseResponse(response, textResponseSchema)
+  return parseResponse(response, excerptResponseSchema)
 }
 
 export async function recognizeThought(
   library: Library,
   imageUri: string,
   signal: AbortSignal
-): Promise<TextResponse> {
+): Promise<ThoughtResponse> {
   const form = await createImageForm(library.network, imageUri)
   form.append("lang", getSettings(library.database).handwritingLang)
   const response = await uploadForm(library, "/recognize/thought", form, signal)
-  return parseResponse(response, textResponseSchema)
+  return parseResponse(response, thoughtResponseSchema)
 }

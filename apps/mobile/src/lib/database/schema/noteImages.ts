@@ -17,10 +17,18 @@ const strokeSchema = z.object({
 })
 export type Stroke = z.infer<typeof strokeSchema>
 
-/** The source of a mask: the boxes of the selected passages, then the strokes in order. */
-const maskSelectionSchema = z.object({
+/** Paints or erases whole boxes, such as those of words or of a passage. */
+const boxFillSchema = z.object({
+  tool: strokeSchema.shape.tool,
+  boxes: z.array(detectedBoxSchema.pick({ x: true, y: true, w: true, h: true })),
+})
+export type BoxFill = z.infer<typeof boxFillSchema>
+export type MaskEdit = Stroke | BoxFill
+
+/** The source of a mask: the boxes of the selected passages, then the edits in order. */
+export const maskSelectionSchema = z.object({
   passageIndexes: z.array(z.int().min(0)),
-  strokes: z.array(strokeSchema),
+  strokes: z.array(z.union([strokeSchema, boxFillSchema])),
 })
 export type MaskSelection = z.infer<typeof maskSelectionSchema>
 
