@@ -17,6 +17,10 @@ export const fallbackModelSet: ModelSet = {
     unclipRatio: 1.9,
   },
   // There is only one recognizer, so the second reading differs by stretching narrow print.
-  recognizers: { fast: recognizerModel, accurate: { ...recognizerModel, printWidthScale: 1.4 } },
+  recognizers: {
+    fast: recognizerModel,
+    latin: recognizerModel,
+    accurate: { ...recognizerModel, printWidthScale: 1.4 },
+  },
   inkHeadPath: fileURLToPath(new URL("fallbackInkHead.onnx", import.meta.url)),
 }

@@ -20,17 +20,19 @@ export interface RecognizerModel {
   printWidthScale?: number
   /** The number of strip rows at which print is read. Defaults to 48. */
   printStripHeight?: number
-  /** Extends the graph with a second output, trained on Latin handwriting. */
-  latinHeadPath?: string
+  /** A fine-tuned graph, which runs instead of that of `modelPath` and refers to its weights. */
+  tunedGraphPath?: string
 }
 
 /** "fast" reads print. "accurate" reads handwriting and low-confidence print at a higher cost. */
 export type RecognizerName = "fast" | "accurate"
+/** "latin" is the fast recognizer, fine-tuned on Latin handwriting. */
+export type HandwritingRecognizerName = RecognizerName | "latin"
 
 /** Plain data, so that it can be sent to worker threads. */
 export interface ModelSet {
   detector: DetectorModel
-  recognizers: Record<RecognizerName, RecognizerModel>
+  recognizers: Record<HandwritingRecognizerName, RecognizerModel>
   /** Extends the fast recognizer's graph to tell handwriting from print. */
   inkHeadPath: string
 }
@@ -50,10 +52,11 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
     },
     recognizers: {
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
-      accurate: {
-        ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
-        latinHeadPath: getWeightPath("latinHead.onnx"),
-        printStripHeight: 32,
+      accurate: { ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"), printStripHeight: 32 },
+      latin: {
+        ...getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
+        tunedGraphPath: getWeightPath("latinRecognizer.onnx"),
+        dictionaryPath: getWeightPath("latinRecognizer.txt"),
       },
     },
     inkHeadPath: getWeightPath("inkHead.onnx"),

@@ -40,11 +40,15 @@ export function decodeBestPath(
       peaks.push({ text, confidence: probability, start: stepIndex * stepSize, end })
     }
   })
-  return widenPeaks(peaks, MAX_HALF_WIDTH_IN_LINE_HEIGHTS * lineHeight)
+  return widenPeaks(peaks, lineHeight)
 }
 
 /** CTC marks a character in one or two steps. Its glyph reaches halfway to each neighbor. */
-function widenPeaks(peaks: RecognizedCharacter[], maxHalfWidth: number): DecodedCharacter[] {
+export function widenPeaks<Peak extends LineSpan>(
+  peaks: Peak[],
+  lineHeight: number
+): (Peak & { peakOffset: number })[] {
+  const maxHalfWidth = MAX_HALF_WIDTH_IN_LINE_HEIGHTS * lineHeight
   const centers = peaks.map(({ start, end }) => (start + end) / 2)
   return peaks.map((peak, index) => {
     const center = centers[index]

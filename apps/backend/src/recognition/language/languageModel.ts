@@ -1,10 +1,5 @@
-import { createFrequencyTable } from "./frequencyTable"
-import {
-  type FrequencyEntry,
-  getWordProbabilities,
-  readSpokenWords,
-  readWordPairs,
-} from "./lexicon"
+import { createFrequencyTable, type FrequencyTable } from "./frequencyTable"
+import { getWordProbabilities, PAIR_COUNTS_PATH, readCounts, WORD_COUNTS_PATH } from "./lexicon"
 import { createSpellingModel, WORD_END } from "./spellingModel"
 
 /**
@@ -18,65 +13,87 @@ export interface LanguageModel {
   scoreWord(word: string, previousWord: string): number
 }
 
-/** The rest goes to the words of books, which lack informal words and American spellings. */
-const SPOKEN_WORD_WEIGHT = 0.3
 /** Names and misspellings, which are scored by their spelling alone. */
 const UNKNOWN_WORD_PROBABILITY = 0.002
 /** Initials and abbreviations: any letters, with half of the words ending after each. */
 const ABBREVIATION_PROBABILITY = 0.003
 const ABBREVIATION_LETTER_PROBABILITY = 0.5 / 26
-/** The rest goes to the word's own frequency, since the list holds only common pairs. */
-const BIGRAM_WEIGHT = 0.6
-/** The list gives contractions a nominal count far below their frequency in notes. */
-const CONTRACTION_PROBABILITY = 2e-4
 /** Probability that a word takes "'s". */
 const POSSESSIVE_PROBABILITY = 0.01
+/** Probability that a word of a note is copied from the print beside it. */
+const PRINTED_WORD_PROBABILITY = 0.15
+/** Fewer printed words than this do not get more of that probability each. */
+const MIN_PRINTED_WORD_COUNT = 100
+/** Both leave some of a word's probability to the pairs that were not counted. */
+const PAIR_DISCOUNT = 0.9
+const UNSEEN_PAIR_COUNT = 20
 
-let englishModel: LanguageModel | undefined
-
-export function getEnglishModel(): LanguageModel {
-  return (englishModel ??= createEnglishModel())
+interface EnglishStatistics {
+  words: FrequencyTable
+  /** The probability of a pair's second word after its first. */
+  pairs: FrequencyTable
+  getSpellingProbability(letters: string): number
 }
 
-function createEnglishModel(): LanguageModel {
-  const words = createFrequencyTable(listWords())
-  const pairs = createFrequencyTable(readWordPairs())
-  const getSpellingProbability = createSpellingModel(getWordProbabilities().keys())
+let englishStatistics: EnglishStatistics | undefined
 
-  function getUnlistedProbability(letters: string, ending: "" | typeof WORD_END): number {
-    const owner = /^(.+)'s?$/.exec(letters)?.[1]
-    return (
-      (owner ? POSSESSIVE_PROBABILITY * words.getWeight(owner) : 0) +
-      UNKNOWN_WORD_PROBABILITY * getSpellingProbability(letters + ending) +
-      ABBREVIATION_PROBABILITY * ABBREVIATION_LETTER_PROBABILITY ** letters.length
-    )
-  }
+/** The words of `printedText` get a high probability. */
+export function createEnglishModel(printedText: string): LanguageModel {
+  const { words, pairs, getSpellingProbability } = (englishStatistics ??= loadStatistics())
+  const tokens =
+    printedText
+      .toLowerCase()
+      .replaceAll("’", "'")
+      .match(/[a-z]+('[a-z]+)*/g) ?? []
+  const tokenProbability =
+    PRINTED_WORD_PROBABILITY / Math.max(tokens.length, MIN_PRINTED_WORD_COUNT)
+  const printedWords = createFrequencyTable(tokens.map(token => [token, tokenProbability]))
 
-  function scoreInContext(unigram: number, pairWeight: number, previousWord: string): number {
-    const contextWeight = pairs.getPrefixWeight(`${previousWord} `)
-    if (contextWeight === 0) return Math.log(unigram)
-    return Math.log(BIGRAM_WEIGHT * (pairWeight / contextWeight) + (1 - BIGRAM_WEIGHT) * unigram)
+  function createScorer(lookUp: keyof FrequencyTable, ending: string): LanguageModel["scoreWord"] {
+    const getUnigram = memoize(letters => {
+      const owner = /^(.+)'s?$/.exec(letters)?.[1]
+      const ownerProbability = owner ? words.getWeight(owner) + printedWords.getWeight(owner) : 0
+      return (
+        words[lookUp](letters) +
+        printedWords[lookUp](letters) +
+        POSSESSIVE_PROBABILITY * ownerProbability +
+        UNKNOWN_WORD_PROBABILITY * getSpellingProbability(letters + ending) +
+        ABBREVIATION_PROBABILITY * ABBREVIATION_LETTER_PROBABILITY ** letters.length
+      )
+    })
+    const getBackoffWeight = memoize(word => 1 - pairs.getPrefixWeight(`${word} `))
+    return (letters, previousWord) =>
+      Math.log(
+        pairs[lookUp](`${previousWord} ${letters}`) +
+          getBackoffWeight(previousWord) * getUnigram(letters)
+      )
   }
 
   return {
-    scorePrefix(prefix, previousWord) {
-      const unigram = words.getPrefixWeight(prefix) + getUnlistedProbability(prefix, "")
-      const pairWeight = pairs.getPrefixWeight(`${previousWord} ${prefix}`)
-      return scoreInContext(unigram, pairWeight, previousWord)
-    },
-
-    scoreWord(word, previousWord) {
-      const unigram = words.getWeight(word) + getUnlistedProbability(word, WORD_END)
-      return scoreInContext(unigram, pairs.getWeight(`${previousWord} ${word}`), previousWord)
-    },
+    scorePrefix: createScorer("getPrefixWeight", ""),
+    scoreWord: createScorer("getWeight", WORD_END),
   }
 }
 
-function* listWords(): Iterable<FrequencyEntry> {
-  for (const [word, listedProbability] of getWordProbabilities()) {
-    const probability = word.includes("'") ? CONTRACTION_PROBABILITY : listedProbability
-    yield [word, (1 - SPOKEN_WORD_WEIGHT) * probability]
+function loadStatistics(): EnglishStatistics {
+  const wordCounts = new Map(readCounts(WORD_COUNTS_PATH))
+  const pairs = readCounts(PAIR_COUNTS_PATH)
+  for (const pair of pairs) {
+    const firstWordCount = wordCounts.get(pair[0].split(" ")[0]) ?? 0
+    pair[1] = (pair[1] - PAIR_DISCOUNT) / (firstWordCount + UNSEEN_PAIR_COUNT)
   }
-  for (const [word, probability] of readSpokenWords())
-    yield [word, SPOKEN_WORD_WEIGHT * probability]
+  return {
+    words: createFrequencyTable(getWordProbabilities()),
+    pairs: createFrequencyTable(pairs),
+    getSpellingProbability: createSpellingModel(getWordProbabilities().keys()),
+  }
+}
+
+function memoize(compute: (key: string) => number): (key: string) => number {
+  const values = new Map<string, number>()
+  return key => {
+    const value = values.get(key) ?? compute(key)
+    values.set(key, value)
+    return value
+  }
 }

@@ -21,8 +21,12 @@ export function createSpellingModel(words: Iterable<string>): (letters: string) 
     }
   }
 
+  const probabilities = new Map([["", 1 / ALPHABET_SIZE]])
+  for (const gram of gramCounts.keys()) probabilities.set(gram, getLastLetterProbability(gram))
+
   function getLastLetterProbability(gram: string): number {
-    if (gram === "") return 1 / ALPHABET_SIZE
+    const knownProbability = probabilities.get(gram)
+    if (knownProbability !== undefined) return knownProbability
     const count =
       (gramCounts.get(gram) ?? 0) + PRIOR_COUNT * getLastLetterProbability(gram.slice(1))
     return count / ((contextCounts.get(gram.slice(0, -1)) ?? 0) + PRIOR_COUNT)

@@ -1,5 +1,6 @@
 import type { HandwritingLanguage, TextResponse } from "@margent/shared"
 
+import { isVerticalLine } from "../geometry/textLine"
 import { decodeImage } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleThought } from "../stages/assembly/assembleThought"
@@ -7,11 +8,12 @@ import { findHandwriting } from "../stages/inkClassification/findHandwriting"
 import { analyzePage } from "../stages/layout/analyzePage"
 import { groupRemarks } from "../stages/layout/remarks"
 import type { Page } from "../stages/page"
+import { orientRows } from "../stages/reading/handwriting/orientRows"
 import {
   type HandwrittenLine,
   isLegible,
-  readHandwrittenLines,
-} from "../stages/reading/handwriting/readHandwrittenLines"
+  readRemarks,
+} from "../stages/reading/handwriting/readRemarks"
 
 export interface ThoughtOutputs {
   page: Page
@@ -30,7 +32,13 @@ export async function recognizeThought(
   const photo = await decodeImage(imageFile)
   const page = await analyzePage(photo, runner)
   const lines = await findHandwriting(page.image, page.lines, runner)
-  const readings = await readHandwrittenLines(page.image, lines, language, runner)
+  const rows = await Promise.all(
+    lines.map(async line =>
+      isVerticalLine(line) ? orientRows(page.image, [line], runner) : [line]
+    )
+  )
+  const input = { image: page.image, remarks: groupRemarks(rows.flat()), language }
+  const readings = (await readRemarks(input, runner)).flat()
   const remarks = groupRemarks(readings.filter(isLegible))
   return { page, readings, remarks, response: { text: assembleThought(remarks) } }
 }

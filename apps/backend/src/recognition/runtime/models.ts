@@ -2,7 +2,12 @@ import { readFileSync } from "node:fs"
 
 import { InferenceSession } from "onnxruntime-node"
 
-import type { ModelSet, RecognizerModel, RecognizerName } from "../modelSet"
+import type {
+  HandwritingRecognizerName,
+  ModelSet,
+  RecognizerModel,
+  RecognizerName,
+} from "../modelSet"
 import { readClassTexts } from "./dictionary"
 import { decodeModel, encodeModel } from "./graph/onnxModel"
 import { addTopClasses } from "./graph/topClasses"
@@ -23,16 +28,16 @@ export interface LoadedRecognizer {
 export interface Models {
   modelSet: ModelSet
   getDetector(): Promise<InferenceSession>
-  getRecognizer(name: RecognizerName): Promise<LoadedRecognizer>
+  getRecognizer(name: HandwritingRecognizerName): Promise<LoadedRecognizer>
   /** Protocol Buffers merges concatenated messages, so later files extend the first one's graph. */
   getSession(...modelPaths: string[]): Promise<InferenceSession>
 }
 
 export function createModels(modelSet: ModelSet, threadCount: number): Models {
   let detector: Promise<InferenceSession> | undefined
-  const recognizers: Partial<Record<RecognizerName, Promise<LoadedRecognizer>>> = {}
+  const recognizers: Partial<Record<HandwritingRecognizerName, Promise<LoadedRecognizer>>> = {}
 
-  async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
+  async function loadRecognizer(name: HandwritingRecognizerName): Promise<LoadedRecognizer> {
     const recognizer = modelSet.recognizers[name]
     return {
       session: await createSession(prepareRecognizer(recognizer), threadCount),
@@ -55,13 +60,14 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
   }
 }
 
-/** Returns the ONNX model of a recognizer with all edits and extensions of its graph. */
-export function prepareRecognizer({ modelPath, latinHeadPath }: RecognizerModel): Uint8Array {
-  const model = decodeModel(readFileSync(modelPath))
-  allowVariableHeight(model)
+/** Returns the ONNX model of a recognizer with all edits of its graph. */
+function prepareRecognizer({ modelPath, tunedGraphPath }: RecognizerModel): Uint8Array {
+  const baseModel = decodeModel(readFileSync(modelPath))
+  const model = tunedGraphPath ? decodeModel(readFileSync(tunedGraphPath)) : baseModel
+  if (tunedGraphPath) model.graph.initializer.push(...baseModel.graph.initializer)
+  else allowVariableHeight(model)
   addTopClasses(model, MAX_CANDIDATE_COUNT)
-  const file = encodeModel(model)
-  return latinHeadPath ? Buffer.concat([file, readFileSync(latinHeadPath)]) : file
+  return encodeModel(model)
 }
 
 function createSession(model: Uint8Array, threadCount: number): Promise<InferenceSession> {

@@ -4,7 +4,7 @@ import type { TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import { sampleStrip, type Strip } from "../../image/strip"
 import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "../../language/ctc"
-import type { RecognizerName } from "../../modelSet"
+import type { HandwritingRecognizerName, RecognizerName } from "../../modelSet"
 import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "../../runtime/graph/topClasses"
 import type { LoadedRecognizer, Models } from "../../runtime/models"
 import { defineTask } from "../../runtime/task"
@@ -13,7 +13,7 @@ import { READING_THRESHOLDS } from "./thresholds"
 const thresholds = READING_THRESHOLDS.runRecognizer
 
 /** Strip columns per CTC time step. */
-export const STEP_WIDTH_PX = 8
+const STEP_WIDTH_PX = 8
 
 export interface ReadingOptions {
   /** Defaults to "fast". */
@@ -53,10 +53,13 @@ export const runRecognizerTask = defineTask(
 export async function readStrip(
   strip: Strip,
   models: Models,
-  { recognizerName = "fast", candidateCount }: Omit<ReadingOptions, "widthScale"> = {}
+  {
+    recognizerName = "fast",
+    candidateCount,
+  }: { recognizerName?: HandwritingRecognizerName; candidateCount?: number } = {}
 ): Promise<LineReading> {
   const recognizer = await models.getRecognizer(recognizerName)
-  const { steps } = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
+  const steps = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
   const stepSize = STEP_WIDTH_PX * strip.columnSize
   return {
     characters: decodeBestPath(steps, stepSize, strip.line.height),
@@ -65,26 +68,18 @@ export async function readStrip(
   }
 }
 
-/**
- * Returns up to `candidateCount` classes for each time step, the most probable first. `outputs`
- * holds the tensors of `extraOutputNames`.
- */
-export async function recognizeSteps(
+/** Returns up to `candidateCount` classes for each time step, the most probable first. */
+async function recognizeSteps(
   strip: RgbImage,
   { session, classTexts }: LoadedRecognizer,
-  candidateCount: number,
-  extraOutputNames: string[] = []
-): Promise<{ steps: CtcCandidate[][]; outputs: Record<string, Tensor> }> {
+  candidateCount: number
+): Promise<CtcCandidate[][]> {
   const inputs = { [session.inputNames[0]]: createInputTensor(strip) }
-  const outputs = await session.run(inputs, [
-    TOP_PROBABILITIES_NAME,
-    TOP_CLASSES_NAME,
-    ...extraOutputNames,
-  ])
+  const outputs = await session.run(inputs, [TOP_PROBABILITIES_NAME, TOP_CLASSES_NAME])
   const probabilities = outputs[TOP_PROBABILITIES_NAME].data as Float32Array
   const classIndexes = outputs[TOP_CLASSES_NAME].data as BigInt64Array
   const [, stepCount, rankCount] = outputs[TOP_CLASSES_NAME].dims
-  const steps = Array.from({ length: stepCount }, (_, stepIndex) => {
+  return Array.from({ length: stepCount }, (_, stepIndex) => {
     const candidates: CtcCandidate[] = []
     for (let rank = 0; rank < Math.min(candidateCount, rankCount); rank++) {
       const index = stepIndex * rankCount + rank
@@ -94,7 +89,6 @@ export async function recognizeSteps(
     }
     return candidates
   })
-  return { steps, outputs }
 }
 
 /** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */

@@ -7,13 +7,6 @@ export const READING_THRESHOLDS = {
     maxBlankDensity: 0.4,
   },
 
-  readHandwrittenLines: {
-    /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
-    minReadingConfidence: 0.15,
-    /** Stray strokes are read as digits more often than as letters. */
-    minNumberConfidence: 0.5,
-  },
-
   readPrint: {
     /** Enough for a dropped space or punctuation mark to be listed. */
     candidateCount: 6,

@@ -1,44 +1,27 @@
 import type { CtcCandidate } from "../../../language/ctc"
-import type { LanguageModel } from "../../../language/languageModel"
-import { createEmptyPrefix, extendPrefix, getFinalScore, type TextPrefix } from "./textPrefix"
+import { extendPrefix, type TextPrefix } from "./textPrefix"
+import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
-const BEAM_WIDTH = 32
-/** Nats. A beam this far behind the best one does not recover. */
-const MAX_SCORE_GAP = 12
-/** Relative to a step's first candidate. The language model cannot make up for less. */
-const MIN_CANDIDATE_RATIO = 1e-4
-const MAX_CANDIDATE_COUNT = 12
-
-export interface Hypothesis {
-  text: string
-  /** The weighted log probability of `text` under the language model. */
-  languageScore: number
-}
+const thresholds = HANDWRITING_THRESHOLDS.beamSearch
 
 /** The probabilities of all alignments of `prefix`, by the class of their last step. */
 interface Beam {
   prefix: TextPrefix
-  /** The characters of `prefix` in their more probable letter case. */
+  /** The characters read so far, in their more probable letter case. */
   text: string
   blankProbability: number
   characterProbability: number
 }
 
-/** CTC prefix beam search. Returns the most probable texts of `steps` under `model`. */
-export function searchHypotheses(steps: CtcCandidate[][], model: LanguageModel): Hypothesis[] {
-  let beams: Beam[] = [
-    { prefix: createEmptyPrefix(), text: "", blankProbability: 1, characterProbability: 0 },
-  ]
-  for (const step of steps) {
-    const minProbability = MIN_CANDIDATE_RATIO * step[0].probability
-    const candidates = step.filter(({ probability }) => probability >= minProbability)
-    beams = pruneBeams(advanceBeams(beams, candidates.slice(0, MAX_CANDIDATE_COUNT), model))
-  }
-  return beams.map(({ text, prefix }) => ({ text, languageScore: getFinalScore(prefix, model) }))
+/** CTC prefix beam search. Returns the most probable texts of `steps` that follow `start`. */
+export function searchTexts(steps: CtcCandidate[][], start: TextPrefix): string[] {
+  let beams: Beam[] = [{ prefix: start, text: "", blankProbability: 1, characterProbability: 0 }]
+  for (const candidates of steps) beams = pruneBeams(advanceBeams(beams, candidates))
+  return beams.map(({ text }) => text)
 }
 
 /** `beams` and `candidates` are sorted, the best first. */
-function advanceBeams(beams: Beam[], candidates: CtcCandidate[], model: LanguageModel): Beam[] {
+function advanceBeams(beams: Beam[], candidates: CtcCandidate[]): Beam[] {
   const nextBeams = new Map<TextPrefix, Beam>()
 
   function addAlignments(
@@ -57,7 +40,7 @@ function advanceBeams(beams: Beam[], candidates: CtcCandidate[], model: Language
     nextBeams.set(prefix, beam)
   }
 
-  const minScore = getScore(beams[0]) + Math.log(candidates[0].probability) - MAX_SCORE_GAP
+  const minScore = getScore(beams[0]) + Math.log(candidates[0].probability) - thresholds.maxScoreGap
   for (const beam of beams) {
     const minExtensionProbability = Math.exp(minScore - getScore(beam))
     for (const { text, probability } of candidates) {
@@ -74,7 +57,7 @@ function advanceBeams(beams: Beam[], candidates: CtcCandidate[], model: Language
       // A repeated class is a second character only after a blank.
       const sourceProbability = isRepeated ? beam.blankProbability : getProbability(beam)
       const extension = {
-        prefix: extendPrefix(beam.prefix, character, model),
+        prefix: extendPrefix(beam.prefix, character),
         text: beam.text + text,
       }
       addAlignments(extension, "characterProbability", sourceProbability * probability)
@@ -87,9 +70,9 @@ function pruneBeams(beams: Beam[]): Beam[] {
   const scoredBeams = beams.map(beam => ({ beam, score: getScore(beam) }))
   const bestScore = Math.max(...scoredBeams.map(({ score }) => score))
   return scoredBeams
-    .filter(({ score }) => score >= bestScore - MAX_SCORE_GAP)
+    .filter(({ score }) => score >= bestScore - thresholds.maxScoreGap)
     .sort((first, second) => second.score - first.score)
-    .slice(0, BEAM_WIDTH)
+    .slice(0, thresholds.beamWidth)
     .map(({ beam }) => beam)
 }
 

@@ -1,57 +1,133 @@
 import fc from "fast-check"
-import { expect, it } from "vitest"
+import { describe, expect, it } from "vitest"
 
 import { decodePasses } from "./decodePasses"
-import { getEnglishModel } from "../../../language/languageModel"
 import { createSteps } from "./test/ctcSteps"
 
-function decodeText(...passes) {
-  return decodePasses(passes, getEnglishModel()).text
+function decodeSteps(passSteps, context = {}) {
+  const passes = passSteps.map(steps => ({ steps, stepSize: 5 }))
+  return decodePasses({ passes, lineHeight: 30, ...context })
 }
 
-it("prefers an English word where a letter has low confidence", () => {
-  expect(decodeText(createSteps("mar", { q: 0.7, g: 0.3 }, "in"))).toBe("margin")
+function decodeText(...passSteps) {
+  return decodeSteps(passSteps).text
+}
+
+function decodeWords(...positions) {
+  return decodeSteps([createSteps(...positions)]).words
+}
+
+describe("the text", () => {
+  const THEN_OR_THAN = ["th", { e: 0.5, a: 0.5 }, "n"]
+
+  it("prefers an English word where a letter has low confidence", () => {
+    expect(decodeText(createSteps("mar", { q: 0.7, g: 0.3 }, "in"))).toBe("margin")
+  })
+
+  it("keeps an unknown word that was read with confidence", () => {
+    expect(decodeText(createSteps("Kierkegaar", { d: 0.999, t: 0.001 }))).toBe("Kierkegaard")
+  })
+
+  it("chooses between two words by the previous word", () => {
+    expect(decodeText(createSteps("more ", ...THEN_OR_THAN))).toBe("more than")
+    expect(decodeText(createSteps("and ", ...THEN_OR_THAN))).toBe("and then")
+  })
+
+  it("takes the previous word from the row before", () => {
+    const steps = createSteps(...THEN_OR_THAN)
+
+    expect(decodeSteps([steps], { previousText: "much more" }).text).toBe("than")
+    expect(decodeSteps([steps], { previousText: "now and" }).text).toBe("then")
+  })
+
+  it("takes the next word from the row after", () => {
+    const steps = createSteps({ n: 0.5, l: 0.5 }, "ot")
+
+    expect(decodeSteps([steps], { nextText: "of time" }).text).toBe("lot")
+    expect(decodeSteps([steps], { nextText: "only here" }).text).toBe("not")
+  })
+
+  it("prefers a name that is printed on the page", () => {
+    const steps = createSteps("Quee", { g: 0.9, q: 0.1 }, "ueg")
+
+    expect(decodeSteps([steps]).text).toBe("Queegueg")
+    expect(decodeSteps([steps], { printedText: "“Queequeg!” I said" }).text).toBe("Queequeg")
+  })
+
+  it("follows the more certain of two passes", () => {
+    const passes = [
+      createSteps("p. ", { 1: 0.6, 7: 0.4 }),
+      createSteps("p. ", { 7: 0.95, 1: 0.05 }),
+    ]
+
+    expect(decodeText(...passes)).toBe("p. 7")
+  })
+
+  it("keeps a word that one of two passes drops", () => {
+    const incompletePass = createSteps("very", ...Array(10).fill({ "": 1 }))
+
+    expect(decodeText(incompletePass, createSteps("very important"))).toBe("very important")
+  })
+
+  it("has certain characters unchanged", () => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^[a-cA-C1'?路人]{0,12}$/), text => {
+        expect(decodeText(createSteps(text))).toBe(text)
+      })
+    )
+  })
+
+  it.each([
+    ["color", ["col", { e: 0.9, o: 0.1 }, "r"]],
+    ["colour", ["colo", { n: 0.9, u: 0.1 }, "r"]],
+  ])("prefers the spelling %s to an unknown word", (expected, positions) => {
+    expect(decodeText(createSteps(...positions))).toBe(expected)
+  })
+
+  it("prefers a letter to a somewhat more probable digit inside a word", () => {
+    expect(decodeText(createSteps("al", { 5: 0.7, s: 0.3 }, "o"))).toBe("also")
+  })
+
+  it("takes a letter's case from its most probable step", () => {
+    expect(decodeText(createSteps({ "": 0.99, w: 0.01 }, { W: 0.99, "": 0.01 }, "hy"))).toBe("Why")
+  })
 })
 
-it("keeps an unknown word that was read with confidence", () => {
-  expect(decodeText(createSteps("Kierkegaar", { d: 0.999, t: 0.001 }))).toBe("Kierkegaard")
-})
+describe("the words", () => {
+  it("exclude punctuation, and each Han character is one", () => {
+    expect(decodeWords(" (don't!) 不对").map(({ text, textOffset }) => [text, textOffset])).toEqual(
+      [
+        ["don't", 1],
+        ["不", 9],
+        ["对", 10],
+      ]
+    )
+  })
 
-it("chooses between two words by the previous word", () => {
-  const ambiguousWord = ["c", { a: 0.5, u: 0.5 }, "p"]
+  it("cover their characters along the line", () => {
+    expect(decodeWords({ "": 1 }, "so true")).toMatchObject([
+      { start: 7.5, end: 27.5 },
+      { start: 37.5, end: 77.5 },
+    ])
+  })
 
-  expect(decodeText(createSteps("coffee ", ...ambiguousWord))).toBe("coffee cup")
-  expect(decodeText(createSteps("baseball ", ...ambiguousWord))).toBe("baseball cap")
-})
+  it("are not flagged when they are certain", () => {
+    expect(decodeWords("margin")).toMatchObject([{ isLowConfidence: false, alternatives: [] }])
+  })
 
-it("follows the more certain of two passes", () => {
-  const passes = [createSteps("p. ", { 1: 0.6, 7: 0.4 }), createSteps("p. ", { 7: 0.95, 1: 0.05 })]
+  it("are flagged, with the other reading, when two readings are about as probable", () => {
+    expect(decodeWords({ n: 0.6, h: 0.4 }, "ow")).toMatchObject([
+      { text: "now", isLowConfidence: true, alternatives: ["how"] },
+    ])
+  })
 
-  expect(decodeText(...passes)).toBe("p. 7")
-})
+  it("have at most three alternatives, the most probable first", () => {
+    expect(decodeWords({ 己: 0.3, 已: 0.25, 巳: 0.2, 乙: 0.15, 巴: 0.1 })).toMatchObject([
+      { text: "己", isLowConfidence: true, alternatives: ["已", "巳", "乙"] },
+    ])
+  })
 
-it("returns certain characters unchanged", () => {
-  fc.assert(
-    fc.property(fc.stringMatching(/^[a-cA-C1'?路人]{0,12}$/), text => {
-      expect(decodeText(createSteps(text))).toBe(text)
-    })
-  )
-})
-
-it("prefers an American spelling to an unknown word", () => {
-  expect(decodeText(createSteps("col", { e: 0.9, o: 0.1 }, "r"))).toBe("color")
-})
-
-it("prefers a letter to a somewhat more probable digit inside a word", () => {
-  expect(decodeText(createSteps("al", { 5: 0.7, s: 0.3 }, "o"))).toBe("also")
-})
-
-it("keeps a word that one of two passes drops", () => {
-  const incompletePass = createSteps("very", ...Array(10).fill({ "": 1 }))
-
-  expect(decodeText(incompletePass, createSteps("very important"))).toBe("very important")
-})
-
-it("takes a letter's case from its most probable step", () => {
-  expect(decodeText(createSteps({ "": 0.99, w: 0.01 }, { W: 0.99, "": 0.01 }, "hy"))).toBe("Why")
+  it("are not flagged for uncertain punctuation", () => {
+    expect(decodeWords("yes", { "": 0.6, ".": 0.4 })[0].isLowConfidence).toBe(false)
+  })
 })

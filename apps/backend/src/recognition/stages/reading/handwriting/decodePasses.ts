@@ -1,34 +1,106 @@
-import type { CtcCandidate } from "../../../language/ctc"
+import type { LineSpan } from "../../../geometry/coordinates"
+import { joinCharacters } from "../../../language/characterClasses"
+import { type CtcCandidate, decodeBestPath, widenPeaks } from "../../../language/ctc"
+import { createEnglishModel } from "../../../language/languageModel"
+import { defineTask } from "../../../runtime/task"
 import { getMean } from "../../../statistics"
-import { searchHypotheses } from "./beamSearch"
-import { getCtcLogLikelihood } from "./ctcLikelihood"
-import type { LanguageModel } from "../../../language/languageModel"
+import type { LineReading } from "../runRecognizer"
+import { alignText, createEmissions } from "./alignText"
+import { searchTexts } from "./beamSearch"
+import { createEmptyPrefix, extendPrefix, type TextPrefix } from "./textPrefix"
+import { HANDWRITING_THRESHOLDS } from "./thresholds"
+import { assessWord, type Hypothesis, WORD_PATTERN, type WordAssessment } from "./wordConfidence"
 
-/** Nats. A pass loses its influence on a text that it scores this far below another pass. */
-const DISAGREEMENT_SCALE = 6
+const thresholds = HANDWRITING_THRESHOLDS.decodePasses
+
+export interface HandwrittenWord extends LineSpan, WordAssessment {
+  text: string
+  /** The UTF-16 offset of `text` in the text of its line. */
+  textOffset: number
+}
 
 export interface HandwritingReading {
   text: string
-  /** The recognizer's probability of `text`, as a geometric mean per character. */
+  /** The recognizers' probability of `text`, as a geometric mean per character. */
   confidence: number
+  words: HandwrittenWord[]
 }
 
-/** Returns the text that best explains all `passes` of the recognizer over one line. */
-export function decodePasses(passes: CtcCandidate[][][], model: LanguageModel): HandwritingReading {
-  const hypotheses = passes.flatMap(steps => searchHypotheses(steps, model))
-  const { text, logLikelihood } = hypotheses
-    .map(({ text, languageScore }) => {
+interface DecodingInput {
+  /** The readings of one line by different recognizers. The first decides letter case. */
+  passes: Pick<LineReading, "steps" | "stepSize">[]
+  lineHeight: number
+  /** The texts of the adjacent rows of the remark. */
+  previousText?: string
+  nextText?: string
+  printedText?: string
+}
+
+/** Returns the text that best explains all `passes`. */
+export function decodePasses(input: DecodingInput): HandwritingReading {
+  const { passes, lineHeight, previousText = "", nextText = "", printedText = "" } = input
+  const start = extendPrefix(createEmptyPrefix(createEnglishModel(printedText)), `${previousText} `)
+  const lineSteps = passes.map(({ steps }) => steps)
+  const [best] = rankHypotheses(lineSteps, start, ` ${nextText}`)
+  const stepRanges = lineSteps.map(steps => alignText(createEmissions(steps), best.text).stepRanges)
+  const { stepSize } = passes[0]
+  const peaks = stepRanges[0].map(range => ({
+    start: range.start * stepSize,
+    end: range.end * stepSize,
+  }))
+  const spans = widenPeaks(peaks, lineHeight)
+
+  const words = Array.from(best.text.matchAll(WORD_PATTERN), ({ 0: text, index }) => {
+    const endIndex = index + text.length
+    const precedingText = best.text.slice(0, index)
+    // The beams of a line differ in few of its words, so each word gets a search of its own.
+    const wordSteps = stepRanges.map((ranges, passIndex) =>
+      lineSteps[passIndex].slice(ranges[index - 1]?.end, ranges[endIndex]?.start)
+    )
+    const followingText = `${best.text.slice(endIndex)} ${nextText}`
+    const bestPaths = wordSteps.map(steps => joinCharacters(decodeBestPath(steps, 1, 1)))
+    const wordStart = extendPrefix(start, precedingText)
+    return {
+      text,
+      textOffset: precedingText.trimStart().length,
+      start: spans[index].start,
+      end: spans[endIndex - 1].end,
+      ...assessWord(
+        text,
+        rankHypotheses(wordSteps, wordStart, followingText, [text, ...bestPaths])
+      ),
+    }
+  })
+  const confidence = Math.exp(best.logLikelihood / Math.max(1, best.text.length))
+  return { text: best.text.trim(), words, confidence }
+}
+
+/** Runs on the accurate recognizer's worker, so that only one worker holds the language model. */
+export const decodePassesTask = defineTask(import.meta.url, decodePasses, () => "accurate")
+
+/** Returns the texts that may stand between `start` and `followingText`, the best first. */
+function rankHypotheses(
+  passes: CtcCandidate[][][],
+  start: TextPrefix,
+  followingText: string,
+  knownTexts: string[] = []
+): Hypothesis[] {
+  const rightContext = `${followingText.split(" ", 2).join(" ")} `
+  const passEmissions = passes.map(createEmissions)
+  const texts = [...knownTexts, ...passes.flatMap(steps => searchTexts(steps, start))]
+  return [...new Map(texts.toReversed().map(text => [text.toLowerCase(), text])).values()]
+    .map(text => {
       const logLikelihood = combineLikelihoods(
-        passes.map(steps => getCtcLogLikelihood(steps, text))
+        passEmissions.map(emissions => alignText(emissions, text).logLikelihood)
       )
-      return { text, logLikelihood, score: logLikelihood + languageScore }
+      const score = logLikelihood + extendPrefix(start, text + rightContext).score
+      return { text, logLikelihood, score }
     })
-    .reduce((best, hypothesis) => (hypothesis.score > best.score ? hypothesis : best))
-  return { text: text.trim(), confidence: Math.exp(logLikelihood / Math.max(1, text.length)) }
+    .sort((first, second) => second.score - first.score)
 }
 
 /** A power mean. Under a geometric mean, a pass that drops a word would veto that word. */
 function combineLikelihoods(logLikelihoods: number[]): number {
-  const roots = logLikelihoods.map(logLikelihood => Math.exp(logLikelihood / DISAGREEMENT_SCALE))
-  return DISAGREEMENT_SCALE * Math.log(getMean(roots))
+  const scale = thresholds.disagreementScale
+  return scale * Math.log(getMean(logLikelihoods.map(value => Math.exp(value / scale))))
 }

@@ -4,19 +4,17 @@ import type { CtcCandidate } from "../../../language/ctc"
 import { getSum } from "../../../statistics"
 import { hasLetterOrDigit } from "../../../language/characterClasses"
 
-export const ENGLISH_CHARACTERS = [
-  ..."abcdefghijklmnopqrstuvwxyz0123456789 .,;:!?'\"()&+=/%$£€#@<>—-",
-]
+const ENGLISH_CHARACTERS = [..."abcdefghijklmnopqrstuvwxyz0123456789 .,;:!?'\"()&+=/%$£€#@<>—-"]
 const CHINESE_CHARACTER = /^[\p{Script=Han}，。、；：？！“”（）《》「」…·]$/u
 /** In a Chinese note, a shape that could be either is rather a Han character than a letter. */
 const LATIN_WEIGHT_IN_CHINESE = 0.2
 
 /**
- * Returns what `text` stands for in `language`: a character, the blank for a sign such as a star
- * or a tick, or undefined for a letter of another script.
+ * Returns what `text` stands for in `language`: one UTF-16 code unit, the blank for a sign such as a
+ * star or a tick, or undefined for a letter of another script.
  */
 function mapCharacter(text: string, language: HandwritingLanguage): string | undefined {
-  if (language !== "en" && CHINESE_CHARACTER.test(text)) return text
+  if (language !== "en" && text.length === 1 && CHINESE_CHARACTER.test(text)) return text
   // A stray dot or a stroke of another line makes the recognizer see an accent.
   const plainText = text
     .normalize("NFKD")

@@ -1,16 +1,13 @@
 import type { LanguageModel } from "../../../language/languageModel"
+import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
-/** Weight of the language model's log probability against the recognizer's. */
-const LANGUAGE_WEIGHT = 0.8
-/** Nats. These offset the language model's cost, which would favor dropping letters and words. */
-const LETTER_BONUS = 1.9
-const WORD_BONUS = 1
-/** Nats for a word that adjoins a digit, or follows punctuation, without a space. */
-const MISSING_SPACE_PENALTY = 2
+const thresholds = HANDWRITING_THRESHOLDS.textPrefix
+
 const SPACED_CHARACTER = /[\d.,;:!?)&+=/%$£€#@<>—-]/
 
-/** The state of the language model after a lower-case text. Prefixes form a trie. */
+/** The state of `model` after a lower-case text. Prefixes form a trie. */
 export interface TextPrefix {
+  model: LanguageModel
   lastCharacter: string
   /** The letters of the unfinished last word. */
   word: string
@@ -19,46 +16,38 @@ export interface TextPrefix {
   score: number
   /** `score` without the unfinished word. */
   finishedScore: number
-  children: Map<string, TextPrefix>
+  children?: Record<string, TextPrefix>
 }
 
-export function createEmptyPrefix(): TextPrefix {
-  const children = new Map<string, TextPrefix>()
-  return { lastCharacter: "", word: "", previousWord: "", score: 0, finishedScore: 0, children }
+export function createEmptyPrefix(model: LanguageModel): TextPrefix {
+  return { model, lastCharacter: "", word: "", previousWord: "", score: 0, finishedScore: 0 }
 }
 
-/** Returns the same object for the same `prefix` and lower-case `character`. */
-export function extendPrefix(
-  prefix: TextPrefix,
-  character: string,
-  model: LanguageModel
-): TextPrefix {
-  const child = prefix.children.get(character) ?? createChild(prefix, character, model)
-  prefix.children.set(character, child)
-  return child
+/** Returns the same object for the same `prefix` and `text`, in any letter case. */
+export function extendPrefix(prefix: TextPrefix, text: string): TextPrefix {
+  for (const character of text.toLowerCase()) {
+    prefix.children ??= {}
+    prefix = prefix.children[character] ??= createChild(prefix, character)
+  }
+  return prefix
 }
 
-/** Returns the score of a text that ends with `prefix`. */
-export function getFinalScore(prefix: TextPrefix, model: LanguageModel): number {
-  return extendPrefix(prefix, " ", model).score
-}
-
-function createChild(prefix: TextPrefix, character: string, model: LanguageModel): TextPrefix {
-  const child = createEmptyPrefix()
+function createChild(prefix: TextPrefix, character: string): TextPrefix {
+  const { model, word, previousWord } = prefix
+  const child = createEmptyPrefix(model)
   child.lastCharacter = character
   child.finishedScore = prefix.finishedScore
-  if (lacksSpace(prefix, character)) child.finishedScore -= MISSING_SPACE_PENALTY
+  if (lacksSpace(prefix, character)) child.finishedScore -= thresholds.missingSpacePenalty
+  if (/\d/.test(character)) child.finishedScore -= thresholds.digitPenalty
 
-  const { word, previousWord } = prefix
   if (/[a-z]/.test(character) || (character === "'" && word !== "")) {
     child.word = word + character
     child.previousWord = previousWord
     const logProbability = model.scorePrefix(child.word, previousWord)
     child.score = child.finishedScore + computeWordScore(child.word, logProbability)
   } else {
-    if (word !== "")
-      child.finishedScore += computeWordScore(word, model.scoreWord(word, previousWord))
-    if (character === " ") child.previousWord = word
+    if (word) child.finishedScore += computeWordScore(word, model.scoreWord(word, previousWord))
+    if (character === " ") child.previousWord = word || previousWord
     child.score = child.finishedScore
   }
   return child
@@ -70,5 +59,6 @@ function lacksSpace({ word, lastCharacter }: TextPrefix, character: string): boo
 }
 
 function computeWordScore(word: string, logProbability: number): number {
-  return LANGUAGE_WEIGHT * logProbability + LETTER_BONUS * word.length + WORD_BONUS
+  const { languageWeight, letterBonus, wordBonus } = thresholds
+  return languageWeight * logProbability + letterBonus * word.length + wordBonus
 }

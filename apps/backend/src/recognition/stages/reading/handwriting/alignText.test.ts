@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, it } from "vitest"
 
-import { getCtcLogLikelihood } from "./ctcLikelihood"
+import { alignText, createEmissions } from "./alignText"
 import { createSteps } from "./test/ctcSteps"
 
 function sumAlignments(steps, text, previousClass = "") {
@@ -16,7 +16,7 @@ function sumAlignments(steps, text, previousClass = "") {
   return sum
 }
 
-it("equals the sum over all alignments", () => {
+it("returns the total probability of all alignments", () => {
   const probability = fc.double({ min: 0.01, max: 1, noNaN: true })
   const step = fc.tuple(
     ...["", "a", "b"].map(text => fc.record({ text: fc.constant(text), probability }))
@@ -26,12 +26,24 @@ it("equals the sum over all alignments", () => {
       fc.array(step, { minLength: 5, maxLength: 6 }),
       fc.stringMatching(/^[ab]{0,3}$/),
       (steps, text) => {
-        expect(getCtcLogLikelihood(steps, text)).toBeCloseTo(Math.log(sumAlignments(steps, text)))
+        const { logLikelihood } = alignText(createEmissions(steps), text)
+
+        expect(logLikelihood).toBeCloseTo(Math.log(sumAlignments(steps, text)))
       }
     )
   )
 })
 
 it("ignores letter case", () => {
-  expect(getCtcLogLikelihood(createSteps("Why"), "wHY")).toBeCloseTo(0)
+  expect(alignText(createEmissions(createSteps("Why")), "wHY").logLikelihood).toBeCloseTo(0)
+})
+
+it("returns the steps of each character", () => {
+  const steps = ["", "s", "s", "e", "", "e", ""].map(text => [{ text, probability: 1 }])
+
+  expect(alignText(createEmissions(steps), "see").stepRanges).toEqual([
+    { start: 1, end: 3 },
+    { start: 3, end: 4 },
+    { start: 5, end: 6 },
+  ])
 })

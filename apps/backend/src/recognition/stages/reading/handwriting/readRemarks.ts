@@ -1,0 +1,84 @@
+import type { HandwritingLanguage } from "@margent/shared"
+
+import type { TextLine } from "../../../geometry/textLine"
+import type { RgbImage } from "../../../image/rasterImage"
+import { hasHan, joinCharacters } from "../../../language/characterClasses"
+import type { TaskRunner } from "../../../runtime/task"
+import { getMean } from "../../../statistics"
+import { decodePassesTask, type HandwritingReading } from "./decodePasses"
+import { type Pass, recognizeAccuratePassTask, recognizeFirstPassTask } from "./recognizePass"
+import { HANDWRITING_THRESHOLDS } from "./thresholds"
+
+const thresholds = HANDWRITING_THRESHOLDS.readRemarks
+
+export interface HandwrittenLine extends TextLine, HandwritingReading {}
+
+export interface RemarksInput {
+  image: RgbImage
+  /** The rows of each remark of a page, in reading order and direction. */
+  remarks: readonly TextLine[][]
+  language: HandwritingLanguage
+  /** Print near the remarks. Readers repeat its words, so they get a high prior. */
+  printedText?: string
+}
+
+/** Returns the rows of `remarks` with their text and words. */
+export async function readRemarks(
+  { image, remarks, language, printedText }: RemarksInput,
+  runner: TaskRunner
+): Promise<HandwrittenLine[][]> {
+  const inputs = remarks.flat().map(line => ({ image, line, language }))
+  const firstPasses = await Promise.all(
+    inputs.map(input => runner.run(recognizeFirstPassTask, input))
+  )
+  const rereadPasses = selectPassesToReread(firstPasses)
+  const passesByRow = await Promise.all(
+    firstPasses.map(async (pass, index) => {
+      if (!rereadPasses.includes(pass)) return [pass]
+      const input = { ...inputs[index], stripOptions: pass.stripOptions }
+      const accuratePass = await runner.run(recognizeAccuratePassTask, input)
+      // On Han characters, the first pass adds more errors than it corrects.
+      const isChinese = accuratePass.steps.some(([{ text }]) => hasHan(text))
+      return isChinese ? [accuratePass] : [accuratePass, pass]
+    })
+  )
+
+  return Promise.all(
+    remarks.map(async rows => {
+      const remarkPasses = passesByRow.splice(0, rows.length)
+      const lines: HandwrittenLine[] = []
+      for (const [index, passes] of remarkPasses.entries()) {
+        const nextText = joinCharacters(remarkPasses[index + 1]?.[0].characters ?? [])
+        const input = {
+          passes,
+          lineHeight: rows[index].height,
+          previousText: lines.at(-1)?.text,
+          nextText,
+          printedText,
+        }
+        lines.push({ ...rows[index], ...(await runner.run(decodePassesTask, input)) })
+      }
+      return lines
+    })
+  )
+}
+
+/** Returns the least confident of `passes` that fit into the accurate recognizer's budget. */
+export function selectPassesToReread(passes: Pass[]): Pass[] {
+  const getConfidence = ({ characters }: Pass): number =>
+    getMean(characters.map(({ confidence }) => confidence))
+  const selectedPasses: Pass[] = []
+  let stepCount = 0
+  for (const pass of passes.toSorted(
+    (first, second) => getConfidence(first) - getConfidence(second)
+  )) {
+    stepCount += pass.steps.length
+    if (stepCount <= thresholds.maxAccurateStepCount) selectedPasses.push(pass)
+  }
+  return selectedPasses
+}
+
+export function isLegible({ text, confidence }: HandwritingReading): boolean {
+  if (/\p{L}/u.test(text)) return confidence >= thresholds.minReadingConfidence
+  return /\d/.test(text) && confidence >= thresholds.minNumberConfidence
+}

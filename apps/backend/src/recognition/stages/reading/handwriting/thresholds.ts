@@ -1,0 +1,61 @@
+/** The tunable values of handwriting reading, by the module that uses them. Scores are in nats. */
+export const HANDWRITING_THRESHOLDS = {
+  beamSearch: {
+    beamWidth: 16,
+    /** A beam this far behind the best one does not recover. */
+    maxScoreGap: 10,
+  },
+
+  decodePasses: {
+    /** A pass loses its influence on a text that it scores this far below another pass. */
+    disagreementScale: 16,
+  },
+
+  readRemarks: {
+    /** The accurate recognizer's time steps for one page: about 12 CPU seconds, or 400 words. */
+    maxAccurateStepCount: 5000,
+    /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
+    minReadingConfidence: 0.15,
+    /** Stray strokes are read as digits more often than as letters. */
+    minNumberConfidence: 0.5,
+  },
+
+  recognizePass: {
+    /** A row enters a stroke above the first ink density and leaves it below the second. */
+    strokeStartDensity: 0.3,
+    strokeEndDensity: 0.22,
+    /** Letters span many rows. A row with far more strokes than this quantile is a dotted rule. */
+    letterRowQuantile: 0.88,
+    maxStrokeCountRatio: 1.35,
+    /** Strip columns between strokes. Unstretched letters are often narrower than a time step. */
+    strokePitchPx: 16,
+    minWidthScale: 1.4,
+    maxWidthScale: 4.2,
+    /** A Han character takes the room of about two letters. */
+    minHanRatio: 1 / 3,
+    confidenceExponent: 3,
+  },
+
+  textPrefix: {
+    /** Weight of the language model's log probability against the recognizers'. */
+    languageWeight: 0.8,
+    /** These offset the language model's cost, which would favor dropping letters and words. */
+    letterBonus: 1.7,
+    wordBonus: 2,
+    /** For a word that adjoins a digit, or follows punctuation, without a space. */
+    missingSpacePenalty: 2,
+    /** Digits are outside the language model, and would otherwise be cheaper than any word. */
+    digitPenalty: 1.2,
+  },
+
+  wordConfidence: {
+    /** Divides the scores, which are overconfident. */
+    temperature: 1.5,
+    /** The beam search lists no competitor that is further behind. */
+    maxMargin: 7,
+    // A logistic regression, fitted to the words of held-out GNHK pages.
+    marginWeight: 0.82,
+    priorShiftWeight: 0.16,
+    minConfidence: 0.7,
+  },
+}
