@@ -1,10 +1,10 @@
 import type { FileStoreControls } from "@margent/stand-ins/fileStore"
+import { limitSize } from "@margent/stand-ins/limitSize"
 import type { MemoryFile } from "@margent/stand-ins/memoryFile"
 
 import {
   type ImageFile,
   type ImageProcessor,
-  limitSize,
   type PixelSize,
   UnreadableImageError,
 } from "@/services/imageProcessor"

@@ -18,6 +18,12 @@ declare global {
   }
 }
 
+/** On a phone, pressing a button does not take the focus from a text input. */
+function keepInputFocus(event: MouseEvent): void {
+  const isButton = event.target instanceof Element && event.target.closest("#root button") !== null
+  if (isButton && document.activeElement?.matches("input, textarea")) event.preventDefault()
+}
+
 /**
  * Runs the app on stand-ins. `?server=URL` replaces the build's server address. With `#paused` the
  * first render waits for `window.margent.renderApp()`, so that a test can seed the library.
@@ -25,6 +31,7 @@ declare global {
 export async function startApp(): Promise<void> {
   // react-native-web lacks this method of React Native, which the bottom sheet calls.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
+  document.addEventListener("mousedown", keepInputFocus)
 
   const serverUrl =
     new URLSearchParams(location.search).get("server") ?? process.env.EXPO_PUBLIC_SERVER_URL

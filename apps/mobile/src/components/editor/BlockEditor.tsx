@@ -70,10 +70,7 @@ export function BlockEditor({
             onFocus={() => focusField(kind)}
             onBlur={() => blurField(kind)}
             textAlignVertical="top"
-            className={mergeClassNames(
-              "field-sizing-content shrink resize-none",
-              TEXT_VARIANT_CLASSES[textVariant]
-            )}
+            className={mergeClassNames("shrink", TEXT_VARIANT_CLASSES[textVariant])}
           />
         </View>
       </View>

@@ -20,8 +20,6 @@ export function TagChip({ tag, icon, label, onPress }: TagChipProps): ReactNode 
       role="button"
       aria-label={label}
       onPress={onPress}
-      // The tags field keeps focus, because losing it would store its unfinished text as a tag.
-      onPointerDown={event => event.preventDefault()}
       className="min-h-11 max-w-48 min-w-11 justify-center active:opacity-50"
     >
       <View className="flex-row items-center gap-1 rounded-sm bg-muted py-1 pr-1.5 pl-2">

@@ -21,7 +21,7 @@ export function TextInput({ label, className, ...props }: TextInputProps): React
       cursorColor={useColor("thought-foreground")}
       className={mergeClassNames(
         // Not p-0: Uniwind makes it paddingLeft and paddingRight, which override a caller's px-*.
-        "min-h-11 min-w-0 px-0 py-0 font-sans text-[16px] text-foreground outline-0 outline-solid",
+        "min-h-11 min-w-0 px-0 py-0 font-sans text-[16px] text-foreground",
         className
       )}
       {...props}
