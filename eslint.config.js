@@ -9,7 +9,7 @@ const DEV_IMPORTS = {
 }
 const DEVICE_IMPORTS = {
   regex:
-    "^(expo-(background-task|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|keep-awake|linking|localization|network|sharing|splash-screen|sqlite|task-manager)|react-native-view-shot|@react-native-documents/picker|.*/services/device|\\./device)(/|$)",
+    "^(expo-(background-task|camera|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|keep-awake|linking|localization|network|sharing|splash-screen|sqlite|task-manager)|react-native-view-shot|@react-native-documents/picker|.*/services/device|\\./device)(/|$)",
   message: "Only services/device/ imports a module that needs a device.",
 }
 const ICON_INDEX_IMPORT = {

@@ -173,6 +173,18 @@ export class AppDriver {
     }
   }
 
+  /** Holds a barcode in front of a camera that reads its `type`. */
+  async showBarcode(type: string, data: string): Promise<void> {
+    const readsType = ({ props }: View): boolean =>
+      props.barcodeScannerEnabled === true &&
+      (props.barcodeScannerSettings as { barcodeTypes: string[] }).barcodeTypes.includes(type)
+    const { tag } = await this.waitFor(`a camera that reads ${type}`, async () =>
+      (await this.listVisibleViews()).find(readsType)
+    )
+    await this.engine.runCommand("dispatchEvent", tag, "BarcodeScanned", { type, data })
+    await this.wait(POLL_INTERVAL_MS)
+  }
+
   async setConnected(isConnected: boolean): Promise<void> {
     this.phone.isConnected = isConnected
     await this.engine.runCommand("emitExpoEvent", "ExpoNetwork", "onNetworkStateChanged", {

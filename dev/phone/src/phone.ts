@@ -28,6 +28,8 @@ export class Phone {
   /** The part of `availableByteCount` that iOS has to purge first. */
   purgeableByteCount = 0
   isCameraAllowed = true
+  /** The photo that the camera inside the app takes. With null it fails. */
+  cameraScenePath: string | null = null
   /** If true, the next camera returns no result to the app, and waits for `closeCamera`. */
   keepsCameraOpen = false
   cameraOutputUri: string | null = null

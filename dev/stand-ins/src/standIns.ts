@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios"
 import type { ImageProcessor } from "@/services/imageProcessor"
 import type { Database, Services } from "@/services/services"
 
+import { type CameraControls, type CameraOptions, createCameraStandIn } from "./camera"
 import { createErrorLogStandIn, type ErrorLogControls } from "./errorLog"
 import { createFileStoreStandIn, type FileStoreControls, type FileStoreOptions } from "./fileStore"
 import { createNetworkStandIn, type NetworkControls } from "./network"
@@ -19,6 +20,7 @@ export interface StandInOptions {
   createId: () => string
   createImageProcessor: (files: FileStoreControls) => ImageProcessor
   promptForPhotos?: PhotoPrompt
+  camera?: CameraOptions
   files?: FileStoreOptions
   sharing?: SharingOptions
   vault?: VaultOptions
@@ -26,6 +28,7 @@ export interface StandInOptions {
 
 /** Sets and reads the state of the simulated device. */
 export interface StandInControls {
+  camera: CameraControls
   errorLog: ErrorLogControls
   files: FileStoreControls
   network: NetworkControls
@@ -45,6 +48,7 @@ export function createStandIns(options: StandInOptions): StandIns {
   const files = createFileStoreStandIn(options.http, options.files)
   const network = createNetworkStandIn(options.http, files.controls)
   const photos = createPhotoPickerStandIn(files.controls, options.promptForPhotos)
+  const camera = createCameraStandIn(files.controls, photos.controls, options.camera)
   const sharing = createSharingStandIn(files.controls, options.sharing)
   const system = createSystemStandIn()
   const vault = createVaultStandIn(options.vault)
@@ -56,6 +60,7 @@ export function createStandIns(options: StandInOptions): StandIns {
       defaultServerUrl: options.defaultServerUrl,
       privacyPolicyUrl: options.privacyPolicyUrl ?? null,
       images: options.createImageProcessor(files.controls),
+      camera: camera.service,
       errorLog: errorLog.service,
       files: files.service,
       network: network.service,
@@ -65,6 +70,7 @@ export function createStandIns(options: StandInOptions): StandIns {
       vault: vault.service,
     },
     controls: {
+      camera: camera.controls,
       errorLog: errorLog.controls,
       files: files.controls,
       network: network.controls,

@@ -12,9 +12,11 @@ import { useAppliedSettings } from "@/lib/settings/useAppliedSettings"
 import { useColor } from "@/lib/theme/colors"
 import { BookDetailScreen } from "@/screens/BookDetailScreen"
 import { BookFormScreen } from "@/screens/BookFormScreen"
+import { IsbnScannerScreen } from "@/screens/IsbnScannerScreen"
 import { MaskScreen } from "@/screens/MaskScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NotePhotosScreen } from "@/screens/NotePhotosScreen"
+import { ScanScreen } from "@/screens/ScanScreen"
 import { ServerScreen } from "@/screens/ServerScreen"
 
 import type { RootStackParamList } from "./routes"
@@ -60,6 +62,10 @@ export function RootNavigator(): ReactNode {
               options={{ animation: "slide_from_bottom" }}
             />
             <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+            <Stack.Group screenOptions={{ animation: "slide_from_bottom", gestureEnabled: false }}>
+              <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="IsbnScanner" component={IsbnScannerScreen} />
+            </Stack.Group>
             {/* The back swipe would intercept brush strokes. */}
             <Stack.Screen name="Mask" component={MaskScreen} options={{ gestureEnabled: false }} />
             {/* Only a swipe from the edge goes back, so that the carousel gets the others. */}

@@ -13,8 +13,10 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   BookForm: BookFormParams
+  IsbnScanner: undefined
   /** The list scrolls to `newNoteId`. */
   BookDetail: { bookId: string; newNoteId?: string }
+  Scan: { bookId: string }
   /** `photos` holds at least one photo, all of one book. */
   Mask: { mode: "capture"; photos: UnsavedPhoto[] } | { mode: "edit"; noteId: string }
   NoteEditor: { noteId: string }

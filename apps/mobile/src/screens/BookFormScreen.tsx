@@ -37,7 +37,7 @@ export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm"
       <KeyboardAwareScrollView bottomOffset={CARET_OFFSET_PT} keyboardShouldPersistTaps="handled">
         <View className={mergeClassNames("gap-4 px-4 pt-1 pb-4", READABLE_WIDTH_CLASSES)}>
           <CoverPreview form={form} />
-          <BookFields form={form} />
+          <BookFields form={form} scannedIsbn={route.params.scannedIsbn} />
           <CoverField form={form} />
         </View>
       </KeyboardAwareScrollView>

@@ -1,5 +1,6 @@
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core"
 
+import type { Camera } from "./camera"
 import type { ErrorLog } from "./errorLog"
 import type { FileStore } from "./fileStore"
 import type { ImageProcessor } from "./imageProcessor"
@@ -22,6 +23,7 @@ export interface Services {
   defaultServerUrl: string | null
   /** The privacy policy of this build, or null if it has none. */
   privacyPolicyUrl: string | null
+  camera: Camera
   errorLog: ErrorLog
   files: FileStore
   images: ImageProcessor

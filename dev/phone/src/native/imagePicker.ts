@@ -25,6 +25,7 @@ export function createImagePicker(phone: Phone): object {
   }
 
   return {
+    getCameraPermissionsAsync: async () => ({ granted: phone.isCameraAllowed }),
     requestCameraPermissionsAsync: async () => ({ granted: phone.isCameraAllowed }),
     async launchCameraAsync() {
       if (phone.isCameraAllowed) return phone.keepsCameraOpen ? keepCameraOpen() : pickImages()

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from "node:crypto"
 import { NativeModule } from "../bridge"
 import type { EngineProcess } from "../engineProcess"
 import type { Phone } from "../phone"
+import { createCamera } from "./camera"
 import { createDocumentPickerModules } from "./documentPickers"
 import { createExpoSystemModules } from "./expoSystem"
 import { createFileSystemModules } from "./fileSystem"
@@ -28,6 +29,7 @@ function createModules(phone: Phone, engine: EngineProcess): Record<string, obje
     ...createExpoSystemModules(phone),
     ...createFileSystemModules(phone),
     ...createDocumentPickerModules(phone),
+    ExpoCamera: createCamera(phone),
     ExpoImageManipulator: createImageManipulator(phone),
     ExponentImagePicker: createImagePicker(phone),
     ExpoSQLite: createSqlite(phone, engine),

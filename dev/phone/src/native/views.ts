@@ -12,10 +12,15 @@ export const MOUNT_EVENTS: Record<string, Record<string, object> | undefined> = 
   RNCSafeAreaProvider: { InsetsChange: SAFE_AREA },
   RNSScreen: { WillAppear: {}, Appear: {} },
   RNSModalScreen: { WillAppear: {}, Appear: {} },
+  ViewManagerAdapter_ExpoCamera: { CameraReady: {} },
 }
 
 /** The props and events of an Expo module's view, besides those that every view has. */
 export const EXPO_VIEWS: Record<string, { propNames: string[]; eventNames: string[] } | undefined> =
   {
+    ExpoCamera: {
+      propNames: ["barcodeScannerEnabled", "barcodeScannerSettings", "enableTorch"],
+      eventNames: ["BarcodeScanned", "CameraReady", "MountError"],
+    },
     ExpoImage: { propNames: ["source"], eventNames: ["Load", "Error"] },
   }

@@ -3,6 +3,7 @@ import { createStandIns, type StandIns } from "@margent/stand-ins/standIns"
 import axios from "axios"
 import { createStore, type StoreApi } from "zustand"
 
+import { CameraScene, captureScenePhoto } from "../pickers/CameraScene"
 import { promptForDocument } from "../pickers/DocumentDialog"
 import { promptForPhotos } from "../pickers/PhotoDialog"
 import { promptForVaultFileName } from "../pickers/VaultFileDialog"
@@ -43,6 +44,7 @@ export async function createPreviewDevice(serverUrl: string | null): Promise<Pre
     createId: () => crypto.randomUUID(),
     createImageProcessor: createCanvasImageProcessor,
     promptForPhotos,
+    camera: { Scene: CameraScene, capturePhoto: captureScenePhoto },
     files: {
       ...persistentFiles,
       createUri: ({ bytes }) => URL.createObjectURL(new Blob([bytes])),

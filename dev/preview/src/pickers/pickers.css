@@ -101,3 +101,26 @@
   background: #ffcb3d;
   color: #231a00;
 }
+
+.camera-scene,
+.camera-scene img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: contain;
+}
+
+.camera-scene button {
+  position: absolute;
+  right: 8px;
+  bottom: 8px;
+  min-height: 44px;
+  padding: 0 12px;
+  border-radius: 12px;
+  background: #1c1c1e;
+  color: #fff;
+  font:
+    12px system-ui,
+    sans-serif;
+  cursor: pointer;
+}

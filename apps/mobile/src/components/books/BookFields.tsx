@@ -1,6 +1,8 @@
 import type { BookSearchResult } from "@margent/shared"
+import { useNavigation } from "@react-navigation/native"
+import ScanBarcode from "lucide-react-native/icons/scan-barcode"
 import Search from "lucide-react-native/icons/search"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useEffectEvent } from "react"
 import { type Control, useController, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
@@ -10,6 +12,7 @@ import { TextField } from "@/components/ui/TextField"
 import type { BookFormError, BookFormValues } from "@/lib/books/bookForm"
 import type { BookForm } from "@/lib/books/useBookForm"
 import { useBookSearch } from "@/lib/books/useBookSearch"
+import type { RootScreenProps } from "@/navigation/routes"
 
 import { BookSearchResults } from "./BookSearchResults"
 
@@ -43,11 +46,30 @@ function BookTextField({ control, name, trailing }: BookTextFieldProps): ReactNo
   )
 }
 
+interface BookFieldsProps {
+  form: BookForm
+  scannedIsbn?: string
+}
+
 /** Title and author, with the metadata search. */
-export function BookFields({ form }: { form: BookForm }): ReactNode {
+export function BookFields({ form, scannedIsbn }: BookFieldsProps): ReactNode {
   const { t } = useTranslation()
+  const navigation = useNavigation<RootScreenProps<"BookForm">["navigation"]>()
   const search = useBookSearch()
   const title = useWatch({ control: form.control, name: "title" }).trim()
+
+  const lookUpIsbn = useEffectEvent((isbn: string) => {
+    search.startSearch(isbn)
+    navigation.setParams({ scannedIsbn: undefined })
+  })
+  useEffect(() => {
+    if (scannedIsbn) lookUpIsbn(scannedIsbn)
+  }, [scannedIsbn])
+
+  function openScanner(): void {
+    Keyboard.dismiss()
+    navigation.navigate("IsbnScanner")
+  }
 
   function lookUpTitle(): void {
     Keyboard.dismiss()
@@ -61,6 +83,13 @@ export function BookFields({ form }: { form: BookForm }): ReactNode {
 
   return (
     <>
+      <Button
+        size="small"
+        icon={ScanBarcode}
+        label={t("camera.isbn.action")}
+        onPress={openScanner}
+        className="self-center"
+      />
       <BookTextField
         control={form.control}
         name="title"

@@ -7,7 +7,7 @@ import { Icon } from "./Icon"
 import { Pressable, type PressableProps, type PressHandler } from "./Pressable"
 import { Text, type TextColor } from "./Text"
 
-interface BarButtonProps extends Pick<PressableProps, "role" | "aria-selected"> {
+interface BarButtonProps extends Pick<PressableProps, "role" | "aria-label" | "aria-selected"> {
   icon: LucideIcon
   label: string
   onPress: PressHandler

@@ -15,6 +15,13 @@ export interface BookFormParams {
   bookId?: string
   bookDraft?: BookDraft
   coverPhotos?: UnsavedPhoto[]
+  /** The barcode scanner's result. The form looks it up and clears it. */
+  scannedIsbn?: string
+}
+
+/** Returns null for the EAN-13 of anything but a book. The camera has verified the check digit. */
+export function parseIsbnBarcode(text: string): string | null {
+  return /^97[89]\d{10}$/.test(text) ? text : null
 }
 
 /** Keys under `books.form.errors` in the text catalog. */

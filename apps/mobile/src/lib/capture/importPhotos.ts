@@ -9,7 +9,7 @@ import { EMPTY_SELECTION } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
 import type { ImageFile } from "@/services/imageProcessor"
 
-import { type PhotoFailure, recordFailure } from "./photoFailures"
+import { encodePhoto, type PhotoFailure, recordFailure } from "./photoFailures"
 
 function saveJpeg(library: Library, photo: UnsavedPhoto, jpeg: ImageFile): Promise<void> {
   if (photo.purpose === "addition") return appendNoteImage(library, photo.noteId, jpeg)
@@ -23,8 +23,8 @@ function saveJpeg(library: Library, photo: UnsavedPhoto, jpeg: ImageFile): Promi
 }
 
 async function importPhoto(library: Library, photo: UnsavedPhoto): Promise<void> {
-  const { files, images } = library
-  const jpeg = await images.encodeJpeg(photo.uri, MAX_IMAGE_EDGE_PX)
+  const { files } = library
+  const jpeg = await encodePhoto(library, photo, MAX_IMAGE_EDGE_PX)
   await saveJpeg(library, photo, jpeg).finally(() => deleteTemporaryFiles(files, [jpeg.uri]))
   await deleteUnsavedPhotos(files, [photo])
 }

@@ -2,7 +2,12 @@ import { askChoice } from "@/lib/feedback/dialog"
 import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
+import { moveDetection } from "@/lib/recognition/scanDetections"
+import type { FileStore } from "@/services/fileStore"
 import { type ImageFile, UnreadableImageError } from "@/services/imageProcessor"
+
+/** Android's picker copies the camera's file, and deletes it also if the copy fails. */
+const MIN_AVAILABLE_BYTES = 30_000_000
 
 const FAILURE_REASONS = ["unwritable", "unreadable"] as const
 type FailureReason = (typeof FAILURE_REASONS)[number]
@@ -10,6 +15,10 @@ type FailureReason = (typeof FAILURE_REASONS)[number]
 export interface PhotoFailure {
   photo: UnsavedPhoto
   reason: FailureReason
+}
+
+export async function hasSpaceForPhoto(files: FileStore): Promise<boolean> {
+  return (await files.getAvailableByteCount()) >= MIN_AVAILABLE_BYTES
 }
 
 export function recordFailure(library: Library, photo: UnsavedPhoto, error: unknown): PhotoFailure {
@@ -54,6 +63,17 @@ export async function askToRetry(
   return retryPhotos
 }
 
+/** Returns a temporary JPEG, which takes over what the scanner has detected in `photo`. */
+export async function encodePhoto(
+  library: Library,
+  photo: UnsavedPhoto,
+  maxEdgePx: number
+): Promise<ImageFile> {
+  const jpeg = await library.images.encodeJpeg(photo.uri, maxEdgePx)
+  moveDetection(library, photo.uri, jpeg.uri)
+  return jpeg
+}
+
 interface EncodeOptions {
   maxEdgePx: number
   /** The photos that were picked together with this one. */
@@ -70,7 +90,7 @@ export async function encodeWithRetries(
 ): Promise<ImageFile | null> {
   for (;;) {
     try {
-      return await library.images.encodeJpeg(photo.uri, maxEdgePx)
+      return await encodePhoto(library, photo, maxEdgePx)
     } catch (error) {
       const failure = recordFailure(library, photo, error)
       const retryPhotos = signal?.aborted ? [] : await askToRetry(library, [failure], batch)

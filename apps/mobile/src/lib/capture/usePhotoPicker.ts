@@ -8,9 +8,7 @@ import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
 import { type PickerRequest, runPicker } from "./pendingPicker"
-
-/** Android's picker copies the camera's file, and deletes it also if the copy fails. */
-const MIN_AVAILABLE_BYTES = 30_000_000
+import { hasSpaceForPhoto } from "./photoFailures"
 
 export type PhotoSource = "camera" | "library"
 
@@ -57,7 +55,7 @@ export function usePhotoPicker(): PickPhotos {
   return async (source, request, maxCount) => {
     hideToast()
     try {
-      if ((await files.getAvailableByteCount()) >= MIN_AVAILABLE_BYTES) {
+      if (await hasSpaceForPhoto(files)) {
         return await runPicker(library, request, () => openPicker(source, maxCount))
       }
       showErrorToast(t("capture.noSpace"))

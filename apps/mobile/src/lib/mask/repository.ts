@@ -16,6 +16,7 @@ import {
 import { hasConsent } from "@/lib/recognition/consent"
 import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
 import { resolveRecognitionResult } from "@/lib/recognition/rules"
+import { moveDetection } from "@/lib/recognition/scanDetections"
 import { handOverThought, type ThoughtRequest } from "@/lib/recognition/thoughtRequests"
 
 import type { MaskedPhoto } from "./maskDraft"
@@ -73,6 +74,7 @@ async function commitMask(
       maskSelection: "pngUri" in excerptSource ? selection : EMPTY_SELECTION,
     }
     library.database.transaction(database => write({ ...library, database }, imageColumns))
+    moveDetection(library, photo.uri, library.files.getUri(imageColumns.localUri))
     if (thoughtRequest) {
       handOverThought(library, library.files.getUri(imageColumns.localUri), thoughtRequest)
     }

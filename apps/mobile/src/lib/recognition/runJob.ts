@@ -6,7 +6,7 @@ import { selectAllPassages } from "@/lib/mask/passages"
 import { getBlock, updateBlock } from "@/lib/notes/blocks"
 import { listPageImages, updateNoteImage } from "@/lib/notes/images"
 import { getNote, updateNote } from "@/lib/notes/repository"
-import { detectMarks, recognizeExcerpt } from "@/lib/server/client"
+import { recognizeExcerpt } from "@/lib/server/client"
 import { ServerError } from "@/lib/server/serverError"
 import type { FileStore } from "@/services/fileStore"
 import type { Database } from "@/services/services"
@@ -19,6 +19,7 @@ import {
   updateJob,
 } from "./jobTransitions"
 import { getBlockKind, getJobKind, type PageResult, resolvePageResults } from "./rules"
+import { requestDetection } from "./scanDetections"
 import { requestThought } from "./thoughtRequests"
 
 /** The messages of SQLITE_FULL, SQLITE_IOERR, SQLITE_BUSY and SQLITE_READONLY. */
@@ -40,7 +41,7 @@ function requestResult(
   signal: AbortSignal
 ): Promise<PageResult> {
   const imageUri = getExistingUri(library.files, image.localUri)
-  if (kind === "detect") return detectMarks(library, imageUri, signal)
+  if (kind === "detect") return requestDetection(library, imageUri, signal)
   if (kind === "thought") return requestThought(library, imageUri, signal)
   return recognizeExcerpt(library, imageUri, getExistingUri(library.files, image.maskUri), signal)
 }

@@ -2,8 +2,8 @@ import type { DetectResponse } from "@margent/shared"
 import { skipToken, useQuery } from "@tanstack/react-query"
 
 import { useLibrary } from "@/lib/library/LibraryContext"
-import { detectMarks } from "@/lib/server/client"
 
+import { requestDetection } from "./scanDetections"
 import { useHasConsent } from "./useConsent"
 import { useIsConnected } from "./useIsConnected"
 
@@ -28,7 +28,7 @@ export function useDetection(image: { uri: string } | null): Detection {
   const uri = hasConsent ? image?.uri : undefined
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ["detection", uri],
-    queryFn: uri === undefined ? skipToken : ({ signal }) => detectMarks(library, uri, signal),
+    queryFn: uri === undefined ? skipToken : ({ signal }) => requestDetection(library, uri, signal),
     enabled: isConnected && uri !== undefined,
     networkMode: "always",
     staleTime: Infinity,

@@ -4,6 +4,7 @@ import { Platform } from "react-native"
 
 import type { Database, Services } from "../services"
 import { androidVault } from "./androidVault"
+import { camera } from "./camera"
 import { openDeviceDatabase } from "./database"
 import { errorLog } from "./errorLog"
 import { createFileStore } from "./fileStore"
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     createId: () => generateId(),
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || null,
     privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
+    camera,
     errorLog,
     files: createFileStore(errorLog),
     images: imageProcessor,

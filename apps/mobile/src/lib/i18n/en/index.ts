@@ -1,5 +1,6 @@
 import { backup } from "./backup"
 import { books } from "./books"
+import { camera } from "./camera"
 import { capture } from "./capture"
 import { common } from "./common"
 import { editor } from "./editor"
@@ -14,6 +15,7 @@ import { vault } from "./vault"
 export const en = {
   backup,
   books,
+  camera,
   capture,
   common,
   editor,

@@ -2,6 +2,7 @@ export const notes = {
   capture: "Capture",
   importPhotos: "Import photos",
   typeNote: "Type a note",
+  shortLabels: { type: "Type", import: "Import", scan: "Scan" },
   empty: {
     title: "No notes yet — photograph a page",
     message: "Lay the book flat and get the whole page in the photo, margins included.",

@@ -5,6 +5,7 @@ export const notes: ChineseCatalog<typeof english> = {
   capture: "拍书页",
   importPhotos: "导入照片",
   typeNote: "手动输入笔记",
+  shortLabels: { type: "输入", import: "导入", scan: "连拍" },
   empty: {
     title: "还没有笔记，拍一页吧",
     message: "把书摊平，连同页边一起拍下整页。",

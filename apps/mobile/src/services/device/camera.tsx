@@ -1,0 +1,48 @@
+import { CameraView } from "expo-camera"
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker"
+import { type ReactNode, useImperativeHandle, useRef } from "react"
+import { StyleSheet } from "react-native"
+
+import { type Camera, CameraStartError, type CameraViewProps } from "../camera"
+
+/** From 0 to 1. The default of 1 doubles the size of a photo that is encoded again anyway. */
+const PHOTO_QUALITY = 0.92
+
+function DeviceCameraView({
+  ref,
+  isTorchOn,
+  barcodeReader,
+  onReady,
+  onError,
+}: CameraViewProps): ReactNode {
+  const viewRef = useRef<CameraView>(null)
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const options = { quality: PHOTO_QUALITY, shutterSound: false }
+      const picture = await viewRef.current?.takePictureAsync(options)
+      if (!picture) throw new Error("the camera view is not mounted")
+      return picture.uri
+    },
+  }))
+
+  return (
+    <CameraView
+      ref={viewRef}
+      ratio="4:3"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={barcodeReader && { barcodeTypes: [barcodeReader.type] }}
+      onBarcodeScanned={barcodeReader && (({ data }) => barcodeReader.onRead(data))}
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError(new CameraStartError(message))}
+      style={StyleSheet.absoluteFill}
+    />
+  )
+}
+
+/** The picker has the same system permission, which expo-camera offers only as a hook. */
+export const camera: Camera = {
+  hasPermission: async () => (await getCameraPermissionsAsync()).granted,
+  requestPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  View: DeviceCameraView,
+}
