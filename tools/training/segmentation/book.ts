@@ -27,23 +27,22 @@ export interface Book {
 /** From a spread photographed at a distance to a close-up of a few lines. */
 const EM_RANGES_PX = { small: [10, 16], medium: [16, 36], large: [36, 60] } as const
 
-function pickBodyStyle(scene: Scene, bookKind: Book["kind"]): TextStyle {
+function pickBodyStyle(scene: Scene, bookKind: Book["kind"], inkColor: Color): TextStyle {
   const { random } = scene
   const simplified = bookKind === "workbook" ? 14 : 2
-  const kind = random.pickKey({ english: 8, simplified, traditional: 1.3 })
+  const kind = random.pickKey({ english: 8, simplified, traditional: 1.8 })
   const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 2, medium: 6.1, large: 1.9 })]
-  const inkLevel = random.getLogFloat(15, 135)
-  const verticalProbability = kind === "traditional" ? 0.6 : 0.15
+  const verticalProbability = kind === "traditional" ? 0.8 : 0.2
   const minLineHeight = isChinese(kind) ? 1.45 : 1.1
   return {
     kind,
     family: pickFamily(scene, kind),
-    variant: "",
+    variant: "normal",
     em: random.getLogFloat(minEm, maxEm),
     lineHeight: minLineHeight + 0.65 * random.getFloat() ** 1.6,
     letterSpacingEm: isChinese(kind) && random.getBoolean(0.4) ? random.getFloat(0, 0.15) : 0,
     inkSpreadEm: random.getBoolean(0.2) ? random.getFloat(0.008, 0.03) : 0,
-    color: formatColor(pickLevels(random, [[inkLevel, inkLevel, inkLevel]], 6)),
+    color: formatColor(inkColor),
     isVertical: bookKind === "prose" && isChinese(kind) && random.getBoolean(verticalProbability),
   }
 }
@@ -64,9 +63,12 @@ function pickPaperColor({ random }: Scene, kind: Book["kind"], capture: Book["ca
 
 export function pickBook(scene: Scene): Book {
   const { random } = scene
-  const kind = random.pickKey({ prose: 62, textbook: 14, workbook: 16, notebook: 8 })
+  const kind = random.pickKey({ prose: 57, textbook: 12, workbook: 22, notebook: 9 })
   const capture = random.pickKey({ photo: 74, blurredPhoto: 11, scan: 15 })
-  const style = pickBodyStyle(scene, kind)
+  const inkLevel = random.getLogFloat(15, 140)
+  const inkColor = pickLevels(random, [[inkLevel, inkLevel, inkLevel]], random.getLogFloat(2, 25))
+  const style = pickBodyStyle(scene, kind, inkColor)
+  const pen = pickPen(random, style.em)
   const pickLength = (min: number, max: number): number => style.em * random.getLogFloat(min, max)
   const width = Math.max(0.65 * SCENE_SIZE_PX, pickLength(17, 34))
   const height = Math.max(SCENE_SIZE_PX, pickLength(24, 40))
@@ -92,7 +94,8 @@ export function pickBook(scene: Scene): Book {
     spineX,
     style,
     paperColor: pickPaperColor(scene, kind, capture),
-    pen: pickPen(random, style.em),
+    // With ink of the print's own color, only shape tells handwriting from print.
+    pen: random.getBoolean(0.3) ? { ...pen, color: inkColor } : pen,
     capture,
   }
 }

@@ -20,7 +20,7 @@ function mergeInk({ usedLayers, random }: Scene): SKRSContext2D {
     if (layers.length === 0) continue
     const group = createContext()
     for (const layer of layers) group.drawImage(layer.canvas, 0, 0)
-    if (random.getBoolean(0.45)) {
+    if (random.getBoolean(0.4)) {
       const [maxOpacity, cellWidth] = [random.getFloat(0.2, maxFading), random.getLogFloat(2.5, 30)]
       group.globalCompositeOperation = "source-atop"
       drawNoise(group, random, { color: WHITE, maxOpacity, cellWidth })

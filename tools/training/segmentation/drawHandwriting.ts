@@ -103,7 +103,8 @@ function createTypefaceRenderer(scene: Scene, { height, isChinese }: Hand): Span
 
 function createRenderer(scene: Scene, hand: Hand): SpanRenderer {
   if (hand.isVertical) return createHanStrokeRenderer(scene, hand)
-  if (scene.random.getBoolean(0.2)) return createTypefaceRenderer(scene, hand)
+  if (scene.random.getBoolean(hand.isChinese ? 0.25 : 0.3))
+    return createTypefaceRenderer(scene, hand)
   return (hand.isChinese ? createHanStrokeRenderer : createPhotographRenderer)(scene, hand)
 }
 

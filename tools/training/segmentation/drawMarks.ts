@@ -61,7 +61,7 @@ function drawTiltedMark(scene: Scene, box: SheetRectangle, style: MarkStyle, ris
 function splitStroke({ random }: Scene, box: SheetRectangle, gapEm: number): SheetRectangle[] {
   const parts: SheetRectangle[] = []
   for (let x = box.x; x < getRight(box);) {
-    const width = box.height * random.getFloat(2, 12)
+    const width = box.height * random.getLogFloat(1.5, 12)
     parts.push({ ...box, x, width: Math.min(width, getRight(box) - x) })
     x += width + box.height * gapEm * random.getFloat()
   }
@@ -76,7 +76,7 @@ const drawHighlight: MarkRenderer = (scene, _book, paragraph) => {
     kind: "highlight",
     color: formatColor(pickHighlighterColor(random)),
     opacity: 1,
-    thickness: random.getFloat(0.55, 1.4),
+    thickness: random.getFloat(0.45, 1.4),
     drift: 0.16 * unsteadiness,
   }
   for (const box of pickPassage(scene, paragraph, 8)) {
@@ -94,11 +94,12 @@ const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
   const pen = random.getBoolean(0.07)
     ? { color: pickHighlighterColor(random), width: em * random.getFloat(0.15, 0.32) }
     : pickMarkPen(scene, book)
-  const unsteadiness = random.getBoolean(0.15) ? 0.1 : random.getFloat(0.3, 1)
+  const unsteadiness = random.pickItem([0.1, 0.4, 0.6, 0.8, 1, 1.3, isVertical ? 1 : 2])
   const form = random.pickKey({ plain: 6, broken: 2.2, wavy: 1.3, double: 0.6 })
   // Latin letters end above the bottom of their em box, and Han characters fill it.
   const minOffset = isChinese(kind) ? -0.1 : -0.24
-  const distance = random.getFloat(minOffset, Math.min(0.24, 0.4 * (lineHeight - 1) - 0.08))
+  const maxOffset = (isVertical ? 0.4 : 0.65) * (lineHeight - 1) - 0.08
+  const distance = minOffset + (maxOffset - minOffset) * random.getFloat() ** 1.4
   // The top of a line becomes the right side of a column, where most side lines are.
   const offset = isVertical && random.getBoolean(0.6) ? -1.2 - distance : distance
   for (const box of pickPassage(scene, paragraph, 5)) {
@@ -133,8 +134,8 @@ const drawMarginMark: MarkRenderer = (scene, book, paragraph) => {
   const isLeftVisible = isVisible({ ...words[0], x: left, width: 0 })
   const isRightVisible = isVisible({ ...words[0], x: right, width: 0 })
   const isLeft = isLeftVisible === isRightVisible ? random.getBoolean() : isLeftVisible
-  const distance = random.getLogFloat(0.25, 1.5) + pen.width / em / 2
-  const extents = pickPassage(scene, paragraph, 10).map(({ y }) => ({
+  const distance = random.getLogFloat(0.18, 1.6) + pen.width / em / 2
+  const extents = pickPassage(scene, paragraph, random.pickItem([2, 10, 10])).map(({ y }) => ({
     left: left / em,
     right: right / em,
     top: y / em + random.getJitter(0.12),
@@ -151,14 +152,20 @@ const drawMarginMark: MarkRenderer = (scene, book, paragraph) => {
 
 const drawEnclosure: MarkRenderer = (scene, book, paragraph) => {
   const { random, layers } = scene
-  const weights = { circle: 4, box: 3, brackets: 3.5, parentheses: 1, cornerBrackets: 1 }
+  const weights = { circle: 3, box: 2, brackets: 6, parentheses: 2, cornerBrackets: 1.5 }
   const shape = random.pickKey(weights)
-  const isPhrase = shape === "circle" || random.getBoolean(shape === "box" ? 0.8 : 0.5)
+  const isPhrase = shape === "circle" || random.getBoolean(shape === "box" ? 0.8 : 0.65)
   const boxes = isPhrase ? [pickPhrase(scene, paragraph)] : pickPassage(scene, paragraph, 5)
   const em = boxes[0].height
   const extents = boxes.map(box => getLineExtent(box, false))
+  // A hasty circle cuts through the adjacent lines.
+  const stretch = shape === "circle" ? 1 + 0.6 * random.getFloat() ** 2 : 1
+  const middle = extents[0].top + 0.5
+  const paths = ENCLOSURE_SHAPES[shape](extents, random).map(path =>
+    path.map(([x, y]) => [x, middle + (y - middle) * stretch])
+  )
   applyPen(layers.enclosure, pickMarkPen(scene, book))
-  strokeByHand(layers.enclosure, ENCLOSURE_SHAPES[shape](extents, random), em, random)
+  strokeByHand(layers.enclosure, paths, em, random)
 }
 
 const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
@@ -183,7 +190,7 @@ const MARK_KINDS = [
   { draw: drawHighlight, probability: 0.42, maxCount: 1 },
   { draw: drawUnderline, probability: 0.6, maxCount: 1 },
   { draw: drawMarginMark, probability: 0.7, maxCount: 1 },
-  { draw: drawEnclosure, probability: 0.38, maxCount: 2 },
+  { draw: drawEnclosure, probability: 0.45, maxCount: 4 },
   { draw: drawMarginSymbol, probability: 0.45, maxCount: 2 },
   { draw: drawStrikeThrough, probability: 0.08, maxCount: 2 },
 ]

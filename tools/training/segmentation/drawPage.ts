@@ -91,6 +91,18 @@ function drawPageFurniture(scene: Scene, book: Book, { typeArea, paper }: Page):
   }
 }
 
+/** Prints the rules between the columns of a classical Chinese book. */
+function drawColumnRules(
+  scene: Scene,
+  { style }: Book,
+  { typeArea }: Page,
+  lines: PrintedLine[]
+): void {
+  for (const [{ y }] of lines) {
+    prose.drawRule(scene, typeArea.x, y + (style.em * (1 + style.lineHeight)) / 2, typeArea.width)
+  }
+}
+
 /** Draws what is printed on `page`, and what a reader added. */
 export function drawPage(scene: Scene, book: Book, page: Page): void {
   const { random } = scene
@@ -102,6 +114,8 @@ export function drawPage(scene: Scene, book: Book, page: Page): void {
 
   if (book.kind !== "notebook" || random.getBoolean(0.3)) drawPageFurniture(scene, book, page)
   const paragraphs = drawBody(scene, book, page.typeArea)
+  if (book.style.isVertical && random.getBoolean(0.15))
+    drawColumnRules(scene, book, page, paragraphs.flat())
   if (random.getBoolean(0.88)) drawMarks(scene, book, paragraphs)
   // Writing that is out of focus cannot be read, and blurred print must not be taken for it.
   if (book.capture !== "blurredPhoto" && random.getBoolean(0.62)) {

@@ -106,6 +106,19 @@ function drawInterlinearRemark(scene: Scene, book: Book, word: SheetRectangle): 
   createLineWriter(scene, hand)(start, em * random.getLogFloat(1.5, 12), random.getJitter(0.02))
 }
 
+/** Writes on after the last word of `line`, if the line ends well before `right`. */
+function drawLineEndRemark(scene: Scene, book: Book, line: PrintedLine, right: number): void {
+  const { random } = scene
+  const { x, y, width, height: em } = line[line.length - 1]
+  const start = {
+    x: x + width + em * random.getFloat(0.2, 1.5),
+    y: y + em * random.getFloat(0.3, 0.8),
+  }
+  if (right - start.x < 3 * em) return
+  const writeLine = createLineWriter(scene, pickHand(scene, book, em * random.getFloat(0.9, 1.7)))
+  writeLine(start, (right - start.x) * random.getFloat(0.5, 1.1), random.getJitter(0.02))
+}
+
 function drawStickyNote(scene: Scene, book: Book): void {
   const { random } = scene
   const { background, page } = scene.layers
@@ -159,6 +172,10 @@ export function drawRemarks(scene: Scene, book: Book, page: Page, lines: Printed
   for (const y of [paper.y + 0.3 * em, typeArea.y + typeArea.height + em]) {
     if (!random.getBoolean(density / 2)) continue
     drawRemarkInArea(scene, book, { ...typeArea, y, height: marginHeight })
+  }
+  if (random.getBoolean(0.25)) {
+    for (const line of lines.filter(() => random.getBoolean()))
+      drawLineEndRemark(scene, book, line, textRight)
   }
   const words = lines.flat().filter(isVisible)
   if (words.length > 0 && random.getBoolean(0.4)) {

@@ -82,8 +82,8 @@ export function drawPageStack({ layers: { background }, random }: Scene, book: B
       background.lineTo(book.spineX, paper.y + paper.height)
     }
   }
-  if (random.getBoolean(0.4)) {
-    const isBright = random.getBoolean(0.3)
+  if (random.getBoolean(0.55)) {
+    const isBright = random.getBoolean(0.45)
     const color = isBright ? pickLevels(random, PALETTES.highlighter) : pickAnyColor(random)
     background.fillStyle = formatColor(color)
     traceSheet(random.getFloat(1.2, 2))

@@ -22,11 +22,18 @@ function distortPaths(random: Random, paths: PenPath[]): PenPath[] {
   )
 }
 
-/** Draws a star, tick, cross or arrow of `size` pixels per em at `x`, `y`. */
+/** Draws a star, tick, cross, question mark or arrow of `size` pixels per em at `x`, `y`. */
 export function drawSymbol(scene: Scene, pen: Pen, x: number, y: number, size: number): void {
   const { random } = scene
   const { symbols } = scene.layers
-  const kind = random.pickKey({ star: 3.5, asterisk: 3, cross: 0.7, tick: 3, arrow: 3 })
+  const kind = random.pickKey({
+    star: 3.5,
+    asterisk: 3,
+    cross: 0.7,
+    tick: 3,
+    questionMark: 1,
+    arrow: 3,
+  })
   const paths = kind === "arrow" ? createArrow(random) : distortPaths(random, SYMBOL_PATHS[kind])
   symbols.translate(x, y)
   symbols.rotate(kind === "arrow" ? random.getFloat(0, 2 * Math.PI) : random.getJitter(0.25))

@@ -3,11 +3,12 @@ import type { SheetRectangle } from "@margent/samples/types"
 import { PALETTES, pickColor } from "./colors"
 import { isChinese, type TextKind, TOKEN_FACTORIES } from "./randomText"
 import { isVisible, type Scene } from "./scene"
+import { type FontVariant, formatFont } from "./typefaces"
 
 export interface TextStyle {
   kind: TextKind
   family: string
-  variant: "" | "italic" | "bold"
+  variant: FontVariant
   /** Font size in scene pixels. */
   em: number
   /** Distance between lines, in em. */
@@ -50,7 +51,7 @@ export function pickDisplayStyle(scene: Scene, body: TextStyle, scale: number): 
     ...body,
     kind,
     family: random.getBoolean() ? body.family : pickFamily(scene, kind),
-    variant: random.pickItem(["", "bold", isChinese(kind) ? "" : "italic"] as const),
+    variant: random.pickItem(["normal", "bold", isChinese(kind) ? "normal" : "italic"] as const),
     em: body.em * scale,
     letterSpacingEm: kind !== "english" && random.getBoolean() ? random.getFloat(0, 0.3) : 0,
     color: random.getBoolean(0.4) ? pickColor(random, PALETTES.coloredType) : body.color,
@@ -63,7 +64,7 @@ function pickEmphasis({ random }: Scene, style: TextStyle): TextStyle {
 }
 
 function applyStyle({ layers: { print } }: Scene, style: TextStyle): void {
-  print.font = `${style.variant} ${style.em.toFixed(1)}px "${style.family}"`.trim()
+  print.font = formatFont(style.family, style.variant, style.em)
   print.letterSpacing = `${style.letterSpacingEm * style.em}px`
   print.fillStyle = style.color
   print.strokeStyle = style.color
@@ -80,7 +81,7 @@ function createWords(scene: Scene, style: TextStyle, maxWidth: number, space: nu
     if (random.getBoolean(EMPHASIS_END_PROBABILITY)) wordStyle = style
     if (random.getBoolean(EMPHASIS_START_PROBABILITY)) wordStyle = pickEmphasis(scene, style)
     const text = TOKEN_FACTORIES[style.kind](random)
-    applyStyle(scene, wordStyle)
+    if (wordStyle !== words.at(-1)?.style) applyStyle(scene, wordStyle)
     const width = style.isVertical ? style.em : scene.layers.print.measureText(text).width
     if (words.length > 0 && usedWidth + width > maxWidth) return words
     words.push({ text: style.isVertical ? text[0] : text, style: wordStyle, width })

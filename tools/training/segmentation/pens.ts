@@ -1,7 +1,7 @@
 import type { Random } from "@margent/samples/random"
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
-import { type Color, diluteColor, formatColor, PALETTES, pickLevels } from "./colors"
+import { type Color, diluteColor, formatColor, PALETTES, pickLevels, scaleColor } from "./colors"
 
 export interface Pen {
   color: Color
@@ -38,9 +38,9 @@ export function pickPen(random: Random, em: number): Pen {
 }
 
 export function pickHighlighterColor(random: Random): Color {
-  return random.getBoolean(0.07)
-    ? diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
-    : diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.28, 1.1))
+  if (random.getBoolean(0.1)) return diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
+  const color = diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.28, 1.1))
+  return random.getBoolean(0.15) ? scaleColor(color, random.getFloat(0.75, 1)) : color
 }
 
 export function applyPen(context: SKRSContext2D, { color, width }: Pen): void {

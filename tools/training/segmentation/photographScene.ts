@@ -26,6 +26,7 @@ const STROKE_GAIN = 5
 /** Makes up for the lowest pressure of a highlighter. */
 const AREA_GAIN = 1.4
 const AREA_MAPS: MapName[] = ["handwritingLine", "highlight", "underlinedText"]
+const MAX_LEGIBLE_BLUR_EM = 0.05
 
 /** Returns a view with slant, perspective, and pages that curve into the spine. */
 function pickCamera({ random }: Scene, { capture, spineX, style, pages }: Book): Camera {
@@ -41,9 +42,11 @@ function pickCamera({ random }: Scene, { capture, spineX, style, pages }: Book):
     random.getJitter(0.05 * distortion),
     random.getJitter(0.06 * distortion),
   ]
+  // The curl of a close-up would otherwise reach beyond the scene.
+  const em = Math.min(style.em, 24)
   // Within about this distance of the spine, the page turns away from the camera.
-  const radius = pages.length > 1 ? style.em * distortion * random.getFloat(0.3, 4.5) : 0
-  const curlLength = style.em * random.getFloat(3, 10)
+  const radius = pages.length > 1 ? em * distortion * random.getFloat(0.3, 4.5) : 0
+  const curlLength = em * random.getFloat(3, 10)
   const spineSlope = random.getFloat(-1.1, 1.1) * distortion
   const [leftSlope, rightSlope] = [0, 1].map(() => spineSlope * random.getFloat(0.2, 1.3))
   const center = SCENE_SIZE_PX / 2
@@ -150,7 +153,8 @@ function encodeImage({ random }: Scene, book: Book, pixels: Uint8ClampedArray): 
   })
   const blurEm =
     book.capture === "blurredPhoto" ? random.getFloat(0.035, 0.11) : random.getFloat(0, 0.033)
-  const sigma = blurEm * book.style.em
+  const hasAnswers = book.kind === "workbook" || book.kind === "notebook"
+  const sigma = book.style.em * (hasAnswers ? Math.min(blurEm, MAX_LEGIBLE_BLUR_EM) : blurEm)
   if (sigma > 0.4) image.blur({ sigma, minAmplitude: 0.05, precision: "float" })
   if (random.getBoolean(0.45)) {
     const weight = -random.getFloat(0.05, 0.4)

@@ -63,7 +63,11 @@ function pickQuotationStyle(scene: Scene, style: TextStyle): TextStyle {
   const { random } = scene
   const color = random.getBoolean(0.3) ? pickColor(random, PALETTES.coloredType) : style.color
   if (isChinese(style.kind)) return { ...style, color, family: pickFamily(scene, style.kind) }
-  return { ...style, color, variant: random.pickItem(["", "italic", "italic", "bold"] as const) }
+  return {
+    ...style,
+    color,
+    variant: random.pickItem(["normal", "italic", "italic", "bold"] as const),
+  }
 }
 
 /** An indented paragraph, sometimes with a printed bar beside it. */
@@ -167,8 +171,8 @@ export const drawFormula: BlockRenderer = (scene, book, area) => {
   drawTextLine(scene, style, { x, y: y - 1.15 * em, width }, "center")
   drawTextLine(scene, style, { x, y: y + 0.15 * em, width }, "center")
   drawRule(scene, x, y, width)
-  const [opening, closing] = random.pickItem(["()", "[]", "{}"])
-  const bracketStyle = { ...style, variant: "", em: 2.4 * em } as const
+  const [opening, closing] = random.pickItem(["()", "[]", "{}", "∫|"])
+  const bracketStyle = { ...style, variant: "normal", em: 2.4 * em } as const
   drawWord(scene, opening, bracketStyle, x - em, y - 1.2 * em)
   drawWord(scene, closing, bracketStyle, x + width, y - 1.2 * em)
   return []

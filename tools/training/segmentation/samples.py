@@ -1,8 +1,8 @@
 """Loads generated samples as random crops under random light."""
 
 import math
-import random
 from pathlib import Path
+from random import Random
 
 import numpy as np
 import torch
@@ -25,7 +25,7 @@ def read_sample(image_path: Path) -> tuple[Tensor, Tensor]:
     return image, labels.view(len(MAP_NAMES), -1, labels.shape[-1])
 
 
-def pick_crop_corner(labels: Tensor, size: int) -> list[int]:
+def pick_crop_corner(labels: Tensor, size: int, random: Random) -> list[int]:
     """Returns the row and column of a crop of `size` label pixels, often one with a rare map."""
     limit = labels.shape[-1] - size
     positions = labels[random.choice(RARE_MAP_INDICES)].nonzero()
@@ -35,18 +35,14 @@ def pick_crop_corner(labels: Tensor, size: int) -> list[int]:
     return [min(max(value - int(size * random.uniform(0.2, 0.8)), 0), limit) for value in focus]
 
 
-def create_light(size: int) -> Tensor:
+def create_light(size: int, random: Random) -> Tensor:
     """Returns the gain [3, size, size] of a colored lamp, with falloff and cast shadows."""
     axis = torch.linspace(-1, 1, size // LIGHT_STRIDE)
     y, x = torch.meshgrid(axis, axis, indexing="ij")
     warmth = torch.tensor([1.0, 0.0, -1.3]).view(3, 1, 1)
-    log_gain = random.gauss(0, 0.06) * warmth + 0.025 * torch.randn(3, 1, 1)
-    log_gain = (
-        log_gain
-        - abs(random.gauss(0, 0.4))
-        + random.gauss(0, 0.07) * x
-        + random.gauss(0, 0.07) * y
-    )
+    tint = torch.tensor([random.gauss(0, 0.025) for _ in range(3)]).view(3, 1, 1)
+    log_gain = tint + random.gauss(0, 0.06) * warmth - abs(random.gauss(0, 0.4))
+    log_gain = log_gain + random.gauss(0, 0.07) * x + random.gauss(0, 0.07) * y
     while random.random() < 0.3:
         angle = random.uniform(0, math.tau)
         distance = x * math.cos(angle) + y * math.sin(angle) - random.uniform(-0.5, 0.9)
@@ -57,29 +53,29 @@ def create_light(size: int) -> Tensor:
     return gain[0]
 
 
-def simulate_camera(image: Tensor) -> Tensor:
+def simulate_camera(image: Tensor, random: Random) -> Tensor:
     """Returns the levels of `image` with random saturation, glare, light and sensor noise."""
     levels = image.contiguous().float()
     if random.random() < 0.15:
         return levels.mul_(random.uniform(1, 1.08)).clamp_(max=255)
     levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.65, 1.25))
     glare = random.uniform(-0.1, 0.25)
-    levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(image.shape[-1]))
-    levels.add_(torch.rand(image.shape[1:]) - 0.5, alpha=14 * random.random() ** 2)
+    levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(image.shape[-1], random))
+    generator = torch.Generator().manual_seed(random.getrandbits(32))
+    noise = torch.rand(image.shape[1:], generator=generator) - 0.5
+    levels.add_(noise, alpha=14 * random.random() ** 2)
     return levels.clamp_(0, 255)
 
 
-def load_batch(image_paths: list[Path], crop_size: int) -> tuple[Tensor, Tensor]:
+def load_batch(image_paths: list[Path], crop_size: int, random: Random) -> tuple[Tensor, Tensor]:
     """Returns one crop of each sample: RGB levels, and targets from 0 to 1."""
     images, targets = [], []
     size = crop_size // 2
     for image_path in image_paths:
         image, labels = read_sample(image_path)
-        top, left = pick_crop_corner(labels, size)
-        images.append(
-            simulate_camera(image.narrow(1, 2 * top, crop_size).narrow(2, 2 * left, crop_size))
-        )
+        top, left = pick_crop_corner(labels, size, random)
+        crop = image.narrow(1, 2 * top, crop_size).narrow(2, 2 * left, crop_size)
+        images.append(simulate_camera(crop, random))
         targets.append(labels.narrow(1, top, size).narrow(2, left, size))
-    return torch.stack(images).contiguous(memory_format=torch.channels_last), torch.stack(
-        targets
-    ) / 255
+    batch = torch.stack(images).contiguous(memory_format=torch.channels_last)
+    return batch, torch.stack(targets) / 255

@@ -1,10 +1,14 @@
-import { existsSync, readdirSync } from "node:fs"
+import { existsSync } from "node:fs"
 import { join } from "node:path"
 import { fileURLToPath } from "node:url"
 
 import { GlobalFonts } from "@napi-rs/canvas"
 
 export const ASSET_DIRECTORY = fileURLToPath(new URL("../assets/node_modules", import.meta.url))
+
+const VARIANT_FILE_SUFFIXES = { normal: "400-normal", italic: "400-italic", bold: "700-normal" }
+
+export type FontVariant = keyof typeof VARIANT_FILE_SUFFIXES
 
 /** Family names, as the canvas knows them. */
 export interface Typefaces {
@@ -33,7 +37,7 @@ const FONTSOURCE_PACKAGES = {
     "bad-script", "kristi", "over-the-rainbow", "waiting-for-the-sunrise", "rock-salt",
   ],
   chineseHandwriting: ["long-cang", "zhi-mang-xing", "liu-jian-mao-cao"],
-  japaneseHandwriting: ["yomogi", "zen-kurenaido"],
+  japaneseHandwriting: ["yomogi"],
 }
 
 // prettier-ignore
@@ -77,11 +81,19 @@ export function loadTypefaces(fontDirectory?: string): Typefaces {
   }
 }
 
+/** Returns the CSS font for `family` in `variant` at `size` pixels. */
+export function formatFont(family: string, variant: FontVariant, size: number): string {
+  return `${variant} ${size.toFixed(1)}px "${family}-${variant}", "${family}"`
+}
+
+/** Each variant gets its own name, because the canvas keeps only the last file under a name. */
 function registerFamily(packageName: string, subset: string): string {
-  const directory = join(ASSET_DIRECTORY, "@fontsource", packageName, "files")
-  const filePattern = new RegExp(`-${subset}-[347]00-\\w+\\.woff2$`)
-  for (const file of readdirSync(directory).filter(name => filePattern.test(name))) {
-    GlobalFonts.registerFromPath(join(directory, file), packageName)
+  for (const [variant, suffix] of Object.entries(VARIANT_FILE_SUFFIXES)) {
+    const fileName = `${packageName}-${subset}-${suffix}.woff2`
+    const path = join(ASSET_DIRECTORY, "@fontsource", packageName, "files", fileName)
+    const name = variant === "normal" ? packageName : `${packageName}-${variant}`
+    if (existsSync(path)) GlobalFonts.registerFromPath(path, name)
   }
+  if (!GlobalFonts.has(packageName)) throw new Error(`missing font @fontsource/${packageName}`)
   return packageName
 }
