@@ -10,6 +10,7 @@ import { useCapture } from "@/lib/capture/useCapture"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Book } from "@/lib/database/schema"
 import { getLatestPage } from "@/lib/mask/pageField"
+import { formatNotePage } from "@/lib/notes/pageLabel"
 
 import { BookCover } from "./BookCover"
 
@@ -18,7 +19,7 @@ export function LatestBookCard({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation()
   const { capturePage } = useCapture()
   const page = useDatabaseQuery(["latestPage", book.id], database =>
-    getLatestPage(database, book.id)
+    formatNotePage(getLatestPage(database, book.id))
   )
   return (
     <View className="mx-2 mb-4 flex-row flex-wrap items-center gap-3 rounded-lg bg-muted p-2.5">
@@ -28,7 +29,7 @@ export function LatestBookCard({ book }: { book: Book }): ReactNode {
           {book.title}
         </Text>
         <Text variant="caption" color="muted-foreground">
-          {page === null ? t("books.readingNow") : t("books.lastNote", { page })}
+          {page === "" ? t("books.readingNow") : t("books.lastNote", { page })}
         </Text>
       </View>
       <Button

@@ -5,9 +5,10 @@ import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
-import { useField } from "@/lib/editor/fieldStore"
+import { useField, useFieldStore } from "@/lib/editor/fieldStore"
 import { useBlockActions } from "@/lib/editor/useBlockActions"
 import type { BlockKind, NoteBlock } from "@/lib/notes/blocks"
+import { useNote } from "@/lib/notes/queries"
 
 import { BLOCK_APPEARANCES } from "./blockAppearance"
 
@@ -42,19 +43,24 @@ function OfferCard({ kind, text, question, children }: OfferCardProps): ReactNod
 function SuggestionCard({ kind, text }: OfferProps): ReactNode {
   const { t } = useTranslation()
   const { acceptSuggestion, rejectSuggestion } = useBlockActions(kind)
+  // The result lacks the removed page, so Replace would delete that page's text.
+  const isPartial = useNote(useFieldStore().noteId)?.isPageRemoved
+  const question = isPartial ? t("editor.suggestion.partial") : t("editor.suggestion.question")
   return (
-    <OfferCard kind={kind} text={text} question={t("editor.suggestion.question")}>
+    <OfferCard kind={kind} text={text} question={question}>
       <Button
         label={t("editor.suggestion.keep")}
         variant="plain"
         size="small"
         onPress={rejectSuggestion}
       />
-      <Button
-        label={t("editor.suggestion.replace")}
-        size="small"
-        onPress={() => acceptSuggestion(text)}
-      />
+      {!isPartial && (
+        <Button
+          label={t("editor.suggestion.replace")}
+          size="small"
+          onPress={() => acceptSuggestion(text)}
+        />
+      )}
     </OfferCard>
   )
 }

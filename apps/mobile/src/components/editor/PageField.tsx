@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { type TextInput as NativeTextInput, useWindowDimensions } from "react-native"
 
+import { PAGE_INPUT_PROPS } from "@/components/notes/pageInputProps"
 import { Pressable } from "@/components/ui/Pressable"
 import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
@@ -11,8 +12,10 @@ import { useDetailCommits } from "@/lib/editor/useDetailCommits"
 
 import { DetailFrame } from "./DetailFrame"
 
-/** Four digits at the default font size. */
-const INPUT_WIDTH_PT = 52
+/** At the default font size. */
+const CHARACTER_WIDTH_PT = 10.5
+const MIN_CHARACTER_COUNT = 5
+const MAX_CHARACTER_COUNT = 11
 
 export function PageField(): ReactNode {
   const { t } = useTranslation()
@@ -21,6 +24,10 @@ export function PageField(): ReactNode {
   const { setField } = useFieldStore()
   const field = useField("page")
   const { commitPage } = useDetailCommits()
+  const characterCount = Math.min(
+    Math.max(field.text.length + 1, MIN_CHARACTER_COUNT),
+    MAX_CHARACTER_COUNT
+  )
 
   function endEditing(): void {
     blurField("page")
@@ -43,15 +50,13 @@ export function PageField(): ReactNode {
         ref={inputRef}
         label={t("editor.page.label")}
         placeholder="—"
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
+        {...PAGE_INPUT_PROPS}
         value={field.text}
         onChangeText={text => setField("page", { text })}
         onFocus={() => focusField("page")}
         onBlur={endEditing}
         className="font-sans-semibold"
-        style={{ width: INPUT_WIDTH_PT * Math.min(fontScale, MAX_FONT_SCALE) }}
+        style={{ width: characterCount * CHARACTER_WIDTH_PT * Math.min(fontScale, MAX_FONT_SCALE) }}
       />
     </DetailFrame>
   )

@@ -9,17 +9,13 @@ import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
 import { DEFAULT_BRUSH } from "@/lib/mask/brush"
 import { describeDetection } from "@/lib/mask/describeDetection"
 import { canUndo, createMaskDraft, type MaskedPhoto, reduceMaskDraft } from "@/lib/mask/maskDraft"
-import {
-  type NotePage,
-  type PageField,
-  parsePageField,
-  suggestPageField,
-} from "@/lib/mask/pageField"
+import { type PageField, parsePageField, suggestPageField } from "@/lib/mask/pageField"
 import type { ConfirmedMask } from "@/lib/mask/repository"
 import { type LeavePrompt, useLeavePrompt } from "@/lib/mask/useLeavePrompt"
 import { useMaskConfirmation } from "@/lib/mask/useMaskConfirmation"
 import { usePassageDetection } from "@/lib/mask/usePassageDetection"
 import { usePhotoRotation } from "@/lib/mask/usePhotoRotation"
+import type { NotePage } from "@/lib/notes/pageLabel"
 
 import { BrushToolbar } from "./BrushToolbar"
 import { ConfirmBar } from "./ConfirmBar"

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import type { Note } from "@/lib/database/schema"
+import { describePage } from "@/lib/notes/describePage"
 import { toggleNoteSelection, useSelectedNoteIds } from "@/lib/notes/selection"
 import { useNoteStatus, useNoteStatusLabel } from "@/lib/recognition/useStatus"
 import { mergeClassNames } from "@/lib/theme/classNames"
@@ -50,7 +51,7 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
   const { state } = useNoteStatus(note)
   const statusLabel = useNoteStatusLabel(note)
 
-  const pageLabel = note.page === null ? t("common.noPage") : t("common.page", { page: note.page })
+  const pageLabel = describePage(note, t)
   const excerpt = getFirstLine(note.excerptText)
   const thought = getFirstLine(note.thoughtText)
   const isAwaitingText = !excerpt && !thought && (state === "recognizing" || state === "waiting")

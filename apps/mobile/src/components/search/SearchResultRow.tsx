@@ -7,6 +7,7 @@ import { Keyboard, View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
+import { describePage } from "@/lib/notes/describePage"
 import { useSearchResultNote } from "@/lib/search/queries"
 import { selectSnippetText } from "@/lib/search/snippet"
 
@@ -23,7 +24,7 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
     navigation.navigate("NoteEditor", { noteId })
   }
 
-  const { page, tags } = note
+  const { tags } = note
   const excerptText = selectSnippetText(note.excerptText, note.excerptDraft, terms)
   const thoughtText = selectSnippetText(note.thoughtText, note.thoughtDraft, terms)
   return (
@@ -50,9 +51,7 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
         </View>
       )}
       <View className="flex-row gap-3">
-        <Text variant="captionStrong">
-          {page === null ? t("common.noPage") : t("common.page", { page })}
-        </Text>
+        <Text variant="captionStrong">{describePage(note, t)}</Text>
         <Text variant="caption" color="muted-foreground" numberOfLines={1} className="flex-1">
           <MarkedText text={tags.map(tag => `#${tag}`).join(" ")} terms={terms} />
         </Text>

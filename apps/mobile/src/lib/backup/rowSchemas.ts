@@ -1,12 +1,13 @@
 // A backup holds the rows as they are stored, so a new column is backed up without further code.
 // Its default fills it in the rows of an older backup.
-import { MAX_PAGE_NUMBER, MAX_TITLE_LENGTH, MIN_PAGE_NUMBER } from "@margent/shared"
+import { MAX_TITLE_LENGTH } from "@margent/shared"
 import { getTableColumns } from "drizzle-orm"
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core"
 import { z } from "zod"
 
 import { PRESET_COVERS } from "@/lib/books/presetCovers"
 import { books, jsonColumnSchemas, noteImages, notes, timestampSchema } from "@/lib/database/schema"
+import { isValidPage } from "@/lib/notes/pageLabel"
 
 import { BackupError } from "./backupError"
 
@@ -51,12 +52,14 @@ export const bookSchema = createRowSchema(books, ["vaultFileId"], {
 
 export const noteRecordSchema = z.object({
   note: createRowSchema(notes, ["searchText"], {
-    page: z.int().min(MIN_PAGE_NUMBER).max(MAX_PAGE_NUMBER),
+    page: z.int().refine(isValidPage),
+    lastPage: z.int().refine(isValidPage),
   }),
   images: z.array(
     createRowSchema(noteImages, ["noteId", "order"], {
       width: z.int().positive(),
       height: z.int().positive(),
+      quarterTurnCount: z.int().min(0).max(3),
     })
   ),
 })

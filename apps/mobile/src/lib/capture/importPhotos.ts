@@ -4,9 +4,10 @@ import { appendNoteImage } from "@/lib/editor/noteImages"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
-import { NO_PAGE } from "@/lib/mask/pageField"
 import { EMPTY_SELECTION } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
+import { NO_PAGE } from "@/lib/notes/pageLabel"
+import { getSettings } from "@/lib/settings/repository"
 import type { ImageFile } from "@/services/imageProcessor"
 
 import { encodePhoto, type PhotoFailure, recordFailure } from "./photoFailures"
@@ -19,6 +20,7 @@ function saveJpeg(library: Library, photo: UnsavedPhoto, jpeg: ImageFile): Promi
     selection: EMPTY_SELECTION,
     excerptSource: { kind: "detect" },
     page: NO_PAGE,
+    isSplitRequested: getSettings(library.database).isNotePerPassage,
   })
 }
 

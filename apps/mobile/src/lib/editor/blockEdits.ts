@@ -1,13 +1,16 @@
 import { getTimestamp } from "@/lib/database/timestamp"
-import { type BlockKind, getBlock, type NoteBlock, updateBlock } from "@/lib/notes/blocks"
+import {
+  type BlockKind,
+  getBlock,
+  NO_SUGGESTION,
+  type NoteBlock,
+  updateBlock,
+} from "@/lib/notes/blocks"
 import { getNote } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
 /** What a choice of the reader overwrote. Passing it to `updateBlock` undoes the choice. */
-export type ReplacedBlock = Pick<
-  NoteBlock,
-  "text" | "draft" | "savedAt" | "suggestion" | "conflictingTexts" | "isEdited"
->
+export type ReplacedBlock = Omit<NoteBlock, "status" | "isResultEmpty">
 
 export type ConflictChoice = "keepOwn" | "useOther" | "keepBoth"
 
@@ -18,12 +21,8 @@ export function readBlock(database: Database, noteId: string, kind: BlockKind): 
 }
 
 function readReplacedBlock(database: Database, noteId: string, kind: BlockKind): ReplacedBlock {
-  const { text, draft, savedAt, suggestion, conflictingTexts, isEdited } = readBlock(
-    database,
-    noteId,
-    kind
-  )
-  return { text, draft, savedAt, suggestion, conflictingTexts, isEdited }
+  const { status, isResultEmpty, ...replacedBlock } = readBlock(database, noteId, kind)
+  return replacedBlock
 }
 
 /** Stores unsaved `text`. Recognition does not overwrite a block that has a draft. */
@@ -42,7 +41,7 @@ export function saveBlock(database: Database, noteId: string, kind: BlockKind, t
     text,
     savedAt: getTimestamp(),
     draft: null,
-    suggestion: suggestion === text ? null : suggestion,
+    ...(suggestion === text && NO_SUGGESTION),
     conflictingTexts: conflictingTexts.filter(otherText => otherText !== text),
     isEdited: true,
     isResultEmpty: false,
@@ -60,14 +59,15 @@ export function applySuggestion(
   updateBlock(database, noteId, kind, {
     text: recognizedText,
     draft: null,
-    suggestion: null,
+    recognitions: replacedBlock.suggestedRecognitions,
+    ...NO_SUGGESTION,
     isEdited: false,
   })
   return replacedBlock
 }
 
 export function dismissSuggestion(database: Database, noteId: string, kind: BlockKind): void {
-  updateBlock(database, noteId, kind, { suggestion: null })
+  updateBlock(database, noteId, kind, NO_SUGGESTION)
 }
 
 /** Removes `otherText` from the block's conflicting texts, and saves the text that the reader chose. */

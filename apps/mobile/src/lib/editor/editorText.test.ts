@@ -45,9 +45,9 @@ it.each([
 
 it.each([
   ["10000", { outcome: "invalid" }],
-  ["p.９０", { outcome: "unchanged", page: 90 }],
-  ["12", { outcome: "changed", page: 12 }],
-  ["", { outcome: "changed", page: null }],
+  ["p.９０", { outcome: "unchanged" }],
+  ["12", { outcome: "changed", range: { page: 12, lastPage: null } }],
+  ["", { outcome: "changed", range: { page: null, lastPage: null } }],
 ])("resolvePageInput resolves %j to %j", (text, expected) => {
   expect(resolvePageInput({ text, savedText: "90" })).toEqual(expected)
 })

@@ -1,6 +1,11 @@
 import type { Note } from "@/lib/database/schema"
 import { BLOCK_KINDS, type BlockKind } from "@/lib/notes/blocks"
-import { parsePageNumber } from "@/lib/notes/pageNumber"
+import {
+  formatNotePage,
+  formatPageLabel,
+  type PageRange,
+  parsePageLabel,
+} from "@/lib/notes/pageLabel"
 
 import type { ReplacedBlock } from "./blockEdits"
 
@@ -19,13 +24,9 @@ export interface Field {
 
 export type Fields = Record<FieldName, Field>
 
-export function formatPageField(page: number | null): string {
-  return page === null ? "" : String(page)
-}
-
 /** A stored draft is restored as unsaved text. */
 export function createFields(note: Note): Fields {
-  const page = formatPageField(note.page)
+  const page = formatNotePage(note)
   return {
     excerpt: { text: note.excerptDraft ?? note.excerptText, savedText: note.excerptText },
     thought: { text: note.thoughtDraft ?? note.thoughtText, savedText: note.thoughtText },
@@ -48,7 +49,7 @@ export function applyNote(fields: Fields, note: Note): Fields {
   return {
     excerpt: applySavedText(fields.excerpt, note.excerptText),
     thought: applySavedText(fields.thought, note.thoughtText),
-    page: applySavedText(fields.page, formatPageField(note.page)),
+    page: applySavedText(fields.page, formatNotePage(note)),
     tagInput: fields.tagInput,
   }
 }
@@ -61,13 +62,15 @@ export function getSaveState(field: Field, savedAt: string | null): SaveState {
   return field.text === "" && savedAt === null ? "blank" : "saved"
 }
 
-type PageInput = { outcome: "invalid" } | { outcome: "unchanged" | "changed"; page: number | null }
+type PageInput =
+  { outcome: "invalid" } | { outcome: "unchanged" } | { outcome: "changed"; range: PageRange }
 
+/** A guess is saved as "29?", so that typing "29" is a change, which confirms it. */
 export function resolvePageInput({ text, savedText }: Field): PageInput {
-  const parsedPage = parsePageNumber(text)
-  if (!parsedPage.isValid) return { outcome: "invalid" }
-  const { page } = parsedPage
-  return { outcome: formatPageField(page) === savedText ? "unchanged" : "changed", page }
+  const range = parsePageLabel(text)
+  if (!range) return { outcome: "invalid" }
+  const isUnchanged = text === savedText || formatPageLabel(range) === savedText
+  return isUnchanged ? { outcome: "unchanged" } : { outcome: "changed", range }
 }
 
 export function getUnsavedBlocks(fields: Fields): BlockKind[] {

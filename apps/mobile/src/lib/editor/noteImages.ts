@@ -5,7 +5,7 @@ import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_KINDS, updateBlock } from "@/lib/notes/blocks"
-import { getImageKey, isPageImage } from "@/lib/notes/images"
+import { getImageKey, isPageImage, listPageImages } from "@/lib/notes/images"
 import { getNote, listNoteImages, markNoteEdited, updateNote } from "@/lib/notes/repository"
 import { cancelJobs } from "@/lib/recognition/jobs"
 import type { ImageFile } from "@/services/imageProcessor"
@@ -50,6 +50,7 @@ export async function removeNoteImage(library: Library, imageId: string): Promis
   if (!image) return
 
   const { noteId } = image
+  const hasSeveralPages = listPageImages(database, noteId).length > 1
   database.transaction(transaction => {
     transaction.delete(noteImages).where(eq(noteImages.id, imageId)).run()
     transaction
@@ -61,6 +62,7 @@ export async function removeNoteImage(library: Library, imageId: string): Promis
     updateNote(transaction, noteId, { removedImageKeys: [...removedKeys, getImageKey(image)] })
     markNoteEdited(transaction, noteId)
     if (!isPageImage(image)) return
+    if (hasSeveralPages) updateNote(transaction, noteId, { isPageRemoved: true })
     cancelJobs(transaction, noteId)
     for (const kind of BLOCK_KINDS) updateBlock(transaction, noteId, kind, { isEdited: true })
   })

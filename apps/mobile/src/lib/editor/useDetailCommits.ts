@@ -1,16 +1,12 @@
 import { useTranslation } from "react-i18next"
 
 import { useWrite } from "@/lib/database/useWrite"
+import { formatPageLabel } from "@/lib/notes/pageLabel"
 import { updateNote } from "@/lib/notes/repository"
 import { parseTags } from "@/lib/tags/parseTags"
 import { addNoteTags } from "@/lib/tags/repository"
 
-import {
-  type CommitOutcome,
-  type DetailOutcomes,
-  formatPageField,
-  resolvePageInput,
-} from "./editorText"
+import { type CommitOutcome, type DetailOutcomes, resolvePageInput } from "./editorText"
 import { useFieldStore } from "./fieldStore"
 
 /** Each function stores the text of a field. Text that is not stored remains in the field. */
@@ -33,11 +29,14 @@ export function useDetailCommits(): DetailCommits {
       setField("page", { text: field.text, error: t("common.invalidPage") })
       return "invalid"
     }
-    setField("page", { text: formatPageField(input.page) })
-    if (input.outcome === "unchanged") return "saved"
+    if (input.outcome === "unchanged") {
+      setField("page", { text: field.savedText })
+      return "saved"
+    }
 
+    setField("page", { text: formatPageLabel(input.range) })
     const isSaved = await write("editor.savePage", ({ database }) =>
-      updateNote(database, noteId, { page: input.page, pageSource: "typed" })
+      updateNote(database, noteId, { ...input.range, pageSource: "typed" })
     )
     return isSaved ? "saved" : "failed"
   }

@@ -1,10 +1,11 @@
+import { formatPageLabel, type PageRange } from "@/lib/notes/pageLabel"
+
 import { escapeParagraphs } from "./escapeText"
 import { escapeThought } from "./escapeThought"
 import { normalizeText } from "./normalizeText"
 import { normalizeTag } from "./tagSyntax"
 
-export interface MarkdownNote {
-  page?: number | null
+export interface MarkdownNote extends Partial<PageRange> {
   excerptText: string
   thoughtText: string
   tags: readonly string[]
@@ -33,7 +34,7 @@ function formatTags(tags: readonly string[]): string {
 /** Returns one note from its page heading to its separator, with a final newline. */
 export function formatNoteMarkdown(note: MarkdownNote): string {
   const blocks = [
-    note.page ? `### p.${note.page}` : "### no page",
+    note.page ? `### p.${formatPageLabel(note)}` : "### no page",
     formatExcerpt(note.excerptText),
     escapeThought(note.thoughtText),
     formatTags(note.tags),

@@ -2,7 +2,9 @@ import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote } from "@test/factories"
 import { describe, expect, it } from "vitest"
 
-import { getNextPage, NO_PAGE, parsePageField, suggestPageField } from "./pageField"
+import { NO_PAGE } from "@/lib/notes/pageLabel"
+
+import { getNextPage, parsePageField, suggestPageField } from "./pageField"
 
 describe("getNextPage", () => {
   it.each([
@@ -44,6 +46,7 @@ describe("parsePageField", () => {
   it("records a cleared field as typed, so that no job fills it", () => {
     expect(parsePageField({ text: "", source: "typed" })).toEqual({
       page: null,
+      lastPage: null,
       pageSource: "typed",
     })
   })

@@ -36,7 +36,7 @@ function createMask(values = {}) {
     boxes: BOXES,
     selection: SELECTION,
     excerptSource: { kind: "mask", pngUri: createPhoto().uri },
-    page: { page: 12, pageSource: "sequence" },
+    page: { page: 12, lastPage: null, pageSource: "sequence" },
     ...values,
   }
 }

@@ -1,11 +1,19 @@
-import type { Excerpt, RecognizedWord } from "@margent/shared"
+import type { Excerpt, ExcerptResponse, RecognizedWord } from "@margent/shared"
 
 import { type NoteImage, noteImages } from "@/lib/database/schema"
+import { isSameValue } from "@/lib/edits/fields"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { deleteStoredFiles, type ImageDirectory, storeImage } from "@/lib/files/storedFiles"
 import type { Library } from "@/lib/library/library"
-import { getBlock, updateBlock } from "@/lib/notes/blocks"
-import { listPageImages, updateNoteImage } from "@/lib/notes/images"
+import { NO_SUGGESTION, updateBlock } from "@/lib/notes/blocks"
+import { listRemarkBoxes } from "@/lib/notes/blockWords"
+import {
+  getNotesWithImages,
+  type ImageChanges,
+  isPageImage,
+  updateNoteImage,
+} from "@/lib/notes/images"
+import { getNotePage, isPageUnknown, type NotePage } from "@/lib/notes/pageLabel"
 import {
   createNote,
   getNote,
@@ -15,18 +23,20 @@ import {
 } from "@/lib/notes/repository"
 import { hasConsent } from "@/lib/recognition/consent"
 import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
-import { resolveRecognitionResult } from "@/lib/recognition/rules"
 import { moveDetection } from "@/lib/recognition/scanDetections"
+import { storeExcerpt } from "@/lib/recognition/storeResults"
 import { handOverThought, type ThoughtRequest } from "@/lib/recognition/thoughtRequests"
+import { replaceOwnPassages } from "@/lib/split/siblings"
+import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
+import { getMaskBounds } from "./maskBounds"
 import type { MaskedPhoto } from "./maskDraft"
-import type { NotePage } from "./pageField"
 import { EMPTY_SELECTION, getStoredSelection } from "./passages"
 
 /** Where the excerpt comes from. `pngUri` is a temporary mask PNG. */
 export type ExcerptSource =
   /** The text that the Mask screen shows. */
-  | { kind: "words"; pngUri: string; excerpt: Excerpt<RecognizedWord> }
+  | { kind: "words"; pngUri: string; excerpt: Excerpt<RecognizedWord> & ExcerptResponse }
   /** A later excerpt job. */
   | { kind: "mask"; pngUri: string }
   /** A later detect job. */
@@ -38,14 +48,24 @@ export interface ConfirmedMask extends MaskedPhoto {
   page: NotePage
   /** Its coordinates are normalized to `photo`. */
   thoughtRequest?: ThoughtRequest
+  /** "A note for each". It applies as soon as the excerpt is known to have several passages. */
+  isSplitRequested?: boolean
+  /** Detection has returned for `photo`, with or without marks. */
+  isDetected?: boolean
+  /** Clockwise, from the photo that the Mask screen opened to `photo`. */
+  quarterTurnCount?: number
 }
 
 export interface StoredMask extends MaskedPhoto {
   image: NoteImage
   page: NotePage
+  remarks: NormalizedRect[]
 }
 
-type ImageColumns = Omit<NoteImage, "id" | "noteId" | "order" | "originalId" | "editIds">
+type ImageColumns = Pick<
+  NoteImage,
+  "localUri" | "width" | "height" | "maskUri" | "detectedBoxes" | "maskSelection"
+>
 
 /**
  * Stores the files, then calls `write` with a library whose database is an open transaction. The
@@ -84,22 +104,6 @@ async function commitMask(
   }
 }
 
-function storeExcerpt(
-  { database }: Library,
-  noteId: string,
-  { text }: Excerpt<RecognizedWord>
-): void {
-  cancelJobs(database, noteId, ["excerpt", "detect"])
-  const note = getNote(database, noteId)
-  if (!note) return
-  updateBlock(
-    database,
-    noteId,
-    "excerpt",
-    resolveRecognitionResult(getBlock(note, "excerpt"), text)
-  )
-}
-
 function clearExcerpt(library: Library, noteId: string): void {
   cancelJobs(library.database, noteId, ["excerpt", "detect"])
   // Without consent the excerpt stays pending, so that it is offered for recognition later.
@@ -107,49 +111,75 @@ function clearExcerpt(library: Library, noteId: string): void {
   updateBlock(library.database, noteId, "excerpt", {
     status,
     text: "",
-    suggestion: null,
+    recognitions: [],
+    ...NO_SUGGESTION,
     isEdited: false,
   })
 }
 
 function scheduleExcerpt(library: Library, noteId: string, source: ExcerptSource): void {
   if (source.kind === "none") return clearExcerpt(library, noteId)
+  const note = getNotesWithImages(library.database, [noteId]).at(0)
   // The excerpt of a merged note also holds its other pages, which a job reads and joins.
-  if (source.kind === "words" && listPageImages(library.database, noteId).length === 1) {
-    return storeExcerpt(library, noteId, source.excerpt)
+  if (source.kind === "words" && note?.images.filter(isPageImage).length === 1) {
+    cancelJobs(library.database, noteId, ["excerpt", "detect"])
+    return storeExcerpt(library, note, [source.excerpt])
   }
   enqueueJobs(library, noteId, [source.kind === "detect" ? "detect" : "excerpt"])
 }
 
-/** Creates a note with its image and jobs. */
+/** Looks for the printed page number, unless a detection has done so or is going to. */
+function schedulePage(library: Library, noteId: string, mask: ConfirmedMask): void {
+  const hasDetection =
+    mask.isDetected || mask.boxes.length > 0 || mask.excerptSource.kind === "detect"
+  if (!hasDetection && isPageUnknown(mask.page)) enqueueJobs(library, noteId, ["page"])
+}
+
+/** Creates a note with its image and jobs. With `isSplitRequested`, it is the first of several. */
 export async function createPhotoNote(
   library: Library,
   { noteId, bookId }: { noteId: string; bookId: string },
   mask: ConfirmedMask
 ): Promise<void> {
+  const { page, excerptSource, isSplitRequested } = mask
   await commitMask(library, mask, null, (transactionLibrary, imageColumns) => {
     const { database, createId } = transactionLibrary
-    createNote(database, { id: noteId, bookId, ...mask.page })
+    createNote(database, { id: noteId, bookId, ...page })
     database
       .insert(noteImages)
-      .values({ id: createId(), noteId, order: 0, ...imageColumns })
+      .values({ id: createId(), noteId, order: 0, isSplitRequested, ...imageColumns })
       .run()
-    scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
+    // An excerpt job runs first. Known words are stored last, because a split copies the other jobs.
+    if (excerptSource.kind !== "words") scheduleExcerpt(transactionLibrary, noteId, excerptSource)
     enqueueJobs(transactionLibrary, noteId, ["thought"])
+    schedulePage(transactionLibrary, noteId, mask)
+    if (excerptSource.kind === "words") scheduleExcerpt(transactionLibrary, noteId, excerptSource)
   })
+}
+
+/** Returns the changes that keep the stored positions of `image` valid under `mask`. */
+function getPositionChanges(image: NoteImage, mask: ConfirmedMask): ImageChanges {
+  const { photo, boxes, selection, excerptSource } = mask
+  const quarterTurnCount = (image.quarterTurnCount + (mask.quarterTurnCount ?? 0)) % 4
+  const bounds = image.splitId === null ? null : getMaskBounds(boxes, selection, photo)
+  if (!bounds) return { quarterTurnCount }
+
+  const area = excerptSource.kind === "words" ? excerptSource.excerpt.words : [bounds]
+  return { quarterTurnCount, splitParts: replaceOwnPassages({ ...image, quarterTurnCount }, area) }
 }
 
 /** Returns null if the note, its first image or that image's file does not exist. */
 export function readStoredMask({ database, files }: Library, noteId: string): StoredMask | null {
-  const note = getNote(database, noteId)
-  const image = listNoteImages(database, noteId).at(0)
+  const note = getNotesWithImages(database, [noteId]).at(0)
+  const image = note?.images.at(0)
   if (!note || !image || !files.hasFile(image.localUri)) return null
   return {
     image,
     photo: { uri: files.getUri(image.localUri), width: image.width, height: image.height },
     boxes: image.detectedBoxes,
     selection: getStoredSelection(image),
-    page: { page: note.page, pageSource: note.pageSource },
+    page: getNotePage(note),
+    remarks: listRemarkBoxes(note, image.id),
   }
 }
 
@@ -165,10 +195,14 @@ export async function updateNoteMask(
 
   await commitMask(library, mask, photoPath, (transactionLibrary, imageColumns) => {
     const { database } = transactionLibrary
-    updateNoteImage(database, imageId, imageColumns)
+    // Recognition can have split the note since `storedMask` was read.
+    const image =
+      listNoteImages(database, noteId).find(({ id }) => id === imageId) ?? storedMask.image
+    updateNoteImage(database, imageId, { ...imageColumns, ...getPositionChanges(image, mask) })
     markNoteEdited(database, noteId)
     // An unchanged field must not overwrite a page that a detect job has set in the meantime.
-    if (mask.page.page !== storedMask.page.page) updateNote(database, noteId, mask.page)
+    if (!isSameValue(getNotePage(mask.page), storedMask.page))
+      updateNote(database, noteId, mask.page)
     scheduleExcerpt(transactionLibrary, noteId, mask.excerptSource)
     // The result of a request for the replaced photo is dropped.
     if (isRotated && getNote(database, noteId)?.thoughtStatus === "processing") {

@@ -2,14 +2,14 @@
 import { sql } from "drizzle-orm"
 
 import { isInList } from "@/lib/database/batches"
-import { type Note, notes } from "@/lib/database/schema"
+import { type Note, type NoteImage, notes } from "@/lib/database/schema"
 import { getEditIds, isReaderValue, isRecordedEditId } from "@/lib/edits/fields"
 import { mergeTags } from "@/lib/tags/parseTags"
 import type { Database } from "@/services/services"
 
 import { BLOCK_KINDS, getBlock, listTypedTexts, type NoteBlock } from "./blocks"
 import { getExportStateAfterMerge } from "./exportState"
-import { getImageKey, getNotesWithImages, type NoteWithImages } from "./images"
+import { getImageKey, getNotesWithImages, hasSameFiles, type NoteWithImages } from "./images"
 import { IMAGE_FIELDS, NOTE_FIELDS } from "./noteFields"
 import { updateNote } from "./repository"
 
@@ -54,9 +54,12 @@ function isAbsorbed(target: NoteWithImages, part: NoteWithImages, isPartAdded: b
     ...target.images.map(getImageKey),
     ...(isPartAdded ? target.removedImageKeys : []),
   ]
+  const containsImage = (image: NoteImage): boolean =>
+    imageKeys.includes(getImageKey(image)) ||
+    (part.id in target.mergedNotes && target.images.some(other => hasSameFiles(image, other)))
   return (
     containsEdits(target, part) &&
-    part.images.every(image => imageKeys.includes(getImageKey(image))) &&
+    part.images.every(containsImage) &&
     (isPartAdded || containsTexts(target, part, block => [block.draft ?? ""]))
   )
 }

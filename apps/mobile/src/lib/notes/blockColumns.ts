@@ -15,6 +15,13 @@ export const BLOCK_COLUMNS = {
   suggestion: { excerpt: "excerptSuggestion", thought: "thoughtSuggestion" },
   /** Typed texts that a restore found beside `text`. They remain until the reader chooses. */
   conflictingTexts: { excerpt: "excerptConflictingTexts", thought: "thoughtConflictingTexts" },
+  /** What `text` was recognized as, with its words: see blockWords.ts. */
+  recognitions: { excerpt: "excerptRecognitions", thought: "thoughtRecognitions" },
+  /** The same for `suggestion`. */
+  suggestedRecognitions: {
+    excerpt: "excerptSuggestedRecognitions",
+    thought: "thoughtSuggestedRecognitions",
+  },
   /** `text` comes from the reader, so recognition does not overwrite it. */
   isEdited: { excerpt: "isExcerptEdited", thought: "isThoughtEdited" },
   /** The last recognition found no text. */
@@ -25,6 +32,8 @@ type BlockColumns = typeof BLOCK_COLUMNS
 
 /** The excerpt or the thought of a note, so that each rule is written once for both. */
 export type NoteBlock = { [Key in keyof BlockColumns]: Note[BlockColumns[Key][BlockKind]] }
+
+export const NO_SUGGESTION: Partial<NoteBlock> = { suggestion: null, suggestedRecognitions: [] }
 
 const BLOCK_KEYS = Object.keys(BLOCK_COLUMNS) as (keyof NoteBlock)[]
 

@@ -37,7 +37,7 @@ const mergeText: MergeBlock = (stored, incoming, order) => {
   if (!isTextReplaceable(stored, incoming, order)) {
     return { conflictingTexts: typedTexts.filter(text => text !== stored.text) }
   }
-  const { suggestion, isResultEmpty, ...textProperties } = incoming
+  const { suggestion, suggestedRecognitions, isResultEmpty, ...textProperties } = incoming
   return {
     ...textProperties,
     status: mergeStatus(stored, incoming),
@@ -58,13 +58,19 @@ const mergeRecognitionResult: MergeBlock = (stored, incoming, order) => {
   return {
     status: mergeStatus(stored, incoming),
     suggestion: incoming.suggestion === stored.text ? null : incoming.suggestion,
+    suggestedRecognitions: incoming.suggestedRecognitions,
     isResultEmpty: incoming.isResultEmpty,
   }
 }
 
+/** Carries over words that were checked or recognized again without a change of the text. */
+const mergeWords: MergeBlock = (stored, { text, recognitions }, order) =>
+  order !== "concurrent" && text === stored.text ? { recognitions } : {}
+
 /** Returns the fields of a block. A new property of `NoteBlock` is restored with the text. */
 export function defineBlockFields(kind: BlockKind): Field<Note>[] {
-  const { text, draft, suggestion, isResultEmpty } = BLOCK_COLUMNS
+  const { text, draft, suggestion, suggestedRecognitions, isResultEmpty, recognitions } =
+    BLOCK_COLUMNS
   const mergeWith =
     (mergeBlock: MergeBlock): Field<Note>["merge"] =>
     (stored, incoming, order) =>
@@ -88,10 +94,16 @@ export function defineBlockFields(kind: BlockKind): Field<Note>[] {
       merge: mergeWith(mergeDraft),
     },
     {
-      columns: [suggestion[kind], isResultEmpty[kind]],
+      columns: [suggestion[kind], suggestedRecognitions[kind], isResultEmpty[kind]],
       getValue: note => note[isResultEmpty[kind]] || note[suggestion[kind]],
       isReaderValue: () => false,
       merge: mergeWith(mergeRecognitionResult),
+    },
+    {
+      columns: [recognitions[kind]],
+      getValue: note => (note[recognitions[kind]].length === 0 ? null : note[recognitions[kind]]),
+      isReaderValue: () => false,
+      merge: mergeWith(mergeWords),
     },
   ]
 }

@@ -12,11 +12,12 @@ type ExportState = Pick<Note, (typeof EXPORT_STATE_COLUMNS)[number]>
 
 function getExportedContent({
   page,
+  lastPage,
   excerptText,
   thoughtText,
   tags,
 }: Note): Required<MarkdownNote> {
-  return { page, excerptText, thoughtText, tags }
+  return { page, lastPage, excerptText, thoughtText, tags }
 }
 
 /** Whether the last append of `exportedNote` wrote what `note` now holds. */

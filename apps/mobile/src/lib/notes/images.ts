@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm"
+import { and, eq, not } from "drizzle-orm"
 
 import { isInList } from "@/lib/database/batches"
 import { type Note, type NoteImage, noteImages } from "@/lib/database/schema"
@@ -57,4 +57,23 @@ export function updateNoteImage(database: Database, imageId: string, changes: Im
     .set({ ...changes, editIds })
     .where(isImage)
     .run()
+}
+
+/** Makes `images` the images of the note. Each can be new, or come from another note. */
+export function replaceNoteImages(database: Database, noteId: string, images: NoteImage[]): void {
+  const imageIds = images.map(image => image.id)
+  database
+    .delete(noteImages)
+    .where(and(eq(noteImages.noteId, noteId), not(isInList(noteImages.id, imageIds))))
+    .run()
+  for (const [order, image] of images.entries()) {
+    const row = { ...image, noteId, order }
+    database.insert(noteImages).values(row).onConflictDoNothing().run()
+    updateNoteImage(database, image.id, row)
+  }
+}
+
+/** Whether both rows show one photo with one mask, as those of a split do. */
+export function hasSameFiles(first: NoteImage, second: NoteImage): boolean {
+  return first.localUri === second.localUri && first.maskUri === second.maskUri
 }

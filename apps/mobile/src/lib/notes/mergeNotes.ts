@@ -1,5 +1,13 @@
 import { isInList } from "@/lib/database/batches"
-import { type BlockStatus, MAX_IMAGES_PER_NOTE, type Note, notes } from "@/lib/database/schema"
+import {
+  type BlockStatus,
+  MAX_IMAGES_PER_NOTE,
+  type Note,
+  type NoteImage,
+  notes,
+  PAGE_SOURCES,
+  type Recognition,
+} from "@/lib/database/schema"
 import { uniteLists } from "@/lib/edits/fields"
 import { getStoredSelection } from "@/lib/mask/passages"
 import { cancelJobs, countUnfinishedNotes } from "@/lib/recognition/jobs"
@@ -17,8 +25,15 @@ import {
   updateBlock,
 } from "./blocks"
 import { getExportStateAfterMerge } from "./exportState"
-import { getNotesWithImages, type NoteWithImages, updateNoteImage } from "./images"
+import {
+  getImageKey,
+  getNotesWithImages,
+  hasSameFiles,
+  type NoteWithImages,
+  replaceNoteImages,
+} from "./images"
 import { joinBlockTexts } from "./joinBlockTexts"
+import { createPageRange, type NotePage } from "./pageLabel"
 import { markNoteEdited, updateNote } from "./repository"
 
 export type MergeRefusal = "tooFewNotes" | "tooManyImages" | "unfinishedJob" | "unrecognizedNote"
@@ -30,7 +45,11 @@ function mergeStatuses(blocks: NoteBlock[]): BlockStatus {
     : "done"
 }
 
-function mergeBlocks(parts: Note[], kind: BlockKind): Partial<NoteBlock> {
+function mergeBlocks(
+  parts: NoteWithImages[],
+  kind: BlockKind,
+  images: NoteImage[]
+): Partial<NoteBlock> {
   const blocks = parts.map(note => getBlock(note, kind))
   const joinTexts = (getText: (block: NoteBlock) => string): string =>
     joinBlockTexts(kind, blocks.map(getText))
@@ -41,10 +60,18 @@ function mergeBlocks(parts: Note[], kind: BlockKind): Partial<NoteBlock> {
       joinTexts(block => (block === conflictingBlock ? text : block.text))
     )
   )
+  const suggestion = joinIfPresent("suggestion")
+  const recognitions = blocks.flatMap(block => block.recognitions)
+  const suggestedRecognitions = blocks.flatMap(block =>
+    block.suggestion === null ? block.recognitions : block.suggestedRecognitions
+  )
   return {
     text: joinTexts(block => block.text),
     draft: joinIfPresent("draft"),
-    suggestion: joinIfPresent("suggestion"),
+    suggestion,
+    recognitions: redirectRecognitions(recognitions, parts, images),
+    suggestedRecognitions:
+      suggestion === null ? [] : redirectRecognitions(suggestedRecognitions, parts, images),
     conflictingTexts: conflictingTexts.filter(text => text !== ""),
     status: mergeStatuses(blocks),
     isEdited: true,
@@ -52,11 +79,57 @@ function mergeBlocks(parts: Note[], kind: BlockKind): Partial<NoteBlock> {
   }
 }
 
-function moveImages(database: Database, parts: NoteWithImages[], noteId: string): void {
-  for (const [order, image] of parts.flatMap(part => part.images).entries()) {
+/** Reverses a split of the photo. */
+function uniteImages(first: NoteImage, second: NoteImage): NoteImage {
+  const allParts = [...first.splitParts, ...second.splitParts]
+  const newParts = second.splitParts.filter(
+    part => !first.splitParts.some(other => other.boxes === part.boxes)
+  )
+  const splitParts = [...first.splitParts, ...newParts].map(part => ({
+    ...part,
+    isOwn: allParts.some(other => other.isOwn && other.boxes === part.boxes),
+  }))
+  const selections = [first, second].map(getStoredSelection)
+  const maskSelection = {
+    passageIndexes: uniteLists(...selections.map(selection => selection.passageIndexes)),
+    strokes: selections.flatMap(selection => selection.strokes),
+  }
+  return { ...first, maskSelection, splitParts }
+}
+
+/** Returns the images of the merged note. It has a photo that the parts share once. */
+function mergeImages(parts: NoteWithImages[]): NoteImage[] {
+  const images: NoteImage[] = []
+  for (const image of parts.flatMap(part => part.images)) {
+    const index = images.findIndex(other => hasSameFiles(other, image))
     // A selection marks the image as a page of the passage: see `isPageImage`.
     const maskSelection = image.order === 0 ? getStoredSelection(image) : image.maskSelection
-    updateNoteImage(database, image.id, { noteId, order, maskSelection })
+    if (index >= 0 && image.splitId !== null) images[index] = uniteImages(images[index], image)
+    else images.push({ ...image, maskSelection, isSplitRequested: false })
+  }
+  return images
+}
+
+/** Makes the recognitions of a photo that was shared refer to the image that remains. */
+function redirectRecognitions(
+  recognitions: Recognition[],
+  parts: NoteWithImages[],
+  mergedImages: NoteImage[]
+): Recognition[] {
+  const sharedImages = parts.flatMap(part => part.images).filter(image => image.splitId !== null)
+  return recognitions.map(recognition => {
+    const source = sharedImages.find(image => getImageKey(image) === recognition.imageKey)
+    const image = source && mergedImages.find(image => hasSameFiles(image, source))
+    return image ? { ...recognition, imageKey: getImageKey(image) } : recognition
+  })
+}
+
+/** A range with a guessed page is a guess, unless the reader typed another of its pages. */
+function mergePages(parts: Note[]): NotePage {
+  const sources = parts.filter(part => part.page !== null).map(part => part.pageSource)
+  return {
+    ...createPageRange(parts.flatMap(part => [part.page, part.lastPage])),
+    pageSource: PAGE_SOURCES.find(source => sources.includes(source)) ?? parts[0].pageSource,
   }
 }
 
@@ -64,7 +137,7 @@ function moveImages(database: Database, parts: NoteWithImages[], noteId: string)
 export function getMergeRefusal(database: Database, noteIds: string[]): MergeRefusal | null {
   const parts = getNotesWithImages(database, noteIds)
   if (parts.length < 2) return "tooFewNotes"
-  if (parts.flatMap(part => part.images).length > MAX_IMAGES_PER_NOTE) return "tooManyImages"
+  if (mergeImages(parts).length > MAX_IMAGES_PER_NOTE) return "tooManyImages"
   if (countUnfinishedNotes(database, noteIds) > 0) return "unfinishedJob"
   return parts.some(isUnrecognized) ? "unrecognizedNote" : null
 }
@@ -76,15 +149,18 @@ export function mergeNotes(database: Database, noteIds: string[]): void {
 
   const parts = getNotesWithImages(database, noteIds)
   const [target, ...otherParts] = parts
+  const images = mergeImages(parts)
   const editIdsByNoteId = Object.fromEntries(otherParts.map(part => [part.id, listEditIds(part)]))
   database.transaction(transaction => {
     cancelJobs(transaction, target.id)
-    moveImages(transaction, parts, target.id)
+    replaceNoteImages(transaction, target.id, images)
     for (const kind of BLOCK_KINDS) {
-      updateBlock(transaction, target.id, kind, mergeBlocks(parts, kind))
+      updateBlock(transaction, target.id, kind, mergeBlocks(parts, kind, images))
     }
     updateNote(transaction, target.id, {
       ...getExportStateAfterMerge(parts),
+      ...mergePages(parts),
+      isPageRemoved: parts.some(part => part.isPageRemoved),
       tags: mergeTags(...parts.map(part => part.tags)),
       mergedNotes: Object.assign({}, ...parts.map(part => part.mergedNotes), editIdsByNoteId),
       removedImageKeys: uniteLists(...parts.map(part => part.removedImageKeys)),

@@ -10,7 +10,11 @@ export const NOTE_FIELDS = defineFields(
   notes,
   [
     ...BLOCK_KINDS.flatMap(defineBlockFields),
-    { columns: ["page", "pageSource"], isReaderValue: note => note.pageSource === "typed" },
+    {
+      columns: ["page", "lastPage", "pageSource"],
+      isReaderValue: note => note.pageSource === "typed",
+    },
+    { columns: ["isPageRemoved"], getValue: note => note.isPageRemoved || null },
     {
       columns: ["tags"],
       getValue: ({ tags }) => (tags.length === 0 ? null : tags),
@@ -35,9 +39,25 @@ export const IMAGE_FIELDS = defineFields(
   noteImages,
   [
     {
-      columns: ["localUri", "width", "height", "maskUri", "detectedBoxes", "maskSelection"],
+      columns: [
+        "localUri",
+        "width",
+        "height",
+        "maskUri",
+        "detectedBoxes",
+        "maskSelection",
+        "quarterTurnCount",
+        "isSplitRequested",
+        "splitId",
+        "splitParts",
+      ],
       // A file never changes, so a rotation or another area has a new path.
-      getValue: image => [image.localUri, image.maskUri, image.detectedBoxes.length],
+      getValue: image => [
+        image.localUri,
+        image.maskUri,
+        image.detectedBoxes.length,
+        image.splitParts,
+      ],
       isReaderValue: image => image.maskUri !== null,
     },
   ],

@@ -1,29 +1,53 @@
-import { and, eq, gt, inArray, lte, min, or, sql } from "drizzle-orm"
+import { and, eq, gt, inArray, lte, min, not, or, type SQL, sql } from "drizzle-orm"
 
-import { type FailureReason, type RecognitionJob, recognitionJobs } from "@/lib/database/schema"
+import {
+  type BlockStatus,
+  type FailureReason,
+  type RecognitionJob,
+  recognitionJobs,
+} from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
 import type { Library } from "@/lib/library/library"
 import { updateBlock } from "@/lib/notes/blocks"
 import type { Database } from "@/services/services"
 
 import { enqueueRequests, type JobRequest } from "./jobs"
-import { getBlockKind, getRetryDelayMs, MAX_RETRY_DELAY_MS, NETWORK_FAILURE_REASONS } from "./rules"
+import {
+  getBlockKind,
+  getRetryDelayMs,
+  MAX_RETRY_DELAY_MS,
+  NETWORK_FAILURE_REASONS,
+  SHARED_JOB_KINDS,
+} from "./rules"
 
 const IS_QUEUED = eq(recognitionJobs.status, "queued")
 const IS_RUNNING = eq(recognitionJobs.status, "running")
 const ID_COLUMN = { id: recognitionJobs.id }
 const QUEUE_ORDER = [recognitionJobs.nextRunAt, sql`rowid`]
 
+/** Matches the jobs of other notes that the response to a job with `leaderCondition` also serves. */
+function matchSiblingJobs(leaderCondition: SQL): SQL {
+  return sql`(${recognitionJobs.noteId}, ${recognitionJobs.kind}) in (
+    select sibling.note_id, leader.kind from recognition_jobs as leader
+    join note_images as image on image.note_id = leader.note_id
+    join note_images as sibling on sibling.split_id = image.split_id
+    where ${leaderCondition} and leader.kind in ${SHARED_JOB_KINDS}
+  )`
+}
+
+const IS_CLAIMABLE = and(IS_QUEUED, not(matchSiblingJobs(sql`leader.status = 'running'`)))
+
+function updateBlockStatus(database: Database, job: RecognitionJob, status: BlockStatus): void {
+  const kind = getBlockKind(job.kind)
+  if (kind) updateBlock(database, job.noteId, kind, { status })
+}
+
 function getTimestampAfter(delayMs: number): string {
   return new Date(Date.now() + delayMs).toISOString()
 }
 
 /** Returns false if the job was canceled, replaced or deleted with its note. */
-export function updateJob(
-  database: Database,
-  jobId: string,
-  changes: Partial<RecognitionJob>
-): boolean {
+function updateJob(database: Database, jobId: string, changes: Partial<RecognitionJob>): boolean {
   const update = database.update(recognitionJobs).set(changes).where(eq(recognitionJobs.id, jobId))
   return update.returning(ID_COLUMN).all().length > 0
 }
@@ -35,7 +59,7 @@ export function claimNextJob(database: Database): RecognitionJob | null {
   const job = database
     .select()
     .from(recognitionJobs)
-    .where(and(IS_QUEUED, or(isDue, isClockSetBack)))
+    .where(and(IS_CLAIMABLE, or(isDue, isClockSetBack)))
     .orderBy(...QUEUE_ORDER)
     .limit(1)
     .get()
@@ -43,7 +67,7 @@ export function claimNextJob(database: Database): RecognitionJob | null {
 
   database.transaction(transaction => {
     updateJob(transaction, job.id, { status: "running" })
-    updateBlock(transaction, job.noteId, getBlockKind(job.kind), { status: "processing" })
+    updateBlockStatus(transaction, job, "processing")
   })
   return job
 }
@@ -53,21 +77,27 @@ export function releaseJob(database: Database, jobId: string): void {
   updateJob(database, jobId, { status: "queued" })
 }
 
-/** Schedules the job's next retry, or fails it with its block. */
+/** Schedules the next retry of the job and of those that wait for it, or fails them with their blocks. */
 export function recordFailure(
   database: Database,
   job: RecognitionJob,
   failureReason: FailureReason
 ): void {
   const delayMs = getRetryDelayMs(job.attempts, failureReason)
-  if (delayMs !== null) {
-    const retry = { attempts: job.attempts + 1, nextRunAt: getTimestampAfter(delayMs) }
-    updateJob(database, job.id, { ...retry, status: "queued", failureReason })
-    return
-  }
+  const changes: Partial<RecognitionJob> =
+    delayMs === null
+      ? { status: "failed" }
+      : { status: "queued", attempts: job.attempts + 1, nextRunAt: getTimestampAfter(delayMs) }
+  const waitingJobs = database
+    .select()
+    .from(recognitionJobs)
+    .where(and(IS_QUEUED, matchSiblingJobs(sql`leader.id = ${job.id}`)))
+    .all()
   database.transaction(transaction => {
-    if (!updateJob(transaction, job.id, { status: "failed", failureReason })) return
-    updateBlock(transaction, job.noteId, getBlockKind(job.kind), { status: "failed" })
+    for (const failedJob of [job, ...waitingJobs]) {
+      const isUpdated = updateJob(transaction, failedJob.id, { ...changes, failureReason })
+      if (isUpdated && delayMs === null) updateBlockStatus(transaction, failedJob, "failed")
+    }
   })
 }
 
@@ -76,7 +106,7 @@ export function getNextRunDelayMs(database: Database): number | null {
   const [{ nextRunAt }] = database
     .select({ nextRunAt: min(recognitionJobs.nextRunAt) })
     .from(recognitionJobs)
-    .where(IS_QUEUED)
+    .where(IS_CLAIMABLE)
     .all()
   return nextRunAt === null ? null : Math.max(0, Date.parse(nextRunAt) - Date.now())
 }
@@ -91,7 +121,7 @@ export function listLeadingJobIds(database: Database): string[] {
   const queuedJobs = database
     .select(ID_COLUMN)
     .from(recognitionJobs)
-    .where(IS_QUEUED)
+    .where(IS_CLAIMABLE)
     .orderBy(...QUEUE_ORDER)
     .limit(1)
     .all()

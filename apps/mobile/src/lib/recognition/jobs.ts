@@ -6,6 +6,7 @@ import {
   getTableColumns,
   inArray,
   ne,
+  not,
   type SQL,
   sql,
 } from "drizzle-orm"
@@ -24,10 +25,15 @@ import {
 import type { Database } from "@/services/services"
 
 import { hasConsent } from "./consent"
-import { getBlockKind } from "./rules"
+import { getBlockKind, SHARED_JOB_KINDS } from "./rules"
 
 const JOB_KINDS_BY_BLOCK = { excerpt: ["excerpt", "detect"], thought: ["thought"] } as const
 const IS_OPEN = ne(recognitionJobs.status, "done")
+
+/** `isPageUnknown` in SQL. */
+export const IS_PAGE_UNKNOWN = sql`(
+  ${notes.pageSource} is 'sequence' or coalesce(${notes.page}, ${notes.pageSource}) is null
+)`
 
 export type JobRequest = Pick<RecognitionJob, "noteId" | "kind">
 
@@ -70,7 +76,7 @@ export function enqueueRequests(library: Library, requests: JobRequest[]): void 
   if (!isAllowed) return
 
   database.run(sql`
-    insert into ${recognitionJobs} (id, note_id, kind, status, next_run_at)
+    insert or replace into ${recognitionJobs} (id, note_id, kind, status, next_run_at)
     select ${createId()} || '-' || key, value ->> 'noteId', value ->> 'kind', 'queued', ${getTimestamp()}
     from json_each(${JSON.stringify(requests)}) where value ->> 'noteId' in (select id from ${notes})
   `)
@@ -82,6 +88,35 @@ export function enqueueJobs(library: Library, noteId: string, kinds: readonly Jo
     library,
     kinds.map(kind => ({ noteId, kind }))
   )
+}
+
+/** Makes a new sibling wait for the same responses as its source, so that either can be deleted. */
+export function copySharedJobs(
+  { database, createId }: Library,
+  sourceNoteId: string,
+  noteId: string
+): void {
+  const isShared = inArray(recognitionJobs.kind, SHARED_JOB_KINDS)
+  const jobs = database
+    .select()
+    .from(recognitionJobs)
+    .where(and(eq(recognitionJobs.noteId, sourceNoteId), isShared, IS_OPEN))
+    .all()
+  for (const job of jobs) {
+    const status = job.status === "running" ? "queued" : job.status
+    database
+      .insert(recognitionJobs)
+      .values({ ...job, id: createId(), noteId, status })
+      .run()
+  }
+}
+
+export function finishJob(database: Database, noteId: string, kind: JobKind): void {
+  database
+    .update(recognitionJobs)
+    .set({ status: "done", failureReason: null })
+    .where(and(eq(recognitionJobs.noteId, noteId), eq(recognitionJobs.kind, kind)))
+    .run()
 }
 
 function deleteJobs(database: Database, condition?: SQL): void {
@@ -124,6 +159,11 @@ export function deleteJobsOfFinishedBlocks(database: Database): void {
       .where(and(matchBlockJobs(kind), IS_OPEN, inArray(recognitionJobs.noteId, noteIds)))
       .run()
   }
+  const noteIds = database.select({ id: notes.id }).from(notes).where(not(IS_PAGE_UNKNOWN))
+  database
+    .delete(recognitionJobs)
+    .where(and(eq(recognitionJobs.kind, "page"), IS_OPEN, inArray(recognitionJobs.noteId, noteIds)))
+    .run()
 }
 
 /** Returns a book's queued, running and failed jobs. */

@@ -54,6 +54,6 @@ describe("pending notes", () => {
   it("get a job for each pending block only", async () => {
     const { library } = await createQueueFixture([], { thoughtStatus: "done" })
     recognizePendingNotes(library)
-    expect(listJobs(library)).toMatchObject([{ kind: "excerpt" }])
+    expect(listJobs(library)).toMatchObject([{ kind: "excerpt" }, { kind: "page" }])
   })
 })

@@ -7,7 +7,7 @@ import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
 import { hasConsent } from "./consent"
-import { enqueueRequests, type JobRequest } from "./jobs"
+import { enqueueRequests, IS_PAGE_UNKNOWN, type JobRequest } from "./jobs"
 import { getJobKind } from "./rules"
 
 /** Returns the condition for the notes whose block of `kind` is selected. */
@@ -26,20 +26,23 @@ function matchFailedBlocks(bookId: string): MatchBlocks {
     )
 }
 
-/** Returns a request for each matching block of a note with a photo, in page order. */
+/** A detection that found marks has already looked for the page number. */
+const NEEDS_PAGE_JOB = and(IS_PAGE_UNKNOWN, eq(noteImages.detectedBoxes, []))
+
+/** Returns the requests for each matching block of a note with a photo, in page order. */
 function listRequests(database: Database, matchBlocks: MatchBlocks): JobRequest[] {
   const conditions = BLOCK_KINDS.map(matchBlocks)
   const rows = database.values<[string, string | null, ...number[]]>(sql`
-    select ${notes.id}, ${noteImages.maskUri}, ${sql.join(conditions, sql`, `)}
+    select ${notes.id}, ${noteImages.maskUri}, ${NEEDS_PAGE_JOB}, ${sql.join(conditions, sql`, `)}
     from ${notes} join ${noteImages} on ${noteImages.noteId} = ${notes.id} and ${noteImages.order} = 0
     where ${or(...conditions)} order by ${sql.join([notes.bookId, ...PAGE_ORDER], sql`, `)}
   `)
-  return rows.flatMap(([noteId, maskUri, ...matches]) =>
-    BLOCK_KINDS.filter((_, index) => matches[index]).map(kind => ({
-      noteId,
-      kind: getJobKind(kind, maskUri),
-    }))
-  )
+  return rows.flatMap(([noteId, maskUri, needsPageJob, ...matches]) => {
+    const blockKinds = BLOCK_KINDS.filter((_, index) => matches[index])
+    const kinds = blockKinds.map(kind => getJobKind(kind, maskUri))
+    if (needsPageJob && kinds.includes("excerpt")) kinds.push("page")
+    return kinds.map(kind => ({ noteId, kind }))
+  })
 }
 
 function countNotes(database: Database, matchBlocks: MatchBlocks): number {

@@ -1,11 +1,11 @@
-import type { DetectResponse, TextResponse } from "@margent/shared"
+import type { DetectResponse, ExcerptResponse, ThoughtResponse } from "@margent/shared"
 
-import type { FailureReason, JobKind } from "@/lib/database/schema"
-import { type BlockKind, hasTypedText, type NoteBlock } from "@/lib/notes/blocks"
+import type { FailureReason, JobKind, Recognition } from "@/lib/database/schema"
+import { type BlockKind, hasTypedText, NO_SUGGESTION, type NoteBlock } from "@/lib/notes/blocks"
 import { joinBlockTexts } from "@/lib/notes/joinBlockTexts"
 
 /** The response for one photo. */
-export type PageResult = DetectResponse | TextResponse
+export type PageResult = DetectResponse | ExcerptResponse | ThoughtResponse
 
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000]
 export const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS)
@@ -23,8 +23,12 @@ export function getRetryDelayMs(attempts: number, reason: FailureReason): number
   return RETRYABLE_REASONS.includes(reason) ? (RETRY_DELAYS_MS[attempts] ?? null) : null
 }
 
-/** Returns the block that a job fills. */
-export function getBlockKind(jobKind: JobKind): BlockKind {
+/** One response to these serves every note that shares the photo. */
+export const SHARED_JOB_KINDS: JobKind[] = ["thought", "page"]
+
+/** Returns the block that a job fills, or null if it fills none. */
+export function getBlockKind(jobKind: JobKind): BlockKind | null {
+  if (jobKind === "page") return null
   return jobKind === "detect" ? "excerpt" : jobKind
 }
 
@@ -33,29 +37,27 @@ export function getJobKind(blockKind: BlockKind, maskUri: string | null): JobKin
   return blockKind === "excerpt" && maskUri === null ? "detect" : blockKind
 }
 
-/** Returns the changes that a recognized `resultText` makes to `block`. */
-export function resolveRecognitionResult(block: NoteBlock, resultText: string): Partial<NoteBlock> {
-  const text = resultText.trim()
-  const finished = { status: "done", suggestion: null, isResultEmpty: text === "" } as const
+/** Returns the changes that the `recognitions` of a note's pages, in order, make to `block`. */
+export function resolveRecognitionResult(
+  block: NoteBlock,
+  kind: BlockKind,
+  recognitions: Recognition[]
+): Partial<NoteBlock> {
+  const pageTexts = recognitions.map(recognition => recognition.text)
+  const text = joinBlockTexts(kind, pageTexts)
+  const finished = { ...NO_SUGGESTION, status: "done", isResultEmpty: text === "" } as const
 
-  if (text === "") return finished
-  if (!hasTypedText(block) && block.draft === null) return { ...finished, text, isEdited: false }
-  return text === (block.draft ?? block.text) ? finished : { ...finished, suggestion: text }
+  // An empty result can still tell that the script is unreadable.
+  if (text === "") return block.text === "" ? { ...finished, recognitions } : finished
+  if (!hasTypedText(block) && block.draft === null) {
+    return { ...finished, text, recognitions, isEdited: false }
+  }
+  if (text === (block.draft ?? block.text)) return finished
+  return { ...finished, suggestion: text, suggestedRecognitions: recognitions }
 }
 
-function getResultText(result: PageResult): string {
+export function getResultText(result: PageResult): string {
   return "boxes" in result
     ? (result.text ?? result.boxes.map(box => box.text).join("\n"))
     : result.text
-}
-
-/** Returns the changes that the `results` of a note's pages, in order, make to `block`. */
-export function resolvePageResults(
-  block: NoteBlock,
-  kind: BlockKind,
-  results: PageResult[]
-): Partial<NoteBlock> {
-  const hasNoMarks = results.every(result => "boxes" in result && result.boxes.length === 0)
-  if (hasNoMarks) return { status: "skipped", suggestion: null, isResultEmpty: true }
-  return resolveRecognitionResult(block, joinBlockTexts(kind, results.map(getResultText)))
 }

@@ -1,25 +1,15 @@
-import type { DetectResponse } from "@margent/shared"
-
-import type { FailureReason, JobKind, Note, NoteImage, RecognitionJob } from "@/lib/database/schema"
+import type { FailureReason, JobKind, NoteImage, RecognitionJob } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
-import { selectAllPassages } from "@/lib/mask/passages"
-import { getBlock, updateBlock } from "@/lib/notes/blocks"
-import { listPageImages, updateNoteImage } from "@/lib/notes/images"
-import { getNote, updateNote } from "@/lib/notes/repository"
+import { getNotesWithImages, isPageImage, listPageImages } from "@/lib/notes/images"
 import { recognizeExcerpt } from "@/lib/server/client"
 import { ServerError } from "@/lib/server/serverError"
 import type { FileStore } from "@/services/fileStore"
-import type { Database } from "@/services/services"
 
-import { cancelJobs } from "./jobs"
-import {
-  listRunningJobIds,
-  recordFailure,
-  requeueNetworkFailures,
-  updateJob,
-} from "./jobTransitions"
-import { getBlockKind, getJobKind, type PageResult, resolvePageResults } from "./rules"
+import { cancelJobs, finishJob } from "./jobs"
+import { listRunningJobIds, recordFailure, requeueNetworkFailures } from "./jobTransitions"
+import { getBlockKind, type PageResult } from "./rules"
 import { requestDetection } from "./scanDetections"
+import { storeExcerpt, storePrintedPage, storeThought } from "./storeResults"
 import { requestThought } from "./thoughtRequests"
 
 /** The messages of SQLITE_FULL, SQLITE_IOERR, SQLITE_BUSY and SQLITE_READONLY. */
@@ -29,8 +19,8 @@ class MissingFileError extends Error {
   override name = "MissingFileError"
 }
 
-function getExistingUri(files: FileStore, path: string | null): string {
-  if (path === null || !files.hasFile(path)) throw new MissingFileError(`no file at path ${path}`)
+function getExistingUri(files: FileStore, path: string): string {
+  if (!files.hasFile(path)) throw new MissingFileError(`no file at path ${path}`)
   return files.getUri(path)
 }
 
@@ -41,53 +31,36 @@ function requestResult(
   signal: AbortSignal
 ): Promise<PageResult> {
   const imageUri = getExistingUri(library.files, image.localUri)
-  if (kind === "detect") return requestDetection(library, imageUri, signal)
   if (kind === "thought") return requestThought(library, imageUri, signal)
+  if (kind === "page" || image.maskUri === null) return requestDetection(library, imageUri, signal)
   return recognizeExcerpt(library, imageUri, getExistingUri(library.files, image.maskUri), signal)
 }
 
-function storeDetection(
-  database: Database,
-  note: Note,
-  image: NoteImage,
-  { boxes, pageNumber }: DetectResponse
-): void {
-  updateNoteImage(database, image.id, {
-    detectedBoxes: boxes,
-    maskSelection: selectAllPassages(boxes),
-  })
-  if (pageNumber && image.order === 0 && note.pageSource !== "typed") {
-    updateNote(database, note.id, { page: pageNumber, pageSource: "photo" })
-  }
-}
-
-function isInputUnchanged(
-  database: Database,
-  job: RecognitionJob,
-  sentImages: NoteImage[]
-): boolean {
-  const joinPaths = (images: NoteImage[]): string =>
-    images.map(image => [image.localUri, job.kind === "thought" ? null : image.maskUri]).join()
-  return joinPaths(listPageImages(database, job.noteId)) === joinPaths(sentImages)
+function isInputUnchanged(kind: JobKind, sentImages: NoteImage[], images: NoteImage[]): boolean {
+  const readsMask = getBlockKind(kind) === "excerpt"
+  const joinPaths = (pageImages: NoteImage[]): string =>
+    pageImages.map(image => [image.localUri, readsMask ? image.maskUri : null]).join()
+  return joinPaths(images.filter(isPageImage)) === joinPaths(sentImages)
 }
 
 /** Drops `results` if the job, the note, a photo or a mask has changed during the requests. */
 function storeResults(
-  database: Database,
+  library: Library,
   job: RecognitionJob,
   sentImages: NoteImage[],
   results: PageResult[]
 ): void {
-  const note = getNote(database, job.noteId)
+  const { database } = library
+  const note = getNotesWithImages(database, [job.noteId]).at(0)
   if (!note || !listRunningJobIds(database).includes(job.id)) return
-  if (!isInputUnchanged(database, job, sentImages)) return cancelJobs(database, note.id, [job.kind])
-
-  updateJob(database, job.id, { status: "done", failureReason: null })
-  const kind = getBlockKind(job.kind)
-  updateBlock(database, note.id, kind, resolvePageResults(getBlock(note, kind), kind, results))
-  for (const [index, result] of results.entries()) {
-    if ("boxes" in result) storeDetection(database, note, sentImages[index], result)
+  if (!isInputUnchanged(job.kind, sentImages, note.images)) {
+    return cancelJobs(database, note.id, [job.kind])
   }
+
+  finishJob(database, note.id, job.kind)
+  if (job.kind === "page") storePrintedPage(library, note, results)
+  else if (job.kind === "thought") storeThought(library, note, results)
+  else storeExcerpt(library, note, results)
 }
 
 function isStorageError(error: unknown): boolean {
@@ -120,13 +93,13 @@ export async function runJob(
     if (images.length === 0) throw new MissingFileError(`note ${job.noteId} has no image`)
     const results: PageResult[] = []
     for (const image of images) {
-      const kind = getJobKind(getBlockKind(job.kind), image.maskUri)
-      results.push(await requestResult(library, kind, image, signal))
+      results.push(await requestResult(library, job.kind, image, signal))
     }
     database.transaction(transaction => {
-      storeResults(transaction, job, images, results)
+      const transactionLibrary = { ...library, database: transaction }
+      storeResults(transactionLibrary, job, images, results)
       // The server has responded, so the jobs that could not reach it can succeed now.
-      requeueNetworkFailures({ ...library, database: transaction })
+      requeueNetworkFailures(transactionLibrary)
     })
   } catch (error) {
     const reason = signal.aborted ? null : getFailureReason(error)

@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, or, type SQL, sql } from "drizzle-orm"
 
 import { listShelfBooks } from "@/lib/books/repository"
 import { type Book, type Note, notes } from "@/lib/database/schema"
+import type { NotePage } from "@/lib/notes/pageLabel"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
@@ -26,7 +27,7 @@ export interface BookMatches {
   noteIds: string[]
 }
 
-export type SearchResultNote = Pick<Note, "page" | (typeof SEARCHED_COLUMNS)[number]>
+export type SearchResultNote = NotePage & Pick<Note, (typeof SEARCHED_COLUMNS)[number]>
 
 /** Returns all books in the order of the shelf. */
 export function listSearchableBooks(database: Database): SearchableBook[] {
@@ -93,9 +94,19 @@ export function listRecentNotes(database: Database, books: Book[]): BookMatches[
 }
 
 export function getSearchResultNote(database: Database, noteId: string): SearchResultNote | null {
-  const { page, excerptText, excerptDraft, thoughtText, thoughtDraft, tags } = notes
+  const { page, lastPage, pageSource, excerptText, excerptDraft, thoughtText, thoughtDraft, tags } =
+    notes
   const query = database
-    .select({ page, excerptText, excerptDraft, thoughtText, thoughtDraft, tags })
+    .select({
+      page,
+      lastPage,
+      pageSource,
+      excerptText,
+      excerptDraft,
+      thoughtText,
+      thoughtDraft,
+      tags,
+    })
     .from(notes)
   return query.where(eq(notes.id, noteId)).get() ?? null
 }

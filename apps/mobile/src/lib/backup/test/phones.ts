@@ -48,13 +48,17 @@ export async function restoreFrom(source, target) {
   return restoreArchive(target, await createArchive(source))
 }
 
-/** Each response has a text of its own. */
+/** Each response has a text or a page number of its own. */
 export async function finishRecognition(phone) {
   for (const path of ["/recognize/excerpt", "/recognize/thought"]) {
     phone.controls.server.setHandler(path, () => ({
       data: { text: createUniqueText("Recognized") },
     }))
   }
+  let pageNumber = 0
+  phone.controls.server.setHandler("/recognize/detect", () => ({
+    data: { boxes: [], pageNumber: (pageNumber += 1) },
+  }))
   setConsent(phone, true)
   recognizePendingNotes(phone)
   for (let job = claimNextJob(phone.database); job; job = claimNextJob(phone.database)) {

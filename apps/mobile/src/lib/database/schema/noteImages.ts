@@ -2,8 +2,9 @@ import { detectedBoxSchema } from "@margent/shared"
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 import { z } from "zod"
 
-import { defineJson, editIdsSchema } from "./columns"
+import { defineFlag, defineJson, editIdsSchema } from "./columns"
 import { notes } from "./notes"
+import { splitPartSchema } from "./recognitions"
 
 /** A restore can exceed it, because it keeps the photos of both phones. */
 export const MAX_IMAGES_PER_NOTE = 6
@@ -50,11 +51,22 @@ export const noteImages = sqliteTable(
     detectedBoxes: defineJson("detected_boxes", z.array(detectedBoxSchema)).notNull().default([]),
     /** Null selects all of `detectedBoxes`. */
     maskSelection: defineJson("mask_selection", maskSelectionSchema),
+    /** Clockwise since the image was first stored, 0 to 3. */
+    quarterTurnCount: integer("quarter_turn_count").notNull().default(0),
+    /** The note is split as soon as its excerpt is known. */
+    isSplitRequested: defineFlag("is_split_requested"),
+    /** The same in every note that a split has left with this photo. */
+    splitId: text("split_id"),
+    /** The parts of all those notes. */
+    splitParts: defineJson("split_parts", z.array(splitPartSchema)).notNull().default([]),
     /** The id that the image had in a backup, if another note on this phone already used it. */
     originalId: text("original_id"),
     editIds: defineJson("edit_ids", editIdsSchema).notNull().default({}),
   },
-  table => [index("note_images_note_index").on(table.noteId, table.order)]
+  table => [
+    index("note_images_note_index").on(table.noteId, table.order),
+    index("note_images_split_index").on(table.splitId),
+  ]
 )
 
 export type NoteImage = typeof noteImages.$inferSelect

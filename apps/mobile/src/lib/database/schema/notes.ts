@@ -3,6 +3,7 @@ import { z } from "zod"
 
 import { books } from "./books"
 import { defineFlag, defineJson, editIdsSchema, timestampSchema } from "./columns"
+import { recognitionSchema } from "./recognitions"
 
 const BLOCK_STATUSES = ["pending", "processing", "done", "failed", "skipped"] as const
 export type BlockStatus = (typeof BLOCK_STATUSES)[number]
@@ -16,6 +17,9 @@ const defineStringList = (name: string) =>
     .notNull()
     .default([])
 
+const defineRecognitions = (name: string) =>
+  defineJson(name, z.array(recognitionSchema)).notNull().default([])
+
 /** `NoteBlock` in lib/notes/blocks.ts documents the excerpt and thought columns. */
 export const notes = sqliteTable(
   "notes",
@@ -24,7 +28,10 @@ export const notes = sqliteTable(
     bookId: text("book_id")
       .notNull()
       .references(() => books.id, { onDelete: "cascade" }),
+    /** Negative for a Roman numeral: see lib/notes/pageLabel.ts. */
     page: integer(),
+    /** Null unless the note spans several pages. */
+    lastPage: integer("last_page"),
     pageSource: text("page_source", { enum: PAGE_SOURCES }),
     tags: defineStringList("tags"),
 
@@ -34,6 +41,8 @@ export const notes = sqliteTable(
     excerptDraft: text("excerpt_draft"),
     excerptSuggestion: text("excerpt_suggestion"),
     excerptConflictingTexts: defineStringList("excerpt_conflicting_texts"),
+    excerptRecognitions: defineRecognitions("excerpt_recognitions"),
+    excerptSuggestedRecognitions: defineRecognitions("excerpt_suggested_recognitions"),
     isExcerptEdited: defineFlag("is_excerpt_edited"),
     isExcerptResultEmpty: defineFlag("is_excerpt_result_empty"),
 
@@ -43,6 +52,8 @@ export const notes = sqliteTable(
     thoughtDraft: text("thought_draft"),
     thoughtSuggestion: text("thought_suggestion"),
     thoughtConflictingTexts: defineStringList("thought_conflicting_texts"),
+    thoughtRecognitions: defineRecognitions("thought_recognitions"),
+    thoughtSuggestedRecognitions: defineRecognitions("thought_suggested_recognitions"),
     isThoughtEdited: defineFlag("is_thought_edited"),
     isThoughtResultEmpty: defineFlag("is_thought_result_empty"),
 
@@ -65,6 +76,8 @@ export const notes = sqliteTable(
     mergedNotes: defineJson("merged_notes", editIdsSchema).notNull().default({}),
     /** The `getImageKey` of each image that the reader removed. */
     removedImageKeys: defineStringList("removed_image_keys"),
+    /** One of several page images was removed, so recognition cannot read all of the text again. */
+    isPageRemoved: defineFlag("is_page_removed"),
     createdAt: text("created_at").notNull(),
     /** When the reader last edited the note. Drafts and recognition do not count. */
     updatedAt: text("updated_at").notNull(),

@@ -24,7 +24,8 @@ export const recognitionJobs = sqliteTable(
     noteId: text("note_id")
       .notNull()
       .references(() => notes.id, { onDelete: "cascade" }),
-    kind: text({ enum: ["excerpt", "thought", "detect"] }).notNull(),
+    /** A "page" job fills no block: it reads the printed page number. */
+    kind: text({ enum: ["excerpt", "thought", "detect", "page"] }).notNull(),
     /** The number of retries, which excludes the first try. */
     attempts: integer().notNull().default(0),
     nextRunAt: text("next_run_at").notNull(),

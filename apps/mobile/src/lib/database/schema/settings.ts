@@ -17,6 +17,8 @@ export const settings = sqliteTable("settings", {
   /** The reader was told at a capture that the build has no server address. */
   isServerNoticeShown: defineFlag("is_server_notice_shown"),
   handwritingLang: text("handwriting_lang").$type<HandwritingLanguage>().notNull().default("mixed"),
+  /** The reader's last choice between "One note" and "A note for each". */
+  isNotePerPassage: defineFlag("is_note_per_passage"),
   defaultVaultFileId: text("default_vault_file_id").references(() => vaultFiles.id, {
     onDelete: "set null",
   }),

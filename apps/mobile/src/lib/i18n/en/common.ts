@@ -10,7 +10,7 @@ export const common = {
   tryAgain: "Try again",
   page: "p. {{page}}",
   noPage: "No page",
-  invalidPage: "Enter a page from 1 to 9999.",
+  invalidPage: "Enter a page from 1 to 9999, or one like xiv or 12-13.",
   noteCount_one: "{{count}} note",
   noteCount_other: "{{count}} notes",
   writeFailed: "That couldn't be saved. Check that your phone has free space, then try again.",

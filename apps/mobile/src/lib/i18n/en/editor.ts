@@ -20,6 +20,7 @@ export const editor = {
   suggestion: {
     hint: "Recognized text to review below",
     question: "Replace with recognized text?",
+    partial: "A page's photo was removed, so this is only part of the text. Copy what you need.",
     replace: "Replace",
     keep: "Keep mine",
     undo: "Bring my text back",
@@ -39,7 +40,7 @@ export const editor = {
   },
   page: {
     label: "Page",
-    notChanged: "The page wasn't changed. It must be a number from 1 to 9999.",
+    notChanged: "The page wasn't changed. It must be from 1 to 9999, or like xiv or 12-13.",
   },
   tags: {
     label: "Tags",

@@ -13,7 +13,7 @@ export const common: ChineseCatalog<typeof english> = {
   tryAgain: "重试",
   page: "第 {{page}} 页",
   noPage: "无页码",
-  invalidPage: "请输入 1 到 9999 之间的页码。",
+  invalidPage: "请输入 1 到 9999 之间的页码，也可以写成 xiv 或 12-13。",
   noteCount_other: "{{count}} 条笔记",
   writeFailed: "未能保存。请确认手机还有可用空间，然后重试。",
   tabs: { bookshelf: "书架", search: "搜索", settings: "设置" },

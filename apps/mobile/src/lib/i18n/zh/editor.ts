@@ -23,6 +23,7 @@ export const editor: ChineseCatalog<typeof english> = {
   suggestion: {
     hint: "下方有识别结果待确认",
     question: "要替换为识别出的文字吗？",
+    partial: "有一页的照片已被移除，这只是部分文字。可复制需要的内容。",
     replace: "替换",
     keep: "保留我的",
     undo: "恢复我的文字",
@@ -42,7 +43,7 @@ export const editor: ChineseCatalog<typeof english> = {
   },
   page: {
     label: "页码",
-    notChanged: "页码未更改。页码须为 1 到 9999 之间的数字。",
+    notChanged: "页码未更改。页码须为 1 到 9999 之间的数字，或写成 xiv、12-13。",
   },
   tags: {
     label: "标签",

@@ -50,6 +50,7 @@ export const NOTE_ACTIONS = {
     const mask = { ...createMask(device.library, source), page: storedMask.page }
     if (keepsPhoto) mask.photo = storedMask.photo
     await updateNoteMask(device.library, storedMask, mask)
+    if (source === "none") device.expected.protectColumns(note.id, { excerptText: "" })
     device.expected.recordRequest(note.id, { excerpt: source !== "none" })
   },
 

@@ -1,0 +1,62 @@
+// Siblings are notes that a split has left with the same photo.
+import { and, eq, ne } from "drizzle-orm"
+
+import { type Note, type NoteImage, noteImages, notes } from "@/lib/database/schema"
+import type { Library } from "@/lib/library/library"
+import { getNotesWithImages, isPageImage, type NoteWithImages } from "@/lib/notes/images"
+import { getNotePage } from "@/lib/notes/pageLabel"
+import { packBoxes } from "@/lib/notes/recognitions"
+import type { NoteChanges } from "@/lib/notes/repository"
+import { getSearchText } from "@/lib/search/searchText"
+import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
+import type { Database } from "@/services/services"
+
+/** Returns the other notes' images of the photo. */
+export function listSiblingImages(database: Database, { splitId, noteId }: NoteImage): NoteImage[] {
+  if (splitId === null) return []
+  return database
+    .select()
+    .from(noteImages)
+    .where(and(eq(noteImages.splitId, splitId), ne(noteImages.noteId, noteId)))
+    .all()
+}
+
+/** Returns the siblings for which a response for `image` is complete: they have no other page. */
+export function listSinglePageSiblings(database: Database, image: NoteImage): NoteWithImages[] {
+  const noteIds = listSiblingImages(database, image).map(sibling => sibling.noteId)
+  if (noteIds.length === 0) return []
+  return getNotesWithImages(database, noteIds).filter(
+    note => note.images.filter(isPageImage).length === 1
+  )
+}
+
+/** Returns a row for another note. A restore takes two notes with one image key for a merge. */
+export function copyImage({ createId }: Library, image: NoteImage, noteId: string): NoteImage {
+  return { ...image, id: createId(), noteId, originalId: null, editIds: {} }
+}
+
+/** Inserts a note that sorts `position` notes after `source`, and does not reorder the shelf. */
+export function insertSibling(
+  database: Database,
+  source: Note,
+  position: number,
+  { images, ...values }: NoteChanges & Pick<NoteWithImages, "id" | "images">
+): void {
+  const { bookId, tags, updatedAt } = source
+  const createdAt = new Date(Date.parse(source.createdAt) + position).toISOString()
+  const note = { bookId, tags, createdAt, updatedAt, ...getNotePage(source), ...values }
+  database
+    .insert(notes)
+    .values({ ...note, searchText: getSearchText(note) })
+    .run()
+  if (images.length > 0) database.insert(noteImages).values(images).run()
+}
+
+/** Returns the `splitParts` of `image` after the reader has changed its area to `boxes`. */
+export function replaceOwnPassages(
+  image: NoteImage,
+  boxes: NormalizedRect[]
+): NoteImage["splitParts"] {
+  const otherParts = image.splitParts.filter(part => !part.isOwn || part.kind === "remark")
+  return [...otherParts, { kind: "passage", boxes: packBoxes(boxes, image), isOwn: true }]
+}
