@@ -31,7 +31,8 @@ export async function runSegmentation(
   models: Models
 ): Promise<PageMaps> {
   const session = await models.getSession(NETWORK_PATH)
-  const pixels = new Tensor("uint8", image.data, [1, image.height, image.width, 3])
+  // ONNX Runtime rejects shared memory, so the pixels are copied.
+  const pixels = new Tensor("uint8", new Uint8Array(image.data), [1, image.height, image.width, 3])
   const { maps } = await session.run({ pixels })
   const [, , height, width] = maps.dims
   const values = maps.data as Uint8Array
