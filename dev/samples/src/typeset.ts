@@ -1,6 +1,6 @@
 import type { SKRSContext2D } from "@napi-rs/canvas"
 
-import { containsChinese, setFont } from "./fonts"
+import { containsChinese, type Font, setFont } from "./fonts"
 import type { PrintOptions, SheetLine, SheetRectangle, SheetWord } from "./types"
 
 export const LINE_BREAK = "\u2028"

@@ -11,6 +11,8 @@ it.each([
   ["a self-", "ish man", "a selfish man"],
   ["a non-", "English word", "a non-English word"],
   ["from 1845-", "1847", "from 1845-1847"],
+  ["un rendez-", "vous", "un rendez-vous"],
+  ["die Vor-", "und Nachteile", "die Vor- und Nachteile"],
   ["life—", "living", "life—living"],
   ["小道のよう", "なものだ", "小道のようなものだ"],
   ["本没有路，", "走的人", "本没有路，走的人"],

@@ -7,6 +7,10 @@ export type IsKnownWord = (word: string) => boolean
 const COMPOUND_HEAD_PATTERN =
   /^(self|well|half|one|two|three|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/i
 const SUFFIX_PATTERN = /^(ish|less|ness|self|fold|hood|way|ed|ing)(ly|ness)?$/i
+/** French words that a hyphen nearly always precedes, as in "lui-même". */
+const COMPOUND_TAIL_PATTERN = /^([nv]ous|mêmes?|être|là|pères?)$/
+/** German shortens "Vorteile und Nachteile" to "Vor- und Nachteile". */
+const CONJUNCTION_PATTERN = /^(und|oder|bzw|sowie)$/
 
 const HAN_OR_KANA = "[\\p{Script=Han}\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc]"
 const LETTERS = `(?:(?!${HAN_OR_KANA})[\\p{L}\\p{N}])+`
@@ -48,6 +52,7 @@ export function joinWrappedLines(
   const lastWord = text.slice(text.lastIndexOf(" ") + 1)
   const head = /(\p{Script=Latin}+)-$/u.exec(lastWord)?.[1]
   const tail = /^\p{Script=Latin}+/u.exec(nextLine)?.[0]
+  if (head && tail && CONJUNCTION_PATTERN.test(tail)) return `${text} ${nextLine}`
   if (head && tail && !isCompound(head, tail, isKnownWord)) return text.slice(0, -1) + nextLine
   if (tail && isKnownWord && isSplitWord(lastWord, tail, isKnownWord)) return text + nextLine
 
@@ -66,6 +71,7 @@ function isSplitWord(head: string, tail: string, isKnownWord: IsKnownWord): bool
 /** Whether the hyphen between `head` and `tail` is the author's, as in "one-half". */
 function isCompound(head: string, tail: string, isKnownWord?: IsKnownWord): boolean {
   if (/\p{Ll}$/u.test(head) && /^\p{Lu}/u.test(tail)) return true
+  if (COMPOUND_TAIL_PATTERN.test(tail)) return true
   if (!isKnownWord) return COMPOUND_HEAD_PATTERN.test(head) && !SUFFIX_PATTERN.test(tail)
   return !isKnownWord(head + tail) && isKnownWord(head) && isKnownWord(tail)
 }

@@ -2,6 +2,7 @@ import { MAX_IMAGE_EDGE_PX } from "@margent/shared"
 import sharp from "sharp"
 
 import { ImageDecodeError } from "../recognizer"
+import { negateDarkPage } from "./darkPage"
 import { type GreyImage, type RasterImage, renderRasterImage, type RgbImage } from "./rasterImage"
 
 // The operation cache of libvips would keep photos in memory after their request.
@@ -33,9 +34,11 @@ async function decodeFile<ChannelCount extends 1 | 3>(
   }
 }
 
-/** Decodes a photo as a viewer shows it: EXIF orientation applied, transparency as white. */
-export function decodeImage(file: Uint8Array): Promise<RgbImage> {
-  return decodeFile(file, { fieldName: "image", background: "white", channels: 3 })
+/** Decodes a photo with EXIF orientation applied, transparency as white, and dark text on light paper. */
+export async function decodeImage(file: Uint8Array): Promise<RgbImage> {
+  return negateDarkPage(
+    await decodeFile(file, { fieldName: "image", background: "white", channels: 3 })
+  )
 }
 
 /** Decodes a mask in which light pixels are painted, and dark or transparent ones are not. */

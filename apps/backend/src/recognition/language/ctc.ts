@@ -10,8 +10,8 @@ export interface CtcCandidate {
 export interface RecognizedCharacter extends LineSpan {
   text: string
   confidence: number
-  /** The second most probable reading, which is empty for no character. */
-  alternativeText?: string
+  /** Other readings, the most probable first. */
+  candidates?: CtcCandidate[]
 }
 
 export interface DecodedCharacter extends RecognizedCharacter {

@@ -10,7 +10,7 @@ export function normalizeTypography(paragraph: string): string {
   const text = hanCount > latinWordCount ? normalizeChinese(paragraph) : normalizeEnglish(paragraph)
   return text
     .replace(/^[,;:，。、；：！？）」』》]+/, "")
-    .replace(/[(（「『《“]+$/, "")
+    .replace(/[(（「『《]+$|(?<=[ ：，。])“$/, "")
     .replace(/ {2,}/g, " ")
     .trim()
 }

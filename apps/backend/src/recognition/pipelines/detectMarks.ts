@@ -7,7 +7,8 @@ import { assembleExcerpt, groupRuns } from "../stages/assembly/assemblePrint"
 import { getPassageBoxes } from "../stages/assembly/selectionBoxes"
 import { findPageMarks } from "../stages/markClassification/findPageMarks"
 import type { Page, TextSelection } from "../stages/page"
-import { readPageNumber } from "../stages/pageNumber/readPageNumber"
+import { getPageNumber } from "../stages/pageNumber/parsePageNumber"
+import { readPageLabel } from "../stages/pageNumber/readPageNumber"
 import { completePassageEnds, hasMultipleLetters } from "../stages/selection/passageEnds"
 import { preparePage } from "./preparePage"
 import { readSelections } from "./readSelections"
@@ -35,12 +36,12 @@ export async function detectMarks(
   )
   const selections = groupRuns(print, markedWords).filter(hasMultipleLetters).flat()
   const { selectionsByPassage, ...excerpt } = assembleExcerpt(print, selections)
-  const pageNumber = await readPageNumber(page, selections.at(0)?.lineIndex, runner)
+  const pageLabel = await readPageLabel(page, selections.at(0)?.lineIndex, runner)
   const response = {
     ...excerpt,
     boxes: getPassageBoxes(page, selectionsByPassage),
-    pageNumber,
-    pageLabel: pageNumber?.toString() ?? null,
+    pageNumber: getPageNumber(pageLabel),
+    pageLabel,
   }
   return { page, spansByLine, selections, response }
 }

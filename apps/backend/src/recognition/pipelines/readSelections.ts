@@ -6,6 +6,7 @@ import { correctLines } from "../stages/correction/correctLines"
 import { refineTargetLines } from "../stages/detection/refineCenterline"
 import { excludeHandwriting } from "../stages/inkClassification/classifyInk"
 import type { Page, PrintedLine, TextSelection } from "../stages/page"
+import { joinDropCaps } from "../stages/reading/print/joinDropCaps"
 import { readPrintedLines } from "../stages/reading/print/readPrintedLines"
 import { selectWords } from "../stages/selection/selectWords"
 
@@ -38,5 +39,5 @@ async function readSpans(
 ): Promise<PrintedLine[]> {
   const refinedLines = await refineTargetLines(page, spansByLine, runner)
   const targetLines = await excludeHandwriting(page.image, refinedLines, runner)
-  return readPrintedLines(page.image, targetLines, runner)
+  return joinDropCaps(page, await readPrintedLines(page.image, targetLines, runner))
 }

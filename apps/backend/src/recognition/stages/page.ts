@@ -7,6 +7,8 @@ import type { PageMaps } from "./segmentation/pageMaps"
 export interface DetectedLine extends TextLine {
   /** Mean text probability of the line's core. */
   score: number
+  /** The large initial beside this line and the next ones. */
+  dropCap?: string
 }
 
 export interface PageLine extends DetectedLine {
@@ -42,7 +44,33 @@ export interface TargetLine {
   excludedSpans: LineSpan[]
 }
 
+/**
+ * Connected ink: a glyph, a part of one, or several that touch. `width`, `top` and `bottom` are in
+ * heights of the line's tall letters, and the last two count upward from the baseline.
+ */
+export interface InkShape extends LineSpan {
+  width: number
+  top: number
+  bottom: number
+  /** How far it leans to the right per unit of height. */
+  slant: number
+  /** That of its darkest pixel. */
+  density: number
+}
+
+export interface LineInk {
+  /** Sorted by `start`. */
+  shapes: InkShape[]
+  /** The height of the tall letters in image pixels. */
+  letterHeight: number
+  /** The median of the letters. */
+  density: number
+}
+
 export interface PrintedLine extends TargetLine {
+  ink: LineInk
+  /** Absent if no quotation mark of the line shows it. */
+  quoteStyle?: "curly" | "straight"
   characters: RecognizedCharacter[]
   /** Whether print in a script that the models lack was left out of `characters`. */
   isUnreadable?: boolean

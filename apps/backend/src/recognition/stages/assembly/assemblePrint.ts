@@ -8,7 +8,8 @@ import {
   type TextRange,
 } from "@margent/shared"
 
-import { joinCharacters } from "../../language/characterClasses"
+import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
+import { isForeignText } from "../../language/foreignText"
 import { assessWord } from "../correction/wordConfidence"
 import type { Page, PrintedLine, TextSelection } from "../page"
 import { getSelectedCharacters, getSelectionSpan } from "../selection/selectWords"
@@ -38,7 +39,10 @@ export function assemblePrint(page: Page, lines: readonly PrintedLine[]): PrintT
   )
   return {
     text,
-    words: words.map(({ source, ...word }) => word),
+    words: flagDividedWords(
+      text,
+      words.map(({ source, ...word }) => word)
+    ),
     sources: words.map(word => word.source),
     sentences: findSentences(text),
     hasUnreadableText: lines.some(line => line.isUnreadable),
@@ -55,6 +59,19 @@ function findLineWords(
     const source = { lineIndex, characters, startIndex, endIndex }
     const box = getSpanBox(page, line, getSelectionSpan(source))
     return { start, end, ...box, ...assessWord(getSelectedCharacters(source)), source }
+  })
+}
+
+/** Without a lexicon of its language, a hyphen at a line's end may or may not belong to the word. */
+function flagDividedWords(text: string, words: RecognizedWord[]): RecognizedWord[] {
+  if (!isForeignText(text)) return words
+  return words.map((word, index) => {
+    const part = text.slice(word.start, word.end)
+    if (hasFullWidth(part)) return word
+    if (words[index - 1]?.end === word.start) return { ...word, isLowConfidence: true }
+    if (words[index + 1]?.start !== word.end) return word
+    const alternative = part.endsWith("-") ? part.slice(0, -1) : `${part}-`
+    return { ...word, isLowConfidence: true, alternatives: [alternative] }
   })
 }
 

@@ -34,7 +34,8 @@ export function arrangeLines(
   function classifyBreak(row: TextRow, index: number): BreakKind {
     const upper = rows[index - 1]
     if (!isAdjacent[index]) return isInListItem && startsItem(upper, row) ? "line" : "paragraph"
-    if (verseRows.includes(row) || startsItem(upper, row)) return "line"
+    if (startsItem(upper, row)) return !isInListItem && /[.。]$/.test(upper.text) ? "paragraph" : "line"
+    if (verseRows.includes(row)) return "line"
     return isParagraphEnd(upper, row, isInListItem) ? "paragraph" : "wrap"
   }
 

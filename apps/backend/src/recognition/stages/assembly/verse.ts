@@ -9,15 +9,20 @@ const thresholds = ASSEMBLY_THRESHOLDS.verse
 export function findVerseRows(rows: readonly TextRow[]): TextRow[] {
   const isCandidate = rows.slice(1).map((lower, index) => {
     const upper = rows[index]
-    const isBesideProse = lower.isJustified || rows[index - 1]?.isJustified
+    const previous = rows[index - 1]
+    const endsProse = index > 0 && (previous.isJustified || !mayBreakVerse(previous, upper))
     if (upper.isJustified || /\p{L}-$/u.test(upper.text)) return false
-    if (isBesideProse && isSentenceEnd(upper.text)) return false
-    return fitsFirstWord(lower, upper.shortfall) || startsWithCapital(lower)
+    if ((endsProse || lower.isJustified) && isSentenceEnd(upper.text)) return false
+    return mayBreakVerse(upper, lower)
   })
   return findRuns(isCandidate).flatMap(({ start, end }) => {
     const stanza = rows.slice(start, end + 1)
     return isVerse(stanza, stanza.length === rows.length) ? stanza.slice(1) : []
   })
+}
+
+function mayBreakVerse(upper: TextRow, lower: TextRow): boolean {
+  return fitsFirstWord(lower, upper.shortfall) || startsWithCapital(lower)
 }
 
 /** `isWhole` tells that no row around `rows` contradicts them. */

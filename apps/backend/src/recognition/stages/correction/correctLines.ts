@@ -1,25 +1,26 @@
-import { isCenteredIn, type LineSpan, removeSpans } from "../../geometry/coordinates"
+import { getLineLength } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
-import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
-import type { RecognizedCharacter } from "../../language/ctc"
+import { hasKana, joinCharacters } from "../../language/characterClasses"
 import { isTraditionalChinese } from "../../language/traditionalChinese"
 import type { TaskRunner } from "../../runtime/task"
 import type { PrintedLine, TextSelection } from "../page"
-import type { PrintInput } from "../reading/print/readPrint"
-import { readSpan } from "../reading/print/readPrintedLines"
 import { getSelectionSpan } from "../selection/selectWords"
-import { findLowConfidenceSpans, isCompressed } from "./lowConfidenceSpans"
+import { isLostInRereading, isPlainText, isPoorlyRead } from "./legibility"
+import { findLowConfidenceSpans } from "./lowConfidenceSpans"
 import { preferChineseWords } from "./preferChineseWords"
-import { replaceSpan } from "./replaceSpan"
+import { unifyQuoteStyle } from "./quoteStyle"
+import { limitSpans, rereadSpans } from "./rereadSpans"
+import { correctSpelling } from "./spelling"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.correctLines
 
-const NARROW_GLYPH_PAIR = /[\p{Script=Latin}\d]{2}/u
+/** "common" is what the fast recognizer reads: Latin letters and Simplified Chinese. */
+type Script = "common" | "traditional" | "japanese" | "unreadable"
 
 /**
  * Reads the low-confidence words of `selections` and of the target spans of `lines` again with the
- * accurate recognizer, which costs fifteen times as much as the fast one.
+ * accurate recognizer, which costs fifteen times as much as the fast one. Then corrects the text.
  */
 export async function correctLines(
   image: RgbImage,
@@ -27,61 +28,73 @@ export async function correctLines(
   selections: readonly TextSelection[],
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
-  const isTraditional = isTraditionalChinese(joinCharacters(lines.flatMap(line => line.characters)))
-
-  async function rereadLine(printedLine: PrintedLine, index: number): Promise<PrintedLine> {
-    const { lineIndex, line, characters, targetSpans, excludedSpans } = printedLine
+  const script = await findScript(image, lines, runner)
+  const readableLines = script === "unreadable" ? lines.map(removeUnreadableText) : lines
+  const spansByLine = readableLines.map((line, index) => {
     const selectedSpans = selections
-      .filter(selection => selection.lineIndex === lineIndex)
+      .filter(selection => selection.lineIndex === line.lineIndex)
       .map(getSelectionSpan)
-    const spans = findLowConfidenceSpans(characters, {
-      targetSpans: [...targetSpans, ...selectedSpans],
-      lineHeight: line.height,
-      isTraditional,
+    return findLowConfidenceSpans(line.characters, {
+      targetSpans: [...line.targetSpans, ...selectedSpans],
+      lineHeight: line.line.height,
+      hasRareCharacters: script === "traditional" || script === "japanese",
       previousLineText: getLineText(lines, index - 1),
     })
-    const input = { image, line, recognizerName: "accurate", isTraditional } as const
-    const rereading = await rereadSpans(input, characters, spans, runner)
-    return { ...printedLine, characters: removeSpans(rereading, excludedSpans) }
-  }
-
-  const accurateLines = await Promise.all(lines.map(rereadLine))
-  return accurateLines.map((line, index) => ({
+  })
+  const input = { image, isTraditional: script === "traditional" }
+  const accurateLines = await Promise.all(
+    limitSpans(readableLines, spansByLine).map((spans, index) =>
+      rereadSpans(input, readableLines[index], spans, runner)
+    )
+  )
+  const correctedLines = accurateLines.map((line, index) => ({
     ...line,
     characters: preferChineseWords(
-      line.characters,
+      correctSpelling(line.characters, line.ink),
       getLineText(accurateLines, index - 1),
       getLineText(accurateLines, index + 1)
     ),
   }))
+  return unifyQuoteStyle(correctedLines)
+}
+
+/** If most of `lines` are poorly read, the accurate recognizer's reading of a sample tells why. */
+async function findScript(
+  image: RgbImage,
+  lines: readonly PrintedLine[],
+  runner: TaskRunner
+): Promise<Script> {
+  const characters = lines.flatMap(line => line.characters)
+  const poorLines = lines
+    .filter(line => isPoorlyRead(line.characters))
+    .sort((first, second) => second.characters.length - first.characters.length)
+  if (
+    poorLines.flatMap(line => line.characters).length >
+    thresholds.minPoorRatio * characters.length
+  ) {
+    const [line] = poorLines
+    const { start } = line.characters[0]
+    const end = Math.min(
+      start + thresholds.sampleLength * line.line.height,
+      getLineLength(line.line)
+    )
+    const sample = {
+      ...line,
+      characters: line.characters.filter(character => character.start < end),
+    }
+    const rereading = await rereadSpans({ image }, sample, [{ start, end }], runner)
+    if (isLostInRereading(sample.characters, rereading.characters)) return "unreadable"
+    if (hasKana(joinCharacters(rereading.characters))) return "japanese"
+  }
+  return isTraditionalChinese(joinCharacters(characters)) ? "traditional" : "common"
+}
+
+function removeUnreadableText(line: PrintedLine): PrintedLine {
+  if (isPlainText(line.characters)) return line
+  return { ...line, characters: [], isUnreadable: line.targetSpans.length > 0 }
 }
 
 /** Returns an empty text for an `index` outside `lines`. */
 function getLineText(lines: readonly PrintedLine[], index: number): string {
   return joinCharacters(lines[index]?.characters ?? [])
-}
-
-async function rereadSpans(
-  input: PrintInput,
-  characters: RecognizedCharacter[],
-  spans: LineSpan[],
-  runner: TaskRunner
-): Promise<RecognizedCharacter[]> {
-  const lineHeight = input.line.height
-  const rereadings = await Promise.all(
-    spans.map(span => {
-      const spanCharacters = characters.filter(character => isCenteredIn(character, span))
-      const text = joinCharacters(spanCharacters)
-      const widthScale = isCompressed(spanCharacters, lineHeight)
-        ? thresholds.compressedWidthScale
-        : 1
-      const isFullWidth = hasFullWidth(text) && !NARROW_GLYPH_PAIR.test(text)
-      return readSpan({ ...input, isFullWidth, widthScale }, span, runner)
-    })
-  )
-  return spans.reduce(
-    (result, span, index) =>
-      replaceSpan(result, span, rereadings[index], thresholds.positionTolerance * lineHeight),
-    characters
-  )
 }

@@ -6,7 +6,7 @@ import { findLowConfidenceSpans } from "./lowConfidenceSpans"
 const OPTIONS = {
   targetSpans: [{ start: 0, end: Infinity }],
   lineHeight: 30,
-  isTraditional: false,
+  hasRareCharacters: false,
   previousLineText: "",
 }
 
@@ -33,25 +33,33 @@ it("skips the second part of a known word that wraps", () => {
 })
 
 it("returns a letter whose alternative gives another word", () => {
-  const characters = createCharacters("cat", { 0: { confidence: 0.6, alternativeText: "e" } })
+  const characters = createCharacters("cat", {
+    0: { confidence: 0.6, candidates: [{ text: "e" }] },
+  })
 
   expect(findLowConfidenceSpans(characters, OPTIONS)).toHaveLength(1)
 })
 
 it("skips a letter whose alternative gives no word", () => {
-  const characters = createCharacters("cloud", { 0: { confidence: 0.6, alternativeText: "e" } })
+  const characters = createCharacters("cloud", {
+    0: { confidence: 0.6, candidates: [{ text: "e" }] },
+  })
 
   expect(findLowConfidenceSpans(characters, OPTIONS)).toEqual([])
 })
 
 it("returns an uncertain letter that may stand for two", () => {
-  const characters = createCharacters("god", { 1: { confidence: 0.85, alternativeText: "c" } })
+  const characters = createCharacters("god", {
+    1: { confidence: 0.85, candidates: [{ text: "c" }] },
+  })
 
   expect(findLowConfidenceSpans(characters, OPTIONS)).toHaveLength(1)
 })
 
 it("returns an uncertain word whose letters are compressed", () => {
-  const characters = createCharacters("cloud", { 0: { confidence: 0.85, alternativeText: "e" } })
+  const characters = createCharacters("cloud", {
+    0: { confidence: 0.85, candidates: [{ text: "e" }] },
+  })
 
   expect(findLowConfidenceSpans(characters, { ...OPTIONS, lineHeight: 60 })).toHaveLength(1)
 })
@@ -65,7 +73,7 @@ it("returns a Chinese character of low confidence", () => {
 it("returns all of a Traditional Chinese line", () => {
   const spans = findLowConfidenceSpans(createCharacters("我們的日子"), {
     ...OPTIONS,
-    isTraditional: true,
+    hasRareCharacters: true,
   })
 
   expect(spans).toEqual([{ start: -Infinity, end: Infinity }])

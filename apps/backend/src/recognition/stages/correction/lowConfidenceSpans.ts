@@ -17,8 +17,8 @@ export interface LowConfidenceOptions {
   /** Words that lie outside these spans are not needed. */
   targetSpans: readonly LineSpan[]
   lineHeight: number
-  /** The fast recognizer lacks many Traditional characters and confidently substitutes others. */
-  isTraditional: boolean
+  /** The fast recognizer lacks kana and many Traditional characters, and confidently substitutes others. */
+  hasRareCharacters: boolean
   /** It may end with the first part of this line's first word. */
   previousLineText: string
 }
@@ -26,9 +26,9 @@ export interface LowConfidenceOptions {
 /** Returns the parts of a line that are worth a second reading. */
 export function findLowConfidenceSpans(
   characters: readonly RecognizedCharacter[],
-  { targetSpans, lineHeight, isTraditional, previousLineText }: LowConfidenceOptions
+  { targetSpans, lineHeight, hasRareCharacters, previousLineText }: LowConfidenceOptions
 ): LineSpan[] {
-  const isWholeLineIncluded = isTraditional && hasHan(joinCharacters(characters))
+  const isWholeLineIncluded = hasRareCharacters && hasHan(joinCharacters(characters))
   const wordHead = /(\p{L}+)-\s*$/u.exec(previousLineText)?.[1] ?? ""
   const spans: LineSpan[] = []
   let isTarget = false
@@ -75,6 +75,8 @@ function isLowConfidenceWord(
 ): boolean {
   const text = joinCharacters(word)
   if (hasFullWidth(text)) return word[0].confidence < thresholds.minFullWidthConfidence
+  // The accurate recognizer drops the accented Greek letters for which the fast one has look-alikes.
+  if (text.length > 3 && /\p{Script=Greek}/u.test(text)) return false
   const unknownParts = findUnknownParts(text, wordHead)
   // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
   if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
@@ -91,11 +93,11 @@ function isLowConfidenceWord(
       (letter, index) => /\p{L}/u.test(letter.text) && isKnownWith(index, letter.text.repeat(2))
     )
   return word.some((character, index) => {
-    const { confidence, alternativeText = "" } = character
+    const { confidence, candidates } = character
     if (!hasLetterOrDigit(character.text)) return confidence < thresholds.minPunctuationConfidence
     if (unknownParts.length > 0) return confidence < thresholds.minUnknownWordConfidence
     if (mayLackLetter) return confidence < thresholds.minIncompleteWordConfidence
-    const isAmbiguous = isKnownWith(index, alternativeText)
+    const isAmbiguous = isKnownWith(index, candidates?.at(0)?.text ?? "")
     return (
       confidence <
       (isAmbiguous ? thresholds.minAmbiguousWordConfidence : thresholds.minKnownWordConfidence)

@@ -20,7 +20,8 @@ export function preferChineseWords(
   nextLineText: string
 ): RecognizedCharacter[] {
   return characters.map((character, index) => {
-    const { text, alternativeText = "", confidence } = character
+    const { text, candidates, confidence } = character
+    const alternativeText = candidates?.at(0)?.text ?? ""
     if (confidence >= thresholds.minFinalConfidence || !isInSameRepertoire(text, alternativeText)) {
       return character
     }

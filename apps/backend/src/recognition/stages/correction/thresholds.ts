@@ -1,6 +1,41 @@
 /** The tunable values of this stage, by the module that uses them. */
 export const CORRECTION_THRESHOLDS = {
   correctLines: {
+    /** Of all characters, the fraction on poorly read lines from which the script is in doubt. */
+    minPoorRatio: 0.4,
+    /** In line heights. */
+    sampleLength: 8,
+  },
+
+  legibility: {
+    minLetterCount: 4,
+    /** The fast recognizer's mean is 0.83 on Cyrillic, 0.6 on kana and Hangul, and 0.98 otherwise. */
+    minWellReadConfidence: 0.9,
+    minKeptConfidence: 0.7,
+    minKeptRatio: 0.45,
+  },
+
+  spelling: {
+    // All in letter heights.
+    maxOldStyleHeight: 0.78,
+    /** Between the centers of two digits. A space adds 0.3 or more. */
+    maxDigitAdvance: 0.8,
+    slantRadius: 5,
+
+    /** Italics lean by 0.2 or more. */
+    minItalicSlant: 0.11,
+    /** That of a real b stays below 0.001. */
+    minItalicHProbability: 0.004,
+    italicHConfidence: 0.6,
+  },
+
+  rereadSpans: {
+    /** In line heights per request: about 10 CPU seconds. */
+    maxTotalLength: 1200,
+    /** In line heights: the context that is read with a span. */
+    spanOverhead: 2,
+    /** Of the fast recognizer's probabilities beside those of the accurate one. */
+    firstReadingWeight: 0.2,
     /** In line heights: how far two readings may disagree on the position of a glyph. */
     positionTolerance: 0.3,
     compressedWidthScale: 1.5,

@@ -15,11 +15,15 @@ export function assessWord(
   )
   const alternatives = indexes
     .map(index =>
-      joinCharacters(word.with(index, { ...word[index], text: word[index].alternativeText ?? "" }))
+      joinCharacters(
+        word.with(index, { ...word[index], text: word[index].candidates?.at(0)?.text ?? "" })
+      )
     )
     .filter(text => text.trim() !== "")
   return {
-    isLowConfidence: indexes.length > 0,
+    // The models lack the accented Greek letters.
+    isLowConfidence:
+      indexes.length > 0 || /^(?=.*\p{Script=Greek})\p{L}{3,}$/u.test(joinCharacters(word)),
     alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
   }
 }

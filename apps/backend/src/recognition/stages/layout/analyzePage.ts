@@ -5,6 +5,7 @@ import type { TaskRunner } from "../../runtime/task"
 import { type Band, holdsWholeLines, WHOLE_IMAGE } from "../detection/band"
 import { detectBandLines } from "../detection/detectLines"
 import type { DetectedLine, Page } from "../page"
+import { attachDropCapsTask } from "./dropCaps"
 import { findOrientation } from "./orientation"
 import { orderLinesTask } from "./readingOrder"
 import { LAYOUT_THRESHOLDS } from "./thresholds"
@@ -27,7 +28,9 @@ export async function analyzePage(
       ? photoLines
       : await detectBandLines(image, rotateCounterclockwise(band, 4 - quarterTurnCount), runner)
   const lines = await runner.run(orderLinesTask, {
-    lines: isVertical ? uprightLines : uprightLines.map(alignNarrowGlyph),
+    lines: isVertical
+      ? uprightLines
+      : await runner.run(attachDropCapsTask, { image, lines: uprightLines.map(alignNarrowGlyph) }),
   })
   return { image, quarterTurnCount, isVertical, lines }
 }

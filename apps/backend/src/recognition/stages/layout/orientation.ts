@@ -7,8 +7,9 @@ import {
   type TextLine,
 } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
-import { hasHan, hasLetterOrDigit } from "../../language/characterClasses"
+import { hasFullWidth, hasHan, hasLetterOrDigit } from "../../language/characterClasses"
 import type { DecodedCharacter } from "../../language/ctc"
+import type { RecognizerName } from "../../modelSet"
 import type { TaskRunner } from "../../runtime/task"
 import { getSum } from "../../statistics"
 import { readLines } from "../reading/readLines"
@@ -31,23 +32,28 @@ interface Glyph extends DecodedCharacter {
 export async function findOrientation(
   image: RgbImage,
   lines: readonly TextLine[],
-  runner: TaskRunner
+  runner: TaskRunner,
+  recognizerName: RecognizerName = "fast"
 ): Promise<Orientation> {
   const samples = selectSamples(lines)
   if (samples.length === 0) return { quarterTurnCount: 0, isVertical: false }
 
-  const forwardGlyphs = await readGlyphs(image, samples, runner)
+  const forwardGlyphs = await readGlyphs(image, samples, runner, recognizerName)
   const forwardScore = scoreReading(forwardGlyphs)
   const backwardGlyphs =
     forwardScore < thresholds.certainReadingScore
-      ? await readGlyphs(image, samples.map(reverseLine), runner)
+      ? await readGlyphs(image, samples.map(reverseLine), runner, recognizerName)
       : []
   const isBackward = scoreReading(backwardGlyphs) > forwardScore + thresholds.minScoreAdvantage
-  const isVertical = await isSetVertically(
-    image,
-    isBackward ? backwardGlyphs : forwardGlyphs,
-    runner
-  )
+  const glyphs = isBackward ? backwardGlyphs : forwardGlyphs
+  if (
+    recognizerName === "fast" &&
+    glyphs.filter(({ text }) => hasHan(text)).length > glyphs.length / 4 &&
+    scoreReading(glyphs) < thresholds.maxKanaScore
+  ) {
+    return findOrientation(image, lines, runner, "accurate")
+  }
+  const isVertical = await isSetVertically(image, glyphs, runner)
 
   // Directions count clockwise quarter turns from rightward.
   const direction = (isVerticalLine(samples[0]) ? 1 : 0) + (isBackward ? 2 : 0)
@@ -75,9 +81,10 @@ function selectSamples(lines: readonly TextLine[]): TextLine[] {
 async function readGlyphs(
   image: RgbImage,
   lines: TextLine[],
-  runner: TaskRunner
+  runner: TaskRunner,
+  recognizerName: RecognizerName
 ): Promise<Glyph[]> {
-  const readings = await readLines(image, lines, runner)
+  const readings = await readLines(image, lines, runner, { recognizerName })
   return readings.flatMap(({ characters }, index) =>
     characters
       .filter(({ text }) => hasLetterOrDigit(text))
@@ -99,9 +106,9 @@ async function isSetVertically(
   glyphs: Glyph[],
   runner: TaskRunner
 ): Promise<boolean> {
-  const hanGlyphs = glyphs.filter(({ text }) => hasHan(text))
-  if (hanGlyphs.length <= glyphs.length / 2) return false
-  const samples = hanGlyphs
+  if (glyphs.filter(({ text }) => hasFullWidth(text)).length <= glyphs.length / 2) return false
+  const samples = glyphs
+    .filter(({ text }) => hasHan(text))
     .sort((first, second) => second.confidence - first.confidence)
     .slice(0, thresholds.glyphSampleCount)
   const crossLines = samples.map(({ line, peakOffset }) => ({

@@ -5,6 +5,25 @@ export const LAYOUT_THRESHOLDS = {
     maxGlyphElongation: 2.5,
   },
 
+  dropCaps: {
+    // All in line heights.
+    minLineLength: 5,
+    minIndent: 0.5,
+    maxIndent: 9,
+    searchDepth: 7.5,
+    /** From the first line's middle to the letter's foot, which stands on a lower line. */
+    minDepth: 1.1,
+    maxGap: 1,
+    /** A pen stroke in the indent is thinner. */
+    minWidth: 0.2,
+
+    rowCount: 136,
+    minInkDensity: 0.36,
+    /** Of the letter's height, on each side. */
+    marginRatio: 0.12,
+    minConfidence: 0.3,
+  },
+
   facingPage: {
     /** Relative to the widest line. Less of a facing page than this holds no whole sentence. */
     minBodyWidthRatio: 0.5,
@@ -27,6 +46,8 @@ export const LAYOUT_THRESHOLDS = {
     certainReadingScore: 0.85,
     /** Most photos are upright, so turning one needs a clearly better reading. */
     minScoreAdvantage: 0.1,
+    /** The fast recognizer reads kana as Han characters, equally badly in both directions. */
+    maxKanaScore: 0.75,
     glyphSampleCount: 8,
     /** A lone glyph is often misread, but one that lies the wrong way is never read. */
     minGlyphMatchRatio: 0.25,

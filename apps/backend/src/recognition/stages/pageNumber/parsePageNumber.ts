@@ -1,5 +1,3 @@
-import { MAX_PAGE_NUMBER, MIN_PAGE_NUMBER } from "@margent/shared"
-
 import { joinCharacters, joinFirstCodeUnits } from "../../language/characterClasses"
 import { getMedian } from "../../statistics"
 import type { PrintedCharacter } from "../reading/print/readPrint"
@@ -7,39 +5,69 @@ import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
 const thresholds = PAGE_NUMBER_THRESHOLDS.parsePageNumber
 
-const NUMBER_ALONE = /^[-–—·•|[\s]*(?:page|第)?\s*(\d{1,4})\s*[页頁]?[-–—·•|\]\s]*$/di
-const NUMBER_AT_START = /^(\d{1,4})\s*([|/·•]?)\s*[^\d\s.,)、]/d
-const NUMBER_AT_END = /[^\d\s|/·•.,]\s*([|/·•]?)\s*(\d{1,4})$/d
+/** The patterns of a number alone, and at the start or the end of a running head. */
+interface NumberPatterns {
+  alone: RegExp
+  atStart: RegExp
+  atEnd: RegExp
+}
+
+const ARABIC_PATTERNS: NumberPatterns = {
+  alone: /^[-–—·•|[\s]*(?:page|第)?\s*(\d{1,4})\s*[页頁]?[-–—·•|\]\s]*$/di,
+  atStart: /^(\d{1,4})\s*([|/·•]?)\s*[^\d\s.,)、]/d,
+  atEnd: /[^\d\s|/·•.,]\s*([|/·•]?)\s*(\d{1,4})$/d,
+}
+/** Front matter is numbered in lower case, but x and v look the same in both cases. */
+const ROMAN_PATTERNS: NumberPatterns = {
+  alone: /^[-–—·•|[\s]*([ivxlVXⅰ-ⅻ]{1,8})[-–—·•|\]\s]*$/d,
+  atStart: /^([ivxlVXⅰ-ⅻ]{1,8})\s*([|/·•]?)\s*[^\p{Ll}\s.,)]/du,
+  atEnd: /[^ivxlVX\s|/·•.,]\s*([|/·•]?)\s*([ivxlVXⅰ-ⅻ]{1,8})$/d,
+}
+const ROMAN_NUMERAL = /^(?!l$)(xl|l?x{0,3})(ix|iv|v?i{0,3})$/
 /** A running head is a title, not a sentence. */
 const BODY_PUNCTUATION = /[，。；;]/
 const NUMBERED_HEADING = /\b(chapter|part|book|section|figure|table|lesson|unit)\s*\d+$/i
 
-/** Returns the number of a line that is a page number, alone or beside a running head. */
-export function parsePageNumber(characters: readonly PrintedCharacter[]): number | null {
-  const digitRange = findDigitRange(characters)
+/** Returns the Arabic or Roman numeral of a line that is a page number, alone or beside a running head. */
+export function parsePageLabel(characters: readonly PrintedCharacter[]): string | null {
+  const digitRange =
+    findDigitRange(characters, ARABIC_PATTERNS) ?? findDigitRange(characters, ROMAN_PATTERNS)
   if (!digitRange) return null
   const digits = characters.slice(...digitRange)
-  const pageNumber = Number(joinCharacters(digits))
-  const minConfidence =
-    pageNumber === 1 ? thresholds.minLoneOneConfidence : thresholds.minDigitConfidence
-  const isValid =
-    digits.every(digit => digit.confidence >= minConfidence) &&
-    pageNumber >= MIN_PAGE_NUMBER &&
-    pageNumber <= MAX_PAGE_NUMBER
-  return isValid ? pageNumber : null
+  const label = joinCharacters(digits).normalize("NFKC").toLowerCase().replace(/^0+/, "")
+  const minConfidence = /^[1i]$/.test(label)
+    ? thresholds.minLoneOneConfidence
+    : thresholds.minDigitConfidence
+  const isValid = /^\d/.test(label) || (label !== "" && ROMAN_NUMERAL.test(label))
+  return isValid && digits.every(digit => getCaselessConfidence(digit) >= minConfidence)
+    ? label
+    : null
 }
 
-function findDigitRange(characters: readonly PrintedCharacter[]): [number, number] | undefined {
+/** Returns null for a Roman numeral. */
+export function getPageNumber(label: string | null): number | null {
+  return Number(label) || null
+}
+
+function getCaselessConfidence({ text, confidence, candidates = [] }: PrintedCharacter): number {
+  const otherCase = candidates.find(other => other.text.toLowerCase() === text.toLowerCase())
+  return confidence + (otherCase?.probability ?? 0)
+}
+
+function findDigitRange(
+  characters: readonly PrintedCharacter[],
+  patterns: NumberPatterns
+): [number, number] | undefined {
   const text = joinFirstCodeUnits(characters)
-  const aloneMatch = NUMBER_ALONE.exec(text)
+  const aloneMatch = patterns.alone.exec(text)
   if (aloneMatch) return aloneMatch.indices?.[1]
   if (BODY_PUNCTUATION.test(text)) return undefined
 
-  const startMatch = NUMBER_AT_START.exec(text)
+  const startMatch = patterns.atStart.exec(text)
   const startRange = startMatch?.indices?.[1]
   if (startRange && (startMatch[2] || hasWideGap(characters, startRange[1]))) return startRange
 
-  const endMatch = NUMBERED_HEADING.test(text) ? null : NUMBER_AT_END.exec(text)
+  const endMatch = NUMBERED_HEADING.test(text) ? null : patterns.atEnd.exec(text)
   const endRange = endMatch?.indices?.[2]
   if (endRange && (endMatch[1] || hasWideGap(characters, endRange[0]))) return endRange
   return undefined

@@ -6,7 +6,7 @@ import type { Page } from "../page"
 import { readPrintTask } from "../reading/print/readPrint"
 import { readLines } from "../reading/readLines"
 import { findCandidateLines } from "./candidateLines"
-import { parsePageNumber } from "./parsePageNumber"
+import { getPageNumber, parsePageLabel } from "./parsePageNumber"
 import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
 const thresholds = PAGE_NUMBER_THRESHOLDS.readPageNumber
@@ -15,11 +15,11 @@ const thresholds = PAGE_NUMBER_THRESHOLDS.readPageNumber
  * Returns the printed number of the page that holds the line at `markedLineIndex`, or else the
  * longest line. Returns null when no number or conflicting ones are found.
  */
-export async function readPageNumber(
+export async function readPageLabel(
   page: Page,
   markedLineIndex: number | undefined,
   runner: TaskRunner
-): Promise<number | null> {
+): Promise<string | null> {
   if (page.lines.length === 0) return null
   const lengths = page.lines.map(getLineLength)
   const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
@@ -32,10 +32,13 @@ export async function readPageNumber(
       .sort((first, second) => getDistance(first) - getDistance(second))
       .map(line => readNumber(page, line, runner))
   )
-  const numbers = [...new Set(results.filter(result => result !== null))]
+  const labels = [...new Set(results.filter(result => result !== null))]
+  const numbers = labels.map(getPageNumber).filter(number => number !== null)
+  // A tick or a cross in the margin also reads as a Roman numeral.
+  if (numbers.length === 0) return labels.length === 1 ? labels[0] : null
   // The pages of a tightly bound spread look like two columns, but have consecutive numbers.
   const isSpread = numbers.length === 2 && Math.abs(numbers[0] - numbers[1]) === 1
-  return numbers.length === 1 || isSpread ? numbers[0] : null
+  return numbers.length === 1 || isSpread ? String(numbers[0]) : null
 }
 
 function enlargeLine(line: TextLine, minSize: number): TextLine {
@@ -58,23 +61,25 @@ async function canHoldNumber(
     sliceLine(line, { start, end: start + endLength })
   )
   const readings = await readLines(image, ends, runner)
-  return readings.some(({ characters }) => /\d/.test(joinCharacters(characters)))
+  return readings.some(({ characters }) => /\d|\b[ivx]{2}/.test(joinCharacters(characters)))
 }
 
 async function readNumber(
   { image }: Page,
   line: TextLine,
   runner: TaskRunner
-): Promise<number | null> {
+): Promise<string | null> {
   if (!(await canHoldNumber(image, line, runner))) return null
   const characters = await runner.run(readPrintTask, { image, line })
-  const pageNumber = parsePageNumber(characters)
+  const label = parsePageLabel(characters)
   const isLowConfidenceNumber =
-    pageNumber === null &&
+    getPageNumber(label) === null &&
     getLineLength(line) <= thresholds.maxNumberLength * line.height &&
-    /\d/.test(joinCharacters(characters))
-  if (!isLowConfidenceNumber) return pageNumber
-  return parsePageNumber(
-    await runner.run(readPrintTask, { image, line, recognizerName: "accurate" })
+    /\d|^[ivxl ]+$/i.test(joinCharacters(characters))
+  if (!isLowConfidenceNumber) return label
+  // Repeated narrow letters, as in xiii, merge unless they are stretched.
+  const widthScale = /\d/.test(joinCharacters(characters)) ? 1 : thresholds.romanWidthScale
+  return parsePageLabel(
+    await runner.run(readPrintTask, { image, line, recognizerName: "accurate", widthScale })
   )
 }

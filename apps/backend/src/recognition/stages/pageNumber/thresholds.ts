@@ -33,5 +33,7 @@ export const PAGE_NUMBER_THRESHOLDS = {
     // Both in line heights.
     minLongLineLength: 8,
     endSampleLength: 2,
+
+    romanWidthScale: 1.5,
   },
 }

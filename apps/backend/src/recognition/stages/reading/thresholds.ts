@@ -17,6 +17,10 @@ export const READING_THRESHOLDS = {
   readPrintedLines: {
     /** A line with a lower mean confidence is show-through or part of a picture. */
     minLineConfidence: 0.55,
+    /** Unless it has this many characters and this ink density. */
+    minForeignLength: 6,
+    minPrintDensity: 0.65,
+    minCurlyProbability: 0.035,
     /** In line heights: the text on each side of a span that is read with it. */
     contextLength: 1,
     /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */

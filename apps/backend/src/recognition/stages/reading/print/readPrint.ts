@@ -1,6 +1,6 @@
 import { isVerticalLine } from "../../../geometry/textLine"
 import { sampleStrip, STRIP_HEIGHT_PX } from "../../../image/strip"
-import { hasHan, joinCharacters } from "../../../language/characterClasses"
+import { hasHan, hasKana, joinCharacters } from "../../../language/characterClasses"
 import { decodeBestPath, type RecognizedCharacter } from "../../../language/ctc"
 import { preferTraditional } from "../../../language/traditionalChinese"
 import { convertToHalfWidth } from "../../../language/typography"
@@ -46,7 +46,10 @@ export async function readPrint(
     candidateCount: thresholds.candidateCount,
   })
   const punctuatedSteps = isVerticalLine(line) ? restorePunctuation(steps) : steps
-  const preferredSteps = isTraditional ? punctuatedSteps.map(preferTraditional) : punctuatedSteps
+  // Japanese has Traditional forms too, but also many that look Simplified.
+  const isJapanese = steps.some(([best]) => hasKana(best.text))
+  const preferredSteps =
+    isTraditional && !isJapanese ? punctuatedSteps.map(preferTraditional) : punctuatedSteps
   const characters = decodeBestPath(preferredSteps, stepSize, line.height)
   const spaceProbabilities = steps.map(
     candidates => candidates.find(({ text }) => text === " ")?.probability ?? 0
@@ -63,7 +66,7 @@ export async function readPrint(
     return {
       ...character,
       text: getPrintedText(character, isChinese),
-      alternativeText: preferredSteps[Math.floor(to / stepSize)].at(1)?.text,
+      candidates: preferredSteps[Math.floor(to / stepSize)].slice(1),
       spaceProbability: Math.max(0, ...probabilities),
       gapWidth: Math.max(0, ...gapWidths),
     }

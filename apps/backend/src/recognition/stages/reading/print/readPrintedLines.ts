@@ -1,12 +1,15 @@
 import { type LineSpan, removeSpans } from "../../../geometry/coordinates"
 import { getLineLength, sliceLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
+import { joinCharacters } from "../../../language/characterClasses"
 import type { RecognizedCharacter } from "../../../language/ctc"
 import type { TaskRunner } from "../../../runtime/task"
 import { getMean } from "../../../statistics"
-import type { PrintedLine, TargetLine } from "../../page"
+import type { LineInk, PrintedLine, TargetLine } from "../../page"
 import { READING_THRESHOLDS } from "../thresholds"
+import { findInkShapesTask } from "./inkShapes"
 import { type PrintInput, readPrintTask } from "./readPrint"
+import { restoreMarks } from "./restoreMarks"
 import { restoreSpaces } from "./restoreSpaces"
 
 const thresholds = READING_THRESHOLDS.readPrintedLines
@@ -20,12 +23,39 @@ export function readPrintedLines(
   return Promise.all(
     lines.map(async targetLine => {
       const { line, excludedSpans } = targetLine
-      const characters = await readSpan({ image, line }, getReadSpan(targetLine), runner)
-      const isText =
-        getMean(characters.map(({ confidence }) => confidence)) >= thresholds.minLineConfidence
-      return { ...targetLine, characters: isText ? removeSpans(characters, excludedSpans) : [] }
+      const span = getReadSpan(targetLine)
+      const [characters, ink] = await Promise.all([
+        readSpan({ image, line }, span, runner),
+        runner.run(findInkShapesTask, { image, line, readSpan: span }),
+      ])
+      const printedCharacters = isText(characters, ink) ? restoreMarks(characters, ink) : []
+      return {
+        ...targetLine,
+        ink,
+        quoteStyle: findQuoteStyle(characters),
+        characters: removeSpans(printedCharacters, excludedSpans),
+      }
     })
   )
+}
+
+/** False for show-through and pictures. Sharp print that reads badly is in another script. */
+function isText(characters: RecognizedCharacter[], ink: LineInk): boolean {
+  return (
+    getMean(characters.map(({ confidence }) => confidence)) >= thresholds.minLineConfidence ||
+    (characters.length >= thresholds.minForeignLength && ink.density >= thresholds.minPrintDensity)
+  )
+}
+
+/** The recognizers read most curly marks as straight ones, but are certain only of a straight opening mark. */
+function findQuoteStyle(characters: RecognizedCharacter[]): PrintedLine["quoteStyle"] {
+  const isCurly = characters.some(({ text, confidence, candidates = [] }) =>
+    [{ text, probability: confidence }, ...candidates].some(
+      other => /[‘’“”]/.test(other.text) && other.probability >= thresholds.minCurlyProbability
+    )
+  )
+  if (isCurly) return "curly"
+  return /(^| )"\p{L}| '\p{Lu}/u.test(joinCharacters(characters)) ? "straight" : undefined
 }
 
 /** Returns the part of a line that `readPrintedLines` reads. It may reach past the line's ends. */

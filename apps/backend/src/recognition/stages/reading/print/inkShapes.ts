@@ -1,0 +1,137 @@
+import { getSpanCenter, type LineSpan } from "../../../geometry/coordinates"
+import { getLineLength, sliceLine, type TextLine } from "../../../geometry/textLine"
+import { findComponents } from "../../../image/components"
+import { getInkDensity } from "../../../image/inkDensity"
+import type { RgbImage } from "../../../image/rasterImage"
+import { sampleGreyStrip, type Strip } from "../../../image/strip"
+import { defineTask } from "../../../runtime/task"
+import { getMedian, getQuantile } from "../../../statistics"
+import type { InkShape, LineInk } from "../../page"
+import { PRINT_THRESHOLDS } from "./thresholds"
+
+const thresholds = PRINT_THRESHOLDS.inkShapes
+
+/** `top` and `bottom` are image pixels above the centerline. */
+type InkBounds = Omit<InkShape, "width" | "density">
+
+/** Measures the ink in and around `readSpan` of `line`. A span without letters has no shapes. */
+export function findInkShapes({
+  image,
+  line,
+  readSpan,
+}: {
+  image: RgbImage
+  line: TextLine
+  readSpan: LineSpan
+}): LineInk {
+  const extension = thresholds.endExtension * line.height
+  const span = {
+    start: Math.max(readSpan.start, 0) - extension,
+    end: Math.min(readSpan.end, getLineLength(line)) + extension,
+  }
+  const band = { ...sliceLine(line, span), height: thresholds.bandHeight * line.height }
+  const strip = sampleGreyStrip(image, band, { height: thresholds.rowCount })
+  const densities = { ...strip, data: removeBackground(getInkDensity(strip), strip) }
+  // What touches the band's edge belongs to a neighboring line or to a pen stroke.
+  const maxDistance = (band.height - strip.rowSize) / 2
+  const bounds = findComponents(densities, thresholds.minInkDensity)
+    .filter(pixels => pixels.length >= thresholds.minPixelCount)
+    .map(pixels => ({
+      ...measureShape(pixels, strip, span.start),
+      density: pixels.reduce((max, index) => Math.max(max, densities.data[index]), 0),
+    }))
+    .filter(
+      ({ top, bottom }) => (top < maxDistance || bottom < 0) && (bottom > -maxDistance || top > 0)
+    )
+    .sort((first, second) => first.start - second.start)
+
+  const letters = bounds.filter(
+    ({ top, bottom }) =>
+      top > 0 && bottom < 0 && top - bottom > thresholds.minLetterHeight * line.height
+  )
+  const density = getMedian(letters.map(letter => letter.density))
+  if (letters.length < thresholds.minLetterCount)
+    return { shapes: [], letterHeight: line.height, density }
+  const heights = letters.map(letter => letter.top - getBaseline(letters, letter))
+  const letterHeight = Math.max(
+    getQuantile(heights, thresholds.tallLetterQuantile),
+    thresholds.minTallLetterHeight * line.height
+  )
+  const shapes = bounds.map(shape => {
+    const baseline = getBaseline(letters, shape)
+    return {
+      ...shape,
+      width: (shape.end - shape.start) / letterHeight,
+      top: (shape.top - baseline) / letterHeight,
+      bottom: (shape.bottom - baseline) / letterHeight,
+    }
+  })
+  return { shapes, letterHeight, density }
+}
+
+export const findInkShapesTask = defineTask(import.meta.url, findInkShapes)
+
+/** Subtracts the density of a highlighter stroke behind the letters, in place. */
+function removeBackground(densities: Float32Array, { width, height }: Strip<1>): Float32Array {
+  const { blockWidthPx, sampleStepPx } = thresholds
+  const levels = Array.from({ length: Math.ceil(width / blockWidthPx) }, (_, blockIndex) => {
+    const samples: number[] = []
+    const right = Math.min((blockIndex + 1) * blockWidthPx, width)
+    for (let row = height >> 2; row < height - (height >> 2); row += sampleStepPx) {
+      for (let column = blockIndex * blockWidthPx; column < right; column += sampleStepPx) {
+        samples.push(densities[row * width + column])
+      }
+    }
+    return getQuantile(samples, thresholds.backgroundQuantile)
+  })
+  levels.forEach((_, blockIndex) => {
+    const level = Math.max(...levels.slice(Math.max(0, blockIndex - 1), blockIndex + 2))
+    const right = Math.min((blockIndex + 1) * blockWidthPx, width)
+    for (let row = 0; row < height; row++) {
+      for (
+        let index = row * width + blockIndex * blockWidthPx;
+        index < row * width + right;
+        index++
+      ) {
+        densities[index] = (densities[index] - level) / (1 - level)
+      }
+    }
+  })
+  return densities
+}
+
+/** `pixels` are indexes into `strip`, which starts at `offset` along its line. */
+export function measureShape(pixels: Int32Array, strip: Strip<1>, offset: number): InkBounds {
+  let [left, right, topRow, bottomRow] = [Infinity, 0, Infinity, 0]
+  let [columnSum, rowSum, productSum, squareSum] = [0, 0, 0, 0]
+  for (const index of pixels) {
+    const row = Math.floor(index / strip.width)
+    const column = index - row * strip.width
+    left = Math.min(left, column)
+    right = Math.max(right, column)
+    topRow = Math.min(topRow, row)
+    bottomRow = Math.max(bottomRow, row)
+    columnSum += column
+    rowSum += row
+    productSum += column * row
+    squareSum += row * row
+  }
+  const covariance = productSum - (columnSum * rowSum) / pixels.length
+  const rowVariance = squareSum - rowSum ** 2 / pixels.length
+  return {
+    start: offset + left * strip.columnSize,
+    end: offset + (right + 1) * strip.columnSize,
+    top: (strip.height / 2 - topRow) * strip.rowSize,
+    bottom: (strip.height / 2 - bottomRow - 1) * strip.rowSize,
+    slant: rowVariance > 0 ? -covariance / rowVariance : 0,
+  }
+}
+
+/** The baseline follows the page's curve, so it is taken from the `letters` nearest to `span`. */
+function getBaseline(letters: InkBounds[], span: LineSpan): number {
+  const index = letters.findLastIndex(letter => letter.start < getSpanCenter(span))
+  const count = thresholds.baselineLetterCount
+  const firstIndex = Math.max(0, Math.min(index - (count >> 1), letters.length - count))
+  const bottoms = letters.slice(firstIndex, firstIndex + count).map(letter => letter.bottom)
+  return getQuantile(bottoms, thresholds.baselineQuantile)
+}
