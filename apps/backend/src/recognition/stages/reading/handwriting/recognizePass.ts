@@ -1,14 +1,13 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
-import type { TextLine } from "../../../geometry/textLine"
-import { convertToGrey, getInkDensity } from "../../../image/inkDensity"
+import { getLineLength, type TextLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleStrip, type StripOptions } from "../../../image/strip"
 import { hasHan, hasLetterOrDigit } from "../../../language/characterClasses"
 import type { HandwritingRecognizerName } from "../../../modelSet"
 import type { Models } from "../../../runtime/models"
 import { defineTask } from "../../../runtime/task"
-import { clampNumber, getQuantile, getSum } from "../../../statistics"
+import { clampNumber, getSum } from "../../../statistics"
 import { type LineReading, readStrip } from "../runRecognizer"
 import { restrictCandidates } from "./stepCandidates"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
@@ -36,11 +35,7 @@ export async function recognizeFirstPass(input: PassInput, models: Models): Prom
     const minHanCount = thresholds.minHanRatio * countConfidentGlyphs(pass)
     if (countConfidentGlyphs(pass, hasHan) > minHanCount) return pass
   }
-  const height = LATIN_STRIP_HEIGHT_PX
-  const strokePitch = measureStrokePitch(sampleStrip(input.image, input.line))
-  const pitchScale = thresholds.strokePitchPx / (height * strokePitch)
-  const widthScale = clampNumber(pitchScale, thresholds.minWidthScale, thresholds.maxWidthScale)
-  return recognizePass(input, { height, widthScale }, "latin", models)
+  return recognizeLatinPass(input, models)
 }
 
 export const recognizeFirstPassTask = defineTask(import.meta.url, recognizeFirstPass)
@@ -64,6 +59,23 @@ export function countConfidentGlyphs({ characters }: Pass, isCounted = hasLetter
   return getSum(glyphs.map(({ confidence }) => confidence ** thresholds.confidenceExponent))
 }
 
+/** Each reading counts the characters, and so corrects the stretch for the next one. */
+async function recognizeLatinPass(input: PassInput, models: Models): Promise<Pass> {
+  const { characterWidthPx, minWidthScale, maxWidthScale } = thresholds
+  const height = LATIN_STRIP_HEIGHT_PX
+  const unstretchedWidthPx = (height * getLineLength(input.line)) / input.line.height
+  let widthScale = thresholds.initialWidthScale
+  for (let readingCount = 1; ; readingCount++) {
+    const pass = await recognizePass(input, { height, widthScale }, "latin", models)
+    // The margins at both ends count as one character.
+    const targetWidthPx = characterWidthPx * (pass.characters.length + 1)
+    const nextScale = clampNumber(targetWidthPx / unstretchedWidthPx, minWidthScale, maxWidthScale)
+    const hasConverged = Math.abs(nextScale / widthScale - 1) < thresholds.widthScaleTolerance
+    if (hasConverged || readingCount === thresholds.maxReadingCount) return pass
+    widthScale = nextScale
+  }
+}
+
 async function recognizePass(
   { image, line, language }: PassInput,
   stripOptions: StripOptions,
@@ -74,24 +86,4 @@ async function recognizePass(
   const reading = await readStrip(strip, models, { recognizerName, candidateCount: Infinity })
   const steps = reading.steps.map(candidates => restrictCandidates(candidates, language))
   return { ...reading, steps, stripOptions }
-}
-
-/** Returns the mean distance in line heights between strokes, on the row that crosses the most. */
-function measureStrokePitch(strip: RgbImage): number {
-  const { strokeStartDensity, strokeEndDensity, letterRowQuantile, maxStrokeCountRatio } =
-    thresholds
-  const densities = getInkDensity(convertToGrey(strip))
-  const strokeCounts: number[] = []
-  for (let rowStart = 0; rowStart < densities.length; rowStart += strip.width) {
-    let strokeCount = 0
-    let isInStroke = false
-    for (const density of densities.subarray(rowStart, rowStart + strip.width)) {
-      const wasInStroke: boolean = isInStroke
-      isInStroke = density > (wasInStroke ? strokeEndDensity : strokeStartDensity)
-      if (isInStroke && !wasInStroke) strokeCount++
-    }
-    strokeCounts.push(strokeCount)
-  }
-  const countLimit = maxStrokeCountRatio * getQuantile(strokeCounts, letterRowQuantile)
-  return strip.width / strip.height / Math.max(1, Math.min(Math.max(...strokeCounts), countLimit))
 }

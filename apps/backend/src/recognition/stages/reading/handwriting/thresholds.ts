@@ -21,16 +21,13 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   recognizePass: {
-    /** A row enters a stroke above the first ink density and leaves it below the second. */
-    strokeStartDensity: 0.3,
-    strokeEndDensity: 0.22,
-    /** Letters span many rows. A row with far more strokes than this quantile is a dotted rule. */
-    letterRowQuantile: 0.88,
-    maxStrokeCountRatio: 1.35,
-    /** Strip columns between strokes. Unstretched letters are often narrower than a time step. */
-    strokePitchPx: 16,
-    minWidthScale: 1.4,
+    /** In strip columns. Unstretched letters are often narrower than a time step. */
+    characterWidthPx: 21,
+    initialWidthScale: 1.9,
+    minWidthScale: 0.9,
     maxWidthScale: 4.2,
+    widthScaleTolerance: 0.1,
+    maxReadingCount: 3,
     /** A Han character takes the room of about two letters. */
     minHanRatio: 1 / 3,
     confidenceExponent: 3,
