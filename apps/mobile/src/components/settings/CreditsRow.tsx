@@ -15,8 +15,7 @@ const CREDITS = [
   { use: "handwriting", works: "GNHK (CC BY 4.0) · Make Me a Hanzi (Arphic Public License)" },
   {
     use: "wordLists",
-    works:
-      "SymSpell (MIT) · Google Books Ngram (CC BY 3.0) · SUBTLEXus (ISC) · OpenCC (Apache-2.0)",
+    works: "Common Voice (CC0) · SCOWL, Kevin Atkinson · OpenCC (Apache-2.0)",
   },
   { use: "bookData", works: "Open Library, Internet Archive" },
   { use: "typefaces", works: "Literata · Inter (SIL Open Font License 1.1)" },
