@@ -16,11 +16,12 @@ export const fallbackModelSet: ModelSet = {
     lineThreshold: 0.5,
     unclipRatio: 1.9,
   },
-  // There is only one recognizer, so the second reading differs by stretching narrow print.
+  // There is only one recognizer, so the second reading differs by stretching the line.
   recognizers: {
     fast: recognizerModel,
     latin: recognizerModel,
-    accurate: { ...recognizerModel, printWidthScale: 1.4 },
+    accurate: { ...recognizerModel, printWidthScale: 1.4, latinStretch: 1.4 },
   },
+  latinStripHeight: 48,
   inkHeadPath: fileURLToPath(new URL("fallbackInkHead.onnx", import.meta.url)),
 }

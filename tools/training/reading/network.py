@@ -89,7 +89,8 @@ class LatinNetwork(nn.Module):
         features, logits = run_base_head(maps, layers)
         inputs = torch.cat([self.projection(maps), features], 1)[:, :, 0].permute(2, 0, 1)
         states, _ = self.recurrence(self.dropout(inputs))
-        return (logits + self.correction(self.dropout(states)).transpose(0, 1)).log_softmax(2)
+        corrections: Tensor = self.correction(self.dropout(states)).transpose(0, 1)
+        return (logits + corrections).log_softmax(2)
 
 
 class BaseLayers:

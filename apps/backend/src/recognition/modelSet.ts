@@ -20,6 +20,8 @@ export interface RecognizerModel {
   printWidthScale?: number
   /** The number of strip rows at which print is read. Defaults to 48. */
   printStripHeight?: number
+  /** A further stretch of Latin handwriting. Defaults to 1. */
+  latinStretch?: number
   /** A fine-tuned graph, which runs instead of that of `modelPath` and refers to its weights. */
   tunedGraphPath?: string
 }
@@ -33,6 +35,8 @@ export type HandwritingRecognizerName = RecognizerName | "latin"
 export interface ModelSet {
   detector: DetectorModel
   recognizers: Record<HandwritingRecognizerName, RecognizerModel>
+  /** The number of strip rows at which Latin handwriting is read. */
+  latinStripHeight: number
   /** Extends the fast recognizer's graph to tell handwriting from print. */
   inkHeadPath: string
 }
@@ -59,6 +63,7 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
         dictionaryPath: getWeightPath("latinRecognizer.txt"),
       },
     },
+    latinStripHeight: 32,
     inkHeadPath: getWeightPath("inkHead.onnx"),
   }
 }

@@ -1,8 +1,21 @@
-import { reverseLine, type TextLine } from "../../../geometry/textLine"
+import {
+  getLineAngle,
+  getLineLength,
+  reverseLine,
+  sliceLine,
+  type TextLine,
+} from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import type { TaskRunner } from "../../../runtime/task"
 import { getSum } from "../../../statistics"
-import { countConfidentGlyphs, recognizeFirstPassTask } from "./recognizePass"
+import {
+  countConfidentGlyphs,
+  recognizeAccuratePassTask,
+  recognizeFirstPassTask,
+} from "./recognizePass"
+import { HANDWRITING_THRESHOLDS } from "./thresholds"
+
+const thresholds = HANDWRITING_THRESHOLDS.orientRows
 
 /** Returns the `rows` of one remark, turned by 180 degrees if they read better that way. */
 export async function orientRows(
@@ -10,14 +23,36 @@ export async function orientRows(
   rows: TextLine[],
   runner: TaskRunner
 ): Promise<TextLine[]> {
-  async function scoreRows(lines: TextLine[]): Promise<number> {
-    const passes = await Promise.all(
-      lines.map(line => runner.run(recognizeFirstPassTask, { image, line, language: "mixed" }))
+  const samples = rows
+    .toSorted((first, second) => getLineLength(second) - getLineLength(first))
+    .slice(0, thresholds.sampleCount)
+    .map(row =>
+      sliceLine(row, {
+        start: 0,
+        end: Math.min(getLineLength(row), thresholds.maxSampleLength * row.height),
+      })
     )
+
+  async function scoreLine(line: TextLine, isAccurate: boolean): Promise<number> {
+    const input = { image, line, language: "mixed" } as const
+    const passes = [await runner.run(recognizeFirstPassTask, input)]
+    const { stripOptions } = passes[0]
+    if (isAccurate)
+      passes.push(await runner.run(recognizeAccuratePassTask, { ...input, stripOptions }))
     return getSum(passes.map(pass => countConfidentGlyphs(pass)))
   }
 
-  const turnedRows = rows.map(reverseLine).reverse()
-  const [score, turnedScore] = await Promise.all([rows, turnedRows].map(scoreRows))
-  return turnedScore > score ? turnedRows : rows
+  async function measureLead(isAccurate: boolean): Promise<number> {
+    const [scores, turnedScores] = await Promise.all(
+      [samples, samples.map(reverseLine)].map(lines =>
+        Promise.all(lines.map(line => scoreLine(line, isAccurate)))
+      )
+    )
+    const uprightLead = thresholds.uprightLead * Math.cos(getLineAngle(samples[0]))
+    return uprightLead + getSum(scores) - getSum(turnedScores)
+  }
+
+  let lead = await measureLead(false)
+  if (Math.abs(lead) < thresholds.minFirstPassLead) lead = await measureLead(true)
+  return lead < 0 ? rows.map(reverseLine).reverse() : rows
 }

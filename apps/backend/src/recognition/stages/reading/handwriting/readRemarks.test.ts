@@ -54,10 +54,10 @@ describe.each(["Ask about this", "我不同意"])("orientRows for %s", text => {
     expect(await orientRows(image, [line], runner)).toEqual([line])
   })
 
-  it("turns a row that is upside down", async () => {
-    const { image, line } = await drawNote(text)
+  it("turns the row of a note that is upside down", async () => {
+    const { image, line } = await drawNote(text, { rotationDegrees: 180 })
 
-    expect(await orientRows(image, [reverseLine(line)], runner)).toEqual([line])
+    expect(await orientRows(image, [line], runner)).toEqual([reverseLine(line)])
   })
 })
 

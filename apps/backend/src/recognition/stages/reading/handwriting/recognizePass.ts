@@ -14,9 +14,6 @@ import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.recognizePass
 
-/** The input height of the Latin recognizer. The accurate one reads Latin as well as at 48. */
-const LATIN_STRIP_HEIGHT_PX = 32
-
 export interface PassInput {
   image: RgbImage
   line: TextLine
@@ -25,6 +22,7 @@ export interface PassInput {
 
 /** One recognizer's reading of a line. Its steps list only the characters of the language. */
 export interface Pass extends LineReading {
+  /** Empty for Chinese, which reads best unstretched and at the full height. */
   stripOptions: StripOptions
 }
 
@@ -44,7 +42,10 @@ export function recognizeAccuratePass(
   input: PassInput & Pick<Pass, "stripOptions">,
   models: Models
 ): Promise<Pass> {
-  return recognizePass(input, input.stripOptions, "accurate", models)
+  const { latinStretch = 1 } = models.modelSet.recognizers.accurate
+  const { height, widthScale } = input.stripOptions
+  const stripOptions = { height, widthScale: widthScale && latinStretch * widthScale }
+  return recognizePass(input, stripOptions, "accurate", models)
 }
 
 export const recognizeAccuratePassTask = defineTask(
@@ -62,7 +63,7 @@ export function countConfidentGlyphs({ characters }: Pass, isCounted = hasLetter
 /** Each reading counts the characters, and so corrects the stretch for the next one. */
 async function recognizeLatinPass(input: PassInput, models: Models): Promise<Pass> {
   const { characterWidthPx, minWidthScale, maxWidthScale } = thresholds
-  const height = LATIN_STRIP_HEIGHT_PX
+  const height = models.modelSet.latinStripHeight
   const unstretchedWidthPx = (height * getLineLength(input.line)) / input.line.height
   let widthScale = thresholds.initialWidthScale
   for (let readingCount = 1; ; readingCount++) {

@@ -29,6 +29,10 @@ it("adds up the forms of one letter", () => {
   expect(getTexts({ a: 0.4, O: 0.3, o: 0.2, ö: 0.1 }, "en")).toEqual(["O", "a"])
 })
 
+it("reads a round w, which the recognizer takes for an omega, as a Latin letter", () => {
+  expect(getTexts({ ω: 1 }, "en")).toEqual(["w"])
+})
+
 it("maps full-width punctuation to ASCII for English", () => {
   expect(getTexts({ "？": 1 }, "en")).toEqual(["?"])
 })

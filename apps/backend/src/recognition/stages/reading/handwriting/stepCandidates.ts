@@ -21,6 +21,8 @@ function mapCharacter(text: string, language: HandwritingLanguage): string | und
     .replace(/\p{Mark}/gu, "")
     .replace(/[‘’]/, "'")
     .replace(/[“”]/, '"')
+    .replace("α", "a")
+    .replace("ω", "w")
     .replace("–", "-")
     .replace("。", ".")
     .replace("、", ",")

@@ -11,6 +11,16 @@ export const HANDWRITING_THRESHOLDS = {
     disagreementScale: 16,
   },
 
+  orientRows: {
+    /** This many of the longest rows are read, each for at most this many line heights. */
+    sampleCount: 2,
+    maxSampleLength: 6,
+    /** In confident glyphs: the prior of a level, rightward row over its reverse. */
+    uprightLead: 3,
+    /** Below this lead, the accurate recognizer also reads both directions. */
+    minFirstPassLead: 2,
+  },
+
   readRemarks: {
     /** The accurate recognizer's time steps for one page: about 12 CPU seconds, or 400 words. */
     maxAccurateStepCount: 5000,
