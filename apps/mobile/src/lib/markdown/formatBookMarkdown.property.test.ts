@@ -78,7 +78,7 @@ function parseBook(title, notes) {
 /** A child that is markup appears as its type in angle brackets. */
 function getInlineText({ children }) {
   const texts = children.map(({ type, literal }) => {
-    if (type === "softbreak") return "\n"
+    if (type === "linebreak") return "\n"
     return type === "text" ? literal : `<${type}>`
   })
   return texts.join("")

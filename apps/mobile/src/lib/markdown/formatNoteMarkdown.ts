@@ -13,6 +13,8 @@ export interface MarkdownNote extends Partial<PageRange> {
 
 /** A blank line: "---" directly under a paragraph would turn the paragraph into a heading. */
 const BLOCK_SEPARATOR = "\n\n"
+/** Without the spaces, CommonMark joins the lines of verse. */
+const HARD_LINE_BREAK = "  \n"
 
 /** False for the notes that an export skips. */
 export function hasNoteText(note: Pick<MarkdownNote, "excerptText" | "thoughtText">): boolean {
@@ -22,7 +24,7 @@ export function hasNoteText(note: Pick<MarkdownNote, "excerptText" | "thoughtTex
 function formatExcerpt(excerptText: string): string {
   const paragraphs = escapeParagraphs(excerptText)
   if (paragraphs === "") return ""
-  const lines = paragraphs.split("\n")
+  const lines = paragraphs.replace(/(.)\n(?=.)/g, `$1${HARD_LINE_BREAK}`).split("\n")
   return lines.map(line => (line === "" ? ">" : `> ${line}`)).join("\n")
 }
 

@@ -5,7 +5,7 @@ import {
   getVerticalDistance,
   mapToReadingFrame,
 } from "../../geometry/readingFrame"
-import { joinCharacters } from "../../language/characterClasses"
+import { hasLetterOrDigit, joinCharacters } from "../../language/characterClasses"
 import { splitWords } from "../../language/splitWords"
 import { getMedian } from "../../statistics"
 import type { Page, PrintedLine } from "../page"
@@ -52,7 +52,9 @@ export function getTextRows(
       other => Math.abs(other.right - row.right) < thresholds.maxFlushDistance * row.height
     )
     const lines = printedLines.filter(
-      line => row.lineIndexes.includes(line.lineIndex) && joinCharacters(line.characters).trim()
+      line =>
+        row.lineIndexes.includes(line.lineIndex) &&
+        hasLetterOrDigit(joinCharacters(line.characters))
     )
     const shortfall = Math.max(...columnRows.map(other => other.right)) - row.right
     return {

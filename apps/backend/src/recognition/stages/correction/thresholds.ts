@@ -66,6 +66,17 @@ export const CORRECTION_THRESHOLDS = {
   },
 
   wordConfidence: {
-    minConfidence: 0.6,
+    // Of a word's least confident character.
+    certainConfidence: 0.999,
+    minKnownWordConfidence: 0.5,
+    minUnknownWordConfidence: 0.9,
+    minFullWidthConfidence: 0.7,
+
+    /** Of all other readings together against the chosen one. */
+    maxOtherOdds: 0.3,
+    droppedLetterProbability: 0.01,
+    unknownWordFrequency: 1e-9,
+    /** The exponent of a word's frequency in its prior. */
+    frequencyWeight: 0.35,
   },
 }

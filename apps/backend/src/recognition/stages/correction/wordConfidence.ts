@@ -1,29 +1,81 @@
 import { MAX_ALTERNATIVE_COUNT, type RecognizedWord } from "@margent/shared"
 
-import { joinCharacters } from "../../language/characterClasses"
+import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
+import { getWordProbabilities } from "../../language/lexicon"
+import { getSum } from "../../statistics"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.wordConfidence
+
+/** The models lack the accented Greek letters, so they misread nearly every Greek word. */
+const GREEK_WORD = /^(?=.*\p{Script=Greek})[\p{L}\d]{3,}$/u
+const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
 
 /** Tells whether a printed `word` may be misread, and what else it may be. */
 export function assessWord(
   word: readonly RecognizedCharacter[]
 ): Pick<RecognizedWord, "isLowConfidence" | "alternatives"> {
-  const indexes = [...word.keys()].filter(
-    index => word[index].confidence < thresholds.minConfidence
-  )
-  const alternatives = indexes
-    .map(index =>
-      joinCharacters(
-        word.with(index, { ...word[index], text: word[index].candidates?.at(0)?.text ?? "" })
-      )
-    )
-    .filter(text => text.trim() !== "")
-  return {
-    // The models lack the accented Greek letters.
-    isLowConfidence:
-      indexes.length > 0 || /^(?=.*\p{Script=Greek})\p{L}{3,}$/u.test(joinCharacters(word)),
-    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
+  const text = joinCharacters(word)
+  const confidence = Math.min(...word.map(character => character.confidence))
+  const isGreek = GREEK_WORD.test(text) && !/^\d/.test(text)
+  if (confidence >= thresholds.certainConfidence && !isGreek)
+    return { isLowConfidence: false, alternatives: [] }
+
+  const oddsByReading = getOtherReadings(word)
+  const isLowConfidence =
+    isGreek ||
+    confidence < getMinConfidence(text) ||
+    getSum([...oddsByReading.values()]) > thresholds.maxOtherOdds
+  const alternatives = [...oddsByReading]
+    .sort(([, firstOdds], [, secondOdds]) => secondOdds - firstOdds)
+    .slice(0, isLowConfidence ? MAX_ALTERNATIVE_COUNT : 0)
+    .map(([reading]) => reading)
+  return { isLowConfidence, alternatives }
+}
+
+function getMinConfidence(text: string): number {
+  if (hasFullWidth(text)) return thresholds.minFullWidthConfidence
+  const isPlausible = getFrequency(text) !== undefined || /^[\d.,]+$/.test(text)
+  return isPlausible ? thresholds.minKnownWordConfidence : thresholds.minUnknownWordConfidence
+}
+
+/** Returns the readings that differ from `word` in one character, with their odds against it. */
+function getOtherReadings(word: readonly RecognizedCharacter[]): Map<string, number> {
+  const texts = word.map(character => character.text)
+  const text = texts.join("")
+  const oddsByReading = new Map<string, number>()
+  function addReading(reading: string, likelihoodRatio: number): void {
+    if (reading === text || !/^[\p{L}\p{N}](.*[\p{L}\p{N}])?$/u.test(reading)) return
+    const odds = (likelihoodRatio * getPrior(reading)) / getPrior(text)
+    oddsByReading.set(reading, (oddsByReading.get(reading) ?? 0) + odds)
   }
+
+  word.forEach(({ confidence, candidates = [] }, index) => {
+    for (const candidate of candidates.filter(other => /^[\p{L}\p{N}]?$/u.test(other.text))) {
+      addReading(texts.with(index, candidate.text).join(""), candidate.probability / confidence)
+    }
+  })
+  // A dropped letter leaves no candidate.
+  if (getFrequency(text) === undefined) {
+    for (let index = 0; index <= texts.length; index++) {
+      for (const reading of LETTERS.map(letter => texts.toSpliced(index, 0, letter).join(""))) {
+        if (getFrequency(reading)) addReading(reading, thresholds.droppedLetterProbability)
+      }
+    }
+  }
+  return oddsByReading
+}
+
+function getFrequency(text: string): number | undefined {
+  return getWordProbabilities().get(
+    text
+      .toLowerCase()
+      .replace(/['’]s$/, "")
+      .replace("’", "'")
+  )
+}
+
+function getPrior(text: string): number {
+  return (getFrequency(text) ?? thresholds.unknownWordFrequency) ** thresholds.frequencyWeight
 }

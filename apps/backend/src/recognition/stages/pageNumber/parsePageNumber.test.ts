@@ -13,6 +13,8 @@ it.each([
   ["90 Walden", { 2: WIDE_GAP }, "90"],
   ["90   Walden", { 4: WIDE_GAP }, "90"],
   ["Where I Lived 91", { 13: WIDE_GAP }, "91"],
+  ["90.Walden", { 2: WIDE_GAP }, "90"],
+  ["WALDEN. 91", { 7: WIDE_GAP }, "91"],
   ["Xiv", {}, "xiv"],
   ["ⅻ", {}, "xii"],
   ["viii Preface", { 4: WIDE_GAP }, "viii"],
@@ -31,6 +33,7 @@ it.each([
   ["a line of the text", "算着，八千多8000", { 6: WIDE_GAP }],
   ["a chapter numeral", "II", {}],
   ["a word of Roman digits", "ill", {}],
+  ["a numbered heading", "2. Economy", { 2: WIDE_GAP }],
   ["zero", "0", {}],
   ["five digits", "12345", {}],
 ])("returns null for %s", (_, text, overrides) => {

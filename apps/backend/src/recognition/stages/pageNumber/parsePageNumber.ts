@@ -14,8 +14,9 @@ interface NumberPatterns {
 
 const ARABIC_PATTERNS: NumberPatterns = {
   alone: /^[-–—·•|[\s]*(?:page|第)?\s*(\d{1,4})\s*[页頁]?[-–—·•|\]\s]*$/di,
-  atStart: /^(\d{1,4})\s*([|/·•]?)\s*[^\d\s.,)、]/d,
-  atEnd: /[^\d\s|/·•.,]\s*([|/·•]?)\s*(\d{1,4})$/d,
+  // An ornament between the number and the head can be read as a period.
+  atStart: /^(\d{1,4})\s*(?:([|/·•])|\.)?\s*[^\d\s.,)、]/d,
+  atEnd: /[^\d\s|/·•.,]\s*(?:([|/·•])|\.)?\s*(\d{1,4})$/d,
 }
 /** Front matter is numbered in lower case, but x and v look the same in both cases. */
 const ROMAN_PATTERNS: NumberPatterns = {

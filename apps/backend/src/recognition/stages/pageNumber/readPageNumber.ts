@@ -2,11 +2,12 @@ import { getLineCenter, getLineLength, sliceLine, type TextLine } from "../../ge
 import type { RgbImage } from "../../image/rasterImage"
 import { joinCharacters } from "../../language/characterClasses"
 import type { TaskRunner } from "../../runtime/task"
-import type { Page } from "../page"
+import type { Page, SegmentedPage } from "../page"
 import { readPrintTask } from "../reading/print/readPrint"
 import { readLines } from "../reading/readLines"
 import { findCandidateLines } from "./candidateLines"
 import { getPageNumber, parsePageLabel } from "./parsePageNumber"
+import { findPrintedLines } from "./printedLines"
 import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
 const thresholds = PAGE_NUMBER_THRESHOLDS.readPageNumber
@@ -16,13 +17,16 @@ const thresholds = PAGE_NUMBER_THRESHOLDS.readPageNumber
  * longest line. Returns null when no number or conflicting ones are found.
  */
 export async function readPageLabel(
-  page: Page,
+  segmentedPage: SegmentedPage,
   markedLineIndex: number | undefined,
   runner: TaskRunner
 ): Promise<string | null> {
+  const page = { ...segmentedPage, lines: findPrintedLines(segmentedPage) }
   if (page.lines.length === 0) return null
   const lengths = page.lines.map(getLineLength)
-  const lineIndex = markedLineIndex ?? lengths.indexOf(Math.max(...lengths))
+  const markedIndex =
+    markedLineIndex === undefined ? -1 : page.lines.indexOf(segmentedPage.lines[markedLineIndex])
+  const lineIndex = markedIndex >= 0 ? markedIndex : lengths.indexOf(Math.max(...lengths))
   const minSize = thresholds.minNumberSize * page.lines[lineIndex].height
   const markedX = getLineCenter(page.lines[lineIndex]).x
   const getDistance = (line: TextLine): number => Math.abs(getLineCenter(line).x - markedX)

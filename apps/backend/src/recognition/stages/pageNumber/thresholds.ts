@@ -25,6 +25,14 @@ export const PAGE_NUMBER_THRESHOLDS = {
     minGapRatio: 1.6,
   },
 
+  printedLines: {
+    sampleCount: 40,
+    /** Of a line's mean handwriting probability to that of print. */
+    maxHandwritingRatio: 2,
+    /** In heights of a body line. */
+    minGlyphHeight: 0.3,
+  },
+
   readPageNumber: {
     /** In line heights: four digits between two dashes. */
     maxNumberLength: 4,
