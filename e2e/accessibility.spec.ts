@@ -71,6 +71,7 @@ for (const theme of ["light", "dark"]) {
     await tapButton(page, "Show Markdown preview")
     await expectNoViolation(page, "Markdown preview")
 
+    await tapButton(page, "More options")
     await tapButton(page, "View full screen")
     await expectNoViolation(page, "full-screen photo")
   })

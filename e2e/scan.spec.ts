@@ -19,7 +19,7 @@ function numberPages(page) {
   return page.route("**/recognize/detect", route => {
     const pageNumber = nextNumber++
     const json = { boxes: [], pageNumber, pageLabel: String(pageNumber) }
-    return route.fulfill({ json, headers: { "access-control-allow-origin": "*" } })
+    return route.fulfill({ json })
   })
 }
 

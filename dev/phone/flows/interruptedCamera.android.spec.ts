@@ -34,7 +34,7 @@ describe.each([
 
     await interruptCamera(app, phone, "Take a photo", PHOTO_PATH)
 
-    await app.waitForText("Remove photo")
+    await app.waitForText("Photo of the page")
     await app.waitForText("Simplify.")
   })
 

@@ -18,6 +18,7 @@ import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NotePhotosScreen } from "@/screens/NotePhotosScreen"
 import { ScanScreen } from "@/screens/ScanScreen"
 import { ServerScreen } from "@/screens/ServerScreen"
+import { WordCheckScreen } from "@/screens/WordCheckScreen"
 
 import type { RootStackParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -71,6 +72,7 @@ export function RootNavigator(): ReactNode {
             {/* Only a swipe from the edge goes back, so that the carousel gets the others. */}
             <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
               <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+              <Stack.Screen name="WordCheck" component={WordCheckScreen} />
               <Stack.Screen
                 name="NotePhotos"
                 component={NotePhotosScreen}

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { BookFormParams } from "@/lib/books/bookForm"
 import type { UnsavedPhoto } from "@/lib/files/unsavedPhotos"
+import type { WordCheckScope } from "@/lib/wordCheck/useWordStepper"
 
 export type TabParamList = {
   Bookshelf: undefined
@@ -21,6 +22,7 @@ export type RootStackParamList = {
   Mask: { mode: "capture"; photos: UnsavedPhoto[] } | { mode: "edit"; noteId: string }
   NoteEditor: { noteId: string }
   NotePhotos: { noteId: string }
+  WordCheck: WordCheckScope
   Server: undefined
 }
 

@@ -147,6 +147,7 @@ describe("photos", () => {
   it("ask before the first one is removed", async () => {
     await renderEditor({ imageCount: 2 })
 
+    await pressButton("More options")
     await pressButton("Remove photo")
 
     expect(await screen.findByText(/The next photo becomes the one used/)).toBeOnTheScreen()

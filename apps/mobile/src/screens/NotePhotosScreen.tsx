@@ -34,7 +34,7 @@ export function NotePhotosScreen({ navigation, route }: RootScreenProps<"NotePho
             </View>
           }
         />
-        <PhotoCarousel images={images} focusBounds={null} onTap={closeScreen} />
+        <PhotoCarousel images={images} onTap={closeScreen} />
       </Screen>
     </ScopedTheme>
   )

@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { RetryBanner } from "@/components/recognition/RetryBanner"
 import { Text } from "@/components/ui/Text"
 import { AppendNewNotesButton } from "@/components/vault/AppendNewNotesButton"
+import { CheckWordsButton } from "@/components/wordCheck/CheckWordsButton"
 import { getBookCover } from "@/lib/books/cover"
 import type { Book } from "@/lib/database/schema"
 
@@ -45,8 +46,11 @@ export function BookSummary({ book, noteCount, isSelecting }: BookSummaryProps):
           <Text variant="caption" color="muted-foreground">
             {t("common.noteCount", { count: noteCount })}
           </Text>
-          <AppendNewNotesButton book={book} isDisabled={isSelecting} />
         </View>
+      </View>
+      <View className="-mt-2 flex-row flex-wrap gap-x-2">
+        <CheckWordsButton bookId={book.id} isDisabled={isSelecting} />
+        <AppendNewNotesButton book={book} isDisabled={isSelecting} />
       </View>
       <RetryBanner bookId={book.id} />
     </View>

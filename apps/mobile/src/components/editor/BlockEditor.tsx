@@ -5,9 +5,10 @@ import { View } from "react-native"
 import { BlockStatusBadge } from "@/components/recognition/BlockStatusBadge"
 import { TEXT_VARIANT_CLASSES } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
+import { BlockWordsLink } from "@/components/wordCheck/BlockWordsLink"
 import type { Note } from "@/lib/database/schema"
 import { blurField, focusField, useEditorStore } from "@/lib/editor/editorStore"
-import { getSaveState } from "@/lib/editor/editorText"
+import { getSaveState, isUnsaved } from "@/lib/editor/editorText"
 import { useField } from "@/lib/editor/fieldStore"
 import { useBlockActions } from "@/lib/editor/useBlockActions"
 import { useCaretTracking } from "@/lib/editor/useCaretTracking"
@@ -37,7 +38,7 @@ export function BlockEditor({
   const field = useField(kind)
   const { changeText, saveText } = useBlockActions(kind)
   const rerunBlock = useRerun(note.id)
-  const trackCaret = useCaretTracking(note.id)
+  const trackCaret = useCaretTracking(note, kind)
   const isFocused = useEditorStore(state => state.focusedField === kind)
   const { textVariant, surfaceClassName, focusClassName } = BLOCK_APPEARANCES[kind]
   const block = getBlock(note, kind)
@@ -66,7 +67,7 @@ export function BlockEditor({
             placeholder={t(`editor.${kind}.placeholder`)}
             value={field.text}
             onChangeText={changeText}
-            onSelectionChange={kind === "excerpt" ? trackCaret : undefined}
+            onSelectionChange={trackCaret}
             onFocus={() => focusField(kind)}
             onBlur={() => blurField(kind)}
             textAlignVertical="top"
@@ -74,6 +75,7 @@ export function BlockEditor({
           />
         </View>
       </View>
+      {!isUnsaved(field) && <BlockWordsLink note={note} kind={kind} />}
       <BlockChoices kind={kind} block={block} />
     </View>
   )

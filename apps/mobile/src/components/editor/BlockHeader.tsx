@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
+import { CaptionButton } from "@/components/ui/CaptionButton"
 import { Icon } from "@/components/ui/Icon"
-import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import type { SaveState } from "@/lib/editor/editorText"
 import type { BlockKind } from "@/lib/notes/blocks"
@@ -25,17 +25,17 @@ export function BlockHeader({ kind, saveState, onSave, onRerun }: BlockHeaderPro
   const { t } = useTranslation()
   const { icon, color, buttonVariant } = BLOCK_APPEARANCES[kind]
   return (
-    <View className="min-h-12 flex-row items-center gap-1 pt-1 pr-1.5 pl-3">
+    <View className="min-h-12 flex-row flex-wrap justify-end items-center gap-1 pt-1 pr-1.5 pl-3">
       <Icon icon={icon} color={color} size={16} />
-      <Text role="heading" variant="label" color={color} numberOfLines={1} className="ml-1 flex-1">
+      <Text role="heading" variant="label" color={color} numberOfLines={1} className="ml-1 grow">
         {t(`editor.${kind}.label`)}
       </Text>
       {onRerun && (
-        <IconButton
+        <CaptionButton
           icon={RefreshCw}
-          iconSize={18}
           color={color}
-          label={t(`editor.${kind}.rerun`)}
+          label={t("editor.rerun")}
+          accessibilityLabel={t(`editor.${kind}.rerun`)}
           onPress={onRerun}
         />
       )}

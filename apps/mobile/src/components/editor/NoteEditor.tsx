@@ -11,6 +11,7 @@ import { useNoteImages } from "@/lib/editor/queries"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { EditorHeader } from "./EditorHeader"
+import { EditorToolbar } from "./EditorToolbar"
 import { NoteFields } from "./NoteFields"
 import { NotePreview } from "./NotePreview"
 import { PhotoPane } from "./PhotoPane"
@@ -31,13 +32,17 @@ export function NoteEditor({ note, noteIds, onOpenNote }: NoteEditorProps): Reac
 
   return (
     <FieldStoreContext value={fieldStore}>
-      <EditorHeader note={note} hasPhoto={hasPhoto} noteIds={noteIds} onOpenNote={onOpenNote} />
+      <EditorHeader note={note} noteIds={noteIds} onOpenNote={onOpenNote} />
       {/* The header has no key, so that its buttons stay while the reader pages through notes. */}
       <KeyboardAvoidingView key={note.id} behavior="padding" style={{ flex: 1 }}>
         <View
           className={mergeClassNames("flex-1", hasTwoColumns ? "flex-row" : READABLE_WIDTH_CLASSES)}
         >
-          {hasPhoto && <PhotoPane noteId={note.id} images={images} isColumn={hasTwoColumns} />}
+          {hasPhoto ? (
+            <PhotoPane note={note} images={images} isColumn={hasTwoColumns} />
+          ) : (
+            <EditorToolbar noteId={note.id} imageCount={0} />
+          )}
           <View className="flex-1">
             {/* The fields stay mounted under the preview, to keep their scroll position. */}
             <View className="flex-1" style={{ display: isPreviewVisible ? "none" : "flex" }}>

@@ -5,7 +5,6 @@ import type { Note } from "@/lib/database/schema"
 import { useFocusScroll } from "@/lib/editor/useFocusScroll"
 import { BLOCK_KINDS } from "@/lib/notes/blocks"
 
-import { AddPhotoButton } from "./AddPhotoButton"
 import { BlockEditor } from "./BlockEditor"
 import { NoteDetails } from "./NoteDetails"
 
@@ -32,7 +31,6 @@ export function NoteFields({ note, hasPhoto }: { note: Note; hasPhoto: boolean }
       <View className="py-1.5" onLayout={event => measureSection("details", event)}>
         <NoteDetails note={note} />
       </View>
-      {!hasPhoto && <AddPhotoButton noteId={note.id} />}
     </ScrollView>
   )
 }

@@ -5,22 +5,23 @@ import Animated from "react-native-reanimated"
 
 import type { NoteImage } from "@/lib/database/schema"
 import { selectImage, useImageIndex } from "@/lib/editor/editorStore"
+import type { PhotoFocus } from "@/lib/editor/photoFocus"
 import { usePager } from "@/lib/editor/usePager"
 import { useViewportSize } from "@/lib/zoom/useViewportSize"
-import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
+import type { Size } from "@/lib/zoom/zoomTransform"
 
 import { ZoomablePhoto } from "./ZoomablePhoto"
 
 interface PhotoCarouselProps {
   images: NoteImage[]
-  /** The area of image 0 to zoom to, or null for the whole page. */
-  focusBounds: NormalizedRect | null
-  onTap: () => void
+  /** What each image zooms to. One without an entry is shown whole. */
+  focuses?: (PhotoFocus | null)[]
+  onTap?: () => void
 }
 
 function PhotoRow({
   images,
-  focusBounds,
+  focuses,
   onTap,
   viewportSize,
 }: PhotoCarouselProps & { viewportSize: Size }): ReactNode {
@@ -40,7 +41,7 @@ function PhotoRow({
             <ZoomablePhoto
               image={image}
               viewportSize={viewportSize}
-              focusBounds={imageIndex === 0 ? focusBounds : null}
+              focus={focuses?.[imageIndex] ?? null}
               pager={pager}
               onTap={onTap}
             />

@@ -3,45 +3,46 @@ import type { ReactNode } from "react"
 import { Keyboard, useWindowDimensions, View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 
-import type { NoteImage } from "@/lib/database/schema"
+import type { Note, NoteImage } from "@/lib/database/schema"
 import { getPhotoHeight } from "@/lib/editor/editorLayout"
 import { useEditorStore } from "@/lib/editor/editorStore"
-import { getExcerptBounds } from "@/lib/mask/maskBounds"
+import { getOverviewFocus, type PhotoFocus } from "@/lib/editor/photoFocus"
 import { mergeClassNames } from "@/lib/theme/classNames"
-import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
+import { EditorToolbar } from "./EditorToolbar"
 import { PhotoCarousel } from "./PhotoCarousel"
-import { PhotoToolbar } from "./PhotoToolbar"
+import { PhotoPosition } from "./PhotoPosition"
 
 interface PhotoPaneProps {
-  noteId: string
+  note: Note
   /** At least one. */
   images: NoteImage[]
   /** The pane is a column beside the blocks instead of a strip above them. */
   isColumn: boolean
 }
 
-/** Returns the excerpt area, or only its line at the caret, or null for the whole page. */
-function useFocusBounds(image: NoteImage): NormalizedRect | null {
-  const showsExcerptArea = useEditorStore(state => state.lastFocusedBlock === "excerpt")
-  const caretBox = useEditorStore(({ focusedField, caretBoxIndex }) =>
-    focusedField === "excerpt" && caretBoxIndex !== null ? image.detectedBoxes[caretBoxIndex] : null
+/** Returns, for each image, the word at the caret or else the overview. */
+function usePhotoFocuses(note: Note, images: NoteImage[]): (PhotoFocus | null)[] {
+  const wordFocus = useEditorStore(
+    ({ focusedField, caretWords }) => focusedField && caretWords[focusedField]?.focus
   )
-  const excerptBounds = getExcerptBounds(image)
-  if (!showsExcerptArea || !excerptBounds) return null
-  return caretBox ? { ...excerptBounds, y: caretBox.y, h: caretBox.h } : excerptBounds
+  const overviews = images.map(image => getOverviewFocus({ ...note, images }, image))
+  return images.map((image, index) =>
+    image.id === wordFocus?.imageId ? wordFocus : overviews[index]
+  )
 }
 
 /** Does not scroll with the blocks, so the photo stays in view while the reader types. */
-export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNode {
+export function PhotoPane({ note, images, isColumn }: PhotoPaneProps): ReactNode {
   const navigation = useNavigation()
   const windowHeight = useWindowDimensions().height
   const keyboardHeight = useKeyboardState(state => state.height)
-  const focusBounds = useFocusBounds(images[0])
+  const hasControls = isColumn || keyboardHeight === 0
+  const focuses = usePhotoFocuses(note, images)
 
   function openFullScreen(): void {
     Keyboard.dismiss()
-    navigation.navigate("NotePhotos", { noteId })
+    navigation.navigate("NotePhotos", { noteId: note.id })
   }
 
   return (
@@ -53,9 +54,14 @@ export function PhotoPane({ noteId, images, isColumn }: PhotoPaneProps): ReactNo
         )}
         style={isColumn ? undefined : { height: getPhotoHeight(windowHeight, keyboardHeight) }}
       >
-        <PhotoCarousel images={images} focusBounds={focusBounds} onTap={openFullScreen} />
+        <PhotoCarousel images={images} focuses={focuses} onTap={openFullScreen} />
+        {hasControls && images.length > 1 && (
+          <View className="absolute right-2 bottom-0">
+            <PhotoPosition imageCount={images.length} />
+          </View>
+        )}
       </View>
-      {(isColumn || keyboardHeight === 0) && <PhotoToolbar noteId={noteId} images={images} />}
+      {hasControls && <EditorToolbar noteId={note.id} imageCount={images.length} />}
     </View>
   )
 }

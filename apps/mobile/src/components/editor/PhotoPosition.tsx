@@ -1,6 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
@@ -23,10 +24,12 @@ export function PhotoPosition({ imageCount }: { imageCount: number }): ReactNode
       role="button"
       aria-label={t("editor.photos.showNext", { position })}
       onPress={() => selectImage((imageIndex + 1) % imageCount)}
-      className="min-h-11 shrink flex-row items-center gap-0.5 active:opacity-50"
+      className="min-h-11 shrink justify-center active:opacity-50"
     >
-      {label}
-      <Icon icon={ChevronRight} color="muted-foreground" size={16} />
+      <View className="flex-row items-center gap-0.5 rounded-full bg-background py-1 pr-1.5 pl-3">
+        {label}
+        <Icon icon={ChevronRight} color="muted-foreground" size={16} />
+      </View>
     </Pressable>
   )
 }

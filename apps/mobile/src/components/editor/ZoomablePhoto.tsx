@@ -9,12 +9,15 @@ import { Icon } from "@/components/ui/Icon"
 import { StoredImage } from "@/components/ui/StoredImage"
 import { Text } from "@/components/ui/Text"
 import type { NoteImage } from "@/lib/database/schema"
-import { getExcerptTransform, getPhotoLayout } from "@/lib/editor/carouselGeometry"
+import { getFocusTransform, getPhotoLayout } from "@/lib/editor/carouselGeometry"
+import type { PhotoFocus } from "@/lib/editor/photoFocus"
 import type { Pager } from "@/lib/editor/usePager"
 import { usePhotoGestures } from "@/lib/editor/usePhotoGestures"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { useZoom } from "@/lib/zoom/useZoom"
-import { IDENTITY_TRANSFORM, type NormalizedRect, type Size } from "@/lib/zoom/zoomTransform"
+import type { Size } from "@/lib/zoom/zoomTransform"
+
+import { WordOutline } from "./WordOutline"
 
 function MissingPhoto(): ReactNode {
   const { t } = useTranslation()
@@ -31,22 +34,22 @@ function MissingPhoto(): ReactNode {
 interface ZoomablePhotoProps {
   image: NoteImage
   viewportSize: Size
-  /** The area to zoom to, or null for the whole photo. */
-  focusBounds: NormalizedRect | null
+  /** Null shows the whole photo. */
+  focus: PhotoFocus | null
   pager: Pager
-  onTap: () => void
+  onTap?: () => void
 }
 
 export function ZoomablePhoto({
   image,
   viewportSize,
-  focusBounds,
+  focus,
   pager,
   onTap,
 }: ZoomablePhotoProps): ReactNode {
   const { files } = useLibrary()
   const layout = getPhotoLayout(image, viewportSize)
-  const target = focusBounds ? getExcerptTransform(focusBounds, layout) : IDENTITY_TRANSFORM
+  const target = getFocusTransform(focus, layout)
   const zoom = useZoom(layout, target)
   const gesture = usePhotoGestures({ zoom, layout, pager, onTap })
 
@@ -64,9 +67,14 @@ export function ZoomablePhoto({
         style={viewportSize}
       >
         {files.hasFile(image.localUri) ? (
-          <Animated.View style={[layout.contentSize, zoom.animatedStyle]}>
-            <StoredImage path={image.localUri} contentFit="fill" isZoomable />
-          </Animated.View>
+          <>
+            <Animated.View style={[layout.contentSize, zoom.animatedStyle]}>
+              <StoredImage path={image.localUri} contentFit="fill" isZoomable />
+            </Animated.View>
+            {focus?.kind === "word" && (
+              <WordOutline bounds={focus.bounds} layout={layout} transform={zoom.transform} />
+            )}
+          </>
         ) : (
           <MissingPhoto />
         )}

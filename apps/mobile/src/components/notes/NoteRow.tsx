@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { NoteStatusBadge } from "@/components/recognition/NoteStatusBadge"
+import { Badge } from "@/components/ui/Badge"
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
+import { useCheckBadge } from "@/components/wordCheck/useCheckBadge"
 import type { Note } from "@/lib/database/schema"
 import { describePage } from "@/lib/notes/describePage"
 import { toggleNoteSelection, useSelectedNoteIds } from "@/lib/notes/selection"
@@ -50,6 +52,7 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
   const selectedNoteIds = useSelectedNoteIds()
   const { state } = useNoteStatus(note)
   const statusLabel = useNoteStatusLabel(note)
+  const checkBadge = useCheckBadge(note)
 
   const pageLabel = describePage(note, t)
   const excerpt = getFirstLine(note.excerptText)
@@ -59,7 +62,9 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
     <Pressable
       role={selectedNoteIds ? "checkbox" : "button"}
       aria-checked={selectedNoteIds?.has(note.id)}
-      aria-label={[pageLabel, excerpt, thought, statusLabel].filter(Boolean).join(", ")}
+      aria-label={[pageLabel, excerpt, thought, checkBadge?.label, statusLabel]
+        .filter(Boolean)
+        .join(", ")}
       onPress={() => (selectedNoteIds ? toggleNoteSelection(note.id) : onOpen())}
       onLongPress={() => toggleNoteSelection(note.id)}
       className="flex-row gap-3 border-t border-border px-4 py-3 active:bg-muted"
@@ -88,8 +93,9 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
             </Text>
           </View>
         )}
-        <View className="pt-0.5">
+        <View className="flex-row flex-wrap gap-x-2.5 gap-y-1 pt-0.5">
           <NoteStatusBadge note={note} />
+          {checkBadge && <Badge {...checkBadge} />}
         </View>
       </View>
     </Pressable>

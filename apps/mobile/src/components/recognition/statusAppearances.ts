@@ -27,8 +27,8 @@ export const STATUS_APPEARANCES: Record<NoteStatus["state"], StatusAppearance> =
   suggestion: { icon: ScanText, variant: "thought" },
   unsaved: { icon: Pencil, variant: "thought" },
   changed: { icon: FileDiff, variant: "neutral" },
-  appended: { icon: CheckCheck, variant: "success" },
+  appended: { icon: CheckCheck, variant: "quiet" },
   notRecognized: { icon: CircleDashed, variant: "neutral" },
   noText: { icon: Info, variant: "neutral" },
-  done: { icon: Check, variant: "success" },
+  done: { icon: Check, variant: "quiet" },
 }

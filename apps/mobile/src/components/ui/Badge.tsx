@@ -7,17 +7,17 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 import { Icon } from "./Icon"
 import { Text, type TextColor } from "./Text"
 
-export type BadgeVariant = "neutral" | "excerpt" | "thought" | "destructive" | "success"
+export type BadgeVariant = "neutral" | "excerpt" | "thought" | "destructive" | "quiet"
 
 const APPEARANCES: Record<BadgeVariant, { className: string; color: TextColor }> = {
   neutral: { className: "bg-muted px-2", color: "muted-foreground" },
   excerpt: { className: "bg-excerpt-surface px-2", color: "excerpt-foreground" },
   thought: { className: "bg-thought-surface px-2", color: "thought-foreground" },
   destructive: { className: "bg-destructive-surface px-2", color: "destructive-foreground" },
-  success: { className: "", color: "success-foreground" },
+  quiet: { className: "", color: "muted-foreground" },
 }
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string
   icon: LucideIcon
   variant?: BadgeVariant

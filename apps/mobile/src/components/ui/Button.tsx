@@ -10,7 +10,8 @@ import { Spinner } from "./Spinner"
 import { Text, type TextColor } from "./Text"
 
 /** "primary" and "thought" are raised, for the one action that is due. */
-export type ButtonVariant = "primary" | "thought" | "secondary" | "destructive" | "plain"
+export type ButtonVariant =
+  "primary" | "thought" | "secondary" | "attention" | "destructive" | "plain"
 
 interface ButtonAppearance {
   faceClassName: string
@@ -30,6 +31,7 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
     color: "thought-label",
   },
   secondary: { faceClassName: "bg-muted", color: "foreground" },
+  attention: { faceClassName: "bg-thought-surface", color: "thought-foreground" },
   destructive: { faceClassName: "bg-destructive-surface", color: "destructive-foreground" },
   plain: { faceClassName: "px-3", color: "foreground" },
 }

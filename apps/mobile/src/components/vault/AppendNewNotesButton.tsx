@@ -22,11 +22,12 @@ export function AppendNewNotesButton({ book, isDisabled }: AppendNewNotesButtonP
     <Button
       size="small"
       icon={FilePlus}
-      label={t("vault.appendNew", { count: noteIds.length })}
+      label={t("vault.appendNewShort", { count: noteIds.length })}
+      accessibilityLabel={t("vault.appendNew", { count: noteIds.length })}
       isDisabled={isDisabled}
       isBusy={isWriting}
       onPress={() => write("vault.append", library => runAppendFlow(library, book, noteIds))}
-      className="mt-2 max-w-full self-start"
+      className="mt-2 max-w-full grow"
     />
   )
 }

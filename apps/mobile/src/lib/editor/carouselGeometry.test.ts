@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest"
 
 import { mapViewportToContent } from "@/lib/zoom/zoomTransform"
 
-import { getExcerptTransform, getPhotoLayout, getSwipeStep } from "./carouselGeometry"
+import { getFocusTransform, getPhotoLayout, getSwipeStep } from "./carouselGeometry"
 
 const IMAGE_SIZE = { width: 1500, height: 2000 }
 const TOLERANCE = 1e-6
@@ -20,9 +20,9 @@ const viewportArbitrary = fc.record({
   height: fc.integer({ min: 60, max: 1200 }),
 })
 
-function getVisibleArea(bounds, viewportSize) {
+function getVisibleArea(bounds, viewportSize, focus = { kind: "top" }) {
   const layout = getPhotoLayout(IMAGE_SIZE, viewportSize)
-  const transform = getExcerptTransform(bounds, layout)
+  const transform = getFocusTransform({ ...focus, bounds }, layout)
   const start = mapViewportToContent({ x: 0, y: 0 }, transform, layout)
   const end = mapViewportToContent(
     { x: viewportSize.width, y: viewportSize.height },
@@ -32,7 +32,7 @@ function getVisibleArea(bounds, viewportSize) {
   return { left: start.x, top: start.y, right: end.x, bottom: end.y }
 }
 
-describe("getExcerptTransform", () => {
+describe("getFocusTransform", () => {
   it("shows the whole top edge of any excerpt area in any viewport", () => {
     const property = fc.property(boundsArbitrary, viewportArbitrary, (bounds, viewportSize) => {
       const { left, top, right, bottom } = getVisibleArea(bounds, viewportSize)
@@ -44,6 +44,21 @@ describe("getExcerptTransform", () => {
     })
     fc.assert(property)
   })
+
+  it.each([{ kind: "whole" }, { kind: "word", photoWidthPt: 1200 }])(
+    "shows all of any bounds of the kind $kind",
+    focus => {
+      const property = fc.property(boundsArbitrary, viewportArbitrary, (bounds, viewportSize) => {
+        const { left, top, right, bottom } = getVisibleArea(bounds, viewportSize, focus)
+
+        expect(left).toBeLessThan(bounds.x + TOLERANCE)
+        expect(right).toBeGreaterThan(bounds.x + bounds.w - TOLERANCE)
+        expect(top).toBeLessThan(bounds.y + TOLERANCE)
+        expect(bottom).toBeGreaterThan(bounds.y + bounds.h - TOLERANCE)
+      })
+      fc.assert(property)
+    }
+  )
 
   it("magnifies a high excerpt area to the width of a low viewport", () => {
     const { left, right } = getVisibleArea(

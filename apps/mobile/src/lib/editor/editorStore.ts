@@ -3,14 +3,18 @@ import { create } from "zustand"
 import type { BlockKind } from "@/lib/notes/blocks"
 
 import type { FieldName } from "./editorText"
+import type { WordFocus } from "./photoFocus"
+
+interface CaretWord {
+  focus: WordFocus
+  imageIndex: number
+}
 
 /** What the editor shows. The texts of its fields are in `FieldStore`. */
 interface EditorState {
   focusedField: FieldName | null
-  /** The photo shows the excerpt area or, for the thought, the whole page. */
-  lastFocusedBlock: BlockKind
-  /** The detected box of image 0 in which the excerpt's caret was last found. */
-  caretBoxIndex: number | null
+  /** The photo shows that of the focused block. */
+  caretWords: Partial<Record<FieldName, CaretWord>>
   /** Shared with the full-screen photo. */
   imageIndex: number
   isPreviewVisible: boolean
@@ -18,18 +22,21 @@ interface EditorState {
 
 export const useEditorStore = create<EditorState>(() => ({
   focusedField: null,
-  lastFocusedBlock: "excerpt",
-  caretBoxIndex: null,
+  caretWords: {},
   imageIndex: 0,
   isPreviewVisible: false,
 }))
 
-export function focusField(field: FieldName): void {
-  const isBlock = field === "excerpt" || field === "thought"
-  useEditorStore.setState(state => ({
-    focusedField: field,
-    lastFocusedBlock: isBlock ? field : state.lastFocusedBlock,
-  }))
+/** A merged note has its words in several photos. */
+function showCaretImage(): void {
+  const { focusedField, caretWords } = useEditorStore.getState()
+  const caretWord = focusedField && caretWords[focusedField]
+  if (caretWord) selectImage(caretWord.imageIndex)
+}
+
+export function focusField(focusedField: FieldName): void {
+  useEditorStore.setState({ focusedField })
+  showCaretImage()
 }
 
 /** Ignores a blur event that arrives after the next field's focus event. */
@@ -38,8 +45,10 @@ export function blurField(field: FieldName): void {
   if (focusedField === field) useEditorStore.setState({ focusedField: null })
 }
 
-export function selectCaretBox(caretBoxIndex: number): void {
-  useEditorStore.setState({ caretBoxIndex })
+/** An input can report its caret before its focus, and also without any. */
+export function selectCaretWord(kind: BlockKind, caretWord: CaretWord): void {
+  useEditorStore.setState(state => ({ caretWords: { ...state.caretWords, [kind]: caretWord } }))
+  showCaretImage()
 }
 
 export function selectImage(imageIndex: number): void {

@@ -24,7 +24,7 @@ interface PhotoGestureOptions {
   zoom: Zoom
   layout: ZoomLayout
   pager: Pager
-  onTap: () => void
+  onTap?: () => void
 }
 
 /** Two fingers zoom. One finger pans the photo up to its edge, and from there drags the pager. */
@@ -75,7 +75,7 @@ export function usePhotoGestures({
     maxDistance: TAP_SLOP_PT,
     onActivate: () => {
       "worklet"
-      scheduleOnRN(onTap)
+      if (onTap) scheduleOnRN(onTap)
     },
   })
 

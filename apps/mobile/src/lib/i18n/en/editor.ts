@@ -4,6 +4,7 @@ export const editor = {
   nextNote: "Next note",
   menuTitle: "This note",
   editArea: "Edit area",
+  rerun: "Re-run",
   saved: "Saved",
   excerpt: {
     label: "Excerpt",
@@ -51,6 +52,7 @@ export const editor = {
     symbol: "A tag can hold only letters, digits, emoji and - _ /. Try cpp, c-sharp or web-2-0.",
   },
   preview: {
+    label: "Preview",
     show: "Show Markdown preview",
     hide: "Hide Markdown preview",
     unsaved: "This preview includes changes that aren't saved yet.",
@@ -62,7 +64,6 @@ export const editor = {
     showNext: "{{position}}. Show the next photo",
     fullScreen: "View full screen",
     add: "Add photo",
-    adding: "Adding photos",
     takePhoto: "Take a photo",
     fromLibrary: "Choose from library",
     limit: "A note can hold up to {{maxCount}} photos. Remove one to add another.",

@@ -11,6 +11,7 @@ import { recognition } from "./recognition"
 import { search } from "./search"
 import { settings } from "./settings"
 import { vault } from "./vault"
+import { wordCheck } from "./wordCheck"
 
 export const en = {
   backup,
@@ -26,4 +27,5 @@ export const en = {
   search,
   settings,
   vault,
+  wordCheck,
 }

@@ -20,6 +20,8 @@ export const vault = {
   pickFailed: "Margent can't get lasting permission to write to that file. Choose another one.",
   append: "Append to vault",
   appending: "Appending…",
+  appendNewShort_one: "Append {{count}} new",
+  appendNewShort_other: "Append {{count}} new",
   appendNew_one: "Append {{count}} new note",
   appendNew_other: "Append {{count}} new notes",
   appendsTo: "Adds to the end of {{fileName}}",

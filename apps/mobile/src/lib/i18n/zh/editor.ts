@@ -7,6 +7,7 @@ export const editor: ChineseCatalog<typeof english> = {
   nextNote: "下一条笔记",
   menuTitle: "这条笔记",
   editArea: "编辑摘录区域",
+  rerun: "重新识别",
   saved: "已保存",
   excerpt: {
     label: "摘录",
@@ -54,6 +55,7 @@ export const editor: ChineseCatalog<typeof english> = {
     symbol: "标签只能包含文字、数字、表情和 - _ /。可以写成 cpp、c-sharp 或 web-2-0。",
   },
   preview: {
+    label: "预览",
     show: "显示 Markdown 预览",
     hide: "隐藏 Markdown 预览",
     unsaved: "预览中包含尚未保存的更改。",
@@ -65,7 +67,6 @@ export const editor: ChineseCatalog<typeof english> = {
     showNext: "{{position}}。查看下一张照片",
     fullScreen: "全屏查看",
     add: "添加照片",
-    adding: "正在添加照片",
     takePhoto: "拍照",
     fromLibrary: "从相册选择",
     limit: "每条笔记最多 {{maxCount}} 张照片。请先移除一张再添加。",

@@ -22,6 +22,7 @@ export const vault: ChineseCatalog<typeof english> = {
   pickFailed: "Margent 无法获得该文件的长期写入权限，请选择其他文件。",
   append: "追加到笔记库",
   appending: "正在追加…",
+  appendNewShort_other: "追加 {{count}} 条",
   appendNew_other: "追加 {{count}} 条新笔记",
   appendsTo: "添加到 {{fileName}} 的末尾",
   appendsAfterChoice: "下一步选择文件",
