@@ -48,6 +48,7 @@ const RECOGNITION_STAGES = [
   "assembly",
   "correction",
   "selection",
+  "marks",
   "markClassification",
   "inkClassification",
   "layout",

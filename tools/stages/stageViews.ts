@@ -1,10 +1,9 @@
-import type { LineSpan } from "@margent/backend/recognition/geometry/coordinates"
 import { sliceLine } from "@margent/backend/recognition/geometry/textLine"
 import { joinCharacters } from "@margent/backend/recognition/language/characterClasses"
 import type { DetectOutputs } from "@margent/backend/recognition/pipelines/detectMarks"
 import type { ExcerptOutputs } from "@margent/backend/recognition/pipelines/recognizeExcerpt"
 import type { ThoughtOutputs } from "@margent/backend/recognition/pipelines/recognizeThought"
-import type { Page, TextSelection } from "@margent/backend/recognition/stages/page"
+import type { Page, PageMarks, TextSelection } from "@margent/backend/recognition/stages/page"
 import {
   getSelectedCharacters,
   getSelectionSpan,
@@ -18,13 +17,13 @@ export type StageViews<Outputs> = Record<string, (outputs: Outputs) => Sharp>
 
 export const DETECT_VIEWS: StageViews<DetectOutputs> = {
   layout: drawLayout,
-  marks: drawSpans,
+  marks: drawMarks,
   reading: drawSelections,
 }
 
 export const EXCERPT_VIEWS: StageViews<ExcerptOutputs> = {
   layout: drawLayout,
-  paint: drawSpans,
+  paint: drawMarks,
   reading: drawSelections,
 }
 
@@ -43,11 +42,15 @@ function drawLayout({ page }: { page: Page }): Sharp {
   return drawOverlay(page.image, lines)
 }
 
-function drawSpans({ page, spansByLine }: { page: Page; spansByLine: LineSpan[][] }): Sharp {
-  const lines = spansByLine.flatMap((spans, lineIndex) =>
+function drawMarks({ page, marks }: { page: Page; marks: PageMarks }): Sharp {
+  const spanLines = marks.spansByLine.flatMap((spans, lineIndex) =>
     spans.map(span => ({ line: sliceLine(page.lines[lineIndex], span) }))
   )
-  return drawOverlay(page.image, lines)
+  const marginLines = marks.marginLineIndexes.map(lineIndex => ({
+    line: page.lines[lineIndex],
+    groupIndex: 1,
+  }))
+  return drawOverlay(page.image, [...marginLines, ...spanLines])
 }
 
 function drawSelections({ page, selections }: { page: Page; selections: TextSelection[] }): Sharp {

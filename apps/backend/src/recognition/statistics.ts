@@ -24,6 +24,11 @@ export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5)
 }
 
+/** Returns the largest of `values` minus the smallest, or 0 for empty `values`. */
+export function getRange(values: ArrayLike<number>): number {
+  return getQuantile(values, 1) - getQuantile(values, 0)
+}
+
 /** Returns the index range of each run of true values. `end` is excluded. */
 export function findRuns(flags: boolean[]): { start: number; end: number }[] {
   const runs: { start: number; end: number }[] = []

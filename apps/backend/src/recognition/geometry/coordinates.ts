@@ -54,6 +54,17 @@ export function removeSpans<Item extends LineSpan>(
   return items.filter(item => !spans.some(span => isCenteredIn(item, span)))
 }
 
+/** Returns `spans` sorted, with those joined that overlap or lie at most `maxGap` apart. */
+export function mergeSpans(spans: readonly LineSpan[], maxGap = 0): LineSpan[] {
+  const mergedSpans: LineSpan[] = []
+  for (const { start, end } of spans.toSorted((first, second) => first.start - second.start)) {
+    const previous = mergedSpans.at(-1)
+    if (previous && start - previous.end <= maxGap) previous.end = Math.max(previous.end, end)
+    else mergedSpans.push({ start, end })
+  }
+  return mergedSpans
+}
+
 export function getDistance(first: ImagePoint, second: ImagePoint): number {
   return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2)
 }

@@ -28,13 +28,12 @@ export function getTextAngle(lines: readonly TextLine[]): number {
 
 export function mapToReadingFrame(lines: readonly TextLine[]): FrameLine[] {
   const angle = getTextAngle(lines)
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)]
-  return lines.map(({ centerline, height }) =>
-    createFrameLine(
-      centerline.map(({ x, y }) => ({ x: x * cosine + y * sine, y: y * cosine - x * sine })),
-      height
-    )
-  )
+  return lines.map(line => createFrameLine(mapPointsToFrame(line.centerline, angle), line.height))
+}
+
+export function mapPointsToFrame(points: readonly ImagePoint[], textAngle: number): ImagePoint[] {
+  const [cosine, sine] = [Math.cos(textAngle), Math.sin(textAngle)]
+  return points.map(({ x, y }) => ({ x: x * cosine + y * sine, y: y * cosine - x * sine }))
 }
 
 export function createFrameLine(unsortedPoints: ImagePoint[], height: number): FrameLine {
@@ -60,7 +59,8 @@ export function getVerticalDistance(first: FrameLine, second: FrameLine): number
   return interpolateY(second, x) - interpolateY(first, x)
 }
 
-function interpolateY({ points }: FrameLine, x: number): number {
+/** Returns the y of the centerline at `x`, or of its nearer end. */
+export function interpolateY({ points }: FrameLine, x: number): number {
   let index = 1
   while (index < points.length - 1 && points[index].x < x) index++
   const from = points[index - 1]

@@ -1,21 +1,20 @@
 import type { DetectResponse, TextResponse } from "@margent/shared"
 
-import type { LineSpan } from "../geometry/coordinates"
 import { decodeImage } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleExcerpt, groupRuns } from "../stages/assembly/assemblePrint"
 import { getPassageBoxes } from "../stages/assembly/selectionBoxes"
-import { findPageMarks } from "../stages/markClassification/findPageMarks"
-import type { Page, TextSelection } from "../stages/page"
 import { getPageNumber } from "../stages/pageNumber/parsePageNumber"
 import { readPageLabel } from "../stages/pageNumber/readPageNumber"
+import { findMarks } from "../stages/marks/findMarks"
+import type { Page, PageMarks, TextSelection } from "../stages/page"
 import { completePassageEnds, hasMultipleLetters } from "../stages/selection/passageEnds"
 import { preparePage } from "./preparePage"
 import { readSelections } from "./readSelections"
 
 export interface DetectOutputs {
   page: Page
-  spansByLine: LineSpan[][]
+  marks: PageMarks
   selections: TextSelection[]
   response: DetectResponse & TextResponse
 }
@@ -27,10 +26,10 @@ export async function detectMarks(
 ): Promise<DetectOutputs> {
   const photo = await decodeImage(imageFile)
   const page = await preparePage(photo, runner)
-  const spansByLine = await findPageMarks(page, runner)
+  const marks = await findMarks(page, runner)
   const { print, selections: markedWords } = await readSelections(
     page,
-    spansByLine,
+    marks,
     runner,
     completePassageEnds
   )
@@ -43,5 +42,5 @@ export async function detectMarks(
     pageNumber: getPageNumber(pageLabel),
     pageLabel,
   }
-  return { page, spansByLine, selections, response }
+  return { page, marks, selections, response }
 }

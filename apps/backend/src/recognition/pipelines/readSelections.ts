@@ -5,18 +5,19 @@ import { findOmissionSpans, mergeOmissionLines } from "../stages/assembly/omissi
 import { correctLines } from "../stages/correction/correctLines"
 import { refineTargetLines } from "../stages/detection/refineCenterline"
 import { excludeHandwriting } from "../stages/inkClassification/classifyInk"
-import type { Page, PrintedLine, TextSelection } from "../stages/page"
 import { joinDropCaps } from "../stages/reading/print/joinDropCaps"
+import type { Page, PageMarks, PrintedLine, TextSelection } from "../stages/page"
 import { readPrintedLines } from "../stages/reading/print/readPrintedLines"
 import { selectWords } from "../stages/selection/selectWords"
+import { readMarkedLines } from "./readMarkedLines"
 
 /**
  * The stages that detect, excerpt and page share. Returns the print that was read, and its words
- * that `spansByLine` cover, as `adjustSelections` changes them.
+ * that `marks` select, as `adjustSelections` changes them.
  */
 export async function readSelections(
   page: Page,
-  spansByLine: readonly LineSpan[][],
+  marks: PageMarks,
   runner: TaskRunner,
   adjustSelections: (selections: TextSelection[]) => TextSelection[] = selections => selections
 ): Promise<{ print: PrintText; selections: TextSelection[] }> {
@@ -25,7 +26,7 @@ export async function readSelections(
       lines.flatMap(line => selectWords(line.lineIndex, line.characters, line.targetSpans))
     )
 
-  const targetLines = await readSpans(page, spansByLine, runner)
+  const targetLines = await readMarkedLines(page, marks, spans => readSpans(page, spans, runner))
   const omissionSpans = findOmissionSpans(page, targetLines, selectText(targetLines))
   const printedLines = mergeOmissionLines(targetLines, await readSpans(page, omissionSpans, runner))
   const lines = await correctLines(page.image, printedLines, selectText(printedLines), runner)

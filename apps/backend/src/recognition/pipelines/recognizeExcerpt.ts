@@ -1,18 +1,18 @@
 import type { ExcerptResponse } from "@margent/shared"
 
-import type { LineSpan } from "../geometry/coordinates"
 import { decodeImage, decodeMask } from "../image/decodeImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleExcerpt } from "../stages/assembly/assemblePrint"
-import type { Page, TextSelection } from "../stages/page"
+import { isWholeImage } from "../stages/detection/band"
+import type { Page, PageMarks, TextSelection } from "../stages/page"
 import { findPaintedBand } from "../stages/selection/paintedBand"
-import { findMaskSpans } from "../stages/selection/paintedSpans"
+import { findPaintedMarks } from "../stages/selection/paintedMarks"
 import { preparePage } from "./preparePage"
 import { readSelections } from "./readSelections"
 
 export interface ExcerptOutputs {
   page: Page
-  spansByLine: LineSpan[][]
+  marks: PageMarks
   selections: TextSelection[]
   response: ExcerptResponse
 }
@@ -24,9 +24,14 @@ export async function recognizeExcerpt(
   runner: TaskRunner
 ): Promise<ExcerptOutputs> {
   const [photo, mask] = await Promise.all([decodeImage(imageFile), decodeMask(maskFile)])
-  const page = await preparePage(photo, runner, findPaintedBand(mask))
-  const spansByLine = await findMaskSpans(page, mask, runner)
-  const { print, selections } = await readSelections(page, spansByLine, runner)
+  let page = await preparePage(photo, runner, findPaintedBand(mask))
+  let marks = await findPaintedMarks(page, mask, runner)
+  // A sentence beside a stroke in the margin can reach past the band.
+  if (marks.marginLineIndexes.length > 0 && !isWholeImage(page.band)) {
+    page = await preparePage(photo, runner)
+    marks = await findPaintedMarks(page, mask, runner)
+  }
+  const { print, selections } = await readSelections(page, marks, runner)
   const { text, words, hasUnreadableText } = assembleExcerpt(print, selections)
-  return { page, spansByLine, selections, response: { text, words, hasUnreadableText } }
+  return { page, marks, selections, response: { text, words, hasUnreadableText } }
 }

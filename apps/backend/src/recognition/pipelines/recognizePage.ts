@@ -21,7 +21,8 @@ export async function recognizePage(
   const photo = await decodeImage(imageFile)
   const page = await preparePage(photo, runner)
   const spansByLine = page.lines.map(line => [{ start: 0, end: getLineLength(line) }])
-  const { print, selections } = await readSelections(page, spansByLine, runner)
+  const marks = { spansByLine, marginLineIndexes: [] }
+  const { print, selections } = await readSelections(page, marks, runner)
   const { sources, ...response } = print
   return { page, selections, response }
 }

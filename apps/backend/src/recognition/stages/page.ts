@@ -1,4 +1,4 @@
-import type { LineSpan } from "../geometry/coordinates"
+import type { LineSpan, NormalizedRectangle } from "../geometry/coordinates"
 import type { TextLine } from "../geometry/textLine"
 import type { RgbImage } from "../image/rasterImage"
 import type { RecognizedCharacter } from "../language/ctc"
@@ -23,6 +23,8 @@ export interface Page {
   quarterTurnCount: number
   /** Whether the body text runs in vertical columns from right to left. */
   isVertical: boolean
+  /** The part of `image` that was searched for lines. */
+  band: NormalizedRectangle
   /** Print and handwriting, in reading order. */
   lines: PageLine[]
 }
@@ -30,6 +32,14 @@ export interface Page {
 export interface SegmentedPage extends Page {
   /** They lie like `image`. */
   maps: PageMaps
+}
+
+/** What pen marks or paint select on a page. */
+export interface PageMarks {
+  /** For each of `Page.lines`, the sorted parts whose words are selected. */
+  spansByLine: LineSpan[][]
+  /** The lines beside a margin mark, which selects whole sentences. */
+  marginLineIndexes: number[]
 }
 
 /** A line of which some part is to be read. */

@@ -11,6 +11,10 @@ export type Band = NormalizedRectangle
 
 export const WHOLE_IMAGE: Band = { x: 0, y: 0, w: 1, h: 1 }
 
+export function isWholeImage({ w, h }: Band): boolean {
+  return w === 1 && h === 1
+}
+
 function getMarginPx({ width, height }: ImageSize): number {
   return thresholds.marginRatio * Math.max(width, height)
 }
@@ -41,7 +45,7 @@ export function getBandRegion({ x, y, w, h }: Band, { width, height }: ImageSize
 
 /** Whether the `lines` detected in `band` run along it and are small enough for its margin. */
 export function holdsWholeLines(band: Band, lines: readonly TextLine[], size: ImageSize): boolean {
-  if (band.w === 1 && band.h === 1) return true
+  if (isWholeImage(band)) return true
   const isBandVertical = band.w < 1
   const isTextVertical = isVerticalAngle(getTextAngle(lines))
   return (

@@ -23,16 +23,17 @@ export async function analyzePage(
 
   const { quarterTurnCount, isVertical } = await findOrientation(photo, photoLines, runner)
   const image = await rotateRasterImage(photo, quarterTurnCount)
+  const uprightBand = rotateCounterclockwise(band, (4 - quarterTurnCount) % 4)
   const uprightLines =
     quarterTurnCount === 0
       ? photoLines
-      : await detectBandLines(image, rotateCounterclockwise(band, 4 - quarterTurnCount), runner)
+      : await detectBandLines(image, uprightBand, runner)
   const lines = await runner.run(orderLinesTask, {
     lines: isVertical
       ? uprightLines
       : await runner.run(attachDropCapsTask, { image, lines: uprightLines.map(alignNarrowGlyph) }),
   })
-  return { image, quarterTurnCount, isVertical, lines }
+  return { image, quarterTurnCount, isVertical, band: uprightBand, lines }
 }
 
 /** A lone digit is taller than wide, so it is traced as a vertical line. */

@@ -10,9 +10,14 @@ export function isPaintedPixel({ data, width, height }: GreyImage, x: number, y:
   return isInside && data[y * width + x] >= thresholds.minPaintedValue
 }
 
+/** Returns a distance in pixels of `mask` that is less than the width of any brush. */
+export function getSampleStep(mask: GreyImage): number {
+  return Math.ceil(Math.max(mask.width, mask.height) / thresholds.sampleCount)
+}
+
 /** Returns the band around all paint in `mask`, in the direction of its strokes. */
 export function findPaintedBand(mask: GreyImage): Band {
-  const step = Math.ceil(Math.max(mask.width, mask.height) / thresholds.sampleCount)
+  const step = getSampleStep(mask)
   const rowEnds: ImagePoint[] = []
   let leftEdgeCount = 0
   let topEdgeCount = 0

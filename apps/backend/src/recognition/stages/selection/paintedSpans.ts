@@ -6,10 +6,8 @@ import {
   mapToReadingFrame,
 } from "../../geometry/readingFrame"
 import { getLineFrame, getLineLength, type LineFrame, type TextLine } from "../../geometry/textLine"
-import { type GreyImage, rotateRasterImage } from "../../image/rasterImage"
-import { defineTask, type TaskRunner } from "../../runtime/task"
+import type { GreyImage } from "../../image/rasterImage"
 import { clampNumber, findRuns, getMean } from "../../statistics"
-import type { Page } from "../page"
 import { isPaintedPixel } from "./paintedBand"
 import { SELECTION_THRESHOLDS } from "./thresholds"
 
@@ -30,20 +28,6 @@ interface LinePitches {
   below: number
 }
 
-/** Returns the painted spans of each of `page.lines`. `mask` lies like the uploaded photo. */
-export async function findMaskSpans(
-  page: Page,
-  mask: GreyImage,
-  runner: TaskRunner
-): Promise<LineSpan[][]> {
-  return runner.run(findPaintedSpansTask, {
-    lines: page.lines,
-    isVertical: page.isVertical,
-    mask: await rotateRasterImage(mask, page.quarterTurnCount),
-    imageSize: { width: page.image.width, height: page.image.height },
-  })
-}
-
 /** Returns, for each line, the spans that the painter meant to select. */
 export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
   const frameLines = mapToReadingFrame(input.lines)
@@ -62,8 +46,6 @@ export function findPaintedSpans(input: PaintedSpansInput): LineSpan[][] {
     }))
   })
 }
-
-export const findPaintedSpansTask = defineTask(import.meta.url, findPaintedSpans)
 
 /** A coarse test that spares most lines of a page the full scan. */
 function isNearPaint(input: PaintedSpansInput, line: TextLine): boolean {

@@ -1,10 +1,22 @@
 /** The tunable values of this stage, by the module that uses them. */
 export const SELECTION_THRESHOLDS = {
+  neighboringLines: {
+    /** Relative to the longest line. A running head with its page number is mostly shorter. */
+    minLengthRatio: 0.85,
+  },
+
   paintedBand: {
     /** Low enough for a translucent or colored brush on black. */
     minPaintedValue: 64,
     /** Samples along the mask's long edge. No brush is thinner than the distance between two. */
     sampleCount: 500,
+  },
+
+  paintedMarks: {
+    /** Relative to the photo's long edge. Wider paint is not one brush stroke across the lines. */
+    maxStrokeWidthRatio: 0.1,
+    /** A stroke's extent across the lines over that along them. A tap has 1. */
+    minElongation: 1.5,
   },
 
   paintedSpans: {
