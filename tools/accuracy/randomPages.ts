@@ -54,6 +54,11 @@ function pickPen(random: Random): Pick<MarkStyle, "color" | "thickness"> {
   return { color: random.pickItem(PEN_COLORS), thickness: random.getFloat(0.04, 0.1) }
 }
 
+/** One margin mark or box cannot continue into a second column. */
+function getFirstColumnText({ text, layout }: RandomPage): string {
+  return layout === "single" ? text : text.split("\n")[0]
+}
+
 /** Returns a sentence of at least ten words. */
 function pickSentence(random: Random, text: string): string {
   const sentences = findSentences(text).map(({ start, end }) => text.slice(start, end))
@@ -122,7 +127,7 @@ export const PAGE_FACTORIES = {
     const highlighter = { color: random.pickItem(HIGHLIGHTER_COLORS), thickness: 0.4 }
     const mark = {
       kind: "margin",
-      text: pickSentence(random, print.text),
+      text: pickSentence(random, getFirstColumnText(print)),
       shape: pickName(random, MARGIN_SHAPES),
       side: random.pickKey({ start: 1, end: 1 }),
       distance: random.getFloat(0.4, 0.9),
@@ -139,7 +144,7 @@ export const PAGE_FACTORIES = {
     const text =
       shape === "circle"
         ? paragraph.slice(0, findWords(paragraph)[2].end)
-        : pickPhrase(random, print.text, 25)
+        : pickPhrase(random, getFirstColumnText(print), 25)
     return { ...print, marks: [{ kind: "enclosure", shape, text, ...pickPen(random) }] }
   },
 

@@ -1,5 +1,6 @@
 import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { generatePage } from "@margent/samples/generatePage"
+import { MARGIN_SHAPES } from "@margent/samples/markShapes"
 import { renderMask } from "@margent/samples/renderMask"
 import { readManifest, readSamplePage } from "@margent/samples/samplePages"
 import { TEXTS } from "@margent/samples/texts"
@@ -10,6 +11,8 @@ import { createRecognizer } from "../createRecognizer"
 import type { Recognizer } from "../recognizer"
 
 const PASSAGE = "contemplation of his most elevated and critical"
+const SENTENCE =
+  "If we refused, or rather used up, such paltry information as we get, the oracles would distinctly inform us how this might be done."
 const FIRST_PARAGRAPH = TEXTS.walden.split("\n")[0]
 const CHINESE_PASSAGE = "桃花谢了，有再开的时候。"
 
@@ -30,9 +33,7 @@ function markPassage(kind: MarkStyle["kind"], style: Partial<MarkStyle> = {}): P
 }
 
 describe("sample pages", () => {
-  const pages = readManifest().filter(({ marks }) => marks.every(mark => mark.kind !== "margin"))
-
-  it.each(pages.map(entry => entry.name))("returns the marked text of %s", async name => {
+  it.each(readManifest().map(entry => entry.name))("returns the marked text of %s", async name => {
     const { image, markedText } = readSamplePage(name)
     expect((await recognizer.detectMarks(image)).text).toBe(markedText)
   })
@@ -100,6 +101,38 @@ describe("marked text", () => {
   })
 })
 
+describe("margin marks", () => {
+  it.each(Object.keys(MARGIN_SHAPES))("returns the sentence beside a %s", async shape => {
+    const { text } = await detectMarks({ marks: [{ kind: "margin", shape, text: SENTENCE }] })
+    expect(text).toBe(SENTENCE)
+  })
+
+  it.each([
+    ["in the right margin", { side: "end" }, {}],
+    ["in highlighter", { color: "#ff9a3c", thickness: 0.4 }, {}],
+    ["on a slanted, curved page", {}, { photo: { rotationDegrees: 6, curve: 0.04, zoom: 0.9 } }],
+    ["on a sideways photo", {}, { photo: { quarterTurns: 1 } }],
+    ["between two columns", { side: "end", distance: 0.4 }, { layout: "two-columns", height: 800 }],
+  ])("returns the sentence beside a line %s", async (_, style, options) => {
+    const marks = [{ kind: "margin", text: SENTENCE, ...style }]
+    expect((await detectMarks({ marks, ...options })).text).toBe(SENTENCE)
+  })
+
+  it("returns a whole sentence that is much longer than its mark", async () => {
+    const marks = [{ kind: "margin", text: "to cut a broad swath and shave close, to drive life" }]
+    const { text } = await detectMarks({ marks, height: 1000 })
+    expect(text).toMatch(/^I wanted to live deep .* in my next excursion\.$/)
+  })
+
+  it("returns a margin mark and an underline inside it as one passage", async () => {
+    const marks = [
+      { kind: "margin", text: SENTENCE },
+      { kind: "underline", text: "paltry information" },
+    ]
+    expect((await detectMarks({ marks })).text).toBe(SENTENCE)
+  })
+})
+
 describe("unmarked pages", () => {
   it.each<[string, PageOptions]>([
     ["a printed rule", { header: "WALDEN", hasHeaderRule: true, margin: { x: 0.12, y: 0.25 } }],
@@ -109,6 +142,10 @@ describe("unmarked pages", () => {
     ["a yellow table", { photo: { zoom: 0.8, tableColor: "#e8d44a" } }],
     ["a shadow in warm light", { photo: { tint: [1, 0.88, 0.68], shadow: 0.5 } }],
     ["a star in the margin", { symbols: [{ kind: "star", x: 0.08, y: 0.4 }] }],
+    ["a tick in the margin", { symbols: [{ kind: "tick", x: 0.09, y: 0.4 }] }],
+    ["an arrow in the margin", { symbols: [{ kind: "arrow", x: 0.08, y: 0.4 }] }],
+    ["its edges near the text", { margin: { x: 0.03, y: 0.1 }, photo: { zoom: 0.85 } }],
+    ["a gutter", { layout: "spread", margin: { x: 0.06, y: 0.1 }, photo: { shading: 0.4 } }],
     ["no text", { text: "" }],
   ])("returns no box for a page with %s", async (_, options) => {
     expect((await detectMarks(options)).boxes).toEqual([])

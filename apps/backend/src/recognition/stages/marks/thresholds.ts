@@ -27,7 +27,7 @@ export const MARK_THRESHOLDS = {
 
   marginLines: {
     /** From the text to a mark. */
-    maxGap: 5,
+    maxGap: 4,
     /** A shorter line does not show the edge of a column. */
     minColumnWidth: 4,
   },
