@@ -31,7 +31,10 @@ export function getExpectedText(page: GroundTruth, text: string): string {
   const getLineIndexes = ({ start, end }: TextRange): number[] =>
     lineIndexByLetter.slice(countLetters(text.slice(0, start)), countLetters(text.slice(0, end)))
   const markStart = text.indexOf(page.markedText)
-  const markedIndexes = getLineIndexes({ start: markStart, end: markStart + page.markedText.length })
+  const markedIndexes = getLineIndexes({
+    start: markStart,
+    end: markStart + page.markedText.length,
+  })
   return findSentences(text)
     .filter(sentence => {
       const indexes = getLineIndexes(sentence)

@@ -25,7 +25,10 @@ export async function readMarkedLines(
       const sentenceSpans = selections
         .filter(({ lineIndex }) => lineIndex === line.lineIndex)
         .map(getSelectionSpan)
-      return { ...line, targetSpans: mergeSpans([...spansByLine[line.lineIndex], ...sentenceSpans]) }
+      return {
+        ...line,
+        targetSpans: mergeSpans([...spansByLine[line.lineIndex], ...sentenceSpans]),
+      }
     })
     .filter(line => line.targetSpans.length > 0)
 }

@@ -25,9 +25,7 @@ export async function analyzePage(
   const image = await rotateRasterImage(photo, quarterTurnCount)
   const uprightBand = rotateCounterclockwise(band, (4 - quarterTurnCount) % 4)
   const uprightLines =
-    quarterTurnCount === 0
-      ? photoLines
-      : await detectBandLines(image, uprightBand, runner)
+    quarterTurnCount === 0 ? photoLines : await detectBandLines(image, uprightBand, runner)
   const lines = await runner.run(orderLinesTask, {
     lines: isVertical
       ? uprightLines
