@@ -120,7 +120,7 @@ describe("margin marks", () => {
 
   it("returns a whole sentence that is much longer than its mark", async () => {
     const marks = [{ kind: "margin", text: "to cut a broad swath and shave close, to drive life" }]
-    const { text } = await detectMarks({ marks, height: 1000 })
+    const { text } = await detectMarks({ marks, height: 1300 })
     expect(text).toMatch(/^I wanted to live deep .* in my next excursion\.$/)
   })
 

@@ -21,7 +21,7 @@ export interface MarksInput extends ImageMaps {
 export async function findMarks(page: SegmentedPage, runner: TaskRunner): Promise<PageMarks> {
   const { lines, isVertical, maps, image } = page
   const imageSize = { width: image.width, height: image.height }
-  const classifiedSpans = process.env.MAPS ? undefined : await findPageMarks(page, runner)
+  const classifiedSpans = await findPageMarks(page, runner)
   return runner.run(interpretMapsTask, { lines, isVertical, maps, imageSize, classifiedSpans })
 }
 

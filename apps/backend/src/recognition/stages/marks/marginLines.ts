@@ -22,13 +22,13 @@ export interface MarginStroke {
   /** `stroke` in the reading frame. */
   points: ImagePoint[]
   nearestLine: ColumnLine
-  /** From the text, in line heights. Negative for a stroke inside the text. */
-  gap: number
+  /** Across the lines, in line heights. */
+  height: number
   /** The lines of the column that lie between the two ends of the stroke. */
   lineIndexes: number[]
 }
 
-/** Assigns each of `strokes` to the nearest column of `lines`, and drops those far from all. */
+/** Assigns each of `strokes` to the nearest column of `lines`, and drops those outside its margins. */
 export function locateMarginStrokes(
   strokes: readonly Stroke[],
   lines: readonly IndexedLine[]
@@ -63,20 +63,21 @@ function locateStroke(stroke: Stroke, angle: number, lines: ColumnLine[]): Margi
   const levelLines = lines.filter(
     line => getOverlap(line, nearest.line) > line.height && isLevel(getContinuedY(line))
   )
+  const gap = getMedian([nearest.gap, ...levelLines.map(line => getGap(points, line))])
+  if (gap < -thresholds.maxOverlap) return null
   return {
     stroke,
     points,
     nearestLine: nearest.line,
-    gap: getMedian([nearest.gap, ...levelLines.map(line => getGap(points, line))]),
+    height: height / nearest.line.height,
     lineIndexes: levelLines.map(line => line.lineIndex),
   }
 }
 
-/** Returns the distance from the nearer end of `line` to the point of `points` at its level. */
+/** Returns the distance from the nearer end of `line` to the middle of the stroke beside it. */
 function getGap(points: ImagePoint[], line: FrameLine): number {
   const y = interpolateY(line, points[0].x)
-  const { x } = points.reduce((first, second) =>
-    Math.abs(second.y - y) < Math.abs(first.y - y) ? second : first
-  )
+  const levelPoints = points.filter(point => Math.abs(point.y - y) < line.height)
+  const x = getMedian((levelPoints.length > 0 ? levelPoints : points).map(point => point.x))
   return Math.max(line.left - x, x - line.right) / line.height
 }

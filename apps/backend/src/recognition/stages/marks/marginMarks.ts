@@ -13,7 +13,7 @@ export function findMarginMarks(
   lines: readonly IndexedLine[]
 ): number[][] {
   const marks = locateMarginStrokes(strokes, lines)
-    .filter(mark => mark.gap >= -thresholds.maxOverlap && getHeight(mark) >= thresholds.minHeight)
+    .filter(mark => mark.height >= thresholds.minHeight)
     .sort((first, second) => first.nearestLine.lineIndex - second.nearestLine.lineIndex)
   return marks.map((mark, index) => {
     const next = marks.at(index + 1)
@@ -26,14 +26,10 @@ export function findMarginMarks(
   })
 }
 
-function getHeight({ points, nearestLine }: MarginStroke): number {
-  return getBoundingRectangle(points).height / nearestLine.height
-}
-
 function isCornerPair(upper: MarginStroke, lower: MarginStroke): boolean {
   return (
     getOverlap(upper.nearestLine, lower.nearestLine) > 0 &&
-    Math.max(getHeight(upper), getHeight(lower)) <= thresholds.maxCornerHeight &&
+    Math.max(upper.height, lower.height) <= thresholds.maxCornerHeight &&
     getTopHookLength(upper) >= thresholds.minHookLength &&
     getTopHookLength(lower) <= -thresholds.minHookLength
   )

@@ -28,14 +28,14 @@ export const MARK_THRESHOLDS = {
   marginLines: {
     /** From the text to a mark. */
     maxGap: 4,
+    /** The detector may extend a line over a mark that is close to it. */
+    maxOverlap: 1,
     /** A shorter line does not show the edge of a column. */
     minColumnWidth: 4,
   },
 
   marginMarks: {
     minHeight: 0.7,
-    /** The detector may extend a line over a mark that is close to it. */
-    maxOverlap: 1,
     /** A corner is wider by `minHookLength` at one end, and at most `maxCornerHeight` high. */
     minHookLength: 0.3,
     maxCornerHeight: 3,

@@ -38,7 +38,7 @@ export async function findPaintedMarks(
 
 export function interpretMask(input: PaintedMarksInput): PageMarks {
   const marginStrokes = locateMarginStrokes(findCrossStrokes(input), input.printedLines).filter(
-    ({ gap }) => gap > 0
+    ({ height }) => height >= thresholds.minHeight
   )
   const marginPaint = marginStrokes.flatMap(({ stroke }) => stroke)
   return {

@@ -17,6 +17,8 @@ export const SELECTION_THRESHOLDS = {
     maxStrokeWidthRatio: 0.1,
     /** A stroke's extent across the lines over that along them. A tap has 1. */
     minElongation: 1.5,
+    /** In line heights: more than the box of a narrow word at the start of a line. */
+    minHeight: 1.3,
   },
 
   paintedSpans: {
