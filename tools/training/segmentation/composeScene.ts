@@ -2,7 +2,14 @@ import type { SKRSContext2D } from "@napi-rs/canvas"
 
 import type { Book } from "./book"
 import { BLACK, WHITE } from "./colors"
-import { createContext, drawNoise, type LayerName, type Scene, SCENE_SIZE_PX } from "./scene"
+import {
+  createContext,
+  drawNoise,
+  type LayerName,
+  repeatCall,
+  type Scene,
+  SCENE_SIZE_PX,
+} from "./scene"
 
 /** Layers that share one texture, and the largest part of their ink that the texture removes. */
 const INK_GROUPS: { names: LayerName[]; maxFading: number }[] = [
@@ -36,8 +43,9 @@ function addShowThrough({ random }: Scene, ink: SKRSContext2D, em: number): void
   const reverse = createContext(size)
   reverse.imageSmoothingQuality = "medium"
   reverse.setTransform(-1, 0, 0, 1, size, 0)
-  reverse.drawImage(ink.canvas, 0, 0, size, size)
-  ink.globalAlpha = random.getFloat(0.05, 0.3)
+  // Paper scatters light, so strokes from the reverse side look bolder than they are.
+  repeatCall(random.getInteger(1, 2), () => reverse.drawImage(ink.canvas, 0, 0, size, size))
+  ink.globalAlpha = random.getFloat(0.05, 0.26)
   const [x, y] = [random.getJitter(2 * em), random.getFloat(0, SCENE_SIZE_PX)]
   for (const top of [y, y - SCENE_SIZE_PX]) {
     ink.drawImage(reverse.canvas, x, top, SCENE_SIZE_PX, SCENE_SIZE_PX)
@@ -54,8 +62,8 @@ function drawGrain({ layers: { background }, random }: Scene): void {
 
 /** Makes the highlights brighter than the paper, as fluorescent ink is in daylight. */
 function drawFluorescence({ layers: { background, highlight }, random }: Scene): void {
-  background.globalCompositeOperation = "screen"
-  background.globalAlpha = random.getFloat(0.05, 0.3)
+  background.globalCompositeOperation = "overlay"
+  background.globalAlpha = random.getFloat(0.2, 0.9)
   background.drawImage(highlight.canvas, 0, 0)
 }
 

@@ -174,7 +174,7 @@ const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
   const words = random.pickItem(paragraph)
   const distance = em * random.getFloat(0.8, 2.5)
   for (const x of [words[0].x - distance, getRight(words[words.length - 1]) + distance]) {
-    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getFloat(0.6, 1.6))
+    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getLogFloat(0.6, 1.6))
   }
 }
 

@@ -22,7 +22,7 @@ function drawGutter(scene: Scene, { spineX, style: { em }, capture }: Book): voi
   for (const side of [-1, 1]) {
     drawShade(scene, spineX, side * em * random.getLogFloat(1, 12), color, random.getFloat(0, 0.75))
   }
-  const foldWidth = random.getLogFloat(1, 14)
+  const foldWidth = random.getLogFloat(1.5, 10)
   const fold = { ...SCENE_AREA, x: spineX - foldWidth / 2, width: foldWidth }
   fillArea(background, fold, formatTransparentColor(color, random.getFloat(0, 0.9)))
   if (capture !== "scan" || random.getBoolean()) return

@@ -123,9 +123,19 @@ export const drawHeading: BlockRenderer = (scene, book, area) => {
     none: 8,
     rule: 1,
     frame: 1,
+    bar: 1,
     banner: book.kind === "prose" ? 0.3 : 3,
   })
   if (decoration === "rule") drawRule(scene, area.x, y + 1.3 * style.em, area.width)
+  if (decoration === "bar") {
+    const bar = {
+      x: area.x - style.em,
+      y: y - style.em / 2,
+      width: style.em / 4,
+      height: 2 * style.em,
+    }
+    fillArea(scene.layers.artwork, bar, pickColor(random, PALETTES.coloredType))
+  }
   if (decoration === "banner") {
     const banner = { ...area, y: y - 0.45 * style.em, height: 1.9 * style.em }
     fillArea(scene.layers.artwork, banner, pickColor(random, PALETTES.coloredType, 40))
