@@ -9,7 +9,8 @@ import { Button } from "@/components/ui/Button"
 import { Sheet } from "@/components/ui/Sheet"
 import { Text } from "@/components/ui/Text"
 import type { Book } from "@/lib/database/schema"
-import { useExportableNoteIds } from "@/lib/export/queries"
+import { listExportNotices } from "@/lib/export/exportActions"
+import { useExportableNoteIds, useGuessedPageCount } from "@/lib/export/queries"
 import type { ExportActions } from "@/lib/export/useExportActions"
 import { useAppendFile } from "@/lib/vault/queries"
 
@@ -81,6 +82,7 @@ export function ExportSheet({
   const { t } = useTranslation()
   const noteIds = useExportableNoteIds(book.id, selectedIds)
   const skippedCount = selectedIds.length - noteIds.length
+  const notices = listExportNotices(skippedCount, useGuessedPageCount(isOpen ? noteIds : []))
 
   if (noteIds.length === 0) {
     return (
@@ -99,7 +101,7 @@ export function ExportSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t("exporting.title", { count: noteIds.length })}
-      message={skippedCount > 0 ? t("exporting.skipped", { count: skippedCount }) : undefined}
+      message={notices.length > 0 ? notices.join("\n") : undefined}
     >
       <ExportPreview book={book} noteIds={noteIds} />
       <ExportButtons book={book} actions={actions} onClose={onClose} />

@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "
 import { hideToast } from "@/lib/feedback/toast"
 import { useNote } from "@/lib/notes/queries"
 
+import { JoinOffer } from "./JoinOffer"
 import { NoteRow } from "./NoteRow"
 
 /** Lets the last row scroll clear of a toast. */
@@ -20,7 +21,14 @@ function NoteListItem({ noteId }: { noteId: string }): ReactNode {
     navigation.navigate("NoteEditor", { noteId })
   }
 
-  return note && <NoteRow note={note} onOpen={openNote} />
+  return (
+    note && (
+      <>
+        <JoinOffer note={note} />
+        <NoteRow note={note} onOpen={openNote} />
+      </>
+    )
+  )
 }
 
 interface NoteListProps {

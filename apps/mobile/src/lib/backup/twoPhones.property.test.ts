@@ -13,7 +13,7 @@ import {
 import { removeNoteImage } from "@/lib/editor/noteImages"
 import { listReferencedPaths } from "@/lib/files/orphanedFiles"
 import { BLOCK_KINDS, getBlock } from "@/lib/notes/blocks"
-import { getMergeRefusal, mergeNotes } from "@/lib/notes/mergeNotes"
+import { getMergeRefusal } from "@/lib/notes/mergeNotes"
 import {
   deleteNotes,
   listNoteIds,
@@ -21,8 +21,10 @@ import {
   moveNotes,
   updateNote,
 } from "@/lib/notes/repository"
+import { findUndoableRearrangement, undoRearrangement } from "@/lib/notes/undo"
 import { rerunBlock } from "@/lib/recognition/rerun"
 import { createUniqueText } from "@/lib/recognition/test/uniqueContent"
+import { applyMerge, applySplit } from "@/lib/split/rearrangements"
 import { addNoteTags, removeNoteTag } from "@/lib/tags/repository"
 
 import { convertToFormat1 } from "./test/convertToFormat1"
@@ -67,18 +69,33 @@ const EDITS = {
     const [otherText] = getBlock(note, kind).conflictingTexts
     if (otherText) resolveConflict(database, note.id, kind, otherText, choice)
   },
-  mergeNotes({ database }, note) {
+  mergeNotes(phone, note) {
+    const { database } = phone
     const otherId = listNoteIds(database, note.bookId).find(
       id => !getMergeRefusal(database, [note.id, id])
     )
-    if (otherId) mergeNotes(database, [note.id, otherId])
+    if (otherId) applyMerge(phone, [note.id, otherId])
+  },
+  savePassages: ({ database }, note) =>
+    saveBlock(database, note.id, "excerpt", ["Saved", "Saved"].map(createUniqueText).join("\n\n")),
+  splitNote: (phone, note) => applySplit(phone, note.id),
+  undoRearrangement(phone) {
+    const rearrangement = readState(phone)
+      .notes.map(note => findUndoableRearrangement(phone.database, note.id))
+      .find(Boolean)
+    if (rearrangement) undoRearrangement(phone.database, rearrangement)
   },
 }
+
+const REARRANGEMENTS = ["mergeNotes", "splitNote", "undoRearrangement"]
 
 /** Every other action has weight 1. */
 const ACTION_WEIGHTS = {
   saveText: 8,
   mergeNotes: 3,
+  savePassages: 3,
+  splitNote: 4,
+  undoRearrangement: 3,
   chooseText: 2,
   backUp: 2,
   restoreOld: 2,
@@ -181,6 +198,9 @@ async function checkHistory(steps) {
       const previousWork = listSavedWork(phone)
       if (notes.length > 0) await EDITS[step.action](phone, notes[step.index % notes.length], step)
       const currentWork = listSavedWork(phone)
+      if (REARRANGEMENTS.includes(step.action)) {
+        expect(currentWork, step.action).toEqual(expect.arrayContaining(previousWork))
+      }
       for (const work of previousWork) if (!currentWork.includes(work)) removedWork.add(work)
     }
   }

@@ -6,6 +6,7 @@ import { showToast } from "@/lib/feedback/toast"
 import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { getNote } from "@/lib/notes/repository"
+import { countNotesWithSiblings } from "@/lib/split/siblings"
 
 import { useCapture } from "./useCapture"
 
@@ -31,7 +32,7 @@ export function useCaptureSession(photos: UnsavedPhoto[]): CaptureSession {
     const [{ bookId }] = photos
     const noteIds = photos.map(photo => photo.noteId).filter(noteId => getNote(database, noteId))
     navigation.dispatch(StackActions.popTo("BookDetail", { bookId, newNoteId: noteIds.at(-1) }))
-    const count = noteIds.length
+    const count = countNotesWithSiblings(database, noteIds)
     if (count === 0) return
     const message = count === 1 ? t("capture.noteSaved") : t("capture.notesSaved", { count })
     showToast(message, { label: t("capture.nextPage"), onPress: () => capturePage(bookId) })

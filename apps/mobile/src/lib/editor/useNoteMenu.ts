@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next"
 import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import { deleteNotes } from "@/lib/notes/repository"
+import { useSplitActions } from "@/lib/split/useSplitActions"
 
 import { useImageIndex } from "./editorStore"
 import { useNoteImages } from "./queries"
@@ -18,6 +19,7 @@ export function useNoteMenu(noteId: string): () => Promise<void> {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { write } = useWrite()
+  const listSplitActions = useSplitActions(noteId)
   const images = useNoteImages(noteId)
   const imageIndex = useImageIndex(images.length)
   const { removeImage } = useImageActions(noteId, images.length)
@@ -55,6 +57,7 @@ export function useNoteMenu(noteId: string): () => Promise<void> {
     variant: "destructive",
     onPress: confirmDeletion,
   }
-  const actions = images.length > 0 ? [...photoActions, deleteAction] : [deleteAction]
-  return () => showActionMenu(t("editor.menuTitle"), actions)
+  const actions = images.length > 0 ? photoActions : []
+  return () =>
+    showActionMenu(t("editor.menuTitle"), [...actions, ...listSplitActions(), deleteAction])
 }

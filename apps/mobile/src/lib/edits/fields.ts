@@ -79,19 +79,25 @@ export function isFieldChanged<Row>(field: Field<Row>, before: Row, after: Row):
   return !isSameValue(getValue(field, before), getValue(field, after))
 }
 
+/** Returns the `editIds` of `row`, with one new id for each of `fields`. */
+export function appendEditIds<Row extends EditedRow>(fields: Field<Row>[], row: Row): EditIds {
+  const editIds = { ...row.editIds }
+  for (const field of fields) {
+    // It has to be unique only among the edits of one note.
+    const editId = Math.random().toString(36).slice(2, 10)
+    editIds[field.columns[0]] = [...getEditIds(field, row), editId]
+  }
+  return editIds
+}
+
 /** Returns the `editIds` of `after`, with one new id for each field that differs from `before`. */
 export function recordEdits<Row extends EditedRow>(
   fields: Field<Row>[],
   before: Row,
   after: Row
 ): EditIds {
-  const editIds = { ...before.editIds }
-  for (const field of fields.filter(field => isFieldChanged(field, before, after))) {
-    // It has to be unique only among the edits of one note.
-    const editId = Math.random().toString(36).slice(2, 10)
-    editIds[field.columns[0]] = [...getEditIds(field, before), editId]
-  }
-  return editIds
+  const changedFields = fields.filter(field => isFieldChanged(field, before, after))
+  return appendEditIds(changedFields, before)
 }
 
 export function hasReaderEdit<Row>(fields: Field<Row>[], before: Row, after: Row): boolean {

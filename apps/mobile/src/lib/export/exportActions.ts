@@ -2,13 +2,33 @@ import type { Book } from "@/lib/database/schema"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
+import type { Database } from "@/services/services"
 
-import { excludeIds, formatExport, listEmptyNoteIds, shareExport } from "./exportNotes"
+import {
+  countGuessedPages,
+  excludeIds,
+  formatExport,
+  listEmptyNoteIds,
+  shareExport,
+} from "./exportNotes"
 
-/** Shows `message`, and on a second line how many empty notes were skipped. */
-export function showExportToast(message: string, skippedCount: number): void {
-  const skippedMessage = i18n.t("exporting.skipped", { count: skippedCount })
-  showToast(skippedCount > 0 ? `${message}\n${skippedMessage}` : message)
+/** Returns a line for the empty notes that an export skips, and one for its guessed pages. */
+export function listExportNotices(skippedCount: number, guessedCount: number): string[] {
+  const notices: string[] = []
+  if (skippedCount > 0) notices.push(i18n.t("exporting.skipped", { count: skippedCount }))
+  if (guessedCount > 0) notices.push(i18n.t("exporting.guessed", { count: guessedCount }))
+  return notices
+}
+
+export function showExportToast(
+  database: Database,
+  message: string,
+  selectedIds: string[],
+  exportedIds: string[]
+): void {
+  const skippedCount = selectedIds.length - exportedIds.length
+  const notices = listExportNotices(skippedCount, countGuessedPages(database, exportedIds))
+  showToast([message, ...notices].join("\n"))
 }
 
 export async function shareNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
@@ -22,7 +42,8 @@ export async function shareNotes(library: Library, book: Book, noteIds: string[]
 
 export async function copyNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
   const { database, sharing, system } = library
-  const count = excludeIds(noteIds, listEmptyNoteIds(database, book.id)).length
+  const exportedIds = excludeIds(noteIds, listEmptyNoteIds(database, book.id))
+  const count = exportedIds.length
   if (count === 0) {
     showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
     return
@@ -30,7 +51,7 @@ export async function copyNotes(library: Library, book: Book, noteIds: string[])
   try {
     await sharing.copyText(await formatExport(database, book, noteIds))
     system.playHaptic("success")
-    showExportToast(i18n.t("exporting.copied", { count }), noteIds.length - count)
+    showExportToast(database, i18n.t("exporting.copied", { count }), noteIds, exportedIds)
   } catch (error) {
     library.errorLog.recordError("export.copy", error)
     showErrorToast(i18n.t("exporting.copyFailed"), {

@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm"
+import { and, count, eq, sql } from "drizzle-orm"
 
 import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Book, notes } from "@/lib/database/schema"
@@ -35,6 +35,11 @@ export function listEmptyNoteIds(database: Database, bookId: string): string[] {
     )
     .all()
   return candidates.filter(note => !hasNoteText(note)).map(note => note.id)
+}
+
+export function countGuessedPages(database: Database, noteIds: string[]): number {
+  const isGuessed = and(isInList(notes.id, noteIds), eq(notes.pageSource, "sequence"))
+  return database.select({ pageCount: count() }).from(notes).where(isGuessed).all()[0].pageCount
 }
 
 export function excludeIds(ids: string[], excludedIds: string[]): string[] {

@@ -5,7 +5,7 @@ import type { BlockKind } from "./blockColumns"
 /** A title before a name, or a reference before a number. */
 const ABBREVIATION_PATTERN = /\b(Mrs?|Ms|Dr|St|Prof|pp?|cf|vol)\.$/
 
-function continuesSentence(text: string, nextText: string): boolean {
+export function continuesSentence(text: string, nextText: string): boolean {
   return !isSentenceEnd(text) || ABBREVIATION_PATTERN.test(text) || /^\p{Ll}/u.test(nextText)
 }
 

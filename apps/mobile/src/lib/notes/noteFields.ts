@@ -16,6 +16,11 @@ export const NOTE_FIELDS = defineFields(
     },
     { columns: ["isPageRemoved"], getValue: note => note.isPageRemoved || null },
     {
+      columns: ["isJoinDeclined"],
+      getValue: note => note.isJoinDeclined || null,
+      isReaderValue: () => false,
+    },
+    {
       columns: ["tags"],
       getValue: ({ tags }) => (tags.length === 0 ? null : tags),
       merge: (stored, { tags }, order) => ({
@@ -34,6 +39,8 @@ export const NOTE_FIELDS = defineFields(
     "updatedAt",
   ]
 )
+
+export const BOOK_ID_FIELDS = NOTE_FIELDS.filter(field => field.columns.includes("bookId"))
 
 export const IMAGE_FIELDS = defineFields(
   noteImages,

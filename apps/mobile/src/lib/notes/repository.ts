@@ -11,7 +11,7 @@ import { getAppendTarget } from "@/lib/vault/repository"
 import type { Database } from "@/services/services"
 
 import { getExportStateAfterMove, isChangedAfterEdit } from "./exportState"
-import { NOTE_FIELDS } from "./noteFields"
+import { BOOK_ID_FIELDS, NOTE_FIELDS } from "./noteFields"
 
 /** By page, with notes without a page last, then by creation. */
 export const PAGE_ORDER = [sql`${notes.page} nulls last`, asc(notes.createdAt), sql`${notes}.rowid`]
@@ -125,13 +125,12 @@ export function moveNotes(database: Database, noteIds: string[], bookId: string)
     storedNotes.flatMap(note => [note.bookId, ...Object.keys(note.exportTimesByBookId)])
   )
   const sameFileBookIds = [...previousBookIds].filter(id => getFileId(id) === getFileId(bookId))
-  const fields = NOTE_FIELDS.filter(field => field.columns.includes("bookId"))
   const updatedAt = getTimestamp()
   const movedNotes = storedNotes.map(note => ({
     ...note,
     ...getExportStateAfterMove(note, sameFileBookIds),
     bookId,
-    editIds: recordEdits(fields, note, { ...note, bookId }),
+    editIds: recordEdits(BOOK_ID_FIELDS, note, { ...note, bookId }),
     updatedAt,
   }))
   upsertRows(database, notes, selectRows(notes, movedNotes))

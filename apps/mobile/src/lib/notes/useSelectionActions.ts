@@ -5,10 +5,12 @@ import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction } from "@/lib/feedback/dialog"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
+import { applyMerge } from "@/lib/split/rearrangements"
 
-import { getMergeRefusal, mergeNotes } from "./mergeNotes"
+import { getMergeRefusal } from "./mergeNotes"
 import { deleteNotes, moveNotes } from "./repository"
 import { exitSelectionMode } from "./selection"
+import { useRearrangement } from "./useRearrangement"
 
 interface SelectionActions {
   deleteSelection: () => Promise<void>
@@ -25,6 +27,7 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
   const { t } = useTranslation()
   const { database } = useLibrary()
   const { write } = useWrite()
+  const { writeWithUndo } = useRearrangement()
   const count = noteIds.length
 
   async function deleteSelection(): Promise<void> {
@@ -50,8 +53,11 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
       message: t("notes.merge.message"),
       confirmLabel: t("notes.merge.action"),
     })
-    if (isConfirmed && (await write("notes.merge", () => mergeNotes(database, noteIds)))) {
-      finishAction(t("notes.merge.done"))
+    if (
+      isConfirmed &&
+      (await writeWithUndo("notes.merge", library => applyMerge(library, noteIds)))
+    ) {
+      exitSelectionMode()
     }
   }
 

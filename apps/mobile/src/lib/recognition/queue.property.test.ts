@@ -17,7 +17,8 @@ const EIGHT_DAYS_MS = 8 * 24 * 3_600_000
 
 /** Every other action has weight 1. */
 const ACTION_WEIGHTS = {
-  capturePage: 5,
+  capturePage: 4,
+  captureSplitPage: 2,
   completeUpload: 6,
   completeAllUploads: 6,
   failUpload: 3,
@@ -82,6 +83,15 @@ function expectRequestsAllowed(device) {
   }
 }
 
+function expectOneThoughtJobPerPhoto({ library: { database } }) {
+  const sharedPhotos = database.values(sql`
+    select split_id from recognition_jobs join note_images using (note_id)
+    where status = 'running' and kind = 'thought' and split_id is not null
+    group by split_id having count(distinct note_id) > 1
+  `)
+  expect(sharedPhotos, "photos with several running thought jobs").toEqual([])
+}
+
 function expectNoOrphans({ library: { database, controls }, expected }) {
   const paths = controls.files.listPaths().filter(path => !expected.interruptedPaths.has(path))
   expect(paths, "stored files").toEqual(listReferencedPaths(database).sort())
@@ -122,6 +132,7 @@ async function checkInvariants(steps) {
     await runStep(device, step)
     expectProtectedColumnsKept(device)
     expectRequestsAllowed(device)
+    expectOneThoughtJobPerPhoto(device)
   }
 
   await finishJobs(device)

@@ -17,13 +17,14 @@ import {
 /** About three lines. */
 const MAX_ACROSS_GAP = 4
 /** A margin remark can be a whole line away from its passage, and hardly a line above or below. */
-const ALONG_WEIGHT = 0.06
-/** Decides between several passages that are beside one tall remark. */
-const MIDPOINT_WEIGHT = 0.5
+const ALONG_WEIGHT = 0.05
+/** Keeps the alignment a tiebreaker between neighboring passages. */
+const MAX_MISALIGNMENT = 1.5
 /** Wider than the photo of one page. */
 const MIN_SPREAD_WIDTH = 40
 /** A remark this close belongs to the passage even if the photo's middle is between them. */
 const MAX_GUTTER_GAP = 6
+const MAX_CHARACTER_LENGTH = 1.3
 
 function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)]
@@ -53,8 +54,19 @@ function getDistance(
     spine !== null && getMidpoint(remark.along) < spine !== getMidpoint(word.along) < spine
   if (acrossGap > MAX_ACROSS_GAP || (isOnOtherPage && alongGap > MAX_GUTTER_GAP)) return Infinity
 
-  const midpointGap = Math.abs(getMidpoint(remark.across) - getMidpoint(word.across)) / wordHeight
-  return acrossGap + ALONG_WEIGHT * alongGap + MIDPOINT_WEIGHT * midpointGap
+  // Some readers start a remark at its passage, and some center it there.
+  const firstLineCenter = remark.across.start + wordHeight
+  const anchor = (firstLineCenter + getMidpoint(remark.across)) / 2
+  const anchorGap = Math.abs(anchor - getMidpoint(word.across)) / wordHeight
+  return acrossGap + ALONG_WEIGHT * alongGap + anchorGap
+}
+
+/** Returns how far `remark` is from starting at the first of `words`, or being centered on them. */
+function getMisalignment(remark: FrameBox, words: FrameBox[], wordHeight: number): number {
+  const linePositions = words.map(word => getMidpoint(word.across))
+  const startOffset = Math.abs(remark.across.start + wordHeight - linePositions[0])
+  const centerOffset = Math.abs(getMidpoint(remark.across) - getMedian(linePositions))
+  return Math.min(startOffset / wordHeight, centerOffset / wordHeight, MAX_MISALIGNMENT)
 }
 
 /**
@@ -70,13 +82,21 @@ export function pairRemarks(
   const passageWords = passages.map(boxes => boxes.map(box => toFrameBox(box, direction, size)))
   const allWords = passageWords.flat()
   const wordHeight = getMedian(allWords.map(word => getLength(word.across)))
-  const spine = findSpine(allWords, getPhotoFrameBox(direction, size), wordHeight)
+  // One page of vertical Chinese has the proportions of a turned spread, which is rarer.
+  const isVerticalChinese =
+    direction.x < Math.abs(direction.y) &&
+    getMedian(allWords.map(word => getLength(word.along))) < MAX_CHARACTER_LENGTH * wordHeight
+  const spine = isVerticalChinese
+    ? null
+    : findSpine(allWords, getPhotoFrameBox(direction, size), wordHeight)
 
   return remarks.map(box => {
     const remark = toFrameBox(box, direction, size)
-    const distances = passageWords.map(words =>
-      Math.min(...words.map(word => getDistance(remark, word, spine, wordHeight)))
-    )
+    const distances = passageWords.map(words => {
+      if (words.length === 0) return Infinity
+      const wordDistances = words.map(word => getDistance(remark, word, spine, wordHeight))
+      return Math.min(...wordDistances) + getMisalignment(remark, words, wordHeight)
+    })
     const minDistance = Math.min(...distances)
     return Number.isFinite(minDistance) ? distances.indexOf(minDistance) : null
   })

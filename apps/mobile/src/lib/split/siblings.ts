@@ -60,3 +60,9 @@ export function replaceOwnPassages(
   const otherParts = image.splitParts.filter(part => !part.isOwn || part.kind === "remark")
   return [...otherParts, { kind: "passage", boxes: packBoxes(boxes, image), isOwn: true }]
 }
+
+/** Returns the number of notes that the photos of `noteIds` have become. */
+export function countNotesWithSiblings(database: Database, noteIds: string[]): number {
+  const images = getNotesWithImages(database, noteIds).flatMap(note => note.images)
+  return noteIds.length + images.flatMap(image => listSiblingImages(database, image)).length
+}

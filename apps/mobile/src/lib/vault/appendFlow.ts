@@ -93,6 +93,7 @@ export async function runAppendFlow(
 
   system.playHaptic("success")
   const message = i18n.t("vault.appended", { count: request.notes.length, fileName })
-  showExportToast(message, noteIds.length - notes.length)
+  const exportedIds = notes.map(note => note.id)
+  showExportToast(database, message, noteIds, exportedIds)
   return true
 }

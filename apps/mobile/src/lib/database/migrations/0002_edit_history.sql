@@ -23,4 +23,5 @@ ALTER TABLE `notes` ADD `excerpt_suggested_recognitions` text DEFAULT '[]' NOT N
 ALTER TABLE `notes` ADD `thought_recognitions` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `notes` ADD `thought_suggested_recognitions` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `notes` ADD `is_page_removed` integer DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE `settings` ADD `is_note_per_passage` integer DEFAULT false NOT NULL;
+ALTER TABLE `settings` ADD `is_note_per_passage` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `notes` ADD `is_join_declined` integer DEFAULT false NOT NULL;

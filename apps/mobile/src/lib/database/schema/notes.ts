@@ -78,6 +78,8 @@ export const notes = sqliteTable(
     removedImageKeys: defineStringList("removed_image_keys"),
     /** One of several page images was removed, so recognition cannot read all of the text again. */
     isPageRemoved: defineFlag("is_page_removed"),
+    /** The reader has dismissed the offer to join this note to the previous page's passage. */
+    isJoinDeclined: defineFlag("is_join_declined"),
     createdAt: text("created_at").notNull(),
     /** When the reader last edited the note. Drafts and recognition do not count. */
     updatedAt: text("updated_at").notNull(),

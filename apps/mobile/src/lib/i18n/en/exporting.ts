@@ -8,6 +8,8 @@ export const exporting = {
   title_other: "Export {{count}} notes",
   skipped_one: "{{count}} empty note is left out",
   skipped_other: "{{count}} empty notes are left out",
+  guessed_one: "{{count}} page number is a guess",
+  guessed_other: "{{count}} page numbers are guesses",
   nothingToExport: "Nothing to export",
   noText_one: "This note is empty. Add an excerpt or a thought first.",
   noText_other: "These {{count}} notes are empty. Add an excerpt or a thought first.",

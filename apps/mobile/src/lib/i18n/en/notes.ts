@@ -29,10 +29,23 @@ export const notes = {
     question: "Merge {{noteCount}} notes into one?",
     message: "Their text is joined in page order. All tags and photos are kept.",
     done: "Notes merged",
+    undo: "Undo merge",
+    undone: "Merge undone",
     tooFewNotes: "Select at least two notes to merge.",
     tooManyImages: "A note holds up to {{limit}} photos, and these notes have more.",
     unrecognizedNote:
       "One of these notes hasn't been recognized. Run recognition or type its text, then merge.",
     unfinishedJob: "One of these notes is still being recognized. Merge them when it's done.",
   },
+  split: {
+    action: "Split into a note for each passage",
+    done: "Split into {{noteCount}} notes",
+    undo: "Undo split",
+    undone: "Split undone",
+    onePassage: "This note has one passage. Put a blank line in the excerpt where it should split.",
+    undecidedText: "Save your changes and choose between any offered texts, then split.",
+    unfinishedJob: "This note is still being recognized. Split it when it's done.",
+  },
+  join: { offer: "This passage continues on the next page", action: "Join", decline: "Don't join" },
+  undo: { action: "Undo", changed: "The notes have changed since, so this can't be undone." },
 } as const

@@ -9,6 +9,7 @@ export const exporting: ChineseCatalog<typeof english> = {
   copyToClipboard: "复制到剪贴板",
   title_other: "导出 {{count}} 条笔记",
   skipped_other: "已跳过 {{count}} 条空笔记",
+  guessed_other: "有 {{count}} 个页码是推测的",
   nothingToExport: "没有可导出的内容",
   noText_other: "这 {{count}} 条笔记还是空的，请先添加摘录或想法。",
   preview: "Markdown 预览",

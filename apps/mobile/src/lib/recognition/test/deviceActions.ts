@@ -4,6 +4,7 @@ import { expect, vi } from "vitest"
 
 import { deleteBook } from "@/lib/books/repository"
 import { createPhotoNote } from "@/lib/mask/repository"
+import { RESPONSES } from "@/lib/split/test/markedPage"
 
 import { saveConsent, saveServerUrl } from "../consent"
 import { recognizePendingNotes, retryFailedNotes } from "../rerun"
@@ -33,6 +34,20 @@ export const DEVICE_ACTIONS = {
     const noteId = await saveNote(library, bookId, mask)
     device.expected.protectColumns(noteId, isPageTyped ? { bookId, ...mask.page } : { bookId })
     device.expected.recordRequest(noteId, { excerpt: source !== "none", thought: true })
+  },
+
+  /** Its three notes share their thought job. */
+  async captureSplitPage(device, { bookId }) {
+    const { library, expected } = device
+    const mask = { ...createMask(library, "words"), isSplitRequested: true }
+    const { text, words, passages } = RESPONSES.detect
+    mask.excerptSource.excerpt = { text, words, passages }
+    const previousIds = device.listNotes().map(note => note.id)
+    await saveNote(library, bookId, mask)
+    for (const { id } of device.listNotes().filter(note => !previousIds.includes(note.id))) {
+      expected.protectColumns(id, { bookId })
+      expected.recordRequest(id, { thought: true })
+    }
   },
 
   async captureOnFullDisk({ library }, { bookId }) {
@@ -89,12 +104,16 @@ export const DEVICE_ACTIONS = {
     if (!upload) return
     const isOutdated = await isUploadOutdated(device.library, upload.request.body)
     const text = createUniqueText("Recognized")
-    const result = { ...DEFAULT_RESPONSES.detect, text, pageNumber: 90 }
+    const remarks = [{ ...RESPONSES.thought.remarks[index % 3], start: 0, end: text.length }]
+    const result = { boxes: DEFAULT_RESPONSES.detect.boxes, text, remarks, pageNumber: 90 }
     upload.respond({ data: hasText ? result : { text: "", boxes: [] } })
     await vi.advanceTimersByTimeAsync(0)
     if (isOutdated) {
       expect(JSON.stringify(device.listNotes()), "outdated result").not.toContain(text)
     }
+    const receivers = device.listNotes().filter(note => JSON.stringify(note).includes(text))
+    expect(receivers.length, "notes with one result").toBeLessThanOrEqual(1)
+    for (const { id, bookId } of receivers) device.expected.protectColumns(id, { bookId })
   },
 
   async completeAllUploads(device) {

@@ -12,11 +12,12 @@ function createFile({ controls }) {
 }
 
 export function createMask(library, source) {
+  const hasPng = source === "mask" || source === "words"
   return {
     photo: { uri: createFile(library), width: 1500, height: 2000 },
     boxes: [],
     selection: { passageIndexes: [], strokes: [] },
-    excerptSource: { kind: source, pngUri: createFile(library) },
+    excerptSource: { kind: source, ...(hasPng && { pngUri: createFile(library) }) },
     page: { page: null, pageSource: null },
   }
 }

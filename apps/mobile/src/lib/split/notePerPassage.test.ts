@@ -1,0 +1,210 @@
+import { beforeEach, describe, expect, it } from "vitest"
+
+import { createArchive, restoreArchive } from "@/lib/backup/test/libraries"
+import { saveBlock } from "@/lib/editor/blockEdits"
+import { selectBoxes } from "@/lib/mask/passages"
+import { readStoredMask, updateNoteMask } from "@/lib/mask/repository"
+import { formatNotePage } from "@/lib/notes/pageLabel"
+import { deleteNotes, updateNote } from "@/lib/notes/repository"
+import { claimNextJob, getNextRunDelayMs, releaseJob } from "@/lib/recognition/jobTransitions"
+import { recognizePendingNotes, rerunBlock, retryFailedNotes } from "@/lib/recognition/rerun"
+import { listRequestPaths, setConsent } from "@/lib/recognition/test/fixtures"
+import { createMask } from "@/lib/recognition/test/uniqueContent"
+
+import { countSplitNotes } from "./pairRemarks"
+import {
+  capturePage,
+  completeJob,
+  createLibrary,
+  listNotes,
+  listTexts,
+  PASSAGES,
+  REMARKS,
+  RESPONSES,
+  runDueJobs,
+  setResponses,
+  SPLIT_TEXTS,
+} from "./test/markedPage"
+
+const SPLIT = { isSplitRequested: true, isDetected: true }
+let library
+
+beforeEach(async () => {
+  library = await createLibrary()
+})
+
+function countRequests(name) {
+  return listRequestPaths(library).filter(path => path === `/recognize/${name}`).length
+}
+
+describe("a note for each passage", () => {
+  it.each(["words", "mask", "detect"])("pairs the remarks for the source %s", async source => {
+    await capturePage(library, source, SPLIT)
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(countRequests("thought")).toBe(1)
+  })
+
+  it("creates as many notes as countSplitNotes announces", () => {
+    const size = { width: 1500, height: 2000 }
+    expect(countSplitNotes(RESPONSES.detect, RESPONSES.thought.remarks, size)).toBe(
+      SPLIT_TEXTS.length
+    )
+  })
+
+  it("stores the photo and the mask once", async () => {
+    await capturePage(library, "words", SPLIT)
+    await runDueJobs(library)
+    expect(library.controls.files.listPaths()).toHaveLength(2)
+  })
+
+  it.each([
+    ["before", [1, 0]],
+    ["after", [0, 1]],
+  ])("pairs a concurrent thought that arrives %s the detection", async (_, order) => {
+    await capturePage(library, "detect", SPLIT)
+    const jobs = [claimNextJob(library.database), claimNextJob(library.database)]
+    for (const index of order) await completeJob(library, jobs[index])
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(claimNextJob(library.database)).toBeNull()
+  })
+
+  it("neither starts nor schedules a sibling's job while one is running", async () => {
+    await capturePage(library, "words", SPLIT)
+    claimNextJob(library.database)
+    expect(claimNextJob(library.database)).toBeNull()
+    expect(getNextRunDelayMs(library.database)).toBeNull()
+  })
+
+  it("finishes after a kill during the request", async () => {
+    await capturePage(library, "words", SPLIT)
+    releaseJob(library.database, claimNextJob(library.database).id)
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+  })
+
+  it("fails all siblings with one request, and retries them with one", async () => {
+    await capturePage(library, "words", SPLIT)
+    library.controls.server.setHandler("/recognize/thought", () => ({
+      status: 400,
+      data: { error: { code: "invalid_image", message: "" } },
+    }))
+    await runDueJobs(library)
+    expect(listNotes(library).map(note => note.thoughtStatus)).toEqual(Array(3).fill("failed"))
+
+    setResponses(library, RESPONSES)
+    retryFailedNotes(library, "book")
+    await runDueJobs(library)
+
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(countRequests("thought")).toBe(2)
+  })
+
+  it("gives the remark of a deleted sibling to no other passage", async () => {
+    await deleteNotes(library, [await capturePage(library, "words", SPLIT)])
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS.slice(1))
+  })
+
+  it("suggests only its own remark to a sibling with a typed thought", async () => {
+    saveBlock(library.database, await capturePage(library, "words", SPLIT), "thought", "Typed")
+    await runDueJobs(library)
+    expect(listNotes(library)[0]).toMatchObject({
+      thoughtText: "Typed",
+      thoughtSuggestion: REMARKS[0],
+    })
+  })
+
+  it("keeps the whole thought of an older server in the first note", async () => {
+    const { excerpt, thought } = RESPONSES
+    setResponses(library, { excerpt: { text: excerpt.text }, thought: { text: thought.text } })
+    await capturePage(library, "mask", SPLIT)
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual([
+      [PASSAGES[0], thought.text],
+      [PASSAGES[1], ""],
+      [PASSAGES[2], ""],
+    ])
+  })
+
+  it("pairs the remarks on a phone that restored the notes before their recognition", async () => {
+    await capturePage(library, "words", SPLIT)
+    const otherPhone = await createLibrary()
+    await restoreArchive(otherPhone, await createArchive(library))
+    recognizePendingNotes(otherPhone)
+    await runDueJobs(otherPhone)
+    expect(listTexts(otherPhone)).toEqual(SPLIT_TEXTS)
+  })
+})
+
+describe.each(["mask", "detect"])("a sibling from the source %s", source => {
+  beforeEach(async () => {
+    await capturePage(library, source, SPLIT)
+    await runDueJobs(library)
+  })
+
+  it.each(["excerpt", "thought"])("keeps its own %s after a re-run", async kind => {
+    for (const { id } of listNotes(library)) {
+      rerunBlock(library, id, kind)
+      await runDueJobs(library)
+    }
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+  })
+
+  it("does not bring back a deleted remark note with a re-run", async () => {
+    const noteIds = listNotes(library).map(note => note.id)
+    await deleteNotes(library, [noteIds[3]])
+    rerunBlock(library, noteIds[0], "thought")
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS.slice(0, 3))
+  })
+
+  it("takes the passages of its siblings that the reader adds to its area", async () => {
+    const storedMask = readStoredMask(library, listNotes(library)[0].id)
+    const { excerptSource } = createMask(library, "mask")
+    const selection = selectBoxes(RESPONSES.excerpt.words)
+    await updateNoteMask(library, storedMask, { ...storedMask, excerptSource, selection })
+    await runDueJobs(library)
+    expect(listNotes(library)[0].excerptText).toBe(RESPONSES.excerpt.text)
+  })
+})
+
+describe("a guessed page of a photo without a detection", () => {
+  const listPages = () => listNotes(library).map(formatNotePage)
+
+  it.each(["words", "mask", "none"])("is replaced for the source %s", async source => {
+    await capturePage(library, source)
+    expect(listPages()).toEqual(["29?"])
+    await runDueJobs(library)
+    expect(listPages()).toEqual(["227"])
+  })
+
+  it("is replaced in every sibling by one request", async () => {
+    await capturePage(library, "words", { isSplitRequested: true })
+    await runDueJobs(library)
+    expect(listPages()).toEqual(Array(4).fill("227"))
+    expect(countRequests("detect")).toBe(1)
+  })
+
+  it("is replaced after consent is given", async () => {
+    setConsent(library, false)
+    await capturePage(library, "mask")
+    setConsent(library, true)
+    recognizePendingNotes(library)
+    await runDueJobs(library)
+    expect(listPages()).toEqual(["227"])
+  })
+
+  it("is not replaced once the reader has typed it", async () => {
+    updateNote(library.database, await capturePage(library, "mask"), { pageSource: "typed" })
+    await runDueJobs(library)
+    expect(listPages()).toEqual(["29"])
+  })
+
+  it("stays a guess if the photo shows no number", async () => {
+    setResponses(library, { detect: { boxes: [], pageNumber: null } })
+    await capturePage(library, "mask")
+    await runDueJobs(library)
+    expect(listPages()).toEqual(["29?"])
+  })
+})
