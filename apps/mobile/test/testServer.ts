@@ -36,6 +36,7 @@ const DEFAULT_DATA_BY_PATH: Record<string, unknown> = {
   "/health": { service: "margent" },
   "/recognize/detect": DEFAULT_RESPONSES.detect,
   "/recognize/excerpt": DEFAULT_RESPONSES.excerpt,
+  "/recognize/page": DEFAULT_RESPONSES.page,
   "/recognize/thought": DEFAULT_RESPONSES.thought,
   "/books/search": DEFAULT_RESPONSES.books.map(book => ({
     ...book,

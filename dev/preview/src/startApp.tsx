@@ -32,6 +32,8 @@ export async function startApp(): Promise<void> {
   // react-native-web lacks this method of React Native, which the bottom sheet calls.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
   document.addEventListener("mousedown", keepInputFocus)
+  // A browser lets the mouse drag an image, which would cancel a brush stroke.
+  document.addEventListener("dragstart", event => event.preventDefault())
 
   const serverUrl =
     new URLSearchParams(location.search).get("server") ?? process.env.EXPO_PUBLIC_SERVER_URL

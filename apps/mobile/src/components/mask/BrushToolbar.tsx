@@ -1,14 +1,16 @@
 import Eraser from "lucide-react-native/icons/eraser"
 import Highlighter from "lucide-react-native/icons/highlighter"
 import Undo2 from "lucide-react-native/icons/undo-2"
-import type { ReactNode } from "react"
+import type { Dispatch, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Pressable } from "@/components/ui/Pressable"
+import { Text } from "@/components/ui/Text"
 import { type Brush, BRUSH_SIZES, BRUSH_WIDTHS, type BrushSize } from "@/lib/mask/brush"
+import { canClear, canUndo, type MaskAction, type MaskDraft } from "@/lib/mask/maskDraft"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 const TOOLS = [
@@ -17,89 +19,125 @@ const TOOLS = [
 ] as const
 
 const DOT_CLASSES: Record<BrushSize, string> = {
-  small: "size-2",
+  small: "size-1.5",
   medium: "size-3",
   large: "size-5",
 }
 
-interface OptionProps {
-  label: string
-  isChecked: boolean
-  checkedClassName: string
-  onPress: () => void
-  children: ReactNode
+/** Six controls share one row. */
+const MAX_LABEL_FONT_SCALE = 1.2
+
+interface BrushProps {
+  brush: Brush
+  onBrushChange: (brush: Brush) => void
 }
 
-function Option({ label, isChecked, checkedClassName, onPress, children }: OptionProps): ReactNode {
+function ToolOptions({ brush, onBrushChange }: BrushProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <View role="radiogroup" aria-label={t("mask.tool")} className="flex-row">
+      {TOOLS.map(({ tool, icon }) => (
+        <Pressable
+          key={tool}
+          role="radio"
+          aria-label={t(`mask.tools.${tool}`)}
+          aria-checked={brush.tool === tool}
+          onPress={() => onBrushChange({ ...brush, tool })}
+          className={mergeClassNames(
+            "size-11 items-center justify-center rounded-lg active:opacity-50",
+            brush.tool === tool && "bg-excerpt-surface"
+          )}
+        >
+          <Icon
+            icon={icon}
+            size={22}
+            color={brush.tool === tool ? "excerpt-foreground" : "foreground"}
+          />
+        </Pressable>
+      ))}
+    </View>
+  )
+}
+
+/** Each press switches to the next size. */
+function SizeButton({ brush, onBrushChange }: BrushProps): ReactNode {
+  const { t } = useTranslation()
+  const sizeIndex = BRUSH_SIZES.findIndex(size => BRUSH_WIDTHS[size] === brush.width)
+  const size = BRUSH_SIZES[sizeIndex]
+  const nextSize = BRUSH_SIZES[(sizeIndex + 1) % BRUSH_SIZES.length]
   return (
     <Pressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isChecked}
-      onPress={onPress}
-      className={mergeClassNames(
-        "size-12 items-center justify-center rounded-lg active:opacity-50",
-        isChecked && checkedClassName
-      )}
+      role="button"
+      aria-label={t("mask.brushSize", { size: t(`mask.brushSizes.${size}`) })}
+      onPress={() => onBrushChange({ ...brush, width: BRUSH_WIDTHS[nextSize] })}
+      className="size-11 items-center justify-center active:opacity-50"
     >
-      {children}
+      <View className="size-6.5 items-center justify-center rounded-full border border-muted-foreground">
+        <View className={mergeClassNames("rounded-full bg-foreground", DOT_CLASSES[size])} />
+      </View>
     </Pressable>
   )
 }
 
-interface BrushToolbarProps {
-  brush: Brush
-  onBrushChange: (brush: Brush) => void
-  canUndo: boolean
-  onUndo: () => void
+interface TextActionProps {
+  label: string
+  isDisabled: boolean
+  onPress: () => void
+  className?: string
 }
 
-export function BrushToolbar({
-  brush,
-  onBrushChange,
-  canUndo,
-  onUndo,
-}: BrushToolbarProps): ReactNode {
+function TextAction({ label, isDisabled, onPress, className }: TextActionProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={mergeClassNames(
+        "min-h-11 min-w-11 justify-center px-2 active:opacity-50",
+        isDisabled && "opacity-30",
+        className
+      )}
+    >
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  )
+}
+
+interface BrushToolbarProps extends BrushProps {
+  draft: MaskDraft
+  dispatch: Dispatch<MaskAction>
+}
+
+export function BrushToolbar({ draft, dispatch, ...brushProps }: BrushToolbarProps): ReactNode {
   const { t } = useTranslation()
   return (
-    <View className="flex-row items-center justify-between px-3 pt-2">
-      <View role="radiogroup" aria-label={t("mask.tool")} className="flex-row">
-        {TOOLS.map(({ tool, icon }) => (
-          <Option
-            key={tool}
-            label={t(`mask.tools.${tool}`)}
-            isChecked={brush.tool === tool}
-            checkedClassName="bg-excerpt-surface"
-            onPress={() => onBrushChange({ ...brush, tool })}
-          >
-            <Icon
-              icon={icon}
-              size={24}
-              color={brush.tool === tool ? "excerpt-foreground" : "foreground"}
-            />
-          </Option>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={t("mask.brushSize")} className="flex-row">
-        {BRUSH_SIZES.map(size => (
-          <Option
-            key={size}
-            label={t(`mask.brushSizes.${size}`)}
-            isChecked={brush.width === BRUSH_WIDTHS[size]}
-            checkedClassName="bg-muted"
-            onPress={() => onBrushChange({ ...brush, width: BRUSH_WIDTHS[size] })}
-          >
-            <View
-              className={mergeClassNames(
-                "rounded-full",
-                DOT_CLASSES[size],
-                brush.width === BRUSH_WIDTHS[size] ? "bg-foreground" : "bg-muted-foreground"
-              )}
-            />
-          </Option>
-        ))}
-      </View>
-      <IconButton icon={Undo2} label={t("mask.undo")} isDisabled={!canUndo} onPress={onUndo} />
+    <View className="flex-row items-center pr-2 pl-4">
+      <ToolOptions {...brushProps} />
+      <SizeButton {...brushProps} />
+      <IconButton
+        icon={Undo2}
+        label={t("mask.undo")}
+        isDisabled={!canUndo(draft)}
+        onPress={() => dispatch({ type: "undo" })}
+      />
+      <TextAction
+        label={t("mask.useDetected")}
+        isDisabled={draft.boxes.length === 0}
+        onPress={() => dispatch({ type: "useDetected" })}
+        className="ml-auto shrink px-1"
+      />
+      <TextAction
+        label={t("mask.clear")}
+        isDisabled={!canClear(draft)}
+        onPress={() => dispatch({ type: "clear" })}
+      />
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -16,9 +16,19 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 /** The caption lies within the input's top padding, which does not grow with the font size. */
 const MAX_CAPTION_FONT_SCALE = 1.2
 
+/** On a narrower screen "Confirm 3 notes" leaves no room for the icon. */
+const MIN_ICON_WIDTH_PT = 360
+
+const LABEL_KEYS = {
+  typed: "mask.page",
+  sequence: "mask.pageGuessed",
+  photo: "mask.pageFromPhoto",
+} as const
+
 interface ConfirmBarProps {
   pageField: PageField
   onPageChange: (pageField: PageField) => void
+  noteCount: number
   isBusy: boolean
   onConfirm: () => void
 }
@@ -27,14 +37,16 @@ interface ConfirmBarProps {
 export function ConfirmBar({
   pageField,
   onPageChange,
+  noteCount,
   isBusy,
   onConfirm,
 }: ConfirmBarProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const isNarrow = useWindowDimensions().width < MIN_ICON_WIDTH_PT
   const [isFocused, setIsFocused] = useState(false)
   const isInvalid = parsePageField(pageField) === null
-  const label = pageField.source === "photo" ? t("mask.pageFromPhoto") : t("mask.page")
+  const label = t(LABEL_KEYS[pageField.source ?? "typed"])
 
   const handleFocus = (): void => {
     setIsFocused(true)
@@ -51,7 +63,7 @@ export function ConfirmBar({
         <View className="flex-row items-center gap-3">
           <View
             className={mergeClassNames(
-              "w-34 rounded-lg border border-border",
+              "w-30 rounded-lg border border-border",
               isFocused && "border-foreground",
               isInvalid && "border-destructive-foreground"
             )}
@@ -75,13 +87,16 @@ export function ConfirmBar({
               placeholder={t("mask.pagePlaceholder")}
               inputMode="numeric"
               selectTextOnFocus
-              className="min-h-13.5 px-3 pt-5 pb-1 font-sans-semibold text-[18px]"
+              className={mergeClassNames(
+                "min-h-13.5 px-3 pt-5 pb-1 font-sans-semibold text-[18px]",
+                pageField.source === "sequence" && "text-muted-foreground"
+              )}
             />
           </View>
           <Button
             variant="primary"
-            icon={Check}
-            label={t("mask.confirm")}
+            icon={noteCount > 1 && isNarrow ? undefined : Check}
+            label={noteCount > 1 ? t("mask.confirmNotes", { noteCount }) : t("mask.confirm")}
             isBusy={isBusy}
             isDisabled={isInvalid}
             onPress={onConfirm}

@@ -2,17 +2,16 @@ import type { ComponentRef, ReactNode, Ref } from "react"
 import { View } from "react-native"
 import { Rect } from "react-native-svg"
 
-import type { MaskedPhoto } from "@/lib/mask/maskDraft"
-import { listEdits } from "@/lib/mask/passages"
+import type { ResolvedMask } from "@/lib/mask/resolveMask"
 import type { Size } from "@/lib/zoom/zoomTransform"
 
-import { EditPaths, ImageSvg, type ToolColors } from "./MaskShapes"
+import { ImageSvg, SelectionShapes, type ToolColors } from "./MaskShapes"
 
 const COLORS: ToolColors = { paint: "white", erase: "black" }
 
 interface MaskBitmapProps {
   ref: Ref<ComponentRef<typeof View>>
-  mask: MaskedPhoto
+  mask: ResolvedMask
   displaySize: Size
 }
 
@@ -21,13 +20,13 @@ interface MaskBitmapProps {
  * transparent or oversized view as blank, without an error.
  */
 export function MaskBitmap({ ref, mask, displaySize }: MaskBitmapProps): ReactNode {
-  const { photo, boxes, selection } = mask
+  const { photo } = mask
   const { width, height } = photo
   return (
     <View ref={ref} collapsable={false} aria-hidden style={displaySize}>
       <ImageSvg imageSize={photo}>
         <Rect width={width} height={height} fill={COLORS.erase} />
-        <EditPaths edits={listEdits(boxes, selection)} imageSize={photo} colors={COLORS} />
+        <SelectionShapes mask={mask} colors={COLORS} />
       </ImageSvg>
     </View>
   )

@@ -1,27 +1,30 @@
 import { Image } from "expo-image"
-import type { ComponentRef, Dispatch, ReactNode, Ref } from "react"
+import type { ComponentRef, ReactNode, Ref } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-handler"
 import Animated from "react-native-reanimated"
 
+import type { MaskEdit } from "@/lib/database/schema"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { Brush } from "@/lib/mask/brush"
-import type { MaskAction, MaskedPhoto } from "@/lib/mask/maskDraft"
-import { findTappedPassage, groupPassages, isPassageSelected } from "@/lib/mask/passages"
+import type { ResolvedMask } from "@/lib/mask/resolveMask"
+import { createToggleEdit, createTouchEdit } from "@/lib/mask/touchEdits"
 import { useBrushGesture } from "@/lib/mask/useBrushGesture"
 import { useViewportSize } from "@/lib/zoom/useViewportSize"
 import { useZoom } from "@/lib/zoom/useZoom"
-import { fitSize, type Point, type Size } from "@/lib/zoom/zoomTransform"
+import { fitSize, type NormalizedRect, type Point, type Size } from "@/lib/zoom/zoomTransform"
 
 import { MaskBitmap } from "./MaskBitmap"
 import { MaskOverlay } from "./MaskOverlay"
-import { PassageCheckbox } from "./PassageCheckbox"
+import { ScreenReaderControls } from "./ScreenReaderControls"
 
 interface MaskCanvasProps {
-  mask: MaskedPhoto
+  mask: ResolvedMask
+  remarks: NormalizedRect[]
   brush: Brush
-  dispatch: Dispatch<MaskAction>
+  onEdit: (edit: MaskEdit) => void
+  onListSentences?: () => void
   /** Receives the view to capture as the mask PNG. */
   bitmapRef: Ref<ComponentRef<typeof View>>
 }
@@ -30,40 +33,33 @@ interface ViewportProps extends Omit<MaskCanvasProps, "bitmapRef"> {
   viewportSize: Size
 }
 
-function isInsideImage({ x, y }: Point): boolean {
-  return x >= 0 && x <= 1 && y >= 0 && y <= 1
-}
-
-function Viewport({ mask, brush, dispatch, viewportSize }: ViewportProps): ReactNode {
+function Viewport({
+  mask,
+  remarks,
+  brush,
+  onEdit,
+  onListSentences,
+  viewportSize,
+}: ViewportProps): ReactNode {
   const { t } = useTranslation()
   const { system } = useLibrary()
-  const passages = groupPassages(mask.boxes)
   const contentSize = fitSize(mask.photo, viewportSize)
   const layout = { viewportSize, contentSize }
 
-  const togglePassage = (passageIndex: number): void => {
-    system.playHaptic("selection")
-    dispatch({ type: "togglePassage", passageIndex })
-  }
-
-  const addStroke = (points: Point[]): void => {
-    dispatch({ type: "addStroke", stroke: { ...brush, points } })
-  }
-
-  const handleTap = (point: Point, scale: number): void => {
+  const handleTouch = (points: Point[], scale = 1): void => {
     const displaySize = { width: contentSize.width * scale, height: contentSize.height * scale }
-    const passage = findTappedPassage(passages, point, displaySize)
-    if (passage) togglePassage(passage.index)
-    else if (isInsideImage(point)) addStroke([point])
+    const edit = createTouchEdit(mask, { ...brush, points }, displaySize)
+    if (!edit) return
+    system.playHaptic("selection")
+    onEdit(edit)
   }
 
   const { pinchGesture, animatedStyle, transform } = useZoom(layout)
   const { brushGesture, livePoints } = useBrushGesture({
     layout,
     transform,
-    strokes: mask.selection.strokes,
-    onStroke: addStroke,
-    onTap: handleTap,
+    onStroke: handleTouch,
+    onTap: (point, scale) => handleTouch([point], scale),
   })
   const gesture = useSimultaneousGestures(brushGesture, pinchGesture)
 
@@ -79,30 +75,28 @@ function Viewport({ mask, brush, dispatch, viewportSize }: ViewportProps): React
             // Zooming needs every pixel, and a cache would keep a copy of a temporary file.
             allowDownscaling={false}
             cachePolicy="none"
-            draggable={false}
             style={StyleSheet.absoluteFill}
           />
           <MaskOverlay
             mask={mask}
+            remarks={remarks}
             displaySize={contentSize}
             brush={brush}
             livePoints={livePoints}
+            transform={transform}
           />
-          {passages.map(passage => (
-            <PassageCheckbox
-              key={passage.index}
-              passage={passage}
-              isChecked={isPassageSelected(passage, mask.selection)}
-              onToggle={() => togglePassage(passage.index)}
-            />
-          ))}
+          <ScreenReaderControls
+            targets={mask.targets}
+            onToggle={target => onEdit(createToggleEdit(mask, target, !target.isSelected))}
+            onListSentences={onListSentences}
+          />
         </Animated.View>
       </View>
     </GestureDetector>
   )
 }
 
-/** The photo with its mask. One finger paints or taps a passage; two fingers zoom and pan. */
+/** The photo with its mask. One finger paints or taps; two fingers zoom and pan. */
 export function MaskCanvas({ bitmapRef, ...props }: MaskCanvasProps): ReactNode {
   const { viewportSize, measureViewport } = useViewportSize()
   const { mask } = props

@@ -1,20 +1,24 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw"
+import RotateCwSquare from "lucide-react-native/icons/rotate-cw-square"
 import { type ComponentRef, type ReactNode, useReducer, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import { READABLE_WIDTH_CLASSES } from "@/components/ui/Screen"
 import { useAnnouncement } from "@/lib/feedback/useAnnouncement"
-import { DEFAULT_BRUSH } from "@/lib/mask/brush"
-import { describeDetection } from "@/lib/mask/describeDetection"
+import { DEFAULT_BRUSH, isTap } from "@/lib/mask/brush"
+import { describeMask } from "@/lib/mask/describeMask"
 import { canUndo, createMaskDraft, type MaskedPhoto, reduceMaskDraft } from "@/lib/mask/maskDraft"
 import { type PageField, parsePageField, suggestPageField } from "@/lib/mask/pageField"
 import type { ConfirmedMask } from "@/lib/mask/repository"
+import { getSelectionToStore } from "@/lib/mask/resolveMask"
 import { type LeavePrompt, useLeavePrompt } from "@/lib/mask/useLeavePrompt"
 import { useMaskConfirmation } from "@/lib/mask/useMaskConfirmation"
 import { usePassageDetection } from "@/lib/mask/usePassageDetection"
 import { usePhotoRotation } from "@/lib/mask/usePhotoRotation"
+import { useResolvedMask } from "@/lib/mask/useResolvedMask"
+import { useThoughtRequest } from "@/lib/mask/useThoughtRequest"
 import type { NotePage } from "@/lib/notes/pageLabel"
 
 import { BrushToolbar } from "./BrushToolbar"
@@ -22,15 +26,15 @@ import { ConfirmBar } from "./ConfirmBar"
 import { KeyboardBackdrop } from "./KeyboardBackdrop"
 import { MaskCanvas } from "./MaskCanvas"
 import { MaskHeader } from "./MaskHeader"
-import { SelectionActions } from "./SelectionActions"
+import { SelectionPanel } from "./SelectionPanel"
 
 interface MaskEditorProps {
   title: string
   initialMask: MaskedPhoto
   initialPage: NotePage
   leavePrompt: LeavePrompt
-  /** Shows `leavePrompt` even if the mask is unchanged. */
-  hasMorePhotos?: boolean
+  /** The photo has no note yet, so leaving discards it. */
+  isNewPhoto?: boolean
   saveMask: (mask: ConfirmedMask) => Promise<void>
   onSaved: () => void
   onSkip?: () => void
@@ -43,7 +47,7 @@ export function MaskEditor({
   initialMask,
   initialPage,
   leavePrompt,
-  hasMorePhotos = false,
+  isNewPhoto = false,
   saveMask,
   onSaved,
   onSkip,
@@ -58,23 +62,42 @@ export function MaskEditor({
   const pageField = touchedPageField ?? suggestedPageField
 
   const detection = usePassageDetection(draft, dispatch)
-  const statusText = describeDetection(t, detection.status, draft)
+  const isDetected = detection.status === "done"
+  const { mask, pageTextStatus, requestPageText } = useResolvedMask(
+    draft,
+    dispatch,
+    detection.status
+  )
+  const saveWithThought = useThoughtRequest(draft, dispatch, isNewPhoto && isDetected)
+  const remarks = draft.thought?.remarks ?? []
+  const statusText = describeMask(t, detection.status, mask, remarks.length)
   useAnnouncement(statusText)
 
   const { rotatePhoto, isRotating } = usePhotoRotation(initialMask.photo, draft, dispatch)
   const { confirmMask, isSaving } = useMaskConfirmation({
-    mask: draft,
+    mask,
     bitmapRef,
     canDetectLater: detection.canDetectLater,
+    isStored: !isNewPhoto,
     saveMask: excerptSource =>
-      saveMask({ ...draft, excerptSource, page: parsePageField(pageField) ?? initialPage }),
+      saveWithThought(thoughtRequest =>
+        saveMask({
+          ...draft,
+          selection: getSelectionToStore(mask),
+          excerptSource,
+          thoughtRequest,
+          page: parsePageField(pageField) ?? initialPage,
+        })
+      ),
     onSaved,
   })
+  // The server would read a tap as a dot, and not as the sentence that it selects.
+  const isAwaitingSentence = pageTextStatus === "running" && mask.unresolvedEdits.some(isTap)
   const isBusy = isRotating || isSaving
   const hasChanges =
     canUndo(draft) || draft.quarterTurnCount > 0 || pageField.text !== suggestedPageField.text
   useLeavePrompt({
-    prompt: hasChanges || hasMorePhotos ? leavePrompt : null,
+    prompt: hasChanges || isNewPhoto ? leavePrompt : null,
     isBlocked: isBusy,
     onDiscard,
   })
@@ -90,31 +113,39 @@ export function MaskEditor({
         title={title}
         subtitle={statusText}
         trailing={
-          <IconButton
-            icon={RotateCw}
-            label={t("mask.rotate")}
-            isDisabled={isBusy}
-            onPress={rotatePhoto}
-          />
+          <>
+            {onSkip && (
+              <Button variant="plain" size="small" label={t("mask.skip")} onPress={onSkip} />
+            )}
+            <IconButton
+              icon={RotateCwSquare}
+              label={t("mask.rotate")}
+              isDisabled={isBusy}
+              onPress={rotatePhoto}
+            />
+          </>
         }
       />
       <View className="flex-1">
-        <MaskCanvas mask={draft} brush={brush} dispatch={dispatch} bitmapRef={bitmapRef} />
+        <MaskCanvas
+          mask={mask}
+          remarks={remarks}
+          brush={brush}
+          onEdit={edit => dispatch({ type: "addEdit", edit })}
+          onListSentences={pageTextStatus === "idle" ? requestPageText : undefined}
+          bitmapRef={bitmapRef}
+        />
         <KeyboardBackdrop />
       </View>
       <View className={READABLE_WIDTH_CLASSES}>
-        <BrushToolbar
-          brush={brush}
-          onBrushChange={setBrush}
-          canUndo={canUndo(draft)}
-          onUndo={() => dispatch({ type: "undo" })}
-        />
-        <SelectionActions draft={draft} dispatch={dispatch} detection={detection} onSkip={onSkip} />
+        <SelectionPanel mask={mask} detection={detection} pageTextStatus={pageTextStatus} />
+        <BrushToolbar draft={draft} dispatch={dispatch} brush={brush} onBrushChange={setBrush} />
       </View>
       <ConfirmBar
         pageField={pageField}
         onPageChange={setTouchedPageField}
-        isBusy={isBusy}
+        noteCount={1}
+        isBusy={isBusy || isAwaitingSentence}
         onConfirm={confirmMask}
       />
     </View>

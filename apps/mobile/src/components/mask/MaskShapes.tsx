@@ -4,7 +4,8 @@ import Svg, { Path, type PathProps } from "react-native-svg"
 
 import type { MaskEdit } from "@/lib/database/schema"
 import { type Brush, formatPolyline, scaleBrushWidth } from "@/lib/mask/brush"
-import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
+import type { ResolvedMask } from "@/lib/mask/resolveMask"
+import type { NormalizedRect, Point, Size } from "@/lib/zoom/zoomTransform"
 
 /** Erasing paints the background color: an SVG mask is computed pixel by pixel on every frame. */
 export type ToolColors = Record<Brush["tool"], string>
@@ -52,7 +53,7 @@ interface EditPathsProps {
   colors: ToolColors
 }
 
-export function EditPaths({ edits, imageSize, colors }: EditPathsProps): ReactNode {
+function EditPaths({ edits, imageSize, colors }: EditPathsProps): ReactNode {
   return edits.map((edit, editIndex) =>
     "boxes" in edit ? (
       <Path key={editIndex} d={formatBoxes(edit.boxes, imageSize)} fill={colors[edit.tool]} />
@@ -63,5 +64,35 @@ export function EditPaths({ edits, imageSize, colors }: EditPathsProps): ReactNo
         {...getBrushProps(edit, imageSize, colors)}
       />
     )
+  )
+}
+
+interface OutlinePathProps extends PathProps {
+  outlines: Point[][]
+}
+
+export function OutlinePath({ outlines, ...pathProps }: OutlinePathProps): ReactNode {
+  if (outlines.length === 0) return null
+  const polygons = outlines.map(
+    outline => `M${outline.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(" ")}Z`
+  )
+  return <Path d={polygons.join("")} strokeLinejoin="round" {...pathProps} />
+}
+
+interface SelectionShapesProps {
+  mask: ResolvedMask
+  colors: ToolColors
+}
+
+/** The selected area, for both the screen and the mask PNG. */
+export function SelectionShapes({ mask, colors }: SelectionShapesProps): ReactNode {
+  const { photo, knownText, passages, unresolvedEdits } = mask
+  return (
+    <>
+      {knownText && (
+        <OutlinePath outlines={passages.flatMap(passage => passage.outlines)} fill={colors.paint} />
+      )}
+      <EditPaths edits={unresolvedEdits} imageSize={photo} colors={colors} />
+    </>
   )
 }

@@ -67,7 +67,7 @@ function PhotoMask({ photos, session }: PhotoMaskProps): ReactNode {
       initialMask={{ photo: preparedPhoto, boxes: [], selection: EMPTY_SELECTION }}
       initialPage={initialPage}
       leavePrompt={leavePrompt}
-      hasMorePhotos={hasMorePhotos}
+      isNewPhoto
       saveMask={mask => createPhotoNote(library, photo, mask)}
       onSaved={finishPhoto}
       onSkip={total > 1 ? finishPhoto : undefined}

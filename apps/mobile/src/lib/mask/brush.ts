@@ -1,4 +1,4 @@
-import type { Stroke } from "@/lib/database/schema"
+import type { MaskEdit, Stroke } from "@/lib/database/schema"
 import type { Point, Size } from "@/lib/zoom/zoomTransform"
 
 /** Fractions of the image's long edge. On a page of 30 lines: half a line, one line, three lines. */
@@ -17,6 +17,10 @@ const COORDINATE_PRECISION = 10_000
 export function roundCoordinate(coordinate: number): number {
   "worklet"
   return Math.round(coordinate * COORDINATE_PRECISION) / COORDINATE_PRECISION
+}
+
+export function isTap(edit: MaskEdit): boolean {
+  return "points" in edit && edit.points.length === 1
 }
 
 /** Returns the width in the unit of `imageSize`. */

@@ -4,7 +4,7 @@ import type { BoxFill, MaskSelection, NoteImage, Stroke } from "@/lib/database/s
 import { fitSize, type NormalizedRect, type Point, type Size } from "@/lib/zoom/zoomTransform"
 
 import { scaleBrushWidth } from "./brush"
-import { getStoredSelection, listEdits } from "./passages"
+import { getStoredSelection, groupPassages, listEdits } from "./passages"
 
 /** In cells. The smallest brush is over two cells wide, and a scan takes a few milliseconds. */
 const MAX_GRID_SIZE = { width: 200, height: 200 }
@@ -96,19 +96,37 @@ function getGridBounds({ cells, width, height }: Grid): NormalizedRect | null {
   return { x: left / width, y: top / height, w: (right - left) / width, h: (bottom - top) / height }
 }
 
-/** Returns null if the mask is empty, as it also is once everything painted has been erased. */
-export function getMaskBounds(
-  boxes: DetectedBox[],
-  selection: MaskSelection,
-  imageSize: Size
-): NormalizedRect | null {
+function drawMask(boxes: DetectedBox[], selection: MaskSelection, imageSize: Size): Grid {
   const gridSize = fitSize(imageSize, MAX_GRID_SIZE)
   const grid = { ...gridSize, cells: new Uint8Array(gridSize.width * gridSize.height) }
   for (const edit of listEdits(boxes, selection)) {
     if ("boxes" in edit) drawFill(grid, edit)
     else drawStroke(grid, edit)
   }
-  return getGridBounds(grid)
+  return grid
+}
+
+/** Returns null if the mask is empty, as it also is once everything painted has been erased. */
+export function getMaskBounds(
+  boxes: DetectedBox[],
+  selection: MaskSelection,
+  imageSize: Size
+): NormalizedRect | null {
+  return getGridBounds(drawMask(boxes, selection, imageSize))
+}
+
+/** Returns the fraction of each detected passage that the mask covers. */
+export function getPassageCoverages(
+  boxes: DetectedBox[],
+  selection: MaskSelection,
+  imageSize: Size
+): number[] {
+  if (boxes.length === 0) return []
+  const grid = drawMask(boxes, selection, imageSize)
+  return groupPassages(boxes).map(passage => {
+    const cellIndexes = listCellIndexes(grid, passage.boxes)
+    return cellIndexes.filter(cellIndex => grid.cells[cellIndex] === 1).length / cellIndexes.length
+  })
 }
 
 /** Returns the bounds of a stored image's excerpt area, or null if it has none. */

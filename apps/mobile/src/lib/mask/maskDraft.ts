@@ -1,10 +1,11 @@
-import type { DetectedBox, DetectResponse } from "@margent/shared"
+import type { DetectedBox, DetectResponse, PageResponse, ThoughtResponse } from "@margent/shared"
 
-import type { MaskSelection, Stroke } from "@/lib/database/schema"
+import type { MaskEdit, MaskSelection } from "@/lib/database/schema"
 import type { ImageFile } from "@/services/imageProcessor"
 
+import { isTap } from "./brush"
 import { EMPTY_SELECTION, groupPassages, selectAllPassages } from "./passages"
-import { rotateBox, rotateSelections } from "./rotation"
+import { rotateBox, rotateResponse, rotateSelections } from "./rotation"
 
 /** A photo with its mask, whose coordinates are normalized to that photo. */
 export interface MaskedPhoto {
@@ -20,19 +21,34 @@ export interface MaskDraft extends MaskedPhoto {
   /** Clockwise from the original photo, 0 to 3. */
   quarterTurnCount: number
   printedPage: number | null
+  /** The server's responses for `photo`, as far as they have arrived. */
+  detection: DetectResponse | null
+  pageText: PageResponse | null
+  thought: ThoughtResponse | null
 }
 
 export type MaskAction =
   | { type: "receiveDetection"; detection: DetectResponse }
-  | { type: "addStroke"; stroke: Stroke }
-  | { type: "togglePassage"; passageIndex: number }
+  | { type: "receivePageText"; pageText: PageResponse }
+  | { type: "receiveThought"; thought: ThoughtResponse; photoUri: string }
+  | { type: "addEdit"; edit: MaskEdit }
   | { type: "useDetected" }
   | { type: "clear" }
   | { type: "undo" }
   | { type: "rotate"; rotatedPhoto: ImageFile }
 
+const NO_RESPONSES = { detection: null, pageText: null, thought: null }
+
 export function createMaskDraft({ photo, boxes, selection }: MaskedPhoto): MaskDraft {
-  return { photo, boxes, selection, history: [], quarterTurnCount: 0, printedPage: null }
+  return {
+    photo,
+    boxes,
+    selection,
+    history: [],
+    quarterTurnCount: 0,
+    printedPage: null,
+    ...NO_RESPONSES,
+  }
 }
 
 export function getNextQuarterTurnCount(draft: MaskDraft): number {
@@ -47,7 +63,7 @@ export function canClear({ selection }: MaskDraft): boolean {
   return selection.strokes.length > 0 || selection.passageIndexes.length > 0
 }
 
-function isDetectedSelection({ boxes, selection }: MaskDraft): boolean {
+export function isDetectedSelection({ boxes, selection }: MaskedPhoto): boolean {
   const areAllSelected = selection.passageIndexes.length === groupPassages(boxes).length
   return areAllSelected && selection.strokes.length === 0
 }
@@ -57,18 +73,20 @@ function changeSelection(draft: MaskDraft, changes: Partial<MaskSelection>): Mas
   return { ...draft, selection, history: [...draft.history, draft.selection] }
 }
 
-function receiveDetection(draft: MaskDraft, { boxes, pageNumber }: DetectResponse): MaskDraft {
-  const hasPainted = canUndo(draft) || draft.selection.strokes.length > 0
-  const selection = hasPainted ? draft.selection : selectAllPassages(boxes)
-  return { ...draft, boxes, selection, printedPage: pageNumber ?? draft.printedPage }
-}
-
-function togglePassage(draft: MaskDraft, passageIndex: number): MaskDraft {
-  const selectedIndexes = draft.selection.passageIndexes
-  const passageIndexes = selectedIndexes.includes(passageIndex)
-    ? selectedIndexes.filter(index => index !== passageIndex)
-    : [...selectedIndexes, passageIndex]
-  return changeSelection(draft, { passageIndexes })
+/** Selects the passages, unless the reader has already painted or cleared an area of their own. */
+function receiveDetection(draft: MaskDraft, detection: DetectResponse): MaskDraft {
+  const { boxes } = detection
+  const { strokes } = draft.selection
+  const hasOnlyTapped = draft.history.length === strokes.length && strokes.every(isTap)
+  const { passageIndexes } = hasOnlyTapped ? selectAllPassages(boxes) : EMPTY_SELECTION
+  return {
+    ...draft,
+    boxes,
+    detection,
+    selection: { passageIndexes, strokes },
+    history: draft.history.map(selection => ({ ...selection, passageIndexes })),
+    printedPage: detection.pageNumber ?? draft.printedPage,
+  }
 }
 
 function undoChange(draft: MaskDraft): MaskDraft {
@@ -78,11 +96,21 @@ function undoChange(draft: MaskDraft): MaskDraft {
 
 function rotateDraft(draft: MaskDraft, rotatedPhoto: ImageFile): MaskDraft {
   const [selection, ...history] = rotateSelections([draft.selection, ...draft.history])
+  // Without a passage the server may have misjudged the orientation, so the photo is read anew.
+  const responses =
+    draft.boxes.length === 0
+      ? NO_RESPONSES
+      : {
+          detection: draft.detection && rotateResponse(draft.detection),
+          pageText: draft.pageText && rotateResponse(draft.pageText),
+          thought: draft.thought && rotateResponse(draft.thought),
+        }
   return {
     ...draft,
     photo: rotatedPhoto,
     quarterTurnCount: getNextQuarterTurnCount(draft),
     boxes: draft.boxes.map(rotateBox),
+    ...responses,
     selection,
     history,
   }
@@ -92,10 +120,12 @@ export function reduceMaskDraft(draft: MaskDraft, action: MaskAction): MaskDraft
   switch (action.type) {
     case "receiveDetection":
       return receiveDetection(draft, action.detection)
-    case "addStroke":
-      return changeSelection(draft, { strokes: [...draft.selection.strokes, action.stroke] })
-    case "togglePassage":
-      return togglePassage(draft, action.passageIndex)
+    case "receivePageText":
+      return { ...draft, pageText: action.pageText }
+    case "receiveThought":
+      return action.photoUri === draft.photo.uri ? { ...draft, thought: action.thought } : draft
+    case "addEdit":
+      return changeSelection(draft, { strokes: [...draft.selection.strokes, action.edit] })
     case "useDetected":
       if (isDetectedSelection(draft)) return draft
       return changeSelection(draft, selectAllPassages(draft.boxes))

@@ -66,7 +66,7 @@ function extrapolateSection(inner: Section | undefined, outer: Section, x: numbe
 }
 
 /** Connects the centers of the boxes' top and bottom edges, which turns steps into a slope. */
-function traceRow(row: Edges[]): Point[] {
+export function traceRow(row: Edges[]): Point[] {
   const boxes = [...row].sort((first, second) => first.left - second.left)
   const centers = boxes.map(getCenterSection)
   const lastIndex = boxes.length - 1

@@ -54,7 +54,7 @@ export function getStoredSelection(
   return image.maskSelection ?? selectAllPassages(image.detectedBoxes)
 }
 
-export function isPassageSelected(passage: Passage, selection: MaskSelection): boolean {
+function isPassageSelected(passage: Passage, selection: MaskSelection): boolean {
   return selection.passageIndexes.includes(passage.index)
 }
 
@@ -66,7 +66,7 @@ export function listEdits(boxes: DetectedBox[], selection: MaskSelection): MaskE
   return [...fills, ...selection.strokes]
 }
 
-export function getPassageBounds({ boxes }: Passage): NormalizedRect {
+export function getBounds(boxes: readonly NormalizedRect[]): NormalizedRect {
   const x = Math.min(...boxes.map(box => box.x))
   const y = Math.min(...boxes.map(box => box.y))
   const right = Math.max(...boxes.map(box => box.x + box.w))
@@ -74,18 +74,18 @@ export function getPassageBounds({ boxes }: Passage): NormalizedRect {
   return { x, y, w: right - x, h: bottom - y }
 }
 
-function getDistanceToBox(point: Point, box: DetectedBox, displaySize: Size): number {
+function getDistanceToBox(point: Point, box: NormalizedRect, displaySize: Size): number {
   const gapX = Math.max(box.x - point.x, 0, point.x - box.x - box.w)
   const gapY = Math.max(box.y - point.y, 0, point.y - box.y - box.h)
   return Math.hypot(gapX * displaySize.width, gapY * displaySize.height)
 }
 
 /** `point` is normalized. `displaySize` is the image's size in points at the current zoom. */
-export function findTappedPassage(
-  passages: Passage[],
+export function findTappedPassage<Tapped extends { boxes: NormalizedRect[] }>(
+  passages: Tapped[],
   point: Point,
   displaySize: Size
-): Passage | null {
+): Tapped | null {
   const distances = passages.map(({ boxes }) =>
     Math.min(...boxes.map(box => getDistanceToBox(point, box, displaySize)))
   )

@@ -19,6 +19,16 @@ export function rotateBoxes<Box extends NormalizedRect>(
   return quarterTurnCount === 0 ? boxes : rotateBoxes(boxes.map(rotateBox), quarterTurnCount - 1)
 }
 
+const BOX_LIST_KEYS = ["boxes", "words", "remarks"] as const
+type BoxLists = Partial<Record<(typeof BOX_LIST_KEYS)[number], NormalizedRect[]>>
+
+export function rotateResponse<Response extends BoxLists>(response: Response): Response {
+  const rotatedLists = BOX_LIST_KEYS.flatMap(key =>
+    response[key] ? [[key, response[key].map(rotateBox)]] : []
+  )
+  return { ...response, ...Object.fromEntries(rotatedLists) }
+}
+
 export function rotateEdit(edit: MaskEdit): MaskEdit {
   return "boxes" in edit
     ? { ...edit, boxes: edit.boxes.map(rotateBox) }

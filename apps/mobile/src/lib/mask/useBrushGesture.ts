@@ -1,4 +1,4 @@
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import {
   type ComposedGesture,
   useCompetingGestures,
@@ -8,7 +8,6 @@ import {
 import { type SharedValue, useSharedValue } from "react-native-reanimated"
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets"
 
-import type { MaskEdit } from "@/lib/database/schema"
 import {
   mapViewportToContent,
   type Point,
@@ -26,8 +25,6 @@ const MIN_POINT_DISTANCE = 0.002
 interface BrushGestureOptions {
   layout: ZoomLayout
   transform: SharedValue<ZoomTransform>
-  /** The rendered strokes. A finished stroke stays in `livePoints` until these change. */
-  strokes: MaskEdit[]
   onStroke: (points: Point[]) => void
   onTap: (point: Point, scale: number) => void
 }
@@ -43,7 +40,6 @@ interface BrushGesture {
 export function useBrushGesture({
   layout,
   transform,
-  strokes,
   onStroke,
   onTap,
 }: BrushGestureOptions): BrushGesture {
@@ -52,6 +48,14 @@ export function useBrushGesture({
   const isPainting = useSharedValue(false)
   // Stays set until the next first finger, so the finger that remains after a pinch paints nothing.
   const isMultiTouch = useSharedValue(false)
+
+  // A finished stroke stays in `livePoints` until the render that shows its result.
+  const [strokeCount, setStrokeCount] = useState(0)
+
+  const finishStroke = (points: Point[]): void => {
+    onStroke(points)
+    setStrokeCount(count => count + 1)
+  }
 
   const mapToImage = (viewportPoint: Point): Point => {
     "worklet"
@@ -98,7 +102,7 @@ export function useBrushGesture({
     onDeactivate: ({ canceled }) => {
       "worklet"
       if (canceled) discardStroke()
-      if (isPainting.get()) scheduleOnRN(onStroke, livePoints.get())
+      if (isPainting.get()) scheduleOnRN(finishStroke, livePoints.get())
       isPainting.set(false)
     },
   })
@@ -117,7 +121,7 @@ export function useBrushGesture({
       "worklet"
       if (!isPainting.get()) livePoints.set([])
     })
-  }, [strokes, isPainting, livePoints])
+  }, [strokeCount, isPainting, livePoints])
 
   return { brushGesture: useCompetingGestures(panGesture, tapGesture), livePoints }
 }

@@ -8,17 +8,19 @@ import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { useLibrary } from "@/lib/library/LibraryContext"
 
 import { getMaskBounds } from "./maskBounds"
-import type { MaskedPhoto } from "./maskDraft"
 import type { ExcerptSource } from "./repository"
+import type { ResolvedMask } from "./resolveMask"
 
 type EmptyMaskChoice = "detect" | "none"
 
 interface MaskConfirmationOptions {
-  mask: MaskedPhoto
+  mask: ResolvedMask
   /** The view that shows `mask` in black and white. */
   bitmapRef: RefObject<ComponentRef<typeof View> | null>
   /** Whether the question about an empty mask offers "Find highlights later". */
   canDetectLater: boolean
+  /** Whether an empty mask deletes an existing excerpt. */
+  isStored: boolean
   saveMask: (excerptSource: ExcerptSource) => Promise<void>
   onSaved: () => void
 }
@@ -30,9 +32,10 @@ interface MaskConfirmation {
 }
 
 export function useMaskConfirmation({
-  mask: { photo, boxes, selection },
+  mask: { photo, boxes, selection, excerpt },
   bitmapRef,
   canDetectLater,
+  isStored,
   saveMask,
   onSaved,
 }: MaskConfirmationOptions): MaskConfirmation {
@@ -45,7 +48,10 @@ export function useMaskConfirmation({
     if (!bitmapRef.current) throw new Error("bitmapRef is null; the mask view is not mounted")
     const size = { width: photo.width, height: photo.height }
     const { uri: pngUri } = await images.captureView(bitmapRef.current, size)
-    return saveMask({ kind: "mask", pngUri }).finally(() => deleteTemporaryFiles(files, [pngUri]))
+    const source: ExcerptSource = excerpt
+      ? { kind: "words", pngUri, excerpt }
+      : { kind: "mask", pngUri }
+    return saveMask(source).finally(() => deleteTemporaryFiles(files, [pngUri]))
   }
 
   function askAboutEmptyMask(): Promise<EmptyMaskChoice | null> {
@@ -54,9 +60,10 @@ export function useMaskConfirmation({
     const choices: DialogChoice<EmptyMaskChoice>[] = canDetectLater
       ? [{ ...detectLater, variant: "primary" }, thoughtOnly]
       : [{ ...thoughtOnly, variant: "primary" }]
+    const message = canDetectLater ? t("mask.empty.undetectedMessage") : t("mask.empty.message")
     return askChoice({
       title: t("mask.empty.title"),
-      message: canDetectLater ? t("mask.empty.undetectedMessage") : t("mask.empty.message"),
+      message: isStored ? t("mask.empty.storedMessage") : message,
       choices,
       cancelLabel: t("mask.keepMarking"),
     })
@@ -64,7 +71,9 @@ export function useMaskConfirmation({
 
   async function confirmMask(): Promise<void> {
     Keyboard.dismiss()
-    const isEmpty = getMaskBounds(boxes, selection, photo) === null
+    const isEmpty = excerpt
+      ? excerpt.words.length === 0
+      : getMaskBounds(boxes, selection, photo) === null
     const kind = isEmpty ? await askAboutEmptyMask() : "mask"
     if (kind === null) return
 

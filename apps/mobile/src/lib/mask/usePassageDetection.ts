@@ -28,8 +28,8 @@ export function usePassageDetection(
 
   function getStatus(): DetectionStatus {
     if (hasPassages) return "done"
-    // The result's boxes reach the draft one render later; "done" would announce that none exist.
-    return result && result.boxes.length > 0 ? "running" : requestStatus
+    // The result reaches the draft one render later; "done" would announce that no passage exists.
+    return result && result !== draft.detection ? "running" : requestStatus
   }
 
   const status = getStatus()

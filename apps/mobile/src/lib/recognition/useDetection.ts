@@ -1,7 +1,9 @@
-import type { DetectResponse } from "@margent/shared"
+import type { DetectResponse, PageResponse } from "@margent/shared"
 import { skipToken, useQuery } from "@tanstack/react-query"
 
+import type { Library } from "@/lib/library/library"
 import { useLibrary } from "@/lib/library/LibraryContext"
+import { recognizePage } from "@/lib/server/client"
 
 import { requestDetection } from "./scanDetections"
 import { useHasConsent } from "./useConsent"
@@ -9,17 +11,21 @@ import { useIsConnected } from "./useIsConnected"
 
 export type DetectionStatus = "off" | "running" | "offline" | "failed" | "done"
 
-export interface Detection {
+export interface PhotoRequest<Result> {
   status: DetectionStatus
-  result: DetectResponse | null
+  result: Result | null
   retry: () => void
 }
 
 /**
- * Detects the marks in `image` for the open Mask screen, outside the job queue. It starts again by
- * itself when the network returns. For null it sends no request.
+ * Sends `image` for the open Mask screen, outside the job queue. It starts again by itself when the
+ * network returns. For null it sends no request.
  */
-export function useDetection(image: { uri: string } | null): Detection {
+function usePhotoRequest<Result>(
+  name: string,
+  sendPhoto: (library: Library, imageUri: string, signal: AbortSignal) => Promise<Result>,
+  image: { uri: string } | null
+): PhotoRequest<Result> {
   const library = useLibrary()
   const hasConsent = useHasConsent()
   const isConnected = useIsConnected()
@@ -27,8 +33,8 @@ export function useDetection(image: { uri: string } | null): Detection {
   // React Query aborts the request when the key changes, so also when consent ends.
   const uri = hasConsent ? image?.uri : undefined
   const { data, isError, isFetching, refetch } = useQuery({
-    queryKey: ["detection", uri],
-    queryFn: uri === undefined ? skipToken : ({ signal }) => requestDetection(library, uri, signal),
+    queryKey: [name, uri],
+    queryFn: uri === undefined ? skipToken : ({ signal }) => sendPhoto(library, uri, signal),
     enabled: isConnected && uri !== undefined,
     networkMode: "always",
     staleTime: Infinity,
@@ -44,4 +50,12 @@ export function useDetection(image: { uri: string } | null): Detection {
   }
 
   return { status: getStatus(), result: data ?? null, retry: () => void refetch() }
+}
+
+export function useDetection(image: { uri: string } | null): PhotoRequest<DetectResponse> {
+  return usePhotoRequest("detection", requestDetection, image)
+}
+
+export function usePageText(image: { uri: string } | null): PhotoRequest<PageResponse> {
+  return usePhotoRequest("pageText", recognizePage, image)
 }

@@ -1,0 +1,51 @@
+import { type Dispatch, useEffect, useRef } from "react"
+
+import { useLibrary } from "@/lib/library/LibraryContext"
+import type { ThoughtRequest } from "@/lib/recognition/thoughtRequests"
+import { recognizeThought } from "@/lib/server/client"
+
+import type { MaskAction, MaskDraft } from "./maskDraft"
+
+/** Calls `save` with the current request. Once that succeeds, closing the screen does not abort it. */
+type SaveWithRequest = (save: (request?: ThoughtRequest) => Promise<void>) => Promise<void>
+
+/** Adds the photo's handwriting to the draft. The note's thought job reuses the request. */
+export function useThoughtRequest(
+  { photo: { uri: photoUri }, thought }: MaskDraft,
+  dispatch: Dispatch<MaskAction>,
+  isEnabled: boolean
+): SaveWithRequest {
+  const library = useLibrary()
+  const requestRef = useRef<ThoughtRequest>(undefined)
+  const isNeeded = isEnabled && thought === null
+
+  useEffect(() => {
+    if (!isNeeded) return
+    const controller = new AbortController()
+    const response = recognizeThought(library, photoUri, controller.signal)
+    const request = { response, abort: () => controller.abort() }
+    requestRef.current = request
+
+    function dropRequest(): void {
+      if (requestRef.current !== request) return
+      requestRef.current = undefined
+      controller.abort()
+    }
+
+    response.then(
+      result => dispatch({ type: "receiveThought", thought: result, photoUri }),
+      error => {
+        if (!controller.signal.aborted) library.errorLog.recordError("mask.recognizeThought", error)
+        dropRequest()
+      }
+    )
+    return dropRequest
+  }, [library, photoUri, isNeeded, dispatch])
+
+  return async save => {
+    await save(
+      thought ? { response: Promise.resolve(thought), abort: () => {} } : requestRef.current
+    )
+    requestRef.current = undefined
+  }
+}
