@@ -51,6 +51,7 @@ test("write the screenshots", async ({ app, page }) => {
   await takeScreenshot()
 
   await tapButton(page, "Close")
+  await tapButton(page, "Discard")
   await tapButton(page, /^Walden/)
   await takeScreenshot()
   await tapButton(page, /^p\. 90/)
