@@ -18,7 +18,9 @@ const MEDIUM_BRUSH_WIDTH = 0.024
 const TOLERANCE_PX = 6
 
 // Without the page's words the strokes reach the server as they were painted.
-test.beforeEach(({ backend }) => backend.setBehavior({ kind: "error", statusCode: 404 }, "/recognize/page"))
+test.beforeEach(({ backend }) =>
+  backend.setBehavior({ kind: "error", statusCode: 404 }, "/recognize/page")
+)
 
 async function openMask(page, app) {
   await app.open({ books: [{}], consent: true })
@@ -135,11 +137,7 @@ test("mask: a tap removes a passage from the PNG", async ({ page, app, touch }) 
   expectMaskToCover(await confirmMask(page, app), getCorners(LAST_OUTLINE))
 })
 
-test("mask: the eraser removes detected boxes from the PNG", async ({
-  page,
-  app,
-  touch,
-}) => {
+test("mask: the eraser removes detected boxes from the PNG", async ({ page, app, touch }) => {
   await openMask(page, app)
 
   await page.getByRole("radio", { name: "Erase" }).tap()

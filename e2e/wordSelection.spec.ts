@@ -11,7 +11,8 @@ const MARROW_SENTENCE = "I wanted to live deep and suck out all the marrow of li
 const LAST_SENTENCE = "Simplicity, simplicity, simplicity!"
 
 const getPreview = page => getButton(page, "Show the selected text")
-const countRequests = (backend, path) => backend.requests.filter(request => request.path === path).length
+const countRequests = (backend, path) =>
+  backend.requests.filter(request => request.path === path).length
 
 function getWordCenter(word) {
   const { text, words } = DEFAULT_RESPONSES.page
@@ -31,10 +32,16 @@ async function openMask(page, app) {
 
 async function expectConfirmedExcerpt(page, app, excerptText) {
   await tapButton(page, "Confirm")
-  await expect.poll(() => app.readRows("notes")).toMatchObject([{ excerptText, excerptStatus: "done" }])
+  await expect
+    .poll(() => app.readRows("notes"))
+    .toMatchObject([{ excerptText, excerptStatus: "done" }])
 }
 
-test("word selection: two taps quote two sentences, and the shown text is saved", async ({ page, app, touch }) => {
+test("word selection: two taps quote two sentences, and the shown text is saved", async ({
+  page,
+  app,
+  touch,
+}) => {
   await openMask(page, app)
   await tapButton(page, "Clear")
 
@@ -45,7 +52,12 @@ test("word selection: two taps quote two sentences, and the shown text is saved"
   await expectConfirmedExcerpt(page, app, `${MARROW_SENTENCE}\n\n${LAST_SENTENCE}`)
 })
 
-test("word selection: a low stroke snaps once the page's words arrive", async ({ page, app, touch, backend }) => {
+test("word selection: a low stroke snaps once the page's words arrive", async ({
+  page,
+  app,
+  touch,
+  backend,
+}) => {
   backend.setBehavior(HOLD, PAGE_PATH)
   await openMask(page, app)
   await tapButton(page, "Clear")
@@ -59,7 +71,12 @@ test("word selection: a low stroke snaps once the page's words arrive", async ({
   await expect(getPreview(page)).toHaveText("suck out all the marrow")
 })
 
-test("word selection: the eraser removes a detected word without reading the page", async ({ page, app, touch, backend }) => {
+test("word selection: the eraser removes a detected word without reading the page", async ({
+  page,
+  app,
+  touch,
+  backend,
+}) => {
   await openMask(page, app)
 
   await page.getByRole("radio", { name: "Erase" }).tap()
@@ -69,7 +86,12 @@ test("word selection: the eraser removes a detected word without reading the pag
   expect(countRequests(backend, PAGE_PATH)).toBe(0)
 })
 
-test("word selection: a tap during detection adds its sentence to the passages", async ({ page, app, touch, backend }) => {
+test("word selection: a tap during detection adds its sentence to the passages", async ({
+  page,
+  app,
+  touch,
+  backend,
+}) => {
   backend.setBehavior(HOLD, "/recognize/detect")
   await app.open({ books: [{}], consent: true })
   await capturePage(page, app)
@@ -81,7 +103,11 @@ test("word selection: a tap during detection adds its sentence to the passages",
   await expectConfirmedExcerpt(page, app, `${DEFAULT_RESPONSES.detect.text} ${LAST_SENTENCE}`)
 })
 
-test("word selection: a rotation keeps the words under the finger", async ({ page, app, touch }) => {
+test("word selection: a rotation keeps the words under the finger", async ({
+  page,
+  app,
+  touch,
+}) => {
   await openMask(page, app)
   await tapButton(page, "Clear")
   await tapWord(page, touch, "marrow")
@@ -95,7 +121,11 @@ test("word selection: a rotation keeps the words under the finger", async ({ pag
   await expectConfirmedExcerpt(page, app, `${MARROW_SENTENCE}\n\n${LAST_SENTENCE}`)
 })
 
-test("word selection: Edit area shows the saved words and saves the changed ones", async ({ page, app, touch }) => {
+test("word selection: Edit area shows the saved words and saves the changed ones", async ({
+  page,
+  app,
+  touch,
+}) => {
   await openMask(page, app)
   await tapButton(page, "Clear")
   await tapWord(page, touch, "marrow")
@@ -109,7 +139,11 @@ test("word selection: Edit area shows the saved words and saves the changed ones
   await expectConfirmedExcerpt(page, app, `${MARROW_SENTENCE}\n\n${LAST_SENTENCE}`)
 })
 
-test("word selection: a thought that is still being read at Confirm is not sent again", async ({ page, app, backend }) => {
+test("word selection: a thought that is still being read at Confirm is not sent again", async ({
+  page,
+  app,
+  backend,
+}) => {
   backend.setBehavior(HOLD, THOUGHT_PATH)
   await openMask(page, app)
   await expectConfirmedExcerpt(page, app, DEFAULT_RESPONSES.detect.text)

@@ -41,11 +41,18 @@ test("a photo becomes a note with an excerpt and a thought", async ({ app, phone
   await app.waitForText(DEFAULT_RESPONSES.thought.text)
 })
 
-test("a stroke snaps to words, and the shown text becomes the excerpt", async ({ app, phone, backend }) => {
+test("a stroke snaps to words, and the shown text becomes the excerpt", async ({
+  app,
+  phone,
+  backend,
+}) => {
   await captureFirstPage(app, phone, backend.url)
   await app.tap("Clear")
 
-  await app.drawStroke("Photo of the page", [0.12, 0.25, 0.38].map(x => ({ x, y: 0.43 })))
+  await app.drawStroke(
+    "Photo of the page",
+    [0.12, 0.25, 0.38].map(x => ({ x, y: 0.43 }))
+  )
   await app.tap("Show the selected text")
   await app.waitForText("I wanted to live deep")
   await app.tap("Keep marking")
@@ -55,7 +62,11 @@ test("a stroke snaps to words, and the shown text becomes the excerpt", async ({
   await app.waitForText("I wanted to live deep")
 })
 
-test("a painted stroke reaches a server without /recognize/page in the mask", async ({ app, phone, backend }) => {
+test("a painted stroke reaches a server without /recognize/page in the mask", async ({
+  app,
+  phone,
+  backend,
+}) => {
   backend.setBehavior({ kind: "error", statusCode: 404 }, "/recognize/page")
   app.allowLoggedError(/query\.fetch/)
   await captureFirstPage(app, phone, backend.url)

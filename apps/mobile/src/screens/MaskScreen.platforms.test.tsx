@@ -19,7 +19,10 @@ it("turns a captured and painted page into a recognized note", async () => {
   expect(await screen.findByRole("button", { name: "Next page" })).toBeOnTheScreen()
   await waitFor(() =>
     expect(database.select().from(notes).all()).toMatchObject([
-      { excerptText: `${DEFAULT_RESPONSES.detect.text} Simplicity,`, thoughtText: DEFAULT_RESPONSES.thought.text },
+      {
+        excerptText: `${DEFAULT_RESPONSES.detect.text} Simplicity,`,
+        thoughtText: DEFAULT_RESPONSES.thought.text,
+      },
     ])
   )
 })

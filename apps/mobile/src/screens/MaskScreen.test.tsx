@@ -1,4 +1,5 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
+import { insertNote } from "@test/factories"
 import { launchApp } from "@test/renderApp"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
@@ -101,7 +102,9 @@ describe("detection", () => {
     const finishDetection = await openMaskWithPendingDetection()
     await drawStroke()
     await finishDetection()
-    expect(screen.getAllByRole("checkbox", { name: /^I went|^Our life/, checked: false })).toHaveLength(2)
+    expect(
+      screen.getAllByRole("checkbox", { name: /^I went|^Our life/, checked: false })
+    ).toHaveLength(2)
   })
 
   it("reports a page without highlights", async () => {
@@ -158,24 +161,34 @@ describe("word selection", () => {
     await fireEvent.press(await screen.findByRole("checkbox", { name: /^Simplicity/ }))
     await saveNote()
 
-    expect(database.select().from(notes).get().excerptText).toBe("Simplicity, simplicity, simplicity!")
+    expect(database.select().from(notes).get().excerptText).toBe(
+      "Simplicity, simplicity, simplicity!"
+    )
   })
 
   it("reads an unmarked page before the first touch", async () => {
-    await openMask(({ controls }) => controls.server.setHandler(DETECT_PATH, () => ({ data: { boxes: [], words: [] } })))
-    expect(await screen.findAllByRole("checkbox")).toHaveLength(DEFAULT_RESPONSES.page.sentences.length)
+    await openMask(({ controls }) =>
+      controls.server.setHandler(DETECT_PATH, () => ({ data: { boxes: [], words: [] } }))
+    )
+    expect(await screen.findAllByRole("checkbox")).toHaveLength(
+      DEFAULT_RESPONSES.page.sentences.length
+    )
   })
 
   it("asks a server that sends no words for the painted excerpt, and not for the page", async () => {
     const { boxes } = DEFAULT_RESPONSES.detect
-    const { controls } = await openMask(({ controls }) => controls.server.setHandler(DETECT_PATH, () => ({ data: { boxes } })))
+    const { controls } = await openMask(({ controls }) =>
+      controls.server.setHandler(DETECT_PATH, () => ({ data: { boxes } }))
+    )
     await screen.findByText(PASSAGES_FOUND)
 
     await drawStroke()
     await saveNote()
 
     const listPaths = () => controls.server.requests.map(request => request.path).sort()
-    await waitFor(() => expect(listPaths()).toEqual([DETECT_PATH, "/recognize/excerpt", "/recognize/thought"]))
+    await waitFor(() =>
+      expect(listPaths()).toEqual([DETECT_PATH, "/recognize/excerpt", "/recognize/thought"])
+    )
   })
 
   it("counts the remarks once they are known", async () => {
@@ -189,6 +202,17 @@ describe("page field", () => {
     const finishDetection = await openMaskWithPendingDetection()
     await finishDetection()
     expect(screen.getByLabelText("Page · from photo")).toHaveDisplayValue("90")
+  })
+
+  it("takes a Roman page label", async () => {
+    const data = { ...DEFAULT_RESPONSES.detect, pageLabel: "xiv" }
+    await openMask(({ controls }) => controls.server.setHandler(DETECT_PATH, () => ({ data })))
+    expect(await screen.findByLabelText("Page · from photo")).toHaveDisplayValue("xiv")
+  })
+
+  it("shows the page after the previous note's as a guess", async () => {
+    await openMask(({ database }, book) => insertNote(database, { bookId: book.id, page: 28 }))
+    expect(screen.getByLabelText("Page · a guess")).toHaveDisplayValue("29")
   })
 
   it("keeps a typed page", async () => {

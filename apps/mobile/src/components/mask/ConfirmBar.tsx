@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { PAGE_INPUT_PROPS } from "@/components/notes/pageInputProps"
 import { Button } from "@/components/ui/Button"
 import { FieldError } from "@/components/ui/FieldError"
 import { READABLE_WIDTH_CLASSES } from "@/components/ui/Screen"
@@ -85,8 +86,7 @@ export function ConfirmBar({
               onFocus={handleFocus}
               onBlur={() => setIsFocused(false)}
               placeholder={t("mask.pagePlaceholder")}
-              inputMode="numeric"
-              selectTextOnFocus
+              {...PAGE_INPUT_PROPS}
               className={mergeClassNames(
                 "min-h-13.5 px-3 pt-5 pb-1 font-sans-semibold text-[18px]",
                 pageField.source === "sequence" && "text-muted-foreground"

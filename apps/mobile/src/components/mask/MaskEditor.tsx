@@ -13,6 +13,7 @@ import { canUndo, createMaskDraft, type MaskedPhoto, reduceMaskDraft } from "@/l
 import { type PageField, parsePageField, suggestPageField } from "@/lib/mask/pageField"
 import type { ConfirmedMask } from "@/lib/mask/repository"
 import { getSelectionToStore } from "@/lib/mask/resolveMask"
+import { rotateBoxes } from "@/lib/mask/rotation"
 import { type LeavePrompt, useLeavePrompt } from "@/lib/mask/useLeavePrompt"
 import { useMaskConfirmation } from "@/lib/mask/useMaskConfirmation"
 import { usePassageDetection } from "@/lib/mask/usePassageDetection"
@@ -20,17 +21,21 @@ import { usePhotoRotation } from "@/lib/mask/usePhotoRotation"
 import { useResolvedMask } from "@/lib/mask/useResolvedMask"
 import { useThoughtRequest } from "@/lib/mask/useThoughtRequest"
 import type { NotePage } from "@/lib/notes/pageLabel"
+import { useSettings } from "@/lib/settings/queries"
+import { countSplitNotes } from "@/lib/split/pairRemarks"
+import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
 import { BrushToolbar } from "./BrushToolbar"
 import { ConfirmBar } from "./ConfirmBar"
 import { KeyboardBackdrop } from "./KeyboardBackdrop"
 import { MaskCanvas } from "./MaskCanvas"
 import { MaskHeader } from "./MaskHeader"
+import { NoteCountChoice } from "./NoteCountChoice"
 import { SelectionPanel } from "./SelectionPanel"
 
 interface MaskEditorProps {
   title: string
-  initialMask: MaskedPhoto
+  initialMask: MaskedPhoto & { remarks: NormalizedRect[] }
   initialPage: NotePage
   leavePrompt: LeavePrompt
   /** The photo has no note yet, so leaving discards it. */
@@ -69,9 +74,13 @@ export function MaskEditor({
     detection.status
   )
   const saveWithThought = useThoughtRequest(draft, dispatch, isNewPhoto && isDetected)
-  const remarks = draft.thought?.remarks ?? []
+  const remarks = draft.thought?.remarks ?? rotateBoxes(initialMask.remarks, draft.quarterTurnCount)
   const statusText = describeMask(t, detection.status, mask, remarks.length)
   useAnnouncement(statusText)
+
+  const isSplitRequested = useSettings().isNotePerPassage && isNewPhoto
+  const noteCount =
+    isSplitRequested && mask.excerpt ? countSplitNotes(mask.excerpt, remarks, mask.photo) : 1
 
   const { rotatePhoto, isRotating } = usePhotoRotation(initialMask.photo, draft, dispatch)
   const { confirmMask, isSaving } = useMaskConfirmation({
@@ -86,6 +95,8 @@ export function MaskEditor({
           selection: getSelectionToStore(mask),
           excerptSource,
           thoughtRequest,
+          isDetected,
+          isSplitRequested,
           page: parsePageField(pageField) ?? initialPage,
         })
       ),
@@ -138,13 +149,15 @@ export function MaskEditor({
         <KeyboardBackdrop />
       </View>
       <View className={READABLE_WIDTH_CLASSES}>
-        <SelectionPanel mask={mask} detection={detection} pageTextStatus={pageTextStatus} />
+        <SelectionPanel mask={mask} detection={detection} pageTextStatus={pageTextStatus}>
+          {isNewPhoto && mask.passages.length > 1 && <NoteCountChoice />}
+        </SelectionPanel>
         <BrushToolbar draft={draft} dispatch={dispatch} brush={brush} onBrushChange={setBrush} />
       </View>
       <ConfirmBar
         pageField={pageField}
         onPageChange={setTouchedPageField}
-        noteCount={1}
+        noteCount={noteCount}
         isBusy={isBusy || isAwaitingSentence}
         onConfirm={confirmMask}
       />

@@ -64,7 +64,7 @@ function PhotoMask({ photos, session }: PhotoMaskProps): ReactNode {
   return (
     <MaskEditor
       title={title}
-      initialMask={{ photo: preparedPhoto, boxes: [], selection: EMPTY_SELECTION }}
+      initialMask={{ photo: preparedPhoto, boxes: [], selection: EMPTY_SELECTION, remarks: [] }}
       initialPage={initialPage}
       leavePrompt={leavePrompt}
       isNewPhoto

@@ -12,7 +12,14 @@ const BOXES = [
   { x: 0.125, y: 0.25, w: 0.5, h: 0.125, text: "first", passageIndex: 0 },
   { x: 0.1, y: 0.9, w: 0.9, h: 0.1, text: "second", passageIndex: 1 },
 ]
-const STROKE = { tool: "paint", width: 0.02, points: [{ x: 0.25, y: 0.125 }, { x: 0.5, y: 0.125 }] }
+const STROKE = {
+  tool: "paint",
+  width: 0.02,
+  points: [
+    { x: 0.25, y: 0.125 },
+    { x: 0.5, y: 0.125 },
+  ],
+}
 
 const DETECT = { type: "receiveDetection", detection: { boxes: BOXES, pageNumber: 90 } }
 const READ_PAGE = { type: "receivePageText", pageText: { text: "first", words: [BOXES[0]] } }
@@ -46,7 +53,10 @@ describe("detection", () => {
   })
 
   it("keeps its passages when an earlier tap is undone", () => {
-    expect(applyActions(TAP, DETECT, UNDO).selection).toEqual({ passageIndexes: [0, 1], strokes: [] })
+    expect(applyActions(TAP, DETECT, UNDO).selection).toEqual({
+      passageIndexes: [0, 1],
+      strokes: [],
+    })
   })
 
   it("is no undo step", () => {

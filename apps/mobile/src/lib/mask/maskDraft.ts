@@ -1,6 +1,7 @@
 import type { DetectedBox, DetectResponse, PageResponse, ThoughtResponse } from "@margent/shared"
 
 import type { MaskEdit, MaskSelection } from "@/lib/database/schema"
+import { getPrintedPage } from "@/lib/notes/pageLabel"
 import type { ImageFile } from "@/services/imageProcessor"
 
 import { isTap } from "./brush"
@@ -85,7 +86,7 @@ function receiveDetection(draft: MaskDraft, detection: DetectResponse): MaskDraf
     detection,
     selection: { passageIndexes, strokes },
     history: draft.history.map(selection => ({ ...selection, passageIndexes })),
-    printedPage: detection.pageNumber ?? draft.printedPage,
+    printedPage: getPrintedPage(detection) ?? draft.printedPage,
   }
 }
 

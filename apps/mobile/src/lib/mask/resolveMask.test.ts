@@ -86,7 +86,9 @@ describe("with the words of the whole page", () => {
   it("keeps the highlight in a sentence that is tapped on and off", () => {
     const boxes = [{ ...findWord("marrow"), text: "marrow" }]
     const tap = createTap("paint", "deep")
-    expect(applyTouches(indexPageText(page, boxes, PHOTO), [tap, tap], boxes).excerpt.text).toBe("marrow")
+    expect(applyTouches(indexPageText(page, boxes, PHOTO), [tap, tap], boxes).excerpt.text).toBe(
+      "marrow"
+    )
   })
 
   it("makes no edit of a touch that changes no word", () => {
@@ -99,7 +101,10 @@ describe("with the words of the whole page", () => {
     const touches = fc.record({
       tool: fc.constantFrom("paint", "erase"),
       width: fc.constant(DEFAULT_BRUSH.width),
-      points: fc.array(fc.record({ x: coordinates, y: coordinates }), { minLength: 1, maxLength: 3 }),
+      points: fc.array(fc.record({ x: coordinates, y: coordinates }), {
+        minLength: 1,
+        maxLength: 3,
+      }),
     })
     fc.assert(
       fc.property(fc.array(touches), touchList => {
@@ -128,7 +133,9 @@ describe("without words", () => {
 
   it("covers an erased passage that is tapped on again", () => {
     const stroke = { ...createStroke("erase", SECOND_BOX), width: 0.04 }
-    expect(getMaskBottom(applyTouches(null, [stroke, createTap("paint", "away")]))).toBeGreaterThan(SECOND_BOX.y)
+    expect(getMaskBottom(applyTouches(null, [stroke, createTap("paint", "away")]))).toBeGreaterThan(
+      SECOND_BOX.y
+    )
   })
 
   it("uncovers the paint on a passage that is tapped off", () => {

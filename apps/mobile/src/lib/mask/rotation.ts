@@ -29,7 +29,7 @@ export function rotateResponse<Response extends BoxLists>(response: Response): R
   return { ...response, ...Object.fromEntries(rotatedLists) }
 }
 
-export function rotateEdit(edit: MaskEdit): MaskEdit {
+function rotateEdit(edit: MaskEdit): MaskEdit {
   return "boxes" in edit
     ? { ...edit, boxes: edit.boxes.map(rotateBox) }
     : { ...edit, points: edit.points.map(rotatePoint) }

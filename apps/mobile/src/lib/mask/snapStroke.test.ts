@@ -59,14 +59,20 @@ describe.each([
   const wordRanges = fc.tuple(fc.nat(2), fc.nat(), fc.nat()).map(([line, ...seeds]) => {
     const words = findWords(sample.lines[line])
     const ends = seeds.map(seed => words[seed % words.length])
-    return { line, start: Math.min(...ends.map(word => word.start)), end: Math.max(...ends.map(word => word.end)) }
+    return {
+      line,
+      start: Math.min(...ends.map(word => word.start)),
+      end: Math.max(...ends.map(word => word.end)),
+    }
   })
 
   it("finds the lines", () => {
     fc.assert(
       fc.property(rotations, rotation => {
         const { lines } = createPage(sample, rotation).knownText.layout
-        expect(lines.map(line => line.words.length)).toEqual(sample.lines.map(line => findWords(line).length))
+        expect(lines.map(line => line.words.length)).toEqual(
+          sample.lines.map(line => findWords(line).length)
+        )
       })
     )
   })
@@ -75,36 +81,61 @@ describe.each([
     const offsets = fc.constantFrom(-0.25, 0, LOW_OFFSET, 0.5)
     const widths = fc.constantFrom(BRUSH_WIDTHS.small, BRUSH_WIDTHS.medium)
     fc.assert(
-      fc.property(rotations, wordRanges, offsets, offsets, widths, (rotation, { line, start, end }, startOffset, endOffset, width) => {
-        const positions = [[start, line + startOffset], [end, line + endOffset]]
-        const text = paintText(createPage(sample, rotation), positions, width)
-        expect(listWords(text)).toEqual(listWords(sample.lines[line].slice(start, end)))
-      })
+      fc.property(
+        rotations,
+        wordRanges,
+        offsets,
+        offsets,
+        widths,
+        (rotation, { line, start, end }, startOffset, endOffset, width) => {
+          const positions = [
+            [start, line + startOffset],
+            [end, line + endOffset],
+          ]
+          const text = paintText(createPage(sample, rotation), positions, width)
+          expect(listWords(text)).toEqual(listWords(sample.lines[line].slice(start, end)))
+        }
+      )
     )
   })
 
   it("selects the sentence under a tap", () => {
     fc.assert(
       fc.property(rotations, fc.integer({ min: 10, max: 18 }), (rotation, column) => {
-        expect(paintText(createPage(sample, rotation), [[column, 1 + LOW_OFFSET]])).toBe(secondSentence)
+        expect(paintText(createPage(sample, rotation), [[column, 1 + LOW_OFFSET]])).toBe(
+          secondSentence
+        )
       })
     )
   })
 
   it("selects the sentence beside a stroke in either margin", () => {
     fc.assert(
-      fc.property(rotations, fc.constantFrom(-3, sample.lines[0].length + 3), (rotation, column) => {
-        expect(paintText(createPage(sample, rotation), [[column, 0.6], [column, 2.4]])).toBe(secondSentence)
-      })
+      fc.property(
+        rotations,
+        fc.constantFrom(-3, sample.lines[0].length + 3),
+        (rotation, column) => {
+          expect(
+            paintText(createPage(sample, rotation), [
+              [column, 0.6],
+              [column, 2.4],
+            ])
+          ).toBe(secondSentence)
+        }
+      )
     )
   })
 
   it("finds the same words again from their stored boxes", () => {
-    const allIndexes = createPage(sample).words.map((_, index) => index).slice(0, 24)
+    const allIndexes = createPage(sample)
+      .words.map((_, index) => index)
+      .slice(0, 24)
     fc.assert(
       fc.property(rotations, fc.subarray(allIndexes), (rotation, indexes) => {
         const { knownText, words } = createPage(sample, rotation)
-        expect(selectWords(knownText, selectBoxes(indexes.map(index => words[index])))).toEqual(new Set(indexes))
+        expect(selectWords(knownText, selectBoxes(indexes.map(index => words[index])))).toEqual(
+          new Set(indexes)
+        )
       })
     )
   })
@@ -112,7 +143,15 @@ describe.each([
 
 describe("a stroke", () => {
   const page = createPage(ENGLISH)
-  const paintLine = (line, start, end, width = undefined) => paintText(page, [[start, line], [end, line]], width)
+  const paintLine = (line, start, end, width = undefined) =>
+    paintText(
+      page,
+      [
+        [start, line],
+        [end, line],
+      ],
+      width
+    )
 
   it("stays on a short line that it runs past", () => {
     expect(paintLine(2 + LOW_OFFSET, 0, 40)).toBe("marrow of life.")

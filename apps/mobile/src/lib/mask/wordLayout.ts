@@ -42,7 +42,7 @@ export interface WordLayout {
   lineHeight: number
 }
 
-function getMedian(values: number[]): number {
+export function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)]
 }
 
@@ -60,7 +60,10 @@ function sumVectors(vectors: Point[]): Point {
 }
 
 /** Most steps from one word to the next run along a line. The others return to a line's start. */
-function getReadingDirection(boxes: readonly NormalizedRect[], { width, height }: Size): Point {
+export function getReadingDirection(
+  boxes: readonly NormalizedRect[],
+  { width, height }: Size
+): Point {
   const centers = boxes.map(getBoxCenter)
   const steps = boxes.slice(1).flatMap((box, index) => {
     const x = (centers[index + 1].x - centers[index].x) * width

@@ -7,7 +7,9 @@ import { traceRow } from "./passageOutline"
 import { type LayoutWord, mapTextToPixels } from "./wordLayout"
 
 /** In line heights. A word's box excludes its punctuation, which the outline encloses. */
-const END_PADDING = { space: 0.12, punctuation: 0.42 }
+const END_PADDING = { space: 0.18, punctuation: 0.5 }
+/** In line heights. It keeps the outline off ascenders and descenders. */
+const HALF_HEIGHT = 0.54
 
 function traceWords(
   { text, words, layout }: KnownText,
@@ -19,8 +21,8 @@ function traceWords(
   const row = run.map(({ start, end, depth }) => ({
     left: start,
     right: end,
-    top: depth - height / 2,
-    bottom: depth + height / 2,
+    top: depth - HALF_HEIGHT * height,
+    bottom: depth + HALF_HEIGHT * height,
   }))
   const lastIndex = run.length - 1
   row[0].left -= getPadding(words[run[0].index].start - 1)

@@ -22,7 +22,11 @@ export interface TypesetPage extends PageResponse {
 /** Returns the response for monospaced `lines`, which are joined as they are, around the photo's center. */
 export function typesetPage(
   lines: string[],
-  { rotationDegrees = 0, characterSize = { width: 16, height: 34 }, linePitch = 48 }: TypesetOptions = {}
+  {
+    rotationDegrees = 0,
+    characterSize = { width: 16, height: 34 },
+    linePitch = 48,
+  }: TypesetOptions = {}
 ): TypesetPage {
   const angle = (rotationDegrees * Math.PI) / 180
   const columnCount = Math.max(...lines.map(line => line.length))
@@ -41,9 +45,19 @@ export function typesetPage(
     const offset = lines.slice(0, lineIndex).join("").length
     return findWords(line).map(({ start, end }) => {
       const corners = [start, end].flatMap(column =>
-        [-halfHeight, halfHeight].map(shift => ({ ...getPoint(column, lineIndex + shift), w: 0, h: 0 }))
+        [-halfHeight, halfHeight].map(shift => ({
+          ...getPoint(column, lineIndex + shift),
+          w: 0,
+          h: 0,
+        }))
       )
-      return { ...getBounds(corners), start: offset + start, end: offset + end, isLowConfidence: false, alternatives: [] }
+      return {
+        ...getBounds(corners),
+        start: offset + start,
+        end: offset + end,
+        isLowConfidence: false,
+        alternatives: [],
+      }
     })
   })
   const text = lines.join("")
