@@ -139,6 +139,20 @@ test("word selection: Edit area shows the saved words and saves the changed ones
   await expectConfirmedExcerpt(page, app, `${MARROW_SENTENCE}\n\n${LAST_SENTENCE}`)
 })
 
+test("word selection: Save thought only in Edit area deletes the excerpt", async ({
+  page,
+  app,
+}) => {
+  await openMask(page, app)
+  await tapButton(page, "Confirm")
+  await tapButton(page, /I went to the woods/)
+
+  for (const name of ["Edit area", "Clear", "Confirm", "Save thought only"])
+    await tapButton(page, name)
+
+  await expect(page.getByRole("textbox", { name: "Excerpt" })).toHaveValue("")
+})
+
 test("word selection: a thought that is still being read at Confirm is not sent again", async ({
   page,
   app,

@@ -17,8 +17,8 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 /** The caption lies within the input's top padding, which does not grow with the font size. */
 const MAX_CAPTION_FONT_SCALE = 1.2
 
-/** On a narrower screen "Confirm 3 notes" leaves no room for the icon. */
-const MIN_ICON_WIDTH_PT = 360
+/** On a narrower screen "Confirm 3 notes" fits only without its icon and with smaller gaps. */
+const MIN_REGULAR_WIDTH_PT = 360
 
 const LABEL_KEYS = {
   typed: "mask.page",
@@ -44,7 +44,7 @@ export function ConfirmBar({
 }: ConfirmBarProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const isNarrow = useWindowDimensions().width < MIN_ICON_WIDTH_PT
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH_PT
   const [isFocused, setIsFocused] = useState(false)
   const isInvalid = parsePageField(pageField) === null
   const label = t(LABEL_KEYS[pageField.source ?? "typed"])
@@ -61,7 +61,9 @@ export function ConfirmBar({
         className={mergeClassNames(READABLE_WIDTH_CLASSES, "gap-1.5 bg-background px-4 pt-2 pb-3")}
       >
         <FieldError message={isInvalid ? t("common.invalidPage") : undefined} />
-        <View className="flex-row items-center gap-3">
+        <View
+          className={mergeClassNames("flex-row items-center", isNarrow ? "-mx-1 gap-2" : "gap-3")}
+        >
           <View
             className={mergeClassNames(
               "w-30 rounded-lg border border-border",

@@ -38,7 +38,7 @@ export const mask: ChineseCatalog<typeof english> = {
   brushSizes: { small: "小", medium: "中", large: "大" },
   undo: "撤销",
   clear: "清除",
-  useDetected: "使用检测结果",
+  useDetected: "选用划线",
   enableRecognition: "开启识别",
   page: "页码",
   pageFromPhoto: "页码 · 来自照片",
