@@ -60,7 +60,7 @@ test("split: an offline import follows the remembered choice after a kill", asyn
 test("split: the editor splits a note, and its menu undoes that", async ({ page, app }) => {
   await app.open({ books: [{}], consent: true })
   await capturePage(page, app)
-  await page.getByText("A note for each").waitFor()
+  await page.getByText(/^2 passages/).waitFor()
   await tapButton(page, "Confirm")
   await tapButton(page, /What is essential for me/)
 
