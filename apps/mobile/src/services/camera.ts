@@ -5,7 +5,7 @@ export type BarcodeType = "ean13" | "qr"
 export interface CameraHandle {
   /**
    * Returns the URI of a temporary JPEG. Call it only after `onReady` and after the previous call has
-   * settled, and keep the view mounted meanwhile: otherwise iOS rejects and Android never settles.
+   * settled. It rejects if the view is removed meanwhile.
    */
   takePhoto(): Promise<string>
 }

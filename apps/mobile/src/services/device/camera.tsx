@@ -1,12 +1,13 @@
 import { CameraView } from "expo-camera"
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker"
-import { type ReactNode, useImperativeHandle, useRef } from "react"
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from "react"
 import { StyleSheet } from "react-native"
 
 import { type Camera, CameraStartError, type CameraViewProps } from "../camera"
 
 /** From 0 to 1. The default of 1 doubles the size of a photo that is encoded again anyway. */
 const PHOTO_QUALITY = 0.92
+const UNMOUNTED_MESSAGE = "the camera view is not mounted"
 
 function DeviceCameraView({
   ref,
@@ -16,14 +17,21 @@ function DeviceCameraView({
   onError,
 }: CameraViewProps): ReactNode {
   const viewRef = useRef<CameraView>(null)
+  const rejectPhotoRef = useRef<(error: Error) => void>(null)
+
+  // Android never settles the promise of a view that is destroyed during the capture.
+  useEffect(() => () => rejectPhotoRef.current?.(new Error(UNMOUNTED_MESSAGE)), [])
 
   useImperativeHandle(ref, () => ({
-    async takePhoto() {
-      const options = { quality: PHOTO_QUALITY, shutterSound: false }
-      const picture = await viewRef.current?.takePictureAsync(options)
-      if (!picture) throw new Error("the camera view is not mounted")
-      return picture.uri
-    },
+    takePhoto: () =>
+      new Promise((resolve, reject) => {
+        if (!viewRef.current) return reject(new Error(UNMOUNTED_MESSAGE))
+        rejectPhotoRef.current = reject
+        viewRef.current
+          .takePictureAsync({ quality: PHOTO_QUALITY, shutterSound: false })
+          .then(picture => resolve(picture.uri))
+          .catch(reject)
+      }),
   }))
 
   return (
