@@ -1,8 +1,8 @@
 import type { NoteImage } from "@/lib/database/schema"
 import { getExcerptBounds } from "@/lib/mask/maskBounds"
+import { getBounds } from "@/lib/mask/passages"
 import { type BlockWord, listRemarkBoxes } from "@/lib/notes/blockWords"
 import type { NoteWithImages } from "@/lib/notes/images"
-import { getBoundingBox } from "@/lib/notes/textSections"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
 export interface WordFocus {
@@ -21,7 +21,7 @@ export function getOverviewFocus(note: NoteWithImages, image: NoteImage): PhotoF
   const excerptBounds = getExcerptBounds(image)
   const remarkBoxes = listRemarkBoxes(note, image.id)
   if (remarkBoxes.length > 0) {
-    return { kind: "whole", bounds: getBoundingBox(remarkBoxes.concat(excerptBounds ?? [])) }
+    return { kind: "whole", bounds: getBounds(remarkBoxes.concat(excerptBounds ?? [])) }
   }
   // Without known remarks, both margins stay in view.
   return excerptBounds && { kind: "top", bounds: { ...excerptBounds, x: 0, w: 1 } }

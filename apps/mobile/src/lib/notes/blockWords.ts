@@ -2,7 +2,7 @@ import { type DetectedBox, findWords, type RecognizedWord } from "@margent/share
 import { type SQL, sql } from "drizzle-orm"
 
 import { type NoteImage, notes, type Recognition } from "@/lib/database/schema"
-import { getStoredSelection, groupPassages } from "@/lib/mask/passages"
+import { getBounds, getStoredSelection, groupPassages } from "@/lib/mask/passages"
 import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 import type { Database } from "@/services/services"
 
@@ -18,13 +18,7 @@ import {
 import { getImageKey, type NoteWithImages } from "./images"
 import { createRecognition, unpackWords } from "./recognitions"
 import { getNote } from "./repository"
-import {
-  findParagraphs,
-  getBoundingBox,
-  joinSections,
-  type Section,
-  sliceSection,
-} from "./textSections"
+import { findParagraphs, joinSections, type Section, sliceSection } from "./textSections"
 
 /** Its box is normalized to the image `imageId` as it is now. */
 export interface BlockWord extends RecognizedWord {
@@ -94,7 +88,7 @@ export function listRemarkBoxes(note: NoteWithImages, imageId: string): Normaliz
   return findParagraphs(text)
     .map(range => sliceSection({ text, words }, range).words)
     .filter(remarkWords => remarkWords.length > 0)
-    .map(getBoundingBox)
+    .map(getBounds)
 }
 
 /** Removes the flags of `words`, which the reader has checked. Ignores a deleted note. */

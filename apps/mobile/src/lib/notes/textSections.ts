@@ -1,7 +1,5 @@
 import type { TextRange } from "@margent/shared"
 
-import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
-
 import { shiftRange } from "./alignWords"
 
 /** A text with the words whose offsets refer to it. */
@@ -41,13 +39,4 @@ export function joinSections<Word extends TextRange>(sections: Section<Word>[]):
     text += section.text
   }
   return { text, words }
-}
-
-/** `boxes` must not be empty. */
-export function getBoundingBox(boxes: NormalizedRect[]): NormalizedRect {
-  const x = Math.min(...boxes.map(box => box.x))
-  const y = Math.min(...boxes.map(box => box.y))
-  const right = Math.max(...boxes.map(box => box.x + box.w))
-  const bottom = Math.max(...boxes.map(box => box.y + box.h))
-  return { x, y, w: right - x, h: bottom - y }
 }

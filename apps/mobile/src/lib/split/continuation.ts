@@ -2,6 +2,7 @@ import { hasFullWidth } from "@margent/shared"
 import { and, between, eq, ne } from "drizzle-orm"
 
 import { MAX_IMAGES_PER_NOTE, type Note, notes } from "@/lib/database/schema"
+import { getReadingDirection } from "@/lib/mask/wordLayout"
 import { getBlockWords } from "@/lib/notes/blockWords"
 import { getNotesWithImages, type NoteWithImages } from "@/lib/notes/images"
 import { continuesSentence } from "@/lib/notes/joinBlockTexts"
@@ -9,13 +10,7 @@ import { getMergeRefusal } from "@/lib/notes/mergeNotes"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
-import {
-  getLength,
-  getMidpoint,
-  getPhotoFrameBox,
-  getReadingDirection,
-  toFrameBox,
-} from "./lineFrame"
+import { getLength, getMidpoint, getPhotoFrameBox, toFrameBox } from "./lineFrame"
 import { hasUndecidedText } from "./splitNote"
 
 // How far the first and the last word of a page can be from their corner, as ratios of the photo.
@@ -30,7 +25,7 @@ function isAtPageEdge(note: NoteWithImages, edge: "start" | "end"): boolean | nu
   if (!word || !image) return null
 
   const pageWords = words.filter(({ imageId }) => imageId === image.id)
-  const direction = getReadingDirection([pageWords], image)
+  const direction = getReadingDirection(pageWords, image)
   const [box, photo] = [toFrameBox(word, direction, image), getPhotoFrameBox(direction, image)]
   const getOffset = (axis: "along" | "across"): number =>
     Math.abs(getMidpoint(box[axis]) - photo[axis][edge]) / getLength(photo[axis])

@@ -1,3 +1,4 @@
+import { getBoxCenter, mapImageToText } from "@/lib/mask/wordLayout"
 import type { NormalizedRect, Point, Size } from "@/lib/zoom/zoomTransform"
 
 /** In pixels along an axis. */
@@ -12,46 +13,8 @@ export interface FrameBox {
   across: Interval
 }
 
-const AXIS_DIRECTIONS: Point[] = [
-  { x: 1, y: 0 },
-  { x: 0, y: 1 },
-  { x: -1, y: 0 },
-  { x: 0, y: -1 },
-]
-/** The cosine of the steepest slant, about 25°, at which two words count as one line. */
-const MIN_ALIGNMENT = 0.9
-
-function getDotProduct(first: Point, second: Point): number {
-  return first.x * second.x + first.y * second.y
-}
-
-function getCenter({ x, y, w, h }: NormalizedRect, { width, height }: Size): Point {
-  return { x: (x + w / 2) * width, y: (y + h / 2) * height }
-}
-
-/**
- * Returns the unit vector in which the lines are read, from the steps between consecutive words.
- * That covers vertical Chinese, sideways photos and slant alike.
- */
-export function getReadingDirection(passages: NormalizedRect[][], size: Size): Point {
-  const steps = passages.flatMap(words => {
-    const centers = words.map(word => getCenter(word, size))
-    return centers
-      .slice(1)
-      .map(({ x, y }, index) => ({ x: x - centers[index].x, y: y - centers[index].y }))
-  })
-  const lineSteps = AXIS_DIRECTIONS.map(axis =>
-    steps.filter(step => getDotProduct(step, axis) > MIN_ALIGNMENT * Math.hypot(step.x, step.y))
-  ).reduce((most, other) => (other.length > most.length ? other : most))
-  if (lineSteps.length === 0) return AXIS_DIRECTIONS[0]
-
-  const { x, y } = lineSteps.reduce((sum, step) => ({ x: sum.x + step.x, y: sum.y + step.y }))
-  const length = Math.hypot(x, y)
-  return { x: x / length, y: y / length }
-}
-
 function projectBox(box: NormalizedRect, axis: Point, size: Size): Interval {
-  const center = getDotProduct(getCenter(box, size), axis)
+  const center = mapImageToText(getBoxCenter(box), { direction: axis, imageSize: size }).offset
   const extent = Math.abs(axis.x) > Math.abs(axis.y) ? box.w * size.width : box.h * size.height
   return { start: center - extent / 2, end: center + extent / 2 }
 }

@@ -4,8 +4,8 @@ import { createRandom } from "@margent/samples/random"
 import { TEXTS } from "@margent/samples/texts"
 import { expect, it } from "vitest"
 
+import { getBounds } from "@/lib/mask/passages"
 import { rotateBoxes } from "@/lib/mask/rotation"
-import { getBoundingBox } from "@/lib/notes/textSections"
 
 import { pairRemarks } from "./pairRemarks"
 import { createLine } from "./test/markedPage"
@@ -67,7 +67,7 @@ function createBoxProjection(sheet, quarterTurnCount, random) {
       w: 0,
       h: 0,
     }))
-    return rotateBoxes([getBoundingBox(points)], quarterTurnCount)[0]
+    return rotateBoxes([getBounds(points)], quarterTurnCount)[0]
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Excerpt, RecognizedWord } from "@margent/shared"
 
+import { getMedian, getReadingDirection } from "@/lib/mask/wordLayout"
 import { sliceSection } from "@/lib/notes/textSections"
 import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 
@@ -9,7 +10,6 @@ import {
   getLength,
   getMidpoint,
   getPhotoFrameBox,
-  getReadingDirection,
   toFrameBox,
 } from "./lineFrame"
 
@@ -25,10 +25,6 @@ const MIN_SPREAD_WIDTH = 40
 /** A remark this close belongs to the passage even if the photo's middle is between them. */
 const MAX_GUTTER_GAP = 6
 const MAX_CHARACTER_LENGTH = 1.3
-
-function getMedian(values: number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)]
-}
 
 /** Returns the position of the spine along the lines, or null if the photo shows one page. */
 function findSpine(words: FrameBox[], photo: FrameBox, wordHeight: number): number | null {
@@ -78,7 +74,7 @@ export function pairRemarks(
   passages: NormalizedRect[][],
   size: Size
 ): (number | null)[] {
-  const direction = getReadingDirection(passages, size)
+  const direction = getReadingDirection(passages.flat(), size)
   const passageWords = passages.map(boxes => boxes.map(box => toFrameBox(box, direction, size)))
   const allWords = passageWords.flat()
   const wordHeight = getMedian(allWords.map(word => getLength(word.across)))

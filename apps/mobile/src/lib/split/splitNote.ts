@@ -3,7 +3,7 @@ import type { TextRange } from "@margent/shared"
 import type { NoteImage, Recognition, SplitPart } from "@/lib/database/schema"
 import { pickColumns } from "@/lib/edits/mergeFields"
 import type { Library } from "@/lib/library/library"
-import { EMPTY_SELECTION, selectBoxes } from "@/lib/mask/passages"
+import { EMPTY_SELECTION, getBounds, selectBoxes } from "@/lib/mask/passages"
 import { BLOCK_KINDS, type BlockKind, getBlock, toNoteColumns } from "@/lib/notes/blocks"
 import { type BlockWord, getBlockWords, hasUnreadableText } from "@/lib/notes/blockWords"
 import { EXPORT_STATE_COLUMNS } from "@/lib/notes/exportState"
@@ -16,13 +16,7 @@ import {
 import { createPageRange, type PageRange } from "@/lib/notes/pageLabel"
 import { createRecognition, packBoxes } from "@/lib/notes/recognitions"
 import { type NoteChanges, updateNote } from "@/lib/notes/repository"
-import {
-  findParagraphs,
-  getBoundingBox,
-  joinSections,
-  type Section,
-  sliceSection,
-} from "@/lib/notes/textSections"
+import { findParagraphs, joinSections, type Section, sliceSection } from "@/lib/notes/textSections"
 import { copySharedJobs } from "@/lib/recognition/jobs"
 
 import { pairRemarks } from "./pairRemarks"
@@ -55,7 +49,7 @@ function createParts(note: NoteWithImages, passageRanges: TextRange[]): Part[] {
   for (const remark of sliceBlock(note, "thought", findParagraphs(note.thoughtText))) {
     const image = note.images.find(image => image.id === remark.words.at(0)?.imageId)
     if (image) {
-      const box = getBoundingBox(listImageWords(remark, image))
+      const box = getBounds(listImageWords(remark, image))
       const passageBoxes = passages.map(passage => listImageWords(passage, image))
       partIndex = pairRemarks([box], passageBoxes, image)[0] ?? parts.length
     }
@@ -74,7 +68,7 @@ function isOnImage({ excerpt, thought }: Part, image: NoteImage): boolean {
 function createSplitPart(part: Part, image: NoteImage, isOwn: boolean): SplitPart {
   const isRemark = part.excerpt.text === ""
   const boxes = isRemark
-    ? [getBoundingBox(listImageWords(part.thought, image))]
+    ? [getBounds(listImageWords(part.thought, image))]
     : listImageWords(part.excerpt, image)
   return { kind: isRemark ? "remark" : "passage", boxes: packBoxes(boxes, image), isOwn }
 }

@@ -46,6 +46,6 @@ export const notes = {
     undecidedText: "Save your changes and choose between any offered texts, then split.",
     unfinishedJob: "This note is still being recognized. Split it when it's done.",
   },
-  join: { offer: "This passage continues on the next page", action: "Join", decline: "Don't join" },
+  join: { offer: "Continues on the next page", action: "Join", decline: "Don't join" },
   undo: { action: "Undo", changed: "The notes have changed since, so this can't be undone." },
 } as const

@@ -2,10 +2,11 @@ import { findWords } from "@margent/shared"
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook } from "@test/factories"
 
+import { getBounds } from "@/lib/mask/passages"
 import { createPhotoNote } from "@/lib/mask/repository"
 import { getNotesWithImages } from "@/lib/notes/images"
 import { listNoteIds } from "@/lib/notes/repository"
-import { findParagraphs, getBoundingBox, joinSections } from "@/lib/notes/textSections"
+import { findParagraphs, joinSections } from "@/lib/notes/textSections"
 import { claimNextJob } from "@/lib/recognition/jobTransitions"
 import { runJob } from "@/lib/recognition/runJob"
 import { setConsent } from "@/lib/recognition/test/fixtures"
@@ -38,13 +39,13 @@ export function createResponses(passageTexts = PASSAGES, remarkTexts = REMARKS) 
   const remarks = [0.2, 0.61, 0.92].map((y, index) => createLine(remarkTexts[index], y, 0.84, 0.14))
   const [excerpt, thought] = [lines, remarks].map(joinSections)
   const boxes = lines.map(({ text, words }, passageIndex) => ({
-    ...getBoundingBox(words),
+    ...getBounds(words),
     text,
     passageIndex,
   }))
   const remarkRegions = findParagraphs(thought.text).map((range, index) => ({
     ...range,
-    ...getBoundingBox(remarks[index].words),
+    ...getBounds(remarks[index].words),
   }))
   return {
     excerpt,
