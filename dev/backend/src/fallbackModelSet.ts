@@ -20,8 +20,8 @@ export const fallbackModelSet: ModelSet = {
   recognizers: {
     fast: recognizerModel,
     latin: recognizerModel,
-    accurate: { ...recognizerModel, printWidthScale: 1.4, latinStretch: 1.4 },
+    accurate: { ...recognizerModel, printWidthScale: 1.4 },
   },
-  latinStripHeight: 48,
+  latinStrip: { height: 48, accurateStretch: 1.4 },
   inkHeadPath: fileURLToPath(new URL("fallbackInkHead.onnx", import.meta.url)),
 }

@@ -20,8 +20,6 @@ export interface RecognizerModel {
   printWidthScale?: number
   /** The number of strip rows at which print is read. Defaults to 48. */
   printStripHeight?: number
-  /** A further stretch of Latin handwriting. Defaults to 1. */
-  latinStretch?: number
   /** A fine-tuned graph, which runs instead of that of `modelPath` and refers to its weights. */
   tunedGraphPath?: string
 }
@@ -35,8 +33,12 @@ export type HandwritingRecognizerName = RecognizerName | "latin"
 export interface ModelSet {
   detector: DetectorModel
   recognizers: Record<HandwritingRecognizerName, RecognizerModel>
-  /** The number of strip rows at which Latin handwriting is read. */
-  latinStripHeight: number
+  latinStrip: {
+    /** The number of rows for the Latin recognizer. The accurate one gets 48. */
+    height: number
+    /** The accurate recognizer's stretch over that of the Latin one. */
+    accurateStretch: number
+  }
   /** Extends the fast recognizer's graph to tell handwriting from print. */
   inkHeadPath: string
 }
@@ -63,7 +65,7 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
         dictionaryPath: getWeightPath("latinRecognizer.txt"),
       },
     },
-    latinStripHeight: 32,
+    latinStrip: { height: 32, accurateStretch: 0.7 },
     inkHeadPath: getWeightPath("inkHead.onnx"),
   }
 }

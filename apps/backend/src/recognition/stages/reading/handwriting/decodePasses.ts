@@ -21,13 +21,13 @@ export interface HandwrittenWord extends LineSpan, WordAssessment {
 
 export interface HandwritingReading {
   text: string
-  /** The recognizers' probability of `text`, as a geometric mean per character. */
+  /** The probability of `text` in its best pass, as a geometric mean per character. */
   confidence: number
   words: HandwrittenWord[]
 }
 
 interface DecodingInput {
-  /** The readings of one line by different recognizers. The first decides letter case. */
+  /** One or two readings of a line, the more accurate first. */
   passes: Pick<LineReading, "steps" | "stepSize">[]
   lineHeight: number
   /** The texts of the adjacent rows of the remark. */
@@ -42,9 +42,9 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
   const start = extendPrefix(createEmptyPrefix(createEnglishModel(printedText)), `${previousText} `)
   const lineSteps = passes.map(({ steps }) => steps)
   const [best] = rankHypotheses(lineSteps, start, ` ${nextText}`)
-  const stepRanges = lineSteps.map(steps => alignText(createEmissions(steps), best.text).stepRanges)
+  const alignments = lineSteps.map(steps => alignText(createEmissions(steps), best.text))
   const { stepSize } = passes[0]
-  const peaks = stepRanges[0].map(range => ({
+  const peaks = alignments[0].stepRanges.map(range => ({
     start: range.start * stepSize,
     end: range.end * stepSize,
   }))
@@ -54,8 +54,8 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
     const endIndex = index + text.length
     const precedingText = best.text.slice(0, index)
     // The beams of a line differ in few of its words, so each word gets a search of its own.
-    const wordSteps = stepRanges.map((ranges, passIndex) =>
-      lineSteps[passIndex].slice(ranges[index - 1]?.end, ranges[endIndex]?.start)
+    const wordSteps = alignments.map(({ stepRanges }, passIndex) =>
+      lineSteps[passIndex].slice(stepRanges[index - 1]?.end, stepRanges[endIndex]?.start)
     )
     const followingText = `${best.text.slice(endIndex)} ${nextText}`
     const bestPaths = wordSteps.map(steps => joinCharacters(decodeBestPath(steps, 1, 1)))
@@ -71,7 +71,8 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
       ),
     }
   })
-  const confidence = Math.exp(best.logLikelihood / Math.max(1, best.text.length))
+  const logLikelihood = Math.max(...alignments.map(alignment => alignment.logLikelihood))
+  const confidence = Math.exp(logLikelihood / Math.max(1, best.text.length))
   return { text: best.text.trim(), words, confidence }
 }
 
@@ -101,6 +102,8 @@ function rankHypotheses(
 
 /** A power mean. Under a geometric mean, a pass that drops a word would veto that word. */
 function combineLikelihoods(logLikelihoods: number[]): number {
-  const scale = thresholds.disagreementScale
-  return scale * Math.log(getMean(logLikelihoods.map(value => Math.exp(value / scale))))
+  if (logLikelihoods.length === 1) return logLikelihoods[0]
+  const { passWeights, disagreementScale: scale } = thresholds
+  const roots = logLikelihoods.map((value, index) => Math.exp((passWeights[index] * value) / scale))
+  return scale * Math.log(getMean(roots))
 }

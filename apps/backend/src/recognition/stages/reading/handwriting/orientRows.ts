@@ -35,11 +35,11 @@ export async function orientRows(
 
   async function scoreLine(line: TextLine, isAccurate: boolean): Promise<number> {
     const input = { image, line, language: "mixed" } as const
-    const passes = [await runner.run(recognizeFirstPassTask, input)]
-    const { stripOptions } = passes[0]
-    if (isAccurate)
-      passes.push(await runner.run(recognizeAccuratePassTask, { ...input, stripOptions }))
-    return getSum(passes.map(pass => countConfidentGlyphs(pass)))
+    const pass = await runner.run(recognizeFirstPassTask, input)
+    if (!isAccurate) return countConfidentGlyphs(pass)
+    const { widthScale } = pass
+    const accuratePass = await runner.run(recognizeAccuratePassTask, { ...input, widthScale })
+    return countConfidentGlyphs(pass) + countConfidentGlyphs(accuratePass)
   }
 
   async function measureLead(isAccurate: boolean): Promise<number> {

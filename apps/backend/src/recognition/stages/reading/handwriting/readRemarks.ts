@@ -4,9 +4,8 @@ import type { TextLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import { hasHan, joinCharacters } from "../../../language/characterClasses"
 import type { TaskRunner } from "../../../runtime/task"
-import { getMean } from "../../../statistics"
 import { decodePassesTask, type HandwritingReading } from "./decodePasses"
-import { type Pass, recognizeAccuratePassTask, recognizeFirstPassTask } from "./recognizePass"
+import { getMeanConfidence, type Pass, recognizeAccuratePassTask, recognizeFirstPassTask } from "./recognizePass"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.readRemarks
@@ -35,7 +34,7 @@ export async function readRemarks(
   const passesByRow = await Promise.all(
     firstPasses.map(async (pass, index) => {
       if (!rereadPasses.includes(pass)) return [pass]
-      const input = { ...inputs[index], stripOptions: pass.stripOptions }
+      const input = { ...inputs[index], widthScale: pass.widthScale }
       const accuratePass = await runner.run(recognizeAccuratePassTask, input)
       // On Han characters, the first pass adds more errors than it corrects.
       const isChinese = accuratePass.steps.some(([{ text }]) => hasHan(text))
@@ -65,13 +64,10 @@ export async function readRemarks(
 
 /** Returns the least confident of `passes` that fit into the accurate recognizer's budget. */
 export function selectPassesToReread(passes: Pass[]): Pass[] {
-  const getConfidence = ({ characters }: Pass): number =>
-    getMean(characters.map(({ confidence }) => confidence))
+  const sortedPasses = passes.toSorted((first, second) => getMeanConfidence(first) - getMeanConfidence(second))
   const selectedPasses: Pass[] = []
   let stepCount = 0
-  for (const pass of passes.toSorted(
-    (first, second) => getConfidence(first) - getConfidence(second)
-  )) {
+  for (const pass of sortedPasses) {
     stepCount += pass.steps.length
     if (stepCount <= thresholds.maxAccurateStepCount) selectedPasses.push(pass)
   }

@@ -7,7 +7,7 @@ import { hasHan, hasLetterOrDigit } from "../../../language/characterClasses"
 import type { HandwritingRecognizerName } from "../../../modelSet"
 import type { Models } from "../../../runtime/models"
 import { defineTask } from "../../../runtime/task"
-import { clampNumber, getSum } from "../../../statistics"
+import { clampNumber, getMean, getSum } from "../../../statistics"
 import { type LineReading, readStrip } from "../runRecognizer"
 import { restrictCandidates } from "./stepCandidates"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
@@ -22,8 +22,8 @@ export interface PassInput {
 
 /** One recognizer's reading of a line. Its steps list only the characters of the language. */
 export interface Pass extends LineReading {
-  /** Empty for Chinese, which reads best unstretched and at the full height. */
-  stripOptions: StripOptions
+  /** The stretch of its strip. Absent for Chinese, which reads best unstretched. */
+  widthScale?: number
 }
 
 /** Reads `line` with the small recognizer of its script, and finds the strip that suits it. */
@@ -38,13 +38,13 @@ export async function recognizeFirstPass(input: PassInput, models: Models): Prom
 
 export const recognizeFirstPassTask = defineTask(import.meta.url, recognizeFirstPass)
 
+/** Takes the `widthScale` of the first pass. */
 export function recognizeAccuratePass(
-  input: PassInput & Pick<Pass, "stripOptions">,
+  { widthScale, ...input }: PassInput & Pick<Pass, "widthScale">,
   models: Models
 ): Promise<Pass> {
-  const { latinStretch = 1 } = models.modelSet.recognizers.accurate
-  const { height, widthScale } = input.stripOptions
-  const stripOptions = { height, widthScale: widthScale && latinStretch * widthScale }
+  const { accurateStretch } = models.modelSet.latinStrip
+  const stripOptions = widthScale ? { widthScale: accurateStretch * widthScale } : {}
   return recognizePass(input, stripOptions, "accurate", models)
 }
 
@@ -60,17 +60,22 @@ export function countConfidentGlyphs({ characters }: Pass, isCounted = hasLetter
   return getSum(glyphs.map(({ confidence }) => confidence ** thresholds.confidenceExponent))
 }
 
+export function getMeanConfidence({ characters }: Pass): number {
+  return getMean(characters.map(({ confidence }) => confidence))
+}
+
 /** Each reading counts the characters, and so corrects the stretch for the next one. */
 async function recognizeLatinPass(input: PassInput, models: Models): Promise<Pass> {
   const { characterWidthPx, minWidthScale, maxWidthScale } = thresholds
-  const height = models.modelSet.latinStripHeight
+  const { height } = models.modelSet.latinStrip
   const unstretchedWidthPx = (height * getLineLength(input.line)) / input.line.height
   let widthScale = thresholds.initialWidthScale
   for (let readingCount = 1; ; readingCount++) {
     const pass = await recognizePass(input, { height, widthScale }, "latin", models)
     // The margins at both ends count as one character.
     const targetWidthPx = characterWidthPx * (pass.characters.length + 1)
-    const nextScale = clampNumber(targetWidthPx / unstretchedWidthPx, minWidthScale, maxWidthScale)
+    const minScale = getMeanConfidence(pass) < thresholds.minCountConfidence ? widthScale : minWidthScale
+    const nextScale = clampNumber(targetWidthPx / unstretchedWidthPx, minScale, maxWidthScale)
     const hasConverged = Math.abs(nextScale / widthScale - 1) < thresholds.widthScaleTolerance
     if (hasConverged || readingCount === thresholds.maxReadingCount) return pass
     widthScale = nextScale
@@ -86,5 +91,5 @@ async function recognizePass(
   const strip = sampleStrip(image, line, stripOptions)
   const reading = await readStrip(strip, models, { recognizerName, candidateCount: Infinity })
   const steps = reading.steps.map(candidates => restrictCandidates(candidates, language))
-  return { ...reading, steps, stripOptions }
+  return { ...reading, steps, widthScale: stripOptions.widthScale }
 }

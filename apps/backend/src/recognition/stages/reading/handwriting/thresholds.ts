@@ -7,8 +7,10 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   decodePasses: {
+    /** Of the accurate pass and the first pass. */
+    passWeights: [1.35, 0.85],
     /** A pass loses its influence on a text that it scores this far below another pass. */
-    disagreementScale: 16,
+    disagreementScale: 20,
   },
 
   orientRows: {
@@ -22,10 +24,10 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   readRemarks: {
-    /** The accurate recognizer's time steps for one page: about 12 CPU seconds, or 400 words. */
-    maxAccurateStepCount: 5000,
+    /** The accurate recognizer's time steps for one page: about 12 CPU seconds, or 240 words. */
+    maxAccurateStepCount: 3500,
     /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
-    minReadingConfidence: 0.15,
+    minReadingConfidence: 0.1,
     /** Stray strokes are read as digits more often than as letters. */
     minNumberConfidence: 0.5,
   },
@@ -34,8 +36,10 @@ export const HANDWRITING_THRESHOLDS = {
     /** In strip columns. Unstretched letters are often narrower than a time step. */
     characterWidthPx: 21,
     initialWidthScale: 1.9,
-    minWidthScale: 0.9,
+    minWidthScale: 1.2,
     maxWidthScale: 4.2,
+    /** A less confident reading has dropped characters, so it never narrows the strip. */
+    minCountConfidence: 0.8,
     widthScaleTolerance: 0.1,
     maxReadingCount: 3,
     /** A Han character takes the room of about two letters. */
@@ -45,10 +49,10 @@ export const HANDWRITING_THRESHOLDS = {
 
   textPrefix: {
     /** Weight of the language model's log probability against the recognizers'. */
-    languageWeight: 0.8,
+    languageWeight: 0.72,
     /** These offset the language model's cost, which would favor dropping letters and words. */
-    letterBonus: 1.7,
-    wordBonus: 2,
+    letterBonus: 1.95,
+    wordBonus: 0.85,
     /** For a word that adjoins a digit, or follows punctuation, without a space. */
     missingSpacePenalty: 2,
     /** Digits are outside the language model, and would otherwise be cheaper than any word. */
@@ -61,8 +65,8 @@ export const HANDWRITING_THRESHOLDS = {
     /** The beam search lists no competitor that is further behind. */
     maxMargin: 7,
     // A logistic regression, fitted to the words of held-out GNHK pages.
-    marginWeight: 0.82,
-    priorShiftWeight: 0.16,
+    marginWeight: 0.78,
+    priorShiftWeight: 0.19,
     minConfidence: 0.7,
   },
 }

@@ -6,6 +6,7 @@ import { HANDWRITING_THRESHOLDS } from "./thresholds"
 const thresholds = HANDWRITING_THRESHOLDS.wordConfidence
 
 export const WORD_PATTERN = /\p{Script=Han}|[a-z\d]+(?:'[a-z]+)*/giu
+const OUTER_PUNCTUATION = /^[^\p{L}\d]+|[^\p{L}\d]+$/gu
 
 export interface Hypothesis {
   text: string
@@ -52,15 +53,11 @@ function listAlternatives(competitors: Hypothesis[]): string[] {
   const textsByKey = new Map<string, string>()
   for (const { text } of competitors) {
     const key = getKey(text)
-    if (key !== "" && !textsByKey.has(key)) textsByKey.set(key, removePunctuation(text))
+    if (key !== "" && !textsByKey.has(key)) textsByKey.set(key, text.replace(OUTER_PUNCTUATION, ""))
   }
   return [...textsByKey.values()].slice(0, MAX_ALTERNATIVE_COUNT)
 }
 
-function removePunctuation(text: string): string {
-  return text.match(WORD_PATTERN)?.join(" ") ?? ""
-}
-
 function getKey(text: string): string {
-  return removePunctuation(text).toLowerCase()
+  return text.toLowerCase().match(WORD_PATTERN)?.join(" ") ?? ""
 }
