@@ -5,7 +5,12 @@ import type { RgbImage } from "../../../image/rasterImage"
 import { hasHan, joinCharacters } from "../../../language/characterClasses"
 import type { TaskRunner } from "../../../runtime/task"
 import { decodePassesTask, type HandwritingReading } from "./decodePasses"
-import { getMeanConfidence, type Pass, recognizeAccuratePassTask, recognizeFirstPassTask } from "./recognizePass"
+import {
+  getMeanConfidence,
+  type Pass,
+  recognizeAccuratePassTask,
+  recognizeFirstPassTask,
+} from "./recognizePass"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.readRemarks
@@ -64,7 +69,9 @@ export async function readRemarks(
 
 /** Returns the least confident of `passes` that fit into the accurate recognizer's budget. */
 export function selectPassesToReread(passes: Pass[]): Pass[] {
-  const sortedPasses = passes.toSorted((first, second) => getMeanConfidence(first) - getMeanConfidence(second))
+  const sortedPasses = passes.toSorted(
+    (first, second) => getMeanConfidence(first) - getMeanConfidence(second)
+  )
   const selectedPasses: Pass[] = []
   let stepCount = 0
   for (const pass of sortedPasses) {

@@ -74,7 +74,8 @@ async function recognizeLatinPass(input: PassInput, models: Models): Promise<Pas
     const pass = await recognizePass(input, { height, widthScale }, "latin", models)
     // The margins at both ends count as one character.
     const targetWidthPx = characterWidthPx * (pass.characters.length + 1)
-    const minScale = getMeanConfidence(pass) < thresholds.minCountConfidence ? widthScale : minWidthScale
+    const minScale =
+      getMeanConfidence(pass) < thresholds.minCountConfidence ? widthScale : minWidthScale
     const nextScale = clampNumber(targetWidthPx / unstretchedWidthPx, minScale, maxWidthScale)
     const hasConverged = Math.abs(nextScale / widthScale - 1) < thresholds.widthScaleTolerance
     if (hasConverged || readingCount === thresholds.maxReadingCount) return pass
