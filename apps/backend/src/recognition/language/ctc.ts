@@ -12,6 +12,8 @@ export interface RecognizedCharacter extends LineSpan {
   confidence: number
   /** Other readings, the most probable first. */
   candidates?: CtcCandidate[]
+  /** Set on a quotation mark that the ink shows but no recognizer read. */
+  isInkOnly?: boolean
 }
 
 export interface DecodedCharacter extends RecognizedCharacter {

@@ -21,6 +21,7 @@ function normalizeChinese(paragraph: string): string {
     return hasFullWidth(neighbors) || /[“”—…]/.test(neighbors) ? "" : spaces
   })
   return text
+    .replace(/…+/g, "……")
     .replace(/\(([^()]*)\)/g, (match, content: string, index: number) =>
       hasFullWidth(text.charAt(index - 1) + content) ? `（${content}）` : match
     )
@@ -34,6 +35,7 @@ function normalizeChinese(paragraph: string): string {
 /** No space precedes closing punctuation, except in an ellipsis. One follows a comma between words. */
 function normalizeEnglish(paragraph: string): string {
   return paragraph
+    .replace(/(?<=\p{L}{2} )−(?= \p{L})/gu, "–")
     .replace(/(?<!\.) (?=[,;)]|\.(?: [^.]|$))/g, "")
     .replace(/(?<=\p{L}{2}[,;])(?=\p{Script=Latin})/gu, " ")
 }

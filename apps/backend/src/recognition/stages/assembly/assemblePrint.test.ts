@@ -73,6 +73,12 @@ describe("prose", () => {
     expect(readRows(rows).print.text).toBe("to live deliberately.\n\n90")
   })
 
+  it("keeps a running head out of the first sentence", () => {
+    const rows = [{ text: "[90 Walden]", right: 300 }, { text: "[to live]" }]
+
+    expect(assembleRows(rows)).toBe("90 Walden\n\nto live")
+  })
+
   it("continues a widely spaced last line into the next column", () => {
     const rows = [
       { text: "[holds]", right: 200 },

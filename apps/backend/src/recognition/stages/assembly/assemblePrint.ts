@@ -6,6 +6,7 @@ import {
   type PageResponse,
   type RecognizedWord,
   type TextRange,
+  type TextRegion,
 } from "@margent/shared"
 
 import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
@@ -29,6 +30,10 @@ export interface PrintExcerpt extends Omit<PageResponse, "sentences"> {
   selectionsByPassage: TextSelection[][]
 }
 
+interface SourceWord extends TextRegion {
+  source: TextSelection
+}
+
 export function assemblePrint(page: Page, lines: readonly PrintedLine[]): PrintText {
   const { text, words } = composeText(
     arrangeLines(page, lines).map(line => ({
@@ -39,39 +44,41 @@ export function assemblePrint(page: Page, lines: readonly PrintedLine[]): PrintT
   )
   return {
     text,
-    words: flagDividedWords(
-      text,
-      words.map(({ source, ...word }) => word)
-    ),
+    words: assessWords(text, words),
     sources: words.map(word => word.source),
     sentences: findSentences(text),
     hasUnreadableText: lines.some(line => line.isUnreadable),
   }
 }
 
-function findLineWords(
-  page: Page,
-  { lineIndex, line, characters }: PrintedLine
-): (RecognizedWord & { source: TextSelection })[] {
+function findLineWords(page: Page, { lineIndex, line, characters }: PrintedLine): SourceWord[] {
   const indexByOffset = characters.flatMap(({ text }, index) => text.split("").map(() => index))
   return findWords(joinCharacters(characters)).map(({ start, end }) => {
     const [startIndex, endIndex] = [indexByOffset[start], indexByOffset[end - 1] + 1]
     const source = { lineIndex, characters, startIndex, endIndex }
     const box = getSpanBox(page, line, getSelectionSpan(source))
-    return { start, end, ...box, ...assessWord(getSelectedCharacters(source)), source }
+    return { start, end, ...box, source }
   })
 }
 
-/** Without a lexicon of its language, a hyphen at a line's end may or may not belong to the word. */
-function flagDividedWords(text: string, words: RecognizedWord[]): RecognizedWord[] {
-  if (!isForeignText(text)) return words
-  return words.map((word, index) => {
-    const part = text.slice(word.start, word.end)
-    if (hasFullWidth(part)) return word
-    if (words[index - 1]?.end === word.start) return { ...word, isLowConfidence: true }
-    if (words[index + 1]?.start !== word.end) return word
-    const alternative = part.endsWith("-") ? part.slice(0, -1) : `${part}-`
-    return { ...word, isLowConfidence: true, alternatives: [alternative] }
+function assessWords(text: string, words: SourceWord[]): RecognizedWord[] {
+  const isForeign = isForeignText(text)
+  const texts = words.map(({ start, end }) => text.slice(start, end))
+  const isDividedAfter = (index: number): boolean =>
+    index >= 0 &&
+    words[index].end === words[index + 1]?.start &&
+    !hasFullWidth(texts[index] + texts[index + 1])
+  return words.map(({ source, ...region }, index) => {
+    const head = isDividedAfter(index - 1) ? texts[index - 1] : ""
+    const tail = isDividedAfter(index) ? texts[index + 1] : ""
+    // Without a lexicon of its language, a hyphen at a line's end may or may not belong to the word.
+    if (isForeign && (head || tail)) {
+      const otherSpelling = texts[index].endsWith("-")
+        ? texts[index].slice(0, -1)
+        : `${texts[index]}-`
+      return { ...region, isLowConfidence: true, alternatives: tail ? [otherSpelling] : [] }
+    }
+    return { ...region, ...assessWord(getSelectedCharacters(source), { head, tail }) }
   })
 }
 

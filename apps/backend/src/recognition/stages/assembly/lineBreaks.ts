@@ -34,7 +34,8 @@ export function arrangeLines(
   function classifyBreak(row: TextRow, index: number): BreakKind {
     const upper = rows[index - 1]
     if (!isAdjacent[index]) return isInListItem && startsItem(upper, row) ? "line" : "paragraph"
-    if (startsItem(upper, row)) return !isInListItem && /[.。]$/.test(upper.text) ? "paragraph" : "line"
+    if (startsItem(upper, row))
+      return !isInListItem && /[.。]$/.test(upper.text) ? "paragraph" : "line"
     if (verseRows.includes(row)) return "line"
     return isParagraphEnd(upper, row, isInListItem) ? "paragraph" : "wrap"
   }
@@ -75,7 +76,7 @@ function deferInterruptions(pageRows: TextRow[]): TextRow[] {
 /** Whether the running text goes from `upper` to `lower` without a gap. */
 function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean {
   const [upperIndex, lowerIndex] = [pageRows.indexOf(upper), pageRows.indexOf(lower)]
-  if (lowerIndex < upperIndex) return false
+  if (lowerIndex < upperIndex || isRunningHead(upper, upperIndex, lower)) return false
   if (upper.blockIndex === lower.blockIndex) {
     return getVerticalDistance(upper, lower) <= thresholds.minParagraphPitchRatio * upper.pitch
   }
@@ -88,6 +89,15 @@ function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean
     (isRunningText(lower) || isSentenceEnd(lower.text)) &&
     skippedRows.length <= thresholds.maxInterruptionRowCount &&
     selectBodyLines(skippedRows, thresholds.minBodyWidthRatio, bodyWidth).length === 0
+  )
+}
+
+/** It can stand as near to the text as the lines stand to each other. */
+function isRunningHead(row: TextRow, rowIndex: number, nextRow: TextRow): boolean {
+  return (
+    rowIndex < thresholds.maxHeadRowCount &&
+    /^\d{1,4}(?![\d.)])|\d$/.test(row.text) &&
+    getWidth(row) < thresholds.minBodyWidthRatio * getWidth(nextRow)
   )
 }
 

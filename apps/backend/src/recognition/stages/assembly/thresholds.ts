@@ -9,6 +9,8 @@ export const ASSEMBLY_THRESHOLDS = {
     minParagraphPitchRatio: 1.45,
     /** A running head, a footer and two page numbers may lie between the texts of two pages. */
     maxInterruptionRowCount: 4,
+    /** A title and a page number. */
+    maxHeadRowCount: 2,
     /** Relative to the rows around it. A narrower row between two blocks is not body text. */
     minBodyWidthRatio: 0.85,
     /** Of two columns. Perspective narrows the far page of a spread. */

@@ -4,11 +4,12 @@ import { hasKana, joinCharacters } from "../../language/characterClasses"
 import { isTraditionalChinese } from "../../language/traditionalChinese"
 import type { TaskRunner } from "../../runtime/task"
 import type { PrintedLine, TextSelection } from "../page"
+import { isNoise } from "../reading/print/readPrintedLines"
 import { getSelectionSpan } from "../selection/selectWords"
 import { isLostInRereading, isPlainText, isPoorlyRead } from "./legibility"
 import { findLowConfidenceSpans } from "./lowConfidenceSpans"
 import { preferChineseWords } from "./preferChineseWords"
-import { unifyQuoteStyle } from "./quoteStyle"
+import { removeUnclosedQuotes, unifyQuoteStyle } from "./quoteStyle"
 import { limitSpans, rereadSpans } from "./rereadSpans"
 import { correctSpelling } from "./spelling"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
@@ -50,12 +51,12 @@ export async function correctLines(
   const correctedLines = accurateLines.map((line, index) => ({
     ...line,
     characters: preferChineseWords(
-      correctSpelling(line.characters, line.ink),
+      isNoise(line.characters) ? [] : correctSpelling(line.characters, line.ink),
       getLineText(accurateLines, index - 1),
       getLineText(accurateLines, index + 1)
     ),
   }))
-  return unifyQuoteStyle(correctedLines)
+  return unifyQuoteStyle(removeUnclosedQuotes(correctedLines))
 }
 
 /** If most of `lines` are poorly read, the accurate recognizer's reading of a sample tells why. */
@@ -83,7 +84,10 @@ async function findScript(
       characters: line.characters.filter(character => character.start < end),
     }
     const rereading = await rereadSpans({ image }, sample, [{ start, end }], runner)
-    if (isLostInRereading(sample.characters, rereading.characters)) return "unreadable"
+    const confidentCharacters = rereading.characters.filter(
+      ({ confidence }) => confidence >= thresholds.minSampleConfidence
+    )
+    if (isLostInRereading(sample.characters, confidentCharacters)) return "unreadable"
     if (hasKana(joinCharacters(rereading.characters))) return "japanese"
   }
   return isTraditionalChinese(joinCharacters(characters)) ? "traditional" : "common"

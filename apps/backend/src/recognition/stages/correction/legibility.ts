@@ -26,17 +26,14 @@ export function isPlainText(characters: readonly RecognizedCharacter[]): boolean
   return !isPoorlyRead(characters) && (knownWords.length > 1 || /\p{Script=Han}{4}/u.test(text))
 }
 
-/** The accurate recognizer emits nothing for a script that it lacks, or guesses without confidence. */
+/** The accurate recognizer emits nothing for a script that it lacks. */
 export function isLostInRereading(
   reading: readonly RecognizedCharacter[],
   rereading: readonly RecognizedCharacter[]
 ): boolean {
   const letterCount = getLetters(reading).length
-  const keptLetters = getLetters(rereading).filter(
-    ({ confidence }) => confidence >= thresholds.minKeptConfidence
-  )
   return (
     letterCount >= thresholds.minLetterCount &&
-    keptLetters.length < thresholds.minKeptRatio * letterCount
+    getLetters(rereading).length < thresholds.minKeptRatio * letterCount
   )
 }

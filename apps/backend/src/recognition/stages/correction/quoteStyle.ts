@@ -16,6 +16,19 @@ export function unifyQuoteStyle(lines: readonly PrintedLine[]): PrintedLine[] {
   })
 }
 
+/** The serif of a T can look like an opening mark, so one that no recognizer read must be closed. */
+export function removeUnclosedQuotes(lines: readonly PrintedLine[]): PrintedLine[] {
+  const texts = lines.map(line => joinCharacters(line.characters))
+  return lines.map((line, lineIndex) => ({
+    ...line,
+    characters: line.characters.filter((character, index) => {
+      if (!character.isInkOnly) return true
+      const rest = [joinCharacters(line.characters.slice(index + 1)), ...texts.slice(lineIndex + 1)]
+      return /^[^‘]*['’](?!\p{L})/u.test(rest.join(" "))
+    }),
+  }))
+}
+
 function closeGermanQuote(character: RecognizedCharacter): RecognizedCharacter {
   return character.text === "”" ? { ...character, text: "“" } : character
 }

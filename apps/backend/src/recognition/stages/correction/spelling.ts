@@ -18,7 +18,14 @@ const GREEK_BY_LOOKALIKE: Record<string, string> = {
   a: "α", á: "ά", à: "ἀ", é: "έ", i: "ι", í: "ί", k: "κ", o: "ο", ó: "ό", p: "ρ", y: "γ", e: "ε", t: "τ",
   s: "ς", c: "ς", ç: "ς", u: "υ", ú: "ύ", ū: "ῦ", ũ: "ῦ", v: "ν", x: "χ", µ: "μ",
 } // prettier-ignore
-const DIGIT_BY_LOOKALIKE: Record<string, string> = { I: "1", l: "1", ı: "1", o: "0", O: "0" }
+const DIGIT_BY_LOOKALIKE: Record<string, string> = {
+  I: "1",
+  i: "1",
+  l: "1",
+  ı: "1",
+  o: "0",
+  O: "0",
+}
 
 type Replace = (match: RecognizedCharacter[], text: string) => RecognizedCharacter[]
 
@@ -75,7 +82,7 @@ function restoreOldStyleNumerals(
     )
   // A small I beside capitals is a small capital.
   const pattern =
-    /(?<![\p{L}\d]|\p{Lu}{3} )[\dIlıoO]+(?:[.,][\dIlıoO]+)*(?![\p{L}\d’']| \p{Lu}{3})/gu
+    /(?<![\p{L}\d]|\p{Lu}{3} )[\dIilıoO]+(?:[.,][\dIilıoO]+)*(?![\p{L}\d’']| \p{Lu}{3})/gu
   const digits = replaceMatches(characters, pattern, (match, text) => {
     const ones = match.filter(character => DIGIT_BY_LOOKALIKE[character.text] === "1")
     const hasDigit = /\d/.test(text) && !/^O\d$/.test(text)
@@ -93,7 +100,9 @@ function restoreOldStyleNumerals(
 }
 
 function restorePronoun(characters: RecognizedCharacter[]): RecognizedCharacter[] {
-  return replaceMatches(characters, /\b[1l](?=['’](?:ll|m|d|ve)\b)/g, match => substituteTexts(match, { 1: "I", l: "I" }))
+  return replaceMatches(characters, /\b[1l](?=['’](?:ll|m|d|ve)\b)/g, match =>
+    substituteTexts(match, { 1: "I", l: "I" })
+  )
 }
 
 /** The recognizers also emit a half of œ as a letter of its own, or both halves. */
@@ -138,7 +147,10 @@ function restoreItalicH(characters: RecognizedCharacter[], ink: LineInk): Recogn
 }
 
 function isItalic({ start }: RecognizedCharacter, { shapes, letterHeight }: LineInk): boolean {
-  const nearShapes = shapes.filter(shape => isOnBaseline(shape) && Math.abs(shape.start - start) < thresholds.slantRadius * letterHeight)
+  const nearShapes = shapes.filter(
+    shape =>
+      isOnBaseline(shape) && Math.abs(shape.start - start) < thresholds.slantRadius * letterHeight
+  )
   return getMedian(nearShapes.map(shape => shape.slant)) >= thresholds.minItalicSlant
 }
 

@@ -5,13 +5,14 @@ export const CORRECTION_THRESHOLDS = {
     minPoorRatio: 0.4,
     /** In line heights. */
     sampleLength: 8,
+    /** A less confident character of the sample is a guess. */
+    minSampleConfidence: 0.7,
   },
 
   legibility: {
     minLetterCount: 4,
     /** The fast recognizer's mean is 0.83 on Cyrillic, 0.6 on kana and Hangul, and 0.98 otherwise. */
     minWellReadConfidence: 0.9,
-    minKeptConfidence: 0.7,
     minKeptRatio: 0.45,
   },
 
@@ -73,8 +74,9 @@ export const CORRECTION_THRESHOLDS = {
     minFullWidthConfidence: 0.7,
 
     /** Of all other readings together against the chosen one. */
-    maxOtherOdds: 0.3,
+    maxOtherOdds: 0.45,
     droppedLetterProbability: 0.01,
+    romanNumeralFrequency: 1e-3,
     unknownWordFrequency: 1e-9,
     /** The exponent of a word's frequency in its prior. */
     frequencyWeight: 0.35,

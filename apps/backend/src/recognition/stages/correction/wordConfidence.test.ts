@@ -24,3 +24,9 @@ it.each([
 ])("does not flag %s", (_, text, overrides) => {
   expect(assessWord(createCharacters(text, overrides)).isLowConfidence).toBe(false)
 })
+
+it("judges a part of a divided word by the whole word", () => {
+  const part = createCharacters("challeng", { 0: { confidence: 0.8 } })
+
+  expect(assessWord(part, { head: "", tail: "ing" }).isLowConfidence).toBe(false)
+})

@@ -12,17 +12,24 @@ const thresholds = CORRECTION_THRESHOLDS.wordConfidence
 const GREEK_WORD = /^(?=.*\p{Script=Greek})[\p{L}\d]{3,}$/u
 const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
 
+/** The parts of a divided word that stand on other lines. */
+interface WordContext {
+  head: string
+  tail: string
+}
+
 /** Tells whether a printed `word` may be misread, and what else it may be. */
 export function assessWord(
-  word: readonly RecognizedCharacter[]
+  word: readonly RecognizedCharacter[],
+  context: WordContext = { head: "", tail: "" }
 ): Pick<RecognizedWord, "isLowConfidence" | "alternatives"> {
-  const text = joinCharacters(word)
+  const text = context.head + joinCharacters(word) + context.tail
   const confidence = Math.min(...word.map(character => character.confidence))
   const isGreek = GREEK_WORD.test(text) && !/^\d/.test(text)
   if (confidence >= thresholds.certainConfidence && !isGreek)
     return { isLowConfidence: false, alternatives: [] }
 
-  const oddsByReading = getOtherReadings(word)
+  const oddsByReading = getOtherReadings(word, context)
   const isLowConfidence =
     isGreek ||
     confidence < getMinConfidence(text) ||
@@ -41,13 +48,16 @@ function getMinConfidence(text: string): number {
 }
 
 /** Returns the readings that differ from `word` in one character, with their odds against it. */
-function getOtherReadings(word: readonly RecognizedCharacter[]): Map<string, number> {
+function getOtherReadings(
+  word: readonly RecognizedCharacter[],
+  { head, tail }: WordContext
+): Map<string, number> {
   const texts = word.map(character => character.text)
   const text = texts.join("")
   const oddsByReading = new Map<string, number>()
   function addReading(reading: string, likelihoodRatio: number): void {
     if (reading === text || !/^[\p{L}\p{N}](.*[\p{L}\p{N}])?$/u.test(reading)) return
-    const odds = (likelihoodRatio * getPrior(reading)) / getPrior(text)
+    const odds = (likelihoodRatio * getPrior(head + reading + tail)) / getPrior(head + text + tail)
     oddsByReading.set(reading, (oddsByReading.get(reading) ?? 0) + odds)
   }
 
@@ -57,23 +67,26 @@ function getOtherReadings(word: readonly RecognizedCharacter[]): Map<string, num
     }
   })
   // A dropped letter leaves no candidate.
-  if (getFrequency(text) === undefined) {
+  if (getFrequency(head + text + tail) === undefined) {
     for (let index = 0; index <= texts.length; index++) {
       for (const reading of LETTERS.map(letter => texts.toSpliced(index, 0, letter).join(""))) {
-        if (getFrequency(reading)) addReading(reading, thresholds.droppedLetterProbability)
+        if (getFrequency(head + reading + tail))
+          addReading(reading, thresholds.droppedLetterProbability)
       }
     }
   }
   return oddsByReading
 }
 
+/** A compound is as frequent as its rarest part. */
 function getFrequency(text: string): number | undefined {
-  return getWordProbabilities().get(
-    text
-      .toLowerCase()
-      .replace(/['’]s$/, "")
-      .replace("’", "'")
-  )
+  if (/^[IVX]+$/.test(text)) return thresholds.romanNumeralFrequency
+  const parts = text
+    .toLowerCase()
+    .replace(/['’][sd]$/, "")
+    .replace("’", "'")
+    .split("-")
+  return Math.min(...parts.map(part => getWordProbabilities().get(part) ?? 0)) || undefined
 }
 
 function getPrior(text: string): number {

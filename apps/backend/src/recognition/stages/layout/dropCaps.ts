@@ -24,6 +24,8 @@ const thresholds = LAYOUT_THRESHOLDS.dropCaps
 /** Without a word around it, a capital is also read as one of these. */
 const CAPITAL_BY_LOOKALIKE: Record<string, string> = {
   "0": "O",
+  〇: "O",
+  "○": "O",
   "1": "I",
   l: "I",
   "|": "I",

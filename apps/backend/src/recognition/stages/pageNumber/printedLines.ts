@@ -4,7 +4,7 @@ import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textL
 import { findComponents } from "../../image/components"
 import { getMean, getMedian } from "../../statistics"
 import type { PageLine, SegmentedPage } from "../page"
-import { getProbability, MAP_THRESHOLD, type MapName } from "../segmentation/pageMaps"
+import { getProbability, type MapName } from "../segmentation/pageMaps"
 import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
 const thresholds = PAGE_NUMBER_THRESHOLDS.printedLines
@@ -37,20 +37,22 @@ function findLoneGlyphs({ image, maps, lines }: SegmentedPage): PageLine[] {
   const margins = maps.print
     .slice()
     .fill(0, Math.max(0, Math.min(...rows)) * maps.width, Math.max(...rows) * maps.width)
-  return findComponents({ ...maps, data: margins }, MAP_THRESHOLD).flatMap(pixels => {
-    const bounds = getBoundingRectangle(
-      Array.from(pixels, index => ({
-        x: ((index % maps.width) + 0.5) * scaleX,
-        y: (Math.floor(index / maps.width) + 0.5) * scaleY,
+  return findComponents({ ...maps, data: margins }, 255 * thresholds.minGlyphProbability).flatMap(
+    pixels => {
+      const bounds = getBoundingRectangle(
+        Array.from(pixels, index => ({
+          x: ((index % maps.width) + 0.5) * scaleX,
+          y: (Math.floor(index / maps.width) + 0.5) * scaleY,
+        }))
+      )
+      const center = { x: bounds.left + bounds.width / 2, y: bounds.top + bounds.height / 2 }
+      const isGlyph = bounds.height > thresholds.minGlyphHeight * height && bounds.height < height
+      if (!isGlyph || lines.some(line => containsPoint(extendLine(line, 1), center))) return []
+      const centerline = [-0.5, 0.5].map(side => ({
+        x: center.x + side * (bounds.width + height),
+        y: center.y,
       }))
-    )
-    const center = { x: bounds.left + bounds.width / 2, y: bounds.top + bounds.height / 2 }
-    const isGlyph = bounds.height > thresholds.minGlyphHeight * height && bounds.height < height
-    if (!isGlyph || lines.some(line => containsPoint(extendLine(line, 1), center))) return []
-    const centerline = [-0.5, 0.5].map(side => ({
-      x: center.x + side * (bounds.width + height),
-      y: center.y,
-    }))
-    return { centerline, height, score: 1, blockIndex: 0 }
-  })
+      return { centerline, height, score: 1, blockIndex: 0 }
+    }
+  )
 }

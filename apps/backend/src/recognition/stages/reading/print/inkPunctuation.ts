@@ -152,6 +152,8 @@ function isSameMark(
   const gap = (next.start - shapes[shapes.length - 1].end) / letterHeight
   if (kind === "dot" || kind === "middleDot") return gap < thresholds.maxEllipsisGap
   if (kind === "superscript") return gap < thresholds.maxSuperscriptGap
+  if (kind === "dash")
+    return gap < thresholds.maxDashGap && shapes[0].width < thresholds.minChineseDashWidth
   return gap < thresholds.maxStrokeGap
 }
 

@@ -39,10 +39,15 @@ export function readPrintedLines(
   )
 }
 
-/** False for show-through and pictures. Sharp print that reads badly is in another script. */
+/** True for the reading of show-through or of a part of a picture. */
+export function isNoise(characters: readonly RecognizedCharacter[]): boolean {
+  return getMean(characters.map(({ confidence }) => confidence)) < thresholds.minLineConfidence
+}
+
+/** Dark print that reads as noise may be in another script. */
 function isText(characters: RecognizedCharacter[], ink: LineInk): boolean {
   return (
-    getMean(characters.map(({ confidence }) => confidence)) >= thresholds.minLineConfidence ||
+    !isNoise(characters) ||
     (characters.length >= thresholds.minForeignLength && ink.density >= thresholds.minPrintDensity)
   )
 }

@@ -83,9 +83,14 @@ function restoreLatinCluster(
     textBefore: characters[range[0] - 1]?.text ?? "",
     textAfter: characters[range[1]]?.text ?? "",
   })
-  return text === null
-    ? characters
-    : characters.toSpliced(range[0], reading.length, ...spreadText(text, span))
+  if (text === null) return characters
+  const isInkOnly = !reading.some(
+    character => /['"‘’“”`]/.test(character.text) && !character.isInkOnly
+  )
+  const replacement = spreadText(text, span).map(character =>
+    character.text === "‘" ? { ...character, isInkOnly } : character
+  )
+  return characters.toSpliced(range[0], reading.length, ...replacement)
 }
 
 /**

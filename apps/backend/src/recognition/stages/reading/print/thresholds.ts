@@ -48,16 +48,18 @@ export const PRINT_THRESHOLDS = {
     glyphZone: { bottom: 0.4, top: 0.52 },
     /** Two strokes of a quotation mark that touch. */
     minDoubleWidth: 0.37,
-    maxStrokeGap: 0.16,
+    maxStrokeGap: 0.3,
     /** From a shape to the position at which its digit is read. */
     maxDigitDistance: 0.12,
     minRaisedDigitTop: 0.78,
     maxSuperscriptGap: 0.3,
+    /** Some typefaces set a Chinese dash in two parts. */
+    maxDashGap: 0.16,
     maxEllipsisGap: 1.2,
     /** Wider gaps are the spaces of ". . .". */
     maxClosedEllipsisGap: 0.38,
-    minEnDashWidth: 0.52,
-    minEmDashWidth: 0.9,
+    minEnDashWidth: 0.5,
+    minEmDashWidth: 0.85,
     /** A Chinese dash fills two cells, which the character 一 does not. */
     minChineseDashWidth: 1.4,
   },

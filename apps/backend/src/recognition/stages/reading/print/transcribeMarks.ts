@@ -66,7 +66,11 @@ function isConclusive({ marks, gaps, readText, textBefore, textAfter }: MarkEvid
   if ((!textBefore && !hasSpaceBefore) || (!textAfter && !hasSpaceAfter)) return false
   if (kinds.includes("bullet"))
     return !textBefore && kinds.lastIndexOf("bullet") === 0 && isSpace(gaps[1], " ")
-  if (text.includes("-")) return false
+  // The ink of a hairline typeface can lack a mark that the recognizer has read.
+  const raisedCount = kinds.filter(kind => kind === "quote" || kind === "superscript").length
+  if (text.includes("-") || (readText.match(/['"‘’“”]+/g)?.length ?? 0) > raisedCount) return false
+  // Some typefaces have a hyphen as wide as the en dash of others.
+  if (text === "–" && !hasSpaceBefore && /^\p{L}-$/u.test(textBefore + readText)) return false
   if (/[–—…]|\. \. \./.test(text)) return readText !== "" || hasSpaceBefore || hasSpaceAfter
   if (kinds.includes("superscript")) return gaps.some(gap => isSpace(gap, readText))
   if (!kinds.includes("quote") || (readText === "" && textBefore && textAfter)) return false
@@ -77,10 +81,14 @@ function isConclusive({ marks, gaps, readText, textBefore, textAfter }: MarkEvid
 }
 
 function getMarkText({ marks, gaps, readText }: MarkEvidence, index: number): string {
+  // The tail of a comma is often too faint to measure.
+  if (marks[index].text === "." && /^,[^.]*$/.test(readText)) return ","
   if (marks[index].kind !== "quote") return marks[index].text
   const { shapes } = marks[index]
   // One shape may be two strokes that touch, or the second of two whose first touches the word.
-  const isAmbiguous = shapes.length === 1 && (shapes[0].width > thresholds.maxStrokeWidth || gaps[index] < thresholds.minReadSpaceGap)
+  const isAmbiguous =
+    shapes.length === 1 &&
+    (shapes[0].width > thresholds.maxStrokeWidth || gaps[index] < thresholds.minReadSpaceGap)
   const [isSingle, isDouble] = [/['‘’]/, /["“”]/].map(pattern => pattern.test(readText))
   const readMark = isSingle ? "'" : '"'
   const text = isAmbiguous && isSingle !== isDouble ? readMark : marks[index].text
