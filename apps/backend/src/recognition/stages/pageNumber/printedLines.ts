@@ -4,19 +4,21 @@ import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textL
 import { findComponents } from "../../image/components"
 import { getMean, getMedian } from "../../statistics"
 import type { PageLine, SegmentedPage } from "../page"
-import { getProbability, type MapName } from "../segmentation/pageMaps"
+import { getProbability, MAP_THRESHOLD, type MapName } from "../segmentation/pageMaps"
 import { PAGE_NUMBER_THRESHOLDS } from "./thresholds"
 
 const thresholds = PAGE_NUMBER_THRESHOLDS.printedLines
 
-/** Returns the lines of `page` that are not handwritten, and the lone glyphs that the detector missed. */
+/** Returns the lines of `page` that are not handwritten, and a lone glyph that the detector missed. */
 export function findPrintedLines(page: SegmentedPage): PageLine[] {
   const lines = page.lines.filter(
     line =>
       getMeanProbability(page, "handwriting", line) <=
       thresholds.maxHandwritingRatio * getMeanProbability(page, "print", line)
   )
-  return [...lines, ...findLoneGlyphs(page)]
+  const glyphs = findLoneGlyphs(page)
+  // Several are parts of a picture or of show-through.
+  return glyphs.length === 1 ? [...lines, ...glyphs] : lines
 }
 
 function getMeanProbability({ image, maps }: SegmentedPage, name: MapName, line: TextLine): number {
@@ -46,7 +48,10 @@ function findLoneGlyphs({ image, maps, lines }: SegmentedPage): PageLine[] {
         }))
       )
       const center = { x: bounds.left + bounds.width / 2, y: bounds.top + bounds.height / 2 }
-      const isGlyph = bounds.height > thresholds.minGlyphHeight * height && bounds.height < height
+      const isGlyph =
+        pixels.some(index => margins[index] > MAP_THRESHOLD) &&
+        bounds.height > thresholds.minGlyphHeight * height &&
+        bounds.height < height
       if (!isGlyph || lines.some(line => containsPoint(extendLine(line, 1), center))) return []
       const centerline = [-0.5, 0.5].map(side => ({
         x: center.x + side * (bounds.width + height),

@@ -29,7 +29,7 @@ export const PAGE_NUMBER_THRESHOLDS = {
     sampleCount: 40,
     /** Of a line's mean handwriting probability to that of print. */
     maxHandwritingRatio: 2,
-    /** Low, because a lone thin digit has no context. The reading decides. */
+    /** Of the outline of a glyph. That of a lone thin digit is faint. */
     minGlyphProbability: 0.2,
     /** In heights of a body line. */
     minGlyphHeight: 0.3,
