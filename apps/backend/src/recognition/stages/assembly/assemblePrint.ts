@@ -78,7 +78,7 @@ function assessWords(text: string, words: SourceWord[]): RecognizedWord[] {
         : `${texts[index]}-`
       return { ...region, isLowConfidence: true, alternatives: tail ? [otherSpelling] : [] }
     }
-    return { ...region, ...assessWord(getSelectedCharacters(source), { head, tail }) }
+    return { ...region, ...assessWord(getSelectedCharacters(source), { head, tail, isForeign }) }
   })
 }
 

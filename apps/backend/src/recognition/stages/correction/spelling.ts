@@ -54,7 +54,7 @@ export function correctSpelling(
   const corrections = [
     restoreOldStyleNumerals,
     removeNoteNumbers,
-    restorePronoun,
+    restoreContractions,
     restoreLigatures,
     restoreGreek,
     restoreItalicH,
@@ -99,8 +99,13 @@ function restoreOldStyleNumerals(
   })
 }
 
-function restorePronoun(characters: RecognizedCharacter[]): RecognizedCharacter[] {
-  return replaceMatches(characters, /\b[1l](?=['’](?:ll|m|d|ve)\b)/g, match =>
+/** The narrow letters of "I’ll" are read as a digit, or merge into one. */
+function restoreContractions(characters: RecognizedCharacter[]): RecognizedCharacter[] {
+  const doubled = replaceMatches(characters, /(?<=\p{L}['’])l(?!\p{L})/gu, ([letter]) => [
+    letter,
+    { ...letter },
+  ])
+  return replaceMatches(doubled, /\b[1l](?=['’](?:ll|m|d|ve)\b)/g, match =>
     substituteTexts(match, { 1: "I", l: "I" })
   )
 }

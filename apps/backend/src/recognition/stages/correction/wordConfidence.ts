@@ -12,10 +12,12 @@ const thresholds = CORRECTION_THRESHOLDS.wordConfidence
 const GREEK_WORD = /^(?=.*\p{Script=Greek})[\p{L}\d]{3,}$/u
 const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
 
-/** The parts of a divided word that stand on other lines. */
 interface WordContext {
+  /** With `tail`, the parts of a divided word that stand on other lines. */
   head: string
   tail: string
+  /** English word frequencies do not apply. */
+  isForeign?: boolean
 }
 
 /** Tells whether a printed `word` may be misread, and what else it may be. */
@@ -50,14 +52,15 @@ function getMinConfidence(text: string): number {
 /** Returns the readings that differ from `word` in one character, with their odds against it. */
 function getOtherReadings(
   word: readonly RecognizedCharacter[],
-  { head, tail }: WordContext
+  { head, tail, isForeign }: WordContext
 ): Map<string, number> {
   const texts = word.map(character => character.text)
   const text = texts.join("")
   const oddsByReading = new Map<string, number>()
   function addReading(reading: string, likelihoodRatio: number): void {
     if (reading === text || !/^[\p{L}\p{N}](.*[\p{L}\p{N}])?$/u.test(reading)) return
-    const odds = (likelihoodRatio * getPrior(head + reading + tail)) / getPrior(head + text + tail)
+    const priorRatio = getPrior(head + reading + tail) / getPrior(head + text + tail)
+    const odds = likelihoodRatio * (isForeign ? 1 : priorRatio)
     oddsByReading.set(reading, (oddsByReading.get(reading) ?? 0) + odds)
   }
 

@@ -80,15 +80,15 @@ function isConclusive({ marks, gaps, readText, textBefore, textAfter }: MarkEvid
     : hasSpaceBefore !== hasSpaceAfter
 }
 
-function getMarkText({ marks, gaps, readText }: MarkEvidence, index: number): string {
+function getMarkText({ marks, gaps, readText, textBefore }: MarkEvidence, index: number): string {
   // The tail of a comma is often too faint to measure.
   if (marks[index].text === "." && /^,[^.]*$/.test(readText)) return ","
   if (marks[index].kind !== "quote") return marks[index].text
   const { shapes } = marks[index]
-  // One shape may be two strokes that touch, or the second of two whose first touches the word.
+  // One shape may be two strokes that touch, or one of two. The recognizer tells, except at the cut
+  // start of a line.
   const isAmbiguous =
-    shapes.length === 1 &&
-    (shapes[0].width > thresholds.maxStrokeWidth || gaps[index] < thresholds.minReadSpaceGap)
+    shapes.length === 1 && (shapes[0].width > thresholds.maxStrokeWidth || textBefore !== "")
   const [isSingle, isDouble] = [/['‘’]/, /["“”]/].map(pattern => pattern.test(readText))
   const readMark = isSingle ? "'" : '"'
   const text = isAmbiguous && isSingle !== isDouble ? readMark : marks[index].text
