@@ -3,6 +3,7 @@ import { createTestLibrary } from "@test/createTestLibrary"
 import { readFixture } from "@test/fixtures/readFixture"
 import version1Rows from "@test/fixtures/version1/rows.json"
 import version2Rows from "@test/fixtures/version2/rows.json"
+import version3Rows from "@test/fixtures/version3/rows.json"
 import { unzipSync } from "fflate"
 import { expect, it } from "vitest"
 
@@ -13,6 +14,7 @@ const getRestoredStatus = status => (status === "processing" ? "pending" : statu
 it.each([
   ["version1/backup.zip", version1Rows],
   ["version2/backup.zip", version2Rows],
+  ["version3/backup.zip", version3Rows],
 ])("restores every book, note and image of %s", async (path, { books, notes, noteImages }) => {
   const archive = readFixture(path)
   const entries = unzipSync(archive)
