@@ -1,14 +1,14 @@
 /** The tunable values of handwriting reading, by the module that uses them. Scores are in nats. */
 export const HANDWRITING_THRESHOLDS = {
   beamSearch: {
-    beamWidth: 16,
+    beamWidth: 24,
     /** A beam this far behind the best one does not recover. */
-    maxScoreGap: 10,
+    maxScoreGap: 12,
   },
 
   decodePasses: {
     /** Of the accurate pass and the first pass. */
-    passWeights: [1.35, 0.85],
+    passWeights: [1.2, 0.9],
     /** A pass loses its influence on a text that it scores this far below another pass. */
     disagreementScale: 20,
   },
@@ -49,10 +49,10 @@ export const HANDWRITING_THRESHOLDS = {
 
   textPrefix: {
     /** Weight of the language model's log probability against the recognizers'. */
-    languageWeight: 0.72,
+    languageWeight: 0.95,
     /** These offset the language model's cost, which would favor dropping letters and words. */
-    letterBonus: 1.95,
-    wordBonus: 0.85,
+    letterBonus: 2.15,
+    wordBonus: 2,
     /** For a word that adjoins a digit, or follows punctuation, without a space. */
     missingSpacePenalty: 2,
     /** Digits are outside the language model, and would otherwise be cheaper than any word. */
