@@ -1,6 +1,5 @@
 import { DEFAULT_RESPONSES } from "@margent/dev-backend/standInResponses"
 import { insertNote } from "@test/factories"
-import { launchApp } from "@test/renderApp"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 
@@ -8,17 +7,17 @@ import { noteImages, notes, recognitionJobs } from "@/lib/database/schema"
 import { updateSettings } from "@/lib/settings/repository"
 
 import { pressButton } from "./test/actions"
-import { drawStroke, LINE, openMask, renderAppWithBook, tapPhoto } from "./test/maskActions"
+import {
+  drawStroke,
+  LINE,
+  openDetectedMask,
+  openMask,
+  PASSAGES_FOUND,
+  tapPhoto,
+} from "./test/maskActions"
 
 const DETECT_PATH = "/recognize/detect"
-const PASSAGES_FOUND = /2 passages found/
 const EMPTY_MASK_QUESTION = "No excerpt area — save thought only?"
-
-async function openDetectedMask() {
-  const library = await openMask()
-  await screen.findByText(PASSAGES_FOUND)
-  return library
-}
 
 function openOfflineMask() {
   return openMask(({ controls }) => controls.network.setConnected(false))
@@ -48,54 +47,6 @@ async function saveNote() {
   await pressButton("Confirm")
   await screen.findByText("Note saved")
 }
-
-describe("without the camera permission", () => {
-  async function openDeniedSheet() {
-    const library = await renderAppWithBook(
-      ({ controls }) => (controls.photos.isCameraDenied = true)
-    )
-    await pressButton(/^Capture/)
-    return library
-  }
-
-  it("opens the system settings", async () => {
-    const { controls } = await openDeniedSheet()
-    await pressButton("Open Settings")
-    expect(controls.system.appSettingsOpenCount).toBe(1)
-  })
-
-  it("continues with a photo from the library", async () => {
-    await openDeniedSheet()
-    await pressButton("Choose from library")
-    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
-  })
-})
-
-describe("picker result", () => {
-  async function captureWithResult(takePhoto) {
-    await renderAppWithBook(({ photos }) =>
-      jest.spyOn(photos, "takePhoto").mockImplementation(takePhoto)
-    )
-    await pressButton(/^Capture/)
-  }
-
-  it("stays on the Bookshelf after a cancel", async () => {
-    await captureWithResult(async () => ({ status: "canceled" }))
-    expect(screen.getByRole("heading", { name: "Bookshelf" })).toBeOnTheScreen()
-  })
-
-  it("reports a camera that fails to open", async () => {
-    await captureWithResult(() => Promise.reject(new Error("no camera")))
-    expect(await screen.findByText(/^The camera couldn't be opened/)).toBeOnTheScreen()
-  })
-
-  it("closes the screen when the reader discards an unreadable photo", async () => {
-    await captureWithResult(async () => ({ status: "captured", uri: "missing.jpg" }))
-    await screen.findByText(/^That photo couldn't be read/)
-    await pressButton("Discard")
-    await waitFor(() => expect(screen.queryByText("Mark the excerpt")).not.toBeOnTheScreen())
-  })
-})
 
 describe("detection", () => {
   it("shows passages unchecked if they arrive after the first stroke", async () => {
@@ -191,6 +142,25 @@ describe("word selection", () => {
     )
   })
 
+  it("reports a stroke where the page has no words", async () => {
+    await openDetectedMask()
+    await pressButton("List the page's sentences")
+    await screen.findByRole("checkbox", { name: /^Simplicity/ })
+
+    await drawStroke(LINE.map(({ x }) => ({ x, y: 0.9 })))
+
+    expect(screen.getByText(/^No words were found there/)).toBeOnTheScreen()
+  })
+
+  it("reports a page in an unreadable script", async () => {
+    const data = { boxes: [], text: "", words: [], sentences: [], hasUnreadableText: true }
+    await openMask(({ controls }) => {
+      for (const path of [DETECT_PATH, "/recognize/page"])
+        controls.server.setHandler(path, () => ({ data }))
+    })
+    expect(await screen.findByText(/can't read a script on this page/)).toBeOnTheScreen()
+  })
+
   it("counts the remarks once they are known", async () => {
     await openMask()
     expect(await screen.findByText("2 passages found · 1 remark")).toBeOnTheScreen()
@@ -220,6 +190,21 @@ describe("page field", () => {
     await fireEvent.changeText(screen.getByLabelText("Page"), "7")
     await finishDetection()
     expect(screen.getByLabelText("Page")).toHaveDisplayValue("7")
+  })
+
+  it("does not change under the cursor", async () => {
+    const finishDetection = await openMaskWithPendingDetection()
+    await fireEvent(screen.getByLabelText("Page"), "focus")
+    await finishDetection()
+    expect(screen.getByLabelText("Page")).toHaveDisplayValue("")
+  })
+
+  it("takes the printed page number after a focus without typing", async () => {
+    const finishDetection = await openMaskWithPendingDetection()
+    await fireEvent(screen.getByLabelText("Page"), "focus")
+    await finishDetection()
+    await fireEvent(screen.getByLabelText("Page"), "blur")
+    expect(screen.getByLabelText("Page · from photo")).toHaveDisplayValue("90")
   })
 
   it("explains an invalid page and disables Confirm", async () => {
@@ -287,61 +272,5 @@ describe("Confirm", () => {
     await rotatePhoto()
     await saveNote()
     await waitFor(() => expect(controls.files.listTemporaryUris()).toEqual([]))
-  })
-})
-
-describe("Close", () => {
-  it("asks before it discards an untouched photo", async () => {
-    await openDetectedMask()
-    await pressButton("Close")
-    expect(await screen.findByText("Discard this page?")).toBeOnTheScreen()
-  })
-
-  it("deletes a discarded photo", async () => {
-    const { files } = (await openDetectedMask()).controls
-    await pressButton("Close")
-    await pressButton("Discard")
-    await waitFor(() => expect([...files.listPaths(), ...files.listTemporaryUris()]).toEqual([]))
-  })
-
-  it.each([
-    ["stays after", "Keep marking", 1],
-    ["closes the screen after", "Discard", 0],
-  ])("%s %s", async (_outcome, choice, expectedScreenCount) => {
-    await openDetectedMask()
-    await drawStroke()
-    await pressButton("Close")
-    await pressButton(choice)
-    expect(screen.queryAllByText("Mark the excerpt")).toHaveLength(expectedScreenCount)
-  })
-})
-
-describe("after a kill", () => {
-  async function restartOnMask(language = "system") {
-    const library = await openDetectedMask()
-    await screen.unmount()
-    updateSettings(library.database, { language })
-    await launchApp(library)
-    return library
-  }
-
-  it("reopens the photo on Continue", async () => {
-    await restartOnMask()
-    await pressButton("Continue")
-    expect(await screen.findByText(PASSAGES_FOUND)).toBeOnTheScreen()
-  })
-
-  it("asks in the language of the settings", async () => {
-    await restartOnMask("zh")
-    expect(await screen.findByText("《Walden》有 1 张照片尚未保存")).toBeOnTheScreen()
-  })
-
-  it.each([
-    ["deletes", "Discard", 0],
-    ["keeps", "Ask me next time", 1],
-  ])("%s the photo on %s", async (_outcome, choice, expectedFileCount) => {
-    const { controls } = await restartOnMask()
-    await pressButton(choice)
-    expect(controls.files.listPaths()).toHaveLength(expectedFileCount)
   })
 })

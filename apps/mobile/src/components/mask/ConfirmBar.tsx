@@ -45,15 +45,11 @@ export function ConfirmBar({
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH_PT
-  const [isFocused, setIsFocused] = useState(false)
+  const [fieldAtFocus, setFieldAtFocus] = useState<PageField | null>(null)
+  // A late detection result must not change the text under the cursor.
+  const shownField = pageField.source === "typed" ? pageField : (fieldAtFocus ?? pageField)
   const isInvalid = parsePageField(pageField) === null
-  const label = t(LABEL_KEYS[pageField.source ?? "typed"])
-
-  const handleFocus = (): void => {
-    setIsFocused(true)
-    // From here on, a late detection result must not change the text under the cursor.
-    onPageChange(pageField)
-  }
+  const label = t(LABEL_KEYS[shownField.source ?? "typed"])
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -67,7 +63,7 @@ export function ConfirmBar({
           <View
             className={mergeClassNames(
               "w-30 rounded-lg border border-border",
-              isFocused && "border-foreground",
+              fieldAtFocus !== null && "border-foreground",
               isInvalid && "border-destructive-foreground"
             )}
           >
@@ -83,10 +79,10 @@ export function ConfirmBar({
             </Text>
             <TextInput
               label={label}
-              value={pageField.text}
+              value={shownField.text}
               onChangeText={text => onPageChange({ text, source: "typed" })}
-              onFocus={handleFocus}
-              onBlur={() => setIsFocused(false)}
+              onFocus={() => setFieldAtFocus(pageField)}
+              onBlur={() => setFieldAtFocus(null)}
               placeholder={t("mask.pagePlaceholder")}
               {...PAGE_INPUT_PROPS}
               className={mergeClassNames(

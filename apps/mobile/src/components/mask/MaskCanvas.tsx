@@ -6,10 +6,11 @@ import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-h
 import Animated from "react-native-reanimated"
 
 import type { MaskEdit } from "@/lib/database/schema"
+import { showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import type { Brush } from "@/lib/mask/brush"
 import type { ResolvedMask } from "@/lib/mask/resolveMask"
-import { createToggleEdit, createTouchEdit } from "@/lib/mask/touchEdits"
+import { createToggleEdit, createTouchEdit, missesWords } from "@/lib/mask/touchEdits"
 import { useBrushGesture } from "@/lib/mask/useBrushGesture"
 import { useViewportSize } from "@/lib/zoom/useViewportSize"
 import { useZoom } from "@/lib/zoom/useZoom"
@@ -48,7 +49,9 @@ function Viewport({
 
   const handleTouch = (points: Point[], scale = 1): void => {
     const displaySize = { width: contentSize.width * scale, height: contentSize.height * scale }
-    const edit = createTouchEdit(mask, { ...brush, points }, displaySize)
+    const stroke = { ...brush, points }
+    if (missesWords(mask, stroke)) return showToast(t("mask.noWords"))
+    const edit = createTouchEdit(mask, stroke, displaySize)
     if (!edit) return
     system.playHaptic("selection")
     onEdit(edit)

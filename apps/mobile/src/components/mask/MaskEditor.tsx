@@ -62,9 +62,9 @@ export function MaskEditor({
   const bitmapRef = useRef<ComponentRef<typeof View>>(null)
   const [draft, dispatch] = useReducer(reduceMaskDraft, initialMask, createMaskDraft)
   const [brush, setBrush] = useState(DEFAULT_BRUSH)
-  const [touchedPageField, setTouchedPageField] = useState<PageField | null>(null)
+  const [typedPageField, setTypedPageField] = useState<PageField | null>(null)
   const suggestedPageField = suggestPageField(initialPage, draft.printedPage)
-  const pageField = touchedPageField ?? suggestedPageField
+  const pageField = typedPageField ?? suggestedPageField
 
   const detection = usePassageDetection(draft, dispatch)
   const isDetected = detection.status === "done"
@@ -149,14 +149,21 @@ export function MaskEditor({
         <KeyboardBackdrop />
       </View>
       <View className={READABLE_WIDTH_CLASSES}>
-        <SelectionPanel mask={mask} detection={detection} pageTextStatus={pageTextStatus}>
+        <SelectionPanel
+          mask={mask}
+          detection={detection}
+          pageTextStatus={pageTextStatus}
+          hasUnreadableText={[draft.detection, draft.pageText].some(
+            response => response?.hasUnreadableText
+          )}
+        >
           {isNewPhoto && mask.passages.length > 1 && <NoteCountChoice />}
         </SelectionPanel>
         <BrushToolbar draft={draft} dispatch={dispatch} brush={brush} onBrushChange={setBrush} />
       </View>
       <ConfirmBar
         pageField={pageField}
-        onPageChange={setTouchedPageField}
+        onPageChange={setTypedPageField}
         noteCount={noteCount}
         isBusy={isBusy || isAwaitingSentence}
         onConfirm={confirmMask}

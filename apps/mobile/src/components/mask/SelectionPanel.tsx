@@ -23,6 +23,8 @@ interface SelectionPanelProps {
   mask: ResolvedMask
   detection: PassageDetection
   pageTextStatus: PageTextStatus
+  /** The page has print in a script that the server cannot read. */
+  hasUnreadableText: boolean
   /** A control below the text. */
   children?: ReactNode
 }
@@ -33,8 +35,10 @@ function getHintKey({
   mask,
   detection,
   pageTextStatus,
-}: HintProps): "off" | "tapHint" | "paintHint" | "readLater" {
+  hasUnreadableText,
+}: HintProps): "off" | "unreadable" | "tapHint" | "paintHint" | "readLater" {
   if (detection.status === "off") return "off"
+  if (hasUnreadableText) return "unreadable"
   if (pageTextStatus !== "unavailable") return "tapHint"
   return mask.unresolvedEdits.length > 0 ? "readLater" : "paintHint"
 }

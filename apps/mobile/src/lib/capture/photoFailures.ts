@@ -2,7 +2,7 @@ import { askChoice } from "@/lib/feedback/dialog"
 import { deleteUnsavedPhotos, type UnsavedPhoto } from "@/lib/files/unsavedPhotos"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
-import { moveDetection } from "@/lib/recognition/scanDetections"
+import { earlyDetections } from "@/lib/recognition/earlyRequests"
 import type { FileStore } from "@/services/fileStore"
 import { type ImageFile, UnreadableImageError } from "@/services/imageProcessor"
 
@@ -70,7 +70,7 @@ export async function encodePhoto(
   maxEdgePx: number
 ): Promise<ImageFile> {
   const jpeg = await library.images.encodeJpeg(photo.uri, maxEdgePx)
-  moveDetection(library, photo.uri, jpeg.uri)
+  earlyDetections.moveRequest(library, photo.uri, jpeg.uri)
   return jpeg
 }
 

@@ -5,7 +5,7 @@ import { createTestPhoto } from "@test/testPhotos"
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { listUnsavedPhotos } from "@/lib/files/unsavedPhotos"
-import { requestDetection } from "@/lib/recognition/scanDetections"
+import { earlyDetections } from "@/lib/recognition/earlyRequests"
 import { holdRequests, setConsent } from "@/lib/recognition/test/fixtures"
 
 import { encodePhoto } from "./photoFailures"
@@ -38,7 +38,7 @@ async function startDetection() {
 
 async function detectAsImport() {
   const jpeg = await encodePhoto(library, scan.listPhotos()[0], 2000)
-  return requestDetection(library, jpeg.uri, new AbortController().signal)
+  return earlyDetections.fetchResponse(library, jpeg.uri, new AbortController().signal)
 }
 
 it("stores each photo where the next launch finds it", async () => {

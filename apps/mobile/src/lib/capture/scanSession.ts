@@ -8,7 +8,7 @@ import {
   type UnsavedPhoto,
 } from "@/lib/files/unsavedPhotos"
 import type { Library } from "@/lib/library/library"
-import { keepDetection, takeDetection } from "@/lib/recognition/scanDetections"
+import { earlyDetections } from "@/lib/recognition/earlyRequests"
 import { detectMarks } from "@/lib/server/client"
 
 export interface ScannedPage {
@@ -61,7 +61,7 @@ export class ScanSession {
       pages: pages.filter(page => !photos.includes(page.photo)),
       retakenPhoto: null,
     }))
-    for (const photo of photos) takeDetection(this.library, photo.uri)?.abort()
+    for (const photo of photos) earlyDetections.takeRequest(this.library, photo.uri)?.abort()
     await deleteUnsavedPhotos(this.library.files, photos)
   }
 
@@ -87,7 +87,10 @@ export class ScanSession {
     this.updatePage(photo, { detectionStatus: "running" })
     const controller = new AbortController()
     const response = this.tryDetectMarks(photo, controller.signal)
-    keepDetection(this.library, photo.uri, { response, abort: () => controller.abort() })
+    earlyDetections.storeRequest(this.library, photo.uri, {
+      response,
+      abort: () => controller.abort(),
+    })
     void response.then(detection => {
       const pageLabel = detection?.pageLabel ?? detection?.pageNumber?.toString() ?? null
       this.updatePage(photo, { detectionStatus: "finished", pageLabel })

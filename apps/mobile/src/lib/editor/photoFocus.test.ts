@@ -1,5 +1,14 @@
 import { expect, it } from "vitest"
 
+import { getBlockWords } from "@/lib/notes/blockWords"
+import {
+  capturePage,
+  createLibrary,
+  listNotes,
+  RESPONSES,
+  runDueJobs,
+} from "@/lib/split/test/markedPage"
+
 import { getWordFocus } from "./photoFocus"
 
 const IMAGES = ["first", "second"].map(id => ({ id, width: 1000, height: 2000 }))
@@ -31,4 +40,27 @@ it("scales the photo so that a line has the requested thickness", () => {
 
 it("returns null for a block without words", () => {
   expect(getWordFocus(IMAGES, [], 0, 20)).toBeNull()
+})
+
+it.each([
+  ["a painted area", "mask"],
+  ["selected words", "words"],
+])("finds the word at the caret in the edited excerpt of %s", async (_name, source) => {
+  const library = await createLibrary()
+  await capturePage(library, source)
+  await runDueJobs(library)
+  const [note] = listNotes(library)
+  const text = `He wrote: ${note.excerptText}`
+
+  const { bounds } = getWordFocus(
+    note.images,
+    getBlockWords(note, "excerpt", text),
+    text.indexOf("deep"),
+    20
+  )
+
+  const { x, y } = RESPONSES.excerpt.words.find(
+    word => word.start === note.excerptText.indexOf("deep")
+  )
+  expect(bounds).toMatchObject({ x: expect.closeTo(x), y })
 })

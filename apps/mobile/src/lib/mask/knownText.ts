@@ -19,6 +19,8 @@ const REACH = { wholePage: 1.3, markedLines: 0.7 }
 /** The print of a photo that the app knows: the whole page, or only its detected passages. */
 export interface KnownText extends PageResponse {
   isWholePage: boolean
+  /** Unreadable print was left out of the detected passages. */
+  hasIncompletePassage: boolean
   layout: WordLayout
   /** How far a touch may miss a line, in image pixels. */
   reach: number
@@ -45,13 +47,15 @@ export function groupWordIndexes(
 export function indexPageText(
   page: PageResponse,
   boxes: DetectedBox[],
-  imageSize: Size
+  imageSize: Size,
+  hasIncompletePassage = false
 ): KnownText | null {
   if (page.words.length === 0) return null
   const layout = createWordLayout(page.words, imageSize)
   return {
     ...page,
     isWholePage: true,
+    hasIncompletePassage,
     layout,
     reach: REACH.wholePage * layout.lineHeight,
     wordIndexesBySentence: groupWordIndexes(page.words, page.sentences),
@@ -76,6 +80,7 @@ export function indexDetectedText(
     sentences,
     hasUnreadableText,
     isWholePage: false,
+    hasIncompletePassage: hasUnreadableText,
     layout,
     reach: REACH.markedLines * layout.lineHeight,
     wordIndexesBySentence: groupWordIndexes(words, sentences),

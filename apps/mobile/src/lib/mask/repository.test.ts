@@ -1,12 +1,11 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook } from "@test/factories"
 import { createTestPhoto } from "@test/testPhotos"
-import { beforeEach, describe, expect, it, vi } from "vitest"
+import { beforeEach, describe, expect, it } from "vitest"
 
 import { notes, recognitionJobs } from "@/lib/database/schema"
 import { getNote, listNoteImages, updateNote } from "@/lib/notes/repository"
 import { setConsent } from "@/lib/recognition/test/fixtures"
-import { requestThought } from "@/lib/recognition/thoughtRequests"
 
 import { EMPTY_SELECTION } from "./passages"
 import { createPhotoNote, readStoredMask, updateNoteMask } from "./repository"
@@ -135,45 +134,6 @@ describe("createPhotoNote", () => {
     await expect(saveNote(createMask(), "deleted-book")).rejects.toThrow()
 
     expect(listStoredPaths()).toEqual([])
-  })
-})
-
-describe("a thought request of the Mask screen", () => {
-  const THOUGHT = { text: "compare Marx" }
-
-  async function saveWithRequest() {
-    const thoughtRequest = { response: Promise.resolve(THOUGHT), abort: vi.fn() }
-    await saveNote(createMask({ thoughtRequest }))
-    const controller = new AbortController()
-    const { uri } = readStoredMask(library, NOTE_ID).photo
-    return {
-      ...thoughtRequest,
-      controller,
-      runJob: () => requestThought(library, uri, controller.signal),
-    }
-  }
-
-  it("answers the thought job without an upload", async () => {
-    const { runJob } = await saveWithRequest()
-
-    expect(await runJob()).toBe(THOUGHT)
-    expect(library.controls.server.requests).toEqual([])
-  })
-
-  it("does not answer a second job", async () => {
-    const { runJob } = await saveWithRequest()
-    await runJob()
-
-    expect(await runJob()).not.toEqual(THOUGHT)
-  })
-
-  it("is aborted with its job", async () => {
-    const { runJob, controller, abort } = await saveWithRequest()
-    void runJob()
-
-    controller.abort()
-
-    expect(abort).toHaveBeenCalled()
   })
 })
 

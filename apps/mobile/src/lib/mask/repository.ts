@@ -1,4 +1,4 @@
-import type { Excerpt, ExcerptResponse, RecognizedWord } from "@margent/shared"
+import type { Excerpt, ExcerptResponse, RecognizedWord, ThoughtResponse } from "@margent/shared"
 
 import { type NoteImage, noteImages } from "@/lib/database/schema"
 import { isSameValue } from "@/lib/edits/fields"
@@ -22,10 +22,9 @@ import {
   updateNote,
 } from "@/lib/notes/repository"
 import { hasConsent } from "@/lib/recognition/consent"
+import { earlyDetections, type EarlyRequest, earlyThoughts } from "@/lib/recognition/earlyRequests"
 import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
-import { moveDetection } from "@/lib/recognition/scanDetections"
 import { storeExcerpt } from "@/lib/recognition/storeResults"
-import { handOverThought, type ThoughtRequest } from "@/lib/recognition/thoughtRequests"
 import { replaceOwnPassages } from "@/lib/split/siblings"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
@@ -47,7 +46,7 @@ export interface ConfirmedMask extends MaskedPhoto {
   excerptSource: ExcerptSource
   page: NotePage
   /** Its coordinates are normalized to `photo`. */
-  thoughtRequest?: ThoughtRequest
+  thoughtRequest?: EarlyRequest<ThoughtResponse>
   /** "A note for each". It applies as soon as the excerpt is known to have several passages. */
   isSplitRequested?: boolean
   /** Detection has returned for `photo`, with or without marks. */
@@ -94,10 +93,9 @@ async function commitMask(
       maskSelection: "pngUri" in excerptSource ? selection : EMPTY_SELECTION,
     }
     library.database.transaction(database => write({ ...library, database }, imageColumns))
-    moveDetection(library, photo.uri, library.files.getUri(imageColumns.localUri))
-    if (thoughtRequest) {
-      handOverThought(library, library.files.getUri(imageColumns.localUri), thoughtRequest)
-    }
+    const storedUri = library.files.getUri(imageColumns.localUri)
+    earlyDetections.moveRequest(library, photo.uri, storedUri)
+    if (thoughtRequest) earlyThoughts.storeRequest(library, storedUri, thoughtRequest)
   } catch (error) {
     await deleteStoredFiles(library.files, newPaths)
     throw error
@@ -198,7 +196,13 @@ export async function updateNoteMask(
     // Recognition can have split the note since `storedMask` was read.
     const image =
       listNoteImages(database, noteId).find(({ id }) => id === imageId) ?? storedMask.image
-    updateNoteImage(database, imageId, { ...imageColumns, ...getPositionChanges(image, mask) })
+    // Edit area shows its words as one note, so they end a split that is still pending.
+    const isSplitRequested = image.isSplitRequested && mask.excerptSource.kind !== "words"
+    updateNoteImage(database, imageId, {
+      ...imageColumns,
+      ...getPositionChanges(image, mask),
+      isSplitRequested,
+    })
     markNoteEdited(database, noteId)
     // An unchanged field must not overwrite a page that a detect job has set in the meantime.
     if (!isSameValue(getNotePage(mask.page), storedMask.page))

@@ -10,7 +10,7 @@ import { getMaskBounds } from "./maskBounds"
 import { selectAllPassages } from "./passages"
 import { getSelectionToStore, resolveMask } from "./resolveMask"
 import { PHOTO } from "./test/typesetPage"
-import { createTouchEdit } from "./touchEdits"
+import { createTouchEdit, missesWords } from "./touchEdits"
 import { getBoxCenter } from "./wordLayout"
 
 const { detect, page } = DEFAULT_RESPONSES
@@ -96,6 +96,23 @@ describe("with the words of the whole page", () => {
     expect(applyTouches(PAGE_TEXT, [stroke]).selection.strokes).toEqual([])
   })
 
+  it.each([
+    ["far from every word", createStroke("paint", { x: 0.2, y: 0.9, w: 0.5, h: 0 }), true],
+    ["over selected words", createStroke("paint", SECOND_BOX), false],
+    ["beside the photo", createStroke("paint", { x: 0.2, y: 1.1, w: 0.5, h: 0 }), false],
+  ])("tells whether a stroke %s misses the words", (_position, stroke, expected) => {
+    expect(missesWords(applyTouches(PAGE_TEXT, []), stroke)).toBe(expected)
+  })
+
+  it.each([
+    ["a sentence is added", ["marrow"], true],
+    ["only another sentence is selected", ["marrow", "woods", "away"], false],
+  ])("tracks the unreadable print of the passages when %s", (_change, tappedWords, expected) => {
+    const knownText = indexPageText(page, detect.boxes, PHOTO, true)
+    const taps = tappedWords.map(word => createTap("paint", word))
+    expect(applyTouches(knownText, taps).excerpt.hasUnreadableText).toBe(expected)
+  })
+
   it("shows the same excerpt when the stored selection is reopened", () => {
     const coordinates = fc.integer({ min: 10, max: 70 }).map(value => value / 100)
     const touches = fc.record({
@@ -118,6 +135,11 @@ describe("with the words of the whole page", () => {
 
 it("has no excerpt while a stroke outside the detected passages awaits the page's words", () => {
   expect(applyTouches(DETECTED_TEXT, [createTap("paint", "marrow")]).excerpt).toBeNull()
+})
+
+it("erases from a stroke that awaits the page's words", () => {
+  const strokes = ["paint", "erase"].map(tool => createStroke(tool, findWord("marrow")))
+  expect(applyTouches(DETECTED_TEXT, strokes).unresolvedEdits).toEqual(strokes)
 })
 
 describe("without words", () => {

@@ -108,8 +108,11 @@ function resolveWords(
   mask: MaskedPhoto,
   knownText: KnownText
 ): Omit<ResolvedMask, keyof MaskedPhoto> {
-  const unresolvedEdits = knownText.isWholePage ? [] : listAdditions(mask)
-  const strokes = mask.selection.strokes.filter(edit => !unresolvedEdits.includes(edit))
+  const edits = mask.selection.strokes
+  const additions = knownText.isWholePage ? [] : listAdditions(mask)
+  // Any later edit can erase a part of an addition.
+  const unresolvedEdits = additions.length === 0 ? [] : edits.slice(edits.indexOf(additions[0]))
+  const strokes = edits.filter(edit => !additions.includes(edit))
   const wordIndexes = selectWords(knownText, { ...mask.selection, strokes })
   const excerpt = quoteWords(knownText, wordIndexes)
   const sortedIndexes = [...wordIndexes].sort((first, second) => first - second)

@@ -22,9 +22,12 @@ export function rotateBoxes<Box extends NormalizedRect>(
 const BOX_LIST_KEYS = ["boxes", "words", "remarks"] as const
 type BoxLists = Partial<Record<(typeof BOX_LIST_KEYS)[number], NormalizedRect[]>>
 
-export function rotateResponse<Response extends BoxLists>(response: Response): Response {
+export function rotateResponse<Response extends BoxLists>(
+  response: Response,
+  quarterTurnCount = 1
+): Response {
   const rotatedLists = BOX_LIST_KEYS.flatMap(key =>
-    response[key] ? [[key, response[key].map(rotateBox)]] : []
+    response[key] ? [[key, rotateBoxes(response[key], quarterTurnCount)]] : []
   )
   return { ...response, ...Object.fromEntries(rotatedLists) }
 }

@@ -71,6 +71,13 @@ function hasEffect({ knownText, wordIndexes }: ResolvedMask, stroke: Stroke): bo
   return findEditedWords(knownText, stroke).some(index => wordIndexes.has(index) !== isPainting)
 }
 
+/** Whether `stroke` paints a part of the photo in which recognition has found no word. */
+export function missesWords({ knownText }: ResolvedMask, stroke: Stroke): boolean {
+  if (!knownText?.isWholePage || stroke.tool !== "paint") return false
+  const isOnPhoto = stroke.points.some(point => isInBox(point, IMAGE_BOX))
+  return isOnPhoto && findEditedWords(knownText, stroke).length === 0
+}
+
 /**
  * Returns the edit for a stroke or a tap, or null if it changes nothing. `displaySize` is the image's
  * size in points at the current zoom.

@@ -27,8 +27,8 @@ export function useResolvedMask(
     [detection, photo]
   )
   const wholeText = useMemo(
-    () => pageText && indexPageText(pageText, boxes, photo),
-    [pageText, boxes, photo]
+    () => pageText && indexPageText(pageText, boxes, photo, detection?.hasUnreadableText),
+    [pageText, boxes, photo, detection]
   )
   const hasAdditions = !wholeText && listAdditions(draft).length > 0
 

@@ -1,10 +1,13 @@
+import type { ThoughtResponse } from "@margent/shared"
 import { type Dispatch, useEffect, useRef } from "react"
 
 import { useLibrary } from "@/lib/library/LibraryContext"
-import type { ThoughtRequest } from "@/lib/recognition/thoughtRequests"
+import type { EarlyRequest } from "@/lib/recognition/earlyRequests"
 import { recognizeThought } from "@/lib/server/client"
 
 import type { MaskAction, MaskDraft } from "./maskDraft"
+
+type ThoughtRequest = EarlyRequest<ThoughtResponse>
 
 /** Calls `save` with the current request. Once that succeeds, closing the screen does not abort it. */
 type SaveWithRequest = (save: (request?: ThoughtRequest) => Promise<void>) => Promise<void>
@@ -22,24 +25,21 @@ export function useThoughtRequest(
   useEffect(() => {
     if (!isNeeded) return
     const controller = new AbortController()
-    const response = recognizeThought(library, photoUri, controller.signal)
-    const request = { response, abort: () => controller.abort() }
-    requestRef.current = request
-
-    function dropRequest(): void {
-      if (requestRef.current !== request) return
-      requestRef.current = undefined
-      controller.abort()
-    }
-
-    response.then(
-      result => dispatch({ type: "receiveThought", thought: result, photoUri }),
-      error => {
+    const response = recognizeThought(library, photoUri, controller.signal).then(
+      result => {
+        dispatch({ type: "receiveThought", thought: result, photoUri })
+        return result
+      },
+      (error: unknown) => {
         if (!controller.signal.aborted) library.errorLog.recordError("mask.recognizeThought", error)
-        dropRequest()
+        return null
       }
     )
-    return dropRequest
+    requestRef.current = { response, abort: () => controller.abort() }
+    return () => {
+      requestRef.current?.abort()
+      requestRef.current = undefined
+    }
   }, [library, photoUri, isNeeded, dispatch])
 
   return async save => {

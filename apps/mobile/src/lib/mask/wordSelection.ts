@@ -4,10 +4,11 @@ import {
   findSentencesBesideMark,
   hasFullWidth,
   type RecognizedWord,
-  type TextRange,
 } from "@margent/shared"
 
 import type { MaskEdit, MaskSelection } from "@/lib/database/schema"
+import { shiftRange } from "@/lib/notes/alignWords"
+import { joinSections } from "@/lib/notes/textSections"
 
 import { isTap } from "./brush"
 import type { KnownText } from "./knownText"
@@ -94,24 +95,18 @@ function appendExcerpt(
   first: Excerpt<RecognizedWord>,
   second: Excerpt<RecognizedWord>
 ): Excerpt<RecognizedWord> {
-  const text = [first.text, second.text].filter(part => part !== "").join("\n\n")
-  const shift = text.length - second.text.length
-  const shiftRange = <Range extends TextRange>(range: Range): Range => ({
-    ...range,
-    start: range.start + shift,
-    end: range.end + shift,
-  })
-  return {
-    text,
-    words: [...first.words, ...second.words.map(shiftRange)],
-    passages: [...first.passages, ...second.passages.map(shiftRange)],
-  }
+  const { text, words } = joinSections([first, second])
+  const offset = text.length - second.text.length
+  const passages = [...first.passages, ...second.passages.map(range => shiftRange(range, offset))]
+  return { text, words, passages }
 }
 
 export function quoteWords(knownText: KnownText, wordIndexes: Set<number>): SelectedExcerpt {
   // Words that were read are never unreadable, but a detected passage can lack some.
-  if (knownText.isWholePage)
-    return { ...buildExcerpt(knownText, wordIndexes), hasUnreadableText: false }
+  const hasUnreadableText =
+    knownText.hasIncompletePassage &&
+    knownText.wordIndexesByPassage.flat().some(index => wordIndexes.has(index))
+  if (knownText.isWholePage) return { ...buildExcerpt(knownText, wordIndexes), hasUnreadableText }
 
   // Detected passages adjoin in their text, but not on the page.
   const excerpts = knownText.wordIndexesByPassage.map(passageWordIndexes =>
@@ -120,5 +115,5 @@ export function quoteWords(knownText: KnownText, wordIndexes: Set<number>): Sele
       passageWordIndexes.filter(index => wordIndexes.has(index))
     )
   )
-  return { ...excerpts.reduce(appendExcerpt), hasUnreadableText: knownText.hasUnreadableText }
+  return { ...excerpts.reduce(appendExcerpt), hasUnreadableText }
 }

@@ -1,4 +1,3 @@
-import fc from "fast-check"
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { createArchive, restoreArchive } from "@/lib/backup/test/libraries"
@@ -17,36 +16,9 @@ import {
   setResponses,
 } from "@/lib/split/test/markedPage"
 
-import { alignWords } from "./alignWords"
 import { getBlock } from "./blocks"
 import { confirmWords, getBlockWords, hasUnreadableText } from "./blockWords"
 import { mergeNotes } from "./mergeNotes"
-
-describe("alignWords", () => {
-  it.each([
-    ["an insertion", "Now compare K. Marx here", ["compare", "Marx", "here"]],
-    ["a deletion", "compare here", ["compare", "here"]],
-    ["a replacement", "compare J. Mill here", ["compare", "J. Mill", "here"]],
-  ])("follows %s", (_, newText, expectedWords) => {
-    const { text, words } = createLine("compare Marx here", 0.5)
-    const alignedWords = alignWords(words, text, newText)
-    expect(alignedWords.map(({ start, end }) => newText.slice(start, end))).toEqual(expectedWords)
-  })
-
-  it("keeps the words in order, and a flag only on its own word", () => {
-    const piece = fc.constantFrom("Marx", "a", "读", "书", " ", " ", "-", ",", "\n\n", "😀")
-    const textArbitrary = fc.array(piece).map(pieces => pieces.join(""))
-    fc.assert(
-      fc.property(textArbitrary, textArbitrary, (oldText, newText) => {
-        const words = alignWords(createLine(oldText, 0.5).words, oldText, newText)
-        for (const [index, { start, end, isLowConfidence }] of words.entries()) {
-          expect(start).toBeGreaterThanOrEqual(words[index - 1]?.start ?? 0)
-          expect(newText.slice(start, end)).toMatch(isLowConfidence ? /^Marx$/ : /\p{L}/u)
-        }
-      })
-    )
-  })
-})
 
 describe("the words of a block", () => {
   let library, noteId

@@ -5,12 +5,11 @@ import { recognizeExcerpt } from "@/lib/server/client"
 import { ServerError } from "@/lib/server/serverError"
 import type { FileStore } from "@/services/fileStore"
 
+import { earlyDetections, earlyThoughts } from "./earlyRequests"
 import { cancelJobs, finishJob } from "./jobs"
 import { listRunningJobIds, recordFailure, requeueNetworkFailures } from "./jobTransitions"
 import { getBlockKind, type PageResult } from "./rules"
-import { requestDetection } from "./scanDetections"
 import { storeExcerpt, storePrintedPage, storeThought } from "./storeResults"
-import { requestThought } from "./thoughtRequests"
 
 /** The messages of SQLITE_FULL, SQLITE_IOERR, SQLITE_BUSY and SQLITE_READONLY. */
 const STORAGE_ERROR_PATTERN = /disk is full|disk I\/O error|database is locked|readonly database/
@@ -31,8 +30,10 @@ function requestResult(
   signal: AbortSignal
 ): Promise<PageResult> {
   const imageUri = getExistingUri(library.files, image.localUri)
-  if (kind === "thought") return requestThought(library, imageUri, signal)
-  if (kind === "page" || image.maskUri === null) return requestDetection(library, imageUri, signal)
+  if (kind === "thought") return earlyThoughts.fetchResponse(library, imageUri, signal)
+  if (kind === "page" || image.maskUri === null) {
+    return earlyDetections.fetchResponse(library, imageUri, signal)
+  }
   return recognizeExcerpt(library, imageUri, getExistingUri(library.files, image.maskUri), signal)
 }
 

@@ -4,6 +4,7 @@ import type { DetectResponse, TextRange, ThoughtResponse } from "@margent/shared
 import type { NoteImage, SplitPart } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { EMPTY_SELECTION, selectAllPassages } from "@/lib/mask/passages"
+import { rotateResponse } from "@/lib/mask/rotation"
 import { type BlockKind, getBlock, updateBlock } from "@/lib/notes/blocks"
 import {
   getNotesWithImages,
@@ -139,8 +140,11 @@ export function storeThought(library: Library, note: NoteWithImages, results: Pa
     for (const sibling of listSinglePageSiblings(database, image)) {
       if (sibling.thoughtStatus === "done") continue
       finishJob(database, sibling.id, "thought")
+      // Edit area rotates the photo of one sibling only.
+      const quarterTurnCount = (4 + sibling.images[0].quarterTurnCount - image.quarterTurnCount) % 4
       // Without remarks in `result`, `note` has taken the whole text.
-      storeBlock(database, sibling, "thought", [{ remarks: [], ...result }])
+      const siblingResult = rotateResponse({ remarks: [], ...result }, quarterTurnCount)
+      storeBlock(database, sibling, "thought", [siblingResult])
     }
     createRemarkNotes(library, note, image, result)
   }

@@ -1,11 +1,10 @@
 import type { DetectResponse, PageResponse } from "@margent/shared"
 import { skipToken, useQuery } from "@tanstack/react-query"
 
-import type { Library } from "@/lib/library/library"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { recognizePage } from "@/lib/server/client"
 
-import { requestDetection } from "./scanDetections"
+import { earlyDetections, type SendPhoto } from "./earlyRequests"
 import { useHasConsent } from "./useConsent"
 import { useIsConnected } from "./useIsConnected"
 
@@ -23,7 +22,7 @@ export interface PhotoRequest<Result> {
  */
 function usePhotoRequest<Result>(
   name: string,
-  sendPhoto: (library: Library, imageUri: string, signal: AbortSignal) => Promise<Result>,
+  sendPhoto: SendPhoto<Result>,
   image: { uri: string } | null
 ): PhotoRequest<Result> {
   const library = useLibrary()
@@ -53,7 +52,7 @@ function usePhotoRequest<Result>(
 }
 
 export function useDetection(image: { uri: string } | null): PhotoRequest<DetectResponse> {
-  return usePhotoRequest("detection", requestDetection, image)
+  return usePhotoRequest("detection", earlyDetections.fetchResponse, image)
 }
 
 export function usePageText(image: { uri: string } | null): PhotoRequest<PageResponse> {

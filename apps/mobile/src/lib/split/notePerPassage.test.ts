@@ -4,11 +4,11 @@ import { createArchive, restoreArchive } from "@/lib/backup/test/libraries"
 import { saveBlock } from "@/lib/editor/blockEdits"
 import { selectBoxes } from "@/lib/mask/passages"
 import { readStoredMask, updateNoteMask } from "@/lib/mask/repository"
-import { formatNotePage } from "@/lib/notes/pageLabel"
-import { deleteNotes, updateNote } from "@/lib/notes/repository"
+import { rotateResponse } from "@/lib/mask/rotation"
+import { deleteNotes } from "@/lib/notes/repository"
 import { claimNextJob, getNextRunDelayMs, releaseJob } from "@/lib/recognition/jobTransitions"
 import { recognizePendingNotes, rerunBlock, retryFailedNotes } from "@/lib/recognition/rerun"
-import { listRequestPaths, setConsent } from "@/lib/recognition/test/fixtures"
+import { listRequestPaths } from "@/lib/recognition/test/fixtures"
 import { createMask } from "@/lib/recognition/test/uniqueContent"
 
 import { countSplitNotes } from "./pairRemarks"
@@ -16,6 +16,7 @@ import {
   capturePage,
   completeJob,
   createLibrary,
+  createLine,
   listNotes,
   listTexts,
   PASSAGES,
@@ -35,6 +36,14 @@ beforeEach(async () => {
 
 function countRequests(name) {
   return listRequestPaths(library).filter(path => path === `/recognize/${name}`).length
+}
+
+/** Confirms Edit area with the words of `excerpt`. */
+function selectWords(noteId, excerpt, values = {}) {
+  const storedMask = readStoredMask(library, noteId)
+  const excerptSource = { ...createMask(library, "words").excerptSource, excerpt }
+  const selection = selectBoxes(excerpt.words)
+  return updateNoteMask(library, storedMask, { ...storedMask, excerptSource, selection, ...values })
 }
 
 describe("a note for each passage", () => {
@@ -169,42 +178,30 @@ describe.each(["mask", "detect"])("a sibling from the source %s", source => {
   })
 })
 
-describe("a guessed page of a photo without a detection", () => {
-  const listPages = () => listNotes(library).map(formatNotePage)
+describe("Edit area", () => {
+  it("keeps the remark of a sibling that is rotated before the thought arrives", async () => {
+    await capturePage(library, "words", SPLIT)
+    const photo = { ...createMask(library, "none").photo, width: 2000, height: 1500 }
+    const excerpt = rotateResponse(createLine(PASSAGES[2], 0.6))
 
-  it.each(["words", "mask", "none"])("is replaced for the source %s", async source => {
-    await capturePage(library, source)
-    expect(listPages()).toEqual(["29?"])
+    await selectWords(listNotes(library)[2].id, excerpt, { photo, quarterTurnCount: 1 })
     await runDueJobs(library)
-    expect(listPages()).toEqual(["227"])
+
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
   })
 
-  it("is replaced in every sibling by one request", async () => {
-    await capturePage(library, "words", { isSplitRequested: true })
+  it("saves every selected passage of a sibling that was split without positions", async () => {
+    setResponses(library, { excerpt: { text: RESPONSES.excerpt.text } })
+    const noteId = await capturePage(library, "mask", SPLIT)
     await runDueJobs(library)
-    expect(listPages()).toEqual(Array(4).fill("227"))
-    expect(countRequests("detect")).toBe(1)
+
+    await selectWords(noteId, RESPONSES.excerpt)
+
+    expect(listNotes(library)[0].excerptText).toBe(RESPONSES.excerpt.text)
   })
 
-  it("is replaced after consent is given", async () => {
-    setConsent(library, false)
-    await capturePage(library, "mask")
-    setConsent(library, true)
-    recognizePendingNotes(library)
-    await runDueJobs(library)
-    expect(listPages()).toEqual(["227"])
-  })
-
-  it("is not replaced once the reader has typed it", async () => {
-    updateNote(library.database, await capturePage(library, "mask"), { pageSource: "typed" })
-    await runDueJobs(library)
-    expect(listPages()).toEqual(["29"])
-  })
-
-  it("stays a guess if the photo shows no number", async () => {
-    setResponses(library, { detect: { boxes: [], pageNumber: null } })
-    await capturePage(library, "mask")
-    await runDueJobs(library)
-    expect(listPages()).toEqual(["29?"])
+  it("does not split a note that was saved without an excerpt", async () => {
+    await selectWords(await capturePage(library, "none", SPLIT), RESPONSES.excerpt)
+    expect(listNotes(library)).toMatchObject([{ excerptText: RESPONSES.excerpt.text }])
   })
 })

@@ -52,12 +52,17 @@ export function insertSibling(
   if (images.length > 0) database.insert(noteImages).values(images).run()
 }
 
-/** Returns the `splitParts` of `image` after the reader has changed its area to `boxes`. */
+/**
+ * Returns the `splitParts` of `image` after the reader has changed its area to `boxes`. A passage
+ * without boxes only records the order within the previous area, so it is removed.
+ */
 export function replaceOwnPassages(
   image: NoteImage,
   boxes: NormalizedRect[]
 ): NoteImage["splitParts"] {
-  const otherParts = image.splitParts.filter(part => !part.isOwn || part.kind === "remark")
+  const otherParts = image.splitParts.filter(
+    part => part.kind === "remark" || (!part.isOwn && part.boxes !== "")
+  )
   return [...otherParts, { kind: "passage", boxes: packBoxes(boxes, image), isOwn: true }]
 }
 

@@ -9,7 +9,7 @@ import { createRecognition } from "@/lib/notes/recognitions"
 import { getNote, listNoteImages } from "@/lib/notes/repository"
 
 import { checkWord, undoCheck } from "./checkWord"
-import { listFlaggedWords } from "./flaggedWords"
+import { lacksUnreadableText, listFlaggedWords } from "./flaggedWords"
 
 /** "What is essential for me?", with "essential" and "me" flagged. */
 const THOUGHT = DEFAULT_RESPONSES.thought
@@ -51,6 +51,19 @@ describe("listFlaggedWords", () => {
     await removeNoteImage(phoneA, listNoteImages(database, "first")[0].id)
 
     expect(listWords()).toEqual([])
+  })
+})
+
+describe("lacksUnreadableText", () => {
+  it.each([
+    ["a kept word", "The word means reason.", true],
+    ["an alternative", "The word meant reason.", true],
+    ["a removed word", "The word means.", true],
+    ["a typed transliteration", "The word logos means reason.", false],
+    ["the typed script in a shortened text", "λόγος means reason.", false],
+  ])("after %s, %j gives %s", (_edit, text, expected) => {
+    const recognitions = [{ text: "The word means reason.", hasUnreadableText: true }]
+    expect(lacksUnreadableText({ text, recognitions, isEdited: true })).toBe(expected)
   })
 })
 

@@ -1,4 +1,4 @@
-import type { TextRange } from "@margent/shared"
+import { findWords, type TextRange } from "@margent/shared"
 import { and, eq, sql } from "drizzle-orm"
 
 import { notes } from "@/lib/database/schema"
@@ -31,9 +31,18 @@ interface CachedWords {
 
 const cacheByDatabase = new WeakMap<Database, Map<string, CachedWords>>()
 
-/** Whether print in an unknown script is missing from the block, which the reader has not edited. */
+const OTHER_SCRIPT_PATTERN = /(?![\p{Script=Latin}\p{Script=Han}])\p{L}/u
+
+/**
+ * Whether print in an unknown script is still missing from the block. A word check and a merge also
+ * set `isEdited`, so only added words or letters of another script show that the reader has typed it.
+ */
 export function lacksUnreadableText(block: NoteBlock): boolean {
-  return hasUnreadableText(block) && !block.isEdited
+  if (!hasUnreadableText(block)) return false
+  if (!block.isEdited) return true
+  const recognizedWords = block.recognitions.flatMap(({ text }) => findWords(text))
+  const hasAddedWords = findWords(block.text).length > recognizedWords.length
+  return !hasAddedWords && !OTHER_SCRIPT_PATTERN.test(block.text)
 }
 
 /** A block with a draft has none, because a check would save text that the reader has not saved. */

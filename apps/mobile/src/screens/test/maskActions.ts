@@ -12,6 +12,8 @@ import { pressButton } from "./actions"
 /** Has the test photo's aspect ratio, so the photo fills it. */
 const VIEWPORT_SIZE = { width: 300, height: 400 }
 
+export const PASSAGES_FOUND = /2 passages found/
+
 export const LINE = [
   { x: 0.2, y: 0.5 },
   { x: 0.8, y: 0.5 },
@@ -36,6 +38,12 @@ export async function openMask(prepare = undefined) {
   const library = await renderAppWithBook(prepare)
   await pressButton(/^Capture/)
   await layOutCanvas()
+  return library
+}
+
+export async function openDetectedMask() {
+  const library = await openMask()
+  await screen.findByText(PASSAGES_FOUND)
   return library
 }
 

@@ -28,6 +28,8 @@ export const mask = {
     open: "Show the selected text",
     tapHint: "Tap a sentence, or paint over words.",
     paintHint: "Paint over the words that you want to keep.",
+    unreadable:
+      "Margent can't read a script on this page. You can type that part after you confirm.",
     reading: "Reading the page…",
     readLater: "The marked area is read after you confirm.",
     off: "You can type the text after you confirm.",
@@ -67,6 +69,7 @@ export const mask = {
     reviewTitle: "Stop importing?",
     reviewMessage: "The remaining {{photoCount}} photos won't become notes.",
   },
+  noWords: "No words were found there. You can type them after you confirm.",
   rotateFailed: "The photo couldn't be rotated. Try again.",
   missingPhoto: {
     title: "The photo is missing",

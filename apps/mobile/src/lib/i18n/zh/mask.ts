@@ -27,6 +27,7 @@ export const mask: ChineseCatalog<typeof english> = {
     open: "查看已选文字",
     tapHint: "点按句子，或涂抹文字。",
     paintHint: "请涂抹想要摘录的文字。",
+    unreadable: "这一页有 Margent 不支持的语言文字，确认后可以手动输入。",
     reading: "正在识别本页…",
     readLater: "确认后将识别标出的区域。",
     off: "确认后可以手动输入文字。",
@@ -65,6 +66,7 @@ export const mask: ChineseCatalog<typeof english> = {
     reviewTitle: "停止导入？",
     reviewMessage: "剩下的 {{photoCount}} 张照片不会生成笔记。",
   },
+  noWords: "这里没有识别到文字，确认后可以手动输入。",
   rotateFailed: "无法旋转照片，请重试。",
   missingPhoto: {
     title: "照片已丢失",
