@@ -127,7 +127,7 @@ export const ENCLOSURE_SHAPES = {
   },
 } satisfies Record<string, EnclosureShapeFactory>
 
-/** Signs that select no text, in em around their center. */
+/** Free-standing signs, in em around their center. */
 // prettier-ignore
 export const SYMBOL_PATHS = {
   star: [[[-0.6, 0.8], [0, -0.9], [0.55, 0.85], [-0.9, -0.25], [0.9, -0.3], [-0.7, 0.75]]],
@@ -135,6 +135,7 @@ export const SYMBOL_PATHS = {
   cross: [[[-0.5, -0.5], [0.5, 0.5]], [[0.5, -0.5], [-0.5, 0.5]]],
   tick: [[[-0.5, 0], [-0.15, 0.45], [0.7, -0.6]]],
   questionMark: [[[-0.3, -0.5], [0, -0.8], [0.35, -0.5], [0, -0.05], [0, 0.25]], [[0, 0.62], [0.03, 0.66]]],
+  bracket: [[[0.3, -2], [-0.1, -1.9], [-0.16, 0], [-0.08, 1.9], [0.3, 2]]],
   arrow: [[[-1, 0.1], [1, 0]], [[0.5, -0.35], [1, 0], [0.5, 0.35]]],
 } satisfies Record<string, PenPath[]>
 

@@ -40,7 +40,7 @@ export function strokeCurve(context: SKRSContext2D, path: PenPath): void {
 }
 
 /** Returns `path` with points inserted so that no step is longer than `maxStep`. */
-export function subdividePath(path: PenPath, maxStep: number): PenPath {
+function subdividePath(path: PenPath, maxStep: number): PenPath {
   return path.flatMap(([x, y], index) => {
     const [nextX, nextY] = path[index + 1] ?? [x, y]
     const stepCount = Math.max(1, Math.ceil(Math.hypot(nextX - x, nextY - y) / maxStep))
