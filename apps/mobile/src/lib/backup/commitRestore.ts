@@ -1,13 +1,15 @@
 import { selectRows, upsertRows } from "@/lib/database/batches"
-import { books } from "@/lib/database/schema"
+import { type Book, books } from "@/lib/database/schema"
 import { clampTimestamp } from "@/lib/database/timestamp"
+import type { RowVersions } from "@/lib/edits/mergeFields"
 import { deleteAbsorbedNotes } from "@/lib/notes/absorbedNotes"
 import { deleteJobsOfFinishedBlocks } from "@/lib/recognition/jobs"
 import type { Database } from "@/services/services"
 
 import { mergeBook, type MergeContext } from "./mergeRows"
+import { listOverruledBookValues, type OverruledValue } from "./overruledValues"
 import type { BackupBook } from "./rowSchemas"
-import { getRowChange, type NoteOutcome, type RowChange } from "./stageNotes"
+import { getRowChange, type NoteOutcome } from "./stageNotes"
 import { commitStagedRows, dropStagingTables } from "./stagingTables"
 
 export interface RestoreSummary {
@@ -19,13 +21,14 @@ export interface RestoreSummary {
   mergedNoteCount: number
   /** The added and updated notes in which the reader has to choose between texts. */
   conflictNoteIds: string[]
+  overruledValues: OverruledValue[]
 }
 
 function restoreBooks(
   database: Database,
   backupBooks: BackupBook[],
   context: MergeContext
-): RowChange[] {
+): RowVersions<Book>[] {
   const storedById = new Map(
     database
       .select()
@@ -33,13 +36,14 @@ function restoreBooks(
       .all()
       .map(book => [book.id, book])
   )
-  const mergedBooks = backupBooks.map(book => {
+  const versions = backupBooks.map(book => {
     const stored = storedById.get(book.id)
     const incoming = { ...book, vaultFileId: null, updatedAt: clampTimestamp(book.updatedAt) }
-    return stored ? mergeBook(stored, incoming, context) : incoming
+    return { stored, incoming, merged: stored ? mergeBook(stored, incoming, context) : incoming }
   })
+  const mergedBooks = versions.map(({ merged }) => merged)
   upsertRows(database, books, selectRows(books, mergedBooks))
-  return mergedBooks.map(book => getRowChange(storedById.get(book.id), book))
+  return versions
 }
 
 /** Writes the books and the staged notes in one transaction. */
@@ -53,12 +57,13 @@ export function commitRestore(
     outcomes.filter(note => note.change === "added").map(note => note.noteId)
   )
   return database.transaction(transaction => {
-    const bookChanges = restoreBooks(transaction, backupBooks, context)
+    const bookVersions = restoreBooks(transaction, backupBooks, context)
     commitStagedRows(transaction)
     dropStagingTables(transaction)
     deleteJobsOfFinishedBlocks(transaction)
     const absorbedIds = new Set(deleteAbsorbedNotes(transaction, addedIds))
 
+    const bookChanges = bookVersions.map(({ stored, merged }) => getRowChange(stored, merged))
     const changedNotes = outcomes.filter(
       note => note.change !== "unchanged" && !absorbedIds.has(note.noteId)
     )
@@ -69,6 +74,10 @@ export function commitRestore(
       updatedNoteCount: changedNotes.filter(note => note.change === "updated").length,
       mergedNoteCount: [...absorbedIds].filter(noteId => !addedIds.has(noteId)).length,
       conflictNoteIds: changedNotes.filter(note => note.hasConflict).map(note => note.noteId),
+      overruledValues: [
+        ...bookVersions.flatMap(listOverruledBookValues),
+        ...outcomes.flatMap(note => note.overruledValues),
+      ],
     }
   })
 }

@@ -8,6 +8,7 @@ import { getImageKey, getNotesWithImages, type NoteWithImages } from "@/lib/note
 import { getSearchText } from "@/lib/search/searchText"
 
 import { isContentChanged, type MergeContext, mergeNote } from "./mergeRows"
+import { listOverruledNoteValues, type OverruledValue } from "./overruledValues"
 import type { NoteRecord } from "./rowSchemas"
 import { stageRows } from "./stagingTables"
 
@@ -17,6 +18,7 @@ export interface NoteOutcome {
   noteId: string
   change: RowChange
   hasConflict: boolean
+  overruledValues: OverruledValue[]
 }
 
 export function getRowChange<Row extends object>(stored: Row | undefined, merged: Row): RowChange {
@@ -65,7 +67,7 @@ export function stageNotes(
   const results = records.map(toNoteWithImages).map(incoming => {
     const stored = storedNotes.find(note => note.id === incoming.id)
     const merged = stored ? mergeNote(stored, incoming, context) : incoming
-    return { stored, merged, change: getRowChange(stored, merged) }
+    return { stored, incoming, merged, change: getRowChange(stored, merged) }
   })
 
   const noteRows = results
@@ -79,9 +81,10 @@ export function stageNotes(
   )
   stageRows(database, notes, noteRows)
   stageRows(database, noteImages, replaceUsedIds(library, imageRows))
-  return results.map(({ merged, change }) => ({
+  return results.map(({ stored, incoming, merged, change }) => ({
     noteId: merged.id,
     change,
     hasConflict: hasConflict(merged),
+    overruledValues: listOverruledNoteValues({ stored, incoming, merged }),
   }))
 }

@@ -1,22 +1,19 @@
-import { getBook } from "@/lib/books/repository"
 import { getTimestamp } from "@/lib/database/timestamp"
 import { askChoice, showNotice } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
-import { getNotes } from "@/lib/notes/repository"
 import { updateSettings } from "@/lib/settings/repository"
 
 import { BackupError } from "./backupError"
 import type { RestoreSummary } from "./commitRestore"
 import { createBackup } from "./createBackup"
+import { describeRestore } from "./describeRestore"
 import { exportBackup } from "./exportBackup"
 import { restoreBackup } from "./restoreBackup"
 import type { TransferOptions } from "./transfer"
 import { type TransferKind, useTransferStore } from "./transferStore"
-
-const MAX_TITLE_COUNT = 8
 
 type OpenNote = (noteId: string) => void
 
@@ -51,32 +48,12 @@ async function runBackupFlow(library: Library, options: TransferOptions): Promis
   }
 }
 
-/** Names the books, because only their lists mark the notes. */
-function describeConflicts({ database }: Library, noteIds: string[]): string {
-  const bookIds = [...new Set(getNotes(database, noteIds).map(note => note.bookId))]
-  const titles = bookIds.slice(0, MAX_TITLE_COUNT).map(bookId => getBook(database, bookId)?.title)
-  if (bookIds.length > MAX_TITLE_COUNT) {
-    titles.push(i18n.t("backup.summary.otherBooks", { count: bookIds.length - MAX_TITLE_COUNT }))
-  }
-  const heading = i18n.t("backup.summary.conflicts", { count: noteIds.length })
-  return [heading, ...titles.map(title => `• ${title}`)].join("\n")
-}
-
-function describeSummary(library: Library, { conflictNoteIds, ...counts }: RestoreSummary): string {
-  const keys = Object.keys(counts) as (keyof typeof counts)[]
-  const lines: string[] = keys
-    .filter(key => counts[key] > 0)
-    .map(key => i18n.t(`backup.summary.${key}`, { count: counts[key] }))
-  if (conflictNoteIds.length > 0) lines.push("", describeConflicts(library, conflictNoteIds))
-  return lines.join("\n")
-}
-
 async function showSummary(
   library: Library,
   summary: RestoreSummary,
   openNote: OpenNote
 ): Promise<void> {
-  const description = describeSummary(library, summary)
+  const description = describeRestore(library.database, summary)
   const noteId = await askChoice({
     title: i18n.t(description ? "backup.summary.title" : "backup.unchanged.title"),
     message: description || i18n.t("backup.unchanged.message"),

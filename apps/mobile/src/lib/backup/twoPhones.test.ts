@@ -118,7 +118,7 @@ describe.each([
     expect(getState(phoneB)).toBe("conflict")
   })
 
-  it.each([{ text: "" }, { text: "Recognized", isEdited: false }])(
+  it.each([{ text: "" }, { text: " \n" }, { text: "Recognized", isEdited: false }])(
     "does not replace typed text with %j",
     async changes => {
       updateBlock(phoneA.database, "first", "excerpt", changes)

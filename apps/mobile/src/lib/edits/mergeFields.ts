@@ -10,6 +10,13 @@ import {
   uniteLists,
 } from "./fields"
 
+export interface RowVersions<Row> {
+  /** Undefined for a row that only the backup has. */
+  stored: Row | undefined
+  incoming: Row
+  merged: Row
+}
+
 export function pickColumns<Row>(row: Row, columns: readonly (keyof Row)[]): Partial<Row> {
   return Object.fromEntries(columns.map(column => [column, row[column]])) as Partial<Row>
 }
@@ -67,4 +74,18 @@ export function mergeFields<Row extends EditedRow>(
     Object.assign(merged.editIds, { [name]: uniteLists(storedIds, incomingIds) })
   }
   return merged
+}
+
+/** Returns the first column of each field in which `merged` lacks a reader's edit of `incoming`. */
+export function listOverruledFields<Row extends EditedRow>(
+  fields: Field<Row>[],
+  { stored, incoming, merged }: RowVersions<Row>
+): (keyof Row)[] {
+  if (!stored) return []
+  return fields
+    .filter(field => isReaderValue(field, incoming) && isFieldChanged(field, incoming, merged))
+    .filter(field =>
+      getEditIds(field, incoming).some(id => !getEditIds(field, stored).includes(id))
+    )
+    .map(field => field.columns[0])
 }

@@ -49,7 +49,7 @@ export function toNoteColumns(kind: BlockKind, block: Partial<NoteBlock>): Parti
 }
 
 export function hasTypedText(block: NoteBlock): boolean {
-  return block.isEdited && block.text !== ""
+  return block.isEdited && block.text.trim() !== ""
 }
 
 /** Returns the saved texts of `block` that come from the reader. */

@@ -10,6 +10,8 @@ import { hasConsent } from "./consent"
 import { enqueueRequests, IS_PAGE_UNKNOWN, type JobRequest } from "./jobs"
 import { getJobKind } from "./rules"
 
+const WHITE_SPACE = " \t\r\n\u00a0\u3000"
+
 /** Returns the condition for the notes whose block of `kind` is selected. */
 type MatchBlocks = (kind: BlockKind) => SQL | undefined
 
@@ -22,7 +24,7 @@ function matchFailedBlocks(bookId: string): MatchBlocks {
     and(
       eq(notes.bookId, bookId),
       eq(notes[status[kind]], "failed"),
-      or(not(notes[isEdited[kind]]), eq(notes[text[kind]], ""))
+      or(not(notes[isEdited[kind]]), sql`trim(${notes[text[kind]]}, ${WHITE_SPACE}) = ''`)
     )
 }
 

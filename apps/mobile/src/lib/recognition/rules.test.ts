@@ -26,6 +26,7 @@ describe("resolveRecognitionResult", () => {
       "New",
       { text: "New", suggestion: null },
     ],
+    ["fills a block of white space", { text: " \n", isEdited: true }, "New", { text: "New" }],
     ["suggests beside a draft", { draft: "Typed" }, "New", { draft: "Typed", suggestion: "New" }],
     ["does not suggest the same text", { isEdited: true }, "Old", { suggestion: null }],
     ["keeps the text for an empty result", {}, " \n", { text: "Old", isResultEmpty: true }],

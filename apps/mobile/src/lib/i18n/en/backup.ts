@@ -56,8 +56,15 @@ export const backup = {
       "{{count}} note has two versions of its text. Both are kept until you choose. It's in:",
     conflicts_other:
       "{{count}} notes have two versions of their text. Both are kept until you choose. They're in:",
-    otherBooks_one: "{{count}} more book",
-    otherBooks_other: "{{count}} more books",
+    overruled: {
+      heading: "This phone keeps its own version of these details. The backup has:",
+      title: "{{title}}: the title “{{value}}”",
+      author: "{{title}}: the author “{{value}}”",
+      cover: "{{title}}: another cover photo",
+      page: "{{title}}: {{value}} instead of {{page}}",
+      book: "{{title}}, {{page}}: this note in “{{value}}”",
+    },
+    more: "{{hiddenCount}} more",
     openConflict_one: "Open the note",
     openConflict_other: "Open the first note",
   },

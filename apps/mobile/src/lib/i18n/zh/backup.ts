@@ -48,7 +48,15 @@ export const backup: ChineseCatalog<typeof english> = {
     updatedNoteCount_other: "更新 {{count}} 条笔记",
     mergedNoteCount_other: "{{count}} 条笔记已并入其他笔记",
     conflicts_other: "{{count}} 条笔记的文字有两个版本，在你选择之前都会保留。所在的书：",
-    otherBooks_other: "另外 {{count}} 本书",
+    overruled: {
+      heading: "以下信息保留了这部手机上的版本。备份中的是：",
+      title: "《{{title}}》：书名为“{{value}}”",
+      author: "《{{title}}》：作者为“{{value}}”",
+      cover: "《{{title}}》：另一张封面照片",
+      page: "《{{title}}》：{{value}}，而不是{{page}}",
+      book: "《{{title}}》{{page}}：这条笔记在《{{value}}》中",
+    },
+    more: "另外 {{hiddenCount}} 项",
     openConflict_other: "打开笔记",
   },
   unchanged: {
