@@ -9,6 +9,13 @@ const COMPOUND_HEAD_PATTERN =
 const SUFFIX_PATTERN = /^(ish|less|ness|self|fold|hood|way|ed|ing)(ly|ness)?$/i
 /** French words that a hyphen nearly always precedes, as in "lui-même". */
 const COMPOUND_TAIL_PATTERN = /^([nv]ous|mêmes?|être|là|pères?)$/
+/** English words that a hyphen nearly always precedes, unless the rest is a prefix. */
+const ENGLISH_TAIL_PATTERN =
+  /^(based|called|century|class|colou?red|driven|eyed|fashioned|haired|known|looking|made|minded|natured|oriented|related|scale|shaped|term)$/
+const PREFIX_PATTERN =
+  /^(un|re|de|dis|mis|mid|pre|sub|cor|inter|over|under|out|up|down|home|hand)$/i
+/** A line break beside the middle word of a phrase such as "mother-in-law". */
+const HYPHENATED_PHRASE_PATTERN = /\n(and|by|in|of|the|to)-|-(and|by|of|the|to)-\n|-in-\nlaws?\b/
 /** German shortens "Vorteile und Nachteile" to "Vor- und Nachteile". */
 const CONJUNCTION_PATTERN = /^(und|oder|bzw|sowie)$/
 
@@ -53,6 +60,8 @@ export function joinWrappedLines(
   const head = /(\p{Script=Latin}+)-$/u.exec(lastWord)?.[1]
   const tail = /^\p{Script=Latin}+/u.exec(nextLine)?.[0]
   if (head && tail && CONJUNCTION_PATTERN.test(tail)) return `${text} ${nextLine}`
+  const isPhrase = HYPHENATED_PHRASE_PATTERN.test(`${lastWord}\n${nextLine}`)
+  if (head && tail && isPhrase && !isKnownWord?.(head + tail)) return text + nextLine
   if (head && tail && !isCompound(head, tail, isKnownWord)) return text.slice(0, -1) + nextLine
   if (tail && isKnownWord && isSplitWord(lastWord, tail, isKnownWord)) return text + nextLine
 
@@ -72,6 +81,7 @@ function isSplitWord(head: string, tail: string, isKnownWord: IsKnownWord): bool
 function isCompound(head: string, tail: string, isKnownWord?: IsKnownWord): boolean {
   if (/\p{Ll}$/u.test(head) && /^\p{Lu}/u.test(tail)) return true
   if (COMPOUND_TAIL_PATTERN.test(tail)) return true
-  if (!isKnownWord) return COMPOUND_HEAD_PATTERN.test(head) && !SUFFIX_PATTERN.test(tail)
-  return !isKnownWord(head + tail) && isKnownWord(head) && isKnownWord(tail)
+  if (isKnownWord) return !isKnownWord(head + tail) && isKnownWord(head) && isKnownWord(tail)
+  if (COMPOUND_HEAD_PATTERN.test(head)) return !SUFFIX_PATTERN.test(tail)
+  return ENGLISH_TAIL_PATTERN.test(tail) && !PREFIX_PATTERN.test(head)
 }

@@ -1,12 +1,17 @@
-import { isSentenceEnd, joinWrappedLines } from "@margent/shared"
+import { isSentenceEnd, joinWrappedLines, startsWithListMarker } from "@margent/shared"
 
 import type { BlockKind } from "./blockColumns"
 
-/** A title before a name, or a reference before a number. */
-const ABBREVIATION_PATTERN = /\b(Mrs?|Ms|Dr|St|Prof|pp?|cf|vol)\.$/
+/** A title or an initial before a name, or a reference before a number. */
+const ABBREVIATION_PATTERN =
+  /\b(Mrs?|Ms|Dr|St|Prof|[A-HJ-Z]|pp?|cf|vol|vs|No|[Ff]ig|[Cc]h|e\.g|i\.e)\.$/
+/** `isSentenceEnd` takes the end of "3.5" or "10:30" for a footnote's number. */
+const NUMBER_PATTERN = /\d[.:]\d+$/
 
 export function continuesSentence(text: string, nextText: string): boolean {
-  return !isSentenceEnd(text) || ABBREVIATION_PATTERN.test(text) || /^\p{Ll}/u.test(nextText)
+  if (/[:：]$/.test(text)) return !startsWithListMarker(nextText)
+  const hasFalseEnd = ABBREVIATION_PATTERN.test(text) || NUMBER_PATTERN.test(text)
+  return !isSentenceEnd(text) || hasFalseEnd || /^\p{Ll}/u.test(nextText)
 }
 
 function joinExcerpts(text: string, nextText: string): string {

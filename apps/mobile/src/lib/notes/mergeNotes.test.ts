@@ -92,6 +92,15 @@ describe("mergeNotes", () => {
     ).toBe("pending")
   })
 
+  it.each([
+    [{ excerptText: "Typed" }, true],
+    [{ excerptText: "" }, false],
+  ])("for a part with %j and no photo sets isPageRemoved to %s", (changes, expected) => {
+    insertNoteImage(database, { noteId: "first" })
+
+    expect(mergeAfterChanges({ excerptText: "Read" }, changes).isPageRemoved).toBe(expected)
+  })
+
   it.each(["failed", "pending"])("is refused with a %s note", excerptStatus => {
     updateNote(database, "second", { excerptStatus })
 

@@ -133,6 +133,14 @@ function mergePages(parts: Note[]): NotePage {
   }
 }
 
+/** The excerpt was typed, or its photo was removed, so a new result would lack that text. */
+function hasPageWithoutPhoto(note: NoteWithImages): boolean {
+  return (
+    note.isPageRemoved ||
+    (note.images.length === 0 && Boolean(note.excerptText || note.excerptDraft))
+  )
+}
+
 /** Returns why the notes cannot be merged, or null if they can. */
 export function getMergeRefusal(database: Database, noteIds: string[]): MergeRefusal | null {
   const parts = getNotesWithImages(database, noteIds)
@@ -160,7 +168,7 @@ export function mergeNotes(database: Database, noteIds: string[]): void {
     updateNote(transaction, target.id, {
       ...getExportStateAfterMerge(parts),
       ...mergePages(parts),
-      isPageRemoved: parts.some(part => part.isPageRemoved),
+      isPageRemoved: parts.some(hasPageWithoutPhoto),
       tags: mergeTags(...parts.map(part => part.tags)),
       mergedNotes: Object.assign({}, ...parts.map(part => part.mergedNotes), editIdsByNoteId),
       removedImageKeys: uniteLists(...parts.map(part => part.removedImageKeys)),

@@ -76,7 +76,7 @@ export const notes = sqliteTable(
     mergedNotes: defineJson("merged_notes", editIdsSchema).notNull().default({}),
     /** The `getImageKey` of each image that the reader removed. */
     removedImageKeys: defineStringList("removed_image_keys"),
-    /** One of several page images was removed, so recognition cannot read all of the text again. */
+    /** One of several pages has no photo, so recognition cannot read all of the text again. */
     isPageRemoved: defineFlag("is_page_removed"),
     /** The reader has dismissed the offer to join this note to the previous page's passage. */
     isJoinDeclined: defineFlag("is_join_declined"),

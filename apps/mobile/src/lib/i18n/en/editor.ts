@@ -21,7 +21,7 @@ export const editor = {
   suggestion: {
     hint: "Recognized text to review below",
     question: "Replace with recognized text?",
-    partial: "A page's photo was removed, so this is only part of the text. Copy what you need.",
+    partial: "One page has no photo, so this is only part of the text. Copy what you need.",
     replace: "Replace",
     keep: "Keep mine",
     undo: "Bring my text back",

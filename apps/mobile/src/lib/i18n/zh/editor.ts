@@ -24,7 +24,7 @@ export const editor: ChineseCatalog<typeof english> = {
   suggestion: {
     hint: "下方有识别结果待确认",
     question: "要替换为识别出的文字吗？",
-    partial: "有一页的照片已被移除，这只是部分文字。可复制需要的内容。",
+    partial: "有一页没有照片，这只是部分文字。可复制需要的内容。",
     replace: "替换",
     keep: "保留我的",
     undo: "恢复我的文字",
