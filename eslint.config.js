@@ -31,6 +31,10 @@ const WORKER_POOL_IMPORTS = {
   regex: "/runtime/(worker|sharedImages)|/createRecognizer$",
   message: "Run a task through a TaskRunner: only createRecognizer.ts knows the worker pool.",
 }
+const TO_SORTED_SYNTAX = {
+  selector: "MemberExpression[property.name='toSorted']",
+  message: "Hermes has no toSorted; sort a copy.",
+}
 
 /** The directories of recognition. Each imports only from those after it. */
 const RECOGNITION_LAYERS = [
@@ -146,12 +150,14 @@ export default defineConfig([
           message:
             "An entry point passes stand-ins in; the app does not switch on its environment.",
         },
-        {
-          selector: "MemberExpression[property.name='toSorted']",
-          message: "Hermes has no toSorted; sort a copy.",
-        },
+        TO_SORTED_SYNTAX,
       ],
     },
+  },
+  {
+    files: ["packages/shared/src/**/*.ts"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-syntax": ["error", TO_SORTED_SYNTAX] },
   },
   restrictImports("{apps/backend,packages/*}/src", []),
   restrictImports("apps/backend/src/recognition", [HTTP_IMPORTS]),

@@ -127,3 +127,14 @@ test("books: a long press selects a note without moving its row", async ({ app, 
   await expect(row).toBeChecked()
   expect(await row.boundingBox()).toEqual(expectedBox)
 })
+
+test("books: the first tap after a long press deselects the note", async ({ app, page, touch }) => {
+  await app.open({ books: [{ notes: [{ page: 1, excerptText: "Pond" }] }] })
+  await tapButton(page, "Walden, 1 note")
+  const row = page.getByLabel(/^p\. 1,/)
+  await touch.longPress(row)
+
+  await row.tap()
+
+  await expect(row).not.toBeChecked()
+})

@@ -25,6 +25,23 @@ function keepInputFocus(event: MouseEvent): void {
 }
 
 /**
+ * react-native-web replaces an element whose role changes, as a note's row does in a long press. The
+ * touch then ends outside the document, and the press would last until the end of the next tap.
+ */
+function forwardDetachedTouchEnd({ target }: TouchEvent): void {
+  if (!(target instanceof Element)) return
+  const forwardEvent = (event: Event): void => {
+    if (target.isConnected || !(event instanceof TouchEvent)) return
+    const touches = Array.from(event.touches)
+    const changedTouches = Array.from(event.changedTouches)
+    document.body.dispatchEvent(
+      new TouchEvent("touchend", { bubbles: true, touches, changedTouches })
+    )
+  }
+  target.addEventListener("touchend", forwardEvent, { once: true })
+}
+
+/**
  * Runs the app on stand-ins. `?server=URL` replaces the build's server address. With `#paused` the
  * first render waits for `window.margent.renderApp()`, so that a test can seed the library.
  */
@@ -32,6 +49,7 @@ export async function startApp(): Promise<void> {
   // react-native-web lacks this method of React Native, which the bottom sheet calls.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
   document.addEventListener("mousedown", keepInputFocus)
+  document.addEventListener("touchstart", forwardDetachedTouchEnd, { capture: true })
   // A browser lets the mouse drag an image, which would cancel a brush stroke.
   document.addEventListener("dragstart", event => event.preventDefault())
 

@@ -1,8 +1,13 @@
+import { readFileSync } from "node:fs"
+import { join } from "node:path"
+
 import { renderApp } from "@test/renderApp"
 import { screen } from "@testing-library/react-native"
 
 import { pressButton, pressTab } from "@/screens/test/actions"
 import { APP_VERSION } from "@/services/appVersion"
+
+import { CREDITS } from "./CreditsRow"
 
 const POLICY_URL = "https://margent.example.com/privacy"
 
@@ -50,6 +55,13 @@ it("lists the credits", async () => {
   expect(screen.getByText(/PaddlePaddle/)).toBeOnTheScreen()
 })
 
+it("credits only works that docs/credits.md lists", () => {
+  const markdown = readFileSync(join(__dirname, "../../../../../docs/credits.md"), "utf8")
+  const names = CREDITS.flatMap(({ works }) => works.replace(/ \(.*?\)/g, "").split(/ · |, /))
+
+  expect(names.filter(name => !markdown.includes(name))).toEqual([])
+})
+
 it("shares the error log although the disk is full", async () => {
   const { errorLog, controls } = await openSettings()
   errorLog.recordError("vault.append", new Error("failed"))
@@ -58,6 +70,17 @@ it("shares the error log although the disk is full", async () => {
   await pressButton(/^Share error log/)
 
   expect(controls.sharing.sharedTexts).toEqual([errorLog.readText()])
+})
+
+it("opens one share sheet for a double tap", async () => {
+  const { errorLog, sharing } = await openSettings()
+  errorLog.recordError("vault.append", new Error("failed"))
+  const shareText = jest.spyOn(sharing, "shareText").mockReturnValue(new Promise(() => {}))
+
+  await pressButton(/^Share error log/)
+  await pressButton(/^Share error log/)
+
+  expect(shareText).toHaveBeenCalledTimes(1)
 })
 
 it("says that the error log is empty", async () => {

@@ -26,9 +26,9 @@ function PrivacyPolicyRow({ services, url }: AboutProps & { url: string }): Reac
   const failureMessage = hasFailed ? t("settings.about.linkFailed", { url }) : null
   useAnnouncement(failureMessage)
 
-  function openPolicy(): void {
+  async function openPolicy(): Promise<void> {
     setHasFailed(false)
-    services.system.openUrl(url).catch((error: unknown) => {
+    await services.system.openUrl(url).catch((error: unknown) => {
       services.errorLog.recordError("about.openPrivacyPolicy", error)
       setHasFailed(true)
     })
@@ -51,12 +51,12 @@ function ErrorLogRow({ services: { errorLog, sharing } }: AboutProps): ReactNode
   const message = t(`settings.about.errorLog.${messageKey}`)
   useAnnouncement(messageKey === "hint" ? null : message)
 
-  function shareLog(): void {
+  async function shareLog(): Promise<void> {
     const logText = errorLog.readText()
     if (logText === "") return setMessageKey("empty")
     setMessageKey("hint")
     // As text, because a full disk has no space for a file.
-    sharing.shareText(logText).catch((error: unknown) => {
+    await sharing.shareText(logText).catch((error: unknown) => {
       errorLog.recordError("about.shareErrorLog", error)
       setMessageKey("failed")
     })

@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/Row"
 import { Text } from "@/components/ui/Text"
 
 /** The works of docs/credits.md that the app or its server uses at run time. */
-const CREDITS = [
+export const CREDITS = [
   { use: "recognition", works: "PP-OCR, PaddlePaddle (Apache-2.0)" },
   { use: "handwriting", works: "GNHK (CC BY 4.0) · Make Me a Hanzi (Arphic Public License)" },
   {

@@ -43,7 +43,7 @@ describe("parseTags", () => {
     })
   })
 
-  it.each(["C++", "C#", "web 2.0", ".NET", "Q&A", "John 3:16", "$AAPL", "Ｃ＋＋"])(
+  it.each(["C++", "C#", "web 2.0", ".NET", "Q&A", "John 3:16", "$AAPL", "Ｃ＋＋", "Ｃ＃"])(
     "rejects %j, which would lose a symbol",
     text => {
       expect(parseTags(`${text}, C`)).toEqual({

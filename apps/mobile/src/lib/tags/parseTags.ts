@@ -10,7 +10,7 @@ export interface ParsedTags {
 }
 
 /** A "#" after a word of one letter, as in "C#", is part of the tag. */
-const SEPARATOR_PATTERN = /[,，、;；\r\n]|(?<!\b[a-z])[#＃]/i
+const SEPARATOR_PATTERN = /[,，、;；\r\n]|(?<!(?<![\wａ-ｚ])[a-zａ-ｚ])[#＃]/i
 /** Punctuation that a tag can lose without a change of meaning: quotes, brackets, a word's end. */
 const OPTIONAL_PUNCTUATION_PATTERN = /["'\p{Pi}\p{Pf}\p{Ps}\p{Pe}·・。!?]|[.:&]+(?!\S)/gu
 const NUMERIC_TAG_PATTERN = /^\d+$/
