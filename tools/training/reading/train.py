@@ -58,7 +58,7 @@ def train_network(
         network(create_batch(lines[::100], random), *base_weights.values())
     head = [value for name, value in network.named_parameters() if not name.startswith("offsets")]
     optimizer = SOAP(
-        [{"params": network.offsets.parameters()}, {"params": head}],
+        [{"params": list(network.offsets.parameters())}, {"params": head}],
         betas=(0.9, 0.98),
         precondition_frequency=20,
     )
