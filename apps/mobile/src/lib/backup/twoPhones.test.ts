@@ -192,6 +192,14 @@ describe.each([
     expect(getState(phoneB)).toBe("changed")
   })
 
+  it("replaces a guessed page with the printed one", async () => {
+    updateNote(phoneA.database, "first", { page: 14, pageSource: "photo" })
+
+    await restoreOnB()
+
+    expect(readNote(phoneB)).toMatchObject({ page: 14, pageSource: "photo" })
+  })
+
   it("deletes the jobs whose results it brings", async () => {
     setConsent(phoneB, true)
     recognizePendingNotes(phoneB)
@@ -199,7 +207,7 @@ describe.each([
 
     await restoreOnB()
 
-    expect(listJobs(phoneB).filter(job => job.kind !== "page")).toEqual([])
+    expect(listJobs(phoneB)).toEqual([])
   })
 
   it("offers a draft beside a thought that it would hide", async () => {

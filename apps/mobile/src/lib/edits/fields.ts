@@ -27,6 +27,8 @@ export interface Field<Row> {
   getValue?: (row: Row) => unknown
   /** False for a value that the app filled in, or that is not saved. Default: true. */
   isReaderValue?: (row: Row) => boolean
+  /** Where both phones changed the field, the higher one wins. Default: 1 for a reader's value. */
+  getPriority?: (row: Row) => number
   /** Returns the changes to `stored`. Default: `mergeSingleValue`. */
   merge?: (stored: Row, incoming: Row, order: EditOrder) => Partial<Row>
 }

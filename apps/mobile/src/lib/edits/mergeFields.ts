@@ -35,15 +35,19 @@ function getEditOrder(
   return isRowNewer || incomingOnlyIds.some(isRecordedEditId) ? "probablyNewer" : "concurrent"
 }
 
-/** Where both phones changed the field, the reader's value wins, and then the stored one. */
+function getPriority<Row>(field: Field<Row>, row: Row): number {
+  return field.getPriority?.(row) ?? Number(isReaderValue(field, row))
+}
+
+/** Where both phones changed the field, the higher priority wins, and then the stored one. */
 function mergeSingleValue<Row>(
   field: Field<Row>,
   stored: Row,
   incoming: Row,
   order: EditOrder
 ): Partial<Row> {
-  const isSameOrigin = isReaderValue(field, stored) === isReaderValue(field, incoming)
-  const isPreferred = isSameOrigin ? order === "probablyNewer" : isReaderValue(field, incoming)
+  const priorityDifference = getPriority(field, incoming) - getPriority(field, stored)
+  const isPreferred = priorityDifference === 0 ? order === "probablyNewer" : priorityDifference > 0
   return order === "newer" || isPreferred ? pickColumns(incoming, field.columns) : {}
 }
 

@@ -6,6 +6,8 @@ import { BLOCK_KINDS } from "./blockColumns"
 import { defineBlockFields } from "./blockFields"
 import { EXPORT_STATE_COLUMNS } from "./exportState"
 
+const PRIORITY_BY_PAGE_SOURCE = { sequence: 0, photo: 1, typed: 2 }
+
 export const NOTE_FIELDS = defineFields(
   notes,
   [
@@ -13,6 +15,7 @@ export const NOTE_FIELDS = defineFields(
     {
       columns: ["page", "lastPage", "pageSource"],
       isReaderValue: note => note.pageSource === "typed",
+      getPriority: note => PRIORITY_BY_PAGE_SOURCE[note.pageSource ?? "sequence"],
     },
     { columns: ["isPageRemoved"], getValue: note => note.isPageRemoved || null },
     {
