@@ -54,6 +54,38 @@ describe("with more notes than the preview shows at first", () => {
   })
 })
 
+it("counts the notes whose unsaved text the preview omits", async () => {
+  await openExportSheet([NOTE, { thoughtDraft: "Unsaved" }])
+
+  expect(await screen.findByText("1 note has unsaved changes")).toBeOnTheScreen()
+})
+
+describe.each([
+  ["Copy to clipboard", sharing => sharing.clipboardText],
+  ["Share as .md file", sharing => new TextDecoder().decode(sharing.sharedFiles[0].bytes)],
+])("%s with unsaved text", (buttonName, readExport) => {
+  it.each([
+    ["Save and continue", "Unsaved"],
+    ["Leave the changes out", "Saved"],
+  ])("after the answer %s exports %j", async (answer, expected) => {
+    const { controls } = await openExportSheet([{ thoughtText: "Saved", thoughtDraft: "Unsaved" }])
+
+    await pressButton(buttonName)
+    await pressButton(answer)
+
+    await waitFor(() => expect(readExport(controls.sharing)).toContain(`\n${expected}\n`))
+  })
+
+  it("says that the note is empty if its only text is left out", async () => {
+    await openExportSheet([{ thoughtDraft: "Unsaved" }])
+
+    await pressButton(buttonName)
+    await pressButton("Leave the changes out")
+
+    expect(await findToast(/^This note is empty/)).toBeOnTheScreen()
+  })
+})
+
 it("explains a share that fails", async () => {
   const { controls } = await openExportSheet([NOTE])
   controls.files.failWritesAfter(0)

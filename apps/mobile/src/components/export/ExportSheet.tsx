@@ -10,7 +10,11 @@ import { Sheet } from "@/components/ui/Sheet"
 import { Text } from "@/components/ui/Text"
 import type { Book } from "@/lib/database/schema"
 import { listExportNotices } from "@/lib/export/exportActions"
-import { useExportableNoteIds, useGuessedPageCount } from "@/lib/export/queries"
+import {
+  useExportableNoteIds,
+  useGuessedPageCount,
+  useUnsavedNoteCount,
+} from "@/lib/export/queries"
 import type { ExportActions } from "@/lib/export/useExportActions"
 import { useAppendFile } from "@/lib/vault/queries"
 
@@ -24,11 +28,11 @@ interface ExportSheetProps {
   onClose: () => void
 }
 
-function ExportButtons({
-  book,
-  actions,
-  onClose,
-}: Pick<ExportSheetProps, "book" | "actions" | "onClose">): ReactNode {
+interface ExportButtonsProps extends Pick<ExportSheetProps, "book" | "actions" | "onClose"> {
+  hasUnsavedText: boolean
+}
+
+function ExportButtons({ book, actions, onClose, hasUnsavedText }: ExportButtonsProps): ReactNode {
   const { t } = useTranslation()
   const file = useAppendFile(book.id)
 
@@ -36,6 +40,12 @@ function ExportButtons({
   async function closeAndAppend(): Promise<void> {
     onClose()
     await actions.appendSelection()
+  }
+
+  // Copy and Share ask only about unsaved text.
+  function runExport(exportSelection: () => Promise<unknown>): Promise<unknown> {
+    if (hasUnsavedText) onClose()
+    return exportSelection()
   }
 
   return (
@@ -57,14 +67,14 @@ function ExportButtons({
           size="small"
           icon={Share}
           label={t("exporting.shareFile")}
-          onPress={actions.shareSelection}
+          onPress={() => runExport(actions.shareSelection)}
           className="grow"
         />
         <Button
           size="small"
           icon={Copy}
           label={t("exporting.copyToClipboard")}
-          onPress={actions.copySelection}
+          onPress={() => runExport(actions.copySelection)}
           className="grow"
         />
       </View>
@@ -83,6 +93,9 @@ export function ExportSheet({
   const noteIds = useExportableNoteIds(book.id, selectedIds)
   const skippedCount = selectedIds.length - noteIds.length
   const notices = listExportNotices(skippedCount, useGuessedPageCount(isOpen ? noteIds : []))
+  // The preview omits unsaved text. Each action offers to save it.
+  const unsavedCount = useUnsavedNoteCount(book.id, selectedIds)
+  if (unsavedCount > 0) notices.push(t("exporting.unsaved.title", { count: unsavedCount }))
 
   if (noteIds.length === 0) {
     return (
@@ -104,7 +117,12 @@ export function ExportSheet({
       message={notices.length > 0 ? notices.join("\n") : undefined}
     >
       <ExportPreview book={book} noteIds={noteIds} />
-      <ExportButtons book={book} actions={actions} onClose={onClose} />
+      <ExportButtons
+        book={book}
+        actions={actions}
+        onClose={onClose}
+        hasUnsavedText={unsavedCount > 0}
+      />
     </Sheet>
   )
 }

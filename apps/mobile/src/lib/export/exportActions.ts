@@ -31,7 +31,16 @@ export function showExportToast(
   showToast([message, ...notices].join("\n"))
 }
 
+/** Returns those of `noteIds` that have saved text. If there are none, it tells the reader. */
+export function requireNotesWithText(database: Database, book: Book, noteIds: string[]): string[] {
+  const exportedIds = excludeIds(noteIds, listEmptyNoteIds(database, book.id))
+  if (exportedIds.length === 0)
+    showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
+  return exportedIds
+}
+
 export async function shareNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
+  if (requireNotesWithText(library.database, book, noteIds).length === 0) return
   try {
     await shareExport(library, book, noteIds)
   } catch (error) {
@@ -42,12 +51,9 @@ export async function shareNotes(library: Library, book: Book, noteIds: string[]
 
 export async function copyNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
   const { database, sharing, system } = library
-  const exportedIds = excludeIds(noteIds, listEmptyNoteIds(database, book.id))
+  const exportedIds = requireNotesWithText(database, book, noteIds)
   const count = exportedIds.length
-  if (count === 0) {
-    showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
-    return
-  }
+  if (count === 0) return
   try {
     await sharing.copyText(await formatExport(database, book, noteIds))
     system.playHaptic("success")

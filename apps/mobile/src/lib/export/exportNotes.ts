@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from "drizzle-orm"
+import { and, count, eq, ne, or, type SQL, sql } from "drizzle-orm"
 
 import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Book, notes } from "@/lib/database/schema"
@@ -37,9 +37,18 @@ export function listEmptyNoteIds(database: Database, bookId: string): string[] {
   return candidates.filter(note => !hasNoteText(note)).map(note => note.id)
 }
 
+function countNotes(database: Database, noteIds: string[], condition: SQL | undefined): number {
+  const isCounted = and(isInList(notes.id, noteIds), condition)
+  return database.select({ noteCount: count() }).from(notes).where(isCounted).all()[0].noteCount
+}
+
 export function countGuessedPages(database: Database, noteIds: string[]): number {
-  const isGuessed = and(isInList(notes.id, noteIds), eq(notes.pageSource, "sequence"))
-  return database.select({ pageCount: count() }).from(notes).where(isGuessed).all()[0].pageCount
+  return countNotes(database, noteIds, eq(notes.pageSource, "sequence"))
+}
+
+export function countConflictingNotes(database: Database, noteIds: string[]): number {
+  const columns = [notes.excerptConflictingTexts, notes.thoughtConflictingTexts]
+  return countNotes(database, noteIds, or(...columns.map(column => ne(column, []))))
 }
 
 export function excludeIds(ids: string[], excludedIds: string[]): string[] {

@@ -1,4 +1,4 @@
-import { and, isNotNull, or } from "drizzle-orm"
+import { and, eq, isNotNull, or } from "drizzle-orm"
 
 import { isInList } from "@/lib/database/batches"
 import { notes } from "@/lib/database/schema"
@@ -8,7 +8,22 @@ import { i18n } from "@/lib/i18n/i18n"
 import { BLOCK_KINDS, getBlock } from "@/lib/notes/blocks"
 import type { Database } from "@/services/services"
 
-export const HAS_DRAFT = or(isNotNull(notes.excerptDraft), isNotNull(notes.thoughtDraft))
+import { excludeIds, listEmptyNoteIds } from "./exportNotes"
+
+const HAS_DRAFT = or(isNotNull(notes.excerptDraft), isNotNull(notes.thoughtDraft))
+
+export function listUnsavedNoteIds(database: Database, bookId: string): string[] {
+  const query = database
+    .select({ id: notes.id })
+    .from(notes)
+    .where(and(eq(notes.bookId, bookId), HAS_DRAFT))
+  return database.values<[string]>(query).flat()
+}
+
+/** Returns the notes of a book that are empty and have no draft to save either. */
+export function listUnexportableNoteIds(database: Database, bookId: string): string[] {
+  return excludeIds(listEmptyNoteIds(database, bookId), listUnsavedNoteIds(database, bookId))
+}
 
 /** Offers to save the drafts of `noteIds`, which an export omits. Returns false if canceled. */
 export async function resolveUnsavedText(database: Database, noteIds: string[]): Promise<boolean> {

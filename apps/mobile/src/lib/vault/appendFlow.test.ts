@@ -60,6 +60,17 @@ it.each([
 })
 
 it.each([
+  ["confirm", ["New thought", "Own thought"]],
+  [null, []],
+])("after the answer %s about two versions writes %j", async (answer, expected) => {
+  addNote({ thoughtText: "Own thought", thoughtConflictingTexts: ["Other thought"] })
+
+  await appendAndAnswer("1 note has two versions of its text", answer)
+
+  expect(readThoughts()).toEqual(expected)
+})
+
+it.each([
   ["confirm", ["New thought"]],
   [null, []],
 ])("after the answer %s about an unfinished job writes %j", async (answer, expected) => {

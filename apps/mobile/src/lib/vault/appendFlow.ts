@@ -1,8 +1,7 @@
 import type { Book, PendingAppend } from "@/lib/database/schema"
-import { shareNotes, showExportToast } from "@/lib/export/exportActions"
-import { excludeIds, listEmptyNoteIds } from "@/lib/export/exportNotes"
+import { requireNotesWithText, shareNotes, showExportToast } from "@/lib/export/exportActions"
+import { countConflictingNotes } from "@/lib/export/exportNotes"
 import { resolveUnsavedText } from "@/lib/export/unsavedText"
-import { showErrorToast } from "@/lib/feedback/toast"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
 import { countUnfinishedNotes } from "@/lib/recognition/jobs"
@@ -12,6 +11,7 @@ import { appendNotes, type AppendRequest } from "./append"
 import {
   askAppendScope,
   askAppendState,
+  confirmConflictingNotes,
   confirmRetry,
   confirmShareFallback,
   confirmUnfinishedNotes,
@@ -74,11 +74,8 @@ export async function runAppendFlow(
   const { database, system, vault } = library
   if (!(await resolveUnsavedText(database, noteIds))) return false
 
-  const notes = listExportTimes(database, excludeIds(noteIds, listEmptyNoteIds(database, book.id)))
-  if (notes.length === 0) {
-    showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
-    return false
-  }
+  const notes = listExportTimes(database, requireNotesWithText(database, book, noteIds))
+  if (notes.length === 0) return false
   if (!vault.isAvailable()) {
     if (await confirmShareFallback()) await shareNotes(library, book, noteIds)
     return false
@@ -86,6 +83,8 @@ export async function runAppendFlow(
   const unfinishedCount = countUnfinishedNotes(database, noteIds)
   if (unfinishedCount > 0 && !(await confirmUnfinishedNotes(unfinishedCount))) return false
 
+  const conflictCount = countConflictingNotes(database, noteIds)
+  if (conflictCount > 0 && !(await confirmConflictingNotes(conflictCount))) return false
   const request = await createRequest(book, notes)
   if (!request) return false
   const fileName = await appendWithRetries(library, request)

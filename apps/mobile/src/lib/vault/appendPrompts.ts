@@ -22,6 +22,14 @@ export function confirmUnfinishedNotes(count: number): Promise<boolean> {
   })
 }
 
+export function confirmConflictingNotes(count: number): Promise<boolean> {
+  return confirmAction({
+    title: i18n.t("vault.conflicts.title", { count }),
+    message: i18n.t("vault.conflicts.message"),
+    confirmLabel: i18n.t("vault.unfinished.confirm"),
+  })
+}
+
 export function confirmRetry(reason: VaultFailureReason, fileName: string): Promise<boolean> {
   return confirmAction({
     title: i18n.t(`vault.failures.${reason}.title`),

@@ -1,8 +1,8 @@
-import { and, eq, inArray, isNull, ne, notInArray, or, sql } from "drizzle-orm"
+import { and, eq, inArray, isNull, ne, notInArray, or } from "drizzle-orm"
 
 import { notes, recognitionJobs } from "@/lib/database/schema"
-import { listEmptyNoteIds } from "@/lib/export/exportNotes"
-import { HAS_DRAFT } from "@/lib/export/unsavedText"
+import { excludeIds } from "@/lib/export/exportNotes"
+import { listUnexportableNoteIds } from "@/lib/export/unsavedText"
 import type { Database } from "@/services/services"
 
 /** Returns the notes that have text or a draft, were never appended and expect no more text. */
@@ -11,8 +11,8 @@ export function listNewNoteIds(database: Database, bookId: string): string[] {
     .select({ id: recognitionJobs.noteId })
     .from(recognitionJobs)
     .where(inArray(recognitionJobs.status, ["queued", "running"]))
-  const rows = database
-    .select({ id: notes.id, hasDraft: sql`${HAS_DRAFT}`.mapWith(Boolean) })
+  const noteIds = database
+    .select({ id: notes.id })
     .from(notes)
     .where(
       and(
@@ -24,6 +24,6 @@ export function listNewNoteIds(database: Database, bookId: string): string[] {
       )
     )
     .all()
-  const emptyIds = new Set(listEmptyNoteIds(database, bookId))
-  return rows.filter(row => row.hasDraft || !emptyIds.has(row.id)).map(row => row.id)
+    .map(row => row.id)
+  return excludeIds(noteIds, listUnexportableNoteIds(database, bookId))
 }

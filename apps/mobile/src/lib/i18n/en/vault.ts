@@ -38,6 +38,11 @@ export const vault = {
     message: "Text that arrives later won't be in the file.",
     confirm: "Append anyway",
   },
+  conflicts: {
+    title_one: "{{count}} note has two versions of its text",
+    title_other: "{{count}} notes have two versions of their text",
+    message: "The backup's version won't be in the file. To choose first, open the note.",
+  },
   repeated: {
     title_one: "{{count}} note was appended before",
     title_other: "{{count}} notes were appended before",

@@ -36,6 +36,10 @@ export const vault: ChineseCatalog<typeof english> = {
     message: "之后识别出的文字不会写入文件。",
     confirm: "仍然追加",
   },
+  conflicts: {
+    title_other: "{{count}} 条笔记的文字有两个版本",
+    message: "备份中的版本不会写入文件。如需先选择，请打开笔记。",
+  },
   repeated: {
     title_other: "{{count}} 条笔记已经追加过",
     message: "再次追加会多出一份，原来的那份保持不变。",
