@@ -1,6 +1,7 @@
 import type { NoteImage } from "@/lib/database/schema"
 import { getExcerptBounds } from "@/lib/mask/maskBounds"
 import { getBounds } from "@/lib/mask/passages"
+import { getMedian } from "@/lib/mask/wordLayout"
 import { type BlockWord, listRemarkBoxes } from "@/lib/notes/blockWords"
 import type { NoteWithImages } from "@/lib/notes/images"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
@@ -40,8 +41,7 @@ function getLineThickness(words: BlockWord[], image: NoteImage): number {
   const thicknesses = words
     .filter(word => word.imageId === image.id)
     .map(word => Math.min(word.w * image.width, word.h * image.height))
-    .sort((first, second) => first - second)
-  return thicknesses[Math.floor(thicknesses.length / 2)]
+  return getMedian(thicknesses)
 }
 
 /**

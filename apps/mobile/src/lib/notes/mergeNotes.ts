@@ -45,6 +45,23 @@ function mergeStatuses(blocks: NoteBlock[]): BlockStatus {
     : "done"
 }
 
+function areSiblings(first: NoteWithImages, second: NoteWithImages): boolean {
+  const splitIds = first.images.flatMap(image => image.splitId ?? [])
+  return second.images.some(({ splitId }) => splitId !== null && splitIds.includes(splitId))
+}
+
+/** `texts` has one entry for each part. Siblings hold separate passages, so no sentence continues. */
+function joinPartTexts(parts: NoteWithImages[], kind: BlockKind, texts: string[]): string {
+  const textsByPhoto: string[][] = []
+  for (const [index, part] of parts.entries()) {
+    if (index === 0 || !areSiblings(parts[index - 1], part)) textsByPhoto.push([])
+    const text = texts[index].trim()
+    if (text !== "") textsByPhoto[textsByPhoto.length - 1].push(text)
+  }
+  const photoTexts = textsByPhoto.map(siblingTexts => siblingTexts.join("\n\n"))
+  return joinBlockTexts(kind, photoTexts)
+}
+
 function mergeBlocks(
   parts: NoteWithImages[],
   kind: BlockKind,
@@ -52,7 +69,7 @@ function mergeBlocks(
 ): Partial<NoteBlock> {
   const blocks = parts.map(note => getBlock(note, kind))
   const joinTexts = (getText: (block: NoteBlock) => string): string =>
-    joinBlockTexts(kind, blocks.map(getText))
+    joinPartTexts(parts, kind, blocks.map(getText))
   const joinIfPresent = (key: "draft" | "suggestion"): string | null =>
     blocks.some(block => block[key] !== null) ? joinTexts(block => block[key] ?? block.text) : null
   const conflictingTexts = blocks.flatMap(conflictingBlock =>

@@ -131,6 +131,12 @@ describe("Merge", () => {
     expect(listPages()).toEqual(["92–93"])
   })
 
+  it("keeps the passages of siblings apart, also without a sentence end", async () => {
+    const lines = [createLine("the mass of men", 0.2), createLine("live deep", 0.6)]
+    applySplit(library, await recognizePage(92, lines))
+    expect(mergeAllNotes().after[0].excerptText).toBe("the mass of men\n\nlive deep")
+  })
+
   it("keeps the photo of siblings once, with all their words", async () => {
     applySplit(library, await recognizePage(92))
     const [note] = mergeAllNotes().after
