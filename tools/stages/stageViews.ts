@@ -28,8 +28,6 @@ export const EXCERPT_VIEWS: StageViews<ExcerptOutputs> = {
 }
 
 export const THOUGHT_VIEWS: StageViews<ThoughtOutputs> = {
-  layout: drawLayout,
-  reading: drawHandwriting,
   remarks: drawRemarks,
 }
 
@@ -61,17 +59,9 @@ function drawSelections({ page, selections }: { page: Page; selections: TextSele
   return drawOverlay(page.image, lines)
 }
 
-function drawHandwriting({ page, readings }: ThoughtOutputs): Sharp {
-  const lines = readings.map(line => ({
-    line,
-    label: `${line.text} (${line.confidence.toFixed(2)})`,
-  }))
-  return drawOverlay(page.image, lines)
-}
-
-function drawRemarks({ page, remarks }: ThoughtOutputs): Sharp {
-  const lines = remarks.flatMap((remark, groupIndex) =>
-    remark.map((line, lineIndex) => ({ line, label: `${groupIndex}.${lineIndex}`, groupIndex }))
+function drawRemarks({ image, remarks }: ThoughtOutputs): Sharp {
+  const lines = remarks.flatMap((rows, groupIndex) =>
+    rows.map(line => ({ line, label: `${line.text} (${line.confidence.toFixed(2)})`, groupIndex }))
   )
-  return drawOverlay(page.image, lines)
+  return drawOverlay(image, lines)
 }

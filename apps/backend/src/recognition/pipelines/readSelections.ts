@@ -4,10 +4,10 @@ import { assemblePrint, type PrintText } from "../stages/assembly/assemblePrint"
 import { findOmissionSpans, mergeOmissionLines } from "../stages/assembly/omissions"
 import { correctLines } from "../stages/correction/correctLines"
 import { refineTargetLines } from "../stages/detection/refineCenterline"
-import { excludeHandwriting } from "../stages/inkClassification/classifyInk"
 import { joinDropCaps } from "../stages/reading/print/joinDropCaps"
-import type { Page, PageMarks, PrintedLine, TextSelection } from "../stages/page"
+import type { PageMarks, PrintedLine, SegmentedPage, TextSelection } from "../stages/page"
 import { readPrintedLines } from "../stages/reading/print/readPrintedLines"
+import { excludeHandwriting } from "../stages/remarks/classifyInk"
 import { selectWords } from "../stages/selection/selectWords"
 import { readMarkedLines } from "./readMarkedLines"
 
@@ -16,7 +16,7 @@ import { readMarkedLines } from "./readMarkedLines"
  * that `marks` select, as `adjustSelections` changes them.
  */
 export async function readSelections(
-  page: Page,
+  page: SegmentedPage,
   marks: PageMarks,
   runner: TaskRunner,
   adjustSelections: (selections: TextSelection[]) => TextSelection[] = selections => selections
@@ -34,11 +34,11 @@ export async function readSelections(
 }
 
 async function readSpans(
-  page: Page,
+  page: SegmentedPage,
   spansByLine: readonly LineSpan[][],
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   const refinedLines = await refineTargetLines(page, spansByLine, runner)
-  const targetLines = await excludeHandwriting(page.image, refinedLines, runner)
+  const targetLines = await excludeHandwriting(page, refinedLines, runner)
   return joinDropCaps(page, await readPrintedLines(page.image, targetLines, runner))
 }

@@ -1,26 +1,23 @@
-import type { HandwritingLanguage, TextResponse } from "@margent/shared"
+import type { HandwritingLanguage, ThoughtResponse } from "@margent/shared"
 
-import { isVerticalLine } from "../geometry/textLine"
 import { decodeImage } from "../image/decodeImage"
+import type { RgbImage } from "../image/rasterImage"
 import type { TaskRunner } from "../runtime/task"
 import { assembleThought } from "../stages/assembly/assembleThought"
-import { findHandwriting } from "../stages/inkClassification/findHandwriting"
 import { analyzePage } from "../stages/layout/analyzePage"
-import { groupRemarks } from "../stages/layout/remarks"
-import type { Page } from "../stages/page"
 import { orientRows } from "../stages/reading/handwriting/orientRows"
-import {
-  type HandwrittenLine,
-  isLegible,
-  readRemarks,
-} from "../stages/reading/handwriting/readRemarks"
+import { type HandwrittenLine, readRemarks } from "../stages/reading/handwriting/readRemarks"
+import { findMapRows, findRows } from "../stages/remarks/findRows"
+import { groupRemarks } from "../stages/remarks/groupRemarks"
+import { readNearbyPrint } from "../stages/remarks/readNearbyPrint"
+import { segmentPage } from "../stages/segmentation/segmentPage"
 
 export interface ThoughtOutputs {
-  page: Page
-  /** Includes the illegible lines. */
-  readings: HandwrittenLine[]
+  /** The photo, turned upright if it has handwriting. */
+  image: RgbImage
+  /** Includes the illegible rows. */
   remarks: HandwrittenLine[][]
-  response: TextResponse
+  response: ThoughtResponse
 }
 
 /** Reads the handwritten remarks of a photo, one paragraph each. */
@@ -30,15 +27,24 @@ export async function recognizeThought(
   runner: TaskRunner
 ): Promise<ThoughtOutputs> {
   const photo = await decodeImage(imageFile)
+  let maps = await segmentPage(photo, runner)
+  let mapRows = await findMapRows({ image: photo, maps }, runner)
+  if (mapRows.length === 0) {
+    return { image: photo, remarks: [], response: { text: "", words: [], remarks: [] } }
+  }
+
   const page = await analyzePage(photo, runner)
-  const lines = await findHandwriting(page.image, page.lines, runner)
-  const rows = await Promise.all(
-    lines.map(async line =>
-      isVerticalLine(line) ? orientRows(page.image, [line], runner) : [line]
-    )
-  )
-  const input = { image: page.image, remarks: groupRemarks(rows.flat()), language }
-  const readings = (await readRemarks(input, runner)).flat()
-  const remarks = groupRemarks(readings.filter(isLegible))
-  return { page, readings, remarks, response: { text: assembleThought(remarks) } }
+  const { image } = page
+  if (page.quarterTurnCount !== 0) {
+    maps = await segmentPage(image, runner)
+    mapRows = await findMapRows({ image, maps }, runner)
+  }
+  const rows = await findRows({ ...page, maps }, mapRows, runner)
+  const [orientedRemarks, printedText] = await Promise.all([
+    Promise.all(groupRemarks(rows).map(remark => orientRows(image, remark, runner))),
+    readNearbyPrint(page, rows, runner),
+  ])
+  const input = { image, remarks: orientedRemarks, language, printedText }
+  const remarks = await readRemarks(input, runner)
+  return { image, remarks, response: assembleThought(page, remarks) }
 }

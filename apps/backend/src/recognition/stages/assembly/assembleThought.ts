@@ -1,16 +1,53 @@
-import { normalizeTypography } from "../../language/typography"
-import { joinParagraphLines } from "./joinParagraphLines"
+import type { RecognizedWord, ThoughtResponse } from "@margent/shared"
+
+import { getBoundingRectangle, type NormalizedRectangle } from "../../geometry/coordinates"
+import type { Page } from "../page"
+import { type HandwrittenLine, isLegible } from "../reading/handwriting/readRemarks"
+import { composeText, type SourceLine } from "./composeText"
+import { getSpanBox } from "./selectionBoxes"
 
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
-/** The period of a printed list marker can touch the answer that follows it. */
-const LEADING_PERIOD_PATTERN = /^\. /
 
-/** Returns one paragraph for each of `remarks`, whose lines are in reading order. */
-export function assembleThought(remarks: readonly { text: string }[][]): string {
-  return remarks
-    .map(remark => normalizeTypography(joinParagraphLines(remark.map(line => line.text))))
-    .map(text => text.replace(LEADING_PERIOD_PATTERN, ""))
-    .filter(text => REMARK_PATTERN.test(text))
-    .join("\n\n")
+type PageFrame = Pick<Page, "image" | "quarterTurnCount">
+
+/** Returns one paragraph for each legible remark. The rows of `remarks` are in reading order. */
+export function assembleThought(
+  page: PageFrame,
+  remarks: readonly HandwrittenLine[][]
+): Required<ThoughtResponse> {
+  const linesByRemark = remarks
+    .map(rows => rows.filter(isLegible))
+    .filter(rows => REMARK_PATTERN.test(rows.map(row => row.text).join("")))
+    .map(rows => getSourceLines(page, rows))
+  const { text, words, paragraphs } = composeText(linesByRemark.flat())
+  return {
+    text,
+    words,
+    remarks: linesByRemark.map((lines, index) => ({
+      ...paragraphs[index],
+      ...getBoundingBox(lines.flatMap(line => line.words)),
+    })),
+  }
+}
+
+function getSourceLines(page: PageFrame, rows: HandwrittenLine[]): SourceLine<RecognizedWord>[] {
+  return rows.map((row, index) => ({
+    text: row.text,
+    breakBefore: index === 0 ? "paragraph" : "wrap",
+    words: row.words.map(word => ({
+      start: word.textOffset,
+      end: word.textOffset + word.text.length,
+      ...getSpanBox(page, row, word),
+      isLowConfidence: word.isLowConfidence,
+      alternatives: word.alternatives,
+    })),
+  }))
+}
+
+function getBoundingBox(boxes: NormalizedRectangle[]): NormalizedRectangle {
+  const { left, top, width, height } = getBoundingRectangle(
+    boxes.flatMap(box => [box, { x: box.x + box.w, y: box.y + box.h }])
+  )
+  return { x: left, y: top, w: width, h: height }
 }

@@ -58,15 +58,6 @@ export const LAYOUT_THRESHOLDS = {
     minOverlapRatio: 0.3,
   },
 
-  remarks: {
-    // In line heights.
-    maxRowOffset: 0.5,
-    maxWordGap: 2,
-    maxRowDistance: 1.7,
-    /** Radians. The rows of one remark run in about the same direction. */
-    maxAngleDifference: 0.6,
-  },
-
   rows: {
     // All in line heights.
     maxVerticalStep: 0.45,

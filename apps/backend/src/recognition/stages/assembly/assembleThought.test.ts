@@ -1,0 +1,65 @@
+import { findWords } from "@margent/shared"
+import { expect, it } from "vitest"
+
+import { createLine } from "../../test/fixtures"
+import { assembleThought } from "./assembleThought"
+
+const PAGE = { image: { width: 1000, height: 1000 }, quarterTurnCount: 0 }
+const CHARACTER_WIDTH = 10
+
+function createRow(text, { y = 100, confidence = 1, alternatives = [] } = {}) {
+  const words = findWords(text).map(({ start, end }) => ({
+    text: text.slice(start, end),
+    textOffset: start,
+    start: start * CHARACTER_WIDTH,
+    end: end * CHARACTER_WIDTH,
+    isLowConfidence: alternatives.length > 0,
+    alternatives,
+  }))
+  return { ...createLine({ y }), text, confidence, words }
+}
+
+function getTexts({ text }, ranges) {
+  return ranges.map(({ start, end }) => text.slice(start, end))
+}
+
+const REMARKS = [[createRow("not sure,"), createRow("but why?", { y: 140 })], [createRow("好句")]]
+
+it("gives each remark the range of its paragraph", () => {
+  const thought = assembleThought(PAGE, REMARKS)
+
+  expect(getTexts(thought, thought.remarks)).toEqual(["not sure, but why?", "好句"])
+})
+
+it("gives each word its range in the whole text", () => {
+  const thought = assembleThought(PAGE, REMARKS)
+
+  expect(getTexts(thought, thought.words)).toEqual(["not", "sure", "but", "why", "好", "句"])
+})
+
+it("gives a remark the box around its words", () => {
+  const { words, remarks } = assembleThought(PAGE, REMARKS)
+
+  expect(remarks[0]).toMatchObject({
+    x: 0.1,
+    y: words[0].y,
+    w: expect.closeTo(0.08),
+    h: expect.closeTo(0.04 + words[0].h),
+  })
+})
+
+it("keeps the flag and the alternatives of a word", () => {
+  const { words } = assembleThought(PAGE, [[createRow("new", { alternatives: ["view"] })]])
+
+  expect(words).toMatchObject([{ isLowConfidence: true, alternatives: ["view"] }])
+})
+
+it("leaves an illegible row out of its remark", () => {
+  const rows = [createRow("mmw", { confidence: 0.01 }), createRow("true")]
+
+  expect(assembleThought(PAGE, [rows]).text).toBe("true")
+})
+
+it.each(["x", "12", "?"])("returns no remark for a lone %s", text => {
+  expect(assembleThought(PAGE, [[createRow(text)]])).toEqual({ text: "", words: [], remarks: [] })
+})

@@ -1,0 +1,82 @@
+import { getLineLength, type TextLine } from "../../geometry/textLine"
+import type { TaskRunner } from "../../runtime/task"
+import { getSum } from "../../statistics"
+import { sampleProfile } from "../marks/coveredSpans"
+import type { SegmentedPage, TargetLine } from "../page"
+import { runInkHeadTask } from "./inkHead"
+import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
+import { REMARK_THRESHOLDS } from "./thresholds"
+
+const thresholds = REMARK_THRESHOLDS.classifyInk
+
+/** In line heights: the middle of a line, which its neighbors do not reach. */
+const PROFILE_DEPTHS = [-0.15, 0, 0.15]
+
+export type SegmentedImage = Pick<SegmentedPage, "image" | "maps">
+
+interface MapStep extends InkStep {
+  page: number
+}
+
+/** Returns `lines` with their clearly handwritten parts as `excludedSpans`. */
+export function excludeHandwriting(
+  page: SegmentedImage,
+  lines: readonly TargetLine[],
+  runner: TaskRunner
+): Promise<TargetLine[]> {
+  return Promise.all(
+    lines.map(async targetLine => {
+      const spans = await classifyInk(page, targetLine.line, runner)
+      return { ...targetLine, excludedSpans: spans.filter(isClearHandwriting) }
+    })
+  )
+}
+
+/** Splits `line` into print and handwriting. The ink head checks what the maps call handwriting. */
+export async function classifyInk(
+  page: SegmentedImage,
+  line: TextLine,
+  runner: TaskRunner
+): Promise<InkSpan[]> {
+  const stepSize = STEP_LENGTH * line.height
+  const mapSteps = sampleMaps(page, line)
+  const mapLength = getSum(mapSteps.map(step => step.handwriting)) * STEP_LENGTH
+  if (mapLength < thresholds.minMapLength) return segmentInk(mapSteps, stepSize)
+
+  const headSteps = await runner.run(runInkHeadTask, { image: page.image, line })
+  const steps = mapSteps.map((mapStep, index) =>
+    combineSteps(mapStep, resampleValue(headSteps, index, mapSteps.length))
+  )
+  return segmentInk(steps, stepSize)
+}
+
+function sampleMaps({ image, maps }: SegmentedImage, line: TextLine): MapStep[] {
+  const profiles = (["print", "handwriting", "page"] as const).map(name =>
+    sampleProfile({ maps, imageSize: image }, name, line, PROFILE_DEPTHS)
+  )
+  const stepCount = Math.ceil(getLineLength(line) / (STEP_LENGTH * line.height))
+  return Array.from({ length: stepCount }, (_, index) => {
+    const [print, ink, page] = profiles.map(profile => resampleValue(profile, index, stepCount))
+    const handwriting = ink * page
+    return { other: Math.max(0, 1 - print - handwriting), print, handwriting, page }
+  })
+}
+
+/** Returns the value at `index` of `values` stretched to `length`. */
+function resampleValue<Value>(values: Value[], index: number, length: number): Value {
+  return values[Math.floor(((index + 0.5) / length) * values.length)]
+}
+
+/** Returns the weighted geometric mean of both steps, with what is off the page as "other". */
+export function combineSteps(mapStep: MapStep, headStep: InkStep): InkStep {
+  const { headWeight, mapProbabilityFloor } = thresholds
+  const [other, print, handwriting] = (["other", "print", "handwriting"] as const).map(
+    name => (mapStep[name] + mapProbabilityFloor) ** (1 - headWeight) * headStep[name] ** headWeight
+  )
+  const scale = mapStep.page / (other + print + handwriting)
+  return {
+    other: 1 - scale * (print + handwriting),
+    print: scale * print,
+    handwriting: scale * handwriting,
+  }
+}
