@@ -46,8 +46,8 @@ test("write the screenshots", async ({ app, page }) => {
   await app.restart()
   await takeScreenshot()
 
-  await capturePage(page, app, "english-highlight")
-  await page.getByText("2 passages found").waitFor()
+  await capturePage(page, app, "english-margin")
+  await page.getByText("3 passages · 2 remarks").waitFor()
   await takeScreenshot()
 
   await tapButton(page, "Close")
