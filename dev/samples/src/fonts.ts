@@ -24,6 +24,7 @@ export const FONTS = {
   chineseSerif: { stylesheet: "@fontsource-variable/noto-serif-sc/index.css", weight: 500 },
   chineseSans: { stylesheet: "@fontsource-variable/noto-sans-sc/index.css", weight: 400 },
   chineseKai: { stylesheet: "@fontsource/lxgw-wenkai-tc/400.css" },
+  korean: { stylesheet: "@fontsource/nanum-myeongjo/400.css" },
   englishHandwriting: { stylesheet: "@fontsource/caveat/500.css" },
   chineseHandwriting: { stylesheet: "@fontsource/long-cang/400.css" },
 } satisfies Record<string, Font>

@@ -53,10 +53,29 @@ describe("text as printed", () => {
     expect(text).toBe("They met a group of 400 near the river. Most left.")
   })
 
+  it("leaves out a note number above an underline that touches descenders", async () => {
+    const text = "Wages fell by 30⁹ in a year, and the people grew angry."
+    const marks = [{ kind: "underline", text, color: "#202020", drift: 0 }]
+
+    expect((await readPage(text, { marks })).text).toBe(text.replace("⁹", ""))
+  })
+
   it.each([2, 3])("joins a drop cap of %i lines to its word", async dropCapLineCount => {
     const text = `${PROSE} ${PROSE}`
 
     expect((await readPage(text, { dropCapLineCount })).text).toBe(text)
+  })
+
+  it("keeps a short line below a drop cap after the lines beside it", async () => {
+    const lines = [
+      "Many years later they built the bridge",
+      "again in stone, and the old ferryman",
+      "went to the town and never saw the",
+      "river any more.",
+    ]
+    const { text } = await readPage(lines.join(LINE_BREAK), { dropCapLineCount: 3 })
+
+    expect(text).toBe(lines.join(" "))
   })
 
   it("reads old-style numerals", async () => {
@@ -95,6 +114,8 @@ describe("text as printed", () => {
 describe.runIf(hasStandardModels)("text that only the standard models tell", () => {
   it.each([
     ["straight quotation marks", `"It's late," he said. "I can't stay."`, FONTS.literata],
+    ["straight apostrophes", "It isn't far to the miller's house.", FONTS.literata],
+    ["curly apostrophes", "It isn’t far to the miller’s house.", FONTS.sourceSans],
     ["German quotation marks", "„Das ist nicht weit“, sagte er. „Wir gehen.“", FONTS.literata],
     ["an exponent", "The field has 10⁴ stones on 30 m² of ground.", FONTS.literata],
     ["an italic h", "He heard the hounds behind the hills.", FONTS.garamondItalic],
@@ -113,8 +134,11 @@ describe.runIf(hasStandardModels)("text that only the standard models tell", () 
     expect(getFlaggedWords(result)).toEqual([expect.stringMatching(/^λ/)])
   })
 
-  it("reports Russian as unreadable", async () => {
-    const result = await readPage("Книга учит нас смотреть на мир чужими глазами.")
+  it.each([
+    ["Russian", "Книга учит нас смотреть на мир чужими глазами.", FONTS.literata],
+    ["Korean", "책은 우리를 먼 곳으로 데려다 주는 작은 배와 같다.", FONTS.korean],
+  ])("reports %s as unreadable", async (_, text, font) => {
+    const result = await readPage(text, { font })
 
     expect(result).toMatchObject({ text: "", hasUnreadableText: true })
   })

@@ -9,6 +9,8 @@ export interface DetectedLine extends TextLine {
   score: number
   /** The large initial beside this line and the next ones. */
   dropCap?: string
+  /** In image pixels, on each line that stands beside a drop cap. */
+  dropCapWidth?: number
 }
 
 export interface PageLine extends DetectedLine {

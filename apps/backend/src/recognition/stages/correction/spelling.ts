@@ -4,7 +4,7 @@ import type { RecognizedCharacter } from "../../language/ctc"
 import { isKnownWord } from "../../language/lexicon"
 import { getMedian } from "../../statistics"
 import type { InkShape, LineInk } from "../page"
-import { isOnBaseline } from "../reading/print/inkPunctuation"
+import { isOnBaseline, isRaised } from "../reading/print/inkPunctuation"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.spelling
@@ -54,6 +54,7 @@ export function correctSpelling(
   const corrections = [
     restoreOldStyleNumerals,
     removeNoteNumbers,
+    flagRaisedDigits,
     restoreContractions,
     restoreLigatures,
     restoreGreek,
@@ -67,6 +68,27 @@ function removeNoteNumbers(characters: RecognizedCharacter[]): RecognizedCharact
     (result, pattern) => replaceMatches(result, pattern, () => []),
     characters
   )
+}
+
+/** A last digit over raised ink may be a note number that was too broken to be measured as one. */
+function flagRaisedDigits(
+  characters: RecognizedCharacter[],
+  { shapes, letterHeight }: LineInk
+): RecognizedCharacter[] {
+  return replaceMatches(characters, /(?<=\S)\d(?= |$)/g, ([digit]) => {
+    const maxStart = getSpanCenter(digit) + thresholds.maxDigitInkDistance * letterHeight
+    const wordShapes = shapes.filter(shape => shape.start < maxStart && shape.top > 0)
+    const getEnd = (parts: InkShape[]): number => Math.max(...parts.map(part => part.end))
+    const overhang =
+      getEnd(wordShapes.filter(shape => isRaised(shape) && shape.bottom < 1)) -
+      getEnd(wordShapes.filter(shape => !isRaised(shape)))
+    const mayBeRaised = overhang > thresholds.minRaisedOverhang * letterHeight
+    return [
+      mayBeRaised
+        ? { ...digit, confidence: 0.5, candidates: [{ text: "", probability: 0.5 }] }
+        : digit,
+    ]
+  })
 }
 
 /** An old-style 1 looks like a small capital I, and 0 like an o. */

@@ -21,6 +21,10 @@ export const CORRECTION_THRESHOLDS = {
     maxOldStyleHeight: 0.78,
     /** Between the centers of two digits. A space adds 0.3 or more. */
     maxDigitAdvance: 0.8,
+    /** From the position at which a digit is read to the start of its ink. */
+    maxDigitInkDistance: 0.15,
+    /** Of raised ink past the ink on the baseline. The arm of a broken 5 or 7 stays below it. */
+    minRaisedOverhang: 0.22,
     slantRadius: 5,
 
     /** Italics lean by 0.2 or more. */

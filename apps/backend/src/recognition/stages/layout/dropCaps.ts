@@ -115,7 +115,11 @@ function removeGlyph(line: DetectedLine, glyph: TextLine): DetectedLine[] {
   if (containsPoint(glyph, getLineCenter(line))) return []
   const { offset: start, depth } = mapImageToLine(line, glyph.centerline[1])
   const end = getLineLength(line)
-  const isJoined =
-    start > 0 && start < end / 2 && Math.abs(depth) < glyph.height / 2 - line.height / 4
-  return [isJoined ? { ...line, ...sliceLine(line, { start, end }) } : line]
+  const isBeside =
+    start > -thresholds.maxGap * line.height &&
+    start < end / 2 &&
+    Math.abs(depth) < glyph.height / 2 - line.height / 4
+  if (!isBeside) return [line]
+  const textPart = start > 0 ? sliceLine(line, { start, end }) : line
+  return [{ ...line, ...textPart, dropCapWidth: getLineLength(glyph) }]
 }

@@ -37,5 +37,5 @@ function joinLines(first: DetectedLine, second: DetectedLine): DetectedLine {
     end: secondLength,
   })
   const longerLine = firstLength >= secondLength ? first : second
-  return { ...longerLine, centerline: [...head.centerline, ...tail.centerline] }
+  return { ...first, ...longerLine, centerline: [...head.centerline, ...tail.centerline] }
 }

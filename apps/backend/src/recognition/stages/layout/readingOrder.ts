@@ -4,6 +4,7 @@ import {
   getWidth,
   mapToReadingFrame,
 } from "../../geometry/readingFrame"
+import { getLineLength, sliceLine } from "../../geometry/textLine"
 import { defineTask } from "../../runtime/task"
 import type { DetectedLine, PageLine } from "../page"
 import { joinTouchingLines } from "./joinLines"
@@ -14,7 +15,7 @@ const thresholds = LAYOUT_THRESHOLDS.readingOrder
 
 /** Sorts `lines` by column, then by row, and gives the lines of each column one `blockIndex`. */
 export function orderLines({ lines }: { lines: DetectedLine[] }): PageLine[] {
-  const blocks = splitBlocks(sortRows(groupRows(mapToReadingFrame(lines))))
+  const blocks = splitBlocks(sortRows(groupRows(mapToReadingFrame(lines.map(extendOverDropCap)))))
   return blocks.flatMap((rows, blockIndex) =>
     rows
       .flatMap(row => joinTouchingLines(row.lineIndexes.map(index => lines[index])))
@@ -23,6 +24,12 @@ export function orderLines({ lines }: { lines: DetectedLine[] }): PageLine[] {
 }
 
 export const orderLinesTask = defineTask(import.meta.url, orderLines)
+
+/** A short line below a drop cap shares no width with the lines beside it. */
+function extendOverDropCap(line: DetectedLine): DetectedLine {
+  if (!line.dropCapWidth) return line
+  return { ...line, ...sliceLine(line, { start: -line.dropCapWidth, end: getLineLength(line) }) }
+}
 
 function isSameColumn(first: Row, second: Row): boolean {
   return (

@@ -20,7 +20,6 @@ export const READING_THRESHOLDS = {
     /** Unless it has this many characters and this ink density. */
     minForeignLength: 6,
     minPrintDensity: 0.65,
-    minCurlyProbability: 0.035,
     /** In line heights: the text on each side of a span that is read with it. */
     contextLength: 1,
     /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */

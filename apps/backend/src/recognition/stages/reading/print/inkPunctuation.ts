@@ -95,7 +95,7 @@ export function isOnBaseline(shape: InkShape): boolean {
   )
 }
 
-function isRaised({ bottom }: InkShape): boolean {
+export function isRaised({ bottom }: InkShape): boolean {
   return bottom >= thresholds.shapeRanges.superscript.bottom[0]
 }
 

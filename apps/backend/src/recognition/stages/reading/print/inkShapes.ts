@@ -1,11 +1,11 @@
 import { getSpanCenter, type LineSpan } from "../../../geometry/coordinates"
 import { getLineLength, sliceLine, type TextLine } from "../../../geometry/textLine"
-import { findComponents } from "../../../image/components"
+import { findComponents, type ValueMap } from "../../../image/components"
 import { getInkDensity } from "../../../image/inkDensity"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleGreyStrip, type Strip } from "../../../image/strip"
 import { defineTask } from "../../../runtime/task"
-import { getMedian, getQuantile } from "../../../statistics"
+import { findRuns, getMedian, getQuantile } from "../../../statistics"
 import type { InkShape, LineInk } from "../../page"
 import { PRINT_THRESHOLDS } from "./thresholds"
 
@@ -34,7 +34,8 @@ export function findInkShapes({
   const densities = { ...strip, data: removeBackground(getInkDensity(strip), strip) }
   // What touches the band's edge belongs to a neighboring line or to a pen stroke.
   const maxDistance = (band.height - strip.rowSize) / 2
-  const bounds = findComponents(densities, thresholds.minInkDensity)
+  const bounds = findInkComponents(densities)
+    .flatMap(pixels => removeUnderline(pixels, strip))
     .filter(pixels => pixels.length >= thresholds.minPixelCount)
     .map(pixels => ({
       ...measureShape(pixels, strip, span.start),
@@ -98,6 +99,46 @@ function removeBackground(densities: Float32Array, { width, height }: Strip<1>):
     }
   })
   return densities
+}
+
+/** Hairlines are faint, so type that breaks into many fragments is labeled at a lower density. */
+function findInkComponents(densities: ValueMap): Int32Array[] {
+  const { width, height } = densities
+  const lineHeightPx = height / thresholds.bandHeight
+  const components = findComponents(densities, thresholds.minInkDensity)
+  const heights = components.flatMap(pixels => {
+    // The first pixel of a component is in its top row.
+    const [top, bottom] = [pixels[0], pixels.reduce((max, index) => Math.max(max, index))].map(
+      index => (Math.floor(index / width) - height / 2) / lineHeightPx
+    )
+    return Math.abs(top + bottom) / 2 < thresholds.maxFragmentDistance ? [bottom - top] : []
+  })
+  const fragmentCount = heights.filter(value => value < thresholds.minLetterHeight).length
+  return fragmentCount > thresholds.maxFragmentRatio * heights.length
+    ? findComponents(densities, thresholds.minHairlineDensity)
+    : components
+}
+
+/**
+ * An underline joins the descenders that it touches into one shape, which would cover the marks
+ * between them. Returns the parts of so wide a shape that rise above the underline's rows.
+ */
+function removeUnderline(pixels: Int32Array, { width, height }: Strip<1>): Int32Array[] {
+  const lineHeightPx = height / thresholds.bandHeight
+  const firstColumn = pixels[0] % width
+  const isWide = pixels.some(
+    index => Math.abs((index % width) - firstColumn) > thresholds.minUnderlineReach * lineHeightPx
+  )
+  if (!isWide) return [pixels]
+
+  const firstUnderlineRow = Math.round(height / 2 + thresholds.minUnderlineDepth * lineHeightPx)
+  const hasLetterByColumn = new Array<boolean>(width).fill(false)
+  for (const index of pixels) {
+    if (index < firstUnderlineRow * width) hasLetterByColumn[index % width] = true
+  }
+  return findRuns(hasLetterByColumn).map(({ start, end }) =>
+    pixels.filter(index => start <= index % width && index % width < end)
+  )
 }
 
 /** `pixels` are indexes into `strip`, which starts at `offset` along its line. */

@@ -1,12 +1,12 @@
 import { type LineSpan, removeSpans } from "../../../geometry/coordinates"
 import { getLineLength, sliceLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
-import { joinCharacters } from "../../../language/characterClasses"
 import type { RecognizedCharacter } from "../../../language/ctc"
 import type { TaskRunner } from "../../../runtime/task"
 import { getMean } from "../../../statistics"
 import type { LineInk, PrintedLine, TargetLine } from "../../page"
 import { READING_THRESHOLDS } from "../thresholds"
+import { findQuoteStyle } from "./findQuoteStyle"
 import { findInkShapesTask } from "./inkShapes"
 import { type PrintInput, readPrintTask } from "./readPrint"
 import { restoreMarks } from "./restoreMarks"
@@ -32,7 +32,7 @@ export function readPrintedLines(
       return {
         ...targetLine,
         ink,
-        quoteStyle: findQuoteStyle(characters),
+        quoteStyle: findQuoteStyle(characters, ink),
         characters: removeSpans(printedCharacters, excludedSpans),
       }
     })
@@ -50,17 +50,6 @@ function isText(characters: RecognizedCharacter[], ink: LineInk): boolean {
     !isNoise(characters) ||
     (characters.length >= thresholds.minForeignLength && ink.density >= thresholds.minPrintDensity)
   )
-}
-
-/** The recognizers read most curly marks as straight ones, but are certain only of a straight opening mark. */
-function findQuoteStyle(characters: RecognizedCharacter[]): PrintedLine["quoteStyle"] {
-  const isCurly = characters.some(({ text, confidence, candidates = [] }) =>
-    [{ text, probability: confidence }, ...candidates].some(
-      other => /[‘’“”]/.test(other.text) && other.probability >= thresholds.minCurlyProbability
-    )
-  )
-  if (isCurly) return "curly"
-  return /(^| )"\p{L}| '\p{Lu}/u.test(joinCharacters(characters)) ? "straight" : undefined
 }
 
 /** Returns the part of a line that `readPrintedLines` reads. It may reach past the line's ends. */

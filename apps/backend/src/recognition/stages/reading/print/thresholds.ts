@@ -10,7 +10,15 @@ export const PRINT_THRESHOLDS = {
     sampleStepPx: 4,
     backgroundQuantile: 0.2,
     minInkDensity: 0.3,
+    minHairlineDensity: 0.19,
+    /** In line heights from the centerline. Dots, commas and quotation marks lie further out. */
+    maxFragmentDistance: 0.18,
+    maxFragmentRatio: 0.25,
     minPixelCount: 4,
+    /** In line heights, along the line from a shape's top pixel. No letter reaches this far. */
+    minUnderlineReach: 1.5,
+    /** In line heights below the centerline. */
+    minUnderlineDepth: 0.15,
     /** In line heights: a small letter, and a tall one on a line that has few of them. */
     minLetterHeight: 0.25,
     minTallLetterHeight: 0.62,
@@ -30,7 +38,7 @@ export const PRINT_THRESHOLDS = {
       superscript: {
         width: [0.12, 1.4],
         height: [0.47, 0.8],
-        bottom: [0.38, 0.8],
+        bottom: [0.33, 0.8],
         top: [0.88, 1.4],
       },
       dash: { width: [0.25, 2.4], height: [0, 0.2], bottom: [0.09, 0.55], top: [0.16, 0.65] },
@@ -64,6 +72,16 @@ export const PRINT_THRESHOLDS = {
     minChineseDashWidth: 1.4,
   },
 
+  findQuoteStyle: {
+    // Of a curly mark among the candidates of a character.
+    minCurlyProbability: 0.035,
+    maxStraightProbability: 0.004,
+
+    /** In letter heights. A curly apostrophe is wider, or leans. */
+    maxStraightWidth: 0.155,
+    maxStraightSlant: 0.08,
+  },
+
   restoreMarks: {
     // All in letter heights.
     /** From the text to a mark beyond the end of its line. */
@@ -76,6 +94,8 @@ export const PRINT_THRESHOLDS = {
   transcribeMarks: {
     // All in letter heights.
     maxStrokeWidth: 0.27,
+    /** A smaller or lower shape may be a serif or a bowl whose hairline is broken. */
+    minUnreadQuote: { height: 0.26, top: 0.89 },
     minSpaceGap: 0.42,
     /** Where the recognizer has also read a space. */
     minReadSpaceGap: 0.24,

@@ -26,7 +26,8 @@ export function transcribeMarks(evidence: MarkEvidence): string | null {
   }
   if (!isConclusive(evidence)) return null
 
-  const getSpace = (index: number): string => (isSpace(gaps[index], readText) ? " " : "")
+  const getSpace = (index: number): string =>
+    isSpace(gaps[index], readText) || marks[index - 1]?.kind === "bullet" ? " " : ""
   const markTexts = marks.map((_, index) => getSpace(index) + getMarkText(evidence, index))
   let text = (markTexts.join("") + getSpace(marks.length)).replace(
     /(?<=[“‘ ]) | (?=[”’,⁰¹²³⁴-⁹])/g,
@@ -74,10 +75,18 @@ function isConclusive({ marks, gaps, readText, textBefore, textAfter }: MarkEvid
   if (/[–—…]|\. \. \./.test(text)) return readText !== "" || hasSpaceBefore || hasSpaceAfter
   if (kinds.includes("superscript")) return gaps.some(gap => isSpace(gap, readText))
   if (!kinds.includes("quote") || (readText === "" && textBefore && textAfter)) return false
+  if (readText.trim() === "" && !marks.some(isDistinctQuote)) return false
   // A quotation mark touches a word on one side only.
   return marks.length > 1
     ? gaps.some(gap => isSpace(gap, readText))
     : hasSpaceBefore !== hasSpaceAfter
+}
+
+function isDistinctQuote({ kind, shapes }: Pick<InkMark, "kind" | "shapes">): boolean {
+  const { height, top } = thresholds.minUnreadQuote
+  return (
+    kind === "quote" && shapes.some(shape => shape.top >= top && shape.top - shape.bottom >= height)
+  )
 }
 
 function getMarkText({ marks, gaps, readText, textBefore }: MarkEvidence, index: number): string {

@@ -1,0 +1,32 @@
+import { expect, it } from "vitest"
+
+import { correctSpelling } from "./spelling"
+import { assessWord } from "./wordConfidence"
+
+const LETTER_HEIGHT_PX = 20
+const DIGIT_WIDTH_PX = 12
+
+/** `bottoms` are the distances of the digits' ink from the baseline, in letter heights. */
+function assessNumber(text, bottoms) {
+  const characters = [...text].map((digit, index) => ({
+    text: digit,
+    confidence: 1,
+    start: index * DIGIT_WIDTH_PX,
+    end: (index + 1) * DIGIT_WIDTH_PX,
+  }))
+  const shapes = characters.map(({ start, end }, index) => ({
+    start,
+    end,
+    bottom: bottoms[index],
+    top: 1,
+  }))
+  return assessWord(correctSpelling(characters, { shapes, letterHeight: LETTER_HEIGHT_PX }))
+}
+
+it("flags a number whose last digit is raised and offers the number without it", () => {
+  expect(assessNumber("309", [0, 0, 0.5])).toEqual({ isLowConfidence: true, alternatives: ["30"] })
+})
+
+it("does not flag a number on the baseline", () => {
+  expect(assessNumber("309", [0, 0, 0]).isLowConfidence).toBe(false)
+})
