@@ -119,6 +119,7 @@ describe.runIf(hasStandardModels)("text that only the standard models tell", () 
     ["German quotation marks", "„Das ist nicht weit“, sagte er. „Wir gehen.“", FONTS.literata],
     ["an exponent", "The field has 10⁴ stones on 30 m² of ground.", FONTS.literata],
     ["an italic h", "He heard the hounds behind the hills.", FONTS.garamondItalic],
+    ["kana whose curves resemble handwriting", "まだ名前のない花がさいている。", FONTS.chineseSerif],
     [
       "kana across a line end",
       `読書とは、町をひとりで歩くよう${LINE_BREAK}なものだと先生は言った。`,

@@ -30,7 +30,7 @@ export async function correctLines(
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   const script = await findScript(image, lines, runner)
-  const readableLines = script === "unreadable" ? lines.map(removeUnreadableText) : lines
+  const readableLines = lines.map(line => adaptToScript(line, script))
   const spansByLine = readableLines.map((line, index) => {
     const selectedSpans = selections
       .filter(selection => selection.lineIndex === line.lineIndex)
@@ -93,8 +93,10 @@ async function findScript(
   return isTraditionalChinese(joinCharacters(characters)) ? "traditional" : "common"
 }
 
-function removeUnreadableText(line: PrintedLine): PrintedLine {
-  if (isPlainText(line.characters)) return line
+function adaptToScript(line: PrintedLine, script: Script): PrintedLine {
+  // The ink classifier takes the curves of printed kana for handwriting.
+  if (script === "japanese") return { ...line, excludedSpans: [] }
+  if (script !== "unreadable" || isPlainText(line.characters)) return line
   return { ...line, characters: [], isUnreadable: line.targetSpans.length > 0 }
 }
 

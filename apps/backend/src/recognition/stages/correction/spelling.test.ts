@@ -1,5 +1,7 @@
 import { expect, it } from "vitest"
 
+import { joinCharacters } from "../../language/characterClasses"
+import { createCharacters } from "../../test/fixtures"
 import { correctSpelling } from "./spelling"
 import { assessWord } from "./wordConfidence"
 
@@ -29,4 +31,10 @@ it("flags a number whose last digit is raised and offers the number without it",
 
 it("does not flag a number on the baseline", () => {
   expect(assessNumber("309", [0, 0, 0]).isLowConfidence).toBe(false)
+})
+
+it("leaves out a note number whose middle digit was read as a plain one", () => {
+  const ink = { shapes: [], letterHeight: LETTER_HEIGHT_PX }
+
+  expect(joinCharacters(correctSpelling(createCharacters("it.¹2⁶"), ink))).toBe("it.")
 })

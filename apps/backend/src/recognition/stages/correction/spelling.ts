@@ -11,7 +11,7 @@ const thresholds = CORRECTION_THRESHOLDS.spelling
 
 /** A superscript that does not follow a variable, a unit or the base 10, with the space before it. */
 const NOTE_NUMBER =
-  /(?<!(?:^|[^\p{L}\d’'.,])(?:10|[b-zB-HJ-Z]|mc)|[\d ](?:[kcm]?m|ft)|[⁰¹²³⁴-⁹]) ?[⁰¹²³⁴-⁹]+/gu
+  /(?<!(?:^|[^\p{L}\d’'.,])(?:10|[b-zB-HJ-Z]|mc)|[\d ](?:[kcm]?m|ft)|[⁰¹²³⁴-⁹]) ?[⁰¹²³⁴-⁹](?:\d?[⁰¹²³⁴-⁹])*/gu
 /** Too faint to be measured as raised, but no other number follows a word like this. */
 const ATTACHED_NUMBER = /(?<=\p{Ll}{5}[.,;]|\p{Ll}[.,]["”])\d{1,3}(?= |$)/gu
 const GREEK_BY_LOOKALIKE: Record<string, string> = {
