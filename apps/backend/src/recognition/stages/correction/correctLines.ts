@@ -30,6 +30,32 @@ export async function correctLines(
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   const script = await findScript(image, lines, runner)
+  const rereadAs = (lineScript: Script): Promise<PrintedLine[]> =>
+    rereadLines({ image, lines, selections }, lineScript, runner)
+  const rereadingLines = await rereadAs(script)
+  const accurateLines = rereadingLines.some(hasExcludedKana)
+    ? await rereadAs("japanese")
+    : rereadingLines
+  const correctedLines = accurateLines.map((line, index) => ({
+    ...line,
+    characters: preferChineseWords(
+      isNoise(line.characters) ? [] : correctSpelling(line.characters, line.ink),
+      getLineText(accurateLines, index - 1),
+      getLineText(accurateLines, index + 1)
+    ),
+  }))
+  return unifyQuoteStyle(removeUnclosedQuotes(correctedLines))
+}
+
+async function rereadLines(
+  {
+    image,
+    lines,
+    selections,
+  }: { image: RgbImage; lines: readonly PrintedLine[]; selections: readonly TextSelection[] },
+  script: Script,
+  runner: TaskRunner
+): Promise<PrintedLine[]> {
   const readableLines = lines.map(line => adaptToScript(line, script))
   const spansByLine = readableLines.map((line, index) => {
     const selectedSpans = selections
@@ -43,20 +69,16 @@ export async function correctLines(
     })
   })
   const input = { image, isTraditional: script === "traditional" }
-  const accurateLines = await Promise.all(
+  return Promise.all(
     limitSpans(readableLines, spansByLine).map((spans, index) =>
       rereadSpans(input, readableLines[index], spans, runner)
     )
   )
-  const correctedLines = accurateLines.map((line, index) => ({
-    ...line,
-    characters: preferChineseWords(
-      isNoise(line.characters) ? [] : correctSpelling(line.characters, line.ink),
-      getLineText(accurateLines, index - 1),
-      getLineText(accurateLines, index + 1)
-    ),
-  }))
-  return unifyQuoteStyle(removeUnclosedQuotes(correctedLines))
+}
+
+/** `findScript` misses Japanese when most of its kana were excluded as handwriting. */
+function hasExcludedKana({ characters, excludedSpans }: PrintedLine): boolean {
+  return excludedSpans.length > 0 && /\p{Script=Hiragana}/u.test(joinCharacters(characters))
 }
 
 /** If most of `lines` are poorly read, the accurate recognizer's reading of a sample tells why. */

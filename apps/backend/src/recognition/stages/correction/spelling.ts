@@ -4,7 +4,7 @@ import type { RecognizedCharacter } from "../../language/ctc"
 import { isKnownWord } from "../../language/lexicon"
 import { getMedian } from "../../statistics"
 import type { InkShape, LineInk } from "../page"
-import { isOnBaseline, isRaised } from "../reading/print/inkPunctuation"
+import { isOnBaseline } from "../reading/print/inkPunctuation"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.spelling
@@ -75,6 +75,7 @@ function flagRaisedDigits(
   characters: RecognizedCharacter[],
   { shapes, letterHeight }: LineInk
 ): RecognizedCharacter[] {
+  const isRaised = (shape: InkShape): boolean => shape.bottom >= thresholds.minRaisedBottom
   return replaceMatches(characters, /(?<=\S)\d(?= |$)/g, ([digit]) => {
     const maxStart = getSpanCenter(digit) + thresholds.maxDigitInkDistance * letterHeight
     const wordShapes = shapes.filter(shape => shape.start < maxStart && shape.top > 0)

@@ -23,6 +23,8 @@ export const CORRECTION_THRESHOLDS = {
     maxDigitAdvance: 0.8,
     /** From the position at which a digit is read to the start of its ink. */
     maxDigitInkDistance: 0.15,
+    /** Lower than that of a superscript that is left out, since a flag loses no text. */
+    minRaisedBottom: 0.3,
     /** Of raised ink past the ink on the baseline. The arm of a broken 5 or 7 stays below it. */
     minRaisedOverhang: 0.22,
     slantRadius: 5,

@@ -78,7 +78,9 @@ function classifyShapes(
     const isRaisedDigit =
       isRaised(shape) &&
       shape.top > thresholds.minRaisedDigitTop &&
-      raisedDigits.some(digit => isNear(digit, shape))
+      raisedDigits.some(digit => isNear(digit, shape)) &&
+      // The upper part of a broken digit has its lower part below it.
+      !shapes.some(other => !isRaised(other) && other.top > 0 && isCenteredIn(shape, other))
     const kind = isRaisedDigit
       ? "superscript"
       : kinds.find(other => isOfKind(shape, other) && isDark(shape))

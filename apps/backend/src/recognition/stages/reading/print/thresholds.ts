@@ -38,7 +38,7 @@ export const PRINT_THRESHOLDS = {
       superscript: {
         width: [0.12, 1.4],
         height: [0.47, 0.8],
-        bottom: [0.33, 0.8],
+        bottom: [0.38, 0.8],
         top: [0.88, 1.4],
       },
       dash: { width: [0.25, 2.4], height: [0, 0.2], bottom: [0.09, 0.55], top: [0.16, 0.65] },
