@@ -26,3 +26,10 @@ export function extendLine(line: TextLine, extension: number): TextLine {
   const margin = extension * line.height
   return sliceLine(line, { start: -margin, end: getLineLength(line) + margin })
 }
+
+export function scaleLine({ centerline, height }: TextLine, scale: number): TextLine {
+  return {
+    centerline: centerline.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
+    height: height * scale,
+  }
+}

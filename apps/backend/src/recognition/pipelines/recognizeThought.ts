@@ -7,9 +7,11 @@ import { assembleThought } from "../stages/assembly/assembleThought"
 import { analyzePage } from "../stages/layout/analyzePage"
 import { orientRows } from "../stages/reading/handwriting/orientRows"
 import { type HandwrittenLine, readRemarks } from "../stages/reading/handwriting/readRemarks"
-import { findMapRows, findRows } from "../stages/remarks/findRows"
+import { findMapRows, findRows, type Fragment } from "../stages/remarks/findRows"
 import { groupRemarks } from "../stages/remarks/groupRemarks"
+import { discardInkMaps, isLoosePaper } from "../stages/remarks/loosePaper"
 import { readNearbyPrint } from "../stages/remarks/readNearbyPrint"
+import type { PageMaps } from "../stages/segmentation/pageMaps"
 import { segmentPage } from "../stages/segmentation/segmentPage"
 
 export interface ThoughtOutputs {
@@ -27,18 +29,14 @@ export async function recognizeThought(
   runner: TaskRunner
 ): Promise<ThoughtOutputs> {
   const photo = await decodeImage(imageFile)
-  let maps = await segmentPage(photo, runner)
-  let mapRows = await findMapRows({ image: photo, maps }, runner)
-  if (mapRows.length === 0) {
+  const screening = await screenPhoto(photo, runner)
+  if (screening.isPrintOnly) {
     return { image: photo, remarks: [], response: { text: "", words: [], remarks: [] } }
   }
 
   const page = await analyzePage(photo, runner)
-  const { image } = page
-  if (page.quarterTurnCount !== 0) {
-    maps = await segmentPage(image, runner)
-    mapRows = await findMapRows({ image, maps }, runner)
-  }
+  const { image, quarterTurnCount } = page
+  const { maps, mapRows } = quarterTurnCount === 0 ? screening : await screenPhoto(image, runner)
   const rows = await findRows({ ...page, maps }, mapRows, runner)
   const [orientedRemarks, printedText] = await Promise.all([
     Promise.all(groupRemarks(rows).map(remark => orientRows(image, remark, runner))),
@@ -47,4 +45,15 @@ export async function recognizeThought(
   const input = { image, remarks: orientedRemarks, language, printedText }
   const remarks = await readRemarks(input, runner)
   return { image, remarks, response: assembleThought(page, remarks) }
+}
+
+async function screenPhoto(
+  image: RgbImage,
+  runner: TaskRunner
+): Promise<{ maps: PageMaps; mapRows: Fragment[]; isPrintOnly: boolean }> {
+  const pageMaps = await segmentPage(image, runner)
+  const isBookPage = !isLoosePaper(pageMaps)
+  const maps = isBookPage ? pageMaps : discardInkMaps(pageMaps)
+  const mapRows = await findMapRows({ image, maps }, runner)
+  return { maps, mapRows, isPrintOnly: isBookPage && mapRows.length === 0 }
 }

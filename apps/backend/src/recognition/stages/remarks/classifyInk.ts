@@ -1,10 +1,13 @@
 import { getLineLength, type TextLine } from "../../geometry/textLine"
-import type { TaskRunner } from "../../runtime/task"
+import type { RgbImage } from "../../image/rasterImage"
+import { defineTask, type TaskRunner } from "../../runtime/task"
 import { getSum } from "../../statistics"
 import { sampleProfile } from "../marks/coveredSpans"
 import type { SegmentedPage, TargetLine } from "../page"
+import { measureInkColors } from "./inkColor"
 import { runInkHeadTask } from "./inkHead"
 import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
+import { addStyleEvidenceTask, type ClassifiedLine } from "./styleEvidence"
 import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.classifyInk
@@ -32,22 +35,55 @@ export function excludeHandwriting(
   )
 }
 
-/** Splits `line` into print and handwriting. The ink head checks what the maps call handwriting. */
+/** Splits `line` into print and handwriting. */
 export async function classifyInk(
   page: SegmentedImage,
   line: TextLine,
   runner: TaskRunner
 ): Promise<InkSpan[]> {
-  const stepSize = STEP_LENGTH * line.height
+  return segmentInk(await classifySteps(page, line, runner), STEP_LENGTH * line.height)
+}
+
+/** Like `classifyInk` for all `lines` of a page, whose clear parts settle those of a similar style. */
+export async function classifyPageInk(
+  page: SegmentedImage,
+  lines: readonly TextLine[],
+  runner: TaskRunner
+): Promise<InkSpan[][]> {
+  const classifiedLines = await Promise.all(
+    lines.map(async line => {
+      const steps = await classifySteps(page, line, runner)
+      return runner.run(addInkColorsTask, { image: page.image, line, steps })
+    })
+  )
+  const revisedLines = await runner.run(addStyleEvidenceTask, { lines: classifiedLines })
+  return revisedLines.map(({ line, steps }) => segmentInk(steps, STEP_LENGTH * line.height))
+}
+
+export function addInkColors({
+  image,
+  line,
+  steps,
+}: Omit<ClassifiedLine, "colors"> & { image: RgbImage }): ClassifiedLine {
+  return { line, steps, colors: measureInkColors(image, line).slice(0, steps.length) }
+}
+
+const addInkColorsTask = defineTask(import.meta.url, addInkColors)
+
+/** The ink head checks what the maps call handwriting. */
+async function classifySteps(
+  page: SegmentedImage,
+  line: TextLine,
+  runner: TaskRunner
+): Promise<InkStep[]> {
   const mapSteps = sampleMaps(page, line)
   const mapLength = getSum(mapSteps.map(step => step.handwriting)) * STEP_LENGTH
-  if (mapLength < thresholds.minMapLength) return segmentInk(mapSteps, stepSize)
+  if (mapLength < thresholds.minMapLength) return mapSteps
 
   const headSteps = await runner.run(runInkHeadTask, { image: page.image, line })
-  const steps = mapSteps.map((mapStep, index) =>
+  return mapSteps.map((mapStep, index) =>
     combineSteps(mapStep, resampleValue(headSteps, index, mapSteps.length))
   )
-  return segmentInk(steps, stepSize)
 }
 
 function sampleMaps({ image, maps }: SegmentedImage, line: TextLine): MapStep[] {

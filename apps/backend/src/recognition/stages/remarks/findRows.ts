@@ -1,8 +1,17 @@
-import { extendLine, getCoverage } from "../../geometry/lineGeometry"
-import { getLineLength, reverseLine, sliceLine, type TextLine } from "../../geometry/textLine"
+import { extendLine, getCoverage, scaleLine } from "../../geometry/lineGeometry"
+import {
+  getLineLength,
+  isVerticalLine,
+  reverseLine,
+  sliceLine,
+  type TextLine,
+} from "../../geometry/textLine"
 import type { TaskRunner } from "../../runtime/task"
+import { getMedian } from "../../statistics"
+import { detectLines } from "../detection/detectLines"
 import type { SegmentedPage } from "../page"
-import { classifyInk, type SegmentedImage } from "./classifyInk"
+import { classifyInk, classifyPageInk, type SegmentedImage } from "./classifyInk"
+import { erasePrintTask, INK_IMAGE_LONG_EDGE_PX } from "./erasePrint"
 import { type InkSpan, isClearHandwriting } from "./inkSpans"
 import { REMARK_THRESHOLDS } from "./thresholds"
 import { traceRowsTask } from "./traceRows"
@@ -17,51 +26,75 @@ export interface Fragment extends TextLine {
   isClearlyHandwritten: boolean
 }
 
-interface RowCandidates {
-  detectedRows: readonly Fragment[]
-  mapRows: readonly Fragment[]
-  printedLines: readonly TextLine[]
-}
-
 /** Returns the handwritten rows of the maps, which need no line detector. */
 export async function findMapRows(page: SegmentedImage, runner: TaskRunner): Promise<Fragment[]> {
   const imageSize = { width: page.image.width, height: page.image.height }
   const rows = await runner.run(traceRowsTask, { maps: page.maps, imageSize })
-  const fragmentsByRow = await Promise.all(
-    rows.map(row => splitMapRow(page, extendLine(row, thresholds.bandExtension), runner))
+  return verifyRows(
+    page,
+    rows.map(row => extendLine(row, thresholds.bandExtension)),
+    runner
   )
-  return fragmentsByRow.flat().filter(fragment => fragment.isProbablyHandwritten)
 }
 
 /**
- * Returns all handwritten rows of `page`. Its detected lines hold the neat writing, and `mapRows`
- * add what the detector misses: slanted, faint, small and interlinear notes.
+ * Returns all handwritten rows of `page`. Its lines hold the neat writing. `mapRows` and a second
+ * detection without the print add slanted, faint, small and interlinear notes.
  */
 export async function findRows(
   page: SegmentedPage,
   mapRows: readonly Fragment[],
   runner: TaskRunner
 ): Promise<TextLine[]> {
-  const fragmentsByLine = await Promise.all(
-    page.lines.map(async line => splitLine(line, await classifyInk(page, line, runner)))
+  const spansByLine = await classifyPageInk(page, page.lines, runner)
+  const fragments = page.lines.flatMap((line, index) => splitLine(line, spansByLine[index]))
+  const pageRows = fragments.filter(fragment => fragment.isProbablyHandwritten)
+  const printedLines = fragments.filter(fragment => fragment.isPrinted)
+  const isFreeRow = (row: Fragment): boolean =>
+    row.isClearlyHandwritten && !isCovered(row, printedLines)
+  const freeMapRows = mapRows.filter(isFreeRow)
+  if (!hasHandwriting([...pageRows, ...freeMapRows])) return []
+
+  const remainingRows = (await detectRemainingRows(page, printedLines, runner)).filter(isFreeRow)
+  const minHeight = thresholds.minHeightRatio * getMedian(page.lines.map(line => line.height))
+  return selectRows([...pageRows, ...remainingRows], freeMapRows).filter(
+    row => row.height >= minHeight
   )
-  const rows = selectRows({
-    detectedRows: fragmentsByLine.flat().filter(fragment => fragment.isProbablyHandwritten),
-    printedLines: fragmentsByLine.flat().filter(fragment => fragment.isPrinted),
-    mapRows,
-  })
-  return hasHandwriting(rows) ? rows : []
+}
+
+async function detectRemainingRows(
+  page: SegmentedImage,
+  printedLines: TextLine[],
+  runner: TaskRunner
+): Promise<Fragment[]> {
+  if (printedLines.length === 0) return []
+  const inkImage = await runner.run(erasePrintTask, { image: page.image, printedLines })
+  const lines = await detectLines(inkImage, runner, { longEdge: INK_IMAGE_LONG_EDGE_PX })
+  return verifyRows(
+    page,
+    lines.map(line => scaleLine(line, page.image.width / inkImage.width)),
+    runner
+  )
+}
+
+async function verifyRows(
+  page: SegmentedImage,
+  rows: TextLine[],
+  runner: TaskRunner
+): Promise<Fragment[]> {
+  const fragmentsByRow = await Promise.all(rows.map(row => splitRow(page, row, runner)))
+  return fragmentsByRow.flat().filter(fragment => fragment.isProbablyHandwritten)
 }
 
 function hasHandwriting(rows: readonly Fragment[]): boolean {
   return rows.some(row => row.isClearlyHandwritten)
 }
 
-/** Keeps one of the rows that cover the same writing, and no map row that lies on print. */
-export function selectRows({ detectedRows, mapRows, printedLines }: RowCandidates): Fragment[] {
+/** Keeps one of the rows that cover the same writing. */
+export function selectRows(detectedRows: Fragment[], mapRows: Fragment[]): Fragment[] {
   const getWeight = (row: Fragment): number =>
     getLineLength(row) * (mapRows.includes(row) ? 1 : thresholds.detectedLengthWeight)
-  const candidates = [...detectedRows, ...mapRows.filter(row => !isCovered(row, printedLines))]
+  const candidates = [...detectedRows, ...mapRows]
   const rows: Fragment[] = []
   for (const row of candidates.sort((first, second) => getWeight(second) - getWeight(first))) {
     if (!isCovered(row, rows)) rows.push(row)
@@ -75,13 +108,15 @@ function isCovered(row: TextLine, lines: readonly TextLine[]): boolean {
 }
 
 /** The ink head sees no text in writing that is upside down, so `row` is tried both ways. */
-async function splitMapRow(
+async function splitRow(
   page: SegmentedImage,
   row: TextLine,
   runner: TaskRunner
 ): Promise<Fragment[]> {
   const fragments: Fragment[] = []
-  for (const line of [row, reverseLine(row)]) {
+  const canBeReversed =
+    isVerticalLine(row) || getLineLength(row) >= thresholds.minUpsideDownLength * row.height
+  for (const line of canBeReversed ? [row, reverseLine(row)] : [row]) {
     const spans = await classifyInk(page, line, runner)
     // Print at a row's end lies beside the note, so the row is not a printed line.
     fragments.push(

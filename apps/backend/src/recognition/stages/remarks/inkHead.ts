@@ -8,7 +8,7 @@ import type { Models } from "../../runtime/models"
 import { defineTask } from "../../runtime/task"
 import { type InkStep, STEP_LENGTH } from "./inkSpans"
 
-const STEP_WIDTH_PX = STEP_LENGTH * STRIP_HEIGHT_PX
+export const STEP_WIDTH_PX = STEP_LENGTH * STRIP_HEIGHT_PX
 
 /** Classifies `line` at full resolution, with a small network on the fast recognizer's features. */
 export async function runInkHead(

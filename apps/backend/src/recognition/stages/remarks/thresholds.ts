@@ -12,6 +12,8 @@ export const REMARK_THRESHOLDS = {
   findRows: {
     /** A band of the map often ends before its last letter does. */
     bandExtension: 0.7,
+    /** A shorter level row that passes only upside down is mostly show-through. */
+    minUpsideDownLength: 5,
     /** The recognizers expect some paper before and after the text. */
     rowPadding: 0.3,
     /** In nats: enough for a short word on a page that has clear handwriting. */
@@ -20,6 +22,8 @@ export const REMARK_THRESHOLDS = {
     minPrintEvidence: 15,
     /** Blurred print gathers evidence over its length, but is nowhere certain. */
     minConfidence: 0.7,
+    /** Relative to the page's median line. Thinner rows are noise or cut-off writing. */
+    minHeightRatio: 0.4,
     /** The detector's line fits its glyphs better, so a map row must be this much longer to win. */
     detectedLengthWeight: 1.5,
     /** The middle of a row, which the centerline of no other row enters. */
@@ -53,6 +57,11 @@ export const REMARK_THRESHOLDS = {
     minClearMixedEvidence: 32,
     /** Halves the evidence of a span at a confidence of 0.84. */
     confidenceExponent: 4,
+  },
+
+  loosePaper: {
+    /** Of the photo's area: about three printed lines. */
+    maxPrintRatio: 0.02,
   },
 
   readNearbyPrint: {
