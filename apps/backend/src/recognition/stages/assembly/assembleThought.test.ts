@@ -60,6 +60,18 @@ it("leaves an illegible row out of its remark", () => {
   expect(assembleThought(PAGE, [rows]).text).toBe("true")
 })
 
+it.each([
+  [0.3, "so true"],
+  [0.9, "so true now"],
+])("with a thin row read at confidence %d, returns %j", (confidence, expected) => {
+  const thinRow = {
+    ...createRow("now", { confidence }),
+    ...createLine({ y: 130, right: 200, height: 12 }),
+  }
+
+  expect(assembleThought(PAGE, [[createRow("so true"), thinRow]]).text).toBe(expected)
+})
+
 it.each(["x", "12", "?"])("returns no remark for a lone %s", text => {
   expect(assembleThought(PAGE, [[createRow(text)]])).toEqual({ text: "", words: [], remarks: [] })
 })

@@ -1,10 +1,14 @@
 import type { RecognizedWord, ThoughtResponse } from "@margent/shared"
 
 import { getBoundingRectangle, type NormalizedRectangle } from "../../geometry/coordinates"
+import { getLineLength } from "../../geometry/textLine"
 import type { Page } from "../page"
 import { type HandwrittenLine, isLegible } from "../reading/handwriting/readRemarks"
 import { composeText, type SourceLine } from "./composeText"
 import { getSpanBox } from "./selectionBoxes"
+import { ASSEMBLY_THRESHOLDS } from "./thresholds"
+
+const thresholds = ASSEMBLY_THRESHOLDS.assembleThought
 
 /** A lone letter or short number is mostly a drawn sign, or a label in a printed figure. */
 const REMARK_PATTERN = /\p{Script=Han}|\p{L}.*[\p{L}\d]|\d{3}/u
@@ -17,7 +21,7 @@ export function assembleThought(
   remarks: readonly HandwrittenLine[][]
 ): Required<ThoughtResponse> {
   const linesByRemark = remarks
-    .map(rows => rows.filter(isLegible))
+    .map(selectLegibleRows)
     .filter(rows => REMARK_PATTERN.test(rows.map(row => row.text).join("")))
     .map(rows => getSourceLines(page, rows))
   const { text, words, paragraphs } = composeText(linesByRemark.flat())
@@ -29,6 +33,17 @@ export function assembleThought(
       ...getBoundingBox(lines.flatMap(line => line.words)),
     })),
   }
+}
+
+/** Of a row that an edge cuts lengthwise, a thin part remains in which the prior invents words. */
+function selectLegibleRows(rows: HandwrittenLine[]): HandwrittenLine[] {
+  const [longestRow] = rows.toSorted(
+    (first, second) => getLineLength(second) - getLineLength(first)
+  )
+  const isCutOff = ({ height, confidence }: HandwrittenLine): boolean =>
+    height < thresholds.thinRowHeightRatio * longestRow.height &&
+    confidence < thresholds.minThinRowConfidence
+  return rows.filter(row => isLegible(row) && !isCutOff(row))
 }
 
 function getSourceLines(page: PageFrame, rows: HandwrittenLine[]): SourceLine<RecognizedWord>[] {

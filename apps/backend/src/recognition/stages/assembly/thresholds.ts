@@ -1,5 +1,11 @@
 /** The tunable values of this stage, by the module that uses them. */
 export const ASSEMBLY_THRESHOLDS = {
+  assembleThought: {
+    /** Relative to the remark's longest row. A thinner row needs this reading confidence. */
+    thinRowHeightRatio: 0.6,
+    minThinRowConfidence: 0.5,
+  },
+
   lineBreaks: {
     /** In line heights. Books indent by one em or more. */
     minIndent: 0.55,

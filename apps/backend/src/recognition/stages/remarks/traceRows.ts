@@ -2,7 +2,6 @@ import type { ImageSize } from "../../geometry/coordinates"
 import type { TextLine } from "../../geometry/textLine"
 import { findComponents } from "../../image/components"
 import { defineTask } from "../../runtime/task"
-import { splitMergedComponents } from "../detection/splitMergedComponents"
 import { traceLine } from "../detection/traceLine"
 import type { PageMaps } from "../segmentation/pageMaps"
 import { REMARK_THRESHOLDS } from "./thresholds"
@@ -22,7 +21,6 @@ export function traceRows({
   const probabilities = { data, width, height }
   const [xScale, yScale] = [imageSize.width / width, imageSize.height / height]
   return findComponents(probabilities, thresholds.minBandProbability)
-    .flatMap(band => splitMergedComponents(band, probabilities, thresholds.minBandProbability))
     .filter(band => band.length >= thresholds.minBandPixelCount)
     .map(band => {
       const xs = Float32Array.from(band, index => ((index % width) + 0.5) * xScale)
