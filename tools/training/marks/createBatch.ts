@@ -8,14 +8,18 @@ import { MARK_CLASSES } from "@margent/backend/recognition/stages/markClassifica
 import { MARK_STRIP_ROW_COUNT } from "@margent/backend/recognition/stages/markClassification/markStrip"
 import type { Random } from "@margent/samples/random"
 
-import type { Batch } from "../common/trainNetwork"
 import type { LabelledStrip } from "./generateStrips"
 
 const CROP_STEP_COUNT = 64
 const CROP_WIDTH_PX = CROP_STEP_COUNT * MARK_STEP_WIDTH_PX
 const FEATURE_ROW_COUNT = FEATURE_CHANNEL_COUNT * MARK_STRIP_ROW_COUNT
 
-export const INPUT_SHAPE = [FEATURE_CHANNEL_COUNT, MARK_STRIP_ROW_COUNT, CROP_WIDTH_PX] as const
+export interface Batch {
+  /** Row-major [sample, feature, row, column]. */
+  inputs: Float32Array
+  /** Row-major [sample, class, step], one-hot. */
+  targets: Float32Array
+}
 
 /** Returns `sample` mirrored at random and scaled along the line, as near a book's spine. */
 function stretchSample(sample: LabelledStrip, random: Random): LabelledStrip {

@@ -11,7 +11,7 @@ import { mapColumnToOffset, sampleMarkStrip, type UnderlineSide } from "./markSt
 import type { Chroma } from "./paperColor"
 
 /** Written by tools/training/marks. It reads pixels, so it serves every model set. */
-export const MARK_CLASSIFIER_PATH = getWeightPath("markClassifier.onnx")
+const MARK_CLASSIFIER_PATH = getWeightPath("markClassifier.onnx")
 /** Strip columns for each output step of the classifier. */
 export const MARK_STEP_WIDTH_PX = 2
 

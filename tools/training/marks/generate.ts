@@ -1,19 +1,20 @@
+// Writes training batches for train.py to standard output, as 32-bit floats.
 import assert from "node:assert/strict"
-import { writeFile } from "node:fs/promises"
+import { pipeline } from "node:stream/promises"
 import { parseArgs } from "node:util"
 
-import { MARK_CLASSIFIER_PATH } from "@margent/backend/recognition/stages/markClassification/classifyMarks"
 import { createRandom } from "@margent/samples/random"
 
+import { createBatch } from "./createBatch"
 import { generateStrips, type LabelledStrip } from "./generateStrips"
-import { trainClassifier } from "./trainClassifier"
+
+const BATCH_SIZE = 16
 
 const { values: options } = parseArgs({
   options: {
     seed: { type: "string", default: "1" },
     pages: { type: "string", default: "1800" },
     steps: { type: "string", default: "15000" },
-    output: { type: "string", default: MARK_CLASSIFIER_PATH },
   },
 })
 
@@ -30,9 +31,19 @@ const random = createRandom(parsePositiveInteger("seed"))
 const pageCount = parsePositiveInteger("pages")
 const stepCount = parsePositiveInteger("steps")
 
-console.log(`Generating ${pageCount} pages`)
+console.error(`Generating ${pageCount} pages`)
 const samples: LabelledStrip[] = []
 for (let pageSeed = 0; pageSeed < pageCount; pageSeed++) {
   samples.push(...(await generateStrips(pageSeed)))
 }
-await writeFile(options.output, await trainClassifier(samples, stepCount, random))
+
+function* generateBatches(): Generator<Uint8Array> {
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    const batchSamples = Array.from({ length: BATCH_SIZE }, () => random.pickItem(samples))
+    const { inputs, targets } = createBatch(batchSamples, random)
+    yield new Uint8Array(inputs.buffer)
+    yield new Uint8Array(targets.buffer)
+  }
+}
+
+await pipeline(generateBatches(), process.stdout)
