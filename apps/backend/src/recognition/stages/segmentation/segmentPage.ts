@@ -1,6 +1,7 @@
 import { Tensor } from "onnxruntime-node"
 
-import { roundToNetworkStride } from "../../image/networkSize"
+import type { ImageRectangle, NormalizedRectangle } from "../../geometry/coordinates"
+import { alignToNetworkStride, roundToNetworkStride } from "../../image/networkSize"
 import { openRasterImage, renderRasterImage, type RgbImage } from "../../image/rasterImage"
 import type { Models } from "../../runtime/models"
 import { defineTask, type TaskRunner } from "../../runtime/task"
@@ -12,8 +13,15 @@ const thresholds = SEGMENTATION_THRESHOLDS.segmentPage
 
 const NETWORK_PATH = getWeightPath("segmentation.onnx")
 
-/** Labels each pixel of `image` as print, handwriting, a kind of mark, or part of the page. */
-export async function segmentPage(image: RgbImage, runner: TaskRunner): Promise<PageMaps> {
+/**
+ * Labels each pixel of `image` as print, handwriting, a kind of mark, or part of the page. With
+ * `region`, the maps are 0 away from it.
+ */
+export async function segmentPage(
+  image: RgbImage,
+  runner: TaskRunner,
+  region: NormalizedRectangle = { x: 0, y: 0, w: 1, h: 1 }
+): Promise<PageMaps> {
   const scale = Math.min(
     Math.sqrt(thresholds.inputPixelCount / (image.width * image.height)),
     thresholds.maxEnlargement
@@ -21,25 +29,43 @@ export async function segmentPage(image: RgbImage, runner: TaskRunner): Promise<
   const [width, height] = [image.width, image.height].map(size =>
     roundToNetworkStride(size * scale)
   )
-  const pipeline = openRasterImage(image).resize(width, height, { fit: "fill", kernel: "cubic" })
-  return runner.run(runSegmentationTask, { resizedImage: await renderRasterImage(pipeline, 3) })
+  const [left, cropWidth] = alignToNetworkStride(region.x, region.w, width)
+  const [top, cropHeight] = alignToNetworkStride(region.y, region.h, height)
+  const pipeline = openRasterImage(image)
+    .resize(width, height, { fit: "fill", kernel: "cubic" })
+    .extract({ left, top, width: cropWidth, height: cropHeight })
+  const resizedImage = await renderRasterImage(pipeline, 3)
+  return runner.run(runSegmentationTask, { resizedImage, frame: { left, top, width, height } })
+}
+
+export interface SegmentationInput {
+  resizedImage: RgbImage
+  /** The position of `resizedImage` in the whole resized photo, and that photo's size. */
+  frame: ImageRectangle
 }
 
 /** The graph takes and returns bytes, and normalizes the light itself. */
 export async function runSegmentation(
-  { resizedImage: image }: { resizedImage: RgbImage },
+  { resizedImage: image, frame }: SegmentationInput,
   models: Models
 ): Promise<PageMaps> {
   const session = await models.getSession(NETWORK_PATH)
   // ONNX Runtime rejects shared memory, so the pixels are copied.
   const pixels = new Tensor("uint8", new Uint8Array(image.data), [1, image.height, image.width, 3])
   const { maps } = await session.run({ pixels })
-  const [, , height, width] = maps.dims
+  const [, , rowCount, columnCount] = maps.dims
   const values = maps.data as Uint8Array
-  const entries = MAP_NAMES.map((name, index) => [
-    name,
-    values.subarray(index * width * height, (index + 1) * width * height),
-  ])
+  const [left, top, width, height] = [frame.left, frame.top, frame.width, frame.height].map(
+    length => (length * rowCount) / image.height
+  )
+  const entries = MAP_NAMES.map((name, mapIndex) => {
+    const map = new Uint8Array(width * height)
+    for (let row = 0; row < rowCount; row++) {
+      const start = (mapIndex * rowCount + row) * columnCount
+      map.set(values.subarray(start, start + columnCount), (top + row) * width + left)
+    }
+    return [name, map]
+  })
   return { ...Object.fromEntries(entries), width, height }
 }
 
