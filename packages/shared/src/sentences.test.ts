@@ -5,6 +5,7 @@ import { findSentences } from "./sentences"
 it.each([
   ["at final punctuation", "It rained.| Did it?| Yes!"],
   ["after a closing quotation mark", "“Go.”| He went.| „Ja.“| « Où ? »| Ici."],
+  ["after a note number", "It rained.⁸| It stopped.*| We left."],
   ["in Chinese", "他说：“走吧。”|风停了！|船呢"],
   ["at a paragraph's end", "Economy|\n\nWhen I wrote"],
   ["between list items", "1. Ropes|\n2. Oars|\n• Lamp"],

@@ -1,9 +1,9 @@
 import type { TextRange } from "./api"
 import { startsWithListMarker } from "./text"
 
-/** Final punctuation with the marks that close around it, or the end of a line. */
+/** Final punctuation with closing marks and note numbers after it, or the end of a line. */
 const BOUNDARY_PATTERN =
-  /[。！？]+[\p{Pe}\p{Pf}]*|[.!?…](?: ?[.!?…»]|[\p{Pe}\p{Pf}\p{Pi}"'])*(?=\s)|.(?=\n)/gu
+  /[。！？]+[\p{Pe}\p{Pf}]*|[.!?…](?: ?[.!?…»]|[\p{Pe}\p{Pf}\p{Pi}"'\p{No}º*†])*(?=\s)|.(?=\n)/gu
 /** A title, a reference or an initial. A capital or a number follows it inside a sentence. */
 const ABBREVIATION_PATTERN =
   /(?:^|[^\p{L}’'])(?:Mrs?|Ms|Dr|Prof|St|Mt|Mme|Rev|Gen|Capt|[Ff]ig|[Vv]ol|ch|cf|vs|pp?|e\.g|i\.e|[A-HJ-Z])\.$/u
@@ -30,7 +30,7 @@ function isBoundary(sentence: string, rest: string): boolean {
   if (rest.startsWith("\n\n") || /[。！？][\p{Pe}\p{Pf}]*$/u.test(sentence)) return true
   if (rest.startsWith("\n") && startsWithListMarker(rest.slice(1))) return true
   return (
-    /[.!?…][^\p{L}\p{N},;:]*$/u.test(sentence) &&
+    /[.!?…][^\p{L}\p{Nd},;:]*º?$/u.test(sentence) &&
     !/^\s+[([]?\p{Ll}/u.test(rest) &&
     !ABBREVIATION_PATTERN.test(sentence) &&
     !ITEM_NUMBER_PATTERN.test(sentence)

@@ -1,6 +1,6 @@
 import { testModelSet } from "@margent/dev-backend/testModelSet"
 import { generatePage } from "@margent/samples/generatePage"
-import { MARGIN_SHAPES } from "@margent/samples/markShapes"
+import { ENCLOSURE_SHAPES, MARGIN_SHAPES } from "@margent/samples/markShapes"
 import { renderMask } from "@margent/samples/renderMask"
 import { readManifest, readSamplePage } from "@margent/samples/samplePages"
 import { TEXTS } from "@margent/samples/texts"
@@ -44,6 +44,11 @@ describe("marked text", () => {
     ["yellow highlighter", markPassage("highlight")],
     ["pink highlighter", markPassage("highlight", { color: "#ff7ab8" })],
     ["pale blue highlighter", markPassage("highlight", { color: "#66c8ff", opacity: 0.3 })],
+    ["gray highlighter", markPassage("highlight", { color: "#b8b8b8" })],
+    [
+      "gray highlighter on white paper",
+      { ...markPassage("highlight", { color: "#b4b4b4" }), paperColor: "#fff" },
+    ],
     ["dark green highlighter", markPassage("highlight", { color: "#3fae3f", opacity: 1 })],
     [
       "yellow highlighter on yellowed paper",
@@ -86,6 +91,14 @@ describe("marked text", () => {
     expect(text).toBe(page.markedText)
   })
 
+  it("returns a broken underline as one passage", async () => {
+    const parts = ["Every man is tasked", "make his life, even", "its details, worthy"]
+    const { text } = await detectMarks({
+      marks: parts.map(part => ({ kind: "underline", text: part })),
+    })
+    expect(text).toBe("Every man is tasked to make his life, even in its details, worthy")
+  })
+
   it.each([
     ["right", 0],
     ["left", -1.22],
@@ -102,7 +115,7 @@ describe("marked text", () => {
 })
 
 describe("margin marks", () => {
-  it.each(Object.keys(MARGIN_SHAPES))("returns the sentence beside a %s", async shape => {
+  it.each(Object.keys(MARGIN_SHAPES))("returns the sentence beside the shape %s", async shape => {
     const { text } = await detectMarks({ marks: [{ kind: "margin", shape, text: SENTENCE }] })
     expect(text).toBe(SENTENCE)
   })
@@ -129,6 +142,18 @@ describe("margin marks", () => {
       { kind: "margin", text: SENTENCE },
       { kind: "underline", text: "paltry information" },
     ]
+    expect((await detectMarks({ marks })).text).toBe(SENTENCE)
+  })
+})
+
+describe("enclosures", () => {
+  it.each(Object.keys(ENCLOSURE_SHAPES))("returns the words inside the shape %s", async shape => {
+    const marks = [{ kind: "enclosure", shape, text: "most elevated" }]
+    expect((await detectMarks({ marks })).text).toBe("most elevated")
+  })
+
+  it.each(["box", "brackets"])("returns several lines inside the shape %s", async shape => {
+    const marks = [{ kind: "enclosure", shape, text: SENTENCE }]
     expect((await detectMarks({ marks })).text).toBe(SENTENCE)
   })
 })

@@ -19,7 +19,7 @@ export interface DetectOutputs {
   response: DetectResponse & TextResponse
 }
 
-/** Finds the highlighted and underlined text of a photo. Only marked lines are read. */
+/** Finds the marked text of a photo. Only marked lines are read. */
 export async function detectMarks(
   imageFile: Uint8Array,
   runner: TaskRunner

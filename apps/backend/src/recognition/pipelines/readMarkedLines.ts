@@ -4,6 +4,7 @@ import { type LineSpan, mergeSpans } from "../geometry/coordinates"
 import { getLineLength } from "../geometry/textLine"
 import { assemblePrint, getSentenceSelections } from "../stages/assembly/assemblePrint"
 import type { Page, PageMarks, PrintedLine, TextSelection } from "../stages/page"
+import { removeDrawnBrackets } from "../stages/selection/drawnBrackets"
 import { addNeighboringLines } from "../stages/selection/neighboringLines"
 import { getSelectionSpan } from "../stages/selection/selectWords"
 import { findRuns } from "../statistics"
@@ -13,7 +14,7 @@ type SpanReader = (spansByLine: LineSpan[][]) => Promise<PrintedLine[]>
 /** Reads the lines that `marks` select. A sentence beside a margin mark becomes target spans. */
 export async function readMarkedLines(
   page: Page,
-  { spansByLine, marginLineIndexes }: PageMarks,
+  { spansByLine, marginLineIndexes, strokeOffsetsByLine }: PageMarks,
   readSpans: SpanReader
 ): Promise<PrintedLine[]> {
   const { wholeLines, selections } = await readSentences(page, marginLineIndexes, readSpans)
@@ -27,6 +28,7 @@ export async function readMarkedLines(
         .map(getSelectionSpan)
       return {
         ...line,
+        characters: removeDrawnBrackets(line, strokeOffsetsByLine?.[line.lineIndex] ?? []),
         targetSpans: mergeSpans([...spansByLine[line.lineIndex], ...sentenceSpans]),
       }
     })

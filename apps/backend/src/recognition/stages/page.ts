@@ -42,6 +42,8 @@ export interface PageMarks {
   spansByLine: LineSpan[][]
   /** The lines beside a margin mark, which selects whole sentences. */
   marginLineIndexes: number[]
+  /** For each line, the offsets at which a bracket or the side of a loop crosses it. */
+  strokeOffsetsByLine?: number[][]
 }
 
 /** A line of which some part is to be read. */

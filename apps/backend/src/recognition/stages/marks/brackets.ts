@@ -1,7 +1,16 @@
+import type { LinePoint } from "../../geometry/coordinates"
 import { getLineLength } from "../../geometry/textLine"
-import { getMean, getRange } from "../../statistics"
-import type { MarkedSpan } from "./coveredSpans"
-import { type CrossedLine, findCrossedLines, type IndexedLine, type Stroke } from "./strokes"
+import { getMean, getMedian, getQuantile, getRange } from "../../statistics"
+import type { SegmentedPage } from "../page"
+import type { MapName } from "../segmentation/pageMaps"
+import {
+  type CrossedLine,
+  findCrossedLines,
+  type IndexedLine,
+  type MarkedSpan,
+  sampleMap,
+  type Stroke,
+} from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.brackets
@@ -11,7 +20,8 @@ interface Bracket {
   stroke: Stroke
   line: IndexedLine
   offset: number
-  isOpening: boolean
+  /** 1 if it opens, -1 if it closes, and 0 if its hooks are too faint to tell. */
+  direction: number
 }
 
 export interface BracketPair {
@@ -22,6 +32,7 @@ export interface BracketPair {
 
 /** Pairs each opening bracket among `strokes` with a closing one that follows it directly. */
 export function findBracketPairs(
+  page: SegmentedPage,
   strokes: readonly Stroke[],
   lines: readonly IndexedLine[]
 ): BracketPair[] {
@@ -33,7 +44,7 @@ export function findBracketPairs(
     )
   return brackets.slice(1).flatMap((closing, index) => {
     const opening = brackets[index]
-    if (!opening.isOpening || closing.isOpening) return []
+    if (opening.direction <= closing.direction) return []
     const spans = lines
       .slice(lines.indexOf(opening.line), lines.indexOf(closing.line) + 1)
       .map(line => ({
@@ -42,26 +53,47 @@ export function findBracketPairs(
         end: line === closing.line ? closing.offset : getLineLength(line),
       }))
       .filter(({ start, end }) => start < end)
+    const isCertain = [opening, closing].every(bracket => isCertainBracket(page, bracket))
+    if (spans.length > (isCertain ? thresholds.maxLineCount : 1)) return []
     return { strokes: [opening.stroke, closing.stroke], spans }
   })
 }
 
 function parseBracket(stroke: Stroke, crossedLines: CrossedLine[]): Bracket | null {
   if (crossedLines.length === 0) return null
-  const { line, points, crossings } = crossedLines.reduce((first, second) =>
-    getCenterDistance(second) < getCenterDistance(first) ? second : first
+  const { line, points } = crossedLines.reduce((first, second) =>
+    Math.abs(getMiddleDepth(second.points)) < Math.abs(getMiddleDepth(first.points))
+      ? second
+      : first
   )
   const height = getRange(points.map(({ depth }) => depth)) / line.height
-  if (crossings.length > 1 || height < thresholds.minHeight || height > thresholds.maxHeight) {
+  const width = getRange(points.map(({ offset }) => offset)) / line.height
+  if (
+    width > thresholds.maxWidth ||
+    height < thresholds.minHeight ||
+    height > thresholds.maxHeight
+  ) {
     return null
   }
-  const [offset] = crossings
-  const hookLength = (getMean(points.map(point => point.offset)) - offset) / line.height
-  if (Math.abs(hookLength) < thresholds.minHookLength) return null
-  return { stroke, line, offset, isOpening: hookLength > 0 }
+  const middleDepth = getMiddleDepth(points)
+  const isStem = ({ depth }: LinePoint): boolean =>
+    Math.abs(depth - middleDepth) < (height * line.height) / 3
+  const offset = getMedian(points.filter(isStem).map(point => point.offset))
+  const hookOffset = getMean(points.filter(point => !isStem(point)).map(point => point.offset))
+  const hookLength = (hookOffset - offset) / line.height
+  const direction = Math.abs(hookLength) < thresholds.minHookLength ? 0 : Math.sign(hookLength)
+  return { stroke, line, offset, direction }
 }
 
-function getCenterDistance({ points }: CrossedLine): number {
-  const depths = points.map(({ depth }) => depth).sort((first, second) => first - second)
-  return Math.abs(depths[0] + depths[depths.length - 1]) / 2
+function getMiddleDepth(points: LinePoint[]): number {
+  const depths = points.map(({ depth }) => depth)
+  return (getQuantile(depths, 0) + getQuantile(depths, 1)) / 2
+}
+
+/** Two faint strokes on different lines are more often noise than a pair. */
+function isCertainBracket(page: SegmentedPage, { stroke, direction }: Bracket): boolean {
+  const getPeak = (name: MapName): number => getQuantile(sampleMap(page, name, stroke), 0.9)
+  return (
+    direction !== 0 && getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
+  )
 }

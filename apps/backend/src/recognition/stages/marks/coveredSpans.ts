@@ -1,18 +1,14 @@
-import { type ImageSize, type LineSpan, mergeSpans } from "../../geometry/coordinates"
+import { type ImageSize, mergeSpans } from "../../geometry/coordinates"
 import { getLineLength, mapLineToImage, type TextLine } from "../../geometry/textLine"
 import { findRuns } from "../../statistics"
 import { getProbability, type MapName, type PageMaps } from "../segmentation/pageMaps"
-import type { IndexedLine } from "./strokes"
+import type { IndexedLine, MarkedSpan } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.coveredSpans
 
 /** In line heights: the distance between two positions of a profile. */
 const STEP_LENGTH = 0.2
-
-export interface MarkedSpan extends LineSpan {
-  line: IndexedLine
-}
 
 export interface ImageMaps {
   maps: PageMaps

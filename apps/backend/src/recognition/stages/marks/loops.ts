@@ -1,7 +1,6 @@
 import type { LinePoint, LineSpan } from "../../geometry/coordinates"
-import { getLineFrame, mapImageToLine } from "../../geometry/textLine"
-import type { MarkedSpan } from "./coveredSpans"
-import { findCrossedLines, type IndexedLine, type Stroke } from "./strokes"
+import { getLineFrame, mapImageToLine, type TextLine } from "../../geometry/textLine"
+import { findCrossedLines, type IndexedLine, type MarkedSpan, type Stroke } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.loops
@@ -34,15 +33,15 @@ function getEdgeRatio(edge: LinePoint[], { start, end }: LineSpan, lineHeight: n
 }
 
 /**
- * Whether `underline` is the upper edge of a loop around `loopSpans` in the next line. In vertical
- * text both edges of a loop look like side lines.
+ * Whether `underline` is an edge of a loop in its own `line` or the next. In vertical text, a loop
+ * in the previous column counts too.
  */
 export function isLoopEdge(
-  underline: MarkedSpan,
+  line: TextLine,
+  underline: LineSpan,
   loopSpans: readonly MarkedSpan[],
   isVertical: boolean
 ): boolean {
-  const { line } = underline
   return loopSpans.some(loop => {
     const [first, last] = [loop.start, loop.end].map(offset =>
       mapImageToLine(line, getLineFrame(loop.line, offset).origin)
@@ -50,8 +49,17 @@ export function isLoopEdge(
     const distance = (isVertical ? Math.abs(first.depth) : first.depth) / line.height
     const overlap = Math.min(last.offset, underline.end) - Math.max(first.offset, underline.start)
     return (
-      (loop.line === line || (distance > 0 && distance < thresholds.maxLineDistance)) &&
+      distance > -0.5 &&
+      distance < thresholds.maxLineDistance &&
       overlap > (underline.end - underline.start) / 2
     )
   })
+}
+
+/** Whether the margin mark beside `lineIndexes` is the side of a box around several lines. */
+export function isLoopSide(lineIndexes: number[], loopSpans: readonly MarkedSpan[]): boolean {
+  const enclosedIndexes = lineIndexes.filter(lineIndex =>
+    loopSpans.some(({ line }) => line.lineIndex === lineIndex)
+  )
+  return enclosedIndexes.length > lineIndexes.length / 2
 }

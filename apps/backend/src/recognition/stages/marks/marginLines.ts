@@ -22,6 +22,8 @@ export interface MarginStroke {
   /** `stroke` in the reading frame. */
   points: ImagePoint[]
   nearestLine: ColumnLine
+  /** From the text, in line heights. Negative if the detected lines include the stroke. */
+  gap: number
   /** Across the lines, in line heights. */
   height: number
   /** The lines of the column that lie between the two ends of the stroke. */
@@ -69,6 +71,7 @@ function locateStroke(stroke: Stroke, angle: number, lines: ColumnLine[]): Margi
     stroke,
     points,
     nearestLine: nearest.line,
+    gap,
     height: height / nearest.line.height,
     lineIndexes: levelLines.map(line => line.lineIndex),
   }

@@ -1,23 +1,32 @@
 import { getBoundingRectangle } from "../../geometry/coordinates"
 import { getOverlap } from "../../geometry/readingFrame"
-import { getRange } from "../../statistics"
+import { getQuantile, getRange } from "../../statistics"
+import type { SegmentedPage } from "../page"
 import { locateMarginStrokes, type MarginStroke } from "./marginLines"
-import type { IndexedLine, Stroke } from "./strokes"
+import { removePaperEdges } from "./paperEdges"
+import { type IndexedLine, sampleMap, type Stroke } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.marginMarks
 
 /** Returns the indexes of the lines beside each line, squiggle, brace or pair of corners. */
 export function findMarginMarks(
+  page: SegmentedPage,
   strokes: readonly Stroke[],
   lines: readonly IndexedLine[]
 ): number[][] {
-  const marks = locateMarginStrokes(strokes, lines)
-    .filter(mark => mark.height >= thresholds.minHeight)
-    .sort((first, second) => first.nearestLine.lineIndex - second.nearestLine.lineIndex)
+  const candidates = locateMarginStrokes(strokes, lines).filter(
+    mark => mark.height >= thresholds.minHeight && !isSymbol(mark)
+  )
+  const marks = removePaperEdges(candidates, page.image).sort(
+    (first, second) => first.nearestLine.lineIndex - second.nearestLine.lineIndex
+  )
+  const isCertain = (mark: MarginStroke): boolean => isCertainMark(page, mark)
   return marks.map((mark, index) => {
     const next = marks.at(index + 1)
-    if (!next || !isCornerPair(mark, next)) return mark.lineIndexes
+    if (!next || !isCornerPair(mark, next) || ![mark, next].some(isCertain)) {
+      return isCertain(mark) ? mark.lineIndexes : []
+    }
     const firstIndex = mark.lineIndexes.at(0) ?? mark.nearestLine.lineIndex
     const lastIndex = next.lineIndexes.at(-1) ?? next.nearestLine.lineIndex
     return lines
@@ -26,20 +35,42 @@ export function findMarginMarks(
   })
 }
 
+function isCertainMark(page: SegmentedPage, { stroke, lineIndexes, gap }: MarginStroke): boolean {
+  const peak = getQuantile(sampleMap(page, "marginMark", stroke), 0.9)
+  if (lineIndexes.length > 1) return peak >= thresholds.minPeakProbability
+  // Beside a single line, the stroke could be one of its glyphs.
+  return gap > 0 && peak >= thresholds.minSingleLineProbability
+}
+
+/** Returns the x values of the top and of the bottom quarter of a stroke. */
+function getEnds({ points }: MarginStroke): number[][] {
+  const { top, height } = getBoundingRectangle(points)
+  return [top, top + height].map(endY =>
+    points.filter(({ y }) => Math.abs(y - endY) < height / 4).map(({ x }) => x)
+  )
+}
+
+/** A tick, an arrow and the ray of a star are short and slanted. A hook moves only one outline. */
+function isSymbol(mark: MarginStroke): boolean {
+  const [topXs, bottomXs] = getEnds(mark)
+  const shifts = [0, 1].map(side =>
+    Math.abs(getQuantile(topXs, side) - getQuantile(bottomXs, side))
+  )
+  const slope = Math.min(...shifts) / (0.75 * mark.height * mark.nearestLine.height)
+  return mark.height <= thresholds.maxSymbolHeight && slope > thresholds.maxSlope
+}
+
 function isCornerPair(upper: MarginStroke, lower: MarginStroke): boolean {
   return (
     getOverlap(upper.nearestLine, lower.nearestLine) > 0 &&
-    Math.max(upper.height, lower.height) <= thresholds.maxCornerHeight &&
+    Math.max(upper.height, lower.height) <= thresholds.maxSymbolHeight &&
     getTopHookLength(upper) >= thresholds.minHookLength &&
     getTopHookLength(lower) <= -thresholds.minHookLength
   )
 }
 
-/** Returns how much wider the upper half of a mark is than its lower half. */
-function getTopHookLength({ points, nearestLine }: MarginStroke): number {
-  const { top, height } = getBoundingRectangle(points)
-  const [upperWidth, lowerWidth] = [-1, 1].map(side =>
-    getRange(points.filter(({ y }) => side * (y - top - height / 2) > 0).map(({ x }) => x))
-  )
-  return (upperWidth - lowerWidth) / nearestLine.height
+/** Returns how much wider a mark is at its top than at its bottom. */
+function getTopHookLength(mark: MarginStroke): number {
+  const [topWidth, bottomWidth] = getEnds(mark).map(getRange)
+  return (topWidth - bottomWidth) / mark.nearestLine.height
 }

@@ -4,21 +4,25 @@ import {
   type ImageRectangle,
   type ImageSize,
   type LinePoint,
+  type LineSpan,
   mergeSpans,
 } from "../../geometry/coordinates"
 import {
-  getLineBounds,
+  getLineFrame,
   getLineLength,
   mapImageToLine,
   sliceLine,
   type TextLine,
 } from "../../geometry/textLine"
 import { findComponents } from "../../image/components"
-import { getQuantile } from "../../statistics"
-import type { MapName, PageMaps } from "../segmentation/pageMaps"
+import { getQuantile, getSum } from "../../statistics"
+import type { SegmentedPage } from "../page"
+import { getProbability, type MapName } from "../segmentation/pageMaps"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.strokes
+
+const LINE_SAMPLE_COUNT = 32
 
 /** The pixels of a connected pen stroke, in image coordinates. */
 export type Stroke = ImagePoint[]
@@ -26,6 +30,10 @@ export type Stroke = ImagePoint[]
 export interface IndexedLine extends TextLine {
   /** Index into `Page.lines`. */
   lineIndex: number
+}
+
+export interface MarkedSpan extends LineSpan {
+  line: IndexedLine
 }
 
 /** A line with a stroke that passes through it. */
@@ -37,21 +45,55 @@ export interface CrossedLine {
   crossings: number[]
 }
 
+/** Returns the probabilities of the map `name` at `points`. */
+export function sampleMap(
+  { maps, image }: SegmentedPage,
+  name: MapName,
+  points: ImagePoint[]
+): number[] {
+  return points.map(({ x, y }) =>
+    getProbability(maps, name, { x: x / image.width, y: y / image.height })
+  )
+}
+
+/** The detector also finds handwriting, which no mark selects. */
+export function selectPrintedLines(page: SegmentedPage): IndexedLine[] {
+  return page.lines.flatMap((line, lineIndex) => {
+    const spacing = getLineLength(line) / LINE_SAMPLE_COUNT
+    const points = Array.from(
+      { length: LINE_SAMPLE_COUNT },
+      (_, index) => getLineFrame(line, (index + 0.5) * spacing).origin
+    )
+    const getInk = (name: MapName): number => getSum(sampleMap(page, name, points))
+    return getInk("print") > getInk("handwriting") ? { ...line, lineIndex } : []
+  })
+}
+
 /** Returns the strokes in the sum of the maps `names`, because one stroke can change its class. */
-export function findStrokes(maps: PageMaps, names: MapName[], imageSize: ImageSize): Stroke[] {
+export function findStrokes({ maps, image }: SegmentedPage, names: MapName[]): Stroke[] {
   const { width, height } = maps
   const data = new Float32Array(width * height)
   for (const map of names.map(name => maps[name])) {
-    for (let index = 0; index < data.length; index++) data[index] += map[index] / 255
+    for (let index = 0; index < data.length; index++) data[index] += map[index]
   }
-  const isCertain = (pixels: Int32Array): boolean =>
+  const getPeak = (pixels: Int32Array): number =>
     getQuantile(
-      Float32Array.from(pixels, index => data[index]),
+      pixels.map(index => data[index]),
       0.9
-    ) >= thresholds.certainProbability
-  return findComponents({ data, width, height }, thresholds.minProbability)
-    .filter(isCertain)
-    .map(pixels => mapPixelsToImage(pixels, maps, imageSize))
+    )
+  const isInk = (index: number): boolean => data[index] > 255 * thresholds.minProbability
+  const dilatedInk = new Uint8Array(data.length)
+  const radius = thresholds.maxGapPx / 2
+  for (let index = 0; index < data.length; index++) {
+    if (!isInk(index)) continue
+    for (let center = index - radius * width; center <= index + radius * width; center += width) {
+      if (center >= radius) dilatedInk.fill(1, center - radius, center + radius + 1)
+    }
+  }
+  return findComponents({ data: dilatedInk, width, height }, 0)
+    .map(pixels => pixels.filter(isInk))
+    .filter(pixels => getPeak(pixels) >= 255 * thresholds.minPeakProbability)
+    .map(pixels => mapPixelsToImage(pixels, maps, image))
 }
 
 /** Returns the centers of `pixels`, which index a grid of `gridSize` that covers the image. */
@@ -71,11 +113,13 @@ export function findCrossedLines(
   strokes: readonly Stroke[],
   lines: readonly IndexedLine[]
 ): CrossedLine[][] {
-  const searchAreas = lines.map(line => {
-    const margin = thresholds.maxEndDistance * line.height
-    const span = { start: -margin, end: getLineLength(line) + margin }
-    return { line, span, bounds: getLineBounds(sliceLine(line, span)) }
-  })
+  const searchAreas = lines
+    .filter(line => getLineLength(line) >= thresholds.minLineLength * line.height)
+    .map(line => {
+      const margin = thresholds.maxEndDistance * line.height
+      const span = { start: -margin, end: getLineLength(line) + margin }
+      return { line, span, bounds: getBoundingRectangle(sliceLine(line, span).centerline) }
+    })
   return strokes.map(stroke => {
     const strokeBounds = getBoundingRectangle(stroke)
     return searchAreas.flatMap(({ line, span, bounds }) => {

@@ -3,19 +3,22 @@ export const MARK_THRESHOLDS = {
   brackets: {
     /** Across the line. A taller stroke is a margin mark. */
     minHeight: 0.6,
-    maxHeight: 2.2,
+    maxHeight: 2.5,
+    maxWidth: 2,
     /** How far the ends of a bracket point toward its text, on average. */
     minHookLength: 0.04,
+    /** Readers mark a longer passage in the margin, so such brackets are no pair. */
+    maxLineCount: 12,
+    certainProbability: 0.75,
   },
 
   coveredSpans: {
-    /** A span continues over positions with this probability. */
-    minProbability: 0.4,
-    /** A pen that skips leaves a shorter gap than a word that is left out. */
+    /** A span continues over positions with `minProbability`, and over gaps of `maxGap`. */
+    minProbability: 0.25,
     maxGap: 0.6,
-    /** A span needs `minCertainLength` of positions with `certainProbability`. */
+    /** It needs `minCertainLength` of positions with `certainProbability`. */
     certainProbability: 0.8,
-    minCertainLength: 0.8,
+    minCertainLength: 1,
   },
 
   loops: {
@@ -35,20 +38,39 @@ export const MARK_THRESHOLDS = {
   },
 
   marginMarks: {
-    minHeight: 0.7,
-    /** A corner is wider by `minHookLength` at one end, and at most `maxCornerHeight` high. */
-    minHookLength: 0.3,
-    maxCornerHeight: 3,
+    minHeight: 0.6,
+    /** Higher than for other strokes, because no second stroke confirms a margin mark. */
+    minPeakProbability: 0.5,
+    minSingleLineProbability: 0.8,
+    /** Of a corner, a tick, a star or an arrow. */
+    maxSymbolHeight: 3.5,
+    maxSlope: 0.25,
+    /** How much wider a corner is at one end. */
+    minHookLength: 0.2,
+  },
+
+  paperEdges: {
+    /** How far an edge is followed past each end of a stroke, and in how wide a band. */
+    continuationLength: 4,
+    sectionWidth: 0.8,
+    /** Relative to the contrast of the stroke itself. */
+    minContrastRatio: 0.4,
+    /** A longer stroke may already reach one end of its edge. */
+    minWholeEdgeLength: 15,
   },
 
   strokes: {
     /** A stroke continues over pixels with this probability, so that faint pencil stays whole. */
-    minProbability: 0.25,
+    minProbability: 0.2,
+    /** In map pixels, and even. The map breaks a stroke at sharp bends and where it meets a glyph. */
+    maxGapPx: 4,
     /** A tenth of a stroke's pixels need this probability. */
-    certainProbability: 0.7,
+    minPeakProbability: 0.4,
     /** A stroke this near the centerline crosses the line. */
     maxCrossingDepth: 0.15,
     /** How far beyond the ends of a line a bracket or the side of a box may lie. */
     maxEndDistance: 1.5,
+    /** A shorter line in a circle is a label in a figure, or a page number. */
+    minLineLength: 3,
   },
 }

@@ -3,10 +3,13 @@ import { getLineFrame, type TextLine } from "../../geometry/textLine"
 import { findComponents } from "../../image/components"
 import { type GreyImage, rotateRasterImage } from "../../image/rasterImage"
 import { defineTask, type TaskRunner } from "../../runtime/task"
-import { findRuns } from "../../statistics"
-import { selectPrintedLines } from "../marks/findMarks"
 import { locateMarginStrokes } from "../marks/marginLines"
-import { type IndexedLine, mapPixelsToImage, type Stroke } from "../marks/strokes"
+import {
+  type IndexedLine,
+  mapPixelsToImage,
+  selectPrintedLines,
+  type Stroke,
+} from "../marks/strokes"
 import type { PageMarks, SegmentedPage } from "../page"
 import { getSampleStep, isPaintedPixel } from "./paintedBand"
 import { findPaintedSpans, type PaintedSpansInput } from "./paintedSpans"
@@ -25,11 +28,11 @@ export async function findPaintedMarks(
   mask: GreyImage,
   runner: TaskRunner
 ): Promise<PageMarks> {
-  const { lines, isVertical, maps } = page
+  const { lines, isVertical } = page
   const imageSize = { width: page.image.width, height: page.image.height }
   return runner.run(interpretMaskTask, {
     lines,
-    printedLines: selectPrintedLines({ lines, maps, imageSize }),
+    printedLines: selectPrintedLines(page),
     isVertical,
     mask: await rotateRasterImage(mask, page.quarterTurnCount),
     imageSize,
@@ -59,16 +62,17 @@ function findCrossStrokes({ mask, imageSize, isVertical }: PaintedSpansInput): S
   const maxRunLength = thresholds.maxStrokeWidthRatio * Math.max(width, height)
   const narrowPaint = { data: new Uint8Array(width * height), width, height }
   for (let row = 0; row < rowCount; row++) {
-    const flags = Array.from({ length: rowLength }, (_, position) =>
-      isVertical
-        ? isPaintedPixel(mask, row * step, position * step)
-        : isPaintedPixel(mask, position * step, row * step)
-    )
-    for (const { start, end } of findRuns(flags)) {
-      if (end - start > maxRunLength) continue
-      for (let position = start; position < end; position++) {
+    let start = 0
+    for (let end = 0; end <= rowLength; end++) {
+      const isPainted = isVertical
+        ? isPaintedPixel(mask, row * step, end * step)
+        : isPaintedPixel(mask, end * step, row * step)
+      if (isPainted) continue
+      const isNarrow = end - start <= maxRunLength
+      for (let position = start; isNarrow && position < end; position++) {
         narrowPaint.data[isVertical ? position * width + row : row * width + position] = 1
       }
+      start = end + 1
     }
   }
   return findComponents(narrowPaint, 0)

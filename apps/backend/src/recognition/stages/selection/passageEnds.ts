@@ -6,17 +6,16 @@ import {
   joinFirstCodeUnits,
 } from "../../language/characterClasses"
 import { splitChineseWords } from "../../language/chineseWords"
+import { getMean, getSum } from "../../statistics"
 import type { TextSelection } from "../page"
-import { CLOSING_PUNCTUATION, getSelectedCharacters, getSkippedText } from "./selectWords"
+import { getSelectedCharacters, getSkippedText } from "./selectWords"
 import { SELECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = SELECTION_THRESHOLDS.passageEnds
 
-const FINAL_PUNCTUATION = /[。！？]/
-
 /** Extends `markedWords`, which are in reading order, to what the reader meant to mark. */
 export function completePassageEnds(markedWords: readonly TextSelection[]): TextSelection[] {
-  return bridgeGaps(markedWords.map(completeChineseWords)).map(alignToPunctuation)
+  return bridgeGaps(markedWords.map(completeChineseWords))
 }
 
 function countLetters(text: string): number {
@@ -28,33 +27,65 @@ function countSelectedLetters(selections: TextSelection[]): number {
   return countLetters(joinCharacters(selections.flatMap(getSelectedCharacters)))
 }
 
-/** Whether one sentence runs from `previous` into `next` with only a few letters unmarked. */
-function isContinued(previous: TextSelection, next: TextSelection): boolean {
-  if (next.lineIndex > previous.lineIndex + 1) return false
+/** Returns the number of unmarked letters between two selections, or Infinity across sentences. */
+function countSkippedLetters(previous: TextSelection, next: TextSelection): number {
+  if (next.lineIndex > previous.lineIndex + 1) return Infinity
   const skippedText = getSkippedText(previous, next)
   const lastMarked = previous.characters[previous.endIndex - 1]
-  if ([lastMarked.text, ...skippedText].some(isSentenceEnd)) return false
-  const maxGap =
+  return [lastMarked.text, ...skippedText].some(isSentenceEnd)
+    ? Infinity
+    : countLetters(skippedText)
+}
+
+function isShortGap(previous: TextSelection, next: TextSelection): boolean {
+  const { letterCount, ratio } =
     next.lineIndex === previous.lineIndex ? thresholds.maxGapInLine : thresholds.maxGapAtLineEnd
   const markedCount = countSelectedLetters([previous, next])
-  return countLetters(skippedText) <= Math.min(maxGap.letterCount, maxGap.ratio * markedCount)
+  return countSkippedLetters(previous, next) <= Math.min(letterCount, ratio * markedCount)
+}
+
+/** Groups the `selections` of one sentence that at most a word or two separate. */
+function groupFragments(selections: readonly TextSelection[]): TextSelection[][] {
+  const groups: TextSelection[][] = []
+  selections.forEach((selection, index) => {
+    const gap = index === 0 ? Infinity : countSkippedLetters(selections[index - 1], selection)
+    if (gap > thresholds.maxGapAtLineEnd.letterCount) groups.push([])
+    groups[groups.length - 1].push(selection)
+  })
+  return groups
+}
+
+/** A reader may leave out a word on purpose, but several short gaps come from a pen that skips. */
+function isBrokenStroke(fragments: TextSelection[]): boolean {
+  const gaps = fragments
+    .slice(1)
+    .map((next, index) => countSkippedLetters(fragments[index], next))
+    .filter(letterCount => letterCount > 0)
+  return (
+    gaps.length > 1 &&
+    getMean(gaps) <= thresholds.brokenStroke.maxMeanGap &&
+    getSum(gaps) <= thresholds.brokenStroke.ratio * countSelectedLetters(fragments)
+  )
 }
 
 /** Extends `selections`, which are in reading order, over what a passage's strokes miss. */
 export function bridgeGaps(selections: readonly TextSelection[]): TextSelection[] {
-  const bridged: TextSelection[] = []
-  for (const selection of selections) {
-    const previous = bridged.at(-1)
-    if (!previous || !isContinued(previous, selection)) {
-      bridged.push({ ...selection })
-    } else if (previous.lineIndex === selection.lineIndex) {
-      previous.endIndex = selection.endIndex
-    } else {
-      previous.endIndex = previous.characters.length
-      bridged.push({ ...selection, startIndex: 0 })
+  return groupFragments(selections).flatMap(fragments => {
+    const isBroken = isBrokenStroke(fragments)
+    const bridged: TextSelection[] = []
+    for (const fragment of fragments) {
+      const previous = bridged.at(-1)
+      if (!previous || !(isBroken || isShortGap(previous, fragment))) {
+        bridged.push({ ...fragment })
+      } else if (previous.lineIndex === fragment.lineIndex) {
+        previous.endIndex = fragment.endIndex
+      } else {
+        previous.endIndex = previous.characters.length
+        bridged.push({ ...fragment, startIndex: 0 })
+      }
     }
-  }
-  return bridged
+    return bridged
+  })
 }
 
 /** A lone letter is the hook of a bracket or noise that was read as text. */
@@ -75,14 +106,5 @@ export function completeChineseWords(selection: TextSelection): TextSelection {
     startIndex = Math.min(startIndex, wordStart)
     endIndex = Math.max(endIndex, wordEnd)
   }
-  return { ...selection, startIndex, endIndex }
-}
-
-/** Makes Chinese text start after the previous clause's punctuation and end with its full stop. */
-export function alignToPunctuation(selection: TextSelection): TextSelection {
-  const { characters } = selection
-  let { startIndex, endIndex } = selection
-  while (CLOSING_PUNCTUATION.test(characters[startIndex].text)) startIndex++
-  while (FINAL_PUNCTUATION.test(characters.at(endIndex)?.text ?? "")) endIndex++
   return { ...selection, startIndex, endIndex }
 }

@@ -1,5 +1,10 @@
 /** The tunable values of this stage, by the module that uses them. */
 export const SELECTION_THRESHOLDS = {
+  drawnBrackets: {
+    /** In line heights. A printed bracket just inside a pen stroke is further from it. */
+    maxDistance: 0.2,
+  },
+
   neighboringLines: {
     /** Relative to the longest line. A running head with its page number is mostly shorter. */
     minLengthRatio: 0.85,
@@ -48,6 +53,8 @@ export const SELECTION_THRESHOLDS = {
     maxGapAtLineEnd: { letterCount: 12, ratio: 0.3 },
     /** A long underline is drawn in several strokes. */
     maxGapInLine: { letterCount: 2, ratio: 0.12 },
+    /** A pen skips single words, whereas a reader leaves out phrases. */
+    brokenStroke: { maxMeanGap: 5, ratio: 0.35 },
   },
 
   selectWords: {
