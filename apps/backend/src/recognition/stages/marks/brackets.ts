@@ -91,9 +91,9 @@ function getMiddleDepth(points: LinePoint[]): number {
 }
 
 /** Two faint strokes on different lines are more often noise than a pair. */
-function isCertainBracket(page: SegmentedPage, { stroke, direction }: Bracket): boolean {
+function isCertainBracket(page: SegmentedPage, { stroke }: Bracket): boolean {
   const getPeak = (name: MapName): number => getQuantile(sampleMap(page, name, stroke), 0.9)
   return (
-    direction !== 0 && getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
+    getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
   )
 }

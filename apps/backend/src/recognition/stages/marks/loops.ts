@@ -14,12 +14,14 @@ export function findLoopSpans(
     .flat()
     .flatMap(({ line, points, crossings }) => {
       const edges = [-1, 1].map(side => points.filter(({ depth }) => side * depth > 0))
-      return crossings
+      const spans = crossings
         .slice(1)
-        .map((end, index) => ({ line, start: crossings[index], end }))
+        .map((end, index) => ({ start: crossings[index], end }))
         .filter(span =>
           edges.every(edge => getEdgeRatio(edge, span, line.height) >= thresholds.minEdgeRatio)
         )
+      // Glyphs that touch the stroke add crossings inside the loop.
+      return mergeSpans(spans).map(span => ({ ...span, line }))
     })
 }
 

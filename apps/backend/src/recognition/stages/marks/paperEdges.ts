@@ -1,4 +1,4 @@
-import { getBoundingRectangle, type ImagePoint } from "../../geometry/coordinates"
+import { getBoundingRectangle, type ImagePoint, type LinePoint } from "../../geometry/coordinates"
 import {
   getLineCenter,
   getLineLength,
@@ -14,17 +14,30 @@ import { MARK_THRESHOLDS } from "./thresholds"
 const thresholds = MARK_THRESHOLDS.paperEdges
 
 const SECTION_COUNT = 12
+/** Darker samples beside a stroke may be print or the stroke itself. */
+const PAPER_QUANTILE = 0.7
 
 /**
  * Returns `marks` without the parts of the gutter, a page edge or a printed rule. Nearby these look
- * like a pen line, but they run on past both ends of the part that the network took for one.
+ * like a pen line, but the light differs on their two sides, or they run on past both ends of the
+ * part that the network took for one.
  */
 export function removePaperEdges(marks: readonly MarginStroke[], image: RgbImage): MarginStroke[] {
-  const edges = marks.filter(mark => isContinued(mark, image)).map(getAxis)
+  const edges = marks.filter(mark => hasUnequalSides(mark, image) || isContinued(mark, image)).map(getAxis)
   return marks.filter(mark => {
     const center = getLineCenter(getAxis(mark))
     return edges.every(edge => Math.abs(mapImageToLine(edge, center).depth) > edge.height / 2)
   })
+}
+
+function hasUnequalSides(mark: MarginStroke, image: RgbImage): boolean {
+  const axis = getAxis(mark)
+  const points = mark.stroke.map(point => mapImageToLine(axis, point))
+  const paperLevels = [-0.5, 0.5].map(side => {
+    const sidePoints = points.map(({ offset, depth }) => ({ offset, depth: depth + side * axis.height }))
+    return getQuantile(sampleBrightness(image, axis, sidePoints), PAPER_QUANTILE)
+  })
+  return Math.min(...paperLevels) < thresholds.minSideRatio * Math.max(...paperLevels)
 }
 
 function isContinued(mark: MarginStroke, image: RgbImage): boolean {
@@ -43,8 +56,7 @@ function isContinued(mark: MarginStroke, image: RgbImage): boolean {
   )
   const minContrast = thresholds.minContrastRatio * getMedian(own)
   // Print beside the axis gives contrast too, but not between its lines.
-  const openEnds = [before, after].filter(contrasts => getQuantile(contrasts, 0.2) >= minContrast)
-  return openEnds.length >= (mark.height > thresholds.minWholeEdgeLength ? 1 : 2)
+  return [before, after].every(contrasts => getQuantile(contrasts, 0.2) >= minContrast)
 }
 
 /** Returns the band between the centers of the upper and the lower half of a stroke. */
@@ -58,13 +70,18 @@ function getAxis({ stroke, points, nearestLine }: MarginStroke): TextLine {
 }
 
 /** Returns the range of brightness across `axis` at `offset`, or Infinity outside `image`. */
-function getContrast({ data, width, height }: RgbImage, axis: TextLine, offset: number): number {
-  const levels: number[] = []
-  for (let depth = -axis.height / 2; depth <= axis.height / 2; depth++) {
-    const { x, y } = mapLineToImage(axis, { offset, depth })
-    if (x < 0 || x >= width || y < 0 || y >= height) continue
+function getContrast(image: RgbImage, axis: TextLine, offset: number): number {
+  const section = Array.from({ length: Math.ceil(axis.height) }, (_, index) => ({ offset, depth: index - axis.height / 2 }))
+  const levels = sampleBrightness(image, axis, section)
+  return levels.length > section.length / 2 ? getRange(levels) : Infinity
+}
+
+/** Leaves out the `points` outside the image. */
+function sampleBrightness({ data, width, height }: RgbImage, axis: TextLine, points: LinePoint[]): number[] {
+  return points.flatMap(point => {
+    const { x, y } = mapLineToImage(axis, point)
+    if (x < 0 || x >= width || y < 0 || y >= height) return []
     const index = 3 * (Math.floor(y) * width + Math.floor(x))
-    levels.push(data[index] + data[index + 1] + data[index + 2])
-  }
-  return levels.length > axis.height / 2 ? getRange(levels) : Infinity
+    return data[index] + data[index + 1] + data[index + 2]
+  })
 }

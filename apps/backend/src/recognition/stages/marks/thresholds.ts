@@ -55,8 +55,8 @@ export const MARK_THRESHOLDS = {
     sectionWidth: 0.8,
     /** Relative to the contrast of the stroke itself. */
     minContrastRatio: 0.4,
-    /** A longer stroke may already reach one end of its edge. */
-    minWholeEdgeLength: 15,
+    /** The brightness of the paper on one side of a pen line over that on the other. */
+    minSideRatio: 0.9,
   },
 
   strokes: {
