@@ -93,7 +93,5 @@ function getMiddleDepth(points: LinePoint[]): number {
 /** Two faint strokes on different lines are more often noise than a pair. */
 function isCertainBracket(page: SegmentedPage, { stroke }: Bracket): boolean {
   const getPeak = (name: MapName): number => getQuantile(sampleMap(page, name, stroke), 0.9)
-  return (
-    getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
-  )
+  return getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
 }

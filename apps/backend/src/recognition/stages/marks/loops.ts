@@ -1,4 +1,4 @@
-import type { LinePoint, LineSpan } from "../../geometry/coordinates"
+import { type LinePoint, type LineSpan, mergeSpans } from "../../geometry/coordinates"
 import { getLineFrame, mapImageToLine, type TextLine } from "../../geometry/textLine"
 import { findCrossedLines, type IndexedLine, type MarkedSpan, type Stroke } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"

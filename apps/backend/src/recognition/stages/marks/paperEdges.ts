@@ -23,7 +23,9 @@ const PAPER_QUANTILE = 0.7
  * part that the network took for one.
  */
 export function removePaperEdges(marks: readonly MarginStroke[], image: RgbImage): MarginStroke[] {
-  const edges = marks.filter(mark => hasUnequalSides(mark, image) || isContinued(mark, image)).map(getAxis)
+  const edges = marks
+    .filter(mark => hasUnequalSides(mark, image) || isContinued(mark, image))
+    .map(getAxis)
   return marks.filter(mark => {
     const center = getLineCenter(getAxis(mark))
     return edges.every(edge => Math.abs(mapImageToLine(edge, center).depth) > edge.height / 2)
@@ -34,7 +36,10 @@ function hasUnequalSides(mark: MarginStroke, image: RgbImage): boolean {
   const axis = getAxis(mark)
   const points = mark.stroke.map(point => mapImageToLine(axis, point))
   const paperLevels = [-0.5, 0.5].map(side => {
-    const sidePoints = points.map(({ offset, depth }) => ({ offset, depth: depth + side * axis.height }))
+    const sidePoints = points.map(({ offset, depth }) => ({
+      offset,
+      depth: depth + side * axis.height,
+    }))
     return getQuantile(sampleBrightness(image, axis, sidePoints), PAPER_QUANTILE)
   })
   return Math.min(...paperLevels) < thresholds.minSideRatio * Math.max(...paperLevels)
@@ -71,13 +76,20 @@ function getAxis({ stroke, points, nearestLine }: MarginStroke): TextLine {
 
 /** Returns the range of brightness across `axis` at `offset`, or Infinity outside `image`. */
 function getContrast(image: RgbImage, axis: TextLine, offset: number): number {
-  const section = Array.from({ length: Math.ceil(axis.height) }, (_, index) => ({ offset, depth: index - axis.height / 2 }))
+  const section = Array.from({ length: Math.ceil(axis.height) }, (_, index) => ({
+    offset,
+    depth: index - axis.height / 2,
+  }))
   const levels = sampleBrightness(image, axis, section)
   return levels.length > section.length / 2 ? getRange(levels) : Infinity
 }
 
 /** Leaves out the `points` outside the image. */
-function sampleBrightness({ data, width, height }: RgbImage, axis: TextLine, points: LinePoint[]): number[] {
+function sampleBrightness(
+  { data, width, height }: RgbImage,
+  axis: TextLine,
+  points: LinePoint[]
+): number[] {
   return points.flatMap(point => {
     const { x, y } = mapLineToImage(axis, point)
     if (x < 0 || x >= width || y < 0 || y >= height) return []
