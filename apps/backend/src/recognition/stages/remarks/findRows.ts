@@ -7,7 +7,6 @@ import {
   type TextLine,
 } from "../../geometry/textLine"
 import type { TaskRunner } from "../../runtime/task"
-import { getMedian } from "../../statistics"
 import { detectLines } from "../detection/detectLines"
 import type { SegmentedPage } from "../page"
 import { classifyInk, classifyPageInk, type SegmentedImage } from "./classifyInk"
@@ -56,10 +55,7 @@ export async function findRows(
   if (!hasHandwriting([...pageRows, ...freeMapRows])) return []
 
   const remainingRows = (await detectRemainingRows(page, printedLines, runner)).filter(isFreeRow)
-  const minHeight = thresholds.minHeightRatio * getMedian(page.lines.map(line => line.height))
-  return selectRows([...pageRows, ...remainingRows], freeMapRows).filter(
-    row => row.height >= minHeight
-  )
+  return selectRows([...pageRows, ...remainingRows], freeMapRows)
 }
 
 async function detectRemainingRows(

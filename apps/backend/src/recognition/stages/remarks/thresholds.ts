@@ -22,8 +22,6 @@ export const REMARK_THRESHOLDS = {
     minPrintEvidence: 15,
     /** Blurred print gathers evidence over its length, but is nowhere certain. */
     minConfidence: 0.7,
-    /** Relative to the page's median line. Thinner rows are noise or cut-off writing. */
-    minHeightRatio: 0.4,
     /** The detector's line fits its glyphs better, so a map row must be this much longer to win. */
     detectedLengthWeight: 1.5,
     /** The middle of a row, which the centerline of no other row enters. */
