@@ -14,7 +14,7 @@ export const MARK_THRESHOLDS = {
 
   coveredSpans: {
     /** A span continues over positions with `minProbability`, and over gaps of `maxGap`. */
-    minProbability: 0.25,
+    minProbability: 0.1,
     maxGap: 0.6,
     /** It needs `minCertainLength` of positions with `certainProbability`. */
     certainProbability: 0.8,

@@ -14,7 +14,7 @@ export function removeDrawnBrackets(
   const maxDistance = thresholds.maxDistance * line.height
   return characters.flatMap((character, index) => {
     const isDrawn =
-      /[\p{Ps}\p{Pe}|]/u.test(character.text) &&
+      /[\p{Ps}\p{Pe}|/\\]/u.test(character.text) &&
       strokeOffsets.some(offset => Math.abs(offset - getSpanCenter(character)) < maxDistance)
     if (!isDrawn) return character
     const fillsWordSpace = [characters[index - 1], characters[index + 1]].every(
