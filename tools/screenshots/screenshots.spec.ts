@@ -47,7 +47,7 @@ test("write the screenshots", async ({ app, page }) => {
   await takeScreenshot()
 
   await capturePage(page, app, "english-margin")
-  await page.getByText("3 passages · 2 remarks").waitFor()
+  await page.getByText("3 passages found · 2 remarks").waitFor()
   await takeScreenshot()
 
   await tapButton(page, "Close")

@@ -6,6 +6,8 @@ export interface PageText<Word extends TextRange> {
   text: string
   words: readonly Word[]
   sentences: readonly TextRange[]
+  /** On a partly read page, the indexes of the words that follow unread print. */
+  gapIndexes?: readonly number[]
 }
 
 export interface Excerpt<Word extends TextRange> {
@@ -33,7 +35,7 @@ export function buildExcerpt<Word extends TextRange>(
   const words: Word[] = []
   const passages: TextRange[] = []
   let previousWord: Word | undefined
-  for (const { firstIndex, lastIndex } of findWordRuns(wordIndexes)) {
+  for (const { firstIndex, lastIndex } of findWordRuns(wordIndexes, page.gapIndexes)) {
     const [firstWord, lastWord] = [page.words[firstIndex], page.words[lastIndex]]
     if (previousWord && isInOneSentence(page.sentences, previousWord, firstWord)) {
       text = appendEllipsis(text, page.text.charAt(firstWord.start))
@@ -53,12 +55,15 @@ export function buildExcerpt<Word extends TextRange>(
   return { text, words, passages }
 }
 
-/** Sorts `wordIndexes` and groups the consecutive ones. */
-export function findWordRuns(wordIndexes: Iterable<number>): WordRun[] {
+/** Sorts `wordIndexes` and groups the consecutive ones. Each of `gapIndexes` starts a run. */
+export function findWordRuns(
+  wordIndexes: Iterable<number>,
+  gapIndexes: readonly number[] = []
+): WordRun[] {
   const runs: WordRun[] = []
   for (const index of [...new Set(wordIndexes)].sort((first, second) => first - second)) {
     const run = runs.at(-1)
-    if (run?.lastIndex === index - 1) run.lastIndex = index
+    if (run?.lastIndex === index - 1 && !gapIndexes.includes(index)) run.lastIndex = index
     else runs.push({ firstIndex: index, lastIndex: index })
   }
   return runs

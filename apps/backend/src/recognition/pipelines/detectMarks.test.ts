@@ -37,6 +37,11 @@ describe("sample pages", () => {
     const { image, markedText } = readSamplePage(name)
     expect((await recognizer.detectMarks(image)).text).toBe(markedText)
   })
+
+  it("returns a passage for each mark that covers whole lines", async () => {
+    const { image } = readSamplePage("english-margin")
+    expect((await recognizer.detectMarks(image)).passages).toHaveLength(3)
+  })
 })
 
 describe("marked text", () => {

@@ -23,6 +23,6 @@ export async function recognizePage(
   const spansByLine = page.lines.map(line => [{ start: 0, end: getLineLength(line) }])
   const marks = { spansByLine, marginLineIndexes: [] }
   const { print, selections } = await readSelections(page, marks, runner)
-  const { sources, ...response } = print
+  const { sources, gapIndexes, ...response } = print
   return { page, selections, response }
 }

@@ -53,6 +53,18 @@ describe("prose", () => {
     expect(assembleRows(rows)).toBe("live\n\nand suck")
   })
 
+  it("counts whole lines with an unread line between them as two passages", () => {
+    const { print, selections } = readRows([{ text: "[live]" }, { text: "" }, { text: "[deep]" }])
+
+    expect(assembleExcerpt(print, selections).passages).toHaveLength(2)
+  })
+
+  it("counts adjacent paragraphs as one passage", () => {
+    const { print, selections } = readRows([{ text: "[Done.]" }, { text: "[I went]", left: 130 }])
+
+    expect(assembleExcerpt(print, selections).passages).toHaveLength(1)
+  })
+
   it.each([
     ["at an indent", [{ text: "[Done.]" }, { text: "[I went]", left: 130 }]],
     ["after a short line", [{ text: "[Done.]", right: 300 }, { text: "[I went]" }]],

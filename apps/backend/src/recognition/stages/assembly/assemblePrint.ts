@@ -15,13 +15,15 @@ import { assessWord } from "../correction/wordConfidence"
 import type { Page, PrintedLine, TextSelection } from "../page"
 import { getSelectedCharacters, getSelectionSpan } from "../selection/selectWords"
 import { composeText } from "./composeText"
-import { arrangeLines } from "./lineBreaks"
+import { type ArrangedLine, arrangeLines } from "./lineBreaks"
 import { getSpanBox } from "./selectionBoxes"
 
 /** The text of the lines of a page that were read. */
 export interface PrintText extends PageResponse {
   /** The characters of each of `words`. */
   sources: TextSelection[]
+  /** The indexes of the words that follow unread print. */
+  gapIndexes: number[]
 }
 
 export interface PrintExcerpt extends Omit<PageResponse, "sentences"> {
@@ -35,8 +37,9 @@ interface SourceWord extends TextRegion {
 }
 
 export function assemblePrint(page: Page, lines: readonly PrintedLine[]): PrintText {
+  const arrangedLines = arrangeLines(page, lines)
   const { text, words } = composeText(
-    arrangeLines(page, lines).map(line => ({
+    arrangedLines.map(line => ({
       text: joinCharacters(line.characters),
       words: findLineWords(page, line),
       breakBefore: line.breakBefore,
@@ -46,9 +49,20 @@ export function assemblePrint(page: Page, lines: readonly PrintedLine[]): PrintT
     text,
     words: assessWords(text, words),
     sources: words.map(word => word.source),
+    gapIndexes: findLinesAfterGaps(arrangedLines).map(({ lineIndex }) =>
+      words.findIndex(word => word.source.lineIndex === lineIndex)
+    ),
     sentences: findSentences(text),
     hasUnreadableText: lines.some(line => line.isUnreadable),
   }
+}
+
+/** Returns the `lines` that start a paragraph after a line that was not read. */
+function findLinesAfterGaps(lines: readonly ArrangedLine[]): ArrangedLine[] {
+  const readIndexes = new Set(lines.map(line => line.lineIndex))
+  return lines.filter(
+    line => line.breakBefore === "paragraph" && !readIndexes.has(line.lineIndex - 1)
+  )
 }
 
 function findLineWords(page: Page, { lineIndex, line, characters }: PrintedLine): SourceWord[] {
@@ -115,7 +129,7 @@ export function groupRuns(
   selections: readonly TextSelection[]
 ): TextSelection[][] {
   const wordIndexes = findSelectedWords(print, selections)
-  return findWordRuns(wordIndexes).map(({ firstIndex, lastIndex }) =>
+  return findWordRuns(wordIndexes, print.gapIndexes).map(({ firstIndex, lastIndex }) =>
     mergeSources(
       print,
       wordIndexes.filter(index => firstIndex <= index && index <= lastIndex)
