@@ -1,12 +1,15 @@
-import { mergeSpans } from "../../geometry/coordinates"
+import { type LineSpan, mergeSpans } from "../../geometry/coordinates"
+import { getLineFrame, type TextLine } from "../../geometry/textLine"
 import { defineTask, type TaskRunner } from "../../runtime/task"
+import { getMean } from "../../statistics"
 import { findPageMarks } from "../markClassification/findPageMarks"
 import type { PageMarks, SegmentedPage } from "../page"
 import { findBracketPairs } from "./brackets"
 import { findCoveredSpans, sampleProfile } from "./coveredSpans"
 import { findLoopSpans, isLoopEdge, isLoopSide } from "./loops"
 import { findMarginMarks } from "./marginMarks"
-import { findStrokes, type MarkedSpan, selectPrintedLines } from "./strokes"
+import { findStrokes, type MarkedSpan, sampleMap, selectPrintedLines } from "./strokes"
+import { MARK_THRESHOLDS } from "./thresholds"
 
 export interface MapMarks {
   /** From the highlight map, which unlike the mark classifier needs no color. */
@@ -29,7 +32,10 @@ export async function findMarks(page: SegmentedPage, runner: TaskRunner): Promis
   const spansByLine = page.lines.map((line, lineIndex) =>
     mergeSpans([
       ...classifiedSpans[lineIndex].filter(
-        span => span.kind === "highlight" || !isLoopEdge(line, span, loopSpans, page.isVertical)
+        span =>
+          span.kind === "highlight" ||
+          !isLoopEdge(line, span, loopSpans, page.isVertical) ||
+          isUnderlinedInMap(page, line, span)
       ),
       ...mapSpans.filter(span => span.line.lineIndex === lineIndex),
     ])
@@ -40,6 +46,21 @@ export async function findMarks(page: SegmentedPage, runner: TaskRunner): Promis
       .flatMap(({ start, end }) => [start, end])
   )
   return { spansByLine, marginLineIndexes, strokeOffsetsByLine }
+}
+
+/** The underlines of adjacent lines can touch, and so form a loop whose edges are real underlines. */
+export function isUnderlinedInMap(
+  page: SegmentedPage,
+  line: TextLine,
+  { start, end }: LineSpan
+): boolean {
+  const points = [0.25, 0.5, 0.75].map(
+    ratio => getLineFrame(line, start + ratio * (end - start)).origin
+  )
+  return (
+    getMean(sampleMap(page, "underlinedText", points)) >=
+    MARK_THRESHOLDS.loops.minUnderlineProbability
+  )
 }
 
 export function findMapMarks(page: SegmentedPage): MapMarks {

@@ -1,6 +1,6 @@
 import { getBoundingRectangle } from "../../geometry/coordinates"
 import { getOverlap } from "../../geometry/readingFrame"
-import { getQuantile, getRange } from "../../statistics"
+import { getMedian, getQuantile, getRange } from "../../statistics"
 import type { SegmentedPage } from "../page"
 import { locateMarginStrokes, type MarginStroke } from "./marginLines"
 import { removePaperEdges } from "./paperEdges"
@@ -16,7 +16,7 @@ export function findMarginMarks(
   lines: readonly IndexedLine[]
 ): number[][] {
   const candidates = locateMarginStrokes(strokes, lines).filter(
-    mark => mark.height >= thresholds.minHeight && !isSymbol(mark)
+    mark => mark.height >= thresholds.minHeight && !isSymbol(mark) && !isHeadingBar(mark, lines)
   )
   const marks = removePaperEdges(candidates, page.image).sort(
     (first, second) => first.nearestLine.lineIndex - second.nearestLine.lineIndex
@@ -58,6 +58,16 @@ function isSymbol(mark: MarginStroke): boolean {
   )
   const slope = Math.min(...shifts) / (0.75 * mark.height * mark.nearestLine.height)
   return mark.height <= thresholds.maxSymbolHeight && slope > thresholds.maxSlope
+}
+
+/** A bar beside a heading and no body text belongs to the book's design. */
+export function isHeadingBar(
+  { lineIndexes }: Pick<MarginStroke, "lineIndexes">,
+  lines: readonly IndexedLine[]
+): boolean {
+  const minHeight = thresholds.minHeadingHeightRatio * getMedian(lines.map(line => line.height))
+  const adjacentLines = lines.filter(line => lineIndexes.includes(line.lineIndex))
+  return adjacentLines.length > 0 && adjacentLines.every(line => line.height >= minHeight)
 }
 
 function isCornerPair(upper: MarginStroke, lower: MarginStroke): boolean {

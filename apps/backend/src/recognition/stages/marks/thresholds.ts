@@ -26,6 +26,8 @@ export const MARK_THRESHOLDS = {
     minEdgeRatio: 0.7,
     /** From an enclosed line to the line that its loop seems to underline. */
     maxLineDistance: 2,
+    /** In the `underlinedText` map, for text above an edge that is also a real underline. */
+    minUnderlineProbability: 0.5,
   },
 
   marginLines: {
@@ -47,6 +49,8 @@ export const MARK_THRESHOLDS = {
     maxSlope: 0.25,
     /** How much wider a corner is at one end. */
     minHookLength: 0.2,
+    /** The height of a heading over that of the page's median line. */
+    minHeadingHeightRatio: 1.15,
   },
 
   paperEdges: {
