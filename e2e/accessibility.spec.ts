@@ -16,7 +16,8 @@ const LIBRARY = {
 }
 
 async function expectNoViolation(page, screenName) {
-  expect.soft(await findAccessibilityViolations(page), screenName).toEqual([])
+  // A button stays translucent for a moment after its tap.
+  await expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([])
 }
 
 for (const theme of ["light", "dark"]) {
