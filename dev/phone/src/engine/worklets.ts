@@ -68,17 +68,17 @@ function createSerializable(unpackValue: Unpacker, isRetained = false): object {
 }
 
 /** A primitive is its own serializable. */
-function unpack(serializable: unknown, runtime: Runtime): unknown {
+function unpackSerializable(serializable: unknown, runtime: Runtime): unknown {
   const unpackValue = unpackers.get(serializable as object)
   return unpackValue ? unpackValue(runtime) : serializable
 }
 
 function unpackItems(items: unknown[], runtime: Runtime): unknown[] {
-  return items.map(item => unpack(item, runtime))
+  return items.map(item => unpackSerializable(item, runtime))
 }
 
 function unpackProperties(properties: object, runtime: Runtime): object {
-  return mapValues(properties, value => unpack(value, runtime))
+  return mapValues(properties, value => unpackSerializable(value, runtime))
 }
 
 /** For a value with one counterpart on the UI runtime, which serializes back to the value. */
@@ -86,21 +86,23 @@ function createLinkedSerializable(getValue: () => unknown, createUiValue: () => 
   const serializable = createSerializable(runtime => {
     if (runtime === "reactNative") return getValue()
     const uiValue = createUiValue()
-    unpackers.set(uiValue, targetRuntime => unpack(serializable, targetRuntime))
+    unpackers.set(uiValue, targetRuntime => unpackSerializable(serializable, targetRuntime))
     return uiValue
   }, true)
   return serializable
 }
 
 export function runWorklet(worklet: unknown, args: unknown[] = []): unknown {
-  const result = (unpack(worklet, "ui") as Callback)(...args)
+  const result = (unpackSerializable(worklet, "ui") as Callback)(...args)
   drainUiMicrotasks()
-  return unpack(result, "reactNative")
+  return unpackSerializable(result, "reactNative")
 }
 
 function scheduleOnReactNative(callback: unknown, args: unknown = []): void {
   scheduleTask(() =>
-    (unpack(callback, "reactNative") as Callback)(...(unpack(args, "reactNative") as unknown[]))
+    (unpackSerializable(callback, "reactNative") as Callback)(
+      ...(unpackSerializable(args, "reactNative") as unknown[])
+    )
   )
 }
 
@@ -130,7 +132,12 @@ export const workletsProxy: object = createStrictModule("__workletsModuleProxy",
   createSerializableMap: (keys: unknown[], values: unknown[]) =>
     createSerializable(
       runtime =>
-        new Map(keys.map((key, index) => [unpack(key, runtime), unpack(values[index], runtime)]))
+        new Map(
+          keys.map((key, index) => [
+            unpackSerializable(key, runtime),
+            unpackSerializable(values[index], runtime),
+          ])
+        )
     ),
   createSerializableRegExp: (pattern: string, flags: string) =>
     createSerializable(() => new RegExp(pattern, flags)),
@@ -160,8 +167,10 @@ export const workletsProxy: object = createStrictModule("__workletsModuleProxy",
     synchronizedValues.set(synchronizable, value)
     return synchronizable
   },
-  synchronizableGetDirty: (key: object) => unpack(synchronizedValues.get(key), "reactNative"),
-  synchronizableGetBlocking: (key: object) => unpack(synchronizedValues.get(key), "reactNative"),
+  synchronizableGetDirty: (key: object) =>
+    unpackSerializable(synchronizedValues.get(key), "reactNative"),
+  synchronizableGetBlocking: (key: object) =>
+    unpackSerializable(synchronizedValues.get(key), "reactNative"),
   synchronizableSetDirty: (key: object, value: unknown) => synchronizedValues.set(key, value),
   synchronizableSetBlocking: (key: object, value: unknown) => synchronizedValues.set(key, value),
 
@@ -175,8 +184,8 @@ export const workletsProxy: object = createStrictModule("__workletsModuleProxy",
     scheduleTask(() => runWorklet(worklet)),
   scheduleOnUI(worklets: object, argumentLists: object) {
     scheduleTask(() => {
-      const uiArgumentLists = unpack(argumentLists, "ui") as unknown[][]
-      const uiWorklets = unpack(worklets, "ui") as Callback[]
+      const uiArgumentLists = unpackSerializable(argumentLists, "ui") as unknown[][]
+      const uiWorklets = unpackSerializable(worklets, "ui") as Callback[]
       uiWorklets.forEach((worklet, index) => runWorklet(worklet, uiArgumentLists[index]))
     })
   },

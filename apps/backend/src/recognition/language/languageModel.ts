@@ -50,7 +50,7 @@ export function createEnglishModel(printedText: string): LanguageModel {
   const printedWords = createFrequencyTable(tokens.map(token => [token, tokenProbability]))
 
   function createScorer(lookUp: keyof FrequencyTable, ending: string): LanguageModel["scoreWord"] {
-    const getUnigram = memoize(letters => {
+    const getUnigram = memoizeByKey(letters => {
       const owner = /^(.+)'s?$/.exec(letters)?.[1]
       const ownerProbability = owner ? words.getWeight(owner) + printedWords.getWeight(owner) : 0
       return (
@@ -61,7 +61,7 @@ export function createEnglishModel(printedText: string): LanguageModel {
         ABBREVIATION_PROBABILITY * ABBREVIATION_LETTER_PROBABILITY ** letters.length
       )
     })
-    const getBackoffWeight = memoize(word => 1 - pairs.getPrefixWeight(`${word} `))
+    const getBackoffWeight = memoizeByKey(word => 1 - pairs.getPrefixWeight(`${word} `))
     return (letters, previousWord) =>
       Math.log(
         pairs[lookUp](`${previousWord} ${letters}`) +
@@ -89,7 +89,7 @@ function loadStatistics(): EnglishStatistics {
   }
 }
 
-function memoize(compute: (key: string) => number): (key: string) => number {
+function memoizeByKey(compute: (key: string) => number): (key: string) => number {
   const values = new Map<string, number>()
   return key => {
     const value = values.get(key) ?? compute(key)
