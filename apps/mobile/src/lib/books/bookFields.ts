@@ -6,7 +6,10 @@ export type CoverColumns = Pick<Book, (typeof COVER_COLUMNS)[number]>
 
 export const BOOK_FIELDS = defineFields(
   books,
-  // A preset replaces a cover photo only if the reader chose it in place of that photo.
-  [{ columns: [...COVER_COLUMNS], getPriority: book => Number(book.coverKind === "custom") }],
+  [
+    // A preset replaces a cover photo only if the reader chose it in place of that photo.
+    { columns: [...COVER_COLUMNS], getPriority: book => Number(book.coverKind === "custom") },
+    { columns: ["directoryFileName"], isReaderValue: () => false },
+  ],
   ["id", "vaultFileId", "editIds", "createdAt", "updatedAt"]
 )

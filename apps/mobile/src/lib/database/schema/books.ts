@@ -15,6 +15,8 @@ export const books = sqliteTable(
     customCoverUri: text("custom_cover_uri"),
     externalId: text("external_id"),
     vaultFileId: text("vault_file_id").references(() => vaultFiles.id, { onDelete: "set null" }),
+    /** The name of the book's file in the vault directory. Null before its first append there. */
+    directoryFileName: text("directory_file_name"),
     editIds: defineJson("edit_ids", editIdsSchema).notNull().default({}),
     createdAt: text("created_at").notNull(),
     /** When the reader last edited the book or deleted one of its notes. */

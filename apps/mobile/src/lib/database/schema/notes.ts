@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm"
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 import { z } from "zod"
 
@@ -19,6 +20,24 @@ const defineStringList = (name: string) =>
 
 const defineRecognitions = (name: string) =>
   defineJson(name, z.array(recognitionSchema)).notNull().default([])
+
+/** What `normalizeText` removes or trims, as the ranges of a GLOB character class. */
+const BLANK_CHARACTER_RANGES =
+  "\x01- \x7f\x85\xa0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff"
+const BLANK_CODE_POINTS = [...BLANK_CHARACTER_RANGES].map(character => character.codePointAt(0))
+
+/**
+ * The note was never appended, has text or a draft, and has no empty block that failed. SQLite
+ * uses the partial index only for a query that has the same condition, without parameters.
+ */
+export const IS_APPENDABLE_NOTE = sql.raw(
+  [
+    "last_exported_at is null",
+    "(excerpt_status <> 'failed' or excerpt_text <> '')",
+    "(thought_status <> 'failed' or thought_text <> '')",
+    `(coalesce(excerpt_draft, thought_draft) is not null or excerpt_text || thought_text glob '*[^' || char(${BLANK_CODE_POINTS.join(", ")}) || ']*')`,
+  ].join(" and ")
+)
 
 /** `NoteBlock` in lib/notes/blocks.ts documents the excerpt and thought columns. */
 export const notes = sqliteTable(
@@ -87,6 +106,7 @@ export const notes = sqliteTable(
   table => [
     index("notes_book_created_index").on(table.bookId, table.createdAt),
     index("notes_book_updated_index").on(table.bookId, table.updatedAt),
+    index("notes_appendable_index").on(table.bookId, table.id).where(IS_APPENDABLE_NOTE),
     // A covering index: a search scans it in order, and reads no row of the table.
     index("notes_search_index").on(
       table.bookId,

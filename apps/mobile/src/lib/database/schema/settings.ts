@@ -2,7 +2,7 @@ import type { HandwritingLanguage } from "@margent/shared"
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
 import { defineFlag } from "./columns"
-import { vaultFiles } from "./vaultFiles"
+import { type VaultDirectory, vaultFiles } from "./vaultFiles"
 
 /** Has exactly one row. */
 export const settings = sqliteTable("settings", {
@@ -22,6 +22,8 @@ export const settings = sqliteTable("settings", {
   defaultVaultFileId: text("default_vault_file_id").references(() => vaultFiles.id, {
     onDelete: "set null",
   }),
+  /** Null if `defaultVaultFileId` is set. */
+  vaultDirectory: text("vault_directory", { mode: "json" }).$type<VaultDirectory>(),
   theme: text({ enum: ["system", "light", "dark"] })
     .notNull()
     .default("system"),

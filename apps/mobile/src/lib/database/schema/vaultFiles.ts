@@ -1,12 +1,23 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
+import { defineFlag } from "./columns"
+
 const VAULT_FAILURE_REASONS = ["accessLost", "notUtf8", "tooLarge", "writeFailed"] as const
 export type VaultFailureReason = (typeof VAULT_FAILURE_REASONS)[number]
+
+/** The directory in which each book without a picked file gets a file. */
+export interface VaultDirectory {
+  displayName: string
+  bookmark: string
+  isAccessLost: boolean
+}
 
 export const vaultFiles = sqliteTable("vault_files", {
   id: text().primaryKey(),
   displayName: text("display_name").notNull(),
   bookmark: text().notNull(),
+  /** True for the file that a book's `directoryFileName` names, false for a picked file. */
+  isInDirectory: defineFlag("is_in_directory"),
   lastWriteAt: text("last_write_at"),
   lastError: text("last_error", { enum: VAULT_FAILURE_REASONS }),
 })

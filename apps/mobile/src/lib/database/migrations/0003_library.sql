@@ -1,0 +1,4 @@
+ALTER TABLE `books` ADD `directory_file_name` text;--> statement-breakpoint
+ALTER TABLE `settings` ADD `vault_directory` text;--> statement-breakpoint
+ALTER TABLE `vault_files` ADD `is_in_directory` integer DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX `notes_appendable_index` ON `notes` (`book_id`,`id`) WHERE last_exported_at is null and (excerpt_status <> 'failed' or excerpt_text <> '') and (thought_status <> 'failed' or thought_text <> '') and (coalesce(excerpt_draft, thought_draft) is not null or excerpt_text || thought_text glob '*[^' || char(1, 45, 32, 127, 133, 160, 5760, 8192, 45, 8202, 8232, 8233, 8239, 8287, 12288, 65279) || ']*');
