@@ -5,8 +5,8 @@ import { ScrollView } from "react-native-gesture-handler"
 
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
-import type { Book } from "@/lib/database/schema"
 import { INITIAL_PREVIEW_NOTE_COUNT } from "@/lib/export/exportNotes"
+import { type BookNotes, filterGroups } from "@/lib/export/noteExport"
 import { useExportMarkdown } from "@/lib/export/queries"
 import { MONOSPACE_FONT_FAMILY } from "@/lib/theme/fonts"
 
@@ -29,17 +29,17 @@ function renderSource(markdown: string): ReactNode[] {
 }
 
 interface ExportPreviewProps {
-  book: Book
-  /** In page order. */
+  groups: BookNotes[]
+  /** The exported notes of `groups`, in their order. */
   noteIds: string[]
 }
 
 /** The Markdown source. It formats only the notes that it shows. */
-export function ExportPreview({ book, noteIds }: ExportPreviewProps): ReactNode {
+export function ExportPreview({ groups, noteIds }: ExportPreviewProps): ReactNode {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
   const [visibleCount, setVisibleCount] = useState(INITIAL_PREVIEW_NOTE_COUNT)
-  const markdown = useExportMarkdown(book, noteIds.slice(0, visibleCount))
+  const markdown = useExportMarkdown(filterGroups(groups, noteIds.slice(0, visibleCount)))
   const hiddenCount = noteIds.length - visibleCount
   return (
     <View className="overflow-hidden rounded-lg bg-muted">

@@ -1,5 +1,4 @@
 import Copy from "lucide-react-native/icons/copy"
-import FilePlus from "lucide-react-native/icons/file-plus"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -7,95 +6,47 @@ import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Sheet } from "@/components/ui/Sheet"
-import { Text } from "@/components/ui/Text"
-import type { Book } from "@/lib/database/schema"
 import { listExportNotices } from "@/lib/export/exportActions"
+import { type BookNotes, flattenNoteIds } from "@/lib/export/noteExport"
 import {
   useExportableNoteIds,
   useGuessedPageCount,
   useUnsavedNoteCount,
 } from "@/lib/export/queries"
-import type { ExportActions } from "@/lib/export/useExportActions"
-import { useAppendFile } from "@/lib/vault/queries"
+import type { MarkdownActions } from "@/lib/export/useExportActions"
 
 import { ExportPreview } from "./ExportPreview"
 
 interface ExportSheetProps {
   isOpen: boolean
-  book: Book
-  selectedIds: string[]
-  actions: ExportActions
+  /** Each with its notes in page order. */
+  groups: BookNotes[]
+  actions: MarkdownActions
   onClose: () => void
-}
-
-interface ExportButtonsProps extends Pick<ExportSheetProps, "book" | "actions" | "onClose"> {
-  hasUnsavedText: boolean
-}
-
-function ExportButtons({ book, actions, onClose, hasUnsavedText }: ExportButtonsProps): ReactNode {
-  const { t } = useTranslation()
-  const file = useAppendFile(book.id)
-
-  // An append can ask questions, which open in a sheet of their own.
-  async function closeAndAppend(): Promise<void> {
-    onClose()
-    await actions.appendSelection()
-  }
-
-  // Copy and Share ask only about unsaved text.
-  function runExport(exportSelection: () => Promise<unknown>): Promise<unknown> {
-    if (hasUnsavedText) onClose()
-    return exportSelection()
-  }
-
-  return (
-    <View className="gap-2">
-      <Button
-        variant="primary"
-        icon={FilePlus}
-        label={t("vault.append")}
-        isBusy={actions.isAppending}
-        onPress={closeAndAppend}
-      />
-      <Text variant="caption" color="muted-foreground" numberOfLines={2} className="text-center">
-        {file
-          ? t("vault.appendsTo", { fileName: file.displayName })
-          : t("vault.appendsAfterChoice")}
-      </Text>
-      <View className="flex-row flex-wrap gap-2 pt-1">
-        <Button
-          size="small"
-          icon={Share}
-          label={t("exporting.shareFile")}
-          onPress={() => runExport(actions.shareSelection)}
-          className="grow"
-        />
-        <Button
-          size="small"
-          icon={Copy}
-          label={t("exporting.copyToClipboard")}
-          onPress={() => runExport(actions.copySelection)}
-          className="grow"
-        />
-      </View>
-    </View>
-  )
+  /** The main action. Without it, Share is the main action. */
+  children?: ReactNode
 }
 
 export function ExportSheet({
   isOpen,
-  book,
-  selectedIds,
+  groups,
   actions,
   onClose,
+  children,
 }: ExportSheetProps): ReactNode {
   const { t } = useTranslation()
-  const noteIds = useExportableNoteIds(book.id, selectedIds)
-  const skippedCount = selectedIds.length - noteIds.length
+  const noteIds = useExportableNoteIds(groups)
+  const skippedCount = flattenNoteIds(groups).length - noteIds.length
   const notices = listExportNotices(skippedCount, useGuessedPageCount(isOpen ? noteIds : []))
   // The preview omits unsaved text. Each action offers to save it.
-  const unsavedCount = useUnsavedNoteCount(book.id, selectedIds)
+  const unsavedCount = useUnsavedNoteCount(groups)
   if (unsavedCount > 0) notices.push(t("exporting.unsaved.title", { count: unsavedCount }))
+
+  // The question about unsaved text opens in a sheet of its own.
+  function runExport(exportSelection: () => Promise<unknown>): Promise<unknown> {
+    if (unsavedCount > 0) onClose()
+    return exportSelection()
+  }
 
   if (noteIds.length === 0) {
     return (
@@ -116,13 +67,27 @@ export function ExportSheet({
       title={t("exporting.title", { count: noteIds.length })}
       message={notices.length > 0 ? notices.join("\n") : undefined}
     >
-      <ExportPreview book={book} noteIds={noteIds} />
-      <ExportButtons
-        book={book}
-        actions={actions}
-        onClose={onClose}
-        hasUnsavedText={unsavedCount > 0}
-      />
+      <ExportPreview groups={groups} noteIds={noteIds} />
+      <View className="gap-3">
+        {children}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            size="small"
+            variant={children ? "secondary" : "primary"}
+            icon={Share}
+            label={t("exporting.shareFile")}
+            onPress={() => runExport(actions.shareSelection)}
+            className="grow"
+          />
+          <Button
+            size="small"
+            icon={Copy}
+            label={t("exporting.copyToClipboard")}
+            onPress={() => runExport(actions.copySelection)}
+            className="grow"
+          />
+        </View>
+      </View>
     </Sheet>
   )
 }

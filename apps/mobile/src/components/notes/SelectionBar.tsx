@@ -8,7 +8,7 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { ExportSheet } from "@/components/export/ExportSheet"
+import { SelectionExportSheet } from "@/components/export/SelectionExportSheet"
 import { BarButton } from "@/components/ui/BarButton"
 import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
@@ -76,7 +76,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
           onPress={deleteSelection}
         />
       </View>
-      <ExportSheet
+      <SelectionExportSheet
         isOpen={isExportSheetOpen}
         book={book}
         selectedIds={noteIds}

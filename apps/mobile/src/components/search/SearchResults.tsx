@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Text } from "@/components/ui/Text"
@@ -13,6 +14,7 @@ import { useSearchResults } from "@/lib/search/queries"
 import type { SearchFilter } from "@/lib/search/repository"
 
 import { BookResultRow } from "./BookResultRow"
+import { ExportResultsButton } from "./ExportResultsButton"
 import { SearchResultRow } from "./SearchResultRow"
 
 type ResultItem = { kind: "book"; id: string; book: Book } | { kind: "note"; id: string }
@@ -42,7 +44,8 @@ export function SearchResults({ filter }: { filter: SearchFilter | null }): Reac
     { kind: "book", id: book.id, book },
     ...noteIds.map(id => ({ kind: "note" as const, id })),
   ])
-  const resultCount = t("search.resultCount", { count: items.length - results.length })
+  const noteCount = items.length - results.length
+  const resultCount = t("search.resultCount", { count: noteCount })
   useAnnouncement(filter && resultCount)
 
   if (results.length === 0) return <EmptyResults filter={filter} />
@@ -63,9 +66,12 @@ export function SearchResults({ filter }: { filter: SearchFilter | null }): Reac
         )
       }
       ListHeaderComponent={
-        <Text variant="captionStrong" color="muted-foreground" className="px-4 pt-1">
-          {filter ? resultCount : t("search.recentNotes")}
-        </Text>
+        <View className="min-h-11 flex-row items-center pr-2 pl-4">
+          <Text variant="captionStrong" color="muted-foreground" className="flex-1">
+            {filter ? resultCount : t("search.recentNotes")}
+          </Text>
+          {filter && noteCount > 0 && <ExportResultsButton filter={filter} results={results} />}
+        </View>
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

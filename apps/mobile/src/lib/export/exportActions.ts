@@ -1,16 +1,12 @@
-import type { Book } from "@/lib/database/schema"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
+import { shareBytes } from "@/lib/files/temporaryFiles"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
 import type { Database } from "@/services/services"
 
-import {
-  countGuessedPages,
-  excludeIds,
-  formatExport,
-  listEmptyNoteIds,
-  shareExport,
-} from "./exportNotes"
+import { countGuessedPages, excludeIds, formatGroups, listEmptyNoteIds } from "./exportNotes"
+import { getMarkdownFileName } from "./fileName"
+import { type BookNotes, filterGroups, flattenNoteIds, type NoteExport } from "./noteExport"
 
 /** Returns a line for the empty notes that an export skips, and one for its guessed pages. */
 export function listExportNotices(skippedCount: number, guessedCount: number): string[] {
@@ -31,38 +27,44 @@ export function showExportToast(
   showToast([message, ...notices].join("\n"))
 }
 
-/** Returns those of `noteIds` that have saved text. If there are none, it tells the reader. */
-export function requireNotesWithText(database: Database, book: Book, noteIds: string[]): string[] {
-  const exportedIds = excludeIds(noteIds, listEmptyNoteIds(database, book.id))
+/** Returns the notes of `groups` that have saved text. If there are none, it tells the reader. */
+export function requireNotesWithText(database: Database, groups: BookNotes[]): string[] {
+  const noteIds = flattenNoteIds(groups)
+  const emptyIds = groups.flatMap(({ book }) => listEmptyNoteIds(database, book.id))
+  const exportedIds = excludeIds(noteIds, emptyIds)
   if (exportedIds.length === 0)
     showErrorToast(i18n.t("exporting.noText", { count: noteIds.length }))
   return exportedIds
 }
 
-export async function shareNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
-  if (requireNotesWithText(library.database, book, noteIds).length === 0) return
+export async function shareNotes(library: Library, { title, groups }: NoteExport): Promise<void> {
+  const exportedIds = requireNotesWithText(library.database, groups)
+  if (exportedIds.length === 0) return
   try {
-    await shareExport(library, book, noteIds)
+    const markdown = await formatGroups(library.database, filterGroups(groups, exportedIds))
+    const bytes = new TextEncoder().encode(markdown)
+    await shareBytes(library, getMarkdownFileName(title), bytes, "text/markdown")
   } catch (error) {
     library.errorLog.recordError("export.share", error)
     showErrorToast(i18n.t("exporting.shareFailed"))
   }
 }
 
-export async function copyNotes(library: Library, book: Book, noteIds: string[]): Promise<void> {
+export async function copyNotes(library: Library, noteExport: NoteExport): Promise<void> {
   const { database, sharing, system } = library
-  const exportedIds = requireNotesWithText(database, book, noteIds)
-  const count = exportedIds.length
-  if (count === 0) return
+  const { groups } = noteExport
+  const exportedIds = requireNotesWithText(database, groups)
+  if (exportedIds.length === 0) return
   try {
-    await sharing.copyText(await formatExport(database, book, noteIds))
+    await sharing.copyText(await formatGroups(database, filterGroups(groups, exportedIds)))
     system.playHaptic("success")
-    showExportToast(database, i18n.t("exporting.copied", { count }), noteIds, exportedIds)
+    const message = i18n.t("exporting.copied", { count: exportedIds.length })
+    showExportToast(database, message, flattenNoteIds(groups), exportedIds)
   } catch (error) {
     library.errorLog.recordError("export.copy", error)
     showErrorToast(i18n.t("exporting.copyFailed"), {
       label: i18n.t("exporting.share"),
-      onPress: () => void shareNotes(library, book, noteIds),
+      onPress: () => void shareNotes(library, noteExport),
     })
   }
 }

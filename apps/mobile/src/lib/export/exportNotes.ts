@@ -2,15 +2,13 @@ import { and, count, eq, ne, or, type SQL, sql } from "drizzle-orm"
 
 import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Book, notes } from "@/lib/database/schema"
-import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
-import type { Library } from "@/lib/library/library"
 import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
 import { formatNoteMarkdown, hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
 import { getNotes, PAGE_ORDER } from "@/lib/notes/repository"
 import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { Database } from "@/services/services"
 
-import { getMarkdownFileName } from "./fileName"
+import type { BookNotes } from "./noteExport"
 
 /** The number of notes that the Export Sheet formats when it opens. */
 export const INITIAL_PREVIEW_NOTE_COUNT = 10
@@ -92,16 +90,16 @@ export async function formatExport(
   return [formatBookMarkdown(book, []), ...formattedNotes.map(note => note.markdown)].join("\n")
 }
 
+/** Returns each book's heading with its notes, in the order of `groups`. */
+export async function formatGroups(database: Database, groups: BookNotes[]): Promise<string> {
+  const sections: string[] = []
+  for (const { book, noteIds } of groups) {
+    sections.push(await formatExport(database, book, noteIds))
+  }
+  return sections.join("\n")
+}
+
 /** Like `formatExport` but synchronous, for the few notes of a preview. */
 export function formatPreview(database: Database, book: Book, noteIds: string[]): string {
   return formatBookMarkdown(book, getNotes(database, noteIds))
-}
-
-/** Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. */
-export async function shareExport(library: Library, book: Book, noteIds: string[]): Promise<void> {
-  const markdown = await formatExport(library.database, book, noteIds)
-  const uri = await writeTemporaryFile(library.files, getMarkdownFileName(book.title), writer =>
-    writer.writeBytes(new TextEncoder().encode(markdown))
-  )
-  await library.sharing.shareFile(uri, "text/markdown")
 }

@@ -19,9 +19,8 @@ function truncateText(text: string, maxByteCount: number): string {
   return characters.join("")
 }
 
-/** Returns `title`, `suffix` and ".md" as a name that is valid on every file system. */
-export function getMarkdownFileName(title: string, suffix = ""): string {
-  const ending = `${suffix}.md`
+/** Returns `title` and `ending` as a name that is valid on every file system. */
+export function getFileName(title: string, ending: string): string {
   const validTitle = title
     .normalize()
     .replace(INVALID_CHARACTER_PATTERN, " ")
@@ -30,4 +29,8 @@ export function getMarkdownFileName(title: string, suffix = ""): string {
     .replace(WINDOWS_DEVICE_PATTERN, "$&_")
   const stem = truncateText(validTitle, MAX_FILE_NAME_BYTES - countBytes(ending)).trimEnd()
   return (stem || FALLBACK_STEM) + ending
+}
+
+export function getMarkdownFileName(title: string, suffix = ""): string {
+  return getFileName(title, `${suffix}.md`)
 }

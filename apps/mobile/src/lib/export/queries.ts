@@ -1,30 +1,30 @@
 import { useDatabaseQuery } from "@/lib/database/queries"
-import type { Book } from "@/lib/database/schema"
-import { useNoteIds } from "@/lib/notes/queries"
 
 import { countGuessedPages, excludeIds, formatPreview } from "./exportNotes"
+import { type BookNotes, flattenNoteIds } from "./noteExport"
 import { listUnexportableNoteIds, listUnsavedNoteIds } from "./unsavedText"
 
-/** Returns the selected notes with text or a draft, in page order. A new selection runs no query. */
-export function useExportableNoteIds(bookId: string, selectedIds: string[]): string[] {
-  const orderedIds = useNoteIds(bookId)
-  const emptyIds = useDatabaseQuery(["unexportableNoteIds", bookId], database =>
-    listUnexportableNoteIds(database, bookId)
+/** Returns the notes with text or a draft. A new selection in the same books runs no query. */
+export function useExportableNoteIds(groups: BookNotes[]): string[] {
+  const bookIds = groups.map(group => group.book.id)
+  const emptyIds = useDatabaseQuery(["unexportableNoteIds", bookIds], database =>
+    bookIds.flatMap(bookId => listUnexportableNoteIds(database, bookId))
   )
-  const exportableIds = new Set(excludeIds(selectedIds, emptyIds))
-  return orderedIds.filter(id => exportableIds.has(id))
+  return excludeIds(flattenNoteIds(groups), emptyIds)
 }
 
-export function useUnsavedNoteCount(bookId: string, selectedIds: string[]): number {
-  const unsavedIds = useDatabaseQuery(["unsavedNoteIds", bookId], database =>
-    listUnsavedNoteIds(database, bookId)
+export function useUnsavedNoteCount(groups: BookNotes[]): number {
+  const bookIds = groups.map(group => group.book.id)
+  const unsavedIds = useDatabaseQuery(["unsavedNoteIds", bookIds], database =>
+    bookIds.flatMap(bookId => listUnsavedNoteIds(database, bookId))
   )
-  return selectedIds.length - excludeIds(selectedIds, unsavedIds).length
+  const noteIds = flattenNoteIds(groups)
+  return noteIds.length - excludeIds(noteIds, unsavedIds).length
 }
 
-export function useExportMarkdown(book: Book, noteIds: string[]): string {
-  return useDatabaseQuery(["exportMarkdown", book, noteIds], database =>
-    formatPreview(database, book, noteIds)
+export function useExportMarkdown(groups: BookNotes[]): string {
+  return useDatabaseQuery(["exportMarkdown", groups], database =>
+    groups.map(({ book, noteIds }) => formatPreview(database, book, noteIds)).join("\n")
   )
 }
 

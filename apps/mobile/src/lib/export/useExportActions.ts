@@ -4,32 +4,38 @@ import { exitSelectionMode } from "@/lib/notes/selection"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
 
 import { copyNotes, shareNotes } from "./exportActions"
+import { createBookExport, flattenNoteIds, type NoteExport } from "./noteExport"
 import { resolveUnsavedText } from "./unsavedText"
 
-export interface ExportActions {
+export interface MarkdownActions {
   copySelection: () => Promise<unknown>
   shareSelection: () => Promise<unknown>
+}
+
+export interface ExportActions extends MarkdownActions {
   appendSelection: () => Promise<unknown>
   isAppending: boolean
 }
 
+export function useMarkdownActions(noteExport: NoteExport): MarkdownActions {
+  const { write } = useWrite()
+  const runExport = (operation: string, exportNotes: typeof copyNotes): Promise<boolean> =>
+    write(operation, async library => {
+      if (await resolveUnsavedText(library.database, flattenNoteIds(noteExport.groups))) {
+        await exportNotes(library, noteExport)
+      }
+    })
+  return {
+    copySelection: () => runExport("export.copy", copyNotes),
+    shareSelection: () => runExport("export.share", shareNotes),
+  }
+}
+
 /** Copy and Share keep the selection. A successful append ends selection mode. */
 export function useExportActions(book: Book, noteIds: string[]): ExportActions {
-  const { write } = useWrite()
   const { write: writeAppend, isWriting: isAppending } = useWrite()
   return {
-    copySelection: () =>
-      write("export.copy", async library => {
-        if (await resolveUnsavedText(library.database, noteIds)) {
-          await copyNotes(library, book, noteIds)
-        }
-      }),
-    shareSelection: () =>
-      write("export.share", async library => {
-        if (await resolveUnsavedText(library.database, noteIds)) {
-          await shareNotes(library, book, noteIds)
-        }
-      }),
+    ...useMarkdownActions(createBookExport(book, noteIds)),
     appendSelection: () =>
       writeAppend("vault.append", async library => {
         if (await runAppendFlow(library, book, noteIds)) exitSelectionMode()

@@ -1,4 +1,6 @@
 import type { FileStore, FileWriter } from "@/services/fileStore"
+import type { Services } from "@/services/services"
+import type { MimeType } from "@/services/sharing"
 
 /** Returns the URI of a temporary file that `write` has filled. A failure leaves no file. */
 export async function writeTemporaryFile(
@@ -14,6 +16,20 @@ export async function writeTemporaryFile(
     throw error
   }
   return writer.close()
+}
+
+/**
+ * Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. The
+ * file store removes it after the next launch.
+ */
+export async function shareBytes(
+  { files, sharing }: Pick<Services, "files" | "sharing">,
+  fileName: string,
+  bytes: Uint8Array,
+  mimeType: MimeType
+): Promise<void> {
+  const uri = await writeTemporaryFile(files, fileName, writer => writer.writeBytes(bytes))
+  await sharing.shareFile(uri, mimeType)
 }
 
 /** Never rejects: the system purges what remains in the cache. */

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native"
 
 import { useDatabaseQuery } from "@/lib/database/queries"
+import type { BookNotes } from "@/lib/export/noteExport"
 import { listTags } from "@/lib/tags/repository"
 
 import {
-  type BookMatches,
   getSearchResultNote,
   listRecentNotes,
   listSearchableBooks,
@@ -18,7 +18,7 @@ export function useLibraryTags(): string[] {
 }
 
 /** Returns the recent notes if `filter` is null. */
-export function useSearchResults(filter: SearchFilter | null): BookMatches[] {
+export function useSearchResults(filter: SearchFilter | null): BookNotes[] {
   const options = { isSubscribed: useIsFocused() }
   const books = useDatabaseQuery(["searchableBooks"], listSearchableBooks, options)
   // React Query serializes the key on each render, which is slow for the whole of `books`.

@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, or, type SQL, sql } from "drizzle-orm"
 
 import { listShelfBooks } from "@/lib/books/repository"
 import { type Book, type Note, notes } from "@/lib/database/schema"
+import type { BookNotes } from "@/lib/export/noteExport"
 import type { NotePage } from "@/lib/notes/pageLabel"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
@@ -22,11 +23,6 @@ export interface SearchableBook extends Book {
   searchText: string
 }
 
-export interface BookMatches {
-  book: Book
-  noteIds: string[]
-}
-
 export type SearchResultNote = NotePage & Pick<Note, (typeof SEARCHED_COLUMNS)[number]>
 
 /** Returns all books in the order of the shelf. */
@@ -44,7 +40,7 @@ function containsText(text: string): SQL {
 }
 
 /** SQLite joins the ids, because one row per note would cost more than the search itself. */
-function groupByBook(database: Database, books: Book[], condition: SQL | undefined): BookMatches[] {
+function groupByBook(database: Database, books: Book[], condition: SQL | undefined): BookNotes[] {
   const noteIdsJson = sql<string>`json_group_array(${notes.id} order by ${sql.join(PAGE_ORDER, sql`, `)})`
   const rows = database
     .select({ bookId: notes.bookId, noteIdsJson })
@@ -72,7 +68,7 @@ export function searchNotes(
   database: Database,
   books: SearchableBook[],
   { terms, tags }: SearchFilter
-): BookMatches[] {
+): BookNotes[] {
   const termConditions = terms.map(term =>
     or(inArray(notes.bookId, findBookIds(books, [term])), containsText(term))
   )
@@ -83,7 +79,7 @@ export function searchNotes(
   )
 }
 
-export function listRecentNotes(database: Database, books: Book[]): BookMatches[] {
+export function listRecentNotes(database: Database, books: Book[]): BookNotes[] {
   const recentIds = database
     .select({ id: notes.id })
     .from(notes)

@@ -1,6 +1,7 @@
 import type { Book, PendingAppend } from "@/lib/database/schema"
 import { requireNotesWithText, shareNotes, showExportToast } from "@/lib/export/exportActions"
 import { countConflictingNotes } from "@/lib/export/exportNotes"
+import { createBookExport } from "@/lib/export/noteExport"
 import { resolveUnsavedText } from "@/lib/export/unsavedText"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
@@ -74,10 +75,10 @@ export async function runAppendFlow(
   const { database, system, vault } = library
   if (!(await resolveUnsavedText(database, noteIds))) return false
 
-  const notes = listExportTimes(database, requireNotesWithText(database, book, noteIds))
+  const notes = listExportTimes(database, requireNotesWithText(database, [{ book, noteIds }]))
   if (notes.length === 0) return false
   if (!vault.isAvailable()) {
-    if (await confirmShareFallback()) await shareNotes(library, book, noteIds)
+    if (await confirmShareFallback()) await shareNotes(library, createBookExport(book, noteIds))
     return false
   }
   const unfinishedCount = countUnfinishedNotes(database, noteIds)

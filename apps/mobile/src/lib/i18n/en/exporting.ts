@@ -4,6 +4,7 @@ export const exporting = {
   share: "Share",
   shareFile: "Share as .md file",
   copyToClipboard: "Copy to clipboard",
+  searchResults: "Search results",
   title_one: "Export {{count}} note",
   title_other: "Export {{count}} notes",
   skipped_one: "{{count}} empty note is left out",

@@ -7,6 +7,7 @@ export const exporting: ChineseCatalog<typeof english> = {
   share: "分享",
   shareFile: "分享 .md 文件",
   copyToClipboard: "复制到剪贴板",
+  searchResults: "搜索结果",
   title_other: "导出 {{count}} 条笔记",
   skipped_other: "已跳过 {{count}} 条空笔记",
   guessed_other: "有 {{count}} 个页码是推测的",
