@@ -4,7 +4,8 @@ import { BackupError } from "./backupError"
 import { bookSchema } from "./rowSchemas"
 
 export const MANIFEST_FILE_NAME = "margent-backup.json"
-export const MANIFEST_HEADER = { format: "margent-backup", version: 2 } as const
+/** Version 3 added stars. An app that read it as version 2 would keep their edit ids and drop them. */
+export const MANIFEST_HEADER = { format: "margent-backup", version: 3 } as const
 /** So many notes are read, validated or merged in one step. A painted note takes about 10 kB. */
 export const NOTES_PER_BATCH = 20
 

@@ -132,9 +132,9 @@ describe("refuses", () => {
       patchHeader(zipSync(entries), PHOTO_PATH, "size", [1]),
     ],
     [
-      "version 3",
+      "version 4",
       "newerVersion",
-      editManifest(manifest => Object.assign(manifest, { version: 3, books: {} })),
+      editManifest(manifest => Object.assign(manifest, { version: 4, books: {} })),
     ],
     ["a parent path", "unsafePath", addEntry("photos/../../file")],
     ["a parent path with backslashes", "unsafePath", addEntry("..\\file")],

@@ -46,6 +46,7 @@ const note = fc.record({
   page: fc.option(fc.integer({ min: 1, max: 9999 })),
   pageSource: fc.option(fc.constantFrom(...PAGE_SOURCES)),
   tags: fc.array(nonEmptyText, { maxLength: 3 }),
+  isStarred: fc.boolean(),
   excerptText: paragraphs,
   excerptStatus: status,
   excerptSavedAt: fc.option(timestamp),

@@ -45,6 +45,7 @@ const EDITS = {
   discardText: ({ database }, note, { kind }) => discardDraft(database, note.id, kind),
   addTag: ({ database, createId }, note) => addNoteTags(database, note.id, [createId()]),
   removeTag: ({ database }, note) => removeNoteTag(database, note.id, note.tags[0]),
+  toggleStar: ({ database }, note) => updateNote(database, note.id, { isStarred: !note.isStarred }),
   setPage: ({ database }, note, { index }) =>
     updateNote(database, note.id, { page: 9 - index, pageSource: "typed" }),
   addPhoto: (phone, note) =>

@@ -25,7 +25,7 @@ export interface Field<Row> {
   columns: (keyof Row & string)[]
   /** An edit is a change of this value. Null means blank. Default: the values of `columns`. */
   getValue?: (row: Row) => unknown
-  /** False for a value that the app filled in, or that is not saved. Default: true. */
+  /** False for a value that the app filled in, that is not saved or that is no content. Default: true. */
   isReaderValue?: (row: Row) => boolean
   /** Where both phones changed the field, the higher one wins. Default: 1 for a reader's value. */
   getPriority?: (row: Row) => number

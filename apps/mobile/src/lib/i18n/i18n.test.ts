@@ -28,6 +28,10 @@ describe("catalogs", () => {
     expect(englishEntries).toEqual([])
   })
 
+  it("leave Chinese title marks to the quoted format", () => {
+    expect(listEntries(zh).filter(([, text]) => text.includes("《{{"))).toEqual([])
+  })
+
   it.each([
     ["en", 0, "0 notes"],
     ["en", 1, "1 note"],

@@ -4,6 +4,7 @@ import "intl-pluralrules"
 import { createInstance } from "i18next"
 import { initReactI18next } from "react-i18next"
 
+import { quoteTitle } from "@/lib/books/titleMarks"
 import type { Settings } from "@/lib/database/schema"
 
 import { en } from "./en"
@@ -27,6 +28,10 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show its entities.
   interpolation: { escapeValue: false },
 })
+
+i18n.services.formatter?.add("quoted", (title: string, language) =>
+  quoteTitle(title, language === "zh" ? "zh" : "en")
+)
 
 /** For "system", returns the first of `systemLanguageTags` that has a catalog, or else English. */
 export function resolveLanguage(

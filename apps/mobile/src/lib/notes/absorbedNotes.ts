@@ -3,15 +3,15 @@ import { sql } from "drizzle-orm"
 
 import { isInList } from "@/lib/database/batches"
 import { type Note, type NoteImage, notes } from "@/lib/database/schema"
-import { getEditIds, isReaderValue, isRecordedEditId } from "@/lib/edits/fields"
+import { getEditIds, isReaderValue, isRecordedEditId, uniteLists } from "@/lib/edits/fields"
 import { mergeTags } from "@/lib/tags/parseTags"
 import type { Database } from "@/services/services"
 
 import { BLOCK_KINDS, getBlock, listTypedTexts, type NoteBlock } from "./blocks"
 import { getExportStateAfterMerge } from "./exportState"
 import { getImageKey, getNotesWithImages, hasSameFiles, type NoteWithImages } from "./images"
-import { IMAGE_FIELDS, NOTE_FIELDS } from "./noteFields"
-import { updateNote } from "./repository"
+import { IMAGE_FIELDS, NOTE_FIELDS, STAR_FIELD } from "./noteFields"
+import { getNote, updateNote } from "./repository"
 
 function listImageEditIds({ images }: NoteWithImages): string[] {
   const editIds = images.flatMap(image =>
@@ -64,6 +64,18 @@ function isAbsorbed(target: NoteWithImages, part: NoteWithImages, isPartAdded: b
   )
 }
 
+/** Passes on a star that `part` got after the merge. The recorded edits make that happen once. */
+function transferStar(database: Database, targetId: string, part: NoteWithImages): void {
+  if (!part.isStarred) return
+  const mergedNotes = getNote(database, targetId)?.mergedNotes ?? {}
+  const mergedEditIds = mergedNotes[part.id] ?? []
+  if (getEditIds(STAR_FIELD, part).every(id => mergedEditIds.includes(id))) return
+  updateNote(database, targetId, {
+    isStarred: true,
+    mergedNotes: { ...mergedNotes, [part.id]: uniteLists(mergedEditIds, listEditIds(part)) },
+  })
+}
+
 /** A merge before database version 3 left no record, but shows as one image in two notes. */
 function listCandidates(database: Database): [targetId: string, partId: string][] {
   return database.values(sql`
@@ -97,6 +109,7 @@ export function deleteAbsorbedNotes(database: Database, addedNoteIds: Set<string
     if (target.lastExportedAt === null && part.lastExportedAt !== null) {
       updateNote(database, targetId, getExportStateAfterMerge([target, part]))
     }
+    transferStar(database, targetId, part)
     noteById.delete(partId)
     absorbedIds.push(partId)
   }

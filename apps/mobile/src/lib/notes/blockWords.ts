@@ -1,20 +1,12 @@
 import { type DetectedBox, findWords, type RecognizedWord } from "@margent/shared"
-import { type SQL, sql } from "drizzle-orm"
 
-import { type NoteImage, notes, type Recognition } from "@/lib/database/schema"
+import { type NoteImage, type Recognition } from "@/lib/database/schema"
 import { getBounds, getStoredSelection, groupPassages } from "@/lib/mask/passages"
 import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 import type { Database } from "@/services/services"
 
 import { alignWords } from "./alignWords"
-import {
-  BLOCK_COLUMNS,
-  BLOCK_KINDS,
-  type BlockKind,
-  getBlock,
-  type NoteBlock,
-  updateBlock,
-} from "./blocks"
+import { BLOCK_COLUMNS, type BlockKind, getBlock, type NoteBlock, updateBlock } from "./blocks"
 import { getImageKey, type NoteWithImages } from "./images"
 import { createRecognition, unpackWords } from "./recognitions"
 import { getNote } from "./repository"
@@ -111,14 +103,6 @@ export function confirmWords(
 /** Needs no diff, so it also counts flagged words that an edit has replaced or deleted. */
 export function hasFlaggedWords({ recognitions }: NoteBlock): boolean {
   return recognitions.some(({ alternatives }) => Object.keys(alternatives).length > 0)
-}
-
-/** `hasFlaggedWords` of either block, in SQL. Inside a JSON string, these quotes would be escaped. */
-export function matchFlaggedNotes(): SQL {
-  const conditions = BLOCK_KINDS.map(
-    kind => sql`instr(${notes[BLOCK_COLUMNS.recognitions[kind]]}, '"alternatives":{"') > 0`
-  )
-  return sql`(${sql.join(conditions, sql` or `)})`
 }
 
 export function hasUnreadableText({ recognitions }: NoteBlock): boolean {

@@ -187,6 +187,7 @@ export function mergeNotes(database: Database, noteIds: string[]): void {
       ...mergePages(parts),
       isPageRemoved: parts.some(hasPageWithoutPhoto),
       tags: mergeTags(...parts.map(part => part.tags)),
+      isStarred: parts.some(part => part.isStarred),
       mergedNotes: Object.assign({}, ...parts.map(part => part.mergedNotes), editIdsByNoteId),
       removedImageKeys: uniteLists(...parts.map(part => part.removedImageKeys)),
     })

@@ -1,5 +1,5 @@
-import { noteImages, notes } from "@/lib/database/schema"
-import { defineFields } from "@/lib/edits/fields"
+import { type Note, noteImages, notes } from "@/lib/database/schema"
+import { defineFields, type Field } from "@/lib/edits/fields"
 import { mergeTags } from "@/lib/tags/parseTags"
 
 import { BLOCK_KINDS } from "./blockColumns"
@@ -7,6 +7,14 @@ import { defineBlockFields } from "./blockFields"
 import { EXPORT_STATE_COLUMNS } from "./exportState"
 
 const PRIORITY_BY_PAGE_SOURCE = { sequence: 0, photo: 1, typed: 2 }
+
+/** A star is no activity on its book. Where both phones changed it, the note stays starred. */
+export const STAR_FIELD: Field<Note> = {
+  columns: ["isStarred"],
+  getValue: note => note.isStarred || null,
+  isReaderValue: () => false,
+  getPriority: note => Number(note.isStarred),
+}
 
 export const NOTE_FIELDS = defineFields(
   notes,
@@ -17,6 +25,7 @@ export const NOTE_FIELDS = defineFields(
       isReaderValue: note => note.pageSource === "typed",
       getPriority: note => PRIORITY_BY_PAGE_SOURCE[note.pageSource ?? "sequence"],
     },
+    STAR_FIELD,
     { columns: ["isPageRemoved"], getValue: note => note.isPageRemoved || null },
     {
       columns: ["isJoinDeclined"],

@@ -1,6 +1,6 @@
-import { and, eq, not, or, type SQL, sql } from "drizzle-orm"
+import { and, count, eq, not, or, type SQL, sql } from "drizzle-orm"
 
-import { noteImages, notes } from "@/lib/database/schema"
+import { HAS_FAILED_BLOCK, noteImages, notes } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { BLOCK_COLUMNS, BLOCK_KINDS, type BlockKind } from "@/lib/notes/blocks"
 import { PAGE_ORDER } from "@/lib/notes/repository"
@@ -28,6 +28,8 @@ function matchFailedBlocks(bookId: string): MatchBlocks {
     )
 }
 
+const HAS_PHOTO = sql`exists (select 1 from ${noteImages} where ${noteImages.noteId} = ${notes.id})`
+
 /** A detection that found marks has already looked for the page number. */
 const NEEDS_PAGE_JOB = and(IS_PAGE_UNKNOWN, eq(noteImages.detectedBoxes, []))
 
@@ -47,10 +49,6 @@ function listRequests(database: Database, matchBlocks: MatchBlocks): JobRequest[
   })
 }
 
-function countNotes(database: Database, matchBlocks: MatchBlocks): number {
-  return new Set(listRequests(database, matchBlocks).map(request => request.noteId)).size
-}
-
 function enqueueBlocks(library: Library, matchBlocks: MatchBlocks): void {
   if (!hasConsent(library)) return
   library.database.transaction(database =>
@@ -64,7 +62,13 @@ export function rerunBlock(library: Library, noteId: string, kind: BlockKind): v
 }
 
 export function countFailedNotes(database: Database, bookId: string): number {
-  return countNotes(database, matchFailedBlocks(bookId))
+  const isFailed = or(...BLOCK_KINDS.map(matchFailedBlocks(bookId)))
+  const [{ noteCount }] = database
+    .select({ noteCount: count() })
+    .from(notes)
+    .where(and(eq(notes.bookId, bookId), HAS_FAILED_BLOCK, isFailed, HAS_PHOTO))
+    .all()
+  return noteCount
 }
 
 export function retryFailedNotes(library: Library, bookId: string): void {
@@ -73,7 +77,7 @@ export function retryFailedNotes(library: Library, bookId: string): void {
 
 /** Counts the notes with a photo that was captured, or whose job was canceled, without consent. */
 export function countPendingNotes(database: Database): number {
-  return countNotes(database, matchPendingBlocks)
+  return new Set(listRequests(database, matchPendingBlocks).map(request => request.noteId)).size
 }
 
 export function recognizePendingNotes(library: Library): void {

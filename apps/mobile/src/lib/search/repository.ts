@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, or, type SQL, sql } from "drizzle-orm"
 
 import { listShelfBooks } from "@/lib/books/repository"
-import { type Book, type Note, notes } from "@/lib/database/schema"
+import { type Book, IS_STARRED, type Note, notes } from "@/lib/database/schema"
 import type { BookNotes } from "@/lib/export/noteExport"
 import type { NotePage } from "@/lib/notes/pageLabel"
 import { PAGE_ORDER } from "@/lib/notes/repository"
@@ -16,6 +16,7 @@ export interface SearchFilter {
   /** From `getSearchTerms`. */
   terms: string[]
   tags: string[]
+  isStarred?: boolean
 }
 
 export interface SearchableBook extends Book {
@@ -23,7 +24,8 @@ export interface SearchableBook extends Book {
   searchText: string
 }
 
-export type SearchResultNote = NotePage & Pick<Note, (typeof SEARCHED_COLUMNS)[number]>
+export type SearchResultNote = NotePage &
+  Pick<Note, "isStarred" | (typeof SEARCHED_COLUMNS)[number]>
 
 /** Returns all books in the order of the shelf. */
 export function listSearchableBooks(database: Database): SearchableBook[] {
@@ -67,14 +69,15 @@ function findBookIds(books: SearchableBook[], terms: string[]): string[] {
 export function searchNotes(
   database: Database,
   books: SearchableBook[],
-  { terms, tags }: SearchFilter
+  { terms, tags, isStarred = false }: SearchFilter
 ): BookNotes[] {
   const termConditions = terms.map(term =>
     or(inArray(notes.bookId, findBookIds(books, [term])), containsText(term))
   )
-  const tagConditions = tags.map(tag => containsText(getTagLine(tag)))
-  const matchedBookIds = new Set(tags.length === 0 ? findBookIds(books, terms) : [])
-  return groupByBook(database, books, and(...termConditions, ...tagConditions)).filter(
+  const noteConditions = tags.map(tag => containsText(getTagLine(tag)))
+  if (isStarred) noteConditions.push(IS_STARRED)
+  const matchedBookIds = new Set(noteConditions.length === 0 ? findBookIds(books, terms) : [])
+  return groupByBook(database, books, and(...termConditions, ...noteConditions)).filter(
     ({ book, noteIds }) => noteIds.length > 0 || matchedBookIds.has(book.id)
   )
 }
@@ -102,6 +105,7 @@ export function getSearchResultNote(database: Database, noteId: string): SearchR
       thoughtText,
       thoughtDraft,
       tags,
+      isStarred: notes.isStarred,
     })
     .from(notes)
   return query.where(eq(notes.id, noteId)).get() ?? null

@@ -42,9 +42,9 @@ export function insertSibling(
   position: number,
   { images, ...values }: NoteChanges & Pick<NoteWithImages, "id" | "images">
 ): void {
-  const { bookId, tags, updatedAt } = source
+  const { bookId, tags, isStarred, updatedAt } = source
   const createdAt = new Date(Date.parse(source.createdAt) + position).toISOString()
-  const note = { bookId, tags, createdAt, updatedAt, ...getNotePage(source), ...values }
+  const note = { bookId, tags, isStarred, createdAt, updatedAt, ...getNotePage(source), ...values }
   database
     .insert(notes)
     .values({ ...note, searchText: getSearchText(note) })

@@ -1,14 +1,9 @@
 import { findWords, type TextRange } from "@margent/shared"
 import { and, eq, sql } from "drizzle-orm"
 
-import { notes } from "@/lib/database/schema"
+import { HAS_FLAGGED_WORDS, notes } from "@/lib/database/schema"
 import { BLOCK_KINDS, type BlockKind, getBlock, type NoteBlock } from "@/lib/notes/blocks"
-import {
-  getBlockWords,
-  hasFlaggedWords,
-  hasUnreadableText,
-  matchFlaggedNotes,
-} from "@/lib/notes/blockWords"
+import { getBlockWords, hasFlaggedWords, hasUnreadableText } from "@/lib/notes/blockWords"
 import { getNotesWithImages, type NoteWithImages } from "@/lib/notes/images"
 import { PAGE_ORDER } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
@@ -67,7 +62,7 @@ export function listFlaggedWords(database: Database, bookId: string): FlaggedWor
   const query = database
     .select({ id: notes.id, version: sql`${notes.editIds} || ${notes.removedImageKeys}` })
     .from(notes)
-    .where(and(eq(notes.bookId, bookId), matchFlaggedNotes()))
+    .where(and(eq(notes.bookId, bookId), HAS_FLAGGED_WORDS))
     .orderBy(...PAGE_ORDER)
   const versionByNoteId = new Map(database.values<[string, string]>(query))
   const noteIds = [...versionByNoteId.keys()]

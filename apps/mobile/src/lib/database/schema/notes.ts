@@ -39,6 +39,13 @@ export const IS_APPENDABLE_NOTE = sql.raw(
   ].join(" and ")
 )
 
+// Conditions of partial indexes. SQLite uses such an index only for a query with the same condition.
+export const IS_STARRED = sql`is_starred`
+export const HAS_EXCERPT = sql`trim(excerpt_text, char(9, 10, 13, 32, 160, 12288)) <> ''`
+export const HAS_FAILED_BLOCK = sql`(excerpt_status = 'failed' or thought_status = 'failed')`
+/** `hasFlaggedWords` of either block. Inside a JSON string, these quotes would be escaped. */
+export const HAS_FLAGGED_WORDS = sql`instr(excerpt_recognitions || thought_recognitions, '"alternatives":{"')`
+
 /** `NoteBlock` in lib/notes/blocks.ts documents the excerpt and thought columns. */
 export const notes = sqliteTable(
   "notes",
@@ -53,6 +60,7 @@ export const notes = sqliteTable(
     lastPage: integer("last_page"),
     pageSource: text("page_source", { enum: PAGE_SOURCES }),
     tags: defineStringList("tags"),
+    isStarred: defineFlag("is_starred"),
 
     excerptText: text("excerpt_text").notNull().default(""),
     excerptStatus: text("excerpt_status", { enum: BLOCK_STATUSES }).notNull().default("pending"),
@@ -100,7 +108,7 @@ export const notes = sqliteTable(
     /** The reader has dismissed the offer to join this note to the previous page's passage. */
     isJoinDeclined: defineFlag("is_join_declined"),
     createdAt: text("created_at").notNull(),
-    /** When the reader last edited the note. Drafts and recognition do not count. */
+    /** When the reader last edited the note. Drafts, stars and recognition do not count. */
     updatedAt: text("updated_at").notNull(),
   },
   table => [
@@ -115,6 +123,12 @@ export const notes = sqliteTable(
       table.id,
       table.searchText
     ),
+    index("notes_starred_index").on(table.bookId).where(IS_STARRED),
+    index("notes_excerpt_index").on(table.id, table.createdAt).where(HAS_EXCERPT),
+    index("notes_failed_index").on(table.bookId).where(HAS_FAILED_BLOCK),
+    index("notes_flagged_index")
+      .on(table.bookId, table.page, table.createdAt)
+      .where(HAS_FLAGGED_WORDS),
   ]
 )
 

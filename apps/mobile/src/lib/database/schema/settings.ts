@@ -30,6 +30,17 @@ export const settings = sqliteTable("settings", {
   language: text({ enum: ["system", "en", "zh"] })
     .notNull()
     .default("system"),
+  shelfOrder: text("shelf_order", { enum: ["activity", "title", "author"] })
+    .notNull()
+    .default("activity"),
+  /** How Book Detail shows the notes. */
+  noteView: text("note_view", { enum: ["list", "read"] })
+    .notNull()
+    .default("list"),
+  isDailyNoteHidden: defineFlag("is_daily_note_hidden"),
+  /** The note that the shelf last showed, which may since have been deleted, and its local date. */
+  dailyNoteId: text("daily_note_id"),
+  dailyNoteDate: text("daily_note_date"),
   lastBackupAt: text("last_backup_at"),
   /** A migration sets it to have `notes.searchText` recomputed after the launch. */
   isSearchTextOutdated: defineFlag("is_search_text_outdated"),

@@ -62,7 +62,7 @@ export const backup = {
       author: "{{title}}: the author “{{value}}”",
       cover: "{{title}}: another cover photo",
       page: "{{title}}: {{value}} instead of {{page}}",
-      book: "{{title}}, {{page}}: this note in “{{value}}”",
+      book: "{{title}}, {{page}}: this note in {{value, quoted}}",
     },
     more: "{{hiddenCount}} more",
     openConflict_one: "Open the note",

@@ -8,7 +8,7 @@ export const books = {
     message:
       "Photograph a page. What you highlighted and what you wrote beside it become a Markdown note.",
   },
-  deleteQuestion: "Delete “{{title}}”?",
+  deleteQuestion: "Delete {{title, quoted}}?",
   deleteMessage_one:
     "This deletes the book and its {{count}} note, photos included. Your vault files stay as they are.",
   deleteMessage_other:
@@ -17,7 +17,7 @@ export const books = {
   deleteBook: "Delete book",
   deleted: "Book deleted",
   duplicate: {
-    title: "“{{title}}” is already on your shelf",
+    title: "{{title, quoted}} is already on your shelf",
     open: "Open that book instead",
     save: "Save anyway",
   },

@@ -20,8 +20,8 @@ export const capture = {
     message_other: "They may be damaged, or in a format that this phone can't open.",
   },
   unsaved: {
-    title_one: "Unsaved photo for “{{bookTitle}}”",
-    title_other: "{{count}} unsaved photos for “{{bookTitle}}”",
+    title_one: "Unsaved photo for {{bookTitle, quoted}}",
+    title_other: "{{count}} unsaved photos for {{bookTitle, quoted}}",
     newBookTitle: "Unsaved photo for a new book",
     page_one: "This photo hasn't become a note yet.",
     page_other: "These photos haven't become notes yet.",

@@ -22,7 +22,7 @@ export const notes = {
     action: "Move",
     title: "Move to another book",
     noOtherBook: "This is your only book. Add another one on the bookshelf first.",
-    done: "Moved to “{{title}}”",
+    done: "Moved to {{title, quoted}}",
   },
   merge: {
     action: "Merge",

@@ -16,7 +16,7 @@ export const capture: ChineseCatalog<typeof english> = {
     message_other: "照片可能已损坏，或本机不支持其格式。",
   },
   unsaved: {
-    title_other: "《{{bookTitle}}》有 {{count}} 张照片尚未保存",
+    title_other: "{{bookTitle, quoted}}有 {{count}} 张照片尚未保存",
     newBookTitle: "新书的照片尚未保存",
     page_other: "照片还未生成笔记。",
     addition_other: "照片还未添加到笔记。",

@@ -23,7 +23,7 @@ export const notes: ChineseCatalog<typeof english> = {
     action: "移动",
     title: "移到另一本书",
     noOtherBook: "目前只有这一本书。请先在书架上添加另一本。",
-    done: "已移到《{{title}}》",
+    done: "已移到{{title, quoted}}",
   },
   merge: {
     action: "合并",
