@@ -10,7 +10,7 @@ export default defineConfig(({ mode }) => ({
       test: {
         name: platform,
         include: ["flows/*.spec.ts"],
-        exclude: platform === "android" ? [] : ["flows/*.android.spec.ts"],
+        exclude: [`flows/*.${platform === "ios" ? "android" : "ios"}.spec.ts`],
         provide: { platform },
         testTimeout: 180_000,
         hookTimeout: 60_000,

@@ -6,7 +6,9 @@ import { fileURLToPath, pathToFileURL } from "node:url"
 
 import type { Platform } from "./bundles"
 
-const DOCUMENT_URI_PREFIX = "content://com.android.externalstorage.documents/document/primary%3A"
+const PROVIDER_URI = "content://com.android.externalstorage.documents"
+/** The last segment of a document URI or a tree URI is the volume and an encoded path. */
+const DOCUMENT_ID_PATTERN = /\/primary%3A([^/]*)$/
 
 /** The state that outlives the app's process. The stand-ins use it; a flow sets and inspects it. */
 export class Phone {
@@ -27,6 +29,8 @@ export class Phone {
   availableByteCount = 20e9
   /** The part of `availableByteCount` that iOS has to purge first. */
   purgeableByteCount = 0
+  /** After this many more bytes, a write to an external file never returns, as at a kill. */
+  externalWriteLimit = Infinity
   isCameraAllowed = true
   /** The photo that the camera inside the app takes. With null it fails. */
   cameraScenePath: string | null = null
@@ -84,20 +88,39 @@ export class Phone {
     return this.getUri(path)
   }
 
-  /** On Android, an external file has a document URI. */
-  getUri(path: string): string {
+  /** Returns the part of `bytes` that a write to `path` stores within `externalWriteLimit`. */
+  limitWrite(path: string, bytes: Uint8Array): Uint8Array {
+    if (!path.startsWith(this.externalDirectory)) return bytes
+    const writtenBytes = bytes.subarray(0, this.externalWriteLimit)
+    this.externalWriteLimit -= writtenBytes.length
+    return writtenBytes
+  }
+
+  /** The URI of a picked directory. On Android it is a tree URI. */
+  getDirectoryUri(path: string): string {
+    if (this.platform === "ios") return `${this.getUri(path)}/`
+    return `${PROVIDER_URI}/tree/${this.getDocumentId(path)}`
+  }
+
+  /** On Android, an external file has a document URI, which can be under the grant of `treeUri`. */
+  getUri(path: string, treeUri = PROVIDER_URI): string {
     if (this.platform === "ios" || !path.startsWith(this.externalDirectory)) {
       return pathToFileURL(path).href
     }
-    return DOCUMENT_URI_PREFIX + encodeURIComponent(relative(this.externalDirectory, path))
+    return `${treeUri}/document/${this.getDocumentId(path)}`
   }
 
   /** Throws for a URI outside `rootDirectory`, so the app reaches no other file of this computer. */
   getPath(uri: string): string {
-    const path = uri.startsWith(DOCUMENT_URI_PREFIX)
-      ? join(this.externalDirectory, decodeURIComponent(uri.slice(DOCUMENT_URI_PREFIX.length)))
+    const documentMatch = uri.startsWith(PROVIDER_URI) && DOCUMENT_ID_PATTERN.exec(uri)
+    const path = documentMatch
+      ? join(this.externalDirectory, decodeURIComponent(documentMatch[1]))
       : fileURLToPath(uri)
     if (!path.startsWith(`${this.rootDirectory}/`)) throw new Error(`${uri} is outside the sandbox`)
     return path
+  }
+
+  private getDocumentId(path: string): string {
+    return encodeURIComponent(`primary:${relative(this.externalDirectory, path)}`)
   }
 }

@@ -1,31 +1,43 @@
-import { type VaultAccess, VaultAccessError } from "@/services/vaultAccess"
+import { type PickedVaultFile, type VaultAccess, VaultAccessError } from "@/services/vaultAccess"
 
 import { concatenateBytes } from "./memoryFile"
 
 export interface VaultOptions {
-  /** The initial content, by file name. */
+  /** The initial content, by path. */
   files?: Map<string, Uint8Array>
-  /** Awaited after each change. */
-  onChange?: (fileName: string, bytes: Uint8Array) => Promise<void>
+  /** Awaited after each change. `bytes` is null for a deleted file. */
+  onChange?: (fileName: string, bytes: Uint8Array | null) => Promise<void>
   onPick?: () => void
   /** Called for a picker that has no queued result. */
   promptForFileName?: () => Promise<string | null>
+  promptForDirectoryName?: () => Promise<string | null>
 }
 
-/** A file's bookmark is its name. */
+/** A bookmark is a path, such as "Reading.md", "Books" or "Books/Walden.md". */
 export interface VaultControls {
   isAvailable: boolean
   /** Creates or replaces a file, as another program would. */
   writeFile(fileName: string, content: string | Uint8Array): Promise<void>
+  deleteFile(fileName: string): Promise<void>
   readBytes(fileName: string): Uint8Array
   readText(fileName: string): string
   listFileNames(): string[]
-  /** Queues the result of one picker, and creates that file if it is missing. Null cancels it. */
+  /** Queues the result of one file or directory picker, which creates it. Null cancels it. */
   enqueuePick(fileName: string | null): void
   /** A moved file keeps its content, but is inaccessible until it is picked again. */
   setMoved(fileName: string, isMoved: boolean): void
+  /** While true, no directory can be listed or written to. Picking one resets it. */
+  areDirectoriesMoved: boolean
   /** Makes the next append fail after it has written `byteCount` bytes. */
   failNextAppendAfter(byteCount: number): void
+}
+
+function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1)
+}
+
+function describePath(path: string): PickedVaultFile {
+  return { displayName: getBaseName(path), bookmark: path }
 }
 
 export function createVaultStandIn({
@@ -33,6 +45,7 @@ export function createVaultStandIn({
   onChange,
   onPick,
   promptForFileName,
+  promptForDirectoryName,
 }: VaultOptions = {}): { service: VaultAccess; controls: VaultControls } {
   const movedFileNames = new Set<string>()
   const queuedPicks: (string | null)[] = []
@@ -40,10 +53,15 @@ export function createVaultStandIn({
 
   const controls: VaultControls = {
     isAvailable: true,
+    areDirectoriesMoved: false,
     async writeFile(fileName, content) {
       const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content
       files.set(fileName, bytes)
       await onChange?.(fileName, bytes)
+    },
+    async deleteFile(fileName) {
+      files.delete(fileName)
+      await onChange?.(fileName, null)
     },
     readBytes(fileName) {
       const bytes = files.get(fileName)
@@ -68,6 +86,10 @@ export function createVaultStandIn({
     return controls.readBytes(bookmark)
   }
 
+  function requireDirectory(bookmark: string): void {
+    if (controls.areDirectoriesMoved) throw new VaultAccessError(`directory ${bookmark} was moved`)
+  }
+
   const service: VaultAccess = {
     isAvailable: () => controls.isAvailable,
     async pickFile() {
@@ -76,7 +98,27 @@ export function createVaultStandIn({
       if (!files.has(fileName)) await controls.writeFile(fileName, "")
       movedFileNames.delete(fileName)
       onPick?.()
-      return { displayName: fileName, bookmark: fileName }
+      return describePath(fileName)
+    },
+    async pickDirectory() {
+      const name = queuedPicks.length > 0 ? queuedPicks.shift() : await promptForDirectoryName?.()
+      if (!name) return null
+      controls.areDirectoriesMoved = false
+      onPick?.()
+      return describePath(name)
+    },
+    async listDirectory(bookmark) {
+      requireDirectory(bookmark)
+      const paths = [...files.keys()].filter(
+        path => path === `${bookmark}/${getBaseName(path)}` && !movedFileNames.has(path)
+      )
+      return { files: paths.map(describePath), bookmark }
+    },
+    async createFile(bookmark, fileName) {
+      requireDirectory(bookmark)
+      const path = `${bookmark}/${fileName}`
+      if (!files.has(path)) await controls.writeFile(path, "")
+      return describePath(path)
     },
     getFileInfo: async bookmark => ({ byteCount: resolveBookmark(bookmark).length, bookmark }),
     readBytes: async (bookmark, offset, length) =>

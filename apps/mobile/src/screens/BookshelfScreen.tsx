@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { BookGrid } from "@/components/books/BookGrid"
 import { EmptyShelf } from "@/components/books/EmptyShelf"
@@ -9,6 +10,7 @@ import { LatestBookCard } from "@/components/books/LatestBookCard"
 import { Button } from "@/components/ui/Button"
 import { TabHeader } from "@/components/ui/Header"
 import { Screen } from "@/components/ui/Screen"
+import { AppendAllRow } from "@/components/vault/AppendAllRow"
 import { useShelfBooks } from "@/lib/books/queries"
 import { useBookActions } from "@/lib/books/useBookActions"
 import { showActionMenu } from "@/lib/feedback/dialog"
@@ -33,7 +35,14 @@ export function BookshelfScreen(): ReactNode {
       {hasBooks ? (
         <BookGrid
           books={books}
-          header={<LatestBookCard book={books[0]} />}
+          header={
+            <>
+              <LatestBookCard book={books[0]} />
+              <View className="px-2 pb-2">
+                <AppendAllRow />
+              </View>
+            </>
+          }
           onOpen={book => navigation.navigate("BookDetail", { bookId: book.id })}
           onShowMenu={book => void showActionMenu(book.title, getBookActions(book))}
         />

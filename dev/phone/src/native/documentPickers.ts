@@ -17,6 +17,11 @@ interface PickOptions {
   requestLongTermAccess?: boolean
 }
 
+/** A bookmark is the URI in base64, as on Android. */
+function grantLastingAccess(uri: string): object {
+  return { bookmarkStatus: "success", bookmark: btoa(uri) }
+}
+
 export function createDocumentPickerModules(phone: Phone): Record<string, object> {
   function copyToCache(path: string): string {
     return phone.writeCacheFile("DocumentPicker", extname(path), readFileSync(path))
@@ -41,15 +46,20 @@ export function createDocumentPickerModules(phone: Phone): Record<string, object
       },
     },
     RNDocumentPicker: {
-      /** A bookmark is the URI in base64, as on Android. */
       async pick({ mode, requestLongTermAccess }: PickOptions) {
         const paths = phone.pickerResults.shift()
         if (!paths) throw createCodedError("OPERATION_CANCELED", "the picker was canceled")
         return paths.map(path => {
           const uri = mode === "open" ? phone.getUri(path) : copyToCache(path)
-          const access = requestLongTermAccess && { bookmarkStatus: "success", bookmark: btoa(uri) }
+          const access = requestLongTermAccess && grantLastingAccess(uri)
           return { uri, name: basename(path), type: "application/octet-stream", ...access }
         })
+      },
+      async pickDirectory({ requestLongTermAccess }: PickOptions) {
+        const [path] = phone.pickerResults.shift() ?? []
+        if (!path) throw createCodedError("OPERATION_CANCELED", "the picker was canceled")
+        const uri = phone.getDirectoryUri(path)
+        return { uri, ...(requestLongTermAccess && grantLastingAccess(uri)) }
       },
       releaseSecureAccess: async () => null,
       // Android asks for the destination and writes in two calls.

@@ -3,9 +3,10 @@
 import fs from "node:fs"
 import { join } from "node:path"
 
-import { SharedObject } from "../bridge"
+import { PENDING_RESULT, SharedObject } from "../bridge"
 import type { Phone } from "../phone"
 import { sendHttpRequest } from "./networking"
+import { createStorageAccessFramework } from "./storageAccessFramework"
 
 class FileHandle extends SharedObject {
   private readonly descriptor: number
@@ -13,7 +14,11 @@ class FileHandle extends SharedObject {
   private position = 0
 
   /** iOS opens only a file that exists, and a document provider can truncate in mode "w". */
-  constructor(path: string, mode: string) {
+  constructor(
+    private readonly phone: Phone,
+    private readonly path: string,
+    mode: string
+  ) {
     super()
     this.descriptor = fs.openSync(path, mode === "r" ? "r" : "r+")
     if (mode === "w" || mode === "wt") fs.ftruncateSync(this.descriptor)
@@ -33,8 +38,10 @@ class FileHandle extends SharedObject {
     this.position += byteCount
     return bytes.subarray(0, byteCount)
   }
-  async writeBytes(bytes: Uint8Array): Promise<void> {
-    this.position += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.position)
+  async writeBytes(bytes: Uint8Array): Promise<symbol | undefined> {
+    const { length } = this.phone.limitWrite(this.path, bytes)
+    this.position += fs.writeSync(this.descriptor, bytes, 0, length, this.position)
+    return length < bytes.length ? PENDING_RESULT : undefined
   }
   close(): void {
     fs.closeSync(this.descriptor)
@@ -93,7 +100,7 @@ class File extends Entry {
     fs.writeFileSync(this.getPath(), "", { flag: overwrite ? "w" : "wx" })
   }
   open(mode: string): FileHandle {
-    return new FileHandle(this.getPath(), mode)
+    return new FileHandle(this.phone, this.getPath(), mode)
   }
   textSync(): string {
     return fs.readFileSync(this.getPath(), "utf8")
@@ -147,6 +154,7 @@ export function createFileSystemModules(phone: Phone): Record<string, object> {
     ExponentFileSystem: {
       ...directories,
       getFreeDiskStorageAsync: async () => phone.availableByteCount,
+      ...(phone.platform === "android" && createStorageAccessFramework(phone)),
     },
   }
 }

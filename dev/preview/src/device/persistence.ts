@@ -16,8 +16,9 @@ export async function loadVaultFiles(): Promise<Map<string, Uint8Array>> {
   return new Map(await entries<string, Uint8Array>(vaultStore))
 }
 
-export function saveVaultFile(fileName: string, bytes: Uint8Array): Promise<void> {
-  return set(fileName, bytes, vaultStore)
+/** Null deletes the file. */
+export function saveVaultFile(fileName: string, bytes: Uint8Array | null): Promise<void> {
+  return bytes ? set(fileName, bytes, vaultStore) : del(fileName, vaultStore)
 }
 
 /** The app must not be running, because it would save its data again. */

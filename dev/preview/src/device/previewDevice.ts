@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from "zustand"
 import { CameraScene, captureScenePhoto } from "../pickers/CameraScene"
 import { promptForDocument } from "../pickers/DocumentDialog"
 import { promptForPhotos } from "../pickers/PhotoDialog"
-import { promptForVaultFileName } from "../pickers/VaultFileDialog"
+import { promptForVaultDirectoryName, promptForVaultFileName } from "../pickers/VaultFileDialog"
 import { createCanvasImageProcessor } from "./canvasImageProcessor"
 import { loadPersistentFiles, loadVaultFiles, saveVaultFile } from "./persistence"
 import { openPersistentDatabase } from "./persistentDatabase"
@@ -61,7 +61,8 @@ export async function createPreviewDevice(serverUrl: string | null): Promise<Pre
     },
     vault: {
       files: vaultFiles,
-      promptForFileName: promptForVaultFileName,
+      promptForFileName: () => promptForVaultFileName([...vaultFiles.keys()]),
+      promptForDirectoryName: promptForVaultDirectoryName,
       onPick: () => switches.setState({ isVaultFileMoved: false }),
       onChange(fileName, bytes) {
         output.setState({ vaultFiles: Object.fromEntries(vaultFiles) })

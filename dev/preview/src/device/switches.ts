@@ -20,6 +20,7 @@ export function createSwitchStore(controls: StandInControls): StoreApi<Switches>
   store.subscribe((switches, previousSwitches) => {
     localStorage.setItem(STORAGE_KEY, JSON.stringify(switches))
     controls.photos.isCameraDenied = switches.isCameraDenied
+    controls.vault.areDirectoriesMoved = switches.isVaultFileMoved
     for (const fileName of controls.vault.listFileNames()) {
       controls.vault.setMoved(fileName, switches.isVaultFileMoved)
     }

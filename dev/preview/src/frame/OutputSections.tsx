@@ -1,8 +1,10 @@
 import type { SharedFile } from "@margent/stand-ins/sharing"
 import type { ReactNode } from "react"
-import { type StoreApi, useStore } from "zustand"
+import { useStore } from "zustand"
 
-import type { DeviceOutput } from "../device/previewDevice"
+import type { PreviewDevice } from "../device/previewDevice"
+
+const MAX_OPEN_FILE_COUNT = 3
 
 function downloadFile({ name, bytes, mimeType }: SharedFile): void {
   const link = document.createElement("a")
@@ -12,18 +14,26 @@ function downloadFile({ name, bytes, mimeType }: SharedFile): void {
   URL.revokeObjectURL(link.href)
 }
 
-export function OutputSections({ store }: { store: StoreApi<DeviceOutput> }): ReactNode {
-  const { vaultFiles, sharedFiles, clipboardText } = useStore(store)
+export function OutputSections({ device }: { device: PreviewDevice }): ReactNode {
+  const { vaultFiles, sharedFiles, clipboardText } = useStore(device.output)
   const vaultEntries = Object.entries(vaultFiles)
   return (
     <>
       <section>
         <h2>Vault</h2>
-        {vaultEntries.length === 0 && <p>Choose a vault file in the app to see its content.</p>}
+        {vaultEntries.length === 0 && (
+          <p>Choose a vault folder or file in the app to see its content.</p>
+        )}
         {vaultEntries.map(([fileName, bytes]) => (
-          <details key={fileName} open>
+          <details key={fileName} open={vaultEntries.length <= MAX_OPEN_FILE_COUNT}>
             <summary>{fileName}</summary>
             <pre tabIndex={0}>{new TextDecoder().decode(bytes) || "(empty)"}</pre>
+            <button
+              className="preview-download"
+              onClick={() => void device.controls.vault.deleteFile(fileName)}
+            >
+              Delete file
+            </button>
           </details>
         ))}
       </section>

@@ -58,7 +58,7 @@ export function PhoneFrame(): ReactNode {
         )}
         {device && <SwitchSection store={device.switches} />}
         {serverUrl && <BackendSection serverUrl={serverUrl} switches={device.switches} />}
-        {device && <OutputSections store={device.output} />}
+        {device && <OutputSections device={device} />}
         <button className="preview-reset" onClick={resetData}>
           Reset data
         </button>

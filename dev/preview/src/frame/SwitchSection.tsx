@@ -6,7 +6,7 @@ import type { Switches } from "../device/switches"
 const SWITCHES: { name: keyof Switches; label: string }[] = [
   { name: "isOffline", label: "Offline" },
   { name: "isCameraDenied", label: "Camera permission denied" },
-  { name: "isVaultFileMoved", label: "Vault file moved" },
+  { name: "isVaultFileMoved", label: "Vault file or folder moved" },
 ]
 
 export function SwitchSection({ store }: { store: StoreApi<Switches> }): ReactNode {

@@ -9,7 +9,8 @@ import type { Book } from "@/lib/database/schema"
 import { filterGroups } from "@/lib/export/noteExport"
 import type { ExportActions } from "@/lib/export/useExportActions"
 import { useNoteIds } from "@/lib/notes/queries"
-import { useAppendFile } from "@/lib/vault/queries"
+import { describeAppendTarget } from "@/lib/vault/describeTarget"
+import { useAppendTarget } from "@/lib/vault/queries"
 
 import { ExportSheet } from "./ExportSheet"
 
@@ -27,7 +28,7 @@ function AppendButton({
   onClose,
 }: Pick<SelectionExportSheetProps, "book" | "actions" | "onClose">): ReactNode {
   const { t } = useTranslation()
-  const file = useAppendFile(book.id)
+  const target = useAppendTarget(book.id)
 
   // An append can ask questions, which open in a sheet of their own.
   async function closeAndAppend(): Promise<void> {
@@ -45,9 +46,7 @@ function AppendButton({
         onPress={closeAndAppend}
       />
       <Text variant="caption" color="muted-foreground" numberOfLines={2} className="text-center">
-        {file
-          ? t("vault.appendsTo", { fileName: file.displayName })
-          : t("vault.appendsAfterChoice")}
+        {describeAppendTarget(t, target)}
       </Text>
     </View>
   )

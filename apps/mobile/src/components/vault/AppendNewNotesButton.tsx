@@ -6,7 +6,8 @@ import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
 import { runAppendFlow } from "@/lib/vault/appendFlow"
-import { useNewNoteIds } from "@/lib/vault/queries"
+import { listNewNoteIds } from "@/lib/vault/newNotes"
+import { useNewNoteCount } from "@/lib/vault/queries"
 
 interface AppendNewNotesButtonProps {
   book: Book
@@ -15,18 +16,22 @@ interface AppendNewNotesButtonProps {
 
 export function AppendNewNotesButton({ book, isDisabled }: AppendNewNotesButtonProps): ReactNode {
   const { t } = useTranslation()
-  const noteIds = useNewNoteIds(book.id)
+  const count = useNewNoteCount(book.id)
   const { write, isWriting } = useWrite()
-  if (noteIds.length === 0) return null
+  if (count === 0) return null
   return (
     <Button
       size="small"
       icon={FilePlus}
-      label={t("vault.appendNewShort", { count: noteIds.length })}
-      accessibilityLabel={t("vault.appendNew", { count: noteIds.length })}
+      label={t("vault.appendNewShort", { count })}
+      accessibilityLabel={t("vault.appendNew", { count })}
       isDisabled={isDisabled}
       isBusy={isWriting}
-      onPress={() => write("vault.append", library => runAppendFlow(library, book, noteIds))}
+      onPress={() =>
+        write("vault.append", library =>
+          runAppendFlow(library, book, listNewNoteIds(library.database, book.id))
+        )
+      }
       className="mt-2 max-w-full grow"
     />
   )

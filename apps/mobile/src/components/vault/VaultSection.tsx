@@ -1,14 +1,16 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import { type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Icon } from "@/components/ui/Icon"
 import { ListSheet } from "@/components/ui/ListSheet"
 import { Row } from "@/components/ui/Row"
 import { Section } from "@/components/ui/Section"
-import { useBookTargets, useDefaultFile } from "@/lib/vault/queries"
+import { describeBookTarget, describeDefaultFile } from "@/lib/vault/describeTarget"
+import { useBookTargets, useDefaultFile, useVaultDirectory } from "@/lib/vault/queries"
 import type { BookTarget } from "@/lib/vault/repository"
 
+import { VaultDirectoryRow } from "./VaultDirectoryRow"
 import { VaultTargetRow } from "./VaultTargetRow"
 
 /** Keeps Settings short for a large library. A sheet lists all books. */
@@ -23,17 +25,27 @@ function sortByTitle(targets: BookTarget[], language: string): BookTarget[] {
 export function VaultSection(): ReactNode {
   const { t, i18n } = useTranslation()
   const defaultFile = useDefaultFile()
+  const directory = useVaultDirectory()
   const bookTargets = useBookTargets()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-  const hasDefaultFile = defaultFile !== null
-  const hasAnyFile = hasDefaultFile || bookTargets.some(target => target.file !== null)
+  const defaults = { defaultFile, directory }
+  const hasChoice = Boolean(defaultFile ?? directory) || bookTargets.some(target => target.file)
+  const renderBookRow = (target: BookTarget): ReactElement => (
+    <VaultTargetRow
+      key={target.book.id}
+      target={target}
+      subtitle={describeBookTarget(t, target, defaults)}
+    />
+  )
   return (
-    <Section title={t("vault.title")} footer={hasAnyFile ? undefined : t("vault.introduction")}>
-      <VaultTargetRow target={{ book: null, file: defaultFile }} hasDefaultFile={hasDefaultFile} />
-      {bookTargets.slice(0, MAX_INLINE_BOOK_COUNT).map(target => (
-        <VaultTargetRow key={target.book.id} target={target} hasDefaultFile={hasDefaultFile} />
-      ))}
+    <Section title={t("vault.title")} footer={hasChoice ? undefined : t("vault.introduction")}>
+      <VaultDirectoryRow defaults={defaults} />
+      <VaultTargetRow
+        target={{ book: null, file: defaultFile }}
+        subtitle={describeDefaultFile(t, defaults)}
+      />
+      {bookTargets.slice(0, MAX_INLINE_BOOK_COUNT).map(renderBookRow)}
       {bookTargets.length > MAX_INLINE_BOOK_COUNT && (
         <Row
           title={t("vault.allBooks", { bookCount: bookTargets.length })}
@@ -47,7 +59,7 @@ export function VaultSection(): ReactNode {
         title={t("vault.bookFiles")}
         items={sortByTitle(bookTargets, i18n.language)}
         getKey={target => target.book.id}
-        renderRow={target => <VaultTargetRow target={target} hasDefaultFile={hasDefaultFile} />}
+        renderRow={renderBookRow}
       />
     </Section>
   )

@@ -2,7 +2,7 @@ import { count, desc, eq, getTableColumns, max, sql } from "drizzle-orm"
 
 import { type Book, books, noteImages, notes } from "@/lib/database/schema"
 import { getTimestamp } from "@/lib/database/timestamp"
-import { hasReaderEdit, recordEdits } from "@/lib/edits/fields"
+import { hasReaderEdit, isFieldChanged, recordEdits } from "@/lib/edits/fields"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { storeImage } from "@/lib/files/storedFiles"
 import { deleteUnsavedPhotosOfBook } from "@/lib/files/unsavedPhotos"
@@ -50,15 +50,15 @@ async function storeCover(library: Library, cover: Cover): Promise<CoverColumns>
   return { coverKind: "custom", presetCoverId: null, customCoverUri: path }
 }
 
-function updateBook(database: Database, before: Book, changes: BookChanges): void {
+export function updateBook(database: Database, before: Book, changes: BookChanges): void {
   const after = { ...before, ...changes }
-  if (!hasReaderEdit(BOOK_FIELDS, before, after)) return
+  if (!BOOK_FIELDS.some(field => isFieldChanged(field, before, after))) return
   database
     .update(books)
     .set({
       ...changes,
       editIds: recordEdits(BOOK_FIELDS, before, after),
-      updatedAt: getTimestamp(),
+      updatedAt: hasReaderEdit(BOOK_FIELDS, before, after) ? getTimestamp() : undefined,
     })
     .where(eq(books.id, before.id))
     .run()

@@ -20,14 +20,18 @@ function truncateText(text: string, maxByteCount: number): string {
 }
 
 /** Returns `title` and `ending` as a name that is valid on every file system. */
-export function getFileName(title: string, ending: string): string {
+export function getFileName(
+  title: string,
+  ending: string,
+  maxByteCount = MAX_FILE_NAME_BYTES
+): string {
   const validTitle = title
     .normalize()
     .replace(INVALID_CHARACTER_PATTERN, " ")
     .replace(/\s+/g, " ")
     .replace(INVALID_EDGE_PATTERN, "")
     .replace(WINDOWS_DEVICE_PATTERN, "$&_")
-  const stem = truncateText(validTitle, MAX_FILE_NAME_BYTES - countBytes(ending)).trimEnd()
+  const stem = truncateText(validTitle, maxByteCount - countBytes(ending)).trimEnd()
   return (stem || FALLBACK_STEM) + ending
 }
 

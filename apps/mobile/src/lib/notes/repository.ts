@@ -7,7 +7,7 @@ import { hasReaderEdit, recordEdits } from "@/lib/edits/fields"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import type { Library } from "@/lib/library/library"
 import { getSearchText, SEARCHED_COLUMNS } from "@/lib/search/searchText"
-import { getAppendTarget } from "@/lib/vault/repository"
+import { getAppendFileKey } from "@/lib/vault/repository"
 import type { Database } from "@/services/services"
 
 import { getExportStateAfterMove, isChangedAfterEdit } from "./exportState"
@@ -119,12 +119,13 @@ export async function deleteNotes(library: Library, noteIds: string[]): Promise<
 
 export function moveNotes(database: Database, noteIds: string[], bookId: string): void {
   const storedNotes = getNotes(database, noteIds).filter(note => note.bookId !== bookId)
-  const getFileId = (bookId: string): string | undefined =>
-    getAppendTarget(database, bookId).file?.id
+  const fileKey = getAppendFileKey(database, bookId)
   const previousBookIds = new Set(
     storedNotes.flatMap(note => [note.bookId, ...Object.keys(note.exportTimesByBookId)])
   )
-  const sameFileBookIds = [...previousBookIds].filter(id => getFileId(id) === getFileId(bookId))
+  const sameFileBookIds = [...previousBookIds].filter(
+    id => getAppendFileKey(database, id) === fileKey
+  )
   const updatedAt = getTimestamp()
   const movedNotes = storedNotes.map(note => ({
     ...note,

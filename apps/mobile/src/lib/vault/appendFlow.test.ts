@@ -1,14 +1,14 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote } from "@test/factories"
-import { beforeEach, describe, expect, it, vi } from "vitest"
+import { beforeEach, describe, expect, it } from "vitest"
 
 import { recognitionJobs } from "@/lib/database/schema"
-import { closeDialog, useDialogStore } from "@/lib/feedback/dialog"
 import { useToastStore } from "@/lib/feedback/toast"
 import { getNote, listNoteIds } from "@/lib/notes/repository"
 
 import { runAppendFlow } from "./appendFlow"
 import { chooseFile } from "./fileActions"
+import { answerDialog } from "./test/directoryFixture"
 
 let library
 let book
@@ -27,13 +27,7 @@ const readThoughts = () => library.controls.vault.readText("Reading.md").match(/
 
 async function appendAndAnswer(expectedTitle, answer) {
   const flow = appendAllNotes()
-  await vi.waitFor(() =>
-    expect(useDialogStore.getState()).toMatchObject({
-      isOpen: true,
-      dialog: { title: expectedTitle },
-    })
-  )
-  closeDialog(answer)
+  await answerDialog(expectedTitle, answer)
   await flow
 }
 

@@ -1,4 +1,4 @@
-import type { Book, PendingAppend } from "@/lib/database/schema"
+import type { Book } from "@/lib/database/schema"
 import { requireNotesWithText, shareNotes, showExportToast } from "@/lib/export/exportActions"
 import { countConflictingNotes } from "@/lib/export/exportNotes"
 import { createBookExport } from "@/lib/export/noteExport"
@@ -6,25 +6,17 @@ import { resolveUnsavedText } from "@/lib/export/unsavedText"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
 import { countUnfinishedNotes } from "@/lib/recognition/jobs"
-import type { Database } from "@/services/services"
 
-import { appendNotes, type AppendRequest } from "./append"
+import type { AppendRequest } from "./append"
+import { appendBooks } from "./appendBooks"
 import {
   askAppendScope,
-  askAppendState,
   confirmConflictingNotes,
-  confirmRetry,
   confirmShareFallback,
   confirmUnfinishedNotes,
 } from "./appendPrompts"
-import { chooseFile } from "./fileActions"
-import {
-  commitPendingAppend,
-  deletePendingAppend,
-  listExportTimes,
-  type NoteExportTime,
-} from "./journal"
-import { getAppendTarget } from "./repository"
+import { listExportTimes, type NoteExportTime } from "./journal"
+import { resolveFailure } from "./resolveFailure"
 
 /** Asks about notes that were appended before. Returns null if the reader cancels. */
 async function createRequest(book: Book, notes: NoteExportTime[]): Promise<AppendRequest | null> {
@@ -34,36 +26,12 @@ async function createRequest(book: Book, notes: NoteExportTime[]): Promise<Appen
   return scope && { book, notes: scope === "all" ? notes : newNotes }
 }
 
-/** Returns false if the reader cancels. */
-async function resolveUnconfirmedAppend(
-  database: Database,
-  append: PendingAppend
-): Promise<boolean> {
-  const state = await askAppendState(append)
-  if (state === "complete") await commitPendingAppend(database, append)
-  if (state === "absent") deletePendingAppend(database, append)
-  return state !== null
-}
-
 /** Retries after each resolved failure. Returns the file's name, or null if the reader cancels. */
 async function appendWithRetries(library: Library, request: AppendRequest): Promise<string | null> {
-  const { database } = library
-  const chooseTargetFile = (): Promise<boolean> =>
-    chooseFile(library, getAppendTarget(database, request.book.id))
-  const retryIf = async (isResolved: boolean): Promise<string | null> =>
-    isResolved ? appendWithRetries(library, request) : null
-
-  const { file } = getAppendTarget(database, request.book.id)
-  if (!file) return retryIf(await chooseTargetFile())
-
-  const result = await appendNotes(library, file, request)
-  if (result.status === "appended") return file.displayName
-  if (result.status === "unconfirmed") {
-    return retryIf(await resolveUnconfirmedAppend(database, result.append))
-  }
-  library.system.playHaptic("error")
-  if (!(await confirmRetry(result.reason, file.displayName))) return null
-  return retryIf(result.reason === "writeFailed" || (await chooseTargetFile()))
+  const [result] = await appendBooks(library, [request])
+  if (result.status === "appended") return result.fileName
+  if (result.status === "failed") library.system.playHaptic("error")
+  return (await resolveFailure(library, result)) ? appendWithRetries(library, request) : null
 }
 
 /** Appends the notes with every question and message. Returns whether they reached the file. */

@@ -1,8 +1,6 @@
-import type { PendingAppend, VaultFailureReason } from "@/lib/database/schema"
+import type { PendingAppend } from "@/lib/database/schema"
 import { askChoice, confirmAction, type DialogChoice } from "@/lib/feedback/dialog"
 import { i18n } from "@/lib/i18n/i18n"
-
-import { describeFailure } from "./fileActions"
 
 type AppendScope = "new" | "all"
 
@@ -27,14 +25,6 @@ export function confirmConflictingNotes(count: number): Promise<boolean> {
     title: i18n.t("vault.conflicts.title", { count }),
     message: i18n.t("vault.conflicts.message"),
     confirmLabel: i18n.t("vault.unfinished.confirm"),
-  })
-}
-
-export function confirmRetry(reason: VaultFailureReason, fileName: string): Promise<boolean> {
-  return confirmAction({
-    title: i18n.t(`vault.failures.${reason}.title`),
-    message: describeFailure(reason, fileName),
-    confirmLabel: i18n.t(reason === "writeFailed" ? "common.tryAgain" : "vault.chooseFile"),
   })
 }
 
@@ -70,6 +60,37 @@ export function askAppendState(append: PendingAppend): Promise<"complete" | "abs
     choices: [
       { value: "complete", label: i18n.t("vault.unconfirmed.complete") },
       { value: "absent", label: i18n.t("vault.repeated.again") },
+    ],
+  })
+}
+
+/** "skip" is offered if other books have a file of their own. */
+export function askDirectoryChoice(canSkip: boolean): Promise<"choose" | "skip" | null> {
+  const choices: DialogChoice<"choose" | "skip">[] = [
+    { value: "choose", label: i18n.t("vault.directory.choose"), variant: "primary" },
+  ]
+  if (canSkip) choices.push({ value: "skip", label: i18n.t("vault.directory.offer.skip") })
+  return askChoice({
+    title: i18n.t("vault.directory.offer.title"),
+    message: i18n.t("vault.directory.offer.message"),
+    choices,
+  })
+}
+
+export function askAboutMissingFiles(
+  count: number,
+  directoryName: string
+): Promise<"create" | "keep" | null> {
+  return askChoice({
+    title: i18n.t("vault.directory.missing.title", { count, directoryName }),
+    message: i18n.t("vault.directory.missing.message", { count }),
+    choices: [
+      {
+        value: "create",
+        label: i18n.t("vault.directory.missing.create", { count }),
+        variant: "primary",
+      },
+      { value: "keep", label: i18n.t("vault.directory.missing.keep", { count }) },
     ],
   })
 }

@@ -2,15 +2,26 @@ import type { VaultFailureReason } from "@/lib/database/schema"
 import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
-import type { PickedVaultFile, VaultAccess } from "@/services/vaultAccess"
+import { type PickedVaultFile, type VaultAccess, VaultDownloadError } from "@/services/vaultAccess"
 
 import { appendTestLine } from "./append"
 import { decodeUtf8, isMarkdownFileName, MAX_FILE_MEGABYTES, readFileContent } from "./fileContent"
 import { savePickedFile, setTargetFile, type VaultTarget } from "./repository"
-import { UnsupportedFileError } from "./vaultError"
+import { AppendError } from "./vaultError"
 
-export function describeFailure(reason: VaultFailureReason, fileName: string): string {
-  return i18n.t(`vault.failures.${reason}.message`, { fileName, limit: MAX_FILE_MEGABYTES })
+export function describeFailure(
+  reason: VaultFailureReason,
+  fileName: string,
+  directoryName = ""
+): string {
+  const values = { fileName, directoryName, limit: MAX_FILE_MEGABYTES }
+  return i18n.t(`vault.failures.${reason}.message`, values)
+}
+
+/** Returns whether the vault is available, and tells the reader if it is not. */
+export function requireVault({ vault }: Library): boolean {
+  if (!vault.isAvailable()) showErrorToast(i18n.t("vault.unavailable.title"))
+  return vault.isAvailable()
 }
 
 /** Returns why the file cannot be chosen, or null if it can. */
@@ -24,7 +35,8 @@ async function getRefusalMessage(
     decodeUtf8(bytes, { allowTruncation: true })
     return null
   } catch (error) {
-    if (error instanceof UnsupportedFileError) return describeFailure(error.reason, displayName)
+    if (error instanceof AppendError) return describeFailure(error.reason, displayName)
+    if (error instanceof VaultDownloadError) return describeFailure("notDownloaded", displayName)
     throw error
   }
 }
@@ -45,10 +57,7 @@ async function pickSupportedFile({ errorLog, vault }: Library): Promise<PickedVa
 
 /** Opens the picker, and returns whether a file was stored for `target`. */
 export async function chooseFile(library: Library, target: VaultTarget): Promise<boolean> {
-  if (!library.vault.isAvailable()) {
-    showErrorToast(i18n.t("vault.unavailable.title"))
-    return false
-  }
+  if (!requireVault(library)) return false
   const file = await pickSupportedFile(library)
   if (file) savePickedFile(library, target, file)
   return file !== null

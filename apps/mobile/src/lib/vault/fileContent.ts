@@ -1,15 +1,13 @@
-import type { VaultAccess } from "@/services/vaultAccess"
+import type { VaultAccess, VaultFileInfo } from "@/services/vaultAccess"
 
-import { UnsupportedFileError } from "./vaultError"
+import { AppendError } from "./vaultError"
 
 /** An append holds the whole file in memory. This is about 150,000 notes. */
 export const MAX_FILE_MEGABYTES = 50
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000
 
-export interface FileContent {
+export interface FileContent extends VaultFileInfo {
   bytes: Uint8Array
-  /** Replaces the stored bookmark. */
-  bookmark: string
 }
 
 export function isMarkdownFileName(fileName: string): boolean {
@@ -23,9 +21,10 @@ export async function readFileContent(
   const { byteCount, bookmark } = await vault.getFileInfo(storedBookmark)
   if (byteCount > MAX_FILE_BYTES) {
     const message = `file has ${byteCount} bytes, expected at most ${MAX_FILE_BYTES}`
-    throw new UnsupportedFileError("tooLarge", message)
+    throw new AppendError("tooLarge", message)
   }
-  return { bytes: await vault.readBytes(bookmark, 0, byteCount), bookmark }
+  const bytes = await vault.readBytes(bookmark, 0, byteCount)
+  return { bytes, byteCount: bytes.length, bookmark }
 }
 
 /**
@@ -34,11 +33,11 @@ export async function readFileContent(
  */
 export function decodeUtf8(bytes: Uint8Array, { allowTruncation = false } = {}): string {
   // UTF-16 without a BOM can be valid UTF-8, with a NUL byte beside each ASCII character.
-  if (bytes.includes(0)) throw new UnsupportedFileError("notUtf8", "file contains a NUL byte")
+  if (bytes.includes(0)) throw new AppendError("notUtf8", "file contains a NUL byte")
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: allowTruncation })
   } catch (cause) {
-    throw new UnsupportedFileError("notUtf8", "file is not valid UTF-8", { cause })
+    throw new AppendError("notUtf8", "file is not valid UTF-8", { cause })
   }
 }
 
@@ -50,12 +49,12 @@ export function decodeLeniently(bytes: Uint8Array): string {
 /** Throws unless the file ends with `expectedBytes` and has grown by at least their length. */
 export async function verifyAppend(
   vault: VaultAccess,
-  oldContent: FileContent,
+  oldInfo: VaultFileInfo,
   expectedBytes: Uint8Array
 ): Promise<void> {
-  const { byteCount, bookmark } = await vault.getFileInfo(oldContent.bookmark)
+  const { byteCount, bookmark } = await vault.getFileInfo(oldInfo.bookmark)
   const { length } = expectedBytes
-  const minByteCount = oldContent.bytes.length + length
+  const minByteCount = oldInfo.byteCount + length
   if (byteCount < minByteCount) {
     throw new Error(`file has ${byteCount} bytes, expected at least ${minByteCount}`)
   }

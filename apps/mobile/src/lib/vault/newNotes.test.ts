@@ -1,10 +1,12 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertBook, insertNote } from "@test/factories"
+import { sql } from "drizzle-orm"
 import { expect, it } from "vitest"
 
-import { recognitionJobs } from "@/lib/database/schema"
+import { IS_APPENDABLE_NOTE, notes, recognitionJobs } from "@/lib/database/schema"
+import { hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
 
-import { listNewNoteIds } from "./newNotes"
+import { countLibraryNewNotes, countNewNotes, listNewNoteIds } from "./newNotes"
 
 async function listNewIdsForNote({ jobStatus = "done", ...values }) {
   const { database } = await createTestLibrary()
@@ -36,4 +38,43 @@ it.each([
   ["an empty excerpt that failed", { excerptStatus: "failed", excerptText: "", thoughtText: "A" }],
 ])("excludes a note with %s", async (_name, values) => {
   expect(await listNewIdsForNote(values)).toEqual([])
+})
+
+it("counts the new notes of a book and of the library", async () => {
+  const { database } = await createTestLibrary()
+  const [first, second, third] = [1, 2, 3].map(() => insertBook(database).id)
+  for (const bookId of [first, first, second]) insertNote(database, { bookId, thoughtText: "New" })
+  insertNote(database, { bookId: third })
+
+  expect(countNewNotes(database, first)).toBe(2)
+  expect(countLibraryNewNotes(database)).toEqual({ noteCount: 3, bookCount: 2 })
+})
+
+it("finds text in the same characters as an export does", async () => {
+  const { database } = await createTestLibrary()
+  const characters = Array.from({ length: 0xffff }, (_, index) =>
+    String.fromCharCode(index + 1)
+  ).filter(character => !/\p{Cs}/u.test(character))
+
+  const blankIndexes = database.values(sql`
+    select key from (
+      select key, value as excerpt_text, '' as thought_text, null as last_exported_at,
+        null as excerpt_draft, null as thought_draft, 'done' as excerpt_status, 'done' as thought_status
+      from json_each(${JSON.stringify(characters)})
+    ) where not (${IS_APPENDABLE_NOTE})
+  `)
+
+  expect(blankIndexes.map(([index]) => characters[index])).toEqual(
+    characters.filter(excerptText => !hasNoteText({ excerptText, thoughtText: "" }))
+  )
+})
+
+it("has a condition that matches the migrated partial index", async () => {
+  const { database } = await createTestLibrary()
+
+  const plan = database.values(
+    sql`explain query plan select ${notes.bookId} from ${notes} where ${IS_APPENDABLE_NOTE}`
+  )
+
+  expect(plan.join()).toContain("notes_appendable_index")
 })

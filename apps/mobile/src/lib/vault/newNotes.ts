@@ -1,29 +1,61 @@
-import { and, eq, inArray, isNull, ne, notInArray, or } from "drizzle-orm"
+import { and, count, eq, sql } from "drizzle-orm"
 
-import { notes, recognitionJobs } from "@/lib/database/schema"
-import { excludeIds } from "@/lib/export/exportNotes"
-import { listUnexportableNoteIds } from "@/lib/export/unsavedText"
+import { books, IS_APPENDABLE_NOTE, notes, recognitionJobs } from "@/lib/database/schema"
 import type { Database } from "@/services/services"
 
-/** Returns the notes that have text or a draft, were never appended and expect no more text. */
+import type { AppendRequest } from "./append"
+
+export interface NewNoteCounts {
+  noteCount: number
+  bookCount: number
+}
+
+const UNFINISHED_NOTE_IDS = sql`
+  select ${recognitionJobs.noteId} from ${recognitionJobs}
+  where ${recognitionJobs.status} in ('queued', 'running')
+`
+
+/** The note has text or a draft, was never appended and expects no more text. */
+const IS_NEW_NOTE = and(IS_APPENDABLE_NOTE, sql`${notes.id} not in (${UNFINISHED_NOTE_IDS})`)
+
 export function listNewNoteIds(database: Database, bookId: string): string[] {
-  const unfinishedNoteIds = database
-    .select({ id: recognitionJobs.noteId })
-    .from(recognitionJobs)
-    .where(inArray(recognitionJobs.status, ["queued", "running"]))
-  const noteIds = database
+  const query = database
     .select({ id: notes.id })
     .from(notes)
-    .where(
-      and(
-        eq(notes.bookId, bookId),
-        isNull(notes.lastExportedAt),
-        notInArray(notes.id, unfinishedNoteIds),
-        or(ne(notes.excerptStatus, "failed"), ne(notes.excerptText, "")),
-        or(ne(notes.thoughtStatus, "failed"), ne(notes.thoughtText, ""))
-      )
-    )
+    .where(and(eq(notes.bookId, bookId), IS_NEW_NOTE))
+  return database.values<[string]>(query).flat()
+}
+
+export function countNewNotes(database: Database, bookId: string): number {
+  return database
+    .select({ noteCount: count() })
+    .from(notes)
+    .where(and(eq(notes.bookId, bookId), IS_NEW_NOTE))
+    .all()[0].noteCount
+}
+
+export function countLibraryNewNotes(database: Database): NewNoteCounts {
+  const rows = database
+    .select({ noteCount: count() })
+    .from(notes)
+    .where(IS_NEW_NOTE)
+    .groupBy(notes.bookId)
     .all()
-    .map(row => row.id)
-  return excludeIds(noteIds, listUnexportableNoteIds(database, bookId))
+  return { noteCount: rows.reduce((sum, row) => sum + row.noteCount, 0), bookCount: rows.length }
+}
+
+/** Returns one request for each book with new notes. Of two with one title, the older is first. */
+export function listNewNoteRequests(database: Database): AppendRequest[] {
+  return database
+    .select({ book: books, noteIds: sql<string>`json_group_array(${notes.id})` })
+    .from(notes)
+    .innerJoin(books, eq(books.id, notes.bookId))
+    .where(IS_NEW_NOTE)
+    .groupBy(notes.bookId)
+    .orderBy(books.createdAt, books.id)
+    .all()
+    .map(({ book, noteIds }) => ({
+      book,
+      notes: (JSON.parse(noteIds) as string[]).map(id => ({ id, lastExportedAt: null })),
+    }))
 }

@@ -1,6 +1,7 @@
 import type { PendingAppend, VaultFile } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { createCheckpoint } from "@/lib/scheduling/checkpoint"
+import type { Database } from "@/services/services"
 
 import { decodeLeniently, type FileContent, readFileContent, verifyAppend } from "./fileContent"
 import {
@@ -103,11 +104,22 @@ async function recoverAppend(
 }
 
 /**
+ * The appends of the file's own name come first, because another book's append can start with the
+ * same bytes. Only a picked file can have had another name.
+ */
+function listPossibleAppends(database: Database, file: VaultFile): PendingAppend[] {
+  const appends = listPendingAppends(database)
+  const ownAppends = appends.filter(append => append.displayName === file.displayName)
+  if (file.isInDirectory) return ownAppends
+  return [...ownAppends, ...appends.filter(append => !ownAppends.includes(append))]
+}
+
+/**
  * Compares `file` with the appends that an error or a kill interrupted, and completes a partial
  * one. An append whose state or file is unknown stays in the journal, for the reader to decide.
  */
 export async function recoverAppends(library: Library, file: VaultFile): Promise<void> {
-  for (const append of listPendingAppends(library.database)) {
+  for (const append of listPossibleAppends(library.database, file)) {
     await recoverAppend(library, file, append)
   }
 }

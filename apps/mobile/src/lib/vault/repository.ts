@@ -1,7 +1,14 @@
-import { and, eq, notExists } from "drizzle-orm"
+import { and, eq, isNull, notExists, or } from "drizzle-orm"
 
 import { getBook, listShelfBooks } from "@/lib/books/repository"
-import { type Book, books, settings, type VaultFile, vaultFiles } from "@/lib/database/schema"
+import {
+  type Book,
+  books,
+  settings,
+  type VaultDirectory,
+  type VaultFile,
+  vaultFiles,
+} from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { getSettings, updateSettings } from "@/lib/settings/repository"
 import type { Database } from "@/services/services"
@@ -16,6 +23,13 @@ export interface VaultTarget {
 
 export interface BookTarget extends VaultTarget {
   book: Book
+  /** The book's file in the vault directory, if it has no picked file and was appended there. */
+  directoryFile: VaultFile | null
+}
+
+/** Where a book's notes go. At most one of `file` and `directory` is set. */
+export interface AppendTarget extends VaultTarget {
+  directory: VaultDirectory | null
 }
 
 function getVaultFile(database: Database, fileId: string | null): VaultFile | null {
@@ -32,25 +46,43 @@ export function getDefaultFile(database: Database): VaultFile | null {
   return getVaultFile(database, getSettings(database).defaultVaultFileId)
 }
 
-/** Returns the book's target, or the default one if only that has a file. */
-export function getAppendTarget(database: Database, bookId: string): VaultTarget {
+/** Returns the book's own file, or else the default file or the vault directory. */
+export function getAppendTarget(database: Database, bookId: string): AppendTarget {
   const book = getBook(database, bookId)
   const file = getVaultFile(database, book?.vaultFileId ?? null)
-  const defaultFile = getDefaultFile(database)
-  return !file && defaultFile ? { book: null, file: defaultFile } : { book, file }
+  if (file) return { book, file, directory: null }
+
+  const { defaultVaultFileId, vaultDirectory } = getSettings(database)
+  const defaultFile = getVaultFile(database, defaultVaultFileId)
+  if (defaultFile) return { book: null, file: defaultFile, directory: null }
+  return { book, file: null, directory: vaultDirectory }
 }
 
-function getTargetRank({ file }: VaultTarget): number {
-  if (!file) return 2
-  return file.lastError ? 0 : 1
+/** Returns a value that is equal for two books whose notes go to the same file, or to none. */
+export function getAppendFileKey(database: Database, bookId: string): string | null {
+  const { book, file, directory } = getAppendTarget(database, bookId)
+  if (!directory) return file && `file:${file.id}`
+  return book?.directoryFileName ? `name:${book.directoryFileName}` : `book:${bookId}`
 }
 
-/** Returns every book: those whose file has an error, those with a file, then the others. */
+function getTargetRank({ file, directoryFile }: BookTarget): number {
+  if ((file ?? directoryFile)?.lastError) return 0
+  return file ? 1 : 2
+}
+
+/** Returns every book: those whose file has an error, those with a picked file, then the others. */
 export function listBookTargets(database: Database): BookTarget[] {
   const files = database.select().from(vaultFiles).all()
   const filesById = new Map<string | null, VaultFile>(files.map(file => [file.id, file]))
+  const directoryFilesByName = new Map<string | null, VaultFile>(
+    files.filter(file => file.isInDirectory).map(file => [file.displayName, file])
+  )
   return listShelfBooks(database)
-    .map(book => ({ book, file: filesById.get(book.vaultFileId) ?? null }))
+    .map(book => {
+      const file = filesById.get(book.vaultFileId) ?? null
+      const directoryFile = file ? null : (directoryFilesByName.get(book.directoryFileName) ?? null)
+      return { book, file, directoryFile }
+    })
     .sort((first, second) => getTargetRank(first) - getTargetRank(second))
 }
 
@@ -62,8 +94,18 @@ export function updateVaultFile(
   database.update(vaultFiles).set(changes).where(eq(vaultFiles.id, fileId)).run()
 }
 
-function deleteUnreferencedFiles(database: Database): void {
-  const bookReferences = database.select().from(books).where(eq(books.vaultFileId, vaultFiles.id))
+export function deleteUnreferencedFiles(database: Database): void {
+  const isPickedFile = eq(books.vaultFileId, vaultFiles.id)
+  const isDirectoryFile = and(
+    eq(vaultFiles.isInDirectory, true),
+    eq(books.directoryFileName, vaultFiles.displayName),
+    isNull(books.vaultFileId)
+  )
+  const hasDirectory = getSettings(database).vaultDirectory !== null
+  const bookReferences = database
+    .select()
+    .from(books)
+    .where(or(isPickedFile, hasDirectory ? isDirectoryFile : undefined))
   const defaultReferences = database
     .select()
     .from(settings)
@@ -74,14 +116,17 @@ function deleteUnreferencedFiles(database: Database): void {
     .run()
 }
 
-/** A `fileId` of null removes the choice. The file itself is never touched. */
+/**
+ * A default file replaces the vault directory. A `fileId` of null removes the choice. The file
+ * itself is never touched.
+ */
 export function setTargetFile(
   database: Database,
   { book }: VaultTarget,
   fileId: string | null
 ): void {
   if (book) database.update(books).set({ vaultFileId: fileId }).where(eq(books.id, book.id)).run()
-  else updateSettings(database, { defaultVaultFileId: fileId })
+  else updateSettings(database, { defaultVaultFileId: fileId, vaultDirectory: null })
   deleteUnreferencedFiles(database)
 }
 
@@ -92,7 +137,8 @@ function findExistingFile(
 ): VaultFile | undefined {
   // Reusing the row of a moved file restores access for every book that shares it.
   if (file?.lastError === "accessLost" && file.displayName === displayName) return file
-  return database.select().from(vaultFiles).where(eq(vaultFiles.bookmark, bookmark)).get()
+  const isSameFile = and(eq(vaultFiles.bookmark, bookmark), eq(vaultFiles.isInDirectory, false))
+  return database.select().from(vaultFiles).where(isSameFile).get()
 }
 
 export function savePickedFile(

@@ -1,18 +1,19 @@
 import type { VaultFailureReason } from "@/lib/database/schema"
-import { VaultAccessError } from "@/services/vaultAccess"
+import { VaultAccessError, VaultDownloadError } from "@/services/vaultAccess"
 
-/** The file is accessible, but an append to it is refused. */
-export class UnsupportedFileError extends Error {
-  override name = "UnsupportedFileError"
+/** An append is refused or impossible for `reason`. Nothing was written. */
+export class AppendError extends Error {
+  override name = "AppendError"
   readonly reason: VaultFailureReason
 
-  constructor(reason: "notUtf8" | "tooLarge", message: string, options?: ErrorOptions) {
+  constructor(reason: VaultFailureReason, message: string, options?: ErrorOptions) {
     super(message, options)
     this.reason = reason
   }
 }
 
 export function getFailureReason(error: unknown): VaultFailureReason {
+  if (error instanceof VaultDownloadError) return "notDownloaded"
   if (error instanceof VaultAccessError) return "accessLost"
-  return error instanceof UnsupportedFileError ? error.reason : "writeFailed"
+  return error instanceof AppendError ? error.reason : "writeFailed"
 }

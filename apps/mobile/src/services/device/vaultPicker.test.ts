@@ -1,11 +1,12 @@
-import { pick, releaseSecureAccess } from "@react-native-documents/picker"
+import { pick, pickDirectory, releaseSecureAccess } from "@react-native-documents/picker"
 import { beforeEach, expect, it, vi } from "vitest"
 
 import { VaultAccessError } from "../vaultAccess"
-import { pickDocumentInPlace } from "./vaultPicker"
+import { pickDirectoryInPlace, pickDocumentInPlace } from "./vaultPicker"
 
 vi.mock("@react-native-documents/picker", () => ({
   pick: vi.fn(),
+  pickDirectory: vi.fn(),
   releaseSecureAccess: vi.fn(),
   errorCodes: { OPERATION_CANCELED: "OPERATION_CANCELED" },
   isErrorWithCode: error => "code" in error,
@@ -36,4 +37,10 @@ it("rejects a file without lasting access", async () => {
   pick.mockResolvedValue([{ uri, bookmarkStatus: "error", bookmarkError: "no write grant" }])
 
   await expect(pickDocumentInPlace()).rejects.toThrow(VaultAccessError)
+})
+
+it("rejects a directory without lasting access", async () => {
+  pickDirectory.mockResolvedValue({ uri, bookmarkStatus: "error", bookmarkError: "no grant" })
+
+  await expect(pickDirectoryInPlace()).rejects.toThrow(VaultAccessError)
 })

@@ -2,7 +2,16 @@ import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
 import { defineFlag } from "./columns"
 
-const VAULT_FAILURE_REASONS = ["accessLost", "notUtf8", "tooLarge", "writeFailed"] as const
+const VAULT_FAILURE_REASONS = [
+  "accessLost",
+  "notUtf8",
+  "tooLarge",
+  "writeFailed",
+  "notDownloaded",
+  "fileMissing",
+  "createFailed",
+  "directoryLost",
+] as const
 export type VaultFailureReason = (typeof VAULT_FAILURE_REASONS)[number]
 
 /** The directory in which each book without a picked file gets a file. */
@@ -32,14 +41,14 @@ export const pendingAppends = sqliteTable("pending_appends", {
   /** The size of the file before the write. */
   byteOffset: integer("byte_offset").notNull(),
   text: text().notNull(),
-  /** Empty for a test append. */
+  /** Empty for a test line and for front matter. */
   noteIds: text("note_ids", { mode: "json" }).$type<string[]>().notNull(),
   /** For each of `noteIds`, the offset in `text` after its Markdown. */
   noteEndOffsets: text("note_end_offsets", { mode: "json" })
     .$type<number[]>()
     .notNull()
     .default([]),
-  /** Null for a test append, and for an append of database version 1 or 2. */
+  /** Null if `noteIds` is empty, and for an append of database version 1 or 2. */
   bookId: text("book_id"),
   createdAt: text("created_at").notNull(),
 })

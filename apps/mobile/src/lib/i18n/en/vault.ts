@@ -1,8 +1,10 @@
 export const vault = {
   title: "Vault",
   introduction:
-    "Notes are added to the end of a Markdown file, such as one in your Obsidian vault.",
+    "Notes are added to the end of a Markdown file. Choose a folder or a file in your Obsidian vault.",
   defaultFile: "Default file",
+  defaultFilePurpose: "One file for all books",
+  replacesDirectory: "One file instead of the folder",
   noFile: "No file chosen",
   usesDefaultFile: "Uses the default file",
   writtenToday: "written today",
@@ -28,6 +30,56 @@ export const vault = {
   appendsAfterChoice: "You choose the file next",
   appended_one: "{{count}} note appended to {{fileName}}",
   appended_other: "{{count}} notes appended to {{fileName}}",
+  directory: {
+    title: "Folder",
+    purpose: "A file for each book",
+    inUse: "a file for each book",
+    replacesFile: "A file for each book instead",
+    choose: "Choose folder",
+    remove: "Stop using this folder",
+    removed: "Choice removed. The folder stays as it is.",
+    getsFile: "Gets a file in the folder",
+    appendsTo: "Adds to this book's file in {{directoryName}}",
+    createFile: "Create a new file",
+    unsupported: "Choose a folder in your phone's storage. In the picker's menu, tap your phone.",
+    pickFailed: "Margent can't get lasting permission for that folder. Choose another one.",
+    offer: {
+      title: "Choose a folder in your vault",
+      message: "Each book gets a Markdown file there, and new notes are added to its end.",
+      skip: "Only books that have a file",
+    },
+    missing: {
+      title_one: "{{count}} book's file isn't in {{directoryName}}",
+      title_other: "{{count}} books' files aren't in {{directoryName}}",
+      message_one:
+        "If you move it here, or it is still syncing, Margent continues it. A new file gets only new notes.",
+      message_other:
+        "If you move them here, or they are still syncing, Margent continues them. New files get only new notes.",
+      create_one: "Start a new file here",
+      create_other: "Start new files here",
+      keep_one: "Wait for the old file",
+      keep_other: "Wait for the old files",
+    },
+  },
+  all: {
+    summary_one: "{{count}} new note in {{books}}",
+    summary_other: "{{count}} new notes in {{books}}",
+    bookCount_one: "{{count}} book",
+    bookCount_other: "{{count}} books",
+    append: "Append all",
+    running: "Appending to your vault",
+    progress: "{{number}} of {{bookCount}}",
+    stop: "Stop",
+    appended_one: "{{count}} note appended to {{fileCount}} files",
+    appended_other: "{{count}} notes appended to {{fileCount}} files",
+    createFiles: "Create {{fileCount}} new files",
+    failed: {
+      title_one: "{{count}} book wasn't appended",
+      title_other: "{{count}} books weren't appended",
+      hint_one: "Tap the book to see what you can do.",
+      hint_other: "Tap a book to see what you can do.",
+    },
+  },
   unavailable: {
     title: "Appending needs the installed app",
     message: "Expo Go can't keep access to your vault. You can share your notes as a file instead.",
@@ -76,6 +128,25 @@ export const vault = {
       title: "The last write didn't finish",
       message:
         "Writing to {{fileName}} stopped early. Check that your phone has free space, then try again. Nothing is added twice.",
+    },
+    notDownloaded: {
+      title: "Not downloaded to this phone",
+      message:
+        "{{fileName}} is only in the cloud right now. Check your connection, then try again.",
+    },
+    fileMissing: {
+      title: "The file is missing",
+      message:
+        "{{fileName}} is no longer in {{directoryName}}. If you moved or renamed it, choose it. A new file won't have the earlier notes.",
+    },
+    createFailed: {
+      title: "The file couldn't be created",
+      message:
+        "Margent can't add a file to {{directoryName}}. Check that your phone has free space and that the folder isn't read-only.",
+    },
+    directoryLost: {
+      title: "Choose the folder again",
+      message: "Margent can't open {{directoryName}}. It may be moved, renamed or deleted.",
     },
   },
 } as const

@@ -3,8 +3,10 @@ import type { vault as english } from "../en/vault"
 
 export const vault: ChineseCatalog<typeof english> = {
   title: "笔记库",
-  introduction: "笔记会追加到 Markdown 文件的末尾，例如 Obsidian 笔记库里的文件。",
+  introduction: "笔记会追加到 Markdown 文件的末尾。请在 Obsidian 笔记库里选择一个文件夹或文件。",
   defaultFile: "默认文件",
+  defaultFilePurpose: "所有书共用一个文件",
+  replacesDirectory: "改为共用一个文件",
   noFile: "未选择文件",
   usesDefaultFile: "使用默认文件",
   writtenToday: "今天写入",
@@ -27,6 +29,45 @@ export const vault: ChineseCatalog<typeof english> = {
   appendsTo: "添加到 {{fileName}} 的末尾",
   appendsAfterChoice: "下一步选择文件",
   appended_other: "已将 {{count}} 条笔记追加到 {{fileName}}",
+  directory: {
+    title: "文件夹",
+    purpose: "每本书一个文件",
+    inUse: "每本书一个文件",
+    replacesFile: "改为每本书一个文件",
+    choose: "选择文件夹",
+    remove: "不再使用此文件夹",
+    removed: "已取消选择，文件夹本身不受影响。",
+    getsFile: "将写入文件夹",
+    appendsTo: "添加到 {{directoryName}} 中这本书的文件",
+    createFile: "新建文件",
+    unsupported: "请选择手机存储中的文件夹：在选择器的菜单里点按你的手机。",
+    pickFailed: "Margent 无法获得该文件夹的长期权限，请选择其他文件夹。",
+    offer: {
+      title: "在笔记库里选择一个文件夹",
+      message: "每本书会在其中有一个 Markdown 文件，新笔记会追加到文件末尾。",
+      skip: "只追加已有文件的书",
+    },
+    missing: {
+      title_other: "{{count}} 本书的文件不在 {{directoryName}} 中",
+      message_other: "把文件移到这里或等同步完成后，Margent 会接着写入。新建的文件只包含新笔记。",
+      create_other: "在这里新建文件",
+      keep_other: "等待原来的文件",
+    },
+  },
+  all: {
+    summary_other: "{{books}}有 {{count}} 条新笔记",
+    bookCount_other: "{{count}} 本书",
+    append: "全部追加",
+    running: "正在追加到笔记库",
+    progress: "{{number}} / {{bookCount}}",
+    stop: "停止",
+    appended_other: "已将 {{count}} 条笔记追加到 {{fileCount}} 个文件",
+    createFiles: "新建 {{fileCount}} 个文件",
+    failed: {
+      title_other: "{{count}} 本书未能追加",
+      hint_other: "点按书名，查看处理方法。",
+    },
+  },
   unavailable: {
     title: "安装正式应用后才能追加",
     message: "Expo Go 无法保留笔记库的访问权限。你可以改为把笔记分享为文件。",
@@ -69,6 +110,24 @@ export const vault: ChineseCatalog<typeof english> = {
     writeFailed: {
       title: "上次写入未完成",
       message: "写入 {{fileName}} 时中断了。请确认手机还有存储空间，然后重试。内容不会重复添加。",
+    },
+    notDownloaded: {
+      title: "尚未下载到这部手机",
+      message: "{{fileName}} 目前只在云端。请检查网络连接，然后重试。",
+    },
+    fileMissing: {
+      title: "文件不见了",
+      message:
+        "{{fileName}} 已不在 {{directoryName}} 中。如果你移动或重命名了它，请重新选择。新建的文件不包含之前的笔记。",
+    },
+    createFailed: {
+      title: "无法创建文件",
+      message:
+        "Margent 无法在 {{directoryName}} 中创建文件。请确认手机还有存储空间，且文件夹不是只读的。",
+    },
+    directoryLost: {
+      title: "请重新选择文件夹",
+      message: "Margent 无法打开 {{directoryName}}。它可能已被移动、重命名或删除。",
     },
   },
 }

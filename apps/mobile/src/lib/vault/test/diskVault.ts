@@ -9,8 +9,8 @@ import { onTestFinished } from "vitest"
 
 import { VaultAccessError } from "@/services/vaultAccess"
 
-import { appendNotes } from "../append"
-import { getDefaultFile, savePickedFile } from "../repository"
+import { appendBooks } from "../appendBooks"
+import { savePickedFile } from "../repository"
 
 export const NOTE_MARKDOWN = "### p.5\n\n> 读书 in the woods.\n\n---\n"
 export const BOOK_MARKDOWN = `## Walden\n\n${NOTE_MARKDOWN}`
@@ -62,7 +62,9 @@ export async function createDiskFixture(content: string | Uint8Array = "Old text
     book,
     note,
     readText: () => readFileSync(path, "utf8"),
-    runAppend: (request = {}) =>
-      appendNotes(library, getDefaultFile(database)!, { book, notes: [note], ...request }),
+    async runAppend(request = {}) {
+      const [result] = await appendBooks(library, [{ book, notes: [note], ...request }])
+      return result
+    },
   }
 }
