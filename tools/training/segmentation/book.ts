@@ -21,25 +21,27 @@ export interface Book {
   paperColor: Color
   /** The pen that the reader uses most. */
   pen: Pen
+  /** Whether the reader draws the side lines of vertical text on the left of a column. */
+  hasLeftSideLines: boolean
   capture: "photo" | "blurredPhoto" | "scan"
 }
 
 /** From a spread photographed at a distance to a close-up of a few lines. */
-const EM_RANGES_PX = { small: [10, 16], medium: [16, 36], large: [36, 60] } as const
+const EM_RANGES_PX = { small: [11, 16], medium: [15, 31], large: [31, 58] } as const
 
 function pickBodyStyle(scene: Scene, bookKind: Book["kind"], inkColor: Color): TextStyle {
   const { random } = scene
   const simplified = bookKind === "workbook" ? 14 : 2
-  const kind = random.pickKey({ english: 8, simplified, traditional: 1.8 })
-  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 2, medium: 6.1, large: 1.9 })]
-  const verticalProbability = kind === "traditional" ? 0.8 : 0.2
+  const kind = random.pickKey({ english: 10, simplified, traditional: 1.8 })
+  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 1.6, medium: 6.7, large: 1.7 })]
+  const verticalProbability = kind === "traditional" ? 0.85 : 0.25
   const minLineHeight = isChinese(kind) ? 1.45 : 1.1
   return {
     kind,
     family: pickFamily(scene, kind),
     variant: "normal",
     em: random.getLogFloat(minEm, maxEm),
-    lineHeight: minLineHeight + 0.65 * random.getFloat() ** 1.6,
+    lineHeight: minLineHeight + 0.65 * random.getFloat() ** (isChinese(kind) ? 1.4 : 2),
     letterSpacingEm: isChinese(kind) && random.getBoolean(0.4) ? random.getFloat(0, 0.15) : 0,
     inkSpreadEm: random.getBoolean(0.2) ? random.getFloat(0.008, 0.03) : 0,
     color: formatColor(inkColor),
@@ -47,15 +49,23 @@ function pickBodyStyle(scene: Scene, bookKind: Book["kind"], inkColor: Color): T
   }
 }
 
-/** Returns the offset in a type area of `length` that the scene centers on, often near an end. */
-function pickFocus({ random }: Scene, length: number, endProbability: number): number {
-  if (!random.getBoolean(endProbability)) return length * random.getFloat(0.3, 0.7)
-  const inset = SCENE_SIZE_PX * random.getFloat(0.05, 0.25)
-  return random.getBoolean() ? inset : length - inset
+/**
+ * Returns the offset in a type area of `length` that the scene centers on. `weights` are the
+ * frequencies of its parts.
+ */
+function pickFocus(
+  { random }: Scene,
+  length: number,
+  weights: Record<"start" | "middle" | "end", number>
+): number {
+  const part = random.pickKey(weights)
+  if (part === "middle") return length * random.getFloat(0.3, 0.7)
+  const inset = SCENE_SIZE_PX * random.getFloat(0.02, 0.2)
+  return part === "start" ? inset : length - inset
 }
 
 function pickPaperColor({ random }: Scene, kind: Book["kind"], capture: Book["capture"]): Color {
-  if (capture === "scan" && random.getBoolean(0.6)) return WHITE
+  if (capture === "scan" && random.getBoolean(0.45)) return WHITE
   const isColored = kind === "notebook" && random.getBoolean(0.25)
   const color = pickLevels(random, isColored ? PALETTES.stickyNote : PALETTES.paper, 5)
   return scaleColor(color, capture === "scan" ? 1 : random.getFloat(0.82, 1))
@@ -63,8 +73,8 @@ function pickPaperColor({ random }: Scene, kind: Book["kind"], capture: Book["ca
 
 export function pickBook(scene: Scene): Book {
   const { random } = scene
-  const kind = random.pickKey({ prose: 57, textbook: 12, workbook: 22, notebook: 9 })
-  const capture = random.pickKey({ photo: 74, blurredPhoto: 11, scan: 15 })
+  const kind = random.pickKey({ prose: 66, textbook: 13, workbook: 14, notebook: 7 })
+  const capture = random.pickKey({ photo: 68, blurredPhoto: 9, scan: 23 })
   const inkLevel = random.getLogFloat(15, 140)
   const inkColor = pickLevels(random, [[inkLevel, inkLevel, inkLevel]], random.getLogFloat(2, 25))
   const style = pickBodyStyle(scene, kind, inkColor)
@@ -72,11 +82,13 @@ export function pickBook(scene: Scene): Book {
   const pickLength = (min: number, max: number): number => style.em * random.getLogFloat(min, max)
   const width = Math.max(0.65 * SCENE_SIZE_PX, pickLength(17, 34))
   const height = Math.max(SCENE_SIZE_PX, pickLength(24, 40))
-  const [inner, outer, top] = [pickLength(1.2, 5), pickLength(2, 10), pickLength(3.5, 9)]
-  const x = SCENE_SIZE_PX / 2 - pickFocus(scene, width, 0.75)
-  const y = SCENE_SIZE_PX / 2 - pickFocus(scene, height, 0.35)
-
+  const [inner, outer, top] = [pickLength(1.2, 5), pickLength(3, 12), pickLength(3.5, 9)]
   const isLeftPage = random.getBoolean()
+  // Most remarks and margin marks are in the outer margin.
+  const [start, end] = isLeftPage ? [6, 2] : [2, 6]
+  const x = SCENE_SIZE_PX / 2 - pickFocus(scene, width, { start, middle: 2, end })
+  const y = SCENE_SIZE_PX / 2 - pickFocus(scene, height, { start: 1, middle: 6, end: 1 })
+
   const spineX = isLeftPage ? x + width + inner : x - inner
   const paper = { y: y - top, width: inner + width + outer, height: height + 2 * top }
   const leftPage = {
@@ -95,7 +107,8 @@ export function pickBook(scene: Scene): Book {
     style,
     paperColor: pickPaperColor(scene, kind, capture),
     // With ink of the print's own color, only shape tells handwriting from print.
-    pen: random.getBoolean(0.3) ? { ...pen, color: inkColor } : pen,
+    pen: random.getBoolean(0.22) ? { ...pen, color: inkColor } : pen,
+    hasLeftSideLines: random.getBoolean(0.25),
     capture,
   }
 }

@@ -31,8 +31,8 @@ function createPhotographRenderer(scene: Scene, { height, pen }: Hand): SpanRend
   const { random } = scene
   const context = scene.layers.handwriting
   const lines = random.pickItem(scene.writers)
-  const stretch = random.getFloat(0.7, 1.2)
-  const slant = random.getJitter(0.14) - 0.04
+  const stretch = random.getLogFloat(0.65, 1.35)
+  const slant = random.getJitter(0.19) - 0.1
 
   function drawPart(x: number, maxWidth: number): number {
     const line = random.pickItem(lines)

@@ -48,6 +48,17 @@ function pickPhrase({ random }: Scene, paragraph: PrintedLine[]): SheetRectangle
   return { ...first, width: getRight(last) - first.x }
 }
 
+/** Returns a phrase with `phraseProbability`, and otherwise a passage. */
+function pickMarkedText(
+  scene: Scene,
+  paragraph: PrintedLine[],
+  phraseProbability: number,
+  maxLineCount: number
+): SheetRectangle[] {
+  if (scene.random.getBoolean(phraseProbability)) return [pickPhrase(scene, paragraph)]
+  return pickPassage(scene, paragraph, maxLineCount)
+}
+
 /** Draws a stroke whose ends lie `rise` pixels above and below its middle. */
 function drawTiltedMark(scene: Scene, box: SheetRectangle, style: MarkStyle, rise: number): void {
   const context = scene.layers[style.kind]
@@ -72,19 +83,23 @@ const drawHighlight: MarkRenderer = (scene, _book, paragraph) => {
   const { random } = scene
   const unsteadiness = random.getBoolean(0.12) ? 0 : random.getFloat(0.3, 1)
   const isBroken = random.getBoolean(0.15)
+  const thickness = random.getFloat(0.35, 1.35)
   const style: MarkStyle = {
     kind: "highlight",
     color: formatColor(pickHighlighterColor(random)),
     opacity: 1,
-    thickness: random.getFloat(0.45, 1.4),
+    thickness,
     drift: 0.16 * unsteadiness,
   }
-  for (const box of pickPassage(scene, paragraph, 8)) {
+  // A thin stroke can run along the top or the foot of the letters.
+  const meanOffset = random.getFloat(-0.5, 1) * 0.3 * Math.max(0, 1.1 - thickness)
+  for (const box of pickMarkedText(scene, paragraph, 0.3, 9)) {
     for (const part of isBroken ? splitStroke(scene, box, -1) : [box]) {
-      const offset = random.getJitter(0.1 * unsteadiness)
+      const offset = meanOffset + random.getJitter(0.09 * unsteadiness)
       const rise = random.getJitter(0.1 * unsteadiness * box.height)
-      drawTiltedMark(scene, part, { ...style, offset, overshoot: random.getFloat(0, 0.4) }, rise)
+      drawTiltedMark(scene, part, { ...style, offset, overshoot: random.getFloat(0, 0.3) }, rise)
     }
+    fillArea(scene.layers.highlightedText, box, "black")
   }
 }
 
@@ -97,18 +112,19 @@ const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
   const unsteadiness = random.pickItem([0.1, 0.4, 0.6, 0.8, 1, 1.3, isVertical ? 1 : 2])
   const form = random.pickKey({ plain: 6, broken: 2.2, wavy: 1.3, double: 0.6 })
   // Latin letters end above the bottom of their em box, and Han characters fill it.
-  const minOffset = isChinese(kind) ? -0.1 : -0.24
-  const maxOffset = (isVertical ? 0.4 : 0.65) * (lineHeight - 1) - 0.08
+  const minOffset = isChinese(kind) ? -0.14 : -0.3
+  const gapRatio = isVertical && book.hasLeftSideLines ? 0.35 : 0.6
+  const maxOffset = gapRatio * (lineHeight - 1) + (isChinese(kind) ? -0.1 : 0.1)
   const distance = minOffset + (maxOffset - minOffset) * random.getFloat() ** 1.4
   // The top of a line becomes the right side of a column, where most side lines are.
-  const offset = isVertical && random.getBoolean(0.6) ? -1.2 - distance : distance
-  for (const box of pickPassage(scene, paragraph, 5)) {
+  const offset = isVertical && !book.hasLeftSideLines ? -1.2 - distance : distance
+  for (const box of pickMarkedText(scene, paragraph, 0.3, 7)) {
     const style: MarkStyle = {
       kind: "underline",
       color: formatColor(pen.color),
       opacity: 1,
       thickness: pen.width / box.height,
-      drift: 0.16 * unsteadiness,
+      drift: 0.15 * unsteadiness,
       isWavy: form === "wavy",
     }
     const parts = form === "broken" ? splitStroke(scene, box, 0.9) : [box]
@@ -152,10 +168,9 @@ const drawMarginMark: MarkRenderer = (scene, book, paragraph) => {
 
 const drawEnclosure: MarkRenderer = (scene, book, paragraph) => {
   const { random, layers } = scene
-  const weights = { circle: 3, box: 2, brackets: 6, parentheses: 2, cornerBrackets: 1.5 }
+  const weights = { circle: 2.5, box: 1.8, brackets: 6, parentheses: 2, cornerBrackets: 1.5 }
   const shape = random.pickKey(weights)
-  const isPhrase = shape === "circle" || random.getBoolean(shape === "box" ? 0.8 : 0.65)
-  const boxes = isPhrase ? [pickPhrase(scene, paragraph)] : pickPassage(scene, paragraph, 5)
+  const boxes = pickMarkedText(scene, paragraph, shape === "circle" ? 1 : 0.7, 5)
   const em = boxes[0].height
   const extents = boxes.map(box => getLineExtent(box, false))
   // A hasty circle cuts through the adjacent lines.
@@ -174,25 +189,17 @@ const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
   const words = random.pickItem(paragraph)
   const distance = em * random.getFloat(0.8, 2.5)
   for (const x of [words[0].x - distance, getRight(words[words.length - 1]) + distance]) {
-    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getLogFloat(0.6, 1.6))
+    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getLogFloat(0.55, 1.8))
   }
-}
-
-const drawStrikeThrough: MarkRenderer = (scene, book, paragraph) => {
-  const box = pickPhrase(scene, paragraph)
-  const color = formatColor(pickMarkPen(scene, book).color)
-  const style = { kind: "underline", color, opacity: 1, offset: -0.58 } as const
-  drawMark(scene.layers.symbols, box, false, style, scene.random)
 }
 
 /** The probability that a reader makes each kind of mark, and the most that a paragraph gets. */
 const MARK_KINDS = [
-  { draw: drawHighlight, probability: 0.42, maxCount: 1 },
-  { draw: drawUnderline, probability: 0.6, maxCount: 1 },
-  { draw: drawMarginMark, probability: 0.7, maxCount: 1 },
-  { draw: drawEnclosure, probability: 0.45, maxCount: 4 },
-  { draw: drawMarginSymbol, probability: 0.45, maxCount: 2 },
-  { draw: drawStrikeThrough, probability: 0.08, maxCount: 2 },
+  { draw: drawHighlight, probability: 0.45, maxCount: 2 },
+  { draw: drawUnderline, probability: 0.68, maxCount: 1 },
+  { draw: drawMarginMark, probability: 0.75, maxCount: 1 },
+  { draw: drawEnclosure, probability: 0.42, maxCount: 3 },
+  { draw: drawMarginSymbol, probability: 0.5, maxCount: 2 },
 ]
 
 /** Marks `paragraphs` as one reader would. */
@@ -202,7 +209,7 @@ export function drawMarks(scene: Scene, book: Book, paragraphs: PrintedLine[][])
     // Blur erases a pen line, and a label without a visible cause would teach guessing.
     if (book.capture === "blurredPhoto" && draw !== drawHighlight) continue
     if (!random.getBoolean(probability)) continue
-    for (const paragraph of paragraphs.filter(() => random.getBoolean(0.7))) {
+    for (const paragraph of paragraphs.filter(() => random.getBoolean(0.8))) {
       repeatCall(random.getInteger(1, maxCount), () => draw(scene, book, paragraph))
     }
   }

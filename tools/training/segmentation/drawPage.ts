@@ -17,14 +17,14 @@ interface BlockKind extends Partial<Record<Book["kind"], number>> {
 /** Each kind of block, with its height in body lines and its frequency in each kind of book. */
 // prettier-ignore
 const BLOCK_KINDS: Record<string, BlockKind> = {
-  paragraph: { draw: prose.drawParagraph, lineCountRange: [2, 11], prose: 30, textbook: 10, workbook: 3 },
+  paragraph: { draw: prose.drawParagraph, lineCountRange: [2, 11], prose: 36, textbook: 12, workbook: 3 },
   quotation: { draw: prose.drawQuotation, lineCountRange: [3, 7], prose: 2.5, textbook: 1 },
   verse: { draw: prose.drawVerse, lineCountRange: [4, 9], prose: 3 },
   list: { draw: prose.drawList, lineCountRange: [2, 6], prose: 1, textbook: 2, workbook: 1 },
   footnote: { draw: prose.drawFootnote, lineCountRange: [3, 5], prose: 1, textbook: 1 },
   heading: { draw: prose.drawHeading, lineCountRange: [2, 5], prose: 5, textbook: 4, workbook: 3, notebook: 0.5 },
   panel: { draw: prose.drawPanel, lineCountRange: [3, 9], prose: 0.3, textbook: 3, workbook: 1 },
-  formula: { draw: prose.drawFormula, lineCountRange: [3, 3], textbook: 3 },
+  formula: { draw: prose.drawFormula, lineCountRange: [3, 4], prose: 0.4, textbook: 4 },
   figure: { draw: prose.drawFigure, lineCountRange: [6, 13], prose: 0.7, textbook: 4, workbook: 0.7 },
   sectionBreak: { draw: prose.drawSectionBreak, lineCountRange: [2, 3], prose: 1.2, workbook: 1 },
   blankSpace: { draw: prose.drawBlankSpace, lineCountRange: [2, 10], prose: 3.5, textbook: 1, notebook: 2 },
@@ -116,9 +116,9 @@ export function drawPage(scene: Scene, book: Book, page: Page): void {
   const paragraphs = drawBody(scene, book, page.typeArea)
   if (book.style.isVertical && random.getBoolean(0.15))
     drawColumnRules(scene, book, page, paragraphs.flat())
-  if (random.getBoolean(0.88)) drawMarks(scene, book, paragraphs)
+  if (random.getBoolean(0.93)) drawMarks(scene, book, paragraphs)
   // Writing that is out of focus cannot be read, and blurred print must not be taken for it.
-  if (book.capture !== "blurredPhoto" && random.getBoolean(0.62)) {
+  if (book.capture !== "blurredPhoto" && random.getBoolean(0.76)) {
     drawRemarks(scene, book, page, paragraphs.flat())
   }
 }

@@ -4,6 +4,7 @@ import { Path2D } from "@napi-rs/canvas"
 
 import type { Book, Page } from "./book"
 import { BLACK, formatTransparentColor, PALETTES, pickColor } from "./colors"
+import { drawCorrection } from "./drawCorrections"
 import { createLineWriter } from "./drawHandwriting"
 import type { PrintedLine } from "./drawText"
 import { applyPen, type Hand, pickPen } from "./pens"
@@ -73,21 +74,21 @@ export function drawRemarkInArea(scene: Scene, book: Book, area: SheetRectangle)
 /** Writes a level, slanted or sideways remark in `area`, a part of a side margin. */
 function drawMarginRemark(scene: Scene, book: Book, area: SheetRectangle): void {
   const { random } = scene
-  const writingHeight = Math.min(0.7 * area.width, book.style.em * random.getLogFloat(0.65, 2.2))
+  const writingHeight = Math.min(0.7 * area.width, book.style.em * random.getLogFloat(0.75, 2.7))
   const hand = pickHand(scene, book, writingHeight)
   const center = {
     x: area.x + area.width * random.getFloat(0.38, 0.62),
     y: area.y + area.height / 2,
   }
   const across = area.width * random.getFloat(0.65, 1)
-  const along = area.height * random.getFloat(0.15, 0.9)
-  const direction = random.pickKey({ level: 5, slanted: 3, sideways: 2 })
+  const along = area.height * random.getFloat(0.05, 0.9)
+  const direction = random.pickKey({ level: 4, slanted: 4, sideways: 2 })
   if (direction === "level") {
     writeBlock(scene, hand, { center, width: across, height: along, angle: random.getJitter(0.08) })
   } else if (direction === "slanted") {
-    const angle = random.getFloat(0.25, 1.2) * (random.getBoolean(0.7) ? -1 : 1)
+    const angle = random.getFloat(0.25, 1.35) * (random.getBoolean(0.6) ? -1 : 1)
     const height = Math.min(along, across * random.getFloat(0.3, 1.2))
-    writeBlock(scene, hand, { center, width: across * (0.8 + Math.abs(angle) / 2), height, angle })
+    writeBlock(scene, hand, { center, width: across * (0.8 + angle ** 2 / 1.5), height, angle })
   } else {
     const isVertical = hand.isChinese && !hand.isVertical && random.getBoolean(0.7)
     const turn = isVertical || random.getBoolean() ? Math.PI / 2 : -Math.PI / 2
@@ -95,15 +96,6 @@ function drawMarginRemark(scene: Scene, book: Book, area: SheetRectangle): void 
     const angle = turn + random.getJitter(0.07)
     writeBlock(scene, { ...hand, isVertical }, { center, ...size, angle })
   }
-}
-
-function drawInterlinearRemark(scene: Scene, book: Book, word: SheetRectangle): void {
-  const { random } = scene
-  const { em, lineHeight } = book.style
-  const gap = (lineHeight - 1) * em
-  const hand = pickHand(scene, book, gap + em * random.getFloat(0.15, 0.7))
-  const start = { x: word.x, y: word.y - gap / 2 + random.getJitter(0.08 * em) }
-  createLineWriter(scene, hand)(start, em * random.getLogFloat(1.5, 12), random.getJitter(0.02))
 }
 
 /** Writes on after the last word of `line`, if the line ends well before `right`. */
@@ -159,8 +151,8 @@ export function drawRemarks(scene: Scene, book: Book, page: Page, lines: Printed
     { x: left, width: typeArea.x - left },
     { x: textRight, width: right - textRight },
   ]
-  const density = random.getFloat(0.35, 0.95)
-  const slotCount = random.getInteger(3, 5)
+  const density = random.getFloat(0.45, 1)
+  const slotCount = random.getInteger(3, 6)
   const height = typeArea.height / slotCount
   for (const margin of sideMargins.filter(({ width }) => width > 1.8 * em)) {
     repeatCall(slotCount, slot => {
@@ -173,14 +165,16 @@ export function drawRemarks(scene: Scene, book: Book, page: Page, lines: Printed
     if (!random.getBoolean(density / 2)) continue
     drawRemarkInArea(scene, book, { ...typeArea, y, height: marginHeight })
   }
-  if (random.getBoolean(0.25)) {
+  if (random.getBoolean(0.35)) {
     for (const line of lines.filter(() => random.getBoolean()))
       drawLineEndRemark(scene, book, line, textRight)
   }
   const words = lines.flat().filter(isVisible)
   if (words.length > 0 && random.getBoolean(0.4)) {
-    const count = random.getInteger(1, 5)
-    repeatCall(count, () => drawInterlinearRemark(scene, book, random.pickItem(words)))
+    const gapEm = book.style.lineHeight - 1
+    const hand = pickHand(scene, book, em * (gapEm + random.getFloat(0.25, 0.75)))
+    const count = random.getInteger(1, Math.min(9, Math.ceil(words.length / 10)))
+    repeatCall(count, () => drawCorrection(scene, book, hand, random.pickItem(words)))
   }
   if (words.length > 0 && random.getBoolean(0.06)) drawStickyNote(scene, book)
 }

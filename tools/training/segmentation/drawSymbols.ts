@@ -14,6 +14,20 @@ function createArrow(random: Random): PenPath[] {
   return [shaft, random.getBoolean(0.3) ? [...head, head[0]] : head]
 }
 
+/** Returns three or four quick strokes that cross near the origin, some without lifting the pen. */
+function createHastyStar(random: Random): PenPath[] {
+  const strokeCount = random.getInteger(3, 4)
+  const strokes = Array.from({ length: strokeCount }, (_, index) => {
+    const angle = (Math.PI * index) / strokeCount + random.getJitter(0.25)
+    return [random.getFloat(-1, -0.4), random.getFloat(0.4, 1)].map(radius => [
+      radius * Math.cos(angle),
+      radius * Math.sin(angle),
+    ])
+  })
+  const joinedCount = random.getInteger(1, strokeCount)
+  return [strokes.slice(0, joinedCount).flat(), ...strokes.slice(joinedCount)]
+}
+
 /** Returns `paths` with their corners displaced, and sometimes traced a second time. */
 function distortPaths(random: Random, paths: PenPath[]): PenPath[] {
   const deviation = random.getFloat(0.05, 0.16)
@@ -28,13 +42,17 @@ export function drawSymbol(scene: Scene, pen: Pen, x: number, y: number, size: n
   const { symbols } = scene.layers
   const kind = random.pickKey({
     star: 3.5,
-    asterisk: 3,
+    hastyStar: 4,
+    asterisk: 1.5,
     cross: 0.7,
     tick: 3,
     questionMark: 1,
     arrow: 3,
   })
-  const paths = kind === "arrow" ? createArrow(random) : distortPaths(random, SYMBOL_PATHS[kind])
+  const paths =
+    kind === "arrow"
+      ? createArrow(random)
+      : distortPaths(random, kind === "hastyStar" ? createHastyStar(random) : SYMBOL_PATHS[kind])
   symbols.translate(x, y)
   symbols.rotate(kind === "arrow" ? random.getFloat(0, 2 * Math.PI) : random.getJitter(0.25))
   applyPen(symbols, pen)

@@ -33,7 +33,7 @@ interface Word {
 }
 
 const SPACE_WIDTH_EM = 0.26
-const EMPHASIS_START_PROBABILITY = 0.025
+const EMPHASIS_START_PROBABILITY = 0.03
 const EMPHASIS_END_PROBABILITY = 0.3
 
 export function pickFamily({ random, typefaces }: Scene, kind: TextKind): string {
@@ -58,7 +58,13 @@ export function pickDisplayStyle(scene: Scene, body: TextStyle, scale: number): 
   }
 }
 
-function pickEmphasis({ random }: Scene, style: TextStyle): TextStyle {
+export function pickFormulaStyle(scene: Scene, style: TextStyle): TextStyle {
+  return { ...style, kind: "formula", family: pickFamily(scene, "formula"), variant: "italic" }
+}
+
+function pickEmphasis(scene: Scene, style: TextStyle): TextStyle {
+  const { random } = scene
+  if (style.kind === "english" && random.getBoolean(0.12)) return pickFormulaStyle(scene, style)
   if (random.getBoolean(0.2)) return { ...style, color: pickColor(random, PALETTES.coloredType) }
   return { ...style, variant: isChinese(style.kind) || random.getBoolean(0.25) ? "bold" : "italic" }
 }
@@ -80,7 +86,7 @@ function createWords(scene: Scene, style: TextStyle, maxWidth: number, space: nu
   for (;;) {
     if (random.getBoolean(EMPHASIS_END_PROBABILITY)) wordStyle = style
     if (random.getBoolean(EMPHASIS_START_PROBABILITY)) wordStyle = pickEmphasis(scene, style)
-    const text = TOKEN_FACTORIES[style.kind](random)
+    const text = TOKEN_FACTORIES[wordStyle.kind](random)
     if (wordStyle !== words.at(-1)?.style) applyStyle(scene, wordStyle)
     const width = style.isVertical ? style.em : scene.layers.print.measureText(text).width
     if (words.length > 0 && usedWidth + width > maxWidth) return words

@@ -2,6 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { parseArgs } from "node:util"
 
+import { MAP_NAMES } from "@margent/backend/recognition/stages/segmentation/pageMaps"
 import { createRandom } from "@margent/samples/random"
 
 import { readLineLabels } from "../common/lineLabels"
@@ -50,6 +51,7 @@ const assets = {
 }
 console.log(`${assets.writers.flat().length} lines of ${assets.writers.length} writers`)
 await mkdir(values.output, { recursive: true })
+await writeFile(join(values.output, "mapNames.json"), JSON.stringify(MAP_NAMES))
 const firstSeed = Number(values["first-seed"])
 for (let seed = firstSeed; seed < firstSeed + Number(values.count); seed++) {
   const { image, labels } = await generateSample(assets, seed)

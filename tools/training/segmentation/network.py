@@ -4,12 +4,12 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-# The order of MAP_NAMES in pageMaps.ts.
+# list_samples checks this order against that of the generator's labels.
 MAP_NAMES = (
     "print",
     "handwriting",
     "handwritingLine",
-    "highlight",
+    "highlightedText",
     "underline",
     "underlinedText",
     "marginMark",
@@ -89,12 +89,12 @@ class SegmentationNetwork(nn.Module):
 
 
 class ByteInterface(nn.Module):
-    """The exported graph: RGB bytes [1, H, W, 3] in, probabilities times 255 out."""
+    """The exported graph: RGB bytes [1, H, W, 3] in, each map's probabilities times 255 out."""
 
     def __init__(self, network: SegmentationNetwork) -> None:
         super().__init__()
         self.network = network
 
-    def forward(self, pixels: Tensor) -> Tensor:
+    def forward(self, pixels: Tensor) -> tuple[Tensor, ...]:
         logits = self.network(pixels.permute(0, 3, 1, 2).float())
-        return (torch.sigmoid(logits) * 255).to(torch.uint8)
+        return torch.split((torch.sigmoid(logits) * 255).to(torch.uint8), 1, dim=1)

@@ -26,20 +26,24 @@ export interface Hand {
 export type SpanRenderer = (width: number) => number
 
 const MIN_PEN_WIDTH_PX = 1
+const MIN_PENCIL_WIDTH_PX = 1.4
 const GRAY_HIGHLIGHTER: Color = [175, 175, 178]
 
 /** Returns a pen or pencil, as wide as it appears beside print of size `em`. */
 export function pickPen(random: Random, em: number): Pen {
-  const isPencil = random.getBoolean(0.35)
+  const isPencil = random.getBoolean(0.45)
   const color = isPencil ? pickLevels(random, PALETTES.pencil, 4) : pickLevels(random, PALETTES.pen)
-  const strength = isPencil ? random.getFloat(0.36, 1) : random.getFloat(0.88, 1.1)
-  const width = Math.max(MIN_PEN_WIDTH_PX, em * random.getLogFloat(0.05, 0.16))
+  const strength = isPencil ? random.getLogFloat(0.2, 1) : random.getFloat(0.7, 1.1)
+  const width = Math.max(
+    isPencil ? MIN_PENCIL_WIDTH_PX : MIN_PEN_WIDTH_PX,
+    em * random.getLogFloat(0.04, 0.15)
+  )
   return { color: diluteColor(color, strength), width }
 }
 
 export function pickHighlighterColor(random: Random): Color {
-  if (random.getBoolean(0.1)) return diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
-  const color = diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.28, 1.1))
+  if (random.getBoolean(0.13)) return diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
+  const color = diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.25, 1.1))
   return random.getBoolean(0.15) ? scaleColor(color, random.getFloat(0.75, 1)) : color
 }
 

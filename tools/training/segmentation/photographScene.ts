@@ -23,9 +23,9 @@ const SCENE_PIXELS_PER_SAMPLE_PIXEL = 1.3
 const LABEL_WINDOW_PX = 4
 /** Makes a stroke of one pixel fill each label pixel that it crosses. */
 const STROKE_GAIN = 5
-/** Makes up for the lowest pressure of a highlighter. */
+/** Keeps a band that is narrower than a label window above the threshold. */
 const AREA_GAIN = 1.4
-const AREA_MAPS: MapName[] = ["handwritingLine", "highlight", "underlinedText"]
+const AREA_MAPS: MapName[] = ["handwritingLine", "highlightedText", "underlinedText"]
 const MAX_LEGIBLE_BLUR_EM = 0.05
 
 /** Returns a view with slant, perspective, and pages that curve into the spine. */
@@ -152,7 +152,9 @@ function encodeImage({ random }: Scene, book: Book, pixels: Uint8ClampedArray): 
     raw: { width: SAMPLE_SIZE_PX, height: SAMPLE_SIZE_PX, channels: 3 },
   })
   const blurEm =
-    book.capture === "blurredPhoto" ? random.getFloat(0.035, 0.11) : random.getFloat(0, 0.033)
+    book.capture === "blurredPhoto"
+      ? random.getFloat(0.035, 0.11)
+      : 0.036 * random.getFloat() ** 1.5
   const hasAnswers = book.kind === "workbook" || book.kind === "notebook"
   const sigma = book.style.em * (hasAnswers ? Math.min(blurEm, MAX_LEGIBLE_BLUR_EM) : blurEm)
   if (sigma > 0.4) image.blur({ sigma, minAmplitude: 0.05, precision: "float" })
@@ -166,7 +168,7 @@ function encodeImage({ random }: Scene, book: Book, pixels: Uint8ClampedArray): 
     image.linear(contrast, 235 * (1 - contrast))
   }
   const chromaSubsampling = random.pickItem(["4:2:0", "4:4:4"])
-  return image.jpeg({ quality: random.getInteger(60, 96), chromaSubsampling }).toBuffer()
+  return image.jpeg({ quality: random.getInteger(68, 97), chromaSubsampling }).toBuffer()
 }
 
 export async function photographScene(scene: Scene, book: Book): Promise<Sample> {

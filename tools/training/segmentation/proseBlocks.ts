@@ -1,4 +1,4 @@
-import type { SheetRectangle } from "@margent/samples/types"
+import type { Point, SheetRectangle } from "@margent/samples/types"
 
 import type { Book } from "./book"
 import { diluteColor, formatColor, PALETTES, pickAnyColor, pickColor, pickLevels } from "./colors"
@@ -9,11 +9,13 @@ import {
   drawWord,
   pickDisplayStyle,
   pickFamily,
+  pickFormulaStyle,
   type PrintedLine,
   type TextStyle,
 } from "./drawText"
 import { isChinese, TOKEN_FACTORIES } from "./randomText"
 import { fillArea, type Scene } from "./scene"
+import { formatFont } from "./typefaces"
 
 /** Fills `area` with one kind of content, and returns the lines that a reader might mark. */
 export type BlockRenderer = (scene: Scene, book: Book, area: SheetRectangle) => PrintedLine[]
@@ -168,23 +170,40 @@ export const drawPanel: BlockRenderer = (scene, book, area) => {
   return drawParagraph(scene, book, insetArea(frame, em * random.getFloat(0.6, 1.4), 0.6 * em))
 }
 
-/** A displayed equation with a fraction between tall brackets. */
+/** Prints `glyph` with its middle at `y`, stretched to `heightEm` as a formula's delimiters are. */
+function drawTallGlyph(
+  { layers: { print } }: Scene,
+  glyph: string,
+  style: TextStyle,
+  { x, y }: Point,
+  heightEm: number
+): void {
+  const em = 1.4 * style.em
+  print.font = formatFont(style.family, "normal", em)
+  print.setTransform(1, 0, 0, heightEm / 1.4, x, y)
+  print.fillText(glyph, 0, 0.26 * em)
+  print.resetTransform()
+}
+
+/** A displayed equation with fractions between tall delimiters. */
 export const drawFormula: BlockRenderer = (scene, book, area) => {
   const { random } = scene
   const { em } = book.style
-  const family = pickFamily(scene, "formula")
-  const style = { ...book.style, kind: "formula", family, variant: "italic" } as const
-  const x = area.x + area.width * random.getFloat(0.4, 0.6)
+  const style = pickFormulaStyle(scene, book.style)
   const y = area.y + area.height / 2
-  const width = em * random.getFloat(2, 5)
-  drawTextLine(scene, style, { x: x - 7 * em, y: y - em / 2, width: 6 * em }, "right")
-  drawTextLine(scene, style, { x, y: y - 1.15 * em, width }, "center")
-  drawTextLine(scene, style, { x, y: y + 0.15 * em, width }, "center")
-  drawRule(scene, x, y, width)
-  const [opening, closing] = random.pickItem(["()", "[]", "{}", "∫|"])
-  const bracketStyle = { ...style, variant: "normal", em: 2.4 * em } as const
-  drawWord(scene, opening, bracketStyle, x - em, y - 1.2 * em)
-  drawWord(scene, closing, bracketStyle, x + width, y - 1.2 * em)
+  for (let x = area.x + area.width * random.getFloat(0, 0.3); x < area.x + area.width - 10 * em;) {
+    const [termWidth, width] = [em * random.getFloat(1.5, 6), em * random.getFloat(2, 4)]
+    drawTextLine(scene, style, { x, y: y - em / 2, width: termWidth }, "right")
+    x += termWidth + 1.2 * em
+    drawTextLine(scene, style, { x, y: y - 1.15 * em, width }, "center")
+    drawTextLine(scene, style, { x, y: y + 0.15 * em, width }, "center")
+    drawRule(scene, x, y, width)
+    const [opening, closing] = random.pickItem(["()", "()", "[]", "{}", "∫ ", "∫|"])
+    const heightEm = random.getFloat(2, 3)
+    drawTallGlyph(scene, opening, style, { x: x - 0.8 * em, y }, heightEm)
+    drawTallGlyph(scene, closing, style, { x: x + width + 0.1 * em, y }, heightEm)
+    x += width + em
+  }
   return []
 }
 

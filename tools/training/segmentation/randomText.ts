@@ -18,12 +18,13 @@ export const JAPANESE_CHARACTERS = decodeCharacters("euc-jp", 0xb0, 0xce)
 const FREQUENT_CHARACTERS = [
   ..."的的一一是不了了在人有我他中大上到地也子道出而要就下得可你年生自那能之和用天去小心多好都然起看文如事把第二三四十口日月山水力分方工以",
 ]
-const CHINESE_PUNCTUATION = [..."，，，。。、：；？！“”（）《》—"]
+const CHINESE_PUNCTUATION = [..."，，，。。、：；？！“”（）《》—「」﹁﹂"]
 const ENGLISH_WORDS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty].flatMap(
   text => text.toLowerCase().match(/[a-z]+/g) ?? []
 )
 const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
-const FORMULA_TERMS = "x y n f(x) O(log n) T v w k i j = + − ≤ ∑ α β π λ ( ) [ ] 2 1 0 / { } | √"
+const FORMULA_TERMS =
+  "x y n f(x) p(x) q(x|y) O(log n) T v w k i j = + − ≤ ∑ α β π λ ( ) [ ] 2 1 0 / { } | √"
 const PINYIN_INITIALS = "b p m f d t n l g k h j q x zh ch sh r z c s y w".split(" ")
 const PINYIN_FINALS = "ā á ǎo ài ān áng ē è ěn ī í ǐng ì ōu óng uǒ ū ú ǔ ùn iāo uàn".split(" ")
 
@@ -49,7 +50,7 @@ function createLabel(random: Random): string {
   const numeral = random.pickItem(["i", "ii", "iv", "xi", "a", "b"])
   // prettier-ignore
   return random.pickItem([
-    `${digit}`, createListMarker(random), `${number}`, `${number}`, `${digit}.${number}`,
+    `${digit}`, createListMarker(random), `${number}`, `${1000 + number}`, `${digit}.${number}`,
     `${number}%`, createListMarker(random), `(${numeral})`, "(", ")", "•", "*",
   ])
 }
@@ -67,7 +68,7 @@ function createChineseToken(random: Random, characters: string[]): string {
 
 /** Each factory returns one word, character or term of its kind of text. */
 export const TOKEN_FACTORIES = {
-  english: random => (random.getBoolean(0.03) ? createLabel(random) : createEnglishWord(random)),
+  english: random => (random.getBoolean(0.045) ? createLabel(random) : createEnglishWord(random)),
   capitals: random => createEnglishWord(random).toUpperCase(),
   simplified: random => createChineseToken(random, SIMPLIFIED_CHARACTERS),
   traditional: random => createChineseToken(random, TRADITIONAL_CHARACTERS),

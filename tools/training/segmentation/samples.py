@@ -1,5 +1,6 @@
 """Loads generated samples as random crops under random light."""
 
+import json
 import math
 from pathlib import Path
 from random import Random
@@ -12,10 +13,25 @@ from torch.nn import functional
 
 from segmentation.network import MAP_NAMES
 
-RARE_MAP_INDICES = [MAP_NAMES.index(name) for name in ("handwriting", "marginMark", "enclosure")]
-RARE_MAP_FOCUS_PROBABILITY = 0.5
+# How often a crop is placed on each of these maps, among those that its sample has.
+FOCUS_WEIGHTS = {
+    "handwriting": 3.0,
+    "marginMark": 2.0,
+    "underline": 2.0,
+    "enclosure": 1.5,
+    "highlightedText": 1.0,
+}
+FOCUS_PROBABILITY = 0.8
 # The light is computed at 1/4 of the resolution.
 LIGHT_STRIDE = 4
+
+
+def list_samples(directory: Path) -> list[Path]:
+    """Returns the paths of the images in `directory`, sorted by seed."""
+    label_names = tuple(json.loads((directory / "mapNames.json").read_text()))
+    if label_names != MAP_NAMES:
+        raise ValueError(f"the samples have the maps {label_names}, expected {MAP_NAMES}")
+    return sorted(directory.glob("*.jpg"), key=lambda path: int(path.stem))
 
 
 def read_sample(image_path: Path) -> tuple[Tensor, Tensor]:
@@ -26,13 +42,25 @@ def read_sample(image_path: Path) -> tuple[Tensor, Tensor]:
 
 
 def pick_crop_corner(labels: Tensor, size: int, random: Random) -> list[int]:
-    """Returns the row and column of a crop of `size` label pixels, often one with a rare map."""
+    """Returns the row and column of a crop of `size` label pixels, mostly one with a rare map."""
     limit = labels.shape[-1] - size
-    positions = labels[random.choice(RARE_MAP_INDICES)].nonzero()
-    if len(positions) == 0 or random.random() > RARE_MAP_FOCUS_PROBABILITY:
+    maps = dict(zip(MAP_NAMES, labels.numpy(), strict=True))
+    names = [name for name in FOCUS_WEIGHTS if maps[name].any()]
+    if not names or random.random() > FOCUS_PROBABILITY:
         return [random.randint(0, limit), random.randint(0, limit)]
+    [name] = random.choices(names, [FOCUS_WEIGHTS[name] for name in names])
+    positions = np.argwhere(maps[name])
     focus = positions[random.randrange(len(positions))].tolist()
     return [min(max(value - int(size * random.uniform(0.2, 0.8)), 0), limit) for value in focus]
+
+
+def create_color_blotches(size: int, random: Random) -> Tensor:
+    """Returns a smooth log gain [3, size, size], as mixed light or a noisy sensor tints paper."""
+    cell_count = random.randint(3, 14)
+    generator = torch.Generator().manual_seed(random.getrandbits(32))
+    cells = torch.randn((1, 3, cell_count, cell_count), generator=generator)
+    blotches: Tensor = functional.interpolate(cells, size=size, mode="bilinear")
+    return blotches[0] * 0.022 * random.random() ** 2
 
 
 def create_light(size: int, random: Random) -> Tensor:
@@ -43,6 +71,7 @@ def create_light(size: int, random: Random) -> Tensor:
     tint = torch.tensor([random.gauss(0, 0.025) for _ in range(3)]).view(3, 1, 1)
     log_gain = tint + random.gauss(0, 0.06) * warmth - abs(random.gauss(0, 0.4))
     log_gain = log_gain + random.gauss(0, 0.07) * x + random.gauss(0, 0.07) * y
+    log_gain = log_gain + create_color_blotches(len(axis), random)
     while random.random() < 0.3:
         angle = random.uniform(0, math.tau)
         distance = x * math.cos(angle) + y * math.sin(angle) - random.uniform(-0.5, 0.9)
@@ -54,11 +83,13 @@ def create_light(size: int, random: Random) -> Tensor:
 
 
 def simulate_camera(image: Tensor, random: Random) -> Tensor:
-    """Returns the levels of `image` with random saturation, glare, light and sensor noise."""
+    """Returns the levels of `image` with random tone, saturation, glare, light and sensor noise."""
     levels = image.contiguous().float()
-    if random.random() < 0.15:
+    # A tone curve: above 0 it lightens faint ink more than dark ink, as a scanner does.
+    levels.addcmul_(levels, 255 - levels, value=random.uniform(-0.45, 0.35) / 255)
+    if random.random() < 0.2:
         return levels.mul_(random.uniform(1, 1.08)).clamp_(max=255)
-    levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.65, 1.25))
+    levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.6, 1.3))
     glare = random.uniform(-0.1, 0.25)
     levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(image.shape[-1], random))
     generator = torch.Generator().manual_seed(random.getrandbits(32))

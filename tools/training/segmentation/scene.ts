@@ -11,8 +11,8 @@ import type { Typefaces } from "./typefaces"
 export const SCENE_SIZE_PX = 704
 export const SCENE_AREA = { x: 0, y: 0, width: SCENE_SIZE_PX, height: SCENE_SIZE_PX }
 
-/** No map contains "artwork" (printed rules and pictures) or "symbols" (signs drawn by hand). */
-export type LayerName = MapName | "background" | "artwork" | "symbols"
+/** "artwork" (printed rules and pictures), "symbols" (drawn signs) and "highlight" have no map. */
+export type LayerName = MapName | "background" | "artwork" | "symbols" | "highlight"
 
 export interface Assets {
   typefaces: Typefaces

@@ -78,7 +78,7 @@ export function findMapMarks(page: SegmentedPage): MapMarks {
     highlightSpans: lines.flatMap(line =>
       findCoveredSpans(
         line,
-        sampleProfile({ maps: page.maps, imageSize: page.image }, "highlight", line)
+        sampleProfile({ maps: page.maps, imageSize: page.image }, "highlightedText", line)
       )
     ),
     loopSpans,

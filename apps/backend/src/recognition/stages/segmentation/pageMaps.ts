@@ -6,8 +6,8 @@ export const MAP_NAMES = [
   "handwriting",
   /** A band along the middle of each handwritten line, a third of its height. */
   "handwritingLine",
-  /** Highlighter over text. */
-  "highlight",
+  /** The em-high band of the print that a highlighter stroke covers or touches. */
+  "highlightedText",
   /** The stroke of a hand-drawn underline or side line. */
   "underline",
   /** The em-high band of the print that an underline or side line refers to. */

@@ -14,7 +14,13 @@ import { segmentPage } from "./segmentPage"
 
 const PASSAGE = "contemplation of his most elevated and critical"
 const CHINESE_PASSAGE = "杨柳枯了，有再青的时候"
-const READER_MAPS = ["handwriting", "highlight", "underline", "marginMark", "enclosure"] as const
+const READER_MAPS = [
+  "handwriting",
+  "highlightedText",
+  "underline",
+  "marginMark",
+  "enclosure",
+] as const
 /** Less than the smallest mark, a pair of brackets. */
 const MAX_STRAY_PIXEL_COUNT = 40
 
@@ -38,10 +44,10 @@ function getCenter(polygon: Polygon) {
 
 describe("segmentPage", () => {
   it.each<[string, MapName, PageOptions]>([
-    ["a highlight", "highlight", { marks: [{ kind: "highlight", text: PASSAGE }] }],
+    ["a highlight", "highlightedText", { marks: [{ kind: "highlight", text: PASSAGE }] }],
     [
       "a gray highlight",
-      "highlight",
+      "highlightedText",
       { marks: [{ kind: "highlight", text: PASSAGE, color: "#aaaaaa" }] },
     ],
     [
