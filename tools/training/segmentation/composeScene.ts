@@ -23,12 +23,12 @@ interface InkGroup {
 }
 
 const INK_GROUPS: InkGroup[] = [
-  { names: ["highlight"], fadingProbability: 0.4, maxFading: 1.2, cellAspect: 0.3 },
+  { names: ["highlight"], fadingProbability: 0.3, maxFading: 1, cellAspect: 0.3 },
   { names: ["artwork", "print"], fadingProbability: 0.2, maxFading: 0.55, cellAspect: 1 },
   {
     names: ["marginMark", "underline", "enclosure", "symbols", "handwriting"],
     fadingProbability: 0.4,
-    maxFading: 1.1,
+    maxFading: 1,
     cellAspect: 1,
   },
 ]
@@ -62,13 +62,13 @@ function mergeInk({ usedLayers, random }: Scene): SKRSContext2D {
 
 /** Adds a faint mirror image of `ink` to it, blurred by a round trip through a smaller canvas. */
 function addShowThrough({ random }: Scene, ink: SKRSContext2D, em: number): void {
-  const size = Math.round(SCENE_SIZE_PX / Math.max(2.1, em * random.getFloat(0.05, 0.15)))
+  const size = Math.round(SCENE_SIZE_PX / Math.max(1.9, em * random.getFloat(0.05, 0.15)))
   const reverse = createContext(size)
   reverse.imageSmoothingQuality = "medium"
   reverse.setTransform(-1, 0, 0, 1, size, 0)
   // Paper scatters light, so strokes from the reverse side look bolder than they are.
   repeatCall(random.getInteger(1, 2), () => reverse.drawImage(ink.canvas, 0, 0, size, size))
-  ink.globalAlpha = random.getLogFloat(0.035, 0.22)
+  ink.globalAlpha = random.getFloat(0.05, 0.24)
   const [x, y] = [random.getJitter(2 * em), random.getFloat(0, SCENE_SIZE_PX)]
   for (const top of [y, y - SCENE_SIZE_PX]) {
     ink.drawImage(reverse.canvas, x, top, SCENE_SIZE_PX, SCENE_SIZE_PX)
@@ -95,11 +95,11 @@ export function composeScene(scene: Scene, book: Book): void {
   const { random, usedLayers } = scene
   const { background, page } = scene.layers
   const ink = mergeInk(scene)
-  if (random.getBoolean(0.45)) addShowThrough(scene, ink, book.style.em)
+  if (random.getBoolean(0.5)) addShowThrough(scene, ink, book.style.em)
   ink.globalCompositeOperation = "destination-in"
   ink.drawImage(page.canvas, 0, 0)
   background.globalCompositeOperation = "multiply"
   background.drawImage(ink.canvas, 0, 0)
   if (random.getBoolean(0.25)) drawGrain(scene)
-  if (usedLayers.has("highlight") && random.getBoolean(0.3)) drawFluorescence(scene)
+  if (usedLayers.has("highlight") && random.getBoolean(0.35)) drawFluorescence(scene)
 }

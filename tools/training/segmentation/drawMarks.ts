@@ -68,6 +68,19 @@ function drawTiltedMark(scene: Scene, box: SheetRectangle, style: MarkStyle, ris
   context.resetTransform()
 }
 
+/** Returns `box` with a random extension at each end that is also the end of a line. */
+function extendIntoMargins(
+  { random }: Scene,
+  box: SheetRectangle,
+  paragraph: PrintedLine[]
+): SheetRectangle {
+  const words = paragraph.flat().filter(word => word.y === box.y)
+  if (words.length === 0) return box
+  const gaps = [box.x - words[0].x, getRight(words[words.length - 1]) - getRight(box)]
+  const [left, right] = gaps.map(gap => (gap < 1 ? 1.5 * box.height * random.getFloat() ** 2.5 : 0))
+  return { ...box, x: box.x - left, width: box.width + left + right }
+}
+
 /** Splits `box` where the pen was lifted. A negative `gapEm` makes the parts overlap. */
 function splitStroke({ random }: Scene, box: SheetRectangle, gapEm: number): SheetRectangle[] {
   const parts: SheetRectangle[] = []
@@ -79,11 +92,14 @@ function splitStroke({ random }: Scene, box: SheetRectangle, gapEm: number): She
   return parts
 }
 
-const drawHighlight: MarkRenderer = (scene, _book, paragraph) => {
+const drawHighlight: MarkRenderer = (scene, book, paragraph) => {
   const { random } = scene
   const unsteadiness = random.getBoolean(0.12) ? 0 : random.getFloat(0.3, 1)
   const isBroken = random.getBoolean(0.15)
-  const thickness = random.getFloat(0.35, 1.35)
+  // A wide tip leaves no paper between the lines.
+  const thickness = random.getBoolean(0.35)
+    ? Math.min(1.7, book.style.lineHeight * random.getFloat(0.95, 1.2))
+    : random.getFloat(0.45, 1.2)
   const style: MarkStyle = {
     kind: "highlight",
     color: formatColor(pickHighlighterColor(random)),
@@ -93,11 +109,11 @@ const drawHighlight: MarkRenderer = (scene, _book, paragraph) => {
   }
   // A thin stroke can run along the top or the foot of the letters.
   const meanOffset = random.getFloat(-0.5, 1) * 0.3 * Math.max(0, 1.1 - thickness)
-  for (const box of pickMarkedText(scene, paragraph, 0.3, 9)) {
+  for (const box of pickMarkedText(scene, paragraph, 0.35, 9)) {
     for (const part of isBroken ? splitStroke(scene, box, -1) : [box]) {
       const offset = meanOffset + random.getJitter(0.09 * unsteadiness)
       const rise = random.getJitter(0.1 * unsteadiness * box.height)
-      drawTiltedMark(scene, part, { ...style, offset, overshoot: random.getFloat(0, 0.3) }, rise)
+      drawTiltedMark(scene, extendIntoMargins(scene, part, paragraph), { ...style, offset }, rise)
     }
     fillArea(scene.layers.highlightedText, box, "black")
   }
@@ -132,7 +148,8 @@ const drawUnderline: MarkRenderer = (scene, book, paragraph) => {
     for (const part of parts) {
       const partOffset = offset + random.getJitter(0.04 * unsteadiness)
       const rise = random.getJitter(0.11 * unsteadiness * em)
-      drawTiltedMark(scene, part, { ...style, offset: partOffset }, rise)
+      const stroke = extendIntoMargins(scene, part, paragraph)
+      drawTiltedMark(scene, stroke, { ...style, offset: partOffset }, rise)
     }
     fillArea(scene.layers.underlinedText, box, "black")
   }
@@ -189,17 +206,17 @@ const drawMarginSymbol: MarkRenderer = (scene, book, paragraph) => {
   const words = random.pickItem(paragraph)
   const distance = em * random.getFloat(0.8, 2.5)
   for (const x of [words[0].x - distance, getRight(words[words.length - 1]) + distance]) {
-    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getLogFloat(0.55, 1.8))
+    drawSymbol(scene, pickMarkPen(scene, book), x, words[0].y, em * random.getLogFloat(0.55, 2.1))
   }
 }
 
 /** The probability that a reader makes each kind of mark, and the most that a paragraph gets. */
 const MARK_KINDS = [
-  { draw: drawHighlight, probability: 0.45, maxCount: 2 },
+  { draw: drawHighlight, probability: 0.5, maxCount: 1 },
   { draw: drawUnderline, probability: 0.68, maxCount: 1 },
   { draw: drawMarginMark, probability: 0.75, maxCount: 1 },
   { draw: drawEnclosure, probability: 0.42, maxCount: 3 },
-  { draw: drawMarginSymbol, probability: 0.5, maxCount: 2 },
+  { draw: drawMarginSymbol, probability: 0.55, maxCount: 2 },
 ]
 
 /** Marks `paragraphs` as one reader would. */

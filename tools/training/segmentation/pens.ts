@@ -33,7 +33,7 @@ const GRAY_HIGHLIGHTER: Color = [175, 175, 178]
 export function pickPen(random: Random, em: number): Pen {
   const isPencil = random.getBoolean(0.45)
   const color = isPencil ? pickLevels(random, PALETTES.pencil, 4) : pickLevels(random, PALETTES.pen)
-  const strength = isPencil ? random.getLogFloat(0.2, 1) : random.getFloat(0.7, 1.1)
+  const strength = isPencil ? random.getLogFloat(0.27, 1) : random.getFloat(0.7, 1.1)
   const width = Math.max(
     isPencil ? MIN_PENCIL_WIDTH_PX : MIN_PEN_WIDTH_PX,
     em * random.getLogFloat(0.04, 0.15)
@@ -42,8 +42,8 @@ export function pickPen(random: Random, em: number): Pen {
 }
 
 export function pickHighlighterColor(random: Random): Color {
-  if (random.getBoolean(0.13)) return diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.45, 1.1))
-  const color = diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.25, 1.1))
+  if (random.getBoolean(0.13)) return diluteColor(GRAY_HIGHLIGHTER, random.getFloat(0.6, 1.15))
+  const color = diluteColor(pickLevels(random, PALETTES.highlighter), random.getFloat(0.3, 1.1))
   return random.getBoolean(0.15) ? scaleColor(color, random.getFloat(0.75, 1)) : color
 }
 

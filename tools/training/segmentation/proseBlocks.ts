@@ -125,7 +125,7 @@ export const drawHeading: BlockRenderer = (scene, book, area) => {
     none: 8,
     rule: 1,
     frame: 1,
-    bar: 1,
+    bar: 2,
     banner: book.kind === "prose" ? 0.3 : 3,
   })
   if (decoration === "rule") drawRule(scene, area.x, y + 1.3 * style.em, area.width)
@@ -160,11 +160,11 @@ export const drawPanel: BlockRenderer = (scene, book, area) => {
   const frame = insetArea(area, 0, 0.3 * em)
   const color = random.getBoolean()
     ? pickAnyColor(random)
-    : pickLevels(random, PALETTES.highlighter)
+    : pickLevels(random, PALETTES.coloredType)
   const look = random.pickKey({ tinted: 2, framed: 2, both: 1 })
   artwork.beginPath()
   artwork.roundRect(frame.x, frame.y, frame.width, frame.height, random.pickItem([0, 0, em / 2]))
-  artwork.fillStyle = formatColor(diluteColor(color, random.getFloat(0.12, 0.45)))
+  artwork.fillStyle = formatColor(diluteColor(color, random.getFloat(0.08, 0.3)))
   if (look !== "framed") artwork.fill()
   if (look !== "tinted") artwork.stroke()
   return drawParagraph(scene, book, insetArea(frame, em * random.getFloat(0.6, 1.4), 0.6 * em))

@@ -22,6 +22,11 @@ FOCUS_WEIGHTS = {
     "highlightedText": 1.0,
 }
 FOCUS_PROBABILITY = 0.8
+INK_MAP_INDICES = [
+    MAP_NAMES.index(name) for name in ("print", "handwriting", "underline", "enclosure")
+]
+SHOW_THROUGH_PROBABILITY = 0.25
+GRAIN_PROBABILITY = 0.35
 # The light is computed at 1/4 of the resolution.
 LIGHT_STRIDE = 4
 
@@ -69,7 +74,7 @@ def create_light(size: int, random: Random) -> Tensor:
     y, x = torch.meshgrid(axis, axis, indexing="ij")
     warmth = torch.tensor([1.0, 0.0, -1.3]).view(3, 1, 1)
     tint = torch.tensor([random.gauss(0, 0.025) for _ in range(3)]).view(3, 1, 1)
-    log_gain = tint + random.gauss(0, 0.06) * warmth - abs(random.gauss(0, 0.4))
+    log_gain = tint + random.gauss(0, 0.06) * warmth - abs(random.gauss(0, 0.3))
     log_gain = log_gain + random.gauss(0, 0.07) * x + random.gauss(0, 0.07) * y
     log_gain = log_gain + create_color_blotches(len(axis), random)
     while random.random() < 0.3:
@@ -77,23 +82,42 @@ def create_light(size: int, random: Random) -> Tensor:
         distance = x * math.cos(angle) + y * math.sin(angle) - random.uniform(-0.5, 0.9)
         ripple = random.uniform(0, 0.3) * torch.sin(random.gauss(0, 3) * x + random.gauss(0, 3) * y)
         shadow = torch.sigmoid((distance + ripple) * math.exp(random.uniform(1, 4)))
-        log_gain = log_gain - shadow * (random.uniform(0.05, 0.7) + random.gauss(0, 0.1) * warmth)
+        log_gain = log_gain - shadow * (random.uniform(0.05, 0.55) + random.gauss(0, 0.1) * warmth)
     gain: Tensor = functional.interpolate(log_gain.exp()[None], size=size, mode="bilinear")
     return gain[0]
 
 
-def simulate_camera(image: Tensor, random: Random) -> Tensor:
-    """Returns the levels of `image` with random tone, saturation, glare, light and sensor noise."""
-    levels = image.contiguous().float()
+def create_grain(size: int, random: Random) -> Tensor:
+    """Returns the gain [size, size] of rough paper under a low light, or of a fabric."""
+    generator = torch.Generator().manual_seed(random.getrandbits(32))
+    gain = torch.ones(size, size)
+    for max_cell_size in (3, 9):
+        shape = [int(size / random.uniform(max_cell_size / 3, max_cell_size)) for _ in range(2)]
+        cells = torch.randn((1, 1, *shape), generator=generator)
+        noise = functional.interpolate(cells, size=size, mode="bilinear")
+        gain.add_(noise[0, 0], alpha=0.1 / max_cell_size**0.7 * random.random() ** 1.5)
+    return gain
+
+
+def create_show_through(reverse_targets: Tensor, page: Tensor, random: Random) -> Tensor:
+    """Returns the gain [2H, 2W] of the ink in `reverse_targets` [maps, H, W], seen from behind."""
+    ink = reverse_targets[INK_MAP_INDICES].amax(0).flip(1)
+    darkness = ink * page * random.uniform(0.015, 0.11)
+    gain: Tensor = functional.interpolate(1 - darkness[None, None], scale_factor=2, mode="bilinear")
+    return gain[0, 0]
+
+
+def simulate_camera(levels: Tensor, random: Random) -> Tensor:
+    """Returns `levels` with random tone, saturation, glare, light and sensor noise."""
     # A tone curve: above 0 it lightens faint ink more than dark ink, as a scanner does.
-    levels.addcmul_(levels, 255 - levels, value=random.uniform(-0.45, 0.35) / 255)
+    levels.addcmul_(levels, 255 - levels, value=random.uniform(-0.5, 0.25) / 255)
     if random.random() < 0.2:
         return levels.mul_(random.uniform(1, 1.08)).clamp_(max=255)
-    levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.6, 1.3))
+    levels = torch.lerp(levels.mean(0, keepdim=True), levels, random.uniform(0.75, 1.3))
     glare = random.uniform(-0.1, 0.25)
-    levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(image.shape[-1], random))
+    levels.mul_(1 - glare).add_(240 * glare).mul_(create_light(levels.shape[-1], random))
     generator = torch.Generator().manual_seed(random.getrandbits(32))
-    noise = torch.rand(image.shape[1:], generator=generator) - 0.5
+    noise = torch.rand(levels.shape[1:], generator=generator) - 0.5
     levels.add_(noise, alpha=14 * random.random() ** 2)
     return levels.clamp_(0, 255)
 
@@ -106,7 +130,13 @@ def load_batch(image_paths: list[Path], crop_size: int, random: Random) -> tuple
         image, labels = read_sample(image_path)
         top, left = pick_crop_corner(labels, size, random)
         crop = image.narrow(1, 2 * top, crop_size).narrow(2, 2 * left, crop_size)
-        images.append(simulate_camera(crop, random))
-        targets.append(labels.narrow(1, top, size).narrow(2, left, size))
+        targets.append(labels.narrow(1, top, size).narrow(2, left, size) / 255)
+        levels = crop.contiguous().float()
+        if random.random() < SHOW_THROUGH_PROBABILITY:
+            page = targets[-1][MAP_NAMES.index("page")]
+            levels *= create_show_through(random.choice(targets), page, random)
+        if random.random() < GRAIN_PROBABILITY:
+            levels *= create_grain(crop_size, random)
+        images.append(simulate_camera(levels.clamp_(max=255), random))
     batch = torch.stack(images).contiguous(memory_format=torch.channels_last)
-    return batch, torch.stack(targets) / 255
+    return batch, torch.stack(targets)
