@@ -6,7 +6,7 @@ from torch.nn import functional
 
 from segmentation.network import MAP_NAMES
 
-CROSS_ENTROPY_WEIGHT = 4.0
+CROSS_ENTROPY_WEIGHT = 7.0
 CONFUSION_WEIGHT = 2.5
 UPRIGHT_WEIGHTS = {"enclosure": 15.0, "marginMark": 4.0}
 # Keeps the Dice loss of a map that is absent from a batch from vanishing, in pixels.

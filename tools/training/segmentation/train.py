@@ -11,7 +11,6 @@ import torch
 from pytorch_optimizer import SOAP
 from torch import Tensor, distributed, nn
 from torch.distributed.optim import ZeroRedundancyOptimizer
-from torch.optim.swa_utils import get_ema_multi_avg_fn
 
 from segmentation.checkpoints import export_network, import_network
 from segmentation.loss import compute_dice, compute_loss
@@ -29,9 +28,12 @@ EXPORT_INTERVAL_STEPS = 200
 AVERAGE_DECAY = 0.995
 
 
-def list_weights(network: SegmentationNetwork) -> list[Tensor]:
-    """Returns the parameters and batch statistics of `network`."""
-    return [tensor for tensor in network.state_dict().values() if tensor.is_floating_point()]
+def update_average(average: SegmentationNetwork, network: SegmentationNetwork) -> None:
+    """Moves the parameters and batch statistics of `average` toward those of `network`."""
+    current_state = network.state_dict()
+    for name, tensor in average.state_dict().items():
+        if tensor.is_floating_point():
+            tensor.lerp_(current_state[name], 1 - AVERAGE_DECAY)
 
 
 def compute_batch_loss(network: SegmentationNetwork, images: Tensor, targets: Tensor) -> Tensor:
@@ -43,7 +45,7 @@ def average_gradients(parameters: list[nn.Parameter]) -> None:
     gradients = [parameter.grad for parameter in parameters if parameter.grad is not None]
     total = torch.cat([gradient.flatten() for gradient in gradients])
     distributed.all_reduce(total)
-    parts = (total / distributed.get_world_size()).split([item.numel() for item in gradients])
+    parts = torch.split(total / distributed.get_world_size(), [item.numel() for item in gradients])
     for gradient, part in zip(gradients, parts, strict=True):
         gradient.copy_(part.view(gradient.shape))
 
@@ -63,7 +65,6 @@ def train_network(
         ),
     )
     average = deepcopy(network).eval()
-    update_average = get_ema_multi_avg_fn(AVERAGE_DECAY)
     compute_compiled_loss = torch.compile(compute_batch_loss, dynamic=False)
     random = Random(f"{options.seed}/{distributed.get_rank()}")
     losses: list[float] = []
@@ -76,7 +77,7 @@ def train_network(
         nn.utils.clip_grad_norm_(parameters, max_norm=5.0)
         optimizer.step()
         schedule.step()
-        update_average(list_weights(average), list_weights(network), step)
+        update_average(average, network)
         losses.append(loss.item())
         is_export_step = step % EXPORT_INTERVAL_STEPS == 0 or step == options.steps
         if is_export_step and distributed.get_rank() == 0:
