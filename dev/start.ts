@@ -4,10 +4,10 @@ import { networkInterfaces } from "node:os"
 import { fileURLToPath } from "node:url"
 
 import { exitWithError } from "@margent/backend/server"
-import { renderUnicodeCompact } from "uqr"
+import { findLanAddress } from "@margent/backend/terminal/lanAddress"
+import { formatQrCode } from "@margent/backend/terminal/qrCode"
 
 import { EXPO_CLI_PATH, findExpoUsername, getExpoEnvironment } from "./launcher/expoAccount"
-import { findLanAddress } from "./launcher/lanAddress"
 import { assertPortIsFree } from "./launcher/ports"
 import { type NodeCommand, runProcessGroup } from "./launcher/processGroup"
 import { waitForBundle, waitForResponse } from "./launcher/readiness"
@@ -86,7 +86,7 @@ async function printPhoneAddress(
 ): Promise<void> {
   await waitForResponse(`http://${LOOPBACK_ADDRESS}:${PHONE_PORT}/status`, signal)
   const url = `exp://${lanAddress}:${PHONE_PORT}`
-  console.log(`\n${renderUnicodeCompact(url, { border: 2 })}`)
+  console.log(`\n${formatQrCode(url)}`)
   console.log(`Phone ready: ${url} (scan the code to open it in Expo Go)`)
   console.log(
     expoUsername === null

@@ -29,6 +29,7 @@ const addressListSchema = z
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  PUBLIC_URL: baseUrlSchema.optional(),
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
   TRUSTED_PROXIES: addressListSchema.default([]),
 
@@ -56,6 +57,8 @@ const environmentSchema = z.object({
 export interface Config {
   host: string
   port: number
+  /** The address under which a phone reaches this server, if it differs from the one it listens on. */
+  publicUrl?: string
   logLevel: string
   /** Addresses and CIDR ranges whose X-Forwarded-For header names the client. */
   trustedProxies: string[]
@@ -89,6 +92,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
   return {
     host: settings.HOST,
     port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
     logLevel: settings.LOG_LEVEL,
     trustedProxies: settings.TRUSTED_PROXIES,
     threadCount: settings.THREAD_COUNT,

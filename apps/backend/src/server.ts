@@ -1,7 +1,10 @@
+import type { AddressInfo } from "node:net"
+
 import closeWithGrace from "close-with-grace"
 import type { FastifyInstance } from "fastify"
 
 import type { Config } from "./config"
+import { describeAddress, readMachineInfo } from "./terminal/describeAddress"
 
 /** Time to stop the worker threads after the last request has ended. */
 const WORKER_SHUTDOWN_TIME_MS = 3_000
@@ -15,6 +18,11 @@ export async function startServer(app: FastifyInstance, config: Config): Promise
     await app.close()
   })
   await app.listen({ host: config.host, port: config.port })
+  // Anything but a terminal receives only JSON log lines.
+  if (process.stdout.isTTY) {
+    const address = app.server.address() as AddressInfo
+    console.log(`\n${describeAddress(address, config.publicUrl, readMachineInfo())}\n`)
+  }
 }
 
 /** Reports why the server could not start, without a stack trace, and ends the process. */
