@@ -1,5 +1,3 @@
-import type { DetectedBox } from "@margent/shared"
-
 import { getBook, saveBook } from "@/lib/books/repository"
 import { noteImages } from "@/lib/database/schema"
 import { storeImage } from "@/lib/files/storedFiles"
@@ -8,27 +6,14 @@ import { createNote, type NoteChanges } from "@/lib/notes/repository"
 import type { Services } from "@/services/services"
 
 import manifest from "../../samples/pages/manifest.json"
+import { getMarkedBoxes } from "../../samples/src/boxes"
 import { readSamplePhoto, SAMPLE_PHOTOS } from "./pickers/samplePhotos"
 import { SAMPLE_BOOKS } from "./sampleBooks"
-
-type SamplePage = (typeof manifest)[number]
 
 function addNote({ database, createId }: Library, bookId: string, values: NoteChanges): string {
   const id = createId()
   createNote(database, { id, bookId, excerptStatus: "done", thoughtStatus: "done", ...values })
   return id
-}
-
-function getMarkedBoxes({ marks }: SamplePage): DetectedBox[] {
-  return marks.flatMap(({ polygons, text }, passageIndex) =>
-    polygons.map((points, lineIndex) => {
-      const x = Math.min(...points.map(point => point.x))
-      const y = Math.min(...points.map(point => point.y))
-      const w = Math.max(...points.map(point => point.x)) - x
-      const h = Math.max(...points.map(point => point.y)) - y
-      return { x, y, w, h, passageIndex, text: lineIndex === 0 ? text : "" }
-    })
-  )
 }
 
 async function addPhotoNote(library: Library, bookId: string, pageName: string): Promise<void> {
@@ -44,7 +29,14 @@ async function addPhotoNote(library: Library, bookId: string, pageName: string):
     thoughtText: page.handwritingText,
   })
   const { width, height } = page
-  const image = { noteId, localUri, width, height, order: 0, detectedBoxes: getMarkedBoxes(page) }
+  const image = {
+    noteId,
+    localUri,
+    width,
+    height,
+    order: 0,
+    detectedBoxes: getMarkedBoxes(page.marks),
+  }
   library.database
     .insert(noteImages)
     .values({ id: library.createId(), ...image })

@@ -4,12 +4,7 @@ import { join } from "node:path"
 import { generatePage } from "./generatePage"
 import { SAMPLE_OPTIONS } from "./sampleOptions"
 import { MANIFEST_PATH, SAMPLE_DIRECTORY, type SampleEntry } from "./samplePages"
-
-const COORDINATE_DECIMALS = 4
-
-function roundNumber(_key: string, value: unknown): unknown {
-  return typeof value === "number" ? Number(value.toFixed(COORDINATE_DECIMALS)) : value
-}
+import { writeJson } from "./writeJson"
 
 const entries: SampleEntry[] = []
 for (const [name, { title, ...options }] of Object.entries(SAMPLE_OPTIONS)) {
@@ -20,4 +15,4 @@ for (const [name, { title, ...options }] of Object.entries(SAMPLE_OPTIONS)) {
   entries.push({ name, title, file, ...truth, lines })
   console.log(`${file}: ${Math.round(image.length / 1000)} kB`)
 }
-await writeFile(MANIFEST_PATH, JSON.stringify(entries, roundNumber))
+await writeJson(MANIFEST_PATH, entries)

@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { useUniwind } from "uniwind"
 
 import { ScreenErrorBoundary } from "@/components/app/ScreenErrorBoundary"
+import { PassageSheetHost } from "@/components/sharing/PassageSheet"
 import { DialogHost } from "@/components/ui/DialogHost"
 import { blockSecondTap, DoubleTapGuard } from "@/components/ui/DoubleTapGuard"
 import { SheetHost } from "@/components/ui/SheetHost"
@@ -12,11 +13,13 @@ import { useAppliedSettings } from "@/lib/settings/useAppliedSettings"
 import { useColor } from "@/lib/theme/colors"
 import { BookDetailScreen } from "@/screens/BookDetailScreen"
 import { BookFormScreen } from "@/screens/BookFormScreen"
+import { GuideScreen } from "@/screens/GuideScreen"
 import { IsbnScannerScreen } from "@/screens/IsbnScannerScreen"
 import { MaskScreen } from "@/screens/MaskScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NotePhotosScreen } from "@/screens/NotePhotosScreen"
 import { ScanScreen } from "@/screens/ScanScreen"
+import { ServerScannerScreen } from "@/screens/ServerScannerScreen"
 import { ServerScreen } from "@/screens/ServerScreen"
 import { WordCheckScreen } from "@/screens/WordCheckScreen"
 
@@ -66,6 +69,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Group screenOptions={{ animation: "slide_from_bottom", gestureEnabled: false }}>
               <Stack.Screen name="Scan" component={ScanScreen} />
               <Stack.Screen name="IsbnScanner" component={IsbnScannerScreen} />
+              <Stack.Screen name="ServerScanner" component={ServerScannerScreen} />
             </Stack.Group>
             {/* The back swipe would intercept brush strokes. */}
             <Stack.Screen name="Mask" component={MaskScreen} options={{ gestureEnabled: false }} />
@@ -80,7 +84,9 @@ export function RootNavigator(): ReactNode {
               />
             </Stack.Group>
             <Stack.Screen name="Server" component={ServerScreen} />
+            <Stack.Screen name="Guide" component={GuideScreen} />
           </Stack.Navigator>
+          <PassageSheetHost />
           <DialogHost />
         </SheetHost>
         <ToastHost />

@@ -23,7 +23,10 @@ export type RootStackParamList = {
   NoteEditor: { noteId: string }
   NotePhotos: { noteId: string }
   WordCheck: WordCheckScope
-  Server: undefined
+  /** `scannedUrl` fills the address field, and is neither saved nor contacted. */
+  Server: { scannedUrl?: string } | undefined
+  ServerScanner: undefined
+  Guide: undefined
 }
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -7,6 +7,7 @@ import { View } from "react-native"
 import { BookGrid } from "@/components/books/BookGrid"
 import { EmptyShelf } from "@/components/books/EmptyShelf"
 import { LatestBookCard } from "@/components/books/LatestBookCard"
+import { SampleNotice } from "@/components/guide/SampleNotice"
 import { Button } from "@/components/ui/Button"
 import { TabHeader } from "@/components/ui/Header"
 import { Screen } from "@/components/ui/Screen"
@@ -39,6 +40,7 @@ export function BookshelfScreen(): ReactNode {
             <>
               <LatestBookCard book={books[0]} />
               <View className="px-2 pb-2">
+                <SampleNotice />
                 <AppendAllRow />
               </View>
             </>

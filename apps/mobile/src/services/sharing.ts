@@ -1,4 +1,4 @@
-export type MimeType = "text/markdown" | "application/zip"
+export type MimeType = "text/markdown" | "application/zip" | "image/png"
 
 export interface Sharing {
   /** Rejects if the clipboard refuses `text`. */

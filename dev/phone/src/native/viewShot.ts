@@ -1,5 +1,5 @@
 // react-native-view-shot (RNViewShot.mm and ViewShot.java). It draws only the rectangles and paths
-// of react-native-svg, of which a mask consists.
+// of react-native-svg, of which a mask consists. Of a passage's card it draws only the pattern.
 import { rmSync } from "node:fs"
 
 import sharp from "sharp"

@@ -6,20 +6,9 @@ import {
   type ImageProcessor,
   JPEG_QUALITY,
   type PixelSize,
-  UnreadableImageError,
 } from "@/services/imageProcessor"
 
-type CanvasContext = OffscreenCanvasRenderingContext2D
-
-/** The browser applies the EXIF orientation. */
-async function loadImage(uri: string): Promise<HTMLImageElement> {
-  const image = new Image()
-  image.src = uri
-  await image.decode().catch((cause: unknown) => {
-    throw new UnreadableImageError("image cannot be decoded", { cause })
-  })
-  return image
-}
+import { type CanvasContext, drawElement, loadImage } from "./drawElement"
 
 function createContext({ width, height }: PixelSize, backgroundColor = "white"): CanvasContext {
   const context = new OffscreenCanvas(width, height).getContext("2d")
@@ -27,35 +16,6 @@ function createContext({ width, height }: PixelSize, backgroundColor = "white"):
   context.imageSmoothingQuality = "high"
   context.fillStyle = backgroundColor
   context.fillRect(0, 0, width, height)
-  return context
-}
-
-function loadSvgImage(svg: SVGSVGElement): Promise<HTMLImageElement> {
-  // Outside the page, a size from a percentage or a style sheet is unknown.
-  const standaloneSvg = svg.cloneNode(true) as SVGSVGElement
-  const { width, height } = getComputedStyle(svg)
-  standaloneSvg.setAttribute("width", width)
-  standaloneSvg.setAttribute("height", height)
-  const markup = new XMLSerializer().serializeToString(standaloneSvg)
-  return loadImage(`data:image/svg+xml,${encodeURIComponent(markup)}`)
-}
-
-/** Draws the background color of `element` and the SVG drawings inside it. */
-async function drawElement(element: HTMLElement, size: PixelSize): Promise<CanvasContext> {
-  const context = createContext(size, getComputedStyle(element).backgroundColor)
-  const elementBounds = element.getBoundingClientRect()
-  context.scale(size.width / elementBounds.width, size.height / elementBounds.height)
-  context.translate(-elementBounds.x, -elementBounds.y)
-
-  const drawings = await Promise.all(
-    [...element.querySelectorAll("svg")].map(async svg => ({
-      bounds: svg.getBoundingClientRect(),
-      image: await loadSvgImage(svg),
-    }))
-  )
-  for (const { image, bounds } of drawings) {
-    context.drawImage(image, bounds.x, bounds.y, bounds.width, bounds.height)
-  }
   return context
 }
 
@@ -86,7 +46,9 @@ export function createCanvasImageProcessor(files: FileStoreControls): ImageProce
     },
     async captureView(view, size) {
       if (!(view instanceof HTMLElement)) throw new Error(`view is ${view}, expected a DOM element`)
-      return saveImage(await drawElement(view, size), "png")
+      const context = createContext(size, getComputedStyle(view).backgroundColor)
+      await drawElement(context, view)
+      return saveImage(context, "png")
     },
   }
 }

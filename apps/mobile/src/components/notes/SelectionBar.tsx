@@ -2,6 +2,7 @@ import Copy from "lucide-react-native/icons/copy"
 import FilePlus from "lucide-react-native/icons/file-plus"
 import FolderInput from "lucide-react-native/icons/folder-input"
 import Merge from "lucide-react-native/icons/merge"
+import Quote from "lucide-react-native/icons/quote"
 import Share from "lucide-react-native/icons/share"
 import Trash from "lucide-react-native/icons/trash"
 import { type ReactNode, useState } from "react"
@@ -14,6 +15,7 @@ import { Button } from "@/components/ui/Button"
 import type { Book } from "@/lib/database/schema"
 import { useExportActions } from "@/lib/export/useExportActions"
 import { useSelectionActions } from "@/lib/notes/useSelectionActions"
+import { usePassageSharing } from "@/lib/sharing/usePassageSharing"
 
 import { MoveSheet } from "./MoveSheet"
 
@@ -26,6 +28,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
   const { t } = useTranslation()
   const { deleteSelection, mergeSelection, moveSelection } = useSelectionActions(noteIds)
   const exportActions = useExportActions(book, noteIds)
+  const sharePassage = usePassageSharing()
   const [isExportSheetOpen, setIsExportSheetOpen] = useState(false)
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false)
   const isEmpty = noteIds.length === 0
@@ -40,14 +43,25 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
           onPress={() => setIsMoveSheetOpen(true)}
           className="flex-1"
         />
-        <Button
-          size="small"
-          icon={Merge}
-          label={t("notes.merge.action")}
-          isDisabled={isEmpty}
-          onPress={mergeSelection}
-          className="flex-1"
-        />
+        {noteIds.length === 1 ? (
+          <Button
+            size="small"
+            icon={Quote}
+            label={t("exporting.share")}
+            accessibilityLabel={t("sharing.action")}
+            onPress={() => sharePassage(noteIds[0])}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            size="small"
+            icon={Merge}
+            label={t("notes.merge.action")}
+            isDisabled={isEmpty}
+            onPress={mergeSelection}
+            className="flex-1"
+          />
+        )}
       </View>
       <View className="flex-row justify-center">
         <BarButton

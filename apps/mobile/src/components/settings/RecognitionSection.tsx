@@ -1,5 +1,5 @@
 import { HANDWRITING_LANGUAGES } from "@margent/shared"
-import { useIsFocused } from "@react-navigation/native"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -32,6 +32,7 @@ function PendingNotesRow({ onPress }: { onPress: () => void }): ReactNode {
 
 export function RecognitionSection(): ReactNode {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { handwritingLang } = useSettings()
   const updateSettings = useUpdateSettings()
   const hasConsent = useHasConsent()
@@ -68,6 +69,11 @@ export function RecognitionSection(): ReactNode {
         />
       </Row>
       <ServerRow />
+      <Row
+        title={t("guide.title")}
+        trailing={<Icon icon={ChevronRight} />}
+        onPress={() => navigation.navigate("Guide")}
+      />
     </Section>
   )
 }

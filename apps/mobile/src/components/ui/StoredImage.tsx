@@ -15,6 +15,7 @@ interface StoredImageProps {
   contentFit?: ImageContentFit
   /** Decodes every pixel, and not only as many as the view has. */
   isZoomable?: boolean
+  blurRadius?: number
   /** Shown if the file is missing or unreadable. */
   placeholder?: ReactNode
 }
@@ -25,6 +26,7 @@ export function StoredImage({
   label = "",
   contentFit = "cover",
   isZoomable = false,
+  blurRadius,
   placeholder,
 }: StoredImageProps): ReactNode {
   const { errorLog, files } = useLibrary()
@@ -43,6 +45,7 @@ export function StoredImage({
       accessibilityLabel={label}
       contentFit={contentFit}
       allowDownscaling={!isZoomable}
+      blurRadius={blurRadius}
       recyclingKey={path}
       // A disk cache would keep a copy after the reader deletes the image.
       cachePolicy="memory"

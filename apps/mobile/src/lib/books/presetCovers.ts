@@ -3,6 +3,13 @@ export const COVER_VIEW_BOX = { width: 100, height: 150 } as const
 export const COVER_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.18)"
 export const SPINE_COLORS = { shade: "rgba(0, 0, 0, 0.14)", highlight: "rgba(255, 255, 255, 0.16)" }
 
+/** For text over a blurred cover photo. Over a white photo the contrast is still above 4.5. */
+export const PHOTO_COVER_COLORS = {
+  backgroundColor: "#22252b",
+  overlayColor: "rgba(0, 0, 0, 0.58)",
+  titleColor: "#ffffff",
+}
+
 export interface PresetCover {
   /** Key of the cover's description in the text catalog. */
   name:
@@ -25,6 +32,15 @@ export interface PresetCover {
   path: string
   /** If set, `path` is stroked and not filled. */
   strokeWidth?: number
+}
+
+/** Returns the SVG attributes that draw a cover's `path`. */
+export function getPatternPaint({ patternColor, strokeWidth }: PresetCover): {
+  fill: string
+  stroke?: string
+  strokeWidth?: number
+} {
+  return strokeWidth ? { fill: "none", stroke: patternColor, strokeWidth } : { fill: patternColor }
 }
 
 function createCirclePath(centerX: number, centerY: number, radius: number): string {

@@ -1,3 +1,5 @@
+import { useConsent } from "@/lib/recognition/useConsent"
+
 import { useOpenPages } from "./useOpenPages"
 import { type PhotoSource, usePhotoPicker } from "./usePhotoPicker"
 
@@ -14,8 +16,10 @@ export interface Capture {
 export function useCapture(): Capture {
   const pickPhotos = usePhotoPicker()
   const openPages = useOpenPages()
+  const { confirmMissingServer } = useConsent()
 
   async function startCapture(source: PhotoSource, bookId: string): Promise<void> {
+    if (!(await confirmMissingServer())) return
     const photos = await pickPhotos(source, { purpose: "page", bookId }, MAX_IMPORT_PHOTO_COUNT)
     // Not awaited: the reader can capture the next page during an import.
     if (photos.length > 0) void openPages(photos)

@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native"
 import Highlighter from "lucide-react-native/icons/highlighter"
 import ImageMinus from "lucide-react-native/icons/image-minus"
 import Maximize2 from "lucide-react-native/icons/maximize-2"
+import Quote from "lucide-react-native/icons/quote"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
 import { useWrite } from "@/lib/database/useWrite"
 import { confirmAction, type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 import { deleteNotes } from "@/lib/notes/repository"
+import { usePassageSharing } from "@/lib/sharing/usePassageSharing"
 import { useSplitActions } from "@/lib/split/useSplitActions"
 
 import { useImageIndex } from "./editorStore"
@@ -20,6 +22,7 @@ export function useNoteMenu(noteId: string): () => Promise<void> {
   const navigation = useNavigation()
   const { write } = useWrite()
   const listSplitActions = useSplitActions(noteId)
+  const sharePassage = usePassageSharing()
   const images = useNoteImages(noteId)
   const imageIndex = useImageIndex(images.length)
   const { removeImage } = useImageActions(noteId, images.length)
@@ -34,6 +37,11 @@ export function useNoteMenu(noteId: string): () => Promise<void> {
     if (isConfirmed) await write("notes.delete", library => deleteNotes(library, [noteId]))
   }
 
+  const shareAction: MenuAction = {
+    label: t("sharing.action"),
+    icon: Quote,
+    onPress: () => sharePassage(noteId),
+  }
   const photoActions: MenuAction[] = [
     {
       label: t("editor.editArea"),
@@ -59,5 +67,10 @@ export function useNoteMenu(noteId: string): () => Promise<void> {
   }
   const actions = images.length > 0 ? photoActions : []
   return () =>
-    showActionMenu(t("editor.menuTitle"), [...actions, ...listSplitActions(), deleteAction])
+    showActionMenu(t("editor.menuTitle"), [
+      shareAction,
+      ...actions,
+      ...listSplitActions(),
+      deleteAction,
+    ])
 }

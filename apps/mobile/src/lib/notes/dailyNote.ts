@@ -3,6 +3,7 @@
 import { and, eq, gt, gte, lt, type SQL } from "drizzle-orm"
 
 import { books, HAS_EXCERPT, type Note, notes } from "@/lib/database/schema"
+import { IS_OWN_NOTE } from "@/lib/sample/sampleIds"
 import { getSettings, updateSettings } from "@/lib/settings/repository"
 import type { Database } from "@/services/services"
 
@@ -30,7 +31,9 @@ function findFirstNote(database: Database, localDate: string, idCondition?: SQL)
     .select({ id, excerptText, page, lastPage, pageSource, bookTitle: books.title })
     .from(notes)
     .innerJoin(books, eq(books.id, notes.bookId))
-    .where(and(HAS_EXCERPT, lt(notes.createdAt, getStartOfDay(localDate)), idCondition))
+    .where(
+      and(HAS_EXCERPT, IS_OWN_NOTE, lt(notes.createdAt, getStartOfDay(localDate)), idCondition)
+    )
     .orderBy(notes.id)
     .limit(1)
     .get()

@@ -90,7 +90,7 @@ export function getNotePage({ page, lastPage, pageSource }: NotePage): NotePage 
   return { page, lastPage, pageSource }
 }
 
-function isPageGuessed({ pageSource }: NotePage): boolean {
+export function isPageGuessed({ pageSource }: NotePage): boolean {
   return pageSource === "sequence"
 }
 

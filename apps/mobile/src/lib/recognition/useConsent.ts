@@ -23,6 +23,8 @@ export interface ConsentActions {
   requestConsent(): Promise<boolean>
   /** Like `requestConsent`, unless the reader has already answered for the current server. */
   askConsentOnce(): Promise<boolean>
+  /** Says once, before a photo is taken, that there is no server. Resolves to whether to go on. */
+  confirmMissingServer(): Promise<boolean>
   /** Switching on shows the consent sheet for a new server, then offers the pending notes. */
   setConsent(isGiven: boolean): Promise<void>
   /** Asks whether to upload the notes that were captured without consent, if there are any. */
@@ -39,7 +41,8 @@ export function useConsent(): ConsentActions {
     await write("consent.save", () => saveConsent(library, answer))
   }
 
-  async function offerServerSetup(): Promise<void> {
+  /** Resolves to whether the reader chose to go on without a server. */
+  async function offerServerSetup(): Promise<boolean> {
     const answer = await askChoice({
       title: t("recognition.noServer.title"),
       message: t("recognition.noServer.message"),
@@ -47,11 +50,16 @@ export function useConsent(): ConsentActions {
       cancelLabel: t("recognition.notNow"),
       cancelValue: "decline",
     })
-    if (answer === null) return
+    if (answer === null) return false
     await write("settings.update", ({ database }) =>
       updateSettings(database, { isServerNoticeShown: true })
     )
     if (answer === "open") navigation.navigate("Server")
+    return answer === "decline"
+  }
+
+  async function confirmMissingServer(): Promise<boolean> {
+    return getServerUrl(library) !== null || isConsentAnswered(library) || offerServerSetup()
   }
 
   async function askConsent(serverUrl: string): Promise<void> {
@@ -98,5 +106,5 @@ export function useConsent(): ConsentActions {
     if (isGiven && hasConsent(library)) await offerPendingNotes()
   }
 
-  return { requestConsent, askConsentOnce, setConsent, offerPendingNotes }
+  return { requestConsent, askConsentOnce, confirmMissingServer, setConsent, offerPendingNotes }
 }

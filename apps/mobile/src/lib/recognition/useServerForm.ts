@@ -17,6 +17,7 @@ export interface ServerForm {
   /** The base URL that `address` stands for, or null if it is invalid. */
   serverUrl: string | null
   error: string | undefined
+  isUnsaved: boolean
   setAddress(address: string): void
   /** Returns `serverUrl`, and sets `error` if that is null. */
   validateAddress(): string | null
@@ -89,6 +90,7 @@ export function useServerForm(): ServerForm {
     address: field.value,
     serverUrl,
     error: fieldState.error?.message,
+    isUnsaved,
     setAddress,
     validateAddress,
     saveAddress,

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { describe, expect, it } from "vitest"
 
-import { parseServerAddress } from "./serverAddress"
+import { parseServerAddress, parseServerQrCode } from "./serverAddress"
 
 describe("parseServerAddress", () => {
   it.each([
@@ -67,5 +67,28 @@ describe("parseServerAddress", () => {
         expect(parseServerAddress(address.url)).toEqual(address)
       })
     )
+  })
+})
+
+describe("parseServerQrCode", () => {
+  it.each([
+    ["http://192.168.1.20:8787/health", "http://192.168.1.20:8787"],
+    ["HTTP://NAS.LOCAL:8787/\n", "http://nas.local:8787"],
+    ["https://example.com/margent/health", "https://example.com/margent"],
+  ])("reads %j", (text, expected) => {
+    expect(parseServerQrCode(text)).toBe(expected)
+  })
+
+  it.each([
+    "menu",
+    "9780691096124",
+    "WIFI:S:Home;T:WPA;P:secret;;",
+    "exp://192.168.1.20:8081",
+    "https://example.com/menu",
+    "https://example.com/?table=4",
+    "https://user:password@example.com",
+    "http://example.com/health",
+  ])("rejects %j", text => {
+    expect(parseServerQrCode(text)).toBeNull()
   })
 })

@@ -68,6 +68,15 @@ export function parseServerAddress(input: string): ParsedAddress {
   return { isValid: true, url: url.origin + pathPrefix }
 }
 
+/** An origin, or the URL of a health endpoint, which is what the backend prints. */
+const QR_CODE_PATTERN = /^https?:\/\/[^/?#]+(?:\/|(?:\/[^?#]*)?\/health)?$/i
+
+/** Returns the base URL in a QR code, or null for other text, such as a link to a web page. */
+export function parseServerQrCode(text: string): string | null {
+  const address = parseServerAddress(text)
+  return QR_CODE_PATTERN.test(text.trim()) && address.isValid ? address.url : null
+}
+
 /** Returns `serverUrl` without its scheme, for display. */
 export function formatServerName(serverUrl: string): string {
   return serverUrl.replace(/^https?:\/\//, "")

@@ -1,6 +1,7 @@
 import { and, count, eq, sql } from "drizzle-orm"
 
 import { books, IS_APPENDABLE_NOTE, notes, recognitionJobs } from "@/lib/database/schema"
+import { IS_OWN_NOTE } from "@/lib/sample/sampleIds"
 import type { Database } from "@/services/services"
 
 import type { AppendRequest } from "./append"
@@ -15,8 +16,12 @@ const UNFINISHED_NOTE_IDS = sql`
   where ${recognitionJobs.status} in ('queued', 'running')
 `
 
-/** The note has text or a draft, was never appended and expects no more text. */
-const IS_NEW_NOTE = and(IS_APPENDABLE_NOTE, sql`${notes.id} not in (${UNFINISHED_NOTE_IDS})`)
+/** The note has text or a draft, was never appended, expects no more text and is no sample. */
+const IS_NEW_NOTE = and(
+  IS_APPENDABLE_NOTE,
+  IS_OWN_NOTE,
+  sql`${notes.id} not in (${UNFINISHED_NOTE_IDS})`
+)
 
 export function listNewNoteIds(database: Database, bookId: string): string[] {
   const query = database

@@ -14,7 +14,7 @@ export const settings = sqliteTable("settings", {
   consentServerUrl: text("consent_server_url"),
   /** Overrides the build's server address. */
   serverUrl: text("server_url"),
-  /** The reader was told at a capture that the build has no server address. */
+  /** The reader was told before a capture that the build has no server address. */
   isServerNoticeShown: defineFlag("is_server_notice_shown"),
   handwritingLang: text("handwriting_lang").$type<HandwritingLanguage>().notNull().default("mixed"),
   /** The reader's last choice between "One note" and "A note for each". */

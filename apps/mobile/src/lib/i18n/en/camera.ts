@@ -28,6 +28,12 @@ export const camera = {
     discardTitle_one: "Discard this photo?",
     discardTitle_other: "Discard {{count}} photos?",
   },
+  server: {
+    action: "Scan the QR code",
+    hint: "Point the camera at the code that your server shows when it starts.",
+    rejectionHint:
+      "That code isn't a server address that Margent can use. Scan the one that your server shows when it starts.",
+  },
   isbn: {
     action: "Scan the barcode",
     hint: "Point the camera at the barcode on the back cover.",

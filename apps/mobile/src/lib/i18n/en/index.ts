@@ -5,11 +5,13 @@ import { capture } from "./capture"
 import { common } from "./common"
 import { editor } from "./editor"
 import { exporting } from "./exporting"
+import { guide } from "./guide"
 import { mask } from "./mask"
 import { notes } from "./notes"
 import { recognition } from "./recognition"
 import { search } from "./search"
 import { settings } from "./settings"
+import { sharing } from "./sharing"
 import { vault } from "./vault"
 import { wordCheck } from "./wordCheck"
 
@@ -21,11 +23,13 @@ export const en = {
   common,
   editor,
   exporting,
+  guide,
   mask,
   notes,
   recognition,
   search,
   settings,
+  sharing,
   vault,
   wordCheck,
 }

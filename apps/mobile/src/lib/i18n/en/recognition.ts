@@ -9,7 +9,7 @@ export const recognition = {
   noServer: {
     title: "No recognition server yet",
     message:
-      "Margent needs a server to read the text in your photos. Add its address in Settings, or type your notes by hand.",
+      "Margent needs a server to read the text in your photos. You can run one on your own computer. Without it, you type the text yourself.",
     open: "Set up a server",
   },
   pendingNotes: {

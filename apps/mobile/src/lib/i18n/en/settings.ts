@@ -44,6 +44,7 @@ export const settings = {
     address: "Server address",
     placeholder: "margent.example.com",
     hint: "This server reads your page photos and looks up books. For one on your own network, include its port, as in 192.168.1.20:8787.",
+    scanned: "Nothing has been sent to this address. If it is your server, tap Save.",
     test: "Test connection",
     useDefault: "Use the default server",
     remove: "Remove this address",

@@ -30,6 +30,11 @@ export const camera: ChineseCatalog<typeof english> = {
     continue: "继续拍摄",
     discardTitle_other: "不再保留这 {{count}} 张照片？",
   },
+  server: {
+    action: "扫描二维码",
+    hint: "请将相机对准服务器启动时显示的二维码。",
+    rejectionHint: "这个二维码不是 Margent 可用的服务器地址。请扫描服务器启动时显示的二维码。",
+  },
   isbn: {
     action: "扫描条形码",
     hint: "请将相机对准封底的条形码。",

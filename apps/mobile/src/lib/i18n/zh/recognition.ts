@@ -11,7 +11,8 @@ export const recognition: ChineseCatalog<typeof english> = {
   },
   noServer: {
     title: "尚未设置识别服务器",
-    message: "Margent 需要通过服务器读取照片中的文字。请在“设置”中添加地址，或手动输入笔记。",
+    message:
+      "Margent 需要通过服务器读取照片中的文字。它可以运行在你自己的电脑上。没有服务器时，可以手动输入文字。",
     open: "设置服务器",
   },
   pendingNotes: {

@@ -46,6 +46,7 @@ export const settings: ChineseCatalog<typeof english> = {
     address: "服务器地址",
     placeholder: "margent.example.com",
     hint: "此服务器用于识别书页照片和查找图书。如果它在你自己的网络中，请带上端口，例如 192.168.1.20:8787。",
+    scanned: "尚未向此地址发送任何内容。确认是你的服务器后，请点“保存”。",
     test: "测试连接",
     useDefault: "使用默认服务器",
     remove: "移除此地址",

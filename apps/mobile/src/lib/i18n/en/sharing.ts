@@ -1,0 +1,21 @@
+export const sharing = {
+  action: "Share passage",
+  title: "Share this passage",
+  passageChoice: "Passage to share",
+  allPassages: "All",
+  includeThought: "Include my thought",
+  copyText: "Copy text",
+  shareText: "Share text",
+  shareImage: "Share image",
+  shortened: "This is too long for one image, which ends at […]. The text is shared in full.",
+  guessedPage: "The page number is a guess.",
+  copied: "Passage copied",
+  noExcerpt: "This note has no excerpt to share yet.",
+  copyFailed: "The clipboard didn't accept the text. Use Share text instead.",
+  textFailed: "The text couldn't be shared. Try again, or copy it.",
+  imageFailed:
+    "The image couldn't be shared. Check that your phone has free space, then try again.",
+  thoughtLabel: "My thought",
+  labeledThought: "My thought: {{thought}}",
+  citation: { page: "p. {{page}}", pages: "pp. {{page}}" },
+} as const
