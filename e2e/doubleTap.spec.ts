@@ -45,7 +45,7 @@ test.describe("a double tap", () => {
     await touch.doubleTap(page.getByLabel("Back", { exact: true }))
 
     await expect(page.getByRole("dialog")).toBeHidden()
-    await expect(getButton(page, "Type a note")).toBeVisible()
+    await expect(getButton(page, "More ways to add")).toBeVisible()
   })
 
   test("on the Server screen's Save does not refuse consent", async ({
@@ -73,6 +73,7 @@ test.describe("a double tap", () => {
 
   test("on Type a note creates one note", async ({ page, app, touch }) => {
     await openBook(page, app)
+    await tapButton(page, "More ways to add")
 
     await touch.doubleTap(getButton(page, "Type a note"))
 
@@ -95,6 +96,7 @@ test.describe("a double tap", () => {
     test(`on ${buttonName} leaves the next photo open`, async ({ page, app, touch }) => {
       await openBook(page, app)
       await app.enqueuePhotos("english-highlight", "english-underline", "english-unmarked")
+      await tapButton(page, "More ways to add")
       await tapButton(page, "Import photos")
       await tapButton(page, "Review each photo")
       await page.getByText("2 passages found").waitFor()

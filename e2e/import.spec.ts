@@ -13,6 +13,7 @@ async function importPhotos(page, app, photos) {
   await app.open({ books: [{}], consent: true })
   await tapButton(page, /^Walden.*0 notes/)
   await app.enqueuePhotos(...photos)
+  await tapButton(page, "More ways to add")
   await tapButton(page, "Import photos")
 }
 

@@ -46,6 +46,7 @@ test("split: an offline import follows the remembered choice after a kill", asyn
     switches: { isOffline: true },
   })
   await app.enqueuePhotos("english-highlight", "english-underline")
+  await tapButton(page, "More ways to add")
   await tapButton(page, "Import photos")
   await tapButton(page, "Use detected highlights for all")
   await expect(page.getByText("2 notes saved")).toBeVisible()

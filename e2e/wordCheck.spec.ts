@@ -9,6 +9,7 @@ async function importTwoPages(page, app) {
   await app.open({ books: [{}], consent: true })
   await tapButton(page, /^Walden.*0 notes/)
   await app.enqueuePhotos("english-highlight", "english-underline")
+  await tapButton(page, "More ways to add")
   await tapButton(page, "Import photos")
   await tapButton(page, "Use detected highlights for all")
 }

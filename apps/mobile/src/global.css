@@ -53,7 +53,7 @@
       --color-excerpt: #ffcb3d;
       --color-excerpt-shadow: #c99410;
       --color-excerpt-label: #231a00;
-      --color-excerpt-surface: #3a3220;
+      --color-excerpt-surface: #2f2f37;
       --color-excerpt-foreground: #ffd970;
       --color-thought: #1f6fd0;
       --color-thought-shadow: #124a8f;

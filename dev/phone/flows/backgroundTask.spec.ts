@@ -13,6 +13,7 @@ async function importOffline(app, phone, serverUrl) {
   await app.setConnected(false)
   await app.tap("Walden, 0 notes")
   phone.pickerResults.push([PHOTO_PATH, PHOTO_PATH, PHOTO_PATH])
+  await app.tap("More ways to add")
   await app.tap("Import photos")
   await app.tap("Use detected highlights for all")
   await app.waitForText("3 notes saved")

@@ -10,11 +10,11 @@ export const EXCERPT_PATTERN = /I went to the woods/
 export const THOUGHT_PATTERN = /What is essential for me\?/
 
 /** Starts and ends on the bookshelf. */
-export async function addBook(app: AppDriver): Promise<void> {
+export async function addBook(app: AppDriver, title = "Walden"): Promise<void> {
   await app.tap("Add book")
-  await app.typeText("Title", "Walden")
+  await app.typeText("Title", title)
   await app.tap("Save")
-  await app.waitForText("Walden, 0 notes")
+  await app.waitForText(`${title}, 0 notes`)
 }
 
 /** Starts on any tab and ends on the bookshelf. */
@@ -59,6 +59,7 @@ export async function createFirstNote(
 export async function addTypedNote(app: AppDriver): Promise<void> {
   await addBook(app)
   await app.tap("Walden, 0 notes")
+  await app.tap("More ways to add")
   await app.tap("Type a note")
   await app.typeText("Thought", "Simplify.")
   await app.tap("Save thought")

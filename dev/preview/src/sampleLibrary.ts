@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm"
+
 import { getBook, saveBook } from "@/lib/books/repository"
-import { noteImages } from "@/lib/database/schema"
+import { noteImages, notes as notesTable } from "@/lib/database/schema"
 import { storeImage } from "@/lib/files/storedFiles"
 import { type Library, openLibrary } from "@/lib/library/library"
 import { createNote, type NoteChanges } from "@/lib/notes/repository"
@@ -10,9 +12,14 @@ import { getMarkedBoxes } from "../../samples/src/boxes"
 import { readSamplePhoto, SAMPLE_PHOTOS } from "./pickers/samplePhotos"
 import { SAMPLE_BOOKS } from "./sampleBooks"
 
+/** The shelf offers only notes of earlier days for rereading. */
+const NOTE_AGE_MS = 7 * 24 * 3_600_000
+
 function addNote({ database, createId }: Library, bookId: string, values: NoteChanges): string {
   const id = createId()
   createNote(database, { id, bookId, excerptStatus: "done", thoughtStatus: "done", ...values })
+  const createdAt = new Date(Date.now() - NOTE_AGE_MS).toISOString()
+  database.update(notesTable).set({ createdAt }).where(eq(notesTable.id, id)).run()
   return id
 }
 

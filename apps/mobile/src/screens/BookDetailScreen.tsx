@@ -13,35 +13,36 @@ import { SelectionHeader } from "@/components/notes/SelectionHeader"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { READABLE_WIDTH_CLASSES, Screen } from "@/components/ui/Screen"
 import { useBook } from "@/lib/books/queries"
-import { useTypedNote } from "@/lib/editor/useTypedNote"
-import { useNoteIds } from "@/lib/notes/queries"
+import { useNoteCount } from "@/lib/notes/queries"
 import { exitSelectionMode, useSelectedNoteIds } from "@/lib/notes/selection"
 import { mergeClassNames } from "@/lib/theme/classNames"
 import type { RootScreenProps } from "@/navigation/routes"
 
 /** Past this scroll offset the summary's title is hidden, so the top bar shows it. */
-const SUMMARY_TITLE_BOTTOM_PT = 56
+const SUMMARY_TITLE_BOTTOM_PT = 32
 
 export function BookDetailScreen({ route, navigation }: RootScreenProps<"BookDetail">): ReactNode {
   const { bookId, newNoteId } = route.params
   const { t } = useTranslation()
   const book = useBook(bookId)
-  const noteIds = useNoteIds(bookId)
+  const noteCount = useNoteCount(bookId)
   const selectedNoteIds = useSelectedNoteIds()
-  const openTypedNote = useTypedNote()
   const [isScrolled, setIsScrolled] = useState(false)
 
   useEffect(() => exitSelectionMode, [bookId])
 
   if (!book) return null
-  const noteCount = noteIds.length
   const summary = (
     <BookSummary book={book} noteCount={noteCount} isSelecting={selectedNoteIds !== null} />
   )
   return (
     <Screen>
       {selectedNoteIds ? (
-        <SelectionHeader allNoteIds={noteIds} selectedCount={selectedNoteIds.size} />
+        <SelectionHeader
+          bookId={bookId}
+          noteCount={noteCount}
+          selectedCount={selectedNoteIds.size}
+        />
       ) : (
         <BookHeader book={{ ...book, noteCount }} isTitleVisible={isScrolled && noteCount > 0} />
       )}
@@ -49,7 +50,7 @@ export function BookDetailScreen({ route, navigation }: RootScreenProps<"BookDet
         <ImportProgress bookId={bookId} />
         {noteCount > 0 ? (
           <NoteList
-            noteIds={noteIds}
+            bookId={bookId}
             newNoteId={newNoteId}
             header={summary}
             onScroll={offsetPt => setIsScrolled(offsetPt > SUMMARY_TITLE_BOTTOM_PT)}
@@ -67,7 +68,7 @@ export function BookDetailScreen({ route, navigation }: RootScreenProps<"BookDet
         {selectedNoteIds ? (
           <SelectionBar book={book} noteIds={[...selectedNoteIds]} />
         ) : (
-          <CaptureBar bookId={bookId} onTypeNote={() => openTypedNote(bookId)} />
+          <CaptureBar bookId={bookId} />
         )}
       </View>
     </Screen>

@@ -204,7 +204,7 @@ describe("a title that is on the shelf", () => {
 
     await pressButton("Open that book instead")
 
-    await screen.findByRole("button", { name: "Type a note" })
+    await screen.findByRole("button", { name: "More ways to add" })
     expect(listShelfBooks(database)).toHaveLength(1)
   })
 

@@ -1,25 +1,34 @@
 import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
-import type { ReactNode } from "react"
+import { type ReactNode, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { BookGrid } from "@/components/books/BookGrid"
+import { DailyNoteCard } from "@/components/books/DailyNoteCard"
 import { EmptyShelf } from "@/components/books/EmptyShelf"
-import { LatestBookCard } from "@/components/books/LatestBookCard"
+import { LatestBookBar } from "@/components/books/LatestBookBar"
+import { ShelfOrderButton } from "@/components/books/ShelfOrderButton"
 import { SampleNotice } from "@/components/guide/SampleNotice"
 import { Button } from "@/components/ui/Button"
 import { TabHeader } from "@/components/ui/Header"
 import { Screen } from "@/components/ui/Screen"
 import { AppendAllRow } from "@/components/vault/AppendAllRow"
 import { useShelfBooks } from "@/lib/books/queries"
+import { sortBooks } from "@/lib/books/shelfOrder"
 import { useBookActions } from "@/lib/books/useBookActions"
 import { showActionMenu } from "@/lib/feedback/dialog"
+import { useSettings } from "@/lib/settings/queries"
 
 export function BookshelfScreen(): ReactNode {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const books = useShelfBooks()
+  const { shelfOrder, isDailyNoteHidden } = useSettings()
+  const sortedBooks = useMemo(
+    () => sortBooks(books, shelfOrder, i18n.language),
+    [books, shelfOrder, i18n.language]
+  )
   const getBookActions = useBookActions()
   const addBook = (): void => navigation.navigate("BookForm", {})
   const hasBooks = books.length > 0
@@ -29,21 +38,24 @@ export function BookshelfScreen(): ReactNode {
         title={t("common.tabs.bookshelf")}
         trailing={
           hasBooks && (
-            <Button size="small" icon={Plus} label={t("books.addBook")} onPress={addBook} />
+            <View className="flex-row items-center gap-1">
+              {books.length > 1 && <ShelfOrderButton />}
+              <Button size="small" icon={Plus} label={t("books.addBook")} onPress={addBook} />
+            </View>
           )
         }
       />
       {hasBooks ? (
         <BookGrid
-          books={books}
+          // Another order starts at the top.
+          key={shelfOrder}
+          books={sortedBooks}
           header={
-            <>
-              <LatestBookCard book={books[0]} />
-              <View className="px-2 pb-2">
-                <SampleNotice />
-                <AppendAllRow />
-              </View>
-            </>
+            <View className="gap-1 px-2 pb-3">
+              <SampleNotice />
+              {!isDailyNoteHidden && <DailyNoteCard />}
+              <AppendAllRow />
+            </View>
           }
           onOpen={book => navigation.navigate("BookDetail", { bookId: book.id })}
           onShowMenu={book => void showActionMenu(book.title, getBookActions(book))}
@@ -51,6 +63,7 @@ export function BookshelfScreen(): ReactNode {
       ) : (
         <EmptyShelf onAddBook={addBook} />
       )}
+      {hasBooks && <LatestBookBar book={books[0]} />}
     </Screen>
   )
 }

@@ -182,6 +182,7 @@ describe("a note without a photo", () => {
   async function openTypedNote() {
     const { library, readNote } = await renderEditor()
     await pressButton("Back")
+    await pressButton("More ways to add")
     await pressButton("Type a note")
     await screen.findByLabelText("Thought")
     return { library, countNotes: () => listNoteIds(library.database, readNote().bookId).length }

@@ -1,5 +1,5 @@
 import { Image } from "expo-image"
-import type { ReactNode } from "react"
+import { type ReactNode, useMemo } from "react"
 import { StyleSheet, View } from "react-native"
 import Svg, { Path, Rect } from "react-native-svg"
 
@@ -8,11 +8,39 @@ import { Text } from "@/components/ui/Text"
 import type { Cover } from "@/lib/books/cover"
 import { getCoverTitleLayout, TITLE_BOX } from "@/lib/books/coverTitle"
 import { COVER_SHADOW, COVER_VIEW_BOX, PRESET_COVERS, SPINE_COLORS } from "@/lib/books/presetCovers"
+import { getSemiboldFallback } from "@/lib/theme/fonts"
 
 const HEIGHT_RATIO = COVER_VIEW_BOX.height / COVER_VIEW_BOX.width
 const RADIUS_RATIO = 0.06
 /** On a narrower cover the title would be illegible. */
 const MIN_TITLED_WIDTH_PT = 64
+
+interface CoverTitleProps {
+  title: string
+  color: string
+  width: number
+}
+
+function CoverTitle({ title, color, width }: CoverTitleProps): ReactNode {
+  const { lines, ...size } = useMemo(() => getCoverTitleLayout(title, width), [title, width])
+  const style = { color, ...size, ...getSemiboldFallback(title) }
+  return (
+    <View
+      className="absolute"
+      style={{
+        left: TITLE_BOX.left * width,
+        top: TITLE_BOX.top * width,
+        width: TITLE_BOX.width * width,
+      }}
+    >
+      {lines.map((line, index) => (
+        <Text key={index} variant="title" allowFontScaling={false} numberOfLines={1} style={style}>
+          {line}
+        </Text>
+      ))}
+    </View>
+  )
+}
 
 interface PresetArtworkProps {
   presetCoverId: number
@@ -23,7 +51,6 @@ interface PresetArtworkProps {
 function PresetArtwork({ presetCoverId, title, width }: PresetArtworkProps): ReactNode {
   const { backgroundColor, titleColor, patternColor, path, strokeWidth } =
     PRESET_COVERS[presetCoverId - 1]
-  const { fontSize, lineHeight, maxLineCount } = getCoverTitleLayout(title, width)
   const paint = strokeWidth
     ? { fill: "none", stroke: patternColor, strokeWidth }
     : { fill: patternColor }
@@ -41,22 +68,7 @@ function PresetArtwork({ presetCoverId, title, width }: PresetArtworkProps): Rea
         <Rect x={2} width={3} height={COVER_VIEW_BOX.height} fill={SPINE_COLORS.highlight} />
       </Svg>
       {width >= MIN_TITLED_WIDTH_PT && (
-        <Text
-          variant="title"
-          allowFontScaling={false}
-          numberOfLines={maxLineCount}
-          className="absolute"
-          style={{
-            left: TITLE_BOX.left * width,
-            top: TITLE_BOX.top * width,
-            width: TITLE_BOX.width * width,
-            color: titleColor,
-            fontSize,
-            lineHeight,
-          }}
-        >
-          {title}
-        </Text>
+        <CoverTitle title={title} color={titleColor} width={width} />
       )}
     </>
   )
@@ -98,7 +110,7 @@ export function BookCover({ cover, width, title = "" }: BookCoverProps): ReactNo
       )}
       {/* Separates a black or white cover from the background. */}
       <View
-        className="absolute inset-0 border border-foreground opacity-10"
+        className="absolute inset-0 border border-foreground opacity-10 dark:opacity-25"
         style={{ borderRadius }}
       />
     </View>

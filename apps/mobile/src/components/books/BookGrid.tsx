@@ -6,15 +6,32 @@ import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Pressable } from "@/components/ui/Pressable"
-import { Text } from "@/components/ui/Text"
+import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
 import { getBookCover } from "@/lib/books/cover"
 import type { ShelfBook } from "@/lib/books/repository"
+import { splitTitle, wrapWords } from "@/lib/books/wrapTitle"
 
 import { BookCover } from "./BookCover"
 
 const GAP_PT = 16
 const MIN_COLUMN_COUNT = 3
+/** From this scale on, the titles need the width of one column less. */
+const LARGE_FONT_SCALE = 1.5
 const PREFERRED_COLUMN_WIDTH_PT = 150
+const CAPTION_FONT_SIZE_PT = 13
+const MAX_CAPTION_LINE_COUNT = 2
+
+/** A word that is wider than the cover is truncated, not split. */
+function TitleCaption({ title, width }: { title: string; width: number }): ReactNode {
+  const fontSize = CAPTION_FONT_SIZE_PT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+  return wrapWords(splitTitle(title), width / fontSize, MAX_CAPTION_LINE_COUNT).map(
+    (line, index) => (
+      <Text key={index} variant="captionStrong" numberOfLines={1}>
+        {line}
+      </Text>
+    )
+  )
+}
 
 interface BookHandlers {
   onOpen: (book: ShelfBook) => void
@@ -41,9 +58,7 @@ function BookCell({ book, coverWidth, onOpen, onShowMenu }: BookCellProps): Reac
     >
       <BookCover cover={getBookCover(book)} title={book.title} width={coverWidth} />
       <View>
-        <Text variant="captionStrong" numberOfLines={2}>
-          {book.title}
-        </Text>
+        <TitleCaption title={book.title} width={coverWidth} />
         {book.author !== null && (
           <Text
             variant="caption"
@@ -71,8 +86,10 @@ export function BookGrid({ books, header, ...handlers }: BookGridProps): ReactNo
   const listRef = useRef<FlashListRef<ShelfBook>>(null)
   useScrollToTop(listRef)
   const insets = useSafeAreaInsets()
-  const gridWidth = useWindowDimensions().width - insets.left - insets.right - GAP_PT
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / PREFERRED_COLUMN_WIDTH_PT))
+  const { width, fontScale } = useWindowDimensions()
+  const minColumnCount = fontScale < LARGE_FONT_SCALE ? MIN_COLUMN_COUNT : MIN_COLUMN_COUNT - 1
+  const gridWidth = width - insets.left - insets.right - GAP_PT
+  const columnCount = Math.max(minColumnCount, Math.floor(gridWidth / PREFERRED_COLUMN_WIDTH_PT))
   const coverWidth = gridWidth / columnCount - GAP_PT
   return (
     <FlashList

@@ -4,6 +4,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
+import { StarButton } from "@/components/notes/Star"
 import { Header } from "@/components/ui/Header"
 import { IconButton } from "@/components/ui/IconButton"
 import { useBook } from "@/lib/books/queries"
@@ -34,6 +35,7 @@ export function EditorHeader({ note, noteIds, onOpenNote }: EditorHeaderProps): 
 
   const actions = (
     <>
+      <StarButton note={note} />
       <IconButton
         icon={ChevronUp}
         label={t("editor.previousNote")}

@@ -15,14 +15,18 @@ interface BlockAppearance {
   focusClassName: string
 }
 
-/** The author's words are yellow and set in the serif; the reader's are blue and in the sans. */
+/**
+ * The author's words are yellow and set in the serif; the reader's are blue and in the sans. A dark
+ * yellow is brown, so the dark theme has a neutral excerpt surface, and a rule in each block's color.
+ */
 export const BLOCK_APPEARANCES: Record<BlockKind, BlockAppearance> = {
   excerpt: {
     icon: Quote,
     color: "excerpt-foreground",
     textVariant: "excerpt",
     buttonVariant: "primary",
-    surfaceClassName: "border-excerpt-surface bg-excerpt-surface",
+    surfaceClassName:
+      "border-excerpt-surface bg-excerpt-surface dark:rounded-l-sm dark:border-l-[3px] dark:border-l-excerpt",
     focusClassName: "border-excerpt-shadow",
   },
   thought: {
@@ -30,7 +34,8 @@ export const BLOCK_APPEARANCES: Record<BlockKind, BlockAppearance> = {
     color: "thought-foreground",
     textVariant: "body",
     buttonVariant: "thought",
-    surfaceClassName: "border-thought-surface bg-thought-surface",
+    surfaceClassName:
+      "border-thought-surface bg-thought-surface dark:rounded-l-sm dark:border-l-[3px] dark:border-l-thought-foreground",
     focusClassName: "border-thought",
   },
 }

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from "react"
-import { Text as NativeText } from "react-native"
+import { Text as NativeText, type TextStyle } from "react-native"
 
 import type { MarkdownNode } from "@/lib/markdown/parseMarkdown"
-import { MONOSPACE_FONT_FAMILY } from "@/lib/theme/fonts"
+import { getSemiboldFallback, MONOSPACE_FONT_FAMILY } from "@/lib/theme/fonts"
 
 const CLASSES_BY_TYPE: Record<string, string | undefined> = {
   strong: "font-sans-semibold",
@@ -15,16 +15,22 @@ const CLASSES_BY_TYPE: Record<string, string | undefined> = {
   code_inline: "bg-muted text-[14px] text-foreground",
 }
 
-function renderNode({ type, text, children }: MarkdownNode): ReactNode {
+function getFontStyle({ type, text, children }: MarkdownNode): TextStyle | undefined {
+  if (type === "code_inline") return { fontFamily: MONOSPACE_FONT_FAMILY }
+  if (!CLASSES_BY_TYPE[type]?.includes("-semibold")) return undefined
+  return getSemiboldFallback(text + children.map(child => child.text).join(""))
+}
+
+function renderNode(node: MarkdownNode): ReactNode {
+  const { type, text, children } = node
   // Obsidian shows every line end as a line break.
   if (type === "softbreak" || type === "hardbreak") return "\n"
 
   const content = children.length > 0 ? <MarkdownInline nodes={children} /> : text
   const className = CLASSES_BY_TYPE[type]
   if (!className) return content
-  const style = type === "code_inline" ? { fontFamily: MONOSPACE_FONT_FAMILY } : undefined
   return (
-    <NativeText className={className} style={style}>
+    <NativeText className={className} style={getFontStyle(node)}>
       {content}
     </NativeText>
   )

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 
 import { Text, type TextProps } from "@/components/ui/Text"
@@ -22,10 +22,21 @@ const CONTAINER_CLASSES_BY_TYPE: Record<string, string | undefined> = {
 }
 const EXCERPT_CLASSES = "gap-3 rounded-r-sm border-l-[3px] border-excerpt bg-excerpt-surface p-3"
 
-function MarkdownBlock({ node, isExcerpt }: { node: MarkdownNode; isExcerpt: boolean }): ReactNode {
+interface MarkdownBlockProps {
+  node: MarkdownNode
+  isExcerpt: boolean
+  isSelectable: boolean
+}
+
+function MarkdownBlock({ node, isExcerpt, isSelectable }: MarkdownBlockProps): ReactNode {
   const textProps = isExcerpt ? EXCERPT_TEXT_PROPS : THOUGHT_TEXT_PROPS
   const children = node.children.map((child, childIndex) => (
-    <MarkdownBlock key={childIndex} node={child} isExcerpt={isExcerpt} />
+    <MarkdownBlock
+      key={childIndex}
+      node={child}
+      isExcerpt={isExcerpt}
+      isSelectable={isSelectable}
+    />
   ))
 
   switch (node.type) {
@@ -37,7 +48,7 @@ function MarkdownBlock({ node, isExcerpt }: { node: MarkdownNode; isExcerpt: boo
       )
     case "inline":
       return (
-        <Text selectable {...textProps}>
+        <Text selectable={isSelectable} {...textProps}>
           <MarkdownInline nodes={node.children} />
         </Text>
       )
@@ -45,7 +56,11 @@ function MarkdownBlock({ node, isExcerpt }: { node: MarkdownNode; isExcerpt: boo
     case "code_block":
       return (
         <View className="rounded-sm bg-muted p-3">
-          <Text selectable variant="caption" style={{ fontFamily: MONOSPACE_FONT_FAMILY }}>
+          <Text
+            selectable={isSelectable}
+            variant="caption"
+            style={{ fontFamily: MONOSPACE_FONT_FAMILY }}
+          >
             {node.text.trimEnd()}
           </Text>
         </View>
@@ -67,15 +82,22 @@ function MarkdownBlock({ node, isExcerpt }: { node: MarkdownNode; isExcerpt: boo
   }
 }
 
+interface MarkdownViewProps {
+  markdown: string
+  /** False inside a control, whose presses selectable text would take. */
+  isSelectable?: boolean
+}
+
 /** Renders formatted notes. A quote directly under a heading is an excerpt. */
-export function MarkdownView({ markdown }: { markdown: string }): ReactNode {
-  const blocks = parseMarkdown(markdown)
+export function MarkdownView({ markdown, isSelectable = true }: MarkdownViewProps): ReactNode {
+  const blocks = useMemo(() => parseMarkdown(markdown), [markdown])
   return (
     <View className="gap-3">
       {blocks.map((block, blockIndex) => (
         <MarkdownBlock
           key={blockIndex}
           node={block}
+          isSelectable={isSelectable}
           isExcerpt={block.type === "blockquote" && blocks[blockIndex - 1]?.type === "heading"}
         />
       ))}

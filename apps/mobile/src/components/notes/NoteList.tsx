@@ -1,45 +1,43 @@
-import { useNavigation } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
 
-import { hideToast } from "@/lib/feedback/toast"
+import type { Settings } from "@/lib/database/schema"
 import { useNote } from "@/lib/notes/queries"
+import { usePagedNoteIds } from "@/lib/notes/usePagedNoteIds"
+import { useSettings } from "@/lib/settings/queries"
 
 import { JoinOffer } from "./JoinOffer"
 import { NoteRow } from "./NoteRow"
+import { ReadNote } from "./ReadNote"
 
 /** Lets the last row scroll clear of a toast. */
-const BOTTOM_PADDING_PT = 72
+const BOTTOM_PADDING_PT = 112
+/** In screens before the end of the loaded notes. */
+const LOAD_MORE_THRESHOLD = 4
 
-function NoteListItem({ noteId }: { noteId: string }): ReactNode {
-  const navigation = useNavigation()
+function NoteListItem({ noteId, view }: { noteId: string; view: Settings["noteView"] }): ReactNode {
   const note = useNote(noteId)
-
-  function openNote(): void {
-    // "Next page" would cover the editor's fields.
-    hideToast()
-    navigation.navigate("NoteEditor", { noteId })
-  }
-
   return (
     note && (
       <>
         <JoinOffer note={note} />
-        <NoteRow note={note} onOpen={openNote} />
+        {view === "read" ? <ReadNote note={note} /> : <NoteRow note={note} />}
       </>
     )
   )
 }
 
 interface NoteListProps {
-  noteIds: string[]
+  bookId: string
   /** The list scrolls to this note. */
   newNoteId?: string
   header: ReactElement
   onScroll: (offsetPt: number) => void
 }
 
-export function NoteList({ noteIds, newNoteId, header, onScroll }: NoteListProps): ReactNode {
+export function NoteList({ bookId, newNoteId, header, onScroll }: NoteListProps): ReactNode {
+  const { noteView } = useSettings()
+  const { noteIds, loadMoreNotes } = usePagedNoteIds(bookId, newNoteId !== undefined)
   const listRef = useRef<FlashListRef<string>>(null)
   const [isLoaded, setIsLoaded] = useState(false)
   const scrolledNoteIdRef = useRef<string>(undefined)
@@ -57,9 +55,11 @@ export function NoteList({ noteIds, newNoteId, header, onScroll }: NoteListProps
       ref={listRef}
       data={noteIds}
       keyExtractor={noteId => noteId}
-      renderItem={({ item }) => <NoteListItem noteId={item} />}
+      renderItem={({ item }) => <NoteListItem noteId={item} view={noteView} />}
       ListHeaderComponent={header}
       onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
+      onEndReached={loadMoreNotes}
+      onEndReachedThreshold={LOAD_MORE_THRESHOLD}
       onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING_PT }}

@@ -1,87 +1,52 @@
-import Check from "lucide-react-native/icons/check"
 import PenLine from "lucide-react-native/icons/pen-line"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
-import { NoteStatusBadge } from "@/components/recognition/NoteStatusBadge"
-import { Badge } from "@/components/ui/Badge"
 import { Icon } from "@/components/ui/Icon"
-import { Pressable } from "@/components/ui/Pressable"
-import { Text } from "@/components/ui/Text"
-import { useCheckBadge } from "@/components/wordCheck/useCheckBadge"
+import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
 import type { Note } from "@/lib/database/schema"
-import { describePage } from "@/lib/notes/describePage"
-import { toggleNoteSelection, useSelectedNoteIds } from "@/lib/notes/selection"
-import { useNoteStatus, useNoteStatusLabel } from "@/lib/recognition/useStatus"
-import { mergeClassNames } from "@/lib/theme/classNames"
+import { formatNotePage } from "@/lib/notes/pageLabel"
+
+import { AttentionBadges, FinishedBadge } from "./NoteBadges"
+import { NoteCheckbox } from "./NoteCheckbox"
+import { NotePressable } from "./NotePressable"
+import { StarIcon } from "./Star"
+import { TextSkeleton } from "./TextSkeleton"
+
+/** Holds "p. 128–129" and "128–129 页". A longer label wraps, so the texts of all rows align. */
+const PAGE_COLUMN_WIDTH_PT = 74
 
 function getFirstLine(text: string): string {
   return text.trimStart().split("\n", 1)[0]
 }
 
-function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
-  return (
-    <View
-      className={mergeClassNames(
-        "mt-0.5 size-[22px] items-center justify-center rounded-sm border-2",
-        isChecked ? "border-foreground bg-foreground" : "border-muted-foreground"
-      )}
-    >
-      {isChecked && <Icon icon={Check} color="background" size={16} />}
-    </View>
-  )
-}
-
-function TextSkeleton(): ReactNode {
-  return (
-    <View className="gap-2.5 py-1.5">
-      <View className="h-3 w-11/12 rounded-full bg-muted" />
-      <View className="h-3 w-7/12 rounded-full bg-muted" />
-    </View>
-  )
-}
-
-interface NoteRowProps {
-  note: Note
-  onOpen: () => void
-}
-
-export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
+/** A note in the list: its page, the first line of each block and its status. */
+export function NoteRow({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation()
-  const selectedNoteIds = useSelectedNoteIds()
-  const { state } = useNoteStatus(note)
-  const statusLabel = useNoteStatusLabel(note)
-  const checkBadge = useCheckBadge(note)
-
-  const pageLabel = describePage(note, t)
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
   const excerpt = getFirstLine(note.excerptText)
   const thought = getFirstLine(note.thoughtText)
-  const isAwaitingText = !excerpt && !thought && (state === "recognizing" || state === "waiting")
   return (
-    <Pressable
-      role={selectedNoteIds ? "checkbox" : "button"}
-      aria-checked={selectedNoteIds?.has(note.id)}
-      aria-label={[pageLabel, excerpt, thought, checkBadge?.label, statusLabel]
-        .filter(Boolean)
-        .join(", ")}
-      onPress={() => (selectedNoteIds ? toggleNoteSelection(note.id) : onOpen())}
-      onLongPress={() => toggleNoteSelection(note.id)}
-      className="flex-row gap-3 border-t border-border px-4 py-3 active:bg-muted"
-    >
-      {selectedNoteIds && <Checkbox isChecked={selectedNoteIds.has(note.id)} />}
-      <Text variant="captionStrong" className="min-w-13 pt-1">
-        {pageLabel}
-      </Text>
+    <NotePressable note={note} texts={[excerpt, thought]} className="flex-row gap-3 py-3">
+      <NoteCheckbox noteId={note.id} />
+      <View className="-mr-2 gap-1 pt-1" style={{ width: PAGE_COLUMN_WIDTH_PT * fontScale }}>
+        <Text variant="captionStrong">
+          {note.page === null
+            ? t("common.noPage")
+            : t("notes.shortPage", { page: formatNotePage(note) })}
+        </Text>
+        <FinishedBadge note={note} />
+      </View>
       <View className="flex-1 gap-0.5">
-        {isAwaitingText && <TextSkeleton />}
+        <TextSkeleton note={note} />
         {excerpt !== "" && (
           <Text variant="excerpt" numberOfLines={1}>
             {excerpt}
           </Text>
         )}
         {thought !== "" && (
-          <View className="flex-row items-center gap-1.5">
+          <View className="min-h-6.5 flex-row items-center gap-1.5">
             <Icon icon={PenLine} color="thought-foreground" size={15} />
             <Text
               variant="secondary"
@@ -93,11 +58,13 @@ export function NoteRow({ note, onOpen }: NoteRowProps): ReactNode {
             </Text>
           </View>
         )}
-        <View className="flex-row flex-wrap gap-x-2.5 gap-y-1 pt-0.5">
-          <NoteStatusBadge note={note} />
-          {checkBadge && <Badge {...checkBadge} />}
-        </View>
+        <AttentionBadges note={note} />
       </View>
-    </Pressable>
+      {note.isStarred && (
+        <View className="-ml-1 pt-[5px]">
+          <StarIcon />
+        </View>
+      )}
+    </NotePressable>
   )
 }

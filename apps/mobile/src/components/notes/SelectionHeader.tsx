@@ -4,18 +4,26 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { Header } from "@/components/ui/Header"
+import { useLibrary } from "@/lib/library/LibraryContext"
 import { useHardwareBack } from "@/lib/navigation/useHardwareBack"
+import { listNoteIds } from "@/lib/notes/repository"
 import { exitSelectionMode, selectNotes } from "@/lib/notes/selection"
 
 interface SelectionHeaderProps {
-  allNoteIds: string[]
+  bookId: string
+  noteCount: number
   selectedCount: number
 }
 
-export function SelectionHeader({ allNoteIds, selectedCount }: SelectionHeaderProps): ReactNode {
+export function SelectionHeader({
+  bookId,
+  noteCount,
+  selectedCount,
+}: SelectionHeaderProps): ReactNode {
   const { t } = useTranslation()
+  const { database } = useLibrary()
   useHardwareBack(useIsFocused(), exitSelectionMode)
-  const isAllSelected = selectedCount === allNoteIds.length
+  const isAllSelected = selectedCount === noteCount
   return (
     <Header
       isTitleCentered
@@ -33,7 +41,7 @@ export function SelectionHeader({ allNoteIds, selectedCount }: SelectionHeaderPr
           variant="plain"
           size="small"
           label={t(isAllSelected ? "notes.selectNone" : "notes.selectAll")}
-          onPress={() => selectNotes(isAllSelected ? [] : allNoteIds)}
+          onPress={() => selectNotes(isAllSelected ? [] : listNoteIds(database, bookId))}
         />
       }
     />

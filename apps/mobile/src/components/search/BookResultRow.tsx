@@ -9,6 +9,7 @@ import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import { getBookCover } from "@/lib/books/cover"
 import type { Book } from "@/lib/database/schema"
+import { getSemiboldFallback } from "@/lib/theme/fonts"
 
 import { MarkedText } from "./MarkedText"
 
@@ -29,7 +30,7 @@ export function BookResultRow({ book, terms }: { book: Book; terms: string[] }):
     >
       <BookCover cover={getBookCover(book)} width={24} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} style={getSemiboldFallback(book.title)}>
           <MarkedText text={book.title} terms={terms} />
         </Text>
         {book.author !== null && (

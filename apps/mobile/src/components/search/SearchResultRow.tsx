@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
 
+import { StarIcon } from "@/components/notes/Star"
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
@@ -50,11 +51,16 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
           </Text>
         </View>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row items-center gap-3">
         <Text variant="captionStrong">{describePage(note, t)}</Text>
         <Text variant="caption" color="muted-foreground" numberOfLines={1} className="flex-1">
           <MarkedText text={tags.map(tag => `#${tag}`).join(" ")} terms={terms} />
         </Text>
+        {note.isStarred && (
+          <View role="img" aria-label={t("notes.star.starred")}>
+            <StarIcon />
+          </View>
+        )}
       </View>
     </Pressable>
   )

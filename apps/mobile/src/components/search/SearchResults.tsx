@@ -2,6 +2,7 @@ import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import Search from "lucide-react-native/icons/search"
 import SearchX from "lucide-react-native/icons/search-x"
+import Star from "lucide-react-native/icons/star"
 import { type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -30,7 +31,17 @@ function EmptyResults({ filter }: { filter: SearchFilter | null }): ReactNode {
       />
     )
   }
-  const hint = t(filter.tags.length > 0 ? "search.noResults.tagHint" : "search.noResults.wordHint")
+  if (filter.isStarred && filter.terms.length + filter.tags.length === 0) {
+    return (
+      <EmptyState
+        icon={Star}
+        title={t("search.noStars.title")}
+        message={t("search.noStars.message")}
+      />
+    )
+  }
+  const hasChip = filter.tags.length > 0 || filter.isStarred
+  const hint = t(hasChip ? "search.noResults.tagHint" : "search.noResults.wordHint")
   return <EmptyState icon={SearchX} title={t("search.noResults.title")} message={hint} />
 }
 

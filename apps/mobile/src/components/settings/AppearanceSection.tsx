@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next"
 import { Row } from "@/components/ui/Row"
 import { Section } from "@/components/ui/Section"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { Switch } from "@/components/ui/Switch"
 import { settings } from "@/lib/database/schema"
 import { useSettings, useUpdateSettings } from "@/lib/settings/queries"
 
 export function AppearanceSection(): ReactNode {
   const { t } = useTranslation()
-  const { theme, language } = useSettings()
+  const { theme, language, isDailyNoteHidden } = useSettings()
   const updateSettings = useUpdateSettings()
 
   const themeOptions = settings.theme.enumValues.map(value => ({
@@ -38,6 +39,17 @@ export function AppearanceSection(): ReactNode {
           onChange={value => updateSettings({ language: value })}
         />
       </Row>
+      <Row
+        title={t("settings.appearance.dailyNote")}
+        subtitle={t("settings.appearance.dailyNoteHint")}
+        trailing={
+          <Switch
+            label={t("settings.appearance.dailyNote")}
+            value={!isDailyNoteHidden}
+            onChange={isOn => void updateSettings({ isDailyNoteHidden: !isOn })}
+          />
+        }
+      />
     </Section>
   )
 }

@@ -14,7 +14,7 @@ const APPEARANCES: Record<BadgeVariant, { className: string; color: TextColor }>
   excerpt: { className: "bg-excerpt-surface px-2", color: "excerpt-foreground" },
   thought: { className: "bg-thought-surface px-2", color: "thought-foreground" },
   destructive: { className: "bg-destructive-surface px-2", color: "destructive-foreground" },
-  quiet: { className: "", color: "muted-foreground" },
+  quiet: { className: "gap-1", color: "muted-foreground" },
 }
 
 export interface BadgeProps {

@@ -5,7 +5,7 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { Icon } from "./Icon"
 import { Pressable, type PressableProps, type PressHandler } from "./Pressable"
-import { Text, type TextColor } from "./Text"
+import { MAX_BAR_FONT_SCALE, Text, type TextColor } from "./Text"
 
 interface BarButtonProps extends Pick<PressableProps, "role" | "aria-label" | "aria-selected"> {
   icon: LucideIcon
@@ -39,7 +39,7 @@ export function BarButton({
       <Text
         variant={color === "muted-foreground" ? "caption" : "captionStrong"}
         color={color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className="text-center text-[11px] leading-[14px]"
       >
         {label}

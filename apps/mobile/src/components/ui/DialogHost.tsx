@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -14,7 +15,8 @@ function MenuRow({ choice }: { choice: DialogChoice }): ReactNode {
   const color = choice.variant === "destructive" ? "destructive-foreground" : "foreground"
   return (
     <Pressable
-      role="button"
+      role={choice.isChecked === undefined ? "button" : "radio"}
+      aria-checked={choice.isChecked}
       onPress={() => closeDialog(choice.value)}
       className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-lg px-2 py-1 active:bg-muted"
     >
@@ -22,6 +24,7 @@ function MenuRow({ choice }: { choice: DialogChoice }): ReactNode {
       <Text color={color} numberOfLines={2} className="flex-1">
         {choice.label}
       </Text>
+      {choice.isChecked && <Icon icon={Check} />}
     </Pressable>
   )
 }

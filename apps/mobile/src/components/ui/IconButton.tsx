@@ -13,6 +13,7 @@ interface IconButtonProps {
   label: string
   onPress: PressHandler
   color?: ColorToken
+  fillColor?: ColorToken
   iconSize?: number
   isDisabled?: boolean
   className?: string
@@ -23,6 +24,7 @@ export function IconButton({
   label,
   onPress,
   color,
+  fillColor,
   iconSize = 22,
   isDisabled = false,
   className,
@@ -39,7 +41,7 @@ export function IconButton({
         className
       )}
     >
-      <Icon icon={icon} color={color} size={iconSize} />
+      <Icon icon={icon} color={color} fillColor={fillColor} size={iconSize} />
     </Pressable>
   )
 }

@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[]
   value: Value
   onChange: (value: Value) => void
+  /** Takes the width of its labels, not of its parent. */
+  isCompact?: boolean
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-muted">
@@ -30,7 +33,10 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 justify-center p-2 active:opacity-60"
+            className={mergeClassNames(
+              "min-h-11 justify-center p-2 active:opacity-60",
+              isCompact ? "min-w-14" : "flex-1"
+            )}
           >
             {isSelected && (
               <View className="absolute inset-[3px] rounded-[9px] border border-border bg-background" />

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react"
+import { Children, type ReactNode } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/classNames"
+import { getSemiboldFallback } from "@/lib/theme/fonts"
 
 /** The type scale. The author's words are set in the serif, the reader's in the sans. */
 export const TEXT_VARIANT_CLASSES = {
@@ -29,6 +30,8 @@ const TEXT_COLOR_CLASSES = {
 } as const
 
 export const MAX_FONT_SCALE = 2
+/** For a bar that stays on the screen, and must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5
 
 export type TextVariant = keyof typeof TEXT_VARIANT_CLASSES
 export type TextColor = keyof typeof TEXT_COLOR_CLASSES
@@ -38,20 +41,31 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor
 }
 
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter(child => typeof child === "string")
+    .join("")
+}
+
 export function Text({
   variant = "body",
   color = "foreground",
   className,
+  style,
   ...props
 }: TextProps): ReactNode {
+  const classNames = mergeClassNames(
+    TEXT_VARIANT_CLASSES[variant],
+    TEXT_COLOR_CLASSES[color],
+    className
+  )
+  const fallbackStyle =
+    classNames.includes("-semibold") && getSemiboldFallback(getPlainText(props.children))
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={mergeClassNames(
-        TEXT_VARIANT_CLASSES[variant],
-        TEXT_COLOR_CLASSES[color],
-        className
-      )}
+      className={classNames}
+      style={fallbackStyle ? [fallbackStyle, style] : style}
       {...props}
     />
   )

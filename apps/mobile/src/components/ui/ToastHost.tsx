@@ -16,8 +16,8 @@ import { Text } from "./Text"
 const SHORT_DURATION_MS = 3500
 /** For errors and for toasts with an action. */
 const LONG_DURATION_MS = 8000
-/** Clears the tab bar and the bottom buttons of every screen. */
-const BOTTOM_OFFSET_PT = 88
+/** Clears the bottom buttons of every screen, and the shelf's Capture above the tab bar. */
+const BOTTOM_OFFSET_PT = 128
 const EDGE_GAP_PT = 8
 
 function ActionButton({ action }: { action: ToastAction }): ReactNode {

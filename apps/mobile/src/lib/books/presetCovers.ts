@@ -102,7 +102,7 @@ export const PRESET_COVERS: PresetCover[] = [
   },
   {
     name: "moon",
-    backgroundColor: "#22252b",
+    backgroundColor: "#0b0c0f",
     titleColor: "#efd48f",
     patternColor: "#d6bc79",
     path: "M64 85A26 26 0 1 0 87 119A21 21 0 0 1 64 85Z",

@@ -6,6 +6,8 @@ export interface DialogChoice<Value extends string = string> {
   label: string
   icon?: LucideIcon
   variant?: "primary" | "destructive"
+  /** Makes a menu row one of several options. */
+  isChecked?: boolean
 }
 
 interface DialogTexts {

@@ -1,4 +1,4 @@
-import { asc, eq, inArray, sql } from "drizzle-orm"
+import { asc, count, eq, inArray, sql } from "drizzle-orm"
 
 import { isInList, selectRows, upsertRows } from "@/lib/database/batches"
 import { books, type Note, type NoteImage, noteImages, notes } from "@/lib/database/schema"
@@ -15,6 +15,9 @@ import { BOOK_ID_FIELDS, NOTE_FIELDS } from "./noteFields"
 
 /** By page, with notes without a page last, then by creation. */
 export const PAGE_ORDER = [sql`${notes.page} nulls last`, asc(notes.createdAt), sql`${notes}.rowid`]
+
+/** Book Detail reads so many ids at first, and more as the reader scrolls. */
+export const FIRST_PAGE_NOTE_COUNT = 200
 
 export type NoteChanges = Partial<
   Omit<Note, "id" | "searchText" | "editIds" | "createdAt" | "updatedAt">
@@ -34,14 +37,19 @@ export function getNotes(database: Database, noteIds: string[]): Note[] {
     .all()
 }
 
-/** Returns the ids of a book's notes in page order. */
-export function listNoteIds(database: Database, bookId: string): string[] {
+export function countNotes(database: Database, bookId: string): number {
+  const query = database.select({ noteCount: count() }).from(notes).where(eq(notes.bookId, bookId))
+  return query.all()[0].noteCount
+}
+
+/** Returns the ids of a book's notes in page order: the first `maxCount`, or all. */
+export function listNoteIds(database: Database, bookId: string, maxCount?: number): string[] {
   const query = database
     .select({ id: notes.id })
     .from(notes)
     .where(eq(notes.bookId, bookId))
     .orderBy(...PAGE_ORDER)
-  return database.values<[string]>(query).flat()
+  return database.values<[string]>(maxCount === undefined ? query : query.limit(maxCount)).flat()
 }
 
 export function listNoteImages(database: Database, noteId: string): NoteImage[] {

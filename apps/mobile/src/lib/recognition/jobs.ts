@@ -28,7 +28,7 @@ import { hasConsent } from "./consent"
 import { getBlockKind, SHARED_JOB_KINDS } from "./rules"
 
 const JOB_KINDS_BY_BLOCK = { excerpt: ["excerpt", "detect"], thought: ["thought"] } as const
-const IS_OPEN = ne(recognitionJobs.status, "done")
+const IS_OPEN = inArray(recognitionJobs.status, ["queued", "running", "failed"])
 
 /** `isPageUnknown` in SQL. */
 export const IS_PAGE_UNKNOWN = sql`(
@@ -168,11 +168,12 @@ export function deleteJobsOfFinishedBlocks(database: Database): void {
 
 /** Returns a book's queued, running and failed jobs. */
 export function listOpenJobs(database: Database, bookId: string): RecognitionJob[] {
+  // A cross join makes SQLite start from the few open jobs, not from every note of the book.
   return database
     .select(getTableColumns(recognitionJobs))
-    .from(notes)
-    .innerJoin(recognitionJobs, eq(recognitionJobs.noteId, notes.id))
-    .where(and(eq(notes.bookId, bookId), IS_OPEN))
+    .from(recognitionJobs)
+    .crossJoin(notes)
+    .where(and(IS_OPEN, eq(notes.id, recognitionJobs.noteId), eq(notes.bookId, bookId)))
     .all()
 }
 

@@ -3,6 +3,13 @@ export const books = {
   editBook: "Edit book",
   lastNote: "Last note on p.\u00a0{{page}}",
   readingNow: "Reading now",
+  openLatest: "Open {{title, quoted}}. {{progress}}",
+  dailyNote: "From your notes",
+  sort: {
+    action: "Sort books",
+    title: "Sort by",
+    orders: { activity: "Recent activity", title: "Title", author: "Author" },
+  },
   empty: {
     title: "Add your first book",
     message:

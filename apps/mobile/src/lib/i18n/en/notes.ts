@@ -2,7 +2,11 @@ export const notes = {
   capture: "Capture",
   importPhotos: "Import photos",
   typeNote: "Type a note",
-  shortLabels: { type: "Type", import: "Import", scan: "Scan" },
+  more: { label: "More", action: "More ways to add", title: "Add notes" },
+  view: { label: "View", list: "List", read: "Read" },
+  shortPage: "p. {{page}}",
+  finished: { done: "Done", appended: "In vault" },
+  star: { add: "Star note", remove: "Remove star", starred: "Starred" },
   empty: {
     title: "No notes yet — photograph a page",
     message: "Lay the book flat and get the whole page in the photo, margins included.",

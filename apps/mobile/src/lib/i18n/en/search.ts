@@ -8,7 +8,11 @@ export const search = {
   noResults: {
     title: "No notes found",
     wordHint: "Check the spelling, or try fewer words.",
-    tagHint: "Try fewer words, or switch off a tag.",
+    tagHint: "Try fewer words, or switch off a filter.",
+  },
+  noStars: {
+    title: "No starred notes yet",
+    message: "Tap the star on a note, or in a book's Read view, to find it here.",
   },
   noNotes: {
     title: "Nothing to search yet",

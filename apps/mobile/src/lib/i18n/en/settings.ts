@@ -37,6 +37,8 @@ export const settings = {
     themes: { system: "System", light: "Light", dark: "Dark" },
     language: "Language",
     languages: { system: "System", en: "English", zh: "简体中文" },
+    dailyNote: "Daily note on the shelf",
+    dailyNoteHint: "One older excerpt a day, without your thought",
   },
   server: {
     title: "Server",

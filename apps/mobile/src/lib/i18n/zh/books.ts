@@ -6,6 +6,13 @@ export const books: ChineseCatalog<typeof english> = {
   editBook: "编辑书籍",
   lastNote: "上次记到第\u00a0{{page}}\u00a0页",
   readingNow: "正在读",
+  openLatest: "打开{{title, quoted}}，{{progress}}",
+  dailyNote: "重温笔记",
+  sort: {
+    action: "书籍排序",
+    title: "排序方式",
+    orders: { activity: "最近活动", title: "书名", author: "作者" },
+  },
   empty: {
     title: "添加你的第一本书",
     message: "拍下书页，划线的句子和写在旁边的想法就会变成一条 Markdown 笔记。",

@@ -5,7 +5,11 @@ export const notes: ChineseCatalog<typeof english> = {
   capture: "拍书页",
   importPhotos: "导入照片",
   typeNote: "手动输入笔记",
-  shortLabels: { type: "输入", import: "导入", scan: "连拍" },
+  more: { label: "更多", action: "更多添加方式", title: "添加笔记" },
+  view: { label: "视图", list: "列表", read: "阅读" },
+  shortPage: "{{page}}\u00a0页",
+  finished: { done: "已完成", appended: "已入库" },
+  star: { add: "加星标", remove: "取消星标", starred: "已加星标" },
   empty: {
     title: "还没有笔记，拍一页吧",
     message: "把书摊平，连同页边一起拍下整页。",

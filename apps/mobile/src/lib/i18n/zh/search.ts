@@ -10,7 +10,11 @@ export const search: ChineseCatalog<typeof english> = {
   noResults: {
     title: "没有找到笔记",
     wordHint: "请检查是否有错字，或减少关键词。",
-    tagHint: "试试减少关键词，或取消某个标签。",
+    tagHint: "试试减少关键词，或取消某个筛选条件。",
+  },
+  noStars: {
+    title: "还没有加星标的笔记",
+    message: "在笔记或阅读视图中点一下星标，就能在这里找到它。",
   },
   noNotes: {
     title: "还没有可搜索的内容",

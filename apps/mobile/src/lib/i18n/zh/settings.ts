@@ -39,6 +39,8 @@ export const settings: ChineseCatalog<typeof english> = {
     themes: { system: "跟随系统", light: "浅色", dark: "深色" },
     language: "语言",
     languages: { system: "跟随系统", en: "English", zh: "简体中文" },
+    dailyNote: "在书架上重温笔记",
+    dailyNoteHint: "每天一条以前的摘录，不显示你的想法",
   },
   server: {
     title: "服务器",
