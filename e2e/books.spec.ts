@@ -99,7 +99,7 @@ test("books: two notes merge into one passage", async ({ app, page }) => {
   await tapButton(page.getByRole("dialog"), "Merge")
 
   await expect(page.getByRole("button", { name: /^p\. / })).toHaveText([
-    /p\. 90–91I wished to live deliberately\./,
+    /p\. 90–91DoneI wished to live deliberately\./,
   ])
 })
 

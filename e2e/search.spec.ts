@@ -20,7 +20,7 @@ test.beforeEach(async ({ app, page }) => {
 })
 
 test("search: shows tags and recent notes before the first keystroke", async ({ page }) => {
-  await expect(page.getByRole("checkbox")).toHaveText(["#nature", "#travel"])
+  await expect(page.getByRole("checkbox")).toHaveText(["Starred", "#nature", "#travel"])
   await expect(getResults(page)).toHaveCount(3)
 })
 
