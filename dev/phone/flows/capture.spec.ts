@@ -133,10 +133,10 @@ test("a denied camera leads to the photo library", async ({ app, phone }) => {
   await app.launch()
   await addBook(app)
   await app.tap(/^Capture/)
+  await app.tap("Not now")
 
   phone.pickerResults.push([PHOTO_PATH])
   await app.tap("Choose from library")
-  await app.tap("Not now")
 
   await app.waitForText("Photo of the page")
 })

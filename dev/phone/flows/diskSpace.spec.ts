@@ -18,6 +18,7 @@ test("a photo that fills the disk opens once there is space", async ({ app, phon
   await addBook(app)
   phone.keepsCameraOpen = true
   await app.tap(/^Capture/)
+  await app.tap("Not now")
   phone.closeCamera(PHOTO_PATH)
   phone.availableByteCount = 1000
   await app.launch()

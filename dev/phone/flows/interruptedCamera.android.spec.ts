@@ -20,10 +20,10 @@ describe.each([
   test("a page opens on Mask", async ({ app, phone }) => {
     await app.launch()
     await addBook(app)
+    await app.tap(/^Capture/)
 
-    await interruptCamera(app, phone, /^Capture/, PHOTO_PATH)
+    await interruptCamera(app, phone, "Not now", PHOTO_PATH)
 
-    await app.tap("Not now")
     await app.waitForText("Photo of the page")
   })
 
@@ -53,12 +53,12 @@ describe.each([
   test("Capture works again after the camera was canceled", async ({ app, phone }) => {
     await app.launch()
     await addBook(app)
-    await interruptCamera(app, phone, /^Capture/, null)
+    await app.tap(/^Capture/)
+    await interruptCamera(app, phone, "Not now", null)
 
     phone.pickerResults.push([PHOTO_PATH])
     await app.tap(/^Capture/)
 
-    await app.tap("Not now")
     await app.waitForText("Photo of the page")
   })
 })
