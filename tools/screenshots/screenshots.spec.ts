@@ -53,6 +53,7 @@ test("write the screenshots", async ({ app, page }) => {
   await tapButton(page, "Close")
   await tapButton(page, "Discard")
   await tapButton(page, /^Walden/)
+  await page.getByRole("radio", { name: "Read" }).tap()
   await takeScreenshot()
   await tapButton(page, /^p\. 90/)
   await takeScreenshot()
@@ -60,6 +61,7 @@ test("write the screenshots", async ({ app, page }) => {
 
   await page.emulateMedia({ colorScheme: "dark" })
   await tapButton(page, "Back")
+  await page.getByRole("radio", { name: "List" }).tap()
   await tapButton(page, "Select")
   await tapButton(page, "Select all")
   await takeScreenshot()

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { AddBookButton } from "@/components/books/AddBookButton"
 import { BookGrid } from "@/components/books/BookGrid"
 import { DailyNoteCard } from "@/components/books/DailyNoteCard"
 import { EmptyShelf } from "@/components/books/EmptyShelf"
 import { LatestBookBar } from "@/components/books/LatestBookBar"
 import { ShelfOrderButton } from "@/components/books/ShelfOrderButton"
 import { SampleNotice } from "@/components/guide/SampleNotice"
-import { Button } from "@/components/ui/Button"
 import { TabHeader } from "@/components/ui/Header"
 import { Screen } from "@/components/ui/Screen"
 import { AppendAllRow } from "@/components/vault/AppendAllRow"
@@ -40,7 +39,7 @@ export function BookshelfScreen(): ReactNode {
           hasBooks && (
             <View className="flex-row items-center gap-1">
               {books.length > 1 && <ShelfOrderButton />}
-              <Button size="small" icon={Plus} label={t("books.addBook")} onPress={addBook} />
+              <AddBookButton onPress={addBook} />
             </View>
           )
         }

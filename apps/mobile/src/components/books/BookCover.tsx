@@ -7,7 +7,13 @@ import { StoredImage } from "@/components/ui/StoredImage"
 import { Text } from "@/components/ui/Text"
 import type { Cover } from "@/lib/books/cover"
 import { getCoverTitleLayout, TITLE_BOX } from "@/lib/books/coverTitle"
-import { COVER_SHADOW, COVER_VIEW_BOX, PRESET_COVERS, SPINE_COLORS } from "@/lib/books/presetCovers"
+import {
+  COVER_SHADOW,
+  COVER_VIEW_BOX,
+  getPatternPaint,
+  PRESET_COVERS,
+  SPINE_COLORS,
+} from "@/lib/books/presetCovers"
 import { getSemiboldFallback } from "@/lib/theme/fonts"
 
 const HEIGHT_RATIO = COVER_VIEW_BOX.height / COVER_VIEW_BOX.width
@@ -49,11 +55,8 @@ interface PresetArtworkProps {
 }
 
 function PresetArtwork({ presetCoverId, title, width }: PresetArtworkProps): ReactNode {
-  const { backgroundColor, titleColor, patternColor, path, strokeWidth } =
-    PRESET_COVERS[presetCoverId - 1]
-  const paint = strokeWidth
-    ? { fill: "none", stroke: patternColor, strokeWidth }
-    : { fill: patternColor }
+  const preset = PRESET_COVERS[presetCoverId - 1]
+  const { backgroundColor, titleColor, path } = preset
   return (
     <>
       <Svg
@@ -63,7 +66,7 @@ function PresetArtwork({ presetCoverId, title, width }: PresetArtworkProps): Rea
         preserveAspectRatio="none"
       >
         <Rect {...COVER_VIEW_BOX} fill={backgroundColor} />
-        <Path d={path} {...paint} />
+        <Path d={path} {...getPatternPaint(preset)} />
         <Rect width={7} height={COVER_VIEW_BOX.height} fill={SPINE_COLORS.shade} />
         <Rect x={2} width={3} height={COVER_VIEW_BOX.height} fill={SPINE_COLORS.highlight} />
       </Svg>

@@ -6,7 +6,8 @@ import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Pressable } from "@/components/ui/Pressable"
-import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
+import { Text } from "@/components/ui/Text"
+import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
 import { getBookCover } from "@/lib/books/cover"
 import type { ShelfBook } from "@/lib/books/repository"
 import { splitTitle, wrapWords } from "@/lib/books/wrapTitle"
@@ -15,15 +16,13 @@ import { BookCover } from "./BookCover"
 
 const GAP_PT = 16
 const MIN_COLUMN_COUNT = 3
-/** From this scale on, the titles need the width of one column less. */
-const LARGE_FONT_SCALE = 1.5
 const PREFERRED_COLUMN_WIDTH_PT = 150
 const CAPTION_FONT_SIZE_PT = 13
 const MAX_CAPTION_LINE_COUNT = 2
 
 /** A word that is wider than the cover is truncated, not split. */
 function TitleCaption({ title, width }: { title: string; width: number }): ReactNode {
-  const fontSize = CAPTION_FONT_SIZE_PT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+  const fontSize = CAPTION_FONT_SIZE_PT * useFontScale()
   return wrapWords(splitTitle(title), width / fontSize, MAX_CAPTION_LINE_COUNT).map(
     (line, index) => (
       <Text key={index} variant="captionStrong" numberOfLines={1}>

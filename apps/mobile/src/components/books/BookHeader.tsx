@@ -28,6 +28,7 @@ export function BookHeader({ book, isTitleVisible }: BookHeaderProps): ReactNode
         <>
           {book.noteCount > 0 && (
             <Button
+              isInBar
               variant="plain"
               size="small"
               label={t("notes.select")}

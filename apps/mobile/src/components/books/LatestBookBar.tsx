@@ -54,6 +54,7 @@ export function LatestBookBar({ book }: { book: Book }): ReactNode {
           </View>
         </Pressable>
         <Button
+          isInBar
           variant="primary"
           size="small"
           icon={Camera}

@@ -13,7 +13,7 @@ import { useCapture } from "@/lib/capture/useCapture"
 import { useTypedNote } from "@/lib/editor/useTypedNote"
 import { type MenuAction, showActionMenu } from "@/lib/feedback/dialog"
 
-/** The ways to add a note. With large text, Capture wraps to a row of its own. */
+/** The ways to add a note. Capture wraps to a row of its own if both do not fit. */
 export function CaptureBar({ bookId }: { bookId: string }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -31,6 +31,7 @@ export function CaptureBar({ bookId }: { bookId: string }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pt-2 pb-3">
       <Button
+        isInBar
         icon={Plus}
         label={t("notes.more.label")}
         accessibilityLabel={t("notes.more.action")}
@@ -38,6 +39,7 @@ export function CaptureBar({ bookId }: { bookId: string }): ReactNode {
         className="grow justify-center"
       />
       <Button
+        isInBar
         variant="primary"
         icon={Camera}
         label={t("notes.capture")}

@@ -1,10 +1,11 @@
 import PenLine from "lucide-react-native/icons/pen-line"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
-import { MAX_FONT_SCALE, Text } from "@/components/ui/Text"
+import { Text } from "@/components/ui/Text"
+import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
 import type { Note } from "@/lib/database/schema"
 import { formatNotePage } from "@/lib/notes/pageLabel"
 
@@ -21,24 +22,36 @@ function getFirstLine(text: string): string {
   return text.trimStart().split("\n", 1)[0]
 }
 
+/** A column, or with large text a line of its own. */
+function PageLabel({ note, isColumn }: { note: Note; isColumn: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const width = PAGE_COLUMN_WIDTH_PT * useFontScale()
+  return (
+    <View
+      className={isColumn ? "-mr-1.5 gap-1 pt-1" : "flex-row flex-wrap items-center gap-x-3"}
+      style={isColumn && { width }}
+    >
+      <Text variant="captionStrong">
+        {note.page === null
+          ? t("common.noPage")
+          : t("notes.shortPage", { page: formatNotePage(note) })}
+      </Text>
+      <FinishedBadge note={note} />
+    </View>
+  )
+}
+
 /** A note in the list: its page, the first line of each block and its status. */
 export function NoteRow({ note }: { note: Note }): ReactNode {
-  const { t } = useTranslation()
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+  const hasPageColumn = useFontScale() < LARGE_FONT_SCALE
   const excerpt = getFirstLine(note.excerptText)
   const thought = getFirstLine(note.thoughtText)
   return (
     <NotePressable note={note} texts={[excerpt, thought]} className="flex-row gap-3 py-3">
       <NoteCheckbox noteId={note.id} />
-      <View className="-mr-2 gap-1 pt-1" style={{ width: PAGE_COLUMN_WIDTH_PT * fontScale }}>
-        <Text variant="captionStrong">
-          {note.page === null
-            ? t("common.noPage")
-            : t("notes.shortPage", { page: formatNotePage(note) })}
-        </Text>
-        <FinishedBadge note={note} />
-      </View>
+      {hasPageColumn && <PageLabel note={note} isColumn />}
       <View className="flex-1 gap-0.5">
+        {!hasPageColumn && <PageLabel note={note} isColumn={false} />}
         <TextSkeleton note={note} />
         {excerpt !== "" && (
           <Text variant="excerpt" numberOfLines={1}>

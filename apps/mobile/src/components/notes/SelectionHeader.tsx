@@ -30,6 +30,7 @@ export function SelectionHeader({
       title={t("notes.selectedCount", { selectedCount })}
       leading={
         <Button
+          isInBar
           variant="plain"
           size="small"
           label={t("common.cancel")}
@@ -38,6 +39,7 @@ export function SelectionHeader({
       }
       trailing={
         <Button
+          isInBar
           variant="plain"
           size="small"
           label={t(isAllSelected ? "notes.selectNone" : "notes.selectAll")}

@@ -30,18 +30,12 @@ export function RetryBanner({ bookId }: { bookId: string }): ReactNode {
 
   if (message === null) return null
   return (
-    <View className="flex-row items-center gap-2 rounded-lg bg-destructive-surface py-1 pr-1 pl-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-lg bg-destructive-surface py-1 pr-1 pl-3">
       <Icon icon={CircleAlert} color="destructive-foreground" size={18} />
-      <Text variant="caption" color="destructive-foreground" className="flex-1">
+      <Text variant="caption" color="destructive-foreground" className="min-w-32 flex-1">
         {message}
       </Text>
-      <Button
-        label={t("recognition.retryAll")}
-        variant="plain"
-        size="small"
-        className="max-w-[50%]"
-        onPress={retryAll}
-      />
+      <Button label={t("recognition.retryAll")} variant="plain" size="small" onPress={retryAll} />
     </View>
   )
 }

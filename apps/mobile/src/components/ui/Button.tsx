@@ -7,7 +7,7 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 import { Icon } from "./Icon"
 import { Pressable, type PressHandler } from "./Pressable"
 import { Spinner } from "./Spinner"
-import { Text, type TextColor } from "./Text"
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, Text, type TextColor } from "./Text"
 
 /** "primary" and "thought" are raised, for the one action that is due. */
 export type ButtonVariant =
@@ -47,6 +47,8 @@ interface ButtonProps {
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean
+  /** In a bar that stays on the screen, large text scales the label less. */
+  isInBar?: boolean
   /** Positions the button in its parent. */
   className?: string
 }
@@ -60,6 +62,7 @@ export function Button({
   size = "regular",
   isDisabled = false,
   isBusy = false,
+  isInBar = false,
   className,
 }: ButtonProps): ReactNode {
   const { faceClassName, edgeClassName, color } = APPEARANCES[variant]
@@ -108,6 +111,7 @@ export function Button({
             <Text
               variant="label"
               color={color}
+              maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
               className={mergeClassNames(
                 "shrink text-center",
                 isRaised && !isSmall && "text-[17px] leading-[22px]"

@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from "react-native"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { IconButton } from "./IconButton"
-import { Text } from "./Text"
+import { MAX_BAR_FONT_SCALE, Text } from "./Text"
 
 function BackButton(): ReactNode {
   const { t } = useTranslation()
@@ -45,12 +45,22 @@ export function Header({
       <View className={sideClassName}>{leading ?? <BackButton />}</View>
       <View className={mergeClassNames("flex-1", isTitleCentered && "items-center")}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted-foreground" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="muted-foreground"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -68,7 +78,11 @@ export function TabHeader({ title, trailing }: { title: string; trailing?: React
   const isNarrow = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH_PT
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-4 pb-3">
-      <Text role="heading" variant={isNarrow ? "title" : "display"} maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant={isNarrow ? "title" : "display"}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
       {trailing}

@@ -31,7 +31,7 @@ const TEXT_COLOR_CLASSES = {
 
 export const MAX_FONT_SCALE = 2
 /** For a bar that stays on the screen, and must leave room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.5
+export const MAX_BAR_FONT_SCALE = 1.4
 
 export type TextVariant = keyof typeof TEXT_VARIANT_CLASSES
 export type TextColor = keyof typeof TEXT_COLOR_CLASSES
