@@ -1,3 +1,7 @@
+import { getQuantile } from "@margent/shared"
+
+export { getMedian, getQuantile } from "@margent/shared"
+
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum)
 }
@@ -13,20 +17,21 @@ export function getMean(values: ArrayLike<number>): number {
   return values.length === 0 ? 0 : getSum(values) / values.length
 }
 
-/** Returns the nearest-rank quantile at `fraction` (0 to 1), or 0 for empty `values`. */
-export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  if (values.length === 0) return 0
-  const sortedValues = Float64Array.from(values).sort()
-  return sortedValues[Math.round(fraction * (values.length - 1))]
-}
-
-export function getMedian(values: ArrayLike<number>): number {
-  return getQuantile(values, 0.5)
-}
-
 /** Returns the largest of `values` minus the smallest, or 0 for empty `values`. */
 export function getRange(values: ArrayLike<number>): number {
   return getQuantile(values, 1) - getQuantile(values, 0)
+}
+
+/** Returns, for each of `values`, the largest one within `radius` indexes of it. */
+export function getMovingMaximum(values: Float64Array, radius: number): Float64Array {
+  const maximums = values.slice()
+  for (let index = 0; index < values.length; index++) {
+    const end = Math.min(values.length, index + radius + 1)
+    for (let other = Math.max(0, index - radius); other < end; other++) {
+      if (values[other] > maximums[index]) maximums[index] = values[other]
+    }
+  }
+  return maximums
 }
 
 /** Returns the index range of each run of true values. `end` is excluded. */

@@ -1,7 +1,8 @@
+import { getMedian } from "@margent/shared"
+
 import type { NoteImage } from "@/lib/database/schema"
 import { getExcerptBounds } from "@/lib/mask/maskBounds"
 import { getBounds } from "@/lib/mask/passages"
-import { getMedian } from "@/lib/mask/wordLayout"
 import { type BlockWord, listRemarkBoxes } from "@/lib/notes/blockWords"
 import type { NoteWithImages } from "@/lib/notes/images"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"

@@ -1,3 +1,5 @@
+import { getMedian } from "@margent/shared"
+
 import type { NormalizedRect, Point, Size } from "@/lib/zoom/zoomTransform"
 
 /** In line heights. Chinese punctuation leaves up to three between two words of a line. */
@@ -40,10 +42,6 @@ export interface WordLayout {
   direction: Point
   lines: LayoutLine[]
   lineHeight: number
-}
-
-export function getMedian(values: number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)]
 }
 
 export function getBoxCenter({ x, y, w, h }: NormalizedRect): Point {

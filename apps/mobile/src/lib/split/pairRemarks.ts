@@ -1,6 +1,6 @@
-import type { Excerpt, RecognizedWord } from "@margent/shared"
+import { type Excerpt, getMedian, type RecognizedWord } from "@margent/shared"
 
-import { getMedian, getReadingDirection } from "@/lib/mask/wordLayout"
+import { getReadingDirection } from "@/lib/mask/wordLayout"
 import { sliceSection } from "@/lib/notes/textSections"
 import type { NormalizedRect, Size } from "@/lib/zoom/zoomTransform"
 
