@@ -29,8 +29,11 @@ export interface Recognizer {
 
 /** The header of `fieldName` was valid, but its pixel data is truncated or corrupt. */
 export class ImageDecodeError extends Error {
-  constructor(readonly fieldName: "image" | "mask") {
-    super(`${fieldName} is truncated or corrupt and cannot be decoded`)
+  constructor(
+    readonly fieldName: "image" | "mask",
+    options?: ErrorOptions
+  ) {
+    super(`${fieldName} is truncated or corrupt and cannot be decoded`, options)
     this.name = "ImageDecodeError"
   }
 }

@@ -30,8 +30,8 @@ export async function validateImage(
 
   const { autoOrient: size } = await sharp(file, { limitInputPixels: false })
     .metadata()
-    .catch(() => {
-      throw new ImageDecodeError(fieldName)
+    .catch((error: unknown) => {
+      throw new ImageDecodeError(fieldName, { cause: error })
     })
   if (size.width * size.height > maxPixels) {
     const message = `${fieldName} is ${formatSize(size)} and exceeds the limit of ${maxPixels} pixels`

@@ -51,3 +51,9 @@ it("decodes a mask with one channel", async () => {
 it("names the mask when it is corrupt", async () => {
   await expect(decodeMask(Buffer.from("no image"))).rejects.toMatchObject({ fieldName: "mask" })
 })
+
+it("keeps the decoder's error as the cause", async () => {
+  await expect(decodeImage(Buffer.from("no image"))).rejects.toMatchObject({
+    cause: { message: expect.stringContaining("unsupported image format") },
+  })
+})

@@ -29,8 +29,8 @@ async function decodeFile<ChannelCount extends 1 | 3>(
       .flatten({ background })
       .resize(MAX_IMAGE_EDGE_PX, MAX_IMAGE_EDGE_PX, { fit: "inside", withoutEnlargement: true })
     return await renderRasterImage(pipeline, channels)
-  } catch {
-    throw new ImageDecodeError(fieldName)
+  } catch (error) {
+    throw new ImageDecodeError(fieldName, { cause: error })
   }
 }
 
