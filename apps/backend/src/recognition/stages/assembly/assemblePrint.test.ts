@@ -91,6 +91,22 @@ describe("prose", () => {
     expect(assembleRows(rows)).toBe("90 Walden\n\nto live")
   })
 
+  it.each([
+    ["in capitals", { text: "[WALDEN]", right: 300 }, "WALDEN"],
+    ["as wide as the text", { text: "[90 Walden]", y: 88 }, "90 Walden"],
+    ["without a number", { text: "[Walden]", right: 300, y: 88 }, "Walden"],
+  ])("keeps a running head %s out of the first sentence", (_, headRow, expectedHead) => {
+    const rows = [headRow, { text: "[to live]" }, ...PROSE_ROWS]
+
+    expect(assembleRows(rows)).toBe(`${expectedHead}\n\nto live`)
+  })
+
+  it("continues a full first line in capitals", () => {
+    expect(assembleRows([{ text: "[WHEN I WROTE]" }, { text: "[these]" }])).toBe(
+      "WHEN I WROTE these"
+    )
+  })
+
   it("continues a widely spaced last line into the next column", () => {
     const rows = [
       { text: "[holds]", right: 200 },

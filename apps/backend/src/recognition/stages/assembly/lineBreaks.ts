@@ -76,7 +76,7 @@ function deferInterruptions(pageRows: TextRow[]): TextRow[] {
 /** Whether the running text goes from `upper` to `lower` without a gap. */
 function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean {
   const [upperIndex, lowerIndex] = [pageRows.indexOf(upper), pageRows.indexOf(lower)]
-  if (lowerIndex < upperIndex || isRunningHead(upper, upperIndex, lower)) return false
+  if (lowerIndex < upperIndex || isRunningHead(pageRows, upper, lower)) return false
   if (upper.blockIndex === lower.blockIndex) {
     return getVerticalDistance(upper, lower) <= thresholds.minParagraphPitchRatio * upper.pitch
   }
@@ -92,13 +92,21 @@ function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean
   )
 }
 
-/** It can stand as near to the text as the lines stand to each other. */
-function isRunningHead(row: TextRow, rowIndex: number, nextRow: TextRow): boolean {
-  return (
-    rowIndex < thresholds.maxHeadRowCount &&
-    /^\d{1,4}(?![\d.)])|\d$/.test(row.text) &&
-    getWidth(row) < thresholds.minBodyWidthRatio * getWidth(nextRow)
-  )
+/**
+ * A running head can stand as near to the text as a line, be as wide, or have no page number, so
+ * two of its three signs are enough.
+ */
+function isRunningHead(pageRows: TextRow[], row: TextRow, nextRow: TextRow): boolean {
+  const blockRows = pageRows.filter(other => other.blockIndex === row.blockIndex)
+  if (blockRows.indexOf(row) >= thresholds.maxHeadRowCount) return false
+  const hasPageNumber = /^\d{1,4}(?![\d.)])|\d$/.test(row.text)
+  const isInCapitals = /^\P{Ll}*\p{Lu}{4}\P{Ll}*$/u.test(row.text) && /\p{Ll}/u.test(nextRow.text)
+  const signs = [
+    hasPageNumber || isInCapitals,
+    fitsFirstWord(nextRow, row.indent + row.shortfall),
+    getVerticalDistance(row, nextRow) > thresholds.minHeadPitchRatio * nextRow.pitch,
+  ]
+  return signs.filter(Boolean).length >= 2
 }
 
 /** A number or a dash at the start of a row may also continue the full row above it. */

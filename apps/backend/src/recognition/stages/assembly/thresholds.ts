@@ -17,6 +17,8 @@ export const ASSEMBLY_THRESHOLDS = {
     maxInterruptionRowCount: 4,
     /** A title and a page number. */
     maxHeadRowCount: 2,
+    /** Relative to the usual distance between lines, which varies less on a curved page. */
+    minHeadPitchRatio: 1.2,
     /** Relative to the rows around it. A narrower row between two blocks is not body text. */
     minBodyWidthRatio: 0.85,
     /** Of two columns. Perspective narrows the far page of a spread. */
