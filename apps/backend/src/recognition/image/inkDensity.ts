@@ -1,4 +1,4 @@
-import { getMean } from "../statistics"
+import { getMean, getMovingMaximum } from "../statistics"
 import type { GreyImage, RgbImage } from "./rasterImage"
 
 const BLOCK_WIDTH_PX = 8
@@ -10,59 +10,78 @@ const CONTRAST_RADIUS_BLOCKS = 12
 const CONTRAST_OFFSET = 0.12
 
 export function convertToGrey({ data, width, height }: RgbImage): GreyImage {
-  const levels = new Uint8Array(width * height)
-  for (let index = 0; index < levels.length; index++) {
-    levels[index] = (3 * data[3 * index] + 4 * data[3 * index + 1] + data[3 * index + 2]) >> 3
-  }
-  return { data: levels, width, height, channels: 1 }
+  return { data: getGreyLevels(data), width, height, channels: 1 }
 }
 
-/** Returns the classifier's input: about 0 for paper and 1 for ink, in any light and ink color. */
-export function getInkDensity(strip: GreyImage): Float32Array {
-  const { data, width, height } = strip
-  const { minimums, maximums } = getBlockRanges(strip)
-  const paperLevels = maximums.map(
-    (_, index) => getMean(getWindow(maximums, index, PAPER_RADIUS_BLOCKS)) + 1
-  )
-  const contrasts = minimums.map((minimum, index) => Math.max(0, 1 - minimum / paperLevels[index]))
+function getGreyLevels(rgbLevels: Uint8Array): Uint8Array {
+  const levels = new Uint8Array(rgbLevels.length / 3)
+  for (let index = 0; index < levels.length; index++) {
+    levels[index] =
+      (3 * rgbLevels[3 * index] + 4 * rgbLevels[3 * index + 1] + rgbLevels[3 * index + 2]) >> 3
+  }
+  return levels
+}
 
-  const densities = new Float32Array(width * height)
-  paperLevels.forEach((paperLevel, blockIndex) => {
-    const contrast = Math.max(...getWindow(contrasts, blockIndex, CONTRAST_RADIUS_BLOCKS))
-    const gain = 1 / (paperLevel * (contrast + CONTRAST_OFFSET))
-    const left = blockIndex * BLOCK_WIDTH_PX
-    const right = Math.min(left + BLOCK_WIDTH_PX, width)
-    for (let row = 0; row < height; row++) {
-      for (let index = row * width + left; index < row * width + right; index++) {
-        densities[index] = (paperLevel - data[index]) * gain
-      }
-    }
-  })
+/** Returns about 0 for paper and 1 for ink, in any light and ink color. */
+export function getInkDensity({ data, width }: GreyImage): Float32Array {
+  const blockCount = Math.ceil(width / BLOCK_WIDTH_PX)
+  const minimums = new Uint8Array(blockCount).fill(255)
+  const maximums = new Uint8Array(blockCount)
+  updateBlockRanges(data, width, minimums, maximums)
+
+  const paperLevels = new Float64Array(blockCount)
+  const contrasts = new Float64Array(blockCount)
+  for (let index = 0; index < blockCount; index++) {
+    const window = maximums.subarray(
+      Math.max(0, index - PAPER_RADIUS_BLOCKS),
+      index + PAPER_RADIUS_BLOCKS + 1
+    )
+    paperLevels[index] = getMean(window) + 1
+    contrasts[index] = Math.max(0, 1 - minimums[index] / paperLevels[index])
+  }
+  const gains = getMovingMaximum(contrasts, CONTRAST_RADIUS_BLOCKS).map(
+    (contrast, index) => -1 / (paperLevels[index] * (contrast + CONTRAST_OFFSET))
+  )
+  const densities = new Float32Array(data)
+  normalizeBlocks(densities, width, BLOCK_WIDTH_PX, paperLevels, gains)
   return densities
 }
 
-function getBlockRanges({ data, width, height }: GreyImage): {
-  minimums: number[]
-  maximums: number[]
-} {
-  const minimums: number[] = []
-  const maximums: number[] = []
-  for (let left = 0; left < width; left += BLOCK_WIDTH_PX) {
-    const right = Math.min(left + BLOCK_WIDTH_PX, width)
-    let minimum = 255
-    let maximum = 0
-    for (let row = 0; row < height; row++) {
-      for (let index = row * width + left; index < row * width + right; index++) {
-        if (data[index] < minimum) minimum = data[index]
-        if (data[index] > maximum) maximum = data[index]
+/**
+ * Subtracts an offset from `values` and multiplies them by a gain, in place. `offsets` and `gains`
+ * have one entry for every `blockWidth` columns.
+ */
+export function normalizeBlocks(
+  values: Float32Array,
+  width: number,
+  blockWidth: number,
+  offsets: Float64Array,
+  gains: Float64Array
+): void {
+  for (let rowStart = 0; rowStart < values.length; rowStart += width) {
+    for (let blockIndex = 0; blockIndex < offsets.length; blockIndex++) {
+      const offset = offsets[blockIndex]
+      const gain = gains[blockIndex]
+      const end = rowStart + Math.min((blockIndex + 1) * blockWidth, width)
+      for (let index = rowStart + blockIndex * blockWidth; index < end; index++) {
+        values[index] = (values[index] - offset) * gain
       }
     }
-    minimums.push(minimum)
-    maximums.push(maximum)
   }
-  return { minimums, maximums }
 }
 
-function getWindow(values: number[], centerIndex: number, radius: number): number[] {
-  return values.slice(Math.max(0, centerIndex - radius), centerIndex + radius + 1)
+function updateBlockRanges(
+  levels: Uint8Array,
+  width: number,
+  minimums: Uint8Array,
+  maximums: Uint8Array
+): void {
+  for (let rowStart = 0; rowStart < levels.length; rowStart += width) {
+    for (let column = 0; column < width; column++) {
+      const level = levels[rowStart + column]
+      const blockIndex = (column / BLOCK_WIDTH_PX) | 0
+      if (level < minimums[blockIndex]) minimums[blockIndex] = level
+      if (level > maximums[blockIndex]) maximums[blockIndex] = level
+    }
+  }
 }

@@ -27,15 +27,19 @@ export async function detectMarks(
   const photo = await decodeImage(imageFile)
   const page = await preparePage(photo, runner)
   const marks = await findMarks(page, runner)
-  const { print, selections: markedWords } = await readSelections(
-    page,
-    marks,
-    runner,
-    completePassageEnds
-  )
+  const markedLineIndex = findFirstMarkedLine(marks)
+  const [{ print, selections: markedWords }, markedPageLabel] = await Promise.all([
+    readSelections(page, marks, runner, completePassageEnds),
+    readPageLabel(page, markedLineIndex, runner),
+  ])
   const selections = groupRuns(print, markedWords).filter(hasMultipleLetters).flat()
   const { selectionsByPassage, ...excerpt } = assembleExcerpt(print, selections)
-  const pageLabel = await readPageLabel(page, selections.at(0)?.lineIndex, runner)
+  // The first mark may have selected nothing, and the next one may lie on the facing page.
+  const quotedLineIndex = selections.at(0)?.lineIndex
+  const pageLabel =
+    getBlockIndex(page, quotedLineIndex) === getBlockIndex(page, markedLineIndex)
+      ? markedPageLabel
+      : await readPageLabel(page, quotedLineIndex, runner)
   const response = {
     ...excerpt,
     boxes: getPassageBoxes(page, selectionsByPassage),
@@ -43,4 +47,14 @@ export async function detectMarks(
     pageLabel,
   }
   return { page, marks, selections, response }
+}
+
+function findFirstMarkedLine({ spansByLine, marginLineIndexes }: PageMarks): number | undefined {
+  return [...spansByLine.keys()].find(
+    lineIndex => spansByLine[lineIndex].length > 0 || marginLineIndexes.includes(lineIndex)
+  )
+}
+
+function getBlockIndex({ lines }: Page, lineIndex: number | undefined): number | undefined {
+  return lineIndex === undefined ? undefined : lines[lineIndex].blockIndex
 }

@@ -1,4 +1,4 @@
-import type { LineSpan } from "../geometry/coordinates"
+import { type LineSpan, removeSpans } from "../geometry/coordinates"
 import type { TaskRunner } from "../runtime/task"
 import { assemblePrint, type PrintText } from "../stages/assembly/assemblePrint"
 import { findOmissionSpans, mergeOmissionLines } from "../stages/assembly/omissions"
@@ -39,6 +39,13 @@ async function readSpans(
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   const refinedLines = await refineTargetLines(page, spansByLine, runner)
-  const targetLines = await excludeHandwriting(page, refinedLines, runner)
-  return joinDropCaps(page, await readPrintedLines(page.image, targetLines, runner))
+  const [printedLines, classifiedLines] = await Promise.all([
+    readPrintedLines(page.image, refinedLines, runner),
+    excludeHandwriting(page, refinedLines, runner),
+  ])
+  const lines = printedLines.map((line, index) => {
+    const { excludedSpans } = classifiedLines[index]
+    return { ...line, excludedSpans, characters: removeSpans(line.characters, excludedSpans) }
+  })
+  return joinDropCaps(page, lines)
 }

@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs"
 import { InferenceSession } from "onnxruntime-node"
 
 import type {
+  DetectorModel,
   HandwritingRecognizerName,
   ModelSet,
   RecognizerModel,
@@ -10,11 +11,14 @@ import type {
 } from "../modelSet"
 import { readClassTexts } from "./dictionary"
 import { decodeModel, encodeModel } from "./graph/onnxModel"
+import { addPixelInput } from "./graph/pixelInput"
 import { addTopClasses } from "./graph/topClasses"
 import { allowVariableHeight } from "./graph/variableHeight"
 
 /** The most classes that a reading can list per time step. */
 const MAX_CANDIDATE_COUNT = 16
+const DETECTOR_NORMALIZATION = { means: [0.485, 0.456, 0.406], deviations: [0.229, 0.224, 0.225] }
+const RECOGNIZER_NORMALIZATION = { means: [0.5, 0.5, 0.5], deviations: [0.5, 0.5, 0.5] }
 
 export type ModelName = "detector" | RecognizerName
 
@@ -55,9 +59,15 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
         threadCount
       )),
     getDetector: () =>
-      (detector ??= createSession(readFileSync(modelSet.detector.modelPath), threadCount)),
+      (detector ??= createSession(prepareDetector(modelSet.detector), threadCount)),
     getRecognizer: name => (recognizers[name] ??= loadRecognizer(name)),
   }
+}
+
+function prepareDetector({ modelPath }: DetectorModel): Uint8Array {
+  const model = decodeModel(readFileSync(modelPath))
+  addPixelInput(model, DETECTOR_NORMALIZATION)
+  return encodeModel(model)
 }
 
 /** Returns the ONNX model of a recognizer with all edits of its graph. */
@@ -66,6 +76,7 @@ function prepareRecognizer({ modelPath, tunedGraphPath }: RecognizerModel): Uint
   const model = tunedGraphPath ? decodeModel(readFileSync(tunedGraphPath)) : baseModel
   if (tunedGraphPath) model.graph.initializer.push(...baseModel.graph.initializer)
   else allowVariableHeight(model)
+  addPixelInput(model, RECOGNIZER_NORMALIZATION)
   addTopClasses(model, MAX_CANDIDATE_COUNT)
   return encodeModel(model)
 }

@@ -1,7 +1,7 @@
 import protobuf from "protobufjs"
 
 /** Values of TensorProto.DataType in onnx.proto. */
-export const DATA_TYPES = { float32: 1, int64: 7 } as const
+export const DATA_TYPES = { float32: 1, uint8: 2, int8: 3, int64: 7 } as const
 
 /** Values of AttributeProto.AttributeType in onnx.proto. */
 const ATTRIBUTE_TYPES = { integer: 2, integers: 7 } as const
@@ -11,22 +11,22 @@ const ModelProto = protobuf
   .parse(
     `syntax = "proto2";
     message Model {
-      optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
+      optional int64 irVersion = 1; optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
     }
-    message OperatorSet { optional int32 version = 2; }
+    message OperatorSet { optional string domain = 1; optional int32 version = 2; }
     message Graph {
       repeated Node node = 1; repeated Tensor initializer = 5;
       repeated Value input = 11; repeated Value output = 12; repeated Value valueInfo = 13;
     }
     message Node {
       repeated string input = 1; repeated string output = 2; optional string opType = 4;
-      repeated Attribute attribute = 5;
+      repeated Attribute attribute = 5; optional string domain = 7;
     }
     message Attribute {
       optional string name = 1; optional int64 i = 3; repeated int64 ints = 8; optional int32 type = 20;
     }
     message Tensor {
-      repeated int32 dims = 1; optional int32 dataType = 2; repeated int64 int64Data = 7; optional string name = 8;
+      repeated int32 dims = 1; optional int32 dataType = 2; optional string name = 8; optional bytes rawData = 9;
     }
     message Value { optional string name = 1; optional Type type = 2; }
     message Type { optional TensorType tensorType = 1; }
@@ -41,18 +41,19 @@ interface OnnxAttribute {
   ints?: number[]
 }
 
-interface OnnxNode {
+export interface OnnxNode {
   opType: string
+  domain?: string
   input: string[]
   output: string[]
   attribute?: OnnxAttribute[]
 }
 
-interface OnnxTensor {
+export interface OnnxTensor {
   name: string
   dims: number[]
   dataType: number
-  int64Data: number[]
+  rawData: Uint8Array
 }
 
 interface OnnxValue {
@@ -61,7 +62,7 @@ interface OnnxValue {
 }
 
 export interface OnnxModel {
-  opsetImport: { version: number }[]
+  opsetImport: { domain?: string; version: number }[]
   graph: {
     node: OnnxNode[]
     initializer: OnnxTensor[]
@@ -87,4 +88,23 @@ export function createAttributes(values: Record<string, number | number[]>): Onn
       ? { name, type: ATTRIBUTE_TYPES.integer, i: value }
       : { name, type: ATTRIBUTE_TYPES.integers, ints: value }
   )
+}
+
+export function createTensor(
+  name: string,
+  dims: number[],
+  dataType: keyof typeof DATA_TYPES,
+  { buffer, byteOffset, byteLength }: ArrayBufferView
+): OnnxTensor {
+  const rawData = new Uint8Array(buffer, byteOffset, byteLength)
+  return { name, dims, dataType: DATA_TYPES[dataType], rawData }
+}
+
+export function createTransposition(
+  inputName: string,
+  outputName: string,
+  axes: number[]
+): OnnxNode {
+  const attribute = createAttributes({ perm: axes })
+  return { opType: "Transpose", input: [inputName], output: [outputName], attribute }
 }

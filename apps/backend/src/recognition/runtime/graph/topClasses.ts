@@ -1,4 +1,4 @@
-import { createAttributes, DATA_TYPES, type OnnxModel } from "./onnxModel"
+import { createAttributes, createTensor, type OnnxModel } from "./onnxModel"
 
 export const TOP_PROBABILITIES_NAME = "top_probabilities"
 export const TOP_CLASSES_NAME = "top_classes"
@@ -18,12 +18,9 @@ export function addTopClasses({ graph, opsetImport }: OnnxModel, classCount: num
     opsetImport[0].version >= COUNT_INPUT_OPSET_VERSION
       ? { input: [inputName, CLASS_COUNT_NAME] }
       : { input: [inputName], attribute: createAttributes({ k: classCount }) }
-  graph.initializer.push({
-    name: CLASS_COUNT_NAME,
-    dims: [1],
-    dataType: DATA_TYPES.int64,
-    int64Data: [classCount],
-  })
+  graph.initializer.push(
+    createTensor(CLASS_COUNT_NAME, [1], "int64", BigInt64Array.of(BigInt(classCount)))
+  )
   graph.node.push({ opType: "TopK", output: outputNames, ...nodeInputs })
   graph.output.push(...outputNames.map(name => ({ name })))
 }

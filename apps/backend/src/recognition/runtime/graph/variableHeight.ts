@@ -1,11 +1,10 @@
-import { createAttributes, DATA_TYPES, type OnnxModel } from "./onnxModel"
+import { createAttributes, type OnnxModel } from "./onnxModel"
 
 /**
  * Makes a recognizer accept strips of any height. PP-OCR is trained on 32, 48 and 64 rows, but is
  * exported with a last pooling whose kernel fits only 48. The result for 48 rows is unchanged.
  */
 export function allowVariableHeight({ graph }: OnnxModel): void {
-  graph.input[0].type = { tensorType: { elemType: DATA_TYPES.float32 } }
   graph.valueInfo = []
 
   const poolingIndex = graph.node.findIndex(node => node.opType === "AveragePool")

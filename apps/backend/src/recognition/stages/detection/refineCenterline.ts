@@ -61,14 +61,17 @@ export const refineCenterlineTask = defineTask(import.meta.url, refineCenterline
 function getRowProfile({ data, width, height }: GreyImage, start: number, end: number): number[] {
   const startColumn = Math.max(1, Math.round(start * width))
   const endColumn = Math.min(width, Math.round(end * width))
-  return Array.from({ length: height }, (_, row) => {
-    let change = 0
-    for (let column = startColumn; column < endColumn; column++) {
-      const index = row * width + column
-      change += Math.abs(data[index] - data[index - 1])
-    }
-    return change
-  })
+  return Array.from({ length: height }, (_, row) =>
+    getTotalChange(data, row * width + startColumn, row * width + endColumn)
+  )
+}
+
+function getTotalChange(levels: Uint8Array, startIndex: number, endIndex: number): number {
+  let change = 0
+  for (let index = startIndex; index < endIndex; index++) {
+    change += Math.abs(levels[index] - levels[index - 1])
+  }
+  return change
 }
 
 /** Returns the number of rows by which `profile` lies below `reference`. */

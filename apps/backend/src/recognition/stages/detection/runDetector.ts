@@ -1,20 +1,15 @@
-import { Tensor } from "onnxruntime-node"
-
-import type { ImageRectangle } from "../../geometry/coordinates"
+import type { ImageRectangle, ImageSize } from "../../geometry/coordinates"
 import { findComponents } from "../../image/components"
 import type { RgbImage } from "../../image/rasterImage"
+import { createPixelTensor } from "../../runtime/graph/pixelInput"
 import type { Models } from "../../runtime/models"
 import { defineTask } from "../../runtime/task"
 import type { DetectedLine } from "../page"
 import { splitMergedComponents } from "./splitMergedComponents"
 import { DETECTION_THRESHOLDS } from "./thresholds"
-import { traceLine } from "./traceLine"
+import { type PixelSet, traceLine } from "./traceLine"
 
 const thresholds = DETECTION_THRESHOLDS.runDetector
-
-/** The detector's normalization, in its channel order: blue, green, red. */
-const CHANNEL_MEANS = [0.485, 0.456, 0.406]
-const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225]
 
 export interface DetectorInput {
   /** `region` of the source image, resized to multiples of 32 pixels. */
@@ -30,41 +25,43 @@ export async function runDetector(
   const { width, height } = resizedImage
   const { pixelThreshold, lineThreshold, unclipRatio } = models.modelSet.detector
   const session = await models.getDetector()
-  const outputs = await session.run({ [session.inputNames[0]]: createInputTensor(resizedImage) })
+  const outputs = await session.run({ pixels: createPixelTensor(resizedImage) })
   const data = outputs[session.outputNames[0]].data as Float32Array
 
-  const xScale = region.width / width
-  const yScale = region.height / height
+  const pixelArea = (region.width * region.height) / (width * height)
   const probabilities = { data, width, height }
   const cores = findComponents(probabilities, pixelThreshold).flatMap(component =>
     splitMergedComponents(component, probabilities, pixelThreshold)
   )
   return cores.flatMap(core => {
     if (core.length < thresholds.minCorePixelCount) return []
-    const pixels = { xs: new Float32Array(core.length), ys: new Float32Array(core.length) }
-    let probabilitySum = 0
-    for (let index = 0; index < core.length; index++) {
-      pixels.xs[index] = region.left + ((core[index] % width) + 0.5) * xScale
-      pixels.ys[index] = region.top + (Math.floor(core[index] / width) + 0.5) * yScale
-      probabilitySum += data[core[index]]
-    }
-    const score = probabilitySum / core.length
+    const score = getMeanValue(data, core)
     if (score < lineThreshold) return []
-    return { ...traceLine(pixels, xScale * yScale, unclipRatio), score }
+    const pixels = mapCoreToImage(core, resizedImage, region)
+    return { ...traceLine(pixels, pixelArea, unclipRatio), score }
   })
 }
 
 export const runDetectorTask = defineTask(import.meta.url, runDetector, () => "detector")
 
-function createInputTensor({ data, width, height }: RgbImage): Tensor {
-  const pixelCount = width * height
-  const values = new Float32Array(3 * pixelCount)
-  for (let plane = 0; plane < 3; plane++) {
-    const scale = 1 / (255 * CHANNEL_DEVIATIONS[plane])
-    const bias = -CHANNEL_MEANS[plane] / CHANNEL_DEVIATIONS[plane]
-    for (let index = 0; index < pixelCount; index++) {
-      values[plane * pixelCount + index] = data[index * 3 + 2 - plane] * scale + bias
-    }
+function getMeanValue(values: Float32Array, indexes: Int32Array): number {
+  let sum = 0
+  for (let position = 0; position < indexes.length; position++) sum += values[indexes[position]]
+  return sum / indexes.length
+}
+
+/** Returns the centers of the pixels of `core` in the source image. */
+function mapCoreToImage(
+  core: Int32Array,
+  { width, height }: ImageSize,
+  { left, top, width: regionWidth, height: regionHeight }: ImageRectangle
+): PixelSet {
+  const xs = new Float32Array(core.length)
+  const ys = new Float32Array(core.length)
+  for (let index = 0; index < core.length; index++) {
+    const row = (core[index] / width) | 0
+    xs[index] = left + (core[index] - row * width + 0.5) * (regionWidth / width)
+    ys[index] = top + (row + 0.5) * (regionHeight / height)
   }
-  return new Tensor("float32", values, [1, 3, height, width])
+  return { xs, ys }
 }

@@ -1,4 +1,4 @@
-import { findComponents, type ValueMap } from "../../image/components"
+import { findComponents, getComponentBounds, type ValueMap } from "../../image/components"
 import { getMedian } from "../../statistics"
 import { DETECTION_THRESHOLDS } from "./thresholds"
 
@@ -14,41 +14,53 @@ export function splitMergedComponents(
   threshold: number
 ): Int32Array[] {
   const { data, width } = probabilities
-  const verticalRuns = findPixelRuns(component, data, threshold, width)
-  const horizontalRuns = findPixelRuns(component, data, threshold, 1)
+  const verticalStarts = findRunStarts(component, data, threshold, width)
+  const horizontalStarts = findRunStarts(component, data, threshold, 1)
   // Lines are longer than thick, so the direction across them has more runs.
-  const isVertical = verticalRuns.length >= horizontalRuns.length
-  const runs = isVertical ? verticalRuns : horizontalRuns
-  const thickness = getMedian(runs.map(run => run.length))
-  const positions = new Set(
-    runs.map(([index]) => (isVertical ? index % width : Math.floor(index / width)))
-  )
-  if (runs.length - positions.size < thresholds.minBranchLength * thickness) return [component]
+  const isVertical = verticalStarts.length >= horizontalStarts.length
+  const [starts, stride] = isVertical ? [verticalStarts, width] : [horizontalStarts, 1]
+  const lengths = starts.map(startIndex => getRunLength(data, threshold, startIndex, stride))
+  const thickness = getMedian(lengths)
+  const { left, right, top, bottom } = getComponentBounds(component, width)
+  const lineLength = 1 + (isVertical ? right - left : bottom - top)
+  if (starts.length - lineLength < thresholds.minBranchLength * thickness) return [component]
 
   const lineProbabilities = new Float32Array(data.length)
-  for (const run of runs) {
-    if (run.length > thresholds.maxThicknessRatio * thickness) continue
-    for (const index of run) lineProbabilities[index] = data[index]
-  }
+  starts.forEach((startIndex, runIndex) => {
+    if (lengths[runIndex] > thresholds.maxThicknessRatio * thickness) return
+    const endIndex = startIndex + lengths[runIndex] * stride
+    for (let index = startIndex; index < endIndex; index += stride) {
+      lineProbabilities[index] = data[index]
+    }
+  })
   return findComponents(
     { ...probabilities, data: lineProbabilities },
     thresholds.minLineProbability
   )
 }
 
-/** Returns each maximal sequence of indexes in `component` that are `stride` apart. */
-function findPixelRuns(
+/** A run is a maximal sequence of indexes in `component` that are `stride` apart. */
+function findRunStarts(
   component: Int32Array,
   data: ValueMap["data"],
   threshold: number,
   stride: number
-): number[][] {
-  const runs: number[][] = []
-  for (const startIndex of component) {
-    if (startIndex >= stride && data[startIndex - stride] > threshold) continue
-    const run: number[] = []
-    for (let index = startIndex; data[index] > threshold; index += stride) run.push(index)
-    runs.push(run)
+): number[] {
+  const starts: number[] = []
+  for (let position = 0; position < component.length; position++) {
+    const index = component[position]
+    if (index < stride || data[index - stride] <= threshold) starts.push(index)
   }
-  return runs
+  return starts
+}
+
+function getRunLength(
+  data: ValueMap["data"],
+  threshold: number,
+  startIndex: number,
+  stride: number
+): number {
+  let length = 0
+  while (data[startIndex + length * stride] > threshold) length++
+  return length
 }

@@ -16,24 +16,16 @@ export interface PixelSet {
  * text line. Each of its `pixels` has the area `pixelArea`.
  */
 export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: number): TextLine {
-  const { xs, ys } = pixels
   const axis = getPrincipalAxis(pixels)
   const { offsets, minOffset, maxOffset } = projectPixels(pixels, axis)
   const pixelSize = Math.sqrt(pixelArea)
   const start = minOffset - pixelSize / 2
   const length = maxOffset - minOffset + pixelSize
-  const meanThickness = (xs.length * pixelArea) / length
+  const meanThickness = (offsets.length * pixelArea) / length
 
   const binCount = Math.max(1, Math.round(length / (thresholds.pointSpacing * meanThickness)))
   const binLength = length / binCount
-  const bins = Array.from({ length: binCount }, () => ({ xSum: 0, ySum: 0, count: 0 }))
-  for (let index = 0; index < xs.length; index++) {
-    const bin = bins[Math.floor((offsets[index] - start) / binLength)]
-    bin.xSum += xs[index]
-    bin.ySum += ys[index]
-    bin.count++
-  }
-  const filledBins = bins.filter(bin => bin.count > 0)
+  const filledBins = fillBins(pixels, offsets, start, binLength, binCount)
 
   const thickness = (getMedian(filledBins.map(bin => bin.count)) * pixelArea) / binLength
   const margin = (length * thickness * unclipRatio) / (2 * (length + thickness))
@@ -50,6 +42,30 @@ export function traceLine(pixels: PixelSet, pixelArea: number, unclipRatio: numb
   }
   const line = { centerline, height }
   return sliceLine(line, { start: -extension, end: getLineLength(line) + extension })
+}
+
+/** Sums `pixels` by their `offsets`, in bins from `start` on. Empty bins are left out. */
+function fillBins(
+  { xs, ys }: PixelSet,
+  offsets: Float32Array,
+  start: number,
+  binLength: number,
+  binCount: number
+): { xSum: number; ySum: number; count: number }[] {
+  const xSums = new Float64Array(binCount)
+  const ySums = new Float64Array(binCount)
+  const counts = new Int32Array(binCount)
+  for (let index = 0; index < xs.length; index++) {
+    const binIndex = ((offsets[index] - start) / binLength) | 0
+    xSums[binIndex] += xs[index]
+    ySums[binIndex] += ys[index]
+    counts[binIndex]++
+  }
+  return Array.from(counts, (count, index) => ({
+    xSum: xSums[index],
+    ySum: ySums[index],
+    count,
+  })).filter(bin => bin.count > 0)
 }
 
 /** Returns the position of each pixel along `axis`. */

@@ -1,10 +1,9 @@
-import { Tensor } from "onnxruntime-node"
-
 import type { TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import { sampleStrip, type Strip } from "../../image/strip"
 import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "../../language/ctc"
 import type { HandwritingRecognizerName, RecognizerName } from "../../modelSet"
+import { createPixelTensor } from "../../runtime/graph/pixelInput"
 import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "../../runtime/graph/topClasses"
 import type { LoadedRecognizer, Models } from "../../runtime/models"
 import { defineTask } from "../../runtime/task"
@@ -14,6 +13,7 @@ const thresholds = READING_THRESHOLDS.runRecognizer
 
 /** Strip columns per CTC time step. */
 const STEP_WIDTH_PX = 8
+const PADDING_LEVEL = 128
 
 export interface ReadingOptions {
   /** Defaults to "fast". */
@@ -74,7 +74,7 @@ async function recognizeSteps(
   { session, classTexts }: LoadedRecognizer,
   candidateCount: number
 ): Promise<CtcCandidate[][]> {
-  const inputs = { [session.inputNames[0]]: createInputTensor(strip) }
+  const inputs = { pixels: createPixelTensor(padStrip(strip)) }
   const outputs = await session.run(inputs, [TOP_PROBABILITIES_NAME, TOP_CLASSES_NAME])
   const probabilities = outputs[TOP_PROBABILITIES_NAME].data as Float32Array
   const classIndexes = outputs[TOP_CLASSES_NAME].data as BigInt64Array
@@ -91,17 +91,12 @@ async function recognizeSteps(
   })
 }
 
-/** Returns blue, green and red planes in the range -1 to 1, padded with 0 as in training. */
-function createInputTensor({ data, width, height }: RgbImage): Tensor {
+/** Pads `strip` with mid gray, as in training, to whole time steps and one more. */
+function padStrip({ data, width, height }: RgbImage): RgbImage {
   const paddedWidth = (Math.ceil(width / STEP_WIDTH_PX) + 1) * STEP_WIDTH_PX
-  const values = new Float32Array(3 * height * paddedWidth)
-  for (let plane = 0; plane < 3; plane++) {
-    for (let row = 0; row < height; row++) {
-      const rowStart = (plane * height + row) * paddedWidth
-      for (let column = 0; column < width; column++) {
-        values[rowStart + column] = data[(row * width + column) * 3 + 2 - plane] / 127.5 - 1
-      }
-    }
+  const paddedData = new Uint8Array(3 * paddedWidth * height).fill(PADDING_LEVEL)
+  for (let row = 0; row < height; row++) {
+    paddedData.set(data.subarray(3 * row * width, 3 * (row + 1) * width), 3 * row * paddedWidth)
   }
-  return new Tensor("float32", values, [1, 3, height, paddedWidth])
+  return { data: paddedData, width: paddedWidth, height, channels: 3 }
 }

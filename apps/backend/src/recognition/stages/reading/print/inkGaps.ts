@@ -13,14 +13,20 @@ export function findInkGaps(strip: Strip): LineSpan[] {
   const [topRow, bottomRow] = thresholds.glyphRowRange.map(fraction =>
     Math.round(fraction * height)
   )
-  const isBlank = Array.from({ length: width }, (_, column) => {
-    for (let row = topRow; row < bottomRow; row++) {
-      if (densities[row * width + column] > thresholds.maxBlankDensity) return false
-    }
-    return true
-  })
+  const glyphDensities = densities.subarray(topRow * width, bottomRow * width)
+  const isBlank = findBlankColumns(glyphDensities, width, thresholds.maxBlankDensity)
   return findRuns(isBlank).map(({ start, end }) => ({
     start: start * strip.columnSize,
     end: end * strip.columnSize,
   }))
+}
+
+function findBlankColumns(densities: Float32Array, width: number, maxDensity: number): boolean[] {
+  const isBlank = new Array<boolean>(width).fill(true)
+  for (let column = 0; column < width; column++) {
+    for (let index = column; index < densities.length && isBlank[column]; index += width) {
+      if (densities[index] > maxDensity) isBlank[column] = false
+    }
+  }
+  return isBlank
 }

@@ -1,11 +1,11 @@
 import { getSpanCenter, type LineSpan } from "../../../geometry/coordinates"
 import { getLineLength, sliceLine, type TextLine } from "../../../geometry/textLine"
-import { findComponents, type ValueMap } from "../../../image/components"
-import { getInkDensity } from "../../../image/inkDensity"
+import { findComponents, getComponentBounds, type ValueMap } from "../../../image/components"
+import { getInkDensity, normalizeBlocks } from "../../../image/inkDensity"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleGreyStrip, type Strip } from "../../../image/strip"
 import { defineTask } from "../../../runtime/task"
-import { findRuns, getMedian, getQuantile } from "../../../statistics"
+import { findRuns, getMedian, getMovingMaximum, getQuantile } from "../../../statistics"
 import type { InkShape, LineInk } from "../../page"
 import { PRINT_THRESHOLDS } from "./thresholds"
 
@@ -39,7 +39,7 @@ export function findInkShapes({
     .filter(pixels => pixels.length >= thresholds.minPixelCount)
     .map(pixels => ({
       ...measureShape(pixels, strip, span.start),
-      density: pixels.reduce((max, index) => Math.max(max, densities.data[index]), 0),
+      density: getPeakDensity(densities.data, pixels),
     }))
     .filter(
       ({ top, bottom }) => (top < maxDistance || bottom < 0) && (bottom > -maxDistance || top > 0)
@@ -73,32 +73,36 @@ export function findInkShapes({
 export const findInkShapesTask = defineTask(import.meta.url, findInkShapes)
 
 /** Subtracts the density of a highlighter stroke behind the letters, in place. */
-function removeBackground(densities: Float32Array, { width, height }: Strip<1>): Float32Array {
-  const { blockWidthPx, sampleStepPx } = thresholds
-  const levels = Array.from({ length: Math.ceil(width / blockWidthPx) }, (_, blockIndex) => {
-    const samples: number[] = []
-    const right = Math.min((blockIndex + 1) * blockWidthPx, width)
-    for (let row = height >> 2; row < height - (height >> 2); row += sampleStepPx) {
-      for (let column = blockIndex * blockWidthPx; column < right; column += sampleStepPx) {
-        samples.push(densities[row * width + column])
-      }
-    }
-    return getQuantile(samples, thresholds.backgroundQuantile)
-  })
-  levels.forEach((_, blockIndex) => {
-    const level = Math.max(...levels.slice(Math.max(0, blockIndex - 1), blockIndex + 2))
-    const right = Math.min((blockIndex + 1) * blockWidthPx, width)
-    for (let row = 0; row < height; row++) {
-      for (
-        let index = row * width + blockIndex * blockWidthPx;
-        index < row * width + right;
-        index++
-      ) {
-        densities[index] = (densities[index] - level) / (1 - level)
-      }
-    }
-  })
+function removeBackground(densities: Float32Array, { width }: Strip<1>): Float32Array {
+  const { blockWidthPx } = thresholds
+  const blockLevels = new Float64Array(Math.ceil(width / blockWidthPx)).map((_, blockIndex) =>
+    getBackgroundDensity(densities, width, blockIndex * blockWidthPx)
+  )
+  const levels = getMovingMaximum(blockLevels, 1)
+  const gains = levels.map(level => 1 / (1 - level))
+  normalizeBlocks(densities, width, blockWidthPx, levels, gains)
   return densities
+}
+
+/** Samples the middle rows of the block that starts at the column `left`. */
+function getBackgroundDensity(densities: Float32Array, width: number, left: number): number {
+  const { blockWidthPx, sampleStepPx, rowCount } = thresholds
+  const right = Math.min(left + blockWidthPx, width)
+  const samples: number[] = []
+  for (let row = rowCount >> 2; row < rowCount - (rowCount >> 2); row += sampleStepPx) {
+    for (let column = left; column < right; column += sampleStepPx) {
+      samples.push(densities[row * width + column])
+    }
+  }
+  return getQuantile(samples, thresholds.backgroundQuantile)
+}
+
+function getPeakDensity(densities: Float32Array, pixels: Int32Array): number {
+  let peak = 0
+  for (let index = 0; index < pixels.length; index++) {
+    if (densities[pixels[index]] > peak) peak = densities[pixels[index]]
+  }
+  return peak
 }
 
 /** Hairlines are faint, so type that breaks into many fragments is labeled at a lower density. */
@@ -107,10 +111,9 @@ function findInkComponents(densities: ValueMap): Int32Array[] {
   const lineHeightPx = height / thresholds.bandHeight
   const components = findComponents(densities, thresholds.minInkDensity)
   const heights = components.flatMap(pixels => {
-    // The first pixel of a component is in its top row.
-    const [top, bottom] = [pixels[0], pixels.reduce((max, index) => Math.max(max, index))].map(
-      index => (Math.floor(index / width) - height / 2) / lineHeightPx
-    )
+    const bounds = getComponentBounds(pixels, width)
+    const top = (bounds.top - height / 2) / lineHeightPx
+    const bottom = (bounds.bottom - height / 2) / lineHeightPx
     return Math.abs(top + bottom) / 2 < thresholds.maxFragmentDistance ? [bottom - top] : []
   })
   const fragmentCount = heights.filter(value => value < thresholds.minLetterHeight).length
@@ -126,10 +129,9 @@ function findInkComponents(densities: ValueMap): Int32Array[] {
 function removeUnderline(pixels: Int32Array, { width, height }: Strip<1>): Int32Array[] {
   const lineHeightPx = height / thresholds.bandHeight
   const firstColumn = pixels[0] % width
-  const isWide = pixels.some(
-    index => Math.abs((index % width) - firstColumn) > thresholds.minUnderlineReach * lineHeightPx
-  )
-  if (!isWide) return [pixels]
+  const { left, right } = getComponentBounds(pixels, width)
+  const reach = Math.max(firstColumn - left, right - firstColumn)
+  if (reach <= thresholds.minUnderlineReach * lineHeightPx) return [pixels]
 
   const firstUnderlineRow = Math.round(height / 2 + thresholds.minUnderlineDepth * lineHeightPx)
   const hasLetterByColumn = new Array<boolean>(width).fill(false)
@@ -143,15 +145,22 @@ function removeUnderline(pixels: Int32Array, { width, height }: Strip<1>): Int32
 
 /** `pixels` are indexes into `strip`, which starts at `offset` along its line. */
 export function measureShape(pixels: Int32Array, strip: Strip<1>, offset: number): InkBounds {
-  let [left, right, topRow, bottomRow] = [Infinity, 0, Infinity, 0]
+  const { left, right, top, bottom } = getComponentBounds(pixels, strip.width)
+  return {
+    start: offset + left * strip.columnSize,
+    end: offset + (right + 1) * strip.columnSize,
+    top: (strip.height / 2 - top) * strip.rowSize,
+    bottom: (strip.height / 2 - bottom - 1) * strip.rowSize,
+    slant: getSlant(pixels, strip.width),
+  }
+}
+
+/** Returns how far `pixels` lean to the right per row. */
+function getSlant(pixels: Int32Array, width: number): number {
   let [columnSum, rowSum, productSum, squareSum] = [0, 0, 0, 0]
-  for (const index of pixels) {
-    const row = Math.floor(index / strip.width)
-    const column = index - row * strip.width
-    left = Math.min(left, column)
-    right = Math.max(right, column)
-    topRow = Math.min(topRow, row)
-    bottomRow = Math.max(bottomRow, row)
+  for (let index = 0; index < pixels.length; index++) {
+    const row = (pixels[index] / width) | 0
+    const column = pixels[index] - row * width
     columnSum += column
     rowSum += row
     productSum += column * row
@@ -159,13 +168,7 @@ export function measureShape(pixels: Int32Array, strip: Strip<1>, offset: number
   }
   const covariance = productSum - (columnSum * rowSum) / pixels.length
   const rowVariance = squareSum - rowSum ** 2 / pixels.length
-  return {
-    start: offset + left * strip.columnSize,
-    end: offset + (right + 1) * strip.columnSize,
-    top: (strip.height / 2 - topRow) * strip.rowSize,
-    bottom: (strip.height / 2 - bottomRow - 1) * strip.rowSize,
-    slant: rowVariance > 0 ? -covariance / rowVariance : 0,
-  }
+  return rowVariance > 0 ? -covariance / rowVariance : 0
 }
 
 /** The baseline follows the page's curve, so it is taken from the `letters` nearest to `span`. */

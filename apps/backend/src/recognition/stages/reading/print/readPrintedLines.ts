@@ -1,4 +1,4 @@
-import { type LineSpan, removeSpans } from "../../../geometry/coordinates"
+import type { LineSpan } from "../../../geometry/coordinates"
 import { getLineLength, sliceLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import type { RecognizedCharacter } from "../../../language/ctc"
@@ -22,18 +22,17 @@ export function readPrintedLines(
 ): Promise<PrintedLine[]> {
   return Promise.all(
     lines.map(async targetLine => {
-      const { line, excludedSpans } = targetLine
+      const { line } = targetLine
       const span = getReadSpan(targetLine)
       const [characters, ink] = await Promise.all([
         readSpan({ image, line }, span, runner),
         runner.run(findInkShapesTask, { image, line, readSpan: span }),
       ])
-      const printedCharacters = isText(characters, ink) ? restoreMarks(characters, ink) : []
       return {
         ...targetLine,
         ink,
         quoteStyle: findQuoteStyle(characters, ink),
-        characters: removeSpans(printedCharacters, excludedSpans),
+        characters: isText(characters, ink) ? restoreMarks(characters, ink) : [],
       }
     })
   )
