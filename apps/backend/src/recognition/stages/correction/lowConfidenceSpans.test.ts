@@ -20,6 +20,20 @@ it("returns a word that lost a ligature", () => {
   ])
 })
 
+it("skips a confident rare word", () => {
+  expect(findLowConfidenceSpans(createCharacters("the interphone"), OPTIONS)).toEqual([])
+})
+
+it("returns a rare word with a slightly uncertain letter", () => {
+  const characters = createCharacters("interphone", { 3: { confidence: 0.96 } })
+
+  expect(findLowConfidenceSpans(characters, OPTIONS)).toHaveLength(1)
+})
+
+it("returns a confident word that one more letter makes a known one", () => {
+  expect(findLowConfidenceSpans(createCharacters("solitde"), OPTIONS)).toHaveLength(1)
+})
+
 it("skips a low-confidence word outside targetSpans", () => {
   const options = { ...OPTIONS, targetSpans: [{ start: 0, end: 30 }] }
 

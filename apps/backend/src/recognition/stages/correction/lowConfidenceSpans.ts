@@ -9,6 +9,7 @@ import type { RecognizedCharacter } from "../../language/ctc"
 import { isKnownWord } from "../../language/lexicon"
 import { splitWords } from "../../language/splitWords"
 import { getMean } from "../../statistics"
+import { listLetterInsertions } from "./droppedLetters"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.lowConfidenceSpans
@@ -78,8 +79,8 @@ function isLowConfidenceWord(
   // The accurate recognizer drops the accented Greek letters for which the fast one has look-alikes.
   if (text.length > 3 && /\p{Script=Greek}/u.test(text)) return false
   const unknownParts = findUnknownParts(text, wordHead)
-  // A dropped letter, as in the ligature fi, lowers no confidence. Names are often unknown.
-  if (unknownParts.some(part => /^[a-z]{5,}$|f/.test(part)) && !text.endsWith("-")) return true
+  if (!text.endsWith("-") && unknownParts.some(part => mayBeMisspelled(part, word, wordHead)))
+    return true
 
   function isKnownWith(index: number, replacement: string): boolean {
     const otherWord = joinCharacters(word.with(index, { ...word[index], text: replacement }))
@@ -103,6 +104,24 @@ function isLowConfidenceWord(
       (isAmbiguous ? thresholds.minAmbiguousWordConfidence : thresholds.minKnownWordConfidence)
     )
   })
+}
+
+/**
+ * Tells a misread `part` of `word` from a name, a rare word or a foreign one, which the lexicon
+ * also lacks. A dropped letter, as in the ligature fi, lowers no confidence.
+ */
+function mayBeMisspelled(part: string, word: RecognizedCharacter[], wordHead: string): boolean {
+  if (part.includes("f")) return true
+  if (!/^[a-z]{5,}$/.test(part)) return false
+  return (
+    word.some(
+      ({ text, confidence }) =>
+        hasLetterOrDigit(text) && confidence < thresholds.minRareWordConfidence
+    ) ||
+    listLetterInsertions([...part]).some(
+      spelling => isKnownWord(spelling) || isKnownWord(wordHead + spelling)
+    )
+  )
 }
 
 /** Returns the runs of letters and digits in `text` that the lexicon lacks. */

@@ -55,6 +55,8 @@ export const CORRECTION_THRESHOLDS = {
     minAmbiguousWordConfidence: 0.8,
     minPunctuationConfidence: 0.65,
     minUnknownWordConfidence: 0.95,
+    /** For an unknown word in lower case, which is more often misread than a name. */
+    minRareWordConfidence: 0.98,
     minFullWidthConfidence: 0.9,
     /** For a word that may have lost a letter. */
     minIncompleteWordConfidence: 0.9,

@@ -4,13 +4,13 @@ import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
 import { getWordProbabilities } from "../../language/lexicon"
 import { getSum } from "../../statistics"
+import { listLetterInsertions } from "./droppedLetters"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.wordConfidence
 
 /** The models lack the accented Greek letters, so they misread nearly every Greek word. */
 const GREEK_WORD = /^(?=.*\p{Script=Greek})[\p{L}\d]{3,}$/u
-const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"]
 
 interface WordContext {
   /** With `tail`, the parts of a divided word that stand on other lines. */
@@ -71,11 +71,9 @@ function getOtherReadings(
   })
   // A dropped letter leaves no candidate.
   if (getFrequency(head + text + tail) === undefined) {
-    for (let index = 0; index <= texts.length; index++) {
-      for (const reading of LETTERS.map(letter => texts.toSpliced(index, 0, letter).join(""))) {
-        if (getFrequency(head + reading + tail))
-          addReading(reading, thresholds.droppedLetterProbability)
-      }
+    for (const reading of listLetterInsertions(texts)) {
+      if (getFrequency(head + reading + tail))
+        addReading(reading, thresholds.droppedLetterProbability)
     }
   }
   return oddsByReading
