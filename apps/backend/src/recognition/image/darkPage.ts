@@ -1,4 +1,3 @@
-import { getMedian } from "../statistics"
 import { openRasterImage, renderRasterImage, type RgbImage } from "./rasterImage"
 
 /** The photo is sampled in this many rows and columns of short diagonal runs. */
@@ -17,17 +16,19 @@ export async function negateDarkPage(photo: RgbImage): Promise<RgbImage> {
 
 function hasLightText({ data, width, height }: RgbImage): boolean {
   if (Math.min(width, height) <= RUN_LENGTH_PX) return false
+  const levels = new Uint8Array(RUN_LENGTH_PX)
   let [lightCount, darkCount] = [0, 0]
   for (let cellIndex = 0; cellIndex < GRID_SIZE ** 2; cellIndex++) {
     const x = Math.floor(((cellIndex % GRID_SIZE) / GRID_SIZE) * (width - RUN_LENGTH_PX))
     const y = Math.floor((cellIndex / GRID_SIZE ** 2) * (height - RUN_LENGTH_PX))
-    const levels = Array.from(
-      { length: RUN_LENGTH_PX },
-      (_, step) => data[3 * ((y + step) * width + x + step) + 1]
-    )
-    const [min, max] = [Math.min(...levels), Math.max(...levels)]
+    for (let step = 0; step < RUN_LENGTH_PX; step++) {
+      levels[step] = data[3 * ((y + step) * width + x + step) + 1]
+    }
+    levels.sort()
+    const min = levels[0]
+    const background = levels[RUN_LENGTH_PX / 2]
+    const max = levels[RUN_LENGTH_PX - 1]
     if (max - min < MIN_TEXT_CONTRAST) continue
-    const background = getMedian(levels)
     if (background < Math.min((min + max) / 2, MAX_DARK_BACKGROUND_LEVEL)) lightCount++
     else darkCount++
   }

@@ -86,6 +86,8 @@ function createSession(model: Uint8Array, threadCount: number): Promise<Inferenc
     intraOpNumThreads: threadCount,
     // A memory pattern is cached per input shape, and nearly every input has a new shape.
     enableMemPattern: false,
+    // Each session's arena would keep the memory of its largest input for good.
+    enableCpuMemArena: false,
     logSeverityLevel: 3,
     extra: {
       session: {

@@ -8,8 +8,8 @@ import { createModels, type ModelName } from "./models"
 
 export interface WorkerSettings {
   modelSet: ModelSet
-  /** The model to load at startup. Others load on first use. */
-  modelName: ModelName
+  /** The models to load at startup. Others load on first use. */
+  modelNames: ModelName[]
   inferenceThreadCount: number
   /** The module to load at startup. A task module that it does not import loads on first use. */
   preloadModuleUrl?: string
@@ -23,7 +23,7 @@ export interface TaskMessage {
   abortFlag: Uint8Array
 }
 
-const { modelSet, modelName, inferenceThreadCount, preloadModuleUrl }: WorkerSettings = workerData
+const { modelSet, modelNames, inferenceThreadCount, preloadModuleUrl }: WorkerSettings = workerData
 const models = createModels(modelSet, inferenceThreadCount)
 const modulesByUrl: Record<string, Record<string, unknown>> = {}
 
@@ -33,7 +33,9 @@ function loadModule(moduleUrl: string): Record<string, unknown> {
 
 async function initializeWorker(): Promise<void> {
   if (preloadModuleUrl) loadModule(preloadModuleUrl)
-  await (modelName === "detector" ? models.getDetector() : models.getRecognizer(modelName))
+  for (const name of modelNames) {
+    await (name === "detector" ? models.getDetector() : models.getRecognizer(name))
+  }
 }
 
 /** A null `message` initializes the worker. As a task, its failure does not end the worker. */

@@ -2,6 +2,7 @@ import { fallbackModelSet } from "@margent/dev-backend/fallbackModelSet"
 import { afterAll, beforeAll, expect, it } from "vitest"
 
 import { orderLinesTask } from "../stages/layout/readingOrder"
+import { waitForFlagTask } from "../test/waitTask"
 import { defineTask } from "./task"
 import { createWorkerPool } from "./workerPool"
 
@@ -23,6 +24,19 @@ it("starts a queued task of a higher priority first", async () => {
   )
 
   expect(finishedPriorities).toEqual([0, 1, 0])
+})
+
+it("keeps a worker free for the detector during background readings", async () => {
+  const flag = new Int32Array(new SharedArrayBuffer(4))
+  const readingTask = { ...waitForFlagTask, getModelName: () => "accurate" }
+  const detectorTask = { ...orderLinesTask, getModelName: () => "detector" }
+  const readings = [0, 1].map(() => pool.createRunner().run(readingTask, { flag }))
+
+  await expect(pool.createRunner().run(detectorTask, { lines: [] })).resolves.toEqual([])
+
+  Atomics.store(flag, 0, 1)
+  Atomics.notify(flag, 0)
+  await Promise.all(readings)
 })
 
 it("rejects a task whose module does not export its function", async () => {

@@ -41,7 +41,8 @@ export function runRecognizer(
   { image, line, widthScale, ...options }: RecognizerInput,
   models: Models
 ): Promise<LineReading> {
-  return readStrip(sampleStrip(image, line, { widthScale }), models, options)
+  const height = models.modelSet.recognizers[options.recognizerName ?? "fast"].printStripHeight
+  return readStrip(sampleStrip(image, line, { widthScale, height }), models, options)
 }
 
 export const runRecognizerTask = defineTask(
