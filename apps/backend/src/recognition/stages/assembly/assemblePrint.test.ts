@@ -101,6 +101,24 @@ describe("prose", () => {
     expect(assembleRows(rows)).toBe(`${expectedHead}\n\nto live`)
   })
 
+  it("continues a sentence past the wide running head of the facing page", () => {
+    const facingRows = [
+      { text: "WALDEN 91", y: 88 },
+      { text: "[deep]", y: 140 },
+    ]
+    const rows = [
+      { text: "[to live]" },
+      ...[...facingRows, { text: "", y: 180 }, { text: "", y: 220 }].map(row => ({
+        ...row,
+        left: 800,
+        right: 1400,
+        blockIndex: 1,
+      })),
+    ]
+
+    expect(assembleRows(rows)).toBe("to live deep")
+  })
+
   it("continues a full first line in capitals", () => {
     expect(assembleRows([{ text: "[WHEN I WROTE]" }, { text: "[these]" }])).toBe(
       "WHEN I WROTE these"

@@ -76,19 +76,21 @@ function deferInterruptions(pageRows: TextRow[]): TextRow[] {
 /** Whether the running text goes from `upper` to `lower` without a gap. */
 function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean {
   const [upperIndex, lowerIndex] = [pageRows.indexOf(upper), pageRows.indexOf(lower)]
-  if (lowerIndex < upperIndex || isRunningHead(pageRows, upper, lower)) return false
+  if (lowerIndex < upperIndex || isRunningHead(pageRows, upper)) return false
   if (upper.blockIndex === lower.blockIndex) {
     return getVerticalDistance(upper, lower) <= thresholds.minParagraphPitchRatio * upper.pitch
   }
   const skippedRows = pageRows.slice(upperIndex + 1, lowerIndex)
+  const skippedTextRows = skippedRows.filter(row => !isRunningHead(pageRows, row))
   const bodyWidth = Math.max(getWidth(upper), getWidth(lower))
   const isRunningText = (row: TextRow): boolean =>
     getWidth(row) >= thresholds.minColumnWidthRatio * bodyWidth
   return (
     isRunningText(upper) &&
+    !isRunningHead(pageRows, lower) &&
     (isRunningText(lower) || isSentenceEnd(lower.text)) &&
     skippedRows.length <= thresholds.maxInterruptionRowCount &&
-    selectBodyLines(skippedRows, thresholds.minBodyWidthRatio, bodyWidth).length === 0
+    selectBodyLines(skippedTextRows, thresholds.minBodyWidthRatio, bodyWidth).length === 0
   )
 }
 
@@ -96,9 +98,11 @@ function isNextRow(pageRows: TextRow[], upper: TextRow, lower: TextRow): boolean
  * A running head can stand as near to the text as a line, be as wide, or have no page number, so
  * two of its three signs are enough.
  */
-function isRunningHead(pageRows: TextRow[], row: TextRow, nextRow: TextRow): boolean {
+function isRunningHead(pageRows: TextRow[], row: TextRow): boolean {
   const blockRows = pageRows.filter(other => other.blockIndex === row.blockIndex)
-  if (blockRows.indexOf(row) >= thresholds.maxHeadRowCount) return false
+  const rowIndex = blockRows.indexOf(row)
+  const nextRow = blockRows.at(rowIndex + 1)
+  if (rowIndex >= thresholds.maxHeadRowCount || !nextRow) return false
   const hasPageNumber = /^\d{1,4}(?![\d.)])|\d$/.test(row.text)
   const isInCapitals = /^\P{Ll}*\p{Lu}{4}\P{Ll}*$/u.test(row.text) && /\p{Ll}/u.test(nextRow.text)
   const signs = [
