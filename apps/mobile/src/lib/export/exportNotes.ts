@@ -3,7 +3,11 @@ import { and, count, eq, ne, or, type SQL, sql } from "drizzle-orm"
 import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Book, notes } from "@/lib/database/schema"
 import { formatBookMarkdown } from "@/lib/markdown/formatBookMarkdown"
-import { formatNoteMarkdown, hasNoteText } from "@/lib/markdown/formatNoteMarkdown"
+import {
+  formatNoteMarkdown,
+  hasNoteText,
+  type MarkdownNote,
+} from "@/lib/markdown/formatNoteMarkdown"
 import { getNotes, PAGE_ORDER } from "@/lib/notes/repository"
 import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { Database } from "@/services/services"
@@ -54,6 +58,21 @@ export function excludeIds(ids: string[], excludedIds: string[]): string[] {
   return ids.filter(id => !excludedIdSet.has(id))
 }
 
+export interface ExportedNote extends MarkdownNote {
+  id: string
+}
+
+/** Like `getNotes`, with only the columns that the Markdown shows. The others take longer to parse. */
+export function getExportedNotes(database: Database, noteIds: string[]): ExportedNote[] {
+  const { id, page, lastPage, excerptText, thoughtText, tags } = notes
+  return database
+    .select({ id, page, lastPage, excerptText, thoughtText, tags })
+    .from(notes)
+    .where(isInList(id, noteIds))
+    .orderBy(...PAGE_ORDER)
+    .all()
+}
+
 export interface FormattedNote {
   id: string
   markdown: string
@@ -74,7 +93,7 @@ export async function formatNotes(database: Database, noteIds: string[]): Promis
   const formattedNotes: FormattedNote[] = []
   for (const batchIds of splitIntoBatches(orderedIds, FORMAT_BATCH_SIZE)) {
     await yieldIfDue()
-    for (const note of getNotes(database, batchIds).filter(hasNoteText)) {
+    for (const note of getExportedNotes(database, batchIds).filter(hasNoteText)) {
       formattedNotes.push({ id: note.id, markdown: formatNoteMarkdown(note) })
     }
   }

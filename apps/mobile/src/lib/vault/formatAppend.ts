@@ -7,7 +7,7 @@ import type { FileEnding } from "./fileEnding"
 export type AppendText = Pick<PendingAppend, "text" | "noteIds" | "noteEndOffsets">
 
 function convertLineEnds(text: string, { lineEnd }: FileEnding): string {
-  return text.replaceAll("\n", lineEnd)
+  return lineEnd === "\n" ? text : text.replaceAll("\n", lineEnd)
 }
 
 /** Starts with a blank line. An indented separator renders the same, but ends no front matter. */

@@ -1,10 +1,9 @@
-import { and, eq, type SQL } from "drizzle-orm"
+import { and, eq, type SQL, sql } from "drizzle-orm"
 
 import { isInList, splitIntoBatches } from "@/lib/database/batches"
 import { type Note, notes, type PendingAppend, pendingAppends } from "@/lib/database/schema"
-import { FORMAT_BATCH_SIZE } from "@/lib/export/exportNotes"
+import { type ExportedNote, FORMAT_BATCH_SIZE, getExportedNotes } from "@/lib/export/exportNotes"
 import { formatNoteMarkdown } from "@/lib/markdown/formatNoteMarkdown"
-import { getNotes } from "@/lib/notes/repository"
 import { createCheckpoint } from "@/lib/scheduling/checkpoint"
 import type { Database } from "@/services/services"
 
@@ -30,7 +29,9 @@ export function deletePendingAppend(database: Database, append: PendingAppend): 
 }
 
 function isRemainingNote(noteIds: string[], bookId: string | null): SQL | undefined {
-  return and(isInList(notes.id, noteIds), bookId === null ? undefined : eq(notes.bookId, bookId))
+  // The plus disables the book's index, with which SQLite would scan the book for each batch.
+  const isInBook = bookId === null ? undefined : sql`+${notes.bookId} = ${bookId}`
+  return and(isInList(notes.id, noteIds), isInBook)
 }
 
 /** Returns the notes of `append` that were neither deleted nor moved to another book since. */
@@ -51,7 +52,7 @@ export async function commitPendingAppend(
   const { text, noteIds, noteEndOffsets, bookId, createdAt } = append
   const indexById = new Map(noteIds.map((id, index) => [id, index]))
 
-  function isChanged(note: Note): boolean {
+  function isChanged(note: ExportedNote): boolean {
     const index = indexById.get(note.id)!
     const writtenText = text.slice(noteEndOffsets[index - 1], noteEndOffsets[index])
     return !containsNote(writtenText, formatNoteMarkdown(note))
@@ -60,7 +61,7 @@ export async function commitPendingAppend(
   const yieldIfDue = createCheckpoint()
   for (const batchIds of splitIntoBatches(noteIds, FORMAT_BATCH_SIZE)) {
     await yieldIfDue()
-    const changedIds = getNotes(database, batchIds)
+    const changedIds = getExportedNotes(database, batchIds)
       .filter(isChanged)
       .map(note => note.id)
     database
