@@ -21,8 +21,8 @@ interface VaultChoiceRowProps {
   title: string
   subtitle: string
   leading: ReactNode
-  /** The name of the chosen file or directory. With null, the row has a button and no menu. */
-  chosenName: string | null
+  /** Null while the setting has no file or directory. The row then has a button and no menu. */
+  menuTitle: string | null
   hasError: boolean
   /** Shows the button under the row. */
   isAccessLost: boolean
@@ -34,7 +34,7 @@ interface VaultChoiceRowProps {
 
 /** A setting that holds a file or a directory. */
 export function VaultChoiceRow({
-  chosenName,
+  menuTitle,
   hasError,
   isAccessLost,
   chooseAction,
@@ -55,8 +55,8 @@ export function VaultChoiceRow({
       onPress={() => runAction(chooseAction)}
     />
   )
-  if (chosenName === null) {
-    const trailing = <View className="max-w-[45%]">{chooseButton}</View>
+  if (menuTitle === null) {
+    const trailing = <View className="max-w-[50%]">{chooseButton}</View>
     return <Row {...rowProps} subtitleColor={subtitleColor} trailing={trailing} />
   }
 
@@ -69,7 +69,7 @@ export function VaultChoiceRow({
       {...rowProps}
       subtitleColor={subtitleColor}
       trailing={isWriting ? <Spinner label={t("vault.working")} /> : <Icon icon={Ellipsis} />}
-      onPress={() => showActionMenu(chosenName, menuActions)}
+      onPress={() => showActionMenu(menuTitle, menuActions)}
     >
       {isAccessLost && chooseButton}
     </Row>

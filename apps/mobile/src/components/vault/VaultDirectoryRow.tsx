@@ -19,7 +19,7 @@ export function VaultDirectoryRow({ defaults }: { defaults: VaultDefaults }): Re
       title={t("vault.directory.title")}
       subtitle={describeDirectory(t, defaults)}
       leading={<Icon icon={Folder} size={ROW_ICON_WIDTH_PT} />}
-      chosenName={defaults.directory?.displayName ?? null}
+      menuTitle={defaults.directory?.displayName ?? null}
       hasError={isAccessLost}
       isAccessLost={isAccessLost}
       chooseAction={{ label: chooseLabel, icon: FolderOpen, applyChange: chooseDirectory }}

@@ -47,6 +47,18 @@ it("says that choosing a file needs the installed app", async () => {
   expect(await screen.findByText("Appending needs the installed app")).toBeOnTheScreen()
 })
 
+it("shows a book's file in the chosen folder", async () => {
+  await openSettings(({ database, controls }) => {
+    insertBook(database, { directoryFileName: "Walden.md" })
+    void controls.vault.writeFile("Books/Walden.md", "")
+    controls.vault.enqueuePick("Books")
+  })
+
+  await pressButton("Choose folder")
+
+  expect(await screen.findByText("Books/Walden.md")).toBeOnTheScreen()
+})
+
 describe("with ten books", () => {
   beforeEach(() =>
     openSettings(({ database }) => {

@@ -36,6 +36,7 @@ export function VaultSection(): ReactNode {
       key={target.book.id}
       target={target}
       subtitle={describeBookTarget(t, target, defaults)}
+      usesDirectory={directory !== null && target.file === null}
     />
   )
   return (

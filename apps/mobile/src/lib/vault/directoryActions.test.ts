@@ -55,7 +55,7 @@ describe("a directory without the book's file", () => {
     vault.enqueuePick("Other")
     return Promise.all([
       chooseDirectory(library),
-      answerDialog("1 book's file isn't in Other", answer),
+      answerDialog("1 book's file isn't in the folder Other", answer),
     ])
   }
 

@@ -2,12 +2,7 @@ import type { Book, VaultDirectory, VaultFile } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import { type PickedVaultFile, VaultDownloadError } from "@/services/vaultAccess"
 
-import {
-  findDirectoryFile,
-  listReservedFileNames,
-  saveDirectoryFile,
-  updateDirectory,
-} from "./directoryRepository"
+import { listReservedFileNames, saveDirectoryFile, updateDirectory } from "./directoryRepository"
 import {
   type FilesByNameKey,
   findFile,
@@ -44,16 +39,18 @@ export async function readDirectoryIndex(
 }
 
 function requireRecordedFile(
-  { database }: Library,
+  library: Library,
   index: DirectoryIndex,
-  fileName: string
+  bookId: string,
+  displayName: string
 ): PickedVaultFile {
-  const file = findFile(index.filesByKey, fileName)
+  const file = findFile(index.filesByKey, displayName)
   // The recorded spelling stays, because the journal refers to it.
-  if (file) return { displayName: fileName, bookmark: file.bookmark }
+  if (file) return { displayName, bookmark: file.bookmark }
 
-  const storedFile = findDirectoryFile(database, fileName)
-  if (storedFile) updateVaultFile(database, storedFile.id, { lastError: "fileMissing" })
+  // The row only shows the error: an append takes its bookmark from a new listing.
+  const { id } = saveDirectoryFile(library, bookId, { displayName, bookmark: "" })
+  updateVaultFile(library.database, id, { lastError: "fileMissing" })
   throw new AppendError("fileMissing", "the vault directory lacks the book's recorded file")
 }
 
@@ -82,6 +79,6 @@ export async function resolveDirectoryFile(
   const file =
     book.directoryFileName === null
       ? await findOrCreateFile(library, index, book)
-      : requireRecordedFile(library, index, book.directoryFileName)
+      : requireRecordedFile(library, index, book.id, book.directoryFileName)
   return saveDirectoryFile(library, book.id, file)
 }

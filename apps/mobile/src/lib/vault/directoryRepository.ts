@@ -53,7 +53,7 @@ export function listReservedFileNames(database: Database): string[] {
     .filter(fileName => fileName !== null)
 }
 
-export function findDirectoryFile(database: Database, fileName: string): VaultFile | null {
+function findDirectoryFile(database: Database, fileName: string): VaultFile | null {
   const isFile = and(eq(vaultFiles.isInDirectory, true), eq(vaultFiles.displayName, fileName))
   return database.select().from(vaultFiles).where(isFile).get() ?? null
 }

@@ -49,8 +49,8 @@ export const vault = {
       skip: "Only books that have a file",
     },
     missing: {
-      title_one: "{{count}} book's file isn't in {{directoryName}}",
-      title_other: "{{count}} books' files aren't in {{directoryName}}",
+      title_one: "{{count}} book's file isn't in the folder {{directoryName}}",
+      title_other: "{{count}} books' files aren't in the folder {{directoryName}}",
       message_one:
         "If you move it here, or it is still syncing, Margent continues it. A new file gets only new notes.",
       message_other:
@@ -137,16 +137,17 @@ export const vault = {
     fileMissing: {
       title: "The file is missing",
       message:
-        "{{fileName}} is no longer in {{directoryName}}. If you moved or renamed it, choose it. A new file won't have the earlier notes.",
+        "{{fileName}} isn't in the folder {{directoryName}}. If you moved or renamed it, choose it. A new file won't have the earlier notes.",
     },
     createFailed: {
       title: "The file couldn't be created",
       message:
-        "Margent can't add a file to {{directoryName}}. Check that your phone has free space and that the folder isn't read-only.",
+        "Margent can't add a file to the folder {{directoryName}}. It may be read-only, or your phone may be out of space.",
     },
     directoryLost: {
       title: "Choose the folder again",
-      message: "Margent can't open {{directoryName}}. It may be moved, renamed or deleted.",
+      message:
+        "Margent can't open the folder {{directoryName}}. It may be moved, renamed or deleted.",
     },
   },
 } as const

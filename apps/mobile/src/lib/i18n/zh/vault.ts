@@ -48,7 +48,7 @@ export const vault: ChineseCatalog<typeof english> = {
       skip: "只追加已有文件的书",
     },
     missing: {
-      title_other: "{{count}} 本书的文件不在 {{directoryName}} 中",
+      title_other: "{{count}} 本书的文件不在文件夹 {{directoryName}} 中",
       message_other: "把文件移到这里或等同步完成后，Margent 会接着写入。新建的文件只包含新笔记。",
       create_other: "在这里新建文件",
       keep_other: "等待原来的文件",
@@ -118,7 +118,7 @@ export const vault: ChineseCatalog<typeof english> = {
     fileMissing: {
       title: "文件不见了",
       message:
-        "{{fileName}} 已不在 {{directoryName}} 中。如果你移动或重命名了它，请重新选择。新建的文件不包含之前的笔记。",
+        "{{fileName}} 不在文件夹 {{directoryName}} 中。如果你移动或重命名了它，请重新选择。新建的文件不包含之前的笔记。",
     },
     createFailed: {
       title: "无法创建文件",
@@ -127,7 +127,7 @@ export const vault: ChineseCatalog<typeof english> = {
     },
     directoryLost: {
       title: "请重新选择文件夹",
-      message: "Margent 无法打开 {{directoryName}}。它可能已被移动、重命名或删除。",
+      message: "Margent 无法打开文件夹 {{directoryName}}。它可能已被移动、重命名或删除。",
     },
   },
 }
