@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon"
 import { ListSheet } from "@/components/ui/ListSheet"
 import { Row } from "@/components/ui/Row"
 import { Section } from "@/components/ui/Section"
+import { sortBooks } from "@/lib/books/shelfOrder"
 import { describeBookTarget, describeDefaultFile } from "@/lib/vault/describeTarget"
 import { useBookTargets, useDefaultFile, useVaultDirectory } from "@/lib/vault/queries"
 import type { BookTarget } from "@/lib/vault/repository"
@@ -18,8 +19,8 @@ const MAX_INLINE_BOOK_COUNT = 3
 
 /** In this order a row keeps its position when its file changes. */
 function sortByTitle(targets: BookTarget[], language: string): BookTarget[] {
-  const collator = new Intl.Collator(language, { numeric: true })
-  return [...targets].sort((first, second) => collator.compare(first.book.title, second.book.title))
+  const books = targets.map(target => ({ ...target.book, target }))
+  return sortBooks(books, "title", language).map(book => book.target)
 }
 
 export function VaultSection(): ReactNode {
