@@ -80,16 +80,18 @@ test("share: one passage of a selected note", async ({ app, page }) => {
   await expect.poll(() => app.readClipboardText()).toBe(CITED_TEXT)
 })
 
-test("share: all notes with one tag are copied, grouped by book", async ({ app, page }) => {
-  const taggedNotes = Array.from({ length: 30 }, () => ({ ...NOTE, tags: ["work"] }))
+test("share: all starred notes with one tag are copied, grouped by book", async ({ app, page }) => {
+  const taggedNote = { ...NOTE, tags: ["work"] }
+  const matches = Array.from({ length: 30 }, () => ({ ...taggedNote, isStarred: true }))
   const books = ["Walden", "Emma"].map(title => ({
     title,
     author: null,
-    notes: [NOTE, ...taggedNotes],
+    notes: [{ ...NOTE, isStarred: true }, taggedNote, ...matches],
   }))
   await app.open({ books })
   await openTab(page, "Search")
   await page.getByRole("checkbox", { name: "#work" }).tap()
+  await page.getByRole("checkbox", { name: "Starred" }).tap()
 
   await tapButton(page, "Export")
   await tapButton(page, "Copy to clipboard")
