@@ -43,7 +43,7 @@ export function DailyNoteCard(): ReactNode {
           {note.bookTitle}
         </Text>
         {note.page !== null && (
-          <Text variant="caption" color="muted-foreground">
+          <Text variant="caption" color="muted-foreground" className="shrink-0">
             {`\u00a0· ${describePage(note, t)}`}
           </Text>
         )}
