@@ -29,7 +29,7 @@ describe.each([
   {
     name: "an import",
     photoCount: 2,
-    pickButtons: [/^Walden/, /^Import/, "Use detected highlights for all"],
+    pickButtons: [/^Walden/, "More ways to add", /^Import/, "Use detected highlights for all"],
     resumeButtons: ["Use detected highlights for all"],
   },
   {
@@ -40,7 +40,7 @@ describe.each([
   {
     name: "a cover",
     photoCount: 1,
-    pickButtons: [/^Walden/, /^More/, /^Edit/, "Take a photo"],
+    pickButtons: [/^Walden/, "More options", /^Edit/, "Take a photo"],
     saveButtons: ["Save"],
   },
 ])(
