@@ -4,6 +4,7 @@ import { readFixture } from "@test/fixtures/readFixture"
 import version1Rows from "@test/fixtures/version1/rows.json"
 import version2Rows from "@test/fixtures/version2/rows.json"
 import version3Rows from "@test/fixtures/version3/rows.json"
+import version4Rows from "@test/fixtures/version4/rows.json"
 import { unzipSync } from "fflate"
 import { expect, it } from "vitest"
 
@@ -15,6 +16,7 @@ it.each([
   ["version1/backup.zip", version1Rows],
   ["version2/backup.zip", version2Rows],
   ["version3/backup.zip", version3Rows],
+  ["version4/backup.zip", version4Rows],
 ])("restores every book, note and image of %s", async (path, { books, notes, noteImages }) => {
   const archive = readFixture(path)
   const entries = unzipSync(archive)

@@ -5,6 +5,7 @@ import { readFixture } from "@test/fixtures/readFixture"
 import version1Rows from "@test/fixtures/version1/rows.json"
 import version2Rows from "@test/fixtures/version2/rows.json"
 import version3Rows from "@test/fixtures/version3/rows.json"
+import version4Rows from "@test/fixtures/version4/rows.json"
 import { sql } from "drizzle-orm"
 import initSqlJs from "sql.js"
 import { describe, expect, it } from "vitest"
@@ -17,6 +18,7 @@ describe.each([
   { version: 1, rowsByTable: version1Rows, term: "路", noteId: "note-2" },
   { version: 2, rowsByTable: version2Rows, term: "不亦", noteId: "detected" },
   { version: 3, rowsByTable: version3Rows, term: "不亦", noteId: "detected" },
+  { version: 4, rowsByTable: version4Rows, term: "不亦", noteId: "detected" },
 ])("a version $version database", async ({ version, rowsByTable, term, noteId }) => {
   const standIn = createDatabaseStandIn(await initSqlJs(), {
     bytes: readFixture(`version${version}/margent.db`),
