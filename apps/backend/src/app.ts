@@ -8,6 +8,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod"
 
+import packageJson from "../package.json"
 import type { BookCatalog } from "./books/bookCatalog"
 import type { Config } from "./config"
 import { createLoggerOptions, type LogStream } from "./logging"
@@ -54,7 +55,7 @@ export function createApp({
   app.removeAllContentTypeParsers()
 
   app.register(swagger, {
-    openapi: { openapi: "3.1.0", info: { title: "Margent API", version: "1.0.0" } },
+    openapi: { openapi: "3.1.0", info: { title: "Margent API", version: packageJson.version } },
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   })
