@@ -8,7 +8,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod"
 
-import packageJson from "../package.json"
+import packageJson from "../package.json" with { type: "json" }
 import type { BookCatalog } from "./books/bookCatalog"
 import type { Config } from "./config"
 import { createLoggerOptions, type LogStream } from "./logging"
