@@ -28,3 +28,14 @@ it("reuses a released buffer for the next request", () => {
 
   expect(createSharedImages(freeBuffers).share({ image }).image.data.buffer === buffer).toBe(true)
 })
+
+it("keeps the buffer of a photo for the next photo", () => {
+  const freeBuffers = []
+  const photoRequest = createSharedImages(freeBuffers)
+  photoRequest.share({ image: { data: new Uint8Array(1500 * 2000 * 3) } })
+  photoRequest.release()
+
+  createSharedImages(freeBuffers).share({ image })
+
+  expect(freeBuffers).toHaveLength(1)
+})

@@ -1,7 +1,10 @@
 import { MAX_IMAGE_EDGE_PX } from "@margent/shared"
 
-/** Holds any decoded photo. The part that is never written takes no physical memory. */
-const BUFFER_BYTE_COUNT = MAX_IMAGE_EDGE_PX * MAX_IMAGE_EDGE_PX * 3
+// The part of a buffer that is never written takes no physical memory.
+/** Holds any decoded photo. */
+const LARGE_BYTE_COUNT = MAX_IMAGE_EDGE_PX * MAX_IMAGE_EDGE_PX * 3
+/** Holds a mask or a network's input, which would otherwise occupy the memory of a former photo. */
+const SMALL_BYTE_COUNT = MAX_IMAGE_EDGE_PX * MAX_IMAGE_EDGE_PX
 
 /** The shared memory of one request. */
 export interface SharedImages {
@@ -18,11 +21,16 @@ export interface SharedImages {
 export function createSharedImages(freeBuffers: SharedArrayBuffer[]): SharedImages {
   const copies = new Map<Uint8Array, Uint8Array<SharedArrayBuffer>>()
 
+  function takeBuffer(minByteCount: number): SharedArrayBuffer {
+    const byteCount = minByteCount <= SMALL_BYTE_COUNT ? SMALL_BYTE_COUNT : LARGE_BYTE_COUNT
+    const index = freeBuffers.findLastIndex(buffer => buffer.byteLength === byteCount)
+    return index < 0 ? new SharedArrayBuffer(byteCount) : freeBuffers.splice(index, 1)[0]
+  }
+
   function getSharedCopy(data: Uint8Array): Uint8Array {
     let copy = copies.get(data)
     if (!copy) {
-      const buffer = freeBuffers.pop() ?? new SharedArrayBuffer(BUFFER_BYTE_COUNT)
-      copy = new Uint8Array(buffer, 0, data.length)
+      copy = new Uint8Array(takeBuffer(data.length), 0, data.length)
       copy.set(data)
       copies.set(data, copy)
     }
