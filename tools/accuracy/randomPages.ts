@@ -1,6 +1,6 @@
 import { drawMark } from "@margent/samples/drawMark"
 import { containsChinese, FONTS } from "@margent/samples/fonts"
-import { ENCLOSURE_SHAPES, MARGIN_SHAPES, SYMBOL_PATHS } from "@margent/samples/markShapes"
+import { ENCLOSURE_SHAPES, MARGIN_SHAPES } from "@margent/samples/markShapes"
 import type { Random } from "@margent/samples/random"
 import { TEXTS } from "@margent/samples/texts"
 import type { MarkStyle, PageOptions } from "@margent/samples/types"
@@ -12,6 +12,8 @@ const ENGLISH_TEXTS = [TEXTS.walden, TEXTS.selfReliance, TEXTS.onLiberty]
 const CHINESE_TEXTS = [TEXTS.oldHome, TEXTS.haste]
 const HIGHLIGHTER_COLORS = ["#fff04d", "#ff7ab8", "#8fe87a", "#66c8ff", "#ff9a3c", "#b8b8b8"]
 const PEN_COLORS = ["#202020", "#1f3c9c", "#c0262d", "#808080"]
+/** Signs that select nothing. */
+const SYMBOL_KINDS = ["star", "asterisk", "cross", "tick", "questionMark", "arrow"] as const
 const ENGLISH_REMARKS = ["ask the other side first", "is this still true", "compare chapter two"]
 const CHINESE_REMARKS = ["我不同意", "路是人走出来的", "这句话写得真好"]
 
@@ -38,7 +40,7 @@ function createPrint(random: Random, texts = [...ENGLISH_TEXTS, ...CHINESE_TEXTS
     hasHeaderRule: random.getBoolean(),
     pageNumber: random.getInteger(1, 400),
     showThrough: random.getFloat(0, 0.12),
-    symbols: [{ kind: pickName(random, SYMBOL_PATHS), x: 0.05, y: random.getFloat(0.15, 0.5) }],
+    symbols: [{ kind: random.pickItem(SYMBOL_KINDS), x: 0.05, y: random.getFloat(0.15, 0.5) }],
     photo: {
       rotationDegrees: random.getJitter(2.5),
       perspective: random.getJitter(0.05),

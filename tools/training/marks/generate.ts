@@ -13,7 +13,7 @@ const BATCH_SIZE = 16
 const { values: options } = parseArgs({
   options: {
     seed: { type: "string", default: "1" },
-    pages: { type: "string", default: "1800" },
+    pages: { type: "string", default: "1600" },
     steps: { type: "string", default: "15000" },
   },
 })

@@ -1,5 +1,6 @@
 import { getDistance, type ImagePoint } from "@margent/backend/recognition/geometry/coordinates"
 import { renderRasterImage, type RgbImage } from "@margent/backend/recognition/image/rasterImage"
+import type { Strip } from "@margent/backend/recognition/image/strip"
 import {
   getLineFrame,
   mapImageToLine,
@@ -75,7 +76,7 @@ function getClassIndexes(
   page: GeneratedPage,
   line: TextLine,
   labels: LabelledBox[],
-  stripWidth: number
+  strip: Strip
 ): Uint8Array {
   const spans = labels.map(({ box, markClass, line: { isVertical } }) => {
     const [start, end] = [0, getLengthEm(box, isVertical)].map(
@@ -84,8 +85,8 @@ function getClassIndexes(
     )
     return { start, end, markClass }
   })
-  return Uint8Array.from({ length: Math.floor(stripWidth / MARK_STEP_WIDTH_PX) }, (_, index) => {
-    const offset = mapColumnToOffset(line, (index + 0.5) * MARK_STEP_WIDTH_PX)
+  return Uint8Array.from({ length: Math.floor(strip.width / MARK_STEP_WIDTH_PX) }, (_, index) => {
+    const offset = mapColumnToOffset(line, strip, (index + 0.5) * MARK_STEP_WIDTH_PX)
     const { x, y } = getLineFrame(line, offset).origin
     const isVisible = x >= 0 && y >= 0 && x < page.width && y < page.height
     const span = spans.find(({ start, end }) => isVisible && start <= offset && offset < end)
@@ -126,7 +127,7 @@ export async function generateStrips(seed: number): Promise<LabelledStrip[]> {
     return {
       strip,
       paperChroma,
-      classIndexes: getClassIndexes(page, line, lineLabels, strip.width),
+      classIndexes: getClassIndexes(page, line, lineLabels, strip),
     }
   })
 }

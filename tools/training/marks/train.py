@@ -15,7 +15,7 @@ from torch.nn import functional
 INPUT_SHAPE = (16, 3, 32, 128)
 TARGET_SHAPE = (16, 5, 1, 64)
 LEARNING_RATE = 0.003
-LOG_INTERVAL_STEPS = 100
+LOG_INTERVAL_STEPS = 200
 
 
 def create_network() -> nn.Module:
@@ -46,7 +46,9 @@ def read_tensor(shape: tuple[int, ...]) -> Tensor:
 
 
 def train_network(network: nn.Module, step_count: int) -> None:
-    optimizer = SOAP(network.parameters(), LEARNING_RATE, weight_decay=0.03)
+    optimizer = SOAP(
+        network.parameters(), LEARNING_RATE, weight_decay=0.03, precondition_frequency=40
+    )
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer,
         LEARNING_RATE,
@@ -94,6 +96,7 @@ def main() -> None:
     torch.manual_seed(options.seed)
     torch.set_flush_denormal(True)
     network = create_network()
+    nn.utils.convert_conv2d_weight_memory_format(network, torch.channels_last)
     train_network(network, options.steps)
     export_network(network, options.output)
 

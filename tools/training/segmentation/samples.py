@@ -22,11 +22,8 @@ FOCUS_WEIGHTS = {
     "highlightedText": 1.0,
 }
 FOCUS_PROBABILITY = 0.8
-INK_MAP_INDICES = [
-    MAP_NAMES.index(name) for name in ("print", "handwriting", "underline", "enclosure")
-]
-SHOW_THROUGH_PROBABILITY = 0.25
-GRAIN_PROBABILITY = 0.35
+SHOW_THROUGH_PROBABILITY = 0.45
+GRAIN_PROBABILITY = 0.3
 # The light is computed at 1/4 of the resolution.
 LIGHT_STRIDE = 4
 
@@ -95,16 +92,20 @@ def create_grain(size: int, random: Random) -> Tensor:
         shape = [int(size / random.uniform(max_cell_size / 3, max_cell_size)) for _ in range(2)]
         cells = torch.randn((1, 1, *shape), generator=generator)
         noise = functional.interpolate(cells, size=size, mode="bilinear")
-        gain.add_(noise[0, 0], alpha=0.1 / max_cell_size**0.7 * random.random() ** 1.5)
+        gain.add_(noise[0, 0], alpha=0.08 / max_cell_size**0.45 * random.random() ** 1.5)
     return gain
 
 
-def create_show_through(reverse_targets: Tensor, page: Tensor, random: Random) -> Tensor:
-    """Returns the gain [2H, 2W] of the ink in `reverse_targets` [maps, H, W], seen from behind."""
-    ink = reverse_targets[INK_MAP_INDICES].amax(0).flip(1)
-    darkness = ink * page * random.uniform(0.015, 0.11)
-    gain: Tensor = functional.interpolate(1 - darkness[None, None], scale_factor=2, mode="bilinear")
-    return gain[0, 0]
+def create_show_through(reverse_crop: Tensor, page: Tensor, random: Random) -> Tensor:
+    """Returns the gain [3, 2H, 2W] on `page` [H, W] with `reverse_crop` on its back."""
+    levels = functional.avg_pool2d(reverse_crop[1].float()[None, None], 2)
+    brightest = functional.max_pool2d(functional.max_pool2d(levels, 4), 3, stride=1, padding=1)
+    ink = (1 - levels / (functional.interpolate(brightest, scale_factor=4) + 1)).flip(3)
+    darkness = ink / (ink.max() + 0.1) * page * random.uniform(0.05, 0.27)
+    # Paper scatters blue light back before it reaches the ink.
+    tint = 1 + random.uniform(-0.1, 0.4) * torch.tensor([0.6, 0.3, -1.0]).view(3, 1, 1)
+    gain: Tensor = 1 - tint * functional.interpolate(darkness, scale_factor=2, mode="bicubic")[0]
+    return gain
 
 
 def simulate_camera(levels: Tensor, random: Random) -> Tensor:
@@ -124,17 +125,18 @@ def simulate_camera(levels: Tensor, random: Random) -> Tensor:
 
 def load_batch(image_paths: list[Path], crop_size: int, random: Random) -> tuple[Tensor, Tensor]:
     """Returns one crop of each sample: RGB levels, and targets from 0 to 1."""
-    images, targets = [], []
+    crops, images, targets = [], [], []
     size = crop_size // 2
     for image_path in image_paths:
         image, labels = read_sample(image_path)
         top, left = pick_crop_corner(labels, size, random)
         crop = image.narrow(1, 2 * top, crop_size).narrow(2, 2 * left, crop_size)
+        crops.append(crop)
         targets.append(labels.narrow(1, top, size).narrow(2, left, size) / 255)
         levels = crop.contiguous().float()
         if random.random() < SHOW_THROUGH_PROBABILITY:
             page = targets[-1][MAP_NAMES.index("page")]
-            levels *= create_show_through(random.choice(targets), page, random)
+            levels *= create_show_through(random.choice(crops), page, random)
         if random.random() < GRAIN_PROBABILITY:
             levels *= create_grain(crop_size, random)
         images.append(simulate_camera(levels.clamp_(max=255), random))

@@ -1,9 +1,7 @@
-import { getMean, getMovingMaximum } from "../statistics"
+import { getMovingMaximum } from "../statistics"
+import { measureStripLevels, PAPER_BLOCK_WIDTH_PX } from "./paperLevel"
 import type { GreyImage, RgbImage } from "./rasterImage"
 
-const BLOCK_WIDTH_PX = 8
-/** Short, so that the paper level follows the edges of shadows and highlighter strokes. */
-const PAPER_RADIUS_BLOCKS = 1
 /** Longer than a gap between words, so that paper grain there is not amplified. */
 const CONTRAST_RADIUS_BLOCKS = 12
 /** Keeps show-through fainter than ink after scaling. */
@@ -23,27 +21,15 @@ function getGreyLevels(rgbLevels: Uint8Array): Uint8Array {
 }
 
 /** Returns about 0 for paper and 1 for ink, in any light and ink color. */
-export function getInkDensity({ data, width }: GreyImage): Float32Array {
-  const blockCount = Math.ceil(width / BLOCK_WIDTH_PX)
-  const minimums = new Uint8Array(blockCount).fill(255)
-  const maximums = new Uint8Array(blockCount)
-  updateBlockRanges(data, width, minimums, maximums)
-
-  const paperLevels = new Float64Array(blockCount)
-  const contrasts = new Float64Array(blockCount)
-  for (let index = 0; index < blockCount; index++) {
-    const window = maximums.subarray(
-      Math.max(0, index - PAPER_RADIUS_BLOCKS),
-      index + PAPER_RADIUS_BLOCKS + 1
-    )
-    paperLevels[index] = getMean(window) + 1
-    contrasts[index] = Math.max(0, 1 - minimums[index] / paperLevels[index])
-  }
+export function getInkDensity(strip: GreyImage): Float32Array {
+  const { data, width } = strip
+  const { paperLevels, darkestLevels } = measureStripLevels(strip)
+  const contrasts = paperLevels.map((level, index) => Math.max(0, 1 - darkestLevels[index] / level))
   const gains = getMovingMaximum(contrasts, CONTRAST_RADIUS_BLOCKS).map(
     (contrast, index) => -1 / (paperLevels[index] * (contrast + CONTRAST_OFFSET))
   )
   const densities = new Float32Array(data)
-  normalizeBlocks(densities, width, BLOCK_WIDTH_PX, paperLevels, gains)
+  normalizeBlocks(densities, width, PAPER_BLOCK_WIDTH_PX, paperLevels, gains)
   return densities
 }
 
@@ -66,22 +52,6 @@ export function normalizeBlocks(
       for (let index = rowStart + blockIndex * blockWidth; index < end; index++) {
         values[index] = (values[index] - offset) * gain
       }
-    }
-  }
-}
-
-function updateBlockRanges(
-  levels: Uint8Array,
-  width: number,
-  minimums: Uint8Array,
-  maximums: Uint8Array
-): void {
-  for (let rowStart = 0; rowStart < levels.length; rowStart += width) {
-    for (let column = 0; column < width; column++) {
-      const level = levels[rowStart + column]
-      const blockIndex = (column / BLOCK_WIDTH_PX) | 0
-      if (level < minimums[blockIndex]) minimums[blockIndex] = level
-      if (level > maximums[blockIndex]) maximums[blockIndex] = level
     }
   }
 }

@@ -52,11 +52,13 @@ export async function findMarkedSpans(
   for (const line of lines) {
     const strip = sampleMarkStrip(image, line, underlineSide)
     const steps = await classifyMarkStrip(strip, paperChroma, session)
-    const spans = segmentMarks(steps).map(span => ({
-      ...span,
-      start: mapColumnToOffset(line, span.start * MARK_STEP_WIDTH_PX),
-      end: mapColumnToOffset(line, span.end * MARK_STEP_WIDTH_PX),
-    }))
+    const spans = segmentMarks(steps).map(span => {
+      // A strip whose underlines lie at a negative depth runs against its line.
+      const offsets = [span.start, span.end].map(step =>
+        mapColumnToOffset(line, strip, step * MARK_STEP_WIDTH_PX)
+      )
+      return { ...span, start: Math.min(...offsets), end: Math.max(...offsets) }
+    })
     spansByLine.push(spans)
   }
   return spansByLine

@@ -1,16 +1,13 @@
-import type { RgbImage } from "../../image/rasterImage"
-import { getMedian } from "../../statistics"
+import { measureStripLevels, PAPER_BLOCK_WIDTH_PX } from "../../image/paperLevel"
+import type { GreyImage, RgbImage } from "../../image/rasterImage"
 import { type Chroma, getChroma, getMedianChroma } from "./paperColor"
+import { MARK_CLASSIFICATION_THRESHOLDS } from "./thresholds"
+
+const thresholds = MARK_CLASSIFICATION_THRESHOLDS.markFeatures
 
 /** Darkness, redness and yellowness. */
 export const FEATURE_CHANNEL_COUNT = 3
 
-const BLOCK_WIDTH_PX = 8
-/** Pixels at least this bright, relative to the brightest of their block, count as its paper. */
-const MIN_PAPER_BRIGHTNESS_RATIO = 0.93
-/** The margins of a fully highlighted line still hold this many unmarked blocks. */
-const UNMARKED_BLOCK_COUNT = 3
-const BRIGHTNESS_RADIUS_BLOCKS = 2
 /** Differences from the paper, as ratios of its brightness, that give a feature of 1. */
 const UNIT_DARKNESS = 0.4
 const UNIT_CHROMA = 0.2
@@ -22,7 +19,7 @@ function compressRange(difference: number, unit: number): number {
 
 /** Returns the mean red, green and blue of the brightest pixels in a block of columns. */
 function getBackgroundColor({ data, width, height }: RgbImage, left: number): number[] {
-  const rowLength = Math.min(BLOCK_WIDTH_PX, width - left) * 3
+  const rowLength = Math.min(PAPER_BLOCK_WIDTH_PX, width - left) * 3
   let maxBrightness = 0
   for (let row = 0; row < height; row++) {
     const start = (row * width + left) * 3
@@ -31,7 +28,7 @@ function getBackgroundColor({ data, width, height }: RgbImage, left: number): nu
     }
   }
 
-  const minBrightness = MIN_PAPER_BRIGHTNESS_RATIO * maxBrightness
+  const minBrightness = thresholds.minPaperBrightnessRatio * maxBrightness
   const sums = [0, 0, 0]
   let pixelCount = 0
   for (let row = 0; row < height; row++) {
@@ -52,29 +49,44 @@ function getLocalPaperChroma(backgroundColors: number[][], pageChroma: Chroma): 
   const chromas = backgroundColors
     .map(getChroma)
     .sort((first, second) => getDeviation(first) - getDeviation(second))
-  return getMedianChroma(chromas.slice(0, UNMARKED_BLOCK_COUNT))
+  return getMedianChroma(chromas.slice(0, thresholds.unmarkedBlockCount))
+}
+
+/** A highlighter leaves one channel as bright as the paper, once the paper's color is removed. */
+function getBrightestChannel(
+  { data, width, height }: RgbImage,
+  redGain: number,
+  blueGain: number
+): GreyImage {
+  const levels = new Uint8ClampedArray(width * height)
+  for (let index = 0; index < levels.length; index++) {
+    levels[index] = Math.max(
+      data[3 * index] * redGain,
+      data[3 * index + 1],
+      data[3 * index + 2] * blueGain
+    )
+  }
+  return { data: new Uint8Array(levels.buffer), width, height, channels: 1 }
 }
 
 /** Returns the classifier's input planes, which are 0 on unmarked paper of any color and light. */
 export function getMarkFeatures(strip: RgbImage, paperChroma: Chroma): Float32Array {
   const { data, width, height } = strip
-  const backgroundColors = Array.from({ length: Math.ceil(width / BLOCK_WIDTH_PX) }, (_, index) =>
-    getBackgroundColor(strip, index * BLOCK_WIDTH_PX)
+  const backgroundColors = Array.from(
+    { length: Math.ceil(width / PAPER_BLOCK_WIDTH_PX) },
+    (_, index) => getBackgroundColor(strip, index * PAPER_BLOCK_WIDTH_PX)
   )
   const localChroma = getLocalPaperChroma(backgroundColors, paperChroma)
   const redGain = Math.exp(-localChroma.red)
   const blueGain = Math.exp(-localChroma.blue)
-  const levels = backgroundColors.map(([red, green, blue]) =>
-    Math.max(red * redGain, green, blue * blueGain)
-  )
+  const { paperLevels } = measureStripLevels(getBrightestChannel(strip, redGain, blueGain))
 
   const planeSize = width * height
   const features = new Float32Array(FEATURE_CHANNEL_COUNT * planeSize)
-  for (const blockIndex of levels.keys()) {
-    const firstIndex = Math.max(0, blockIndex - BRIGHTNESS_RADIUS_BLOCKS)
-    const scale = 1 / getMedian(levels.slice(firstIndex, blockIndex + BRIGHTNESS_RADIUS_BLOCKS + 1))
-    const left = blockIndex * BLOCK_WIDTH_PX
-    const right = Math.min(left + BLOCK_WIDTH_PX, width)
+  for (const blockIndex of paperLevels.keys()) {
+    const scale = 1 / paperLevels[blockIndex]
+    const left = blockIndex * PAPER_BLOCK_WIDTH_PX
+    const right = Math.min(left + PAPER_BLOCK_WIDTH_PX, width)
     for (let row = 0; row < height; row++) {
       for (let index = row * width + left; index < row * width + right; index++) {
         const red = data[3 * index] * redGain * scale

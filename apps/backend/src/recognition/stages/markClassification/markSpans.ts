@@ -1,5 +1,8 @@
 import type { LineSpan } from "../../geometry/coordinates"
 import { getSum } from "../../statistics"
+import { MARK_CLASSIFICATION_THRESHOLDS } from "./thresholds"
+
+const thresholds = MARK_CLASSIFICATION_THRESHOLDS.markSpans
 
 /**
  * The classifier's classes in output order. A "farUnderline" lies nearer to the next line than to
@@ -20,15 +23,6 @@ export interface MarkSpan extends LineSpan {
   isFar: boolean
 }
 
-// Five steps are one line height, which is about one Chinese character or two letters.
-/** A pen that skips leaves a shorter gap than a word that is left out. */
-const MAX_GAP_STEP_COUNT = 3
-/** A stroke that leaves the strip and has this many steps of a printed rule is that rule. */
-const MAX_RULE_STEP_COUNT = 5
-/** A span needs `stepCount` steps that are marked with at least `probability`. */
-const CANDIDATE_EVIDENCE = { stepCount: 4, probability: 0.8 }
-const CERTAIN_EVIDENCE = { stepCount: 6, probability: 0.97 }
-
 /** Returns the runs of marked steps, joined across short or low-confidence gaps. */
 function findMarkedRuns(steps: MarkStep[]): LineSpan[] {
   const runs: LineSpan[] = []
@@ -40,7 +34,7 @@ function findMarkedRuns(steps: MarkStep[]): LineSpan[] {
       gapStepCount += gapWeight
       return
     }
-    if (gapStepCount <= MAX_GAP_STEP_COUNT) runs[runs.length - 1].end = index + 1
+    if (gapStepCount <= thresholds.maxGapStepCount) runs[runs.length - 1].end = index + 1
     else runs.push({ start: index, end: index + 1 })
     gapStepCount = 0
   })
@@ -49,7 +43,7 @@ function findMarkedRuns(steps: MarkStep[]): LineSpan[] {
 
 function hasEvidence(
   steps: MarkStep[],
-  { stepCount, probability }: typeof CERTAIN_EVIDENCE
+  { stepCount, probability }: typeof thresholds.certainEvidence
 ): boolean {
   return steps.filter(step => 1 - step.none - step.rule >= probability).length >= stepCount
 }
@@ -63,13 +57,13 @@ export function segmentMarks(steps: MarkStep[]): MarkSpan[] {
     )
     const kind = highlight > underline + farUnderline ? "highlight" : "underline"
     const isOpenEnded = run.start === 0 || run.end === steps.length
-    const isRule = kind === "underline" && isOpenEnded && rule >= MAX_RULE_STEP_COUNT
-    if (isRule || !hasEvidence(runSteps, CANDIDATE_EVIDENCE)) return []
+    const isRule = kind === "underline" && isOpenEnded && rule >= thresholds.maxRuleStepCount
+    if (isRule || !hasEvidence(runSteps, thresholds.candidateEvidence)) return []
     return {
       ...run,
       kind,
       // Color that runs on through the margin may be the shadow of the spine.
-      isCertain: !isOpenEnded && hasEvidence(runSteps, CERTAIN_EVIDENCE),
+      isCertain: !isOpenEnded && hasEvidence(runSteps, thresholds.certainEvidence),
       isFar: farUnderline > underline + highlight,
     }
   })

@@ -2,13 +2,12 @@ import type { LinePoint } from "../../geometry/coordinates"
 import { getLineLength } from "../../geometry/textLine"
 import { getMean, getMedian, getQuantile, getRange } from "../../statistics"
 import type { SegmentedPage } from "../page"
-import type { MapName } from "../segmentation/pageMaps"
 import {
   type CrossedLine,
   findCrossedLines,
+  getPeakProbability,
   type IndexedLine,
   type MarkedSpan,
-  sampleMap,
   type Stroke,
 } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
@@ -53,9 +52,12 @@ export function findBracketPairs(
         end: line === closing.line ? closing.offset : getLineLength(line),
       }))
       .filter(({ start, end }) => start < end)
-    const isCertain = [opening, closing].every(bracket => isCertainBracket(page, bracket))
-    if (spans.length > (isCertain ? thresholds.maxLineCount : 1)) return []
-    return { strokes: [opening.stroke, closing.stroke], spans }
+    const pair = [opening.stroke, closing.stroke]
+    const probability = getMean(pair.map(stroke => getPeakProbability(page, "enclosure", stroke)))
+    if (spans.length > thresholds.maxLineCount || probability < thresholds.minPeakProbability) {
+      return []
+    }
+    return { strokes: pair, spans }
   })
 }
 
@@ -88,10 +90,4 @@ function parseBracket(stroke: Stroke, crossedLines: CrossedLine[]): Bracket | nu
 function getMiddleDepth(points: LinePoint[]): number {
   const depths = points.map(({ depth }) => depth)
   return (getQuantile(depths, 0) + getQuantile(depths, 1)) / 2
-}
-
-/** Two faint strokes on different lines are more often noise than a pair. */
-function isCertainBracket(page: SegmentedPage, { stroke }: Bracket): boolean {
-  const getPeak = (name: MapName): number => getQuantile(sampleMap(page, name, stroke), 0.9)
-  return getPeak("enclosure") + getPeak("marginMark") >= thresholds.certainProbability
 }

@@ -1,19 +1,13 @@
-import { type LineSpan, mergeSpans } from "../../geometry/coordinates"
-import { getLineFrame, type TextLine } from "../../geometry/textLine"
+import { mergeSpans } from "../../geometry/coordinates"
 import { defineTask, type TaskRunner } from "../../runtime/task"
-import { getMean } from "../../statistics"
-import { findPageMarks } from "../markClassification/findPageMarks"
 import type { PageMarks, SegmentedPage } from "../page"
 import { findBracketPairs } from "./brackets"
-import { findCoveredSpans, sampleProfile } from "./coveredSpans"
+import { findLineMarks } from "./lineMarks"
 import { findLoopSpans, isLoopEdge, isLoopSide } from "./loops"
 import { findMarginMarks } from "./marginMarks"
-import { findStrokes, type MarkedSpan, sampleMap, selectPrintedLines } from "./strokes"
-import { MARK_THRESHOLDS } from "./thresholds"
+import { findStrokes, type IndexedLine, type MarkedSpan, selectPrintedLines } from "./strokes"
 
-export interface MapMarks {
-  /** From the highlight map, which unlike the mark classifier needs no color. */
-  highlightSpans: MarkedSpan[]
+export interface EnclosingMarks {
   loopSpans: MarkedSpan[]
   bracketSpans: MarkedSpan[]
   marginLineIndexes: number[]
@@ -21,66 +15,47 @@ export interface MapMarks {
 
 /** Returns what the reader marked on `page` with a pen or a highlighter. */
 export async function findMarks(page: SegmentedPage, runner: TaskRunner): Promise<PageMarks> {
-  const [mapMarks, classifiedSpans] = await Promise.all([
-    runner.run(findMapMarksTask, page),
-    findPageMarks(page, runner),
-  ])
-  const { highlightSpans, loopSpans, bracketSpans, marginLineIndexes } = mapMarks
-  // Where the classifier sees the highlighter, its spans are the more exact ones.
-  const hasHighlight = classifiedSpans.flat().some(span => span.kind === "highlight")
-  const mapSpans = [...(hasHighlight ? [] : highlightSpans), ...loopSpans, ...bracketSpans]
-  const spansByLine = page.lines.map((line, lineIndex) =>
-    mergeSpans([
-      ...classifiedSpans[lineIndex].filter(
-        span =>
-          span.kind === "highlight" ||
-          !isLoopEdge(line, span, loopSpans, page.isVertical) ||
-          isUnderlinedInMap(page, line, span)
-      ),
-      ...mapSpans.filter(span => span.line.lineIndex === lineIndex),
-    ])
-  )
-  const strokeOffsetsByLine = page.lines.map((_, lineIndex) =>
-    [...loopSpans, ...bracketSpans]
-      .filter(span => span.line.lineIndex === lineIndex)
-      .flatMap(({ start, end }) => [start, end])
-  )
-  return { spansByLine, marginLineIndexes, strokeOffsetsByLine }
-}
-
-/** The underlines of adjacent lines can touch, and so form a loop whose edges are real underlines. */
-export function isUnderlinedInMap(
-  page: SegmentedPage,
-  line: TextLine,
-  { start, end }: LineSpan
-): boolean {
-  const points = [0.25, 0.5, 0.75].map(
-    ratio => getLineFrame(line, start + ratio * (end - start)).origin
-  )
-  return (
-    getMean(sampleMap(page, "underlinedText", points)) >=
-    MARK_THRESHOLDS.loops.minUnderlineProbability
-  )
-}
-
-export function findMapMarks(page: SegmentedPage): MapMarks {
   const lines = selectPrintedLines(page)
-  const loopSpans = findLoopSpans(
-    findStrokes(page, ["enclosure", "marginMark", "underline"]),
-    lines
-  )
+  const [{ loopSpans, bracketSpans, marginLineIndexes }, { highlightSpans, underlineSpans }] =
+    await Promise.all([
+      runner.run(findEnclosingMarksTask, { page, lines }),
+      findLineMarks(page, lines, runner),
+    ])
+  const enclosedSpans = [...loopSpans, ...bracketSpans]
+  const spans = [
+    ...highlightSpans,
+    ...underlineSpans.filter(span => !isLoopEdge(span, loopSpans, page.isVertical)),
+    ...enclosedSpans,
+  ]
+  return {
+    spansByLine: groupByLine(page, spans).map(lineSpans => mergeSpans(lineSpans)),
+    marginLineIndexes,
+    strokeOffsetsByLine: groupByLine(page, enclosedSpans).map(lineSpans =>
+      lineSpans.flatMap(({ start, end }) => [start, end])
+    ),
+  }
+}
+
+function groupByLine({ lines }: SegmentedPage, spans: MarkedSpan[]): MarkedSpan[][] {
+  return lines.map((_, lineIndex) => spans.filter(span => span.line.lineIndex === lineIndex))
+}
+
+/** Traces the circles, boxes, brackets and margin marks at the printed `lines` of `page`. */
+export function findEnclosingMarks({
+  page,
+  lines,
+}: {
+  page: SegmentedPage
+  lines: IndexedLine[]
+}): EnclosingMarks {
+  const loopStrokes = findStrokes(page, ["enclosure", "marginMark", "underline"])
+  const loopSpans = findLoopSpans(page, loopStrokes, lines)
   const strokes = findStrokes(page, ["enclosure", "marginMark"])
   const bracketPairs = findBracketPairs(page, strokes, lines)
   const otherStrokes = strokes.filter(
     stroke => !bracketPairs.some(pair => pair.strokes.includes(stroke))
   )
   return {
-    highlightSpans: lines.flatMap(line =>
-      findCoveredSpans(
-        line,
-        sampleProfile({ maps: page.maps, imageSize: page.image }, "highlightedText", line)
-      )
-    ),
     loopSpans,
     bracketSpans: bracketPairs.flatMap(pair => pair.spans),
     marginLineIndexes: findMarginMarks(page, otherStrokes, lines)
@@ -89,4 +64,4 @@ export function findMapMarks(page: SegmentedPage): MapMarks {
   }
 }
 
-const findMapMarksTask = defineTask(import.meta.url, findMapMarks)
+const findEnclosingMarksTask = defineTask(import.meta.url, findEnclosingMarks)

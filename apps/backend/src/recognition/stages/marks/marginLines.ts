@@ -1,4 +1,4 @@
-import { getBoundingRectangle, type ImagePoint } from "../../geometry/coordinates"
+import { getBoundingRectangle, type ImagePoint, mergeSpans } from "../../geometry/coordinates"
 import {
   type FrameLine,
   getOverlap,
@@ -22,8 +22,6 @@ export interface MarginStroke {
   /** `stroke` in the reading frame. */
   points: ImagePoint[]
   nearestLine: ColumnLine
-  /** From the text, in line heights. Negative if the detected lines include the stroke. */
-  gap: number
   /** Across the lines, in line heights. */
   height: number
   /** The lines of the column that lie between the two ends of the stroke. */
@@ -71,10 +69,17 @@ function locateStroke(stroke: Stroke, angle: number, lines: ColumnLine[]): Margi
     stroke,
     points,
     nearestLine: nearest.line,
-    gap,
     height: height / nearest.line.height,
-    lineIndexes: levelLines.map(line => line.lineIndex),
+    lineIndexes: fillIndexGaps(levelLines.map(line => line.lineIndex)),
   }
+}
+
+/** The rows of a remark beside the mark can come between its lines in reading order. */
+function fillIndexGaps(lineIndexes: number[]): number[] {
+  const spans = lineIndexes.map(index => ({ start: index, end: index + 1 }))
+  return mergeSpans(spans, thresholds.maxSkippedLineCount).flatMap(({ start, end }) =>
+    Array.from({ length: end - start }, (_, index) => start + index)
+  )
 }
 
 /** Returns the distance from the nearer end of `line` to the middle of the stroke beside it. */

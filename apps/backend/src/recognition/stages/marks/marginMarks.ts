@@ -4,7 +4,7 @@ import { getMedian, getQuantile, getRange } from "../../statistics"
 import type { SegmentedPage } from "../page"
 import { locateMarginStrokes, type MarginStroke } from "./marginLines"
 import { removePaperEdges } from "./paperEdges"
-import { type IndexedLine, sampleMap, type Stroke } from "./strokes"
+import { getPeakProbability, type IndexedLine, type Stroke } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.marginMarks
@@ -35,11 +35,11 @@ export function findMarginMarks(
   })
 }
 
-function isCertainMark(page: SegmentedPage, { stroke, lineIndexes, gap }: MarginStroke): boolean {
-  const peak = getQuantile(sampleMap(page, "marginMark", stroke), 0.9)
-  if (lineIndexes.length > 1) return peak >= thresholds.minPeakProbability
-  // Beside a single line, the stroke could be one of its glyphs.
-  return gap > 0 && peak >= thresholds.minSingleLineProbability
+function isCertainMark(page: SegmentedPage, { stroke, lineIndexes }: MarginStroke): boolean {
+  return (
+    getPeakProbability(page, "marginMark", stroke) >=
+    (lineIndexes.length > 1 ? thresholds.minPeakProbability : thresholds.minSingleLineProbability)
+  )
 }
 
 /** Returns the x values of the top and of the bottom quarter of a stroke. */

@@ -1,31 +1,26 @@
 import { getBoundingRectangle, type ImagePoint, type LinePoint } from "../../geometry/coordinates"
 import {
   getLineCenter,
-  getLineLength,
   mapImageToLine,
   mapLineToImage,
   type TextLine,
 } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
-import { getMean, getMedian, getQuantile, getRange } from "../../statistics"
+import { getMean, getQuantile } from "../../statistics"
 import type { MarginStroke } from "./marginLines"
 import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.paperEdges
 
-const SECTION_COUNT = 12
 /** Darker samples beside a stroke may be print or the stroke itself. */
 const PAPER_QUANTILE = 0.7
 
 /**
- * Returns `marks` without the parts of the gutter, a page edge or a printed rule. Nearby these look
- * like a pen line, but the light differs on their two sides, or they run on past both ends of the
- * part that the network took for one.
+ * Returns `marks` without the parts of the gutter or a page edge. Nearby these look like a pen
+ * line, but the light differs on their two sides.
  */
 export function removePaperEdges(marks: readonly MarginStroke[], image: RgbImage): MarginStroke[] {
-  const edges = marks
-    .filter(mark => hasUnequalSides(mark, image) || isContinued(mark, image))
-    .map(getAxis)
+  const edges = marks.filter(mark => hasUnequalSides(mark, image)).map(getAxis)
   return marks.filter(mark => {
     const center = getLineCenter(getAxis(mark))
     return edges.every(edge => Math.abs(mapImageToLine(edge, center).depth) > edge.height / 2)
@@ -45,25 +40,6 @@ function hasUnequalSides(mark: MarginStroke, image: RgbImage): boolean {
   return Math.min(...paperLevels) < thresholds.minSideRatio * Math.max(...paperLevels)
 }
 
-function isContinued(mark: MarginStroke, image: RgbImage): boolean {
-  const axis = getAxis(mark)
-  const length = getLineLength(axis)
-  const reach = thresholds.continuationLength * mark.nearestLine.height
-  // The axis spans the middle half of the stroke.
-  const [own, before, after] = [
-    [0, length],
-    [-length / 2 - reach, -length / 2],
-    [1.5 * length, 1.5 * length + reach],
-  ].map(([start, end]) =>
-    Array.from({ length: SECTION_COUNT }, (_, index) =>
-      getContrast(image, axis, start + ((end - start) * (index + 0.5)) / SECTION_COUNT)
-    )
-  )
-  const minContrast = thresholds.minContrastRatio * getMedian(own)
-  // Print beside the axis gives contrast too, but not between its lines.
-  return [before, after].every(contrasts => getQuantile(contrasts, 0.2) >= minContrast)
-}
-
 /** Returns the band between the centers of the upper and the lower half of a stroke. */
 function getAxis({ stroke, points, nearestLine }: MarginStroke): TextLine {
   const { top, height } = getBoundingRectangle(points)
@@ -71,17 +47,7 @@ function getAxis({ stroke, points, nearestLine }: MarginStroke): TextLine {
     const half = stroke.filter((_, index) => points[index].y < top + height / 2 === isUpper)
     return { x: getMean(half.map(({ x }) => x)), y: getMean(half.map(({ y }) => y)) }
   })
-  return { centerline, height: thresholds.sectionWidth * nearestLine.height }
-}
-
-/** Returns the range of brightness across `axis` at `offset`, or Infinity outside `image`. */
-function getContrast(image: RgbImage, axis: TextLine, offset: number): number {
-  const section = Array.from({ length: Math.ceil(axis.height) }, (_, index) => ({
-    offset,
-    depth: index - axis.height / 2,
-  }))
-  const levels = sampleBrightness(image, axis, section)
-  return levels.length > section.length / 2 ? getRange(levels) : Infinity
+  return { centerline, height: thresholds.bandWidth * nearestLine.height }
 }
 
 /** Leaves out the `points` outside the image. */

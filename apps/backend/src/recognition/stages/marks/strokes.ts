@@ -22,7 +22,9 @@ import { MARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = MARK_THRESHOLDS.strokes
 
-const LINE_SAMPLE_COUNT = 32
+/** About one for each character of a full line. */
+const LINE_SAMPLE_COUNT = 64
+const PEAK_QUANTILE = 0.9
 
 /** The pixels of a connected pen stroke, in image coordinates. */
 export type Stroke = ImagePoint[]
@@ -56,15 +58,25 @@ export function sampleMap(
   )
 }
 
+/** Returns the probability that a tenth of `stroke` reaches in the map `name`. */
+export function getPeakProbability(page: SegmentedPage, name: MapName, stroke: Stroke): number {
+  return getQuantile(sampleMap(page, name, stroke), PEAK_QUANTILE)
+}
+
+/** Returns the probabilities of the map `name` at evenly spaced points of `line`. */
+export function sampleMapAlongLine(page: SegmentedPage, name: MapName, line: TextLine): number[] {
+  const spacing = getLineLength(line) / LINE_SAMPLE_COUNT
+  const points = Array.from(
+    { length: LINE_SAMPLE_COUNT },
+    (_, index) => getLineFrame(line, (index + 0.5) * spacing).origin
+  )
+  return sampleMap(page, name, points)
+}
+
 /** The detector also finds handwriting, which no mark selects. */
 export function selectPrintedLines(page: SegmentedPage): IndexedLine[] {
   return page.lines.flatMap((line, lineIndex) => {
-    const spacing = getLineLength(line) / LINE_SAMPLE_COUNT
-    const points = Array.from(
-      { length: LINE_SAMPLE_COUNT },
-      (_, index) => getLineFrame(line, (index + 0.5) * spacing).origin
-    )
-    const getInk = (name: MapName): number => getSum(sampleMap(page, name, points))
+    const getInk = (name: MapName): number => getSum(sampleMapAlongLine(page, name, line))
     return getInk("print") > getInk("handwriting") ? { ...line, lineIndex } : []
   })
 }
@@ -79,7 +91,7 @@ export function findStrokes({ maps, image }: SegmentedPage, names: MapName[]): S
   const getPeak = (pixels: Int32Array): number =>
     getQuantile(
       pixels.map(index => data[index]),
-      0.9
+      PEAK_QUANTILE
     )
   const isInk = (index: number): boolean => data[index] > 255 * thresholds.minProbability
   const dilatedInk = new Uint8Array(data.length)

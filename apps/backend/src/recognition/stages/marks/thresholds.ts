@@ -9,16 +9,26 @@ export const MARK_THRESHOLDS = {
     minHookLength: 0.04,
     /** Readers mark a longer passage in the margin, so such brackets are no pair. */
     maxLineCount: 12,
-    certainProbability: 0.75,
+    /** The mean of a pair in the `enclosure` map. Printed parentheses stay below it. */
+    minPeakProbability: 0.5,
   },
 
   coveredSpans: {
     /** A span continues over positions with `minProbability`, and over gaps of `maxGap`. */
-    minProbability: 0.1,
+    minProbability: 0.75,
     maxGap: 0.6,
     /** It needs `minCertainLength` of positions with `certainProbability`. */
-    certainProbability: 0.8,
+    certainProbability: 0.85,
     minCertainLength: 1,
+  },
+
+  lineMarks: {
+    /** In the maps of marked text, anywhere on a line. Pale highlighter stays far below 0.5. */
+    minCandidateProbability: 0.05,
+    /** In the same maps, on average along an underline. */
+    minSpanProbability: 0.05,
+    /** With this anywhere in the map of highlighted text, every line is a candidate. */
+    minHighlightProbability: 0.7,
   },
 
   loops: {
@@ -26,8 +36,10 @@ export const MARK_THRESHOLDS = {
     minEdgeRatio: 0.7,
     /** From an enclosed line to the line that its loop seems to underline. */
     maxLineDistance: 2,
-    /** In the `underlinedText` map, for text above an edge that is also a real underline. */
-    minUnderlineProbability: 0.5,
+    /** The fraction of an underline that must lie along a loop to be its edge. */
+    minEdgeOverlap: 0.7,
+    /** In the `enclosure` and `marginMark` maps together, where a loop crosses a line. */
+    minSideProbability: 0.4,
   },
 
   marginLines: {
@@ -37,13 +49,16 @@ export const MARK_THRESHOLDS = {
     maxOverlap: 1,
     /** A shorter line does not show the edge of a column. */
     minColumnWidth: 4,
+    /** In reading order, between two lines of one mark. */
+    maxSkippedLineCount: 2,
   },
 
   marginMarks: {
     minHeight: 0.6,
     /** Higher than for other strokes, because no second stroke confirms a margin mark. */
-    minPeakProbability: 0.5,
-    minSingleLineProbability: 0.8,
+    minPeakProbability: 0.7,
+    /** Beside a single line, the stroke could be one of its glyphs or the end of a highlight. */
+    minSingleLineProbability: 0.92,
     /** Of a corner, a tick, a star or an arrow. */
     maxSymbolHeight: 3.5,
     maxSlope: 0.25,
@@ -54,11 +69,8 @@ export const MARK_THRESHOLDS = {
   },
 
   paperEdges: {
-    /** How far an edge is followed past each end of a stroke, and in how wide a band. */
-    continuationLength: 4,
-    sectionWidth: 0.8,
-    /** Relative to the contrast of the stroke itself. */
-    minContrastRatio: 0.4,
+    /** Of the band along an edge, at whose borders the paper is compared. */
+    bandWidth: 0.8,
     /** The brightness of the paper on one side of a pen line over that on the other. */
     minSideRatio: 0.9,
   },

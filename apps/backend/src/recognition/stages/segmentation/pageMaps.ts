@@ -1,4 +1,4 @@
-/** The network's output channels, in order. A pixel can be in several maps. */
+/** The names of the network's outputs. A pixel can be in several maps. */
 export const MAP_NAMES = [
   /** Ink of printed characters. */
   "print",

@@ -52,16 +52,16 @@ export async function runSegmentation(
   const session = await models.getSession(NETWORK_PATH)
   // ONNX Runtime rejects shared memory, so the pixels are copied.
   const pixels = new Tensor("uint8", new Uint8Array(image.data), [1, image.height, image.width, 3])
-  const { maps } = await session.run({ pixels })
-  const [, , rowCount, columnCount] = maps.dims
-  const values = maps.data as Uint8Array
+  const outputs = await session.run({ pixels })
+  const [, , rowCount, columnCount] = outputs.page.dims
   const [left, top, width, height] = [frame.left, frame.top, frame.width, frame.height].map(
     length => (length * rowCount) / image.height
   )
-  const entries = MAP_NAMES.map((name, mapIndex) => {
+  const entries = MAP_NAMES.map(name => {
+    const values = outputs[name].data as Uint8Array
     const map = new Uint8Array(width * height)
     for (let row = 0; row < rowCount; row++) {
-      const start = (mapIndex * rowCount + row) * columnCount
+      const start = row * columnCount
       map.set(values.subarray(start, start + columnCount), (top + row) * width + left)
     }
     return [name, map]
