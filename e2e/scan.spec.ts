@@ -8,7 +8,6 @@ async function openBook(page, app, options = { consent: true }) {
 }
 
 async function scanPages(page, pageCount) {
-  await tapButton(page, "More ways to add")
   await tapButton(page, "Scan pages")
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) await tapButton(page, "Take photo")
   await expect(getButton(page, `Done · ${pageCount}`)).toBeVisible()

@@ -9,7 +9,6 @@ async function openScanner(app, phone, backend) {
   await addBook(app)
   await allowRecognition(app, backend.url)
   await app.tap("Walden, 0 notes")
-  await app.tap("More ways to add")
   await app.tap("Scan pages")
 }
 

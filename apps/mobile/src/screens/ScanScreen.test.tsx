@@ -17,7 +17,6 @@ async function openScanner(setUpControls = () => {}) {
     setUpControls(library.controls)
   })
   await pressButton(/^Walden.*0 notes/)
-  await pressButton("More ways to add")
   await pressButton("Scan pages")
   return library
 }

@@ -11,6 +11,7 @@ export const camera = {
     message: "Another app may be using it. Close that app, then try again.",
   },
   scan: {
+    label: "Scan",
     action: "Scan pages",
     hint: "Include the margins",
     empty: "One tap for each marked page. Tap Done after the last.",

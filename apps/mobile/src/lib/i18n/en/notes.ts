@@ -2,7 +2,7 @@ export const notes = {
   capture: "Capture",
   importPhotos: "Import photos",
   typeNote: "Type a note",
-  more: { label: "More", action: "More ways to add", title: "Add notes" },
+  more: { action: "More ways to add", title: "Add notes" },
   view: { label: "View", list: "List", read: "Read" },
   shortPage: "p. {{page}}",
   finished: { done: "Done", appended: "In vault" },

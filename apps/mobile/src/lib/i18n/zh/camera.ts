@@ -14,6 +14,7 @@ export const camera: ChineseCatalog<typeof english> = {
     message: "相机可能被其他应用占用。请关闭该应用后重试。",
   },
   scan: {
+    label: "连拍",
     action: "连拍书页",
     hint: "请把页边也拍进去",
     empty: "每个有标记的书页拍一张，拍完后点“完成”。",

@@ -5,7 +5,7 @@ export const notes: ChineseCatalog<typeof english> = {
   capture: "拍书页",
   importPhotos: "导入照片",
   typeNote: "手动输入笔记",
-  more: { label: "更多", action: "更多添加方式", title: "添加笔记" },
+  more: { action: "更多添加方式", title: "添加笔记" },
   view: { label: "视图", list: "列表", read: "阅读" },
   shortPage: "{{page}}\u00a0页",
   finished: { done: "已完成", appended: "已入库" },
