@@ -30,7 +30,7 @@ export function CaptureBar({ bookId }: { bookId: string }): ReactNode {
         icon={Plus}
         label={t("notes.more.action")}
         onPress={() => showActionMenu(t("notes.more.title"), otherActions)}
-        className="h-13 w-12 rounded-xl bg-muted"
+        className="h-13 w-12 self-center rounded-xl bg-muted"
       />
       <Button
         isInBar
