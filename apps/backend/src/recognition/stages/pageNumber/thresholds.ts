@@ -27,8 +27,8 @@ export const PAGE_NUMBER_THRESHOLDS = {
 
   printedLines: {
     sampleCount: 40,
-    /** Of a line's mean handwriting probability to that of print. */
-    maxHandwritingRatio: 2,
+    /** Of a line's mean handwriting probability to that of print. A lone numeral is often in both. */
+    maxHandwritingRatio: 5,
     /** Of the outline of a glyph. That of a lone thin digit is faint. */
     minGlyphProbability: 0.2,
     /** In heights of a body line. */
