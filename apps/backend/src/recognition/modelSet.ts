@@ -34,7 +34,7 @@ export interface ModelSet {
   detector: DetectorModel
   recognizers: Record<HandwritingRecognizerName, RecognizerModel>
   latinStrip: {
-    /** The number of rows for the Latin recognizer. The accurate one gets 48. */
+    /** The number of rows for the Latin recognizer and the later accurate passes. */
     height: number
     /** The accurate recognizer's stretch over that of the Latin one. */
     accurateStretch: number

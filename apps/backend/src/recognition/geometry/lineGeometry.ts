@@ -27,9 +27,6 @@ export function extendLine(line: TextLine, extension: number): TextLine {
   return sliceLine(line, { start: -margin, end: getLineLength(line) + margin })
 }
 
-export function scaleLine({ centerline, height }: TextLine, scale: number): TextLine {
-  return {
-    centerline: centerline.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
-    height: height * scale,
-  }
+export function scaleHeight({ centerline, height }: TextLine, ratio: number): TextLine {
+  return { centerline, height: ratio * height }
 }

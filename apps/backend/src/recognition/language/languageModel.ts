@@ -1,5 +1,11 @@
 import { createFrequencyTable, type FrequencyTable } from "./frequencyTable"
-import { getWordProbabilities, PAIR_COUNTS_PATH, readCounts, WORD_COUNTS_PATH } from "./lexicon"
+import {
+  type FrequencyEntry,
+  getWordProbabilities,
+  PAIR_COUNTS_PATH,
+  readCounts,
+  WORD_COUNTS_PATH,
+} from "./lexicon"
 import { createSpellingModel, WORD_END } from "./spellingModel"
 
 /**
@@ -24,6 +30,14 @@ const POSSESSIVE_PROBABILITY = 0.01
 const PRINTED_WORD_PROBABILITY = 0.15
 /** Fewer printed words than this do not get more of that probability each. */
 const MIN_PRINTED_WORD_COUNT = 100
+/** Shorthand and reactions that are common in notes and rare in edited text. "w" is for "w/". */
+// prettier-ignore
+const NOTE_WORDS = [
+  "aha", "cf", "ch", "def", "eg", "esp", "etc", "ex", "ha", "haha", "hm", "hmm", "huh", "ie", "lol",
+  "nb", "ok", "omg", "pg", "pp", "ppl", "re", "ref", "ugh", "vs", "w", "wow", "wtf", "yes", "yikes",
+]
+/** The probability of each, about that of "important" in edited text. */
+const NOTE_WORD_PROBABILITY = 0.0005
 /** Both leave some of a word's probability to the pairs that were not counted. */
 const PAIR_DISCOUNT = 0.9
 const UNSEEN_PAIR_COUNT = 20
@@ -47,15 +61,18 @@ export function createEnglishModel(printedText: string): LanguageModel {
       .match(/[a-z]+('[a-z]+)*/g) ?? []
   const tokenProbability =
     PRINTED_WORD_PROBABILITY / Math.max(tokens.length, MIN_PRINTED_WORD_COUNT)
-  const printedWords = createFrequencyTable(tokens.map(token => [token, tokenProbability]))
+  const favoredWords = createFrequencyTable([
+    ...tokens.map((token): FrequencyEntry => [token, tokenProbability]),
+    ...NOTE_WORDS.map((word): FrequencyEntry => [word, NOTE_WORD_PROBABILITY]),
+  ])
 
   function createScorer(lookUp: keyof FrequencyTable, ending: string): LanguageModel["scoreWord"] {
     const getUnigram = memoizeByKey(letters => {
       const owner = /^(.+)'s?$/.exec(letters)?.[1]
-      const ownerProbability = owner ? words.getWeight(owner) + printedWords.getWeight(owner) : 0
+      const ownerProbability = owner ? words.getWeight(owner) + favoredWords.getWeight(owner) : 0
       return (
         words[lookUp](letters) +
-        printedWords[lookUp](letters) +
+        favoredWords[lookUp](letters) +
         POSSESSIVE_PROBABILITY * ownerProbability +
         UNKNOWN_WORD_PROBABILITY * getSpellingProbability(letters + ending) +
         ABBREVIATION_PROBABILITY * ABBREVIATION_LETTER_PROBABILITY ** letters.length

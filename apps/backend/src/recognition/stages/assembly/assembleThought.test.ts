@@ -7,7 +7,7 @@ import { assembleThought } from "./assembleThought"
 const PAGE = { image: { width: 1000, height: 1000 }, quarterTurnCount: 0 }
 const CHARACTER_WIDTH = 10
 
-function createRow(text, { y = 100, confidence = 1, alternatives = [] } = {}) {
+function createRow(text, { y = 100, confidence = 1, legibility = 5, alternatives = [] } = {}) {
   const words = findWords(text).map(({ start, end }) => ({
     text: text.slice(start, end),
     textOffset: start,
@@ -16,7 +16,7 @@ function createRow(text, { y = 100, confidence = 1, alternatives = [] } = {}) {
     isLowConfidence: alternatives.length > 0,
     alternatives,
   }))
-  return { ...createLine({ y }), text, confidence, words }
+  return { ...createLine({ y }), text, confidence, legibility, words }
 }
 
 function getTexts({ text }, ranges) {
@@ -55,21 +55,51 @@ it("keeps the flag and the alternatives of a word", () => {
 })
 
 it("leaves an illegible row out of its remark", () => {
-  const rows = [createRow("mmw", { confidence: 0.01 }), createRow("true")]
+  const rows = [createRow("mmw", { confidence: 0.01, legibility: -9 }), createRow("true")]
 
   expect(assembleThought(PAGE, [rows]).text).toBe("true")
 })
 
 it.each([
-  [0.3, "so true"],
-  [0.9, "so true now"],
-])("with a thin row read at confidence %d, returns %j", (confidence, expected) => {
+  [-5, "so true"],
+  [5, "so true now"],
+])("with a thin row of legibility %d, returns %j", (legibility, expected) => {
   const thinRow = {
-    ...createRow("now", { confidence }),
+    ...createRow("now", { confidence: 0.3, legibility }),
     ...createLine({ y: 130, right: 200, height: 12 }),
   }
 
   expect(assembleThought(PAGE, [[createRow("so true"), thinRow]]).text).toBe(expected)
+})
+
+it("returns no remark for ink that does not read as words", () => {
+  const row = createRow("area aside", { confidence: 0.2, legibility: -6 })
+
+  expect(assembleThought(PAGE, [[row]]).text).toBe("")
+})
+
+it("keeps a confident reading of words that the prior lacks", () => {
+  const row = createRow("Zeitgeist", { confidence: 0.9, legibility: -6 })
+
+  expect(assembleThought(PAGE, [[row]]).text).toBe("Zeitgeist")
+})
+
+it("keeps the line of each item of a numbered list", () => {
+  const rows = ["1. who is", "speaking", "2. and why"].map(text => createRow(text))
+
+  expect(assembleThought(PAGE, [rows]).text).toBe("1. who is speaking\n2. and why")
+})
+
+it.each([
+  [["salt", "a loaf of rye bread", "tea", "figs"], "\n"],
+  [["this is not", "how it was", "told", "beforehand"], " "],
+])("joins the rows %j with %j", (texts, separator) => {
+  const rows = texts.map(text => ({
+    ...createRow(text),
+    ...createLine({ left: 0, right: text.length * CHARACTER_WIDTH, y: 100 }),
+  }))
+
+  expect(assembleThought(PAGE, [rows]).text).toBe(texts.join(separator))
 })
 
 it.each(["x", "12", "?"])("returns no remark for a lone %s", text => {

@@ -1,10 +1,10 @@
-import type { RecognizedWord, ThoughtResponse } from "@margent/shared"
+import { type RecognizedWord, startsWithListMarker, type ThoughtResponse } from "@margent/shared"
 
 import { getBoundingRectangle, type NormalizedRectangle } from "../../geometry/coordinates"
 import { getLineLength } from "../../geometry/textLine"
 import type { Page } from "../page"
-import { type HandwrittenLine, isLegible } from "../reading/handwriting/readRemarks"
-import { composeText, type SourceLine } from "./composeText"
+import { type HandwrittenLine, isLegible, isWriting } from "../reading/handwriting/readRemarks"
+import { type BreakKind, composeText, type SourceLine } from "./composeText"
 import { getSpanBox } from "./selectionBoxes"
 import { ASSEMBLY_THRESHOLDS } from "./thresholds"
 
@@ -22,6 +22,7 @@ export function assembleThought(
 ): Required<ThoughtResponse> {
   const linesByRemark = remarks
     .map(selectLegibleRows)
+    .filter(rows => rows.some(isWriting))
     .filter(rows => REMARK_PATTERN.test(rows.map(row => row.text).join("")))
     .map(rows => getSourceLines(page, rows))
   const { text, words, paragraphs } = composeText(linesByRemark.flat())
@@ -40,16 +41,17 @@ function selectLegibleRows(rows: HandwrittenLine[]): HandwrittenLine[] {
   const [longestRow] = rows.toSorted(
     (first, second) => getLineLength(second) - getLineLength(first)
   )
-  const isCutOff = ({ height, confidence }: HandwrittenLine): boolean =>
-    height < thresholds.thinRowHeightRatio * longestRow.height &&
-    confidence < thresholds.minThinRowConfidence
-  return rows.filter(row => isLegible(row) && !isCutOff(row))
+  const minHeight = thresholds.thinRowHeightRatio * longestRow.height
+  return rows.filter(row => isLegible(row) && (row.height >= minHeight || isWriting(row)))
 }
 
 function getSourceLines(page: PageFrame, rows: HandwrittenLine[]): SourceLine<RecognizedWord>[] {
+  const isList = isUnmarkedList(rows)
+  const getBreak = (row: HandwrittenLine): BreakKind =>
+    isList || startsWithListMarker(row.text) ? "line" : "wrap"
   return rows.map((row, index) => ({
     text: row.text,
-    breakBefore: index === 0 ? "paragraph" : "wrap",
+    breakBefore: index === 0 ? "paragraph" : getBreak(row),
     words: row.words.map(word => ({
       start: word.textOffset,
       end: word.textOffset + word.text.length,
@@ -58,6 +60,16 @@ function getSourceLines(page: PageFrame, rows: HandwrittenLine[]): SourceLine<Re
       alternatives: word.alternatives,
     })),
   }))
+}
+
+/** Prose wraps only where the next word does not fit, whereas most items of a list end earlier. */
+function isUnmarkedList(rows: HandwrittenLine[]): boolean {
+  const width = Math.max(...rows.map(getLineLength))
+  const earlyEndCount = rows.slice(1).filter(({ words: [word], height }, index) => {
+    const freeLength = width - getLineLength(rows[index])
+    return freeLength > word.end - word.start + thresholds.minListShortfall * height
+  }).length
+  return earlyEndCount >= Math.max(thresholds.minEarlyEndCount, (rows.length - 1) / 2)
 }
 
 function getBoundingBox(boxes: NormalizedRectangle[]): NormalizedRectangle {

@@ -1,9 +1,11 @@
 /** The tunable values of this stage, by the module that uses them. */
 export const ASSEMBLY_THRESHOLDS = {
   assembleThought: {
-    /** Relative to the remark's longest row. A thinner row needs this reading confidence. */
+    /** Relative to the remark's longest row. A thinner row must read as words. */
     thinRowHeightRatio: 0.6,
-    minThinRowConfidence: 0.5,
+    /** In line heights: what must remain of a row after the next word, for it to have ended early. */
+    minListShortfall: 1,
+    minEarlyEndCount: 2,
   },
 
   lineBreaks: {

@@ -14,6 +14,12 @@ it("follows the maps where the ink head is undecided", () => {
   expect(combineSteps({ ...HANDWRITING, page: 1 }, AMBIGUOUS_TEXT).handwriting).toBeGreaterThan(0.6)
 })
 
+it("follows the maps where they rule out handwriting", () => {
+  const mapStep = { other: 0, print: 1, handwriting: 0, page: 1 }
+
+  expect(combineSteps(mapStep, HANDWRITING).print).toBe(1)
+})
+
 it("sees no text off the page", () => {
   expect(combineSteps({ ...HANDWRITING, page: 0 }, HANDWRITING).other).toBe(1)
 })

@@ -1,13 +1,11 @@
 import { getLineLength, type TextLine } from "../../geometry/textLine"
-import type { RgbImage } from "../../image/rasterImage"
-import { defineTask, type TaskRunner } from "../../runtime/task"
+import type { TaskRunner } from "../../runtime/task"
 import { getSum } from "../../statistics"
 import { sampleProfile } from "../marks/coveredSpans"
 import type { SegmentedPage, TargetLine } from "../page"
-import { measureInkColors } from "./inkColor"
 import { runInkHeadTask } from "./inkHead"
 import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
-import { addStyleEvidenceTask, type ClassifiedLine } from "./styleEvidence"
+import { isLoosePaper } from "./loosePaper"
 import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.classifyInk
@@ -41,34 +39,13 @@ export async function classifyInk(
   line: TextLine,
   runner: TaskRunner
 ): Promise<InkSpan[]> {
-  return segmentInk(await classifySteps(page, line, runner), STEP_LENGTH * line.height)
+  const stepSize = STEP_LENGTH * line.height
+  const spans = segmentInk(await classifySteps(page, line, runner), stepSize)
+  if (spans.some(isClearHandwriting) || !isLoosePaper(page.maps)) return spans
+  // The ink head takes a short, neat row for print, which is improbable on such paper.
+  const mapSpans = segmentInk(sampleMaps(page, line), stepSize)
+  return mapSpans.some(isClearHandwriting) ? mapSpans : spans
 }
-
-/** Like `classifyInk` for all `lines` of a page, whose clear parts settle those of a similar style. */
-export async function classifyPageInk(
-  page: SegmentedImage,
-  lines: readonly TextLine[],
-  runner: TaskRunner
-): Promise<InkSpan[][]> {
-  const classifiedLines = await Promise.all(
-    lines.map(async line => {
-      const steps = await classifySteps(page, line, runner)
-      return runner.run(addInkColorsTask, { image: page.image, line, steps })
-    })
-  )
-  const revisedLines = await runner.run(addStyleEvidenceTask, { lines: classifiedLines })
-  return revisedLines.map(({ line, steps }) => segmentInk(steps, STEP_LENGTH * line.height))
-}
-
-export function addInkColors({
-  image,
-  line,
-  steps,
-}: Omit<ClassifiedLine, "colors"> & { image: RgbImage }): ClassifiedLine {
-  return { line, steps, colors: measureInkColors(image, line).slice(0, steps.length) }
-}
-
-const addInkColorsTask = defineTask(import.meta.url, addInkColors)
 
 /** The ink head checks what the maps call handwriting. */
 async function classifySteps(
@@ -105,7 +82,8 @@ function resampleValue<Value>(values: Value[], index: number, length: number): V
 
 /** Returns the weighted geometric mean of both steps, with what is off the page as "other". */
 export function combineSteps(mapStep: MapStep, headStep: InkStep): InkStep {
-  const { headWeight, mapProbabilityFloor } = thresholds
+  const { headWeight, mapProbabilityFloor, minMapRatio } = thresholds
+  if (mapStep.handwriting < minMapRatio * mapStep.print) return mapStep
   const [other, print, handwriting] = (["other", "print", "handwriting"] as const).map(
     name => (mapStep[name] + mapProbabilityFloor) ** (1 - headWeight) * headStep[name] ** headWeight
   )

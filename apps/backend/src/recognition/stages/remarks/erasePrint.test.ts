@@ -1,32 +1,32 @@
 import { expect, it } from "vitest"
 
 import { createLine } from "../../test/fixtures"
-import { erasePrint, INK_IMAGE_LONG_EDGE_PX } from "./erasePrint"
+import { erasePrint } from "./erasePrint"
 
-const WIDTH = INK_IMAGE_LONG_EDGE_PX
-const HEIGHT = 64
-const PRINT_ROW = 12
-const PENCIL_ROW = 50
+const SIZE = 100
+const [PAPER_LEVEL, INK_LEVEL] = [150, 20]
+const PRINTED_LINE = createLine({ left: 0, right: SIZE, y: 30, height: 20 })
 
-async function getErasedLevel(row) {
-  const data = new Uint8Array(3 * WIDTH * HEIGHT).fill(150)
-  data.fill(20, 3 * WIDTH * PRINT_ROW, 3 * WIDTH * (PRINT_ROW + 1))
-  data.fill(115, 3 * WIDTH * PENCIL_ROW, 3 * WIDTH * (PENCIL_ROW + 1))
-  const inkImage = await erasePrint({
-    image: { data, width: WIDTH, height: HEIGHT, channels: 3 },
-    printedLines: [createLine({ left: 0, right: WIDTH, y: PRINT_ROW })],
+/** Returns the level of a stroke along `row` after the erasure. The print map covers it. */
+function getErasedLevel(row, handwritingProbability) {
+  const data = new Uint8Array(3 * SIZE * SIZE).fill(PAPER_LEVEL)
+  data.fill(INK_LEVEL, 3 * SIZE * row, 3 * SIZE * (row + 1))
+  const image = erasePrint({
+    image: { data, width: SIZE, height: SIZE, channels: 3 },
+    maps: { width: 1, height: 1, print: [255], handwriting: [255 * handwritingProbability] },
+    printedLines: [PRINTED_LINE],
   })
-  return inkImage.data[3 * (row * WIDTH + WIDTH / 2)]
+  return image.data[3 * (row * SIZE + SIZE / 2)]
 }
 
-it("erases a printed line", async () => {
-  expect(await getErasedLevel(PRINT_ROW)).toBe(255)
+it("replaces print with its paper", () => {
+  expect(getErasedLevel(30, 0)).toBe(PAPER_LEVEL)
 })
 
-it("whitens dim paper", async () => {
-  expect(await getErasedLevel(PENCIL_ROW - 10)).toBe(255)
+it("keeps handwriting that crosses a printed line", () => {
+  expect(getErasedLevel(30, 0.5)).toBe(INK_LEVEL)
 })
 
-it("darkens a pencil stroke", async () => {
-  expect(await getErasedLevel(PENCIL_ROW)).toBeLessThan(90)
+it("keeps ink outside the printed lines", () => {
+  expect(getErasedLevel(70, 0)).toBe(INK_LEVEL)
 })

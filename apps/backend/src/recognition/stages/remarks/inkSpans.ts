@@ -73,11 +73,10 @@ function getEvidence({ other, print, handwriting }: InkStep): number {
  * that ends in handwriting over the best that ends in print.
  */
 function decodeClasses(steps: InkStep[]): InkSpan["inkClass"][] {
-  const bias = thresholds.handwrittenLineBias * Math.max(0, getMean(steps.map(getEvidence)))
   let advantage = 0
   const advantages = steps.map((step, stepIndex) => {
     const changeCost = getChangeCost(steps, stepIndex)
-    advantage = clampNumber(advantage, -changeCost, changeCost) + getEvidence(step) + bias
+    advantage = clampNumber(advantage, -changeCost, changeCost) + getEvidence(step)
     return advantage
   })
 

@@ -7,11 +7,55 @@ export const REMARK_THRESHOLDS = {
     headWeight: 0.75,
     /** Keeps the maps from overruling the head. */
     mapProbabilityFloor: 0.1,
+    /** Where the `handwriting` map is below this fraction of the `print` map, they do overrule it. */
+    minMapRatio: 0.01,
+  },
+
+  detectBlockRows: {
+    /** The size to which a printed line is scaled. Handwriting is from half to three times that. */
+    lineHeightPx: 26,
+    /** Around the block's ink, whose faint strokes the map lacks. */
+    margin: 1.2,
+    /** Radians. A steeper row is detected better in another direction. */
+    maxRowAngle: 0.4,
+    /** The detector's band is taller around darkened, irregular writing than around print. */
+    heightRatio: 0.85,
+    /** Fraction of the paper's light that grain and most show-through absorb. */
+    noiseAbsorption: 0.02,
+    /** The pixels above this quantile of absorption become black. */
+    inkQuantile: 0.995,
+    /** Limits the gain on blank paper. */
+    minInkAbsorption: 0.1,
+  },
+
+  erasePrint: {
+    /** Includes the ascenders and descenders. */
+    bandHeight: 1.3,
+    /** Low, so that the blurred edge of a glyph is erased too. */
+    minPrintProbability: 0.05,
+    /** Low, because a lost stroke spoils a reading more than a remnant of print. */
+    maxHandwritingProbability: 0.2,
+    /** Of the levels in a line. Print covers less than half of it. */
+    paperQuantile: 0.75,
   },
 
   findRows: {
     /** A band of the map often ends before its last letter does. */
     bandExtension: 0.7,
+    /** Radians. The line detector fits a steeper row badly. */
+    maxLevelAngle: 0.25,
+    /** Radians. */
+    searchAngles: [-60, -30, 0, 30, 60, 90].map(degrees => (degrees * Math.PI) / 180),
+    /** Above that of a detected line, because each of many candidates is a chance of an error. */
+    minCandidateConfidence: 0.96,
+    levelRowHeight: 1.3,
+    /** A row with more of its length in level rows only repeats them. */
+    maxRepeatedCoverage: 0.8,
+  },
+
+  fragments: {
+    /** Relative to the image's long edge. A thinner row is a stroke or a speck. */
+    minRowHeightRatio: 0.008,
     /** A shorter level row that passes only upside down is mostly show-through. */
     minUpsideDownLength: 5,
     /** The recognizers expect some paper before and after the text. */
@@ -22,12 +66,6 @@ export const REMARK_THRESHOLDS = {
     minPrintEvidence: 15,
     /** Blurred print gathers evidence over its length, but is nowhere certain. */
     minConfidence: 0.7,
-    /** The detector's line fits its glyphs better, so a map row must be this much longer to win. */
-    detectedLengthWeight: 1.5,
-    /** The middle of a row, which the centerline of no other row enters. */
-    coreHeight: 0.7,
-    /** A row with more of its length in the cores of print or of better rows repeats them. */
-    maxCoverage: 0.4,
   },
 
   groupRemarks: {
@@ -38,13 +76,23 @@ export const REMARK_THRESHOLDS = {
     maxAngleDifference: 0.6,
   },
 
+  inkBlocks: {
+    minInkProbability: 0.25,
+    /** The middle of a printed line, whose ink is not a note. */
+    coreHeight: 0.6,
+    /** A row with its ascenders and descenders. */
+    rowHeight: 1.5,
+    /** Ink up to one or two cells apart is one block. */
+    cellSize: 0.5,
+    /** In square line heights: about one small letter. */
+    minInkArea: 0.12,
+  },
+
   inkSpans: {
     // Costs in nats of a change between print and handwriting. At a true boundary there is a gap, or
     // the probabilities change abruptly. Around a misclassified word they change gradually.
     boundaryChangeCost: 0.5,
     gradualChangeCost: 20,
-    /** Share of a handwritten line's mean evidence that each step gets, so that neat words stay in. */
-    handwrittenLineBias: 0.5,
     /** Caps the evidence of one step, because the head is overconfident on unfamiliar ink. */
     probabilityFloor: 0.02,
     /** A step holds text when its probability of "other" is below this. */
@@ -64,8 +112,17 @@ export const REMARK_THRESHOLDS = {
 
   readNearbyPrint: {
     lineCount: 10,
-    /** A line with more of its length in handwritten rows is not read as print. */
-    maxRowCoverage: 0.5,
+  },
+
+  selectRows: {
+    /** The middle of a row, which the centerline of no other row enters. */
+    coreHeight: 0.7,
+    /** A row with more of its length in the cores of other lines covers the same ink. */
+    maxCoverage: 0.4,
+    /** Radians. A steeper row may run either way. */
+    minSteepAngle: 1,
+    /** Bounds the time on a page with many slanted notes. */
+    maxScoredRowCount: 60,
   },
 
   traceRows: {

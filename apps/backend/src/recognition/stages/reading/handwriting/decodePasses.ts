@@ -23,11 +23,13 @@ export interface HandwritingReading {
   text: string
   /** The probability of `text` in its best pass, as a geometric mean per character. */
   confidence: number
+  /** In nats: the log odds that the row is writing that reads as `text`, rather than a scribble. */
+  legibility: number
   words: HandwrittenWord[]
 }
 
 interface DecodingInput {
-  /** One or two readings of a line, the more accurate first. */
+  /** Readings of one line. The first one locates its words. */
   passes: Pick<LineReading, "steps" | "stepSize">[]
   lineHeight: number
   /** The texts of the adjacent rows of the remark. */
@@ -39,7 +41,8 @@ interface DecodingInput {
 /** Returns the text that best explains all `passes`. */
 export function decodePasses(input: DecodingInput): HandwritingReading {
   const { passes, lineHeight, previousText = "", nextText = "", printedText = "" } = input
-  const start = extendPrefix(createEmptyPrefix(createEnglishModel(printedText)), `${previousText} `)
+  const emptyPrefix = createEmptyPrefix(createEnglishModel(printedText))
+  const start = extendPrefix(emptyPrefix, `${previousText} `)
   const lineSteps = passes.map(({ steps }) => steps)
   const [best] = rankHypotheses(lineSteps, start, ` ${nextText}`)
   const alignments = lineSteps.map(steps => alignText(createEmissions(steps), best.text))
@@ -73,11 +76,22 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
   })
   const logLikelihood = Math.max(...alignments.map(alignment => alignment.logLikelihood))
   const confidence = Math.exp(logLikelihood / Math.max(1, best.text.length))
-  return { text: best.text.trim(), words, confidence }
+  const legibility =
+    best.logLikelihood + extendPrefix(emptyPrefix, `${best.text} `).score + getInkBonus(best.text)
+  return { text: best.text.trim(), words, confidence, legibility }
 }
 
 /** Runs on the accurate recognizer's worker, so that only one worker holds the language model. */
 export const decodePassesTask = defineTask(import.meta.url, decodePasses, () => "accurate")
+
+/** A longer text is less probable, but explains more ink. */
+function getInkBonus(text: string): number {
+  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0
+  return (
+    thresholds.letterInkBonus * countMatches(/[a-z\d]/gi) +
+    thresholds.hanInkBonus * countMatches(/\p{Script=Han}/gu)
+  )
+}
 
 /** Returns the texts that may stand between `start` and `followingText`, the best first. */
 function rankHypotheses(
@@ -102,8 +116,6 @@ function rankHypotheses(
 
 /** A power mean. Under a geometric mean, a pass that drops a word would veto that word. */
 function combineLikelihoods(logLikelihoods: number[]): number {
-  if (logLikelihoods.length === 1) return logLikelihoods[0]
-  const { passWeights, disagreementScale: scale } = thresholds
-  const roots = logLikelihoods.map((value, index) => Math.exp((passWeights[index] * value) / scale))
-  return scale * Math.log(getMean(roots))
+  const scale = thresholds.disagreementScale
+  return scale * Math.log(getMean(logLikelihoods.map(value => Math.exp(value / scale))))
 }

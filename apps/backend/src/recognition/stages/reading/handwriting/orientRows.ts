@@ -1,25 +1,23 @@
 import {
   getLineAngle,
   getLineLength,
+  isVerticalLine,
   reverseLine,
   sliceLine,
   type TextLine,
 } from "../../../geometry/textLine"
-import type { RgbImage } from "../../../image/rasterImage"
 import type { TaskRunner } from "../../../runtime/task"
 import { getSum } from "../../../statistics"
-import {
-  countConfidentGlyphs,
-  recognizeAccuratePassTask,
-  recognizeFirstPassTask,
-} from "./recognizePass"
+import type { ReadingContext } from "./readRemarks"
+import { countConfidentGlyphs, recognizeFirstPassTask } from "./recognizePass"
+import { scoreLegibility } from "./scoreLegibility"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.orientRows
 
 /** Returns the `rows` of one remark, turned by 180 degrees if they read better that way. */
 export async function orientRows(
-  image: RgbImage,
+  context: ReadingContext,
   rows: TextLine[],
   runner: TaskRunner
 ): Promise<TextLine[]> {
@@ -33,26 +31,22 @@ export async function orientRows(
       })
     )
 
-  async function scoreLine(line: TextLine, isAccurate: boolean): Promise<number> {
-    const input = { image, line, language: "mixed" } as const
-    const pass = await runner.run(recognizeFirstPassTask, input)
-    if (!isAccurate) return countConfidentGlyphs(pass)
-    const { widthScale } = pass
-    const accuratePass = await runner.run(recognizeAccuratePassTask, { ...input, widthScale })
-    return countConfidentGlyphs(pass) + countConfidentGlyphs(accuratePass)
-  }
-
-  async function measureLead(isAccurate: boolean): Promise<number> {
+  async function measureLead(scoreLine: (line: TextLine) => Promise<number>): Promise<number> {
     const [scores, turnedScores] = await Promise.all(
-      [samples, samples.map(reverseLine)].map(lines =>
-        Promise.all(lines.map(line => scoreLine(line, isAccurate)))
-      )
+      [samples, samples.map(reverseLine)].map(lines => Promise.all(lines.map(scoreLine)))
     )
     const uprightLead = thresholds.uprightLead * Math.cos(getLineAngle(samples[0]))
     return uprightLead + getSum(scores) - getSum(turnedScores)
   }
 
-  let lead = await measureLead(false)
-  if (Math.abs(lead) < thresholds.minFirstPassLead) lead = await measureLead(true)
+  const { image } = context
+  let lead = await measureLead(async line =>
+    countConfidentGlyphs(
+      await runner.run(recognizeFirstPassTask, { image, line, language: "mixed" })
+    )
+  )
+  if (Math.abs(lead) < thresholds.minFirstPassLead || isVerticalLine(samples[0])) {
+    lead = await measureLead(line => scoreLegibility(context, line, runner))
+  }
   return lead < 0 ? rows.map(reverseLine).reverse() : rows
 }

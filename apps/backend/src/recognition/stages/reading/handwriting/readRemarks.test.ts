@@ -51,13 +51,15 @@ describe.each(["Ask about this", "我不同意"])("orientRows for %s", text => {
   it("keeps an upright row", async () => {
     const { image, line } = await drawNote(text)
 
-    expect(await orientRows(image, [line], runner)).toEqual([line])
+    expect(await orientRows({ image, language: "mixed" }, [line], runner)).toEqual([line])
   })
 
   it("turns the row of a note that is upside down", async () => {
     const { image, line } = await drawNote(text, { rotationDegrees: 180 })
 
-    expect(await orientRows(image, [line], runner)).toEqual([reverseLine(line)])
+    expect(await orientRows({ image, language: "mixed" }, [line], runner)).toEqual([
+      reverseLine(line),
+    ])
   })
 })
 

@@ -8,7 +8,7 @@ import { decodePassesTask, type HandwritingReading } from "./decodePasses"
 import {
   getMeanConfidence,
   type Pass,
-  recognizeAccuratePassTask,
+  recognizeAccuratePassesTask,
   recognizeFirstPassTask,
 } from "./recognizePass"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
@@ -17,13 +17,16 @@ const thresholds = HANDWRITING_THRESHOLDS.readRemarks
 
 export interface HandwrittenLine extends TextLine, HandwritingReading {}
 
-export interface RemarksInput {
+export interface ReadingContext {
   image: RgbImage
-  /** The rows of each remark of a page, in reading order and direction. */
-  remarks: readonly TextLine[][]
   language: HandwritingLanguage
   /** Print near the remarks. Readers repeat its words, so they get a high prior. */
   printedText?: string
+}
+
+export interface RemarksInput extends ReadingContext {
+  /** The rows of each remark of a page, in reading order and direction. */
+  remarks: readonly TextLine[][]
 }
 
 /** Returns the rows of `remarks` with their text and words. */
@@ -40,10 +43,10 @@ export async function readRemarks(
     firstPasses.map(async (pass, index) => {
       if (!rereadPasses.includes(pass)) return [pass]
       const input = { ...inputs[index], widthScale: pass.widthScale }
-      const accuratePass = await runner.run(recognizeAccuratePassTask, input)
+      const accuratePasses = await runner.run(recognizeAccuratePassesTask, input)
       // On Han characters, the first pass adds more errors than it corrects.
-      const isChinese = accuratePass.steps.some(([{ text }]) => hasHan(text))
-      return isChinese ? [accuratePass] : [accuratePass, pass]
+      const isChinese = accuratePasses[0].steps.some(([{ text }]) => hasHan(text))
+      return isChinese ? accuratePasses : [...accuratePasses, pass]
     })
   )
 
@@ -81,7 +84,13 @@ export function selectPassesToReread(passes: Pass[]): Pass[] {
   return selectedPasses
 }
 
-export function isLegible({ text, confidence }: HandwritingReading): boolean {
+export function isLegible({ text, confidence, legibility }: HandwritingReading): boolean {
+  if (legibility >= thresholds.minLegibility) return true
   if (/\p{L}/u.test(text)) return confidence >= thresholds.minReadingConfidence
   return /\d/.test(text) && confidence >= thresholds.minNumberConfidence
+}
+
+/** Show-through, grain and page edges can look like ink, but do not read as words. */
+export function isWriting({ legibility, confidence }: HandwritingReading): boolean {
+  return legibility >= thresholds.minLegibility || confidence >= thresholds.minCertainConfidence
 }

@@ -1,5 +1,6 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
+import { scaleHeight } from "../../../geometry/lineGeometry"
 import { getLineLength, type TextLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleStrip, type StripOptions } from "../../../image/strip"
@@ -38,19 +39,31 @@ export async function recognizeFirstPass(input: PassInput, models: Models): Prom
 
 export const recognizeFirstPassTask = defineTask(import.meta.url, recognizeFirstPass)
 
-/** Takes the `widthScale` of the first pass. */
-export function recognizeAccuratePass(
+/** Reads `line` in two or three framings, whose errors differ. Takes the first pass's `widthScale`. */
+export async function recognizeAccuratePasses(
   { widthScale, ...input }: PassInput & Pick<Pass, "widthScale">,
   models: Models
-): Promise<Pass> {
-  const { accurateStretch } = models.modelSet.latinStrip
-  const stripOptions = widthScale ? { widthScale: accurateStretch * widthScale } : {}
-  return recognizePass(input, stripOptions, "accurate", models)
+): Promise<Pass[]> {
+  const readFraming = (heightRatio: number, stripOptions: StripOptions): Promise<Pass> => {
+    const line = scaleHeight(input.line, heightRatio)
+    return recognizePass({ ...input, line }, stripOptions, "accurate", models)
+  }
+  const { tallHeightRatio, tightHeightRatio, maxShortLength } = thresholds
+  if (!widthScale) return [await readFraming(1, {}), await readFraming(tallHeightRatio, {})]
+
+  const { height, accurateStretch } = models.modelSet.latinStrip
+  const stretch = accurateStretch * widthScale
+  const passes = [await readFraming(1, { widthScale: stretch })]
+  const isShort = getLineLength(input.line) <= maxShortLength * input.line.height
+  for (const ratio of isShort ? [tallHeightRatio, tightHeightRatio] : [tallHeightRatio]) {
+    passes.push(await readFraming(ratio, { height, widthScale: ratio * stretch }))
+  }
+  return passes
 }
 
-export const recognizeAccuratePassTask = defineTask(
+export const recognizeAccuratePassesTask = defineTask(
   import.meta.url,
-  recognizeAccuratePass,
+  recognizeAccuratePasses,
   () => "accurate"
 )
 

@@ -7,10 +7,11 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   decodePasses: {
-    /** Of the accurate pass and the first pass. */
-    passWeights: [1.2, 0.9],
     /** A pass loses its influence on a text that it scores this far below another pass. */
     disagreementScale: 20,
+    letterInkBonus: 1,
+    /** Han characters have no prior. One adds to the legibility above a probability of 0.6. */
+    hanInkBonus: 0.5,
   },
 
   orientRows: {
@@ -19,15 +20,18 @@ export const HANDWRITING_THRESHOLDS = {
     maxSampleLength: 6,
     /** In confident glyphs: the prior of a level, rightward row over its reverse. */
     uprightLead: 3,
-    /** Below this lead, the accurate recognizer also reads both directions. */
+    /** Below this lead, and for a steep row, both directions are read in full. */
     minFirstPassLead: 2,
   },
 
   readRemarks: {
-    /** The accurate recognizer's time steps for one page: about 12 CPU seconds, or 240 words. */
+    /** The time steps of one page that are reread: about 240 words. */
     maxAccurateStepCount: 3500,
     /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
     minReadingConfidence: 0.1,
+    minLegibility: 0.75,
+    /** A reading this confident is writing even if its words are unknown. */
+    minCertainConfidence: 0.85,
     /** Stray strokes are read as digits more often than as letters. */
     minNumberConfidence: 0.5,
   },
@@ -42,6 +46,11 @@ export const HANDWRITING_THRESHOLDS = {
     minCountConfidence: 0.8,
     widthScaleTolerance: 0.1,
     maxReadingCount: 3,
+    // Of the row's height. A tall strip keeps tall letters, and a tight one keeps out other rows.
+    tallHeightRatio: 1.4,
+    tightHeightRatio: 0.85,
+    /** In line heights. A longer row is not worth the time of the tight pass. */
+    maxShortLength: 9,
     /** A Han character takes the room of about two letters. */
     minHanRatio: 1 / 3,
     confidenceExponent: 3,
@@ -64,9 +73,11 @@ export const HANDWRITING_THRESHOLDS = {
     temperature: 1.5,
     /** The beam search lists no competitor that is further behind. */
     maxMargin: 7,
-    // A logistic regression, fitted to the words of held-out GNHK pages.
-    marginWeight: 0.78,
-    priorShiftWeight: 0.19,
-    minConfidence: 0.7,
+    // A logistic regression, fitted to the words of degraded GNHK lines and of real notes.
+    bias: 0.5,
+    marginWeight: 0.66,
+    priorShiftWeight: 0.08,
+    fitWeight: 0.35,
+    minConfidence: 0.8,
   },
 }

@@ -22,6 +22,12 @@ it("flags a word that only the word prior prefers", () => {
   expect(assessment).toMatchObject({ isLowConfidence: true, alternatives: ["whsle"] })
 })
 
+it("flags a word that leads its competitors but fits the ink badly", () => {
+  const assessment = assessWhale({ logLikelihood: -20, competitorLogLikelihood: -21 })
+
+  expect(assessment.isLowConfidence).toBe(true)
+})
+
 it("lists an alternative once, whatever its letter case and punctuation", () => {
   const hypotheses = ["new", "View,", "view", "...", "New!"].map(text => ({
     text,

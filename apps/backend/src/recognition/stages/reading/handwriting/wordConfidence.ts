@@ -39,7 +39,13 @@ export function assessWord(word: string, hypotheses: Hypothesis[]): WordAssessme
   // How far the word prior moved the reading from what the recognizers prefer.
   const priorShift =
     Math.max(...hypotheses.map(other => other.logLikelihood)) - matches[0].logLikelihood
-  const logit = thresholds.marginWeight * margin - thresholds.priorShiftWeight * priorShift
+  // Low for a scribble, even if no other word explains it better.
+  const fit = matches[0].logLikelihood / word.length
+  const logit =
+    thresholds.bias +
+    thresholds.marginWeight * margin -
+    thresholds.priorShiftWeight * priorShift +
+    thresholds.fitWeight * fit
   const confidence = 1 / (1 + Math.exp(-logit))
   const isLowConfidence = confidence < thresholds.minConfidence
   return {
