@@ -5,7 +5,7 @@ import { sampleProfile } from "../marks/coveredSpans"
 import type { SegmentedPage, TargetLine } from "../page"
 import { runInkHeadTask } from "./inkHead"
 import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
-import { isLoosePaper } from "./loosePaper"
+import { discardInkMaps, isLoosePaper } from "./loosePaper"
 import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.classifyInk
@@ -40,8 +40,10 @@ export async function classifyInk(
   runner: TaskRunner
 ): Promise<InkSpan[]> {
   const stepSize = STEP_LENGTH * line.height
-  const spans = segmentInk(await classifySteps(page, line, runner), stepSize)
-  if (spans.some(isClearHandwriting) || !isLoosePaper(page.maps)) return spans
+  const isBookPage = !isLoosePaper(page.maps)
+  const maps = isBookPage ? page.maps : discardInkMaps(page.maps)
+  const spans = segmentInk(await classifySteps({ ...page, maps }, line, runner), stepSize)
+  if (isBookPage || spans.some(isClearHandwriting)) return spans
   // The ink head takes a short, neat row for print, which is improbable on such paper.
   const mapSpans = segmentInk(sampleMaps(page, line), stepSize)
   return mapSpans.some(isClearHandwriting) ? mapSpans : spans

@@ -4,7 +4,19 @@ import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.loosePaper
 
-/** Whether a photo has too little print to be a book page. Its writing may outgrow the maps. */
+/** Whether a photo has too little print to be a book page, the only kind that the maps know. */
 export function isLoosePaper(maps: PageMaps): boolean {
   return getMean(maps.print) / 255 < thresholds.maxPrintRatio
+}
+
+/** Returns maps of probable handwriting, so that the ink head decides. */
+export function discardInkMaps(maps: PageMaps): PageMaps {
+  const createMap = (probability: number): Uint8Array =>
+    new Uint8Array(maps.width * maps.height).fill(255 * probability)
+  return {
+    ...maps,
+    page: createMap(1),
+    print: createMap(0),
+    handwriting: createMap(2 / 3),
+  }
 }
