@@ -43,10 +43,18 @@ export async function classifyInk(
   const isBookPage = !isLoosePaper(page.maps)
   const maps = isBookPage ? page.maps : discardInkMaps(page.maps)
   const spans = segmentInk(await classifySteps({ ...page, maps }, line, runner), stepSize)
-  if (isBookPage || spans.some(isClearHandwriting)) return spans
-  // The ink head takes a short, neat row for print, which is improbable on such paper.
-  const mapSpans = segmentInk(sampleMaps(page, line), stepSize)
-  return mapSpans.some(isClearHandwriting) ? mapSpans : spans
+  if (isBookPage) return spans
+  // The ink head takes neat words for print, which is improbable on such paper.
+  const mapSpans = segmentInk(
+    sampleMaps({ ...page, maps: { ...page.maps, page: maps.page } }, line),
+    stepSize
+  )
+  const minLength = thresholds.minMapLengthRatio * getHandwrittenLength(spans)
+  return getHandwrittenLength(mapSpans) > minLength ? mapSpans : spans
+}
+
+function getHandwrittenLength(spans: InkSpan[]): number {
+  return getSum(spans.filter(isClearHandwriting).map(({ start, end }) => end - start))
 }
 
 /** The ink head checks what the maps call handwriting. */

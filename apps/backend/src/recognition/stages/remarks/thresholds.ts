@@ -9,6 +9,8 @@ export const REMARK_THRESHOLDS = {
     mapProbabilityFloor: 0.1,
     /** Where the `handwriting` map is below this fraction of the `print` map, they do overrule it. */
     minMapRatio: 0.01,
+    /** On loose paper, the maps decide where they find this many times the head's handwriting. */
+    minMapLengthRatio: 1.5,
   },
 
   detectBlockRows: {
