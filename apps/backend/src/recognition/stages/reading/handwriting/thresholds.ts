@@ -29,7 +29,7 @@ export const HANDWRITING_THRESHOLDS = {
     maxAccurateStepCount: 3500,
     /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
     minReadingConfidence: 0.1,
-    minLegibility: 0.75,
+    minLegibility: 0.5,
     /** A reading this confident is writing even if its words are unknown. */
     minCertainConfidence: 0.85,
     /** Stray strokes are read as digits more often than as letters. */
