@@ -6,6 +6,8 @@ import { PREVIEW_URL, WEB_SERVERS } from "./e2e/support/servers"
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  // A flow mostly waits for animations and timers, so the default of half the cores leaves them idle.
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
