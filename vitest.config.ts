@@ -24,6 +24,7 @@ export default defineConfig({
     setupFiles: ["vitest.setup.ts"],
     // Some tests load ONNX Runtime without the worker pool, which otherwise sets this.
     env: { ORT_DISABLE_TELEMETRY: "1" },
+    maxWorkers: "100%",
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

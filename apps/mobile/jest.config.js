@@ -39,6 +39,7 @@ module.exports = {
     createProject("ios", getIOSPreset(), "*.test.tsx"),
     createProject("android", getAndroidPreset(), "*.platforms.test.tsx"),
   ],
+  maxWorkers: "100%",
   testTimeout: 60_000,
   // A worker holds over 1 GB by its last file, and can take longer than the default 500 ms to exit.
   workerGracefulExitTimeout: 5_000,
