@@ -78,6 +78,6 @@ export const HANDWRITING_THRESHOLDS = {
     marginWeight: 0.66,
     priorShiftWeight: 0.08,
     fitWeight: 0.35,
-    minConfidence: 0.82,
+    minConfidence: 0.8,
   },
 }
