@@ -4,9 +4,14 @@ import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.loosePaper
 
+/** Each line of a page needs the ratio, and a scan of the map blocks the HTTP thread. */
+const printRatiosByMap = new WeakMap<Uint8Array, number>()
+
 /** Whether a photo has too little print to be a book page, the only kind that the maps know. */
 export function isLoosePaper(maps: PageMaps): boolean {
-  return getMean(maps.print) / 255 < thresholds.maxPrintRatio
+  const printRatio = printRatiosByMap.get(maps.print) ?? getMean(maps.print) / 255
+  printRatiosByMap.set(maps.print, printRatio)
+  return printRatio < thresholds.maxPrintRatio
 }
 
 /** Returns maps of probable handwriting, so that the ink head decides. */
