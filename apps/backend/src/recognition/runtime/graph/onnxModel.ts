@@ -1,7 +1,7 @@
 import protobuf from "protobufjs"
 
 /** Values of TensorProto.DataType in onnx.proto. */
-export const DATA_TYPES = { float32: 1, uint8: 2, int8: 3, int64: 7 } as const
+export const DATA_TYPES = { float32: 1, uint8: 2, int64: 7 } as const
 
 /** Values of AttributeProto.AttributeType in onnx.proto. */
 const ATTRIBUTE_TYPES = { integer: 2, integers: 7 } as const
@@ -11,16 +11,16 @@ const ModelProto = protobuf
   .parse(
     `syntax = "proto2";
     message Model {
-      optional int64 irVersion = 1; optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
+      optional Graph graph = 7; repeated OperatorSet opsetImport = 8;
     }
-    message OperatorSet { optional string domain = 1; optional int32 version = 2; }
+    message OperatorSet { optional int32 version = 2; }
     message Graph {
       repeated Node node = 1; repeated Tensor initializer = 5;
       repeated Value input = 11; repeated Value output = 12; repeated Value valueInfo = 13;
     }
     message Node {
       repeated string input = 1; repeated string output = 2; optional string opType = 4;
-      repeated Attribute attribute = 5; optional string domain = 7;
+      repeated Attribute attribute = 5;
     }
     message Attribute {
       optional string name = 1; optional int64 i = 3; repeated int64 ints = 8; optional int32 type = 20;
@@ -41,15 +41,14 @@ interface OnnxAttribute {
   ints?: number[]
 }
 
-export interface OnnxNode {
+interface OnnxNode {
   opType: string
-  domain?: string
   input: string[]
   output: string[]
   attribute?: OnnxAttribute[]
 }
 
-export interface OnnxTensor {
+interface OnnxTensor {
   name: string
   dims: number[]
   dataType: number
@@ -62,7 +61,7 @@ interface OnnxValue {
 }
 
 export interface OnnxModel {
-  opsetImport: { domain?: string; version: number }[]
+  opsetImport: { version: number }[]
   graph: {
     node: OnnxNode[]
     initializer: OnnxTensor[]
