@@ -20,6 +20,7 @@ import { listUnassignedRemarks, selectOwnExcerpt, selectOwnThought } from "@/lib
 import {
   copyImage,
   insertSibling,
+  isMaskShared,
   listSiblingImages,
   listSinglePageSiblings,
 } from "@/lib/split/siblings"
@@ -39,10 +40,13 @@ function storeBlock(
   kind: BlockKind,
   results: PageResult[]
 ): void {
-  const selectOwnResult = kind === "excerpt" ? selectOwnExcerpt : selectOwnThought
   const recognitions = note.images.filter(isPageImage).map((image, index) => {
     const result = { ...results[index], text: getResultText(results[index]) }
-    return createRecognition(selectOwnResult(result, image), image)
+    const ownResult =
+      kind === "excerpt"
+        ? selectOwnExcerpt(result, image, isMaskShared(database, image))
+        : selectOwnThought(result, image)
+    return createRecognition(ownResult, image)
   })
   const changes = resolveRecognitionResult(getBlock(note, kind), kind, recognitions)
   const hasNoMarks = results.every(result => isDetection(result) && result.boxes.length === 0)

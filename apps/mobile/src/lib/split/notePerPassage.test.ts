@@ -2,16 +2,19 @@ import { beforeEach, describe, expect, it } from "vitest"
 
 import { createArchive, restoreArchive } from "@/lib/backup/test/libraries"
 import { saveBlock } from "@/lib/editor/blockEdits"
-import { selectBoxes } from "@/lib/mask/passages"
+import { selectAllPassages, selectBoxes } from "@/lib/mask/passages"
 import { readStoredMask, updateNoteMask } from "@/lib/mask/repository"
 import { rotateResponse } from "@/lib/mask/rotation"
-import { deleteNotes } from "@/lib/notes/repository"
+import { deleteNotes, getNote } from "@/lib/notes/repository"
+import { findParagraphs } from "@/lib/notes/textSections"
 import { claimNextJob, getNextRunDelayMs, releaseJob } from "@/lib/recognition/jobTransitions"
 import { recognizePendingNotes, rerunBlock, retryFailedNotes } from "@/lib/recognition/rerun"
 import { listRequestPaths } from "@/lib/recognition/test/fixtures"
 import { createMask } from "@/lib/recognition/test/uniqueContent"
 
 import { countSplitNotes } from "./pairRemarks"
+import { applySplit } from "./rearrangements"
+import { splitNote } from "./splitNote"
 import {
   capturePage,
   completeJob,
@@ -124,6 +127,13 @@ describe("a note for each passage", () => {
     })
   })
 
+  it("makes a note of each of two passages with the same text and no positions", async () => {
+    setResponses(library, { excerpt: { text: "No.\n\nYes.\n\nYes." }, thought: { text: "" } })
+    await capturePage(library, "mask", SPLIT)
+    await runDueJobs(library)
+    expect(listNotes(library).map(note => note.excerptText)).toEqual(["No.", "Yes.", "Yes."])
+  })
+
   it("keeps the whole thought of an older server in the first note", async () => {
     const { excerpt, thought } = RESPONSES
     setResponses(library, { excerpt: { text: excerpt.text }, thought: { text: thought.text } })
@@ -203,5 +213,63 @@ describe("Edit area", () => {
   it("does not split a note that was saved without an excerpt", async () => {
     await selectWords(await capturePage(library, "none", SPLIT), RESPONSES.excerpt)
     expect(listNotes(library)).toMatchObject([{ excerptText: RESPONSES.excerpt.text }])
+  })
+})
+
+describe("a sibling with a server that sends no words", () => {
+  const { excerpt, detect, thought } = RESPONSES
+  const listExcerpts = () => listNotes(library).map(note => note.excerptText)
+
+  beforeEach(() => {
+    setResponses(library, { excerpt: { text: excerpt.text }, thought: { text: thought.text } })
+  })
+
+  /** The passages get their positions from the detected lines. */
+  async function captureDetectedPage(values = {}) {
+    const selection = selectAllPassages(detect.boxes)
+    await capturePage(library, "mask", { boxes: detect.boxes, selection, ...values })
+    await runDueJobs(library)
+  }
+
+  async function paintArea(noteId, text) {
+    setResponses(library, { excerpt: { text } })
+    const storedMask = readStoredMask(library, noteId)
+    const { excerptSource } = createMask(library, "mask")
+    const selection = selectBoxes(excerpt.words)
+    await updateNoteMask(library, storedMask, { ...storedMask, excerptSource, selection })
+    await runDueJobs(library)
+  }
+
+  async function rerunExcerpts() {
+    for (const { id } of listNotes(library)) rerunBlock(library, id, "excerpt")
+    await runDueJobs(library)
+  }
+
+  it.each([
+    ["the passages of its siblings", excerpt.text],
+    ["as many other passages as the photo had", "One.\n\nTwo.\n\nThree."],
+  ])("keeps all of an edited area with %s", async (_, text) => {
+    await captureDetectedPage(SPLIT)
+    await paintArea(listNotes(library)[0].id, text)
+    expect(listExcerpts()).toEqual([text, PASSAGES[1], PASSAGES[2]])
+  })
+
+  it("keeps its own passage after a re-run", async () => {
+    await captureDetectedPage(SPLIT)
+    await rerunExcerpts()
+    expect(listExcerpts()).toEqual(PASSAGES)
+  })
+
+  it("keeps its own passage after a second split and a re-run", async () => {
+    await captureDetectedPage()
+    const [first, second, third] = findParagraphs(excerpt.text)
+    const ranges = [{ start: first.start, end: second.end }, third]
+    const [noteId] = splitNote(library, listNotes(library)[0], ranges)
+    applySplit(library, noteId)
+
+    rerunBlock(library, noteId, "excerpt")
+    await runDueJobs(library)
+
+    expect(getNote(library.database, noteId).excerptText).toBe(PASSAGES[0])
   })
 })

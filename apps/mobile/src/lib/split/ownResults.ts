@@ -77,13 +77,17 @@ function selectOwnParagraphs(result: TextResponse, passages: Part[]): TextRespon
   return selectRanges(result, ownParagraphs)
 }
 
-/** The notes share one mask, so `result` also has the passages of the others. */
-export function selectOwnExcerpt(result: ExcerptResponse, image: NoteImage): ExcerptResponse {
+/** If `isMaskShared`, `result` also has the passages of the other notes. */
+export function selectOwnExcerpt(
+  result: ExcerptResponse,
+  image: NoteImage,
+  isMaskShared: boolean
+): ExcerptResponse {
   if (image.splitId === null) return result
   const { text, words } = result
   const passages = listParts(image, "passage")
   if (!words || passages.some(passage => passage.boxes.length === 0)) {
-    return { ...result, ...selectOwnParagraphs(result, passages) }
+    return isMaskShared ? { ...result, ...selectOwnParagraphs(result, passages) } : result
   }
 
   const ownBoxes = passages.flatMap(passage => (passage.isOwn ? passage.boxes : []))

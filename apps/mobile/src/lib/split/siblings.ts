@@ -1,9 +1,14 @@
 // Siblings are notes that a split has left with the same photo.
 import { and, eq, ne } from "drizzle-orm"
 
-import { type Note, type NoteImage, noteImages, notes } from "@/lib/database/schema"
+import { type Note, type NoteImage, noteImages, notes, type SplitPart } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
-import { getNotesWithImages, isPageImage, type NoteWithImages } from "@/lib/notes/images"
+import {
+  getNotesWithImages,
+  hasSameFiles,
+  isPageImage,
+  type NoteWithImages,
+} from "@/lib/notes/images"
 import { getNotePage } from "@/lib/notes/pageLabel"
 import { packBoxes } from "@/lib/notes/recognitions"
 import type { NoteChanges } from "@/lib/notes/repository"
@@ -19,6 +24,14 @@ export function listSiblingImages(database: Database, { splitId, noteId }: NoteI
     .from(noteImages)
     .where(and(eq(noteImages.splitId, splitId), ne(noteImages.noteId, noteId)))
     .all()
+}
+
+/** Edit area gives a note a mask of its own. An image without a mask is read from the page's marks. */
+export function isMaskShared(database: Database, image: NoteImage): boolean {
+  return (
+    image.maskUri === null ||
+    listSiblingImages(database, image).some(sibling => hasSameFiles(sibling, image))
+  )
 }
 
 /** Returns the siblings for which a response for `image` is complete: they have no other page. */
@@ -53,17 +66,28 @@ export function insertSibling(
 }
 
 /**
+ * Puts `passages` at the positions of the own passages in `splitParts`, because a response without
+ * words is divided by their order.
+ */
+export function substituteOwnPassages(splitParts: SplitPart[], passages: SplitPart[]): SplitPart[] {
+  const ownPassages = splitParts.filter(part => part.kind === "passage" && part.isOwn)
+  if (ownPassages.length === 0) return [...splitParts, ...passages]
+  return splitParts.flatMap(part => {
+    const index = ownPassages.indexOf(part)
+    if (index < 0) return part
+    return part === ownPassages.at(-1) ? passages.slice(index) : passages.slice(index, index + 1)
+  })
+}
+
+/**
  * Returns the `splitParts` of `image` after the reader has changed its area to `boxes`. A passage
  * without boxes only records the order within the previous area, so it is removed.
  */
-export function replaceOwnPassages(
-  image: NoteImage,
-  boxes: NormalizedRect[]
-): NoteImage["splitParts"] {
-  const otherParts = image.splitParts.filter(
-    part => part.kind === "remark" || (!part.isOwn && part.boxes !== "")
+export function replaceOwnPassages(image: NoteImage, boxes: NormalizedRect[]): SplitPart[] {
+  return substituteOwnPassages(
+    image.splitParts.filter(part => part.boxes !== ""),
+    [{ kind: "passage", boxes: packBoxes(boxes, image), isOwn: true }]
   )
-  return [...otherParts, { kind: "passage", boxes: packBoxes(boxes, image), isOwn: true }]
 }
 
 /** Returns the number of notes that the photos of `noteIds` have become. */

@@ -20,7 +20,7 @@ import { findParagraphs, joinSections, type Section, sliceSection } from "@/lib/
 import { copySharedJobs } from "@/lib/recognition/jobs"
 
 import { pairRemarks } from "./pairRemarks"
-import { copyImage, insertSibling } from "./siblings"
+import { copyImage, insertSibling, substituteOwnPassages } from "./siblings"
 
 /** The content of one of the resulting notes. */
 type Part = Record<BlockKind, Section<BlockWord>>
@@ -80,13 +80,17 @@ function restrictImage(image: NoteImage, ownPart: Part, parts: Part[]): NoteImag
 
   const words = listImageWords(ownPart.excerpt, image)
   const selectionWithoutWords = ownPart.excerpt.text === "" ? EMPTY_SELECTION : image.maskSelection
+  const newParts = partsOnImage.map(part => createSplitPart(part, image, part === ownPart))
   return {
     ...image,
     maskSelection: words.length > 0 ? selectBoxes(words) : selectionWithoutWords,
     splitId: image.splitId ?? getImageKey(image),
     splitParts: [
-      ...image.splitParts.filter(part => !part.isOwn),
-      ...partsOnImage.map(part => createSplitPart(part, image, part === ownPart)),
+      ...substituteOwnPassages(
+        image.splitParts.filter(part => part.kind === "passage" || !part.isOwn),
+        newParts.filter(part => part.kind === "passage")
+      ),
+      ...newParts.filter(part => part.kind === "remark"),
     ],
   }
 }
