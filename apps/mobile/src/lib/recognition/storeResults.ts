@@ -19,6 +19,7 @@ import { sliceSection } from "@/lib/notes/textSections"
 import { listUnassignedRemarks, selectOwnExcerpt, selectOwnThought } from "@/lib/split/ownResults"
 import {
   copyImage,
+  deriveSiblingId,
   insertSibling,
   isMaskShared,
   listSiblingImages,
@@ -89,7 +90,10 @@ export function storeExcerpt(
   updateNoteImage(database, images[0].id, { isSplitRequested: false })
   const [recognizedNote] = getNotesWithImages(database, [note.id])
   const [{ text, passages }] = results
-  if (recognizedNote.excerptText === text) splitNote(library, recognizedNote, passages)
+  if (recognizedNote.excerptText !== text) return
+  splitNote(library, recognizedNote, passages, section =>
+    deriveSiblingId(library, images[0], section)
+  )
 }
 
 /** Makes a note of each remark beside no passage. Every sibling records it, so it happens once. */
@@ -99,7 +103,7 @@ function createRemarkNotes(
   image: NoteImage,
   { text, words = [], remarks = [] }: ThoughtResponse
 ): void {
-  const { database, createId } = library
+  const { database } = library
   const newRemarks = listUnassignedRemarks(remarks, image)
   if (newRemarks.length === 0) return
 
@@ -113,11 +117,10 @@ function createRemarkNotes(
   }
   const allParts = [...image.splitParts, ...newParts]
   for (const [index, remark] of newRemarks.entries()) {
-    const id = createId()
     const thought = sliceSection({ text, words }, remark)
+    const id = deriveSiblingId(library, image, thought)
     const remarkImage = {
-      ...copyImage(library, image, id),
-      order: 0,
+      ...copyImage({ ...image, order: 0 }, id),
       maskSelection: EMPTY_SELECTION,
       splitParts: allParts.map(part => ({ ...part, isOwn: part === newParts[index] })),
     }

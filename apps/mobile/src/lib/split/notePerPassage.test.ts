@@ -273,3 +273,21 @@ describe("a sibling with a server that sends no words", () => {
     expect(getNote(library.database, noteId).excerptText).toBe(PASSAGES[0])
   })
 })
+
+describe("two phones that recognize the same restored photo", () => {
+  it.each([
+    ["after its split", "words"],
+    ["before its split", "mask"],
+  ])("have each note once if it was backed up %s", async (_, source) => {
+    await capturePage(library, source, SPLIT)
+    const otherPhone = await createLibrary()
+    await restoreArchive(otherPhone, await createArchive(library))
+    recognizePendingNotes(otherPhone)
+    for (const phone of [library, otherPhone]) await runDueJobs(phone)
+
+    await restoreArchive(library, await createArchive(otherPhone))
+
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(listNotes(library).map(note => note.images.length)).toEqual([1, 1, 1, 1])
+  })
+})

@@ -1,9 +1,12 @@
 // Siblings are notes that a split has left with the same photo.
+import type { RecognizedWord } from "@margent/shared"
+import CRC32 from "crc-32"
 import { and, eq, ne } from "drizzle-orm"
 
 import { type Note, type NoteImage, noteImages, notes, type SplitPart } from "@/lib/database/schema"
 import type { Library } from "@/lib/library/library"
 import {
+  getImageKey,
   getNotesWithImages,
   hasSameFiles,
   isPageImage,
@@ -11,7 +14,8 @@ import {
 } from "@/lib/notes/images"
 import { getNotePage } from "@/lib/notes/pageLabel"
 import { packBoxes } from "@/lib/notes/recognitions"
-import type { NoteChanges } from "@/lib/notes/repository"
+import { getNote, type NoteChanges } from "@/lib/notes/repository"
+import type { Section } from "@/lib/notes/textSections"
 import { getSearchText } from "@/lib/search/searchText"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 import type { Database } from "@/services/services"
@@ -43,9 +47,33 @@ export function listSinglePageSiblings(database: Database, image: NoteImage): No
   )
 }
 
-/** Returns a row for another note. A restore takes two notes with one image key for a merge. */
-export function copyImage({ createId }: Library, image: NoteImage, noteId: string): NoteImage {
-  return { ...image, id: createId(), noteId, originalId: null, editIds: {} }
+function getCopyId(noteId: string, order: number): string {
+  return `${noteId}-${order}`
+}
+
+/** Returns a row for a new note. A restore takes two notes with one image key for a merge. */
+export function copyImage(image: NoteImage, noteId: string): NoteImage {
+  return { ...image, id: getCopyId(noteId, image.order), noteId, originalId: null, editIds: {} }
+}
+
+/**
+ * Returns the id of the note that recognition creates for a section of `image`. Every phone derives
+ * the same one, so a restore unites their notes. An id that is in use is replaced by a random one.
+ */
+export function deriveSiblingId(
+  { database, createId }: Library,
+  image: NoteImage,
+  { text, words }: Section<RecognizedWord>
+): string {
+  const checksum = CRC32.str(packBoxes(words.slice(0, 1), image) + text) >>> 0
+  const id = `${image.splitId ?? getImageKey(image)}-${checksum.toString(36)}`
+  // Merge deletes a note, but can keep its image.
+  const copy = database
+    .select()
+    .from(noteImages)
+    .where(eq(noteImages.id, getCopyId(id, 0)))
+    .get()
+  return getNote(database, id) || copy ? createId() : id
 }
 
 /** Inserts a note that sorts `position` notes after `source`, and does not reorder the shelf. */

@@ -59,9 +59,14 @@ function createParts(note: NoteWithImages, passageRanges: TextRange[]): Part[] {
   return parts
 }
 
+/** Returns the passage, or the remark of a part that has none. */
+function getMainSection({ excerpt, thought }: Part): Section<BlockWord> {
+  return excerpt.text === "" ? thought : excerpt
+}
+
 /** A passage without positions can be on any of the pages. */
-function isOnImage({ excerpt, thought }: Part, image: NoteImage): boolean {
-  const section = excerpt.text === "" ? thought : excerpt
+function isOnImage(part: Part, image: NoteImage): boolean {
+  const section = getMainSection(part)
   return section.words.length === 0 ? isPageImage(image) : listImageWords(section, image).length > 0
 }
 
@@ -171,18 +176,19 @@ export function hasUndecidedText(note: NoteWithImages): boolean {
 export function splitNote(
   library: Library,
   note: NoteWithImages,
-  passageRanges = findParagraphs(note.excerptText)
+  passageRanges = findParagraphs(note.excerptText),
+  createNoteId: (section: Section<BlockWord>) => string = () => library.createId()
 ): string[] {
   if (passageRanges.length < 2 || hasUndecidedText(note)) return [note.id]
 
-  const { database, createId } = library
+  const { database } = library
   const parts = createParts(note, passageRanges)
   return parts.map((part, position) => {
-    const id = position === 0 ? note.id : createId()
+    const id = position === 0 ? note.id : createNoteId(getMainSection(part))
     const imageBySourceId = new Map(
       listPartImages(note, part, parts).map((source, order) => {
         const image = { ...restrictImage(source, part, parts), order }
-        return [source.id, position === 0 ? image : copyImage(library, image, id)]
+        return [source.id, position === 0 ? image : copyImage(image, id)]
       })
     )
     const images = [...imageBySourceId.values()]
