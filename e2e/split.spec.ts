@@ -82,6 +82,7 @@ test("split: a passage that crosses a page is joined, and Undo separates it", as
   await openBook(page, app, CROSSING_NOTES)
 
   await tapButton(page, "Join")
+  await tapButton(page, "desperation")
   await expect(getButton(page, /^p\. 92–93, .*quiet desperation\./)).toBeVisible()
 
   await tapButton(page, "Undo")

@@ -83,6 +83,23 @@ it("gives the reason for a refused merge", async () => {
   expect(await screen.findByText(/^One of these notes hasn't been recognized/)).toBeOnTheScreen()
 })
 
+it.each(["woodchopper", "wood-chopper"])(
+  "merges a divided word as the chosen %s",
+  async spelling => {
+    await openBook([
+      { page: 1, excerptText: "A wood-" },
+      { page: 2, excerptText: "chopper came." },
+    ])
+    for (const name of ["Select", "Select all", "Merge"]) await pressButton(name)
+    await screen.findByText("Merge 2 notes into one?")
+    await pressButton("Merge")
+
+    await pressButton(spelling)
+
+    expect(await screen.findByText(`A ${spelling} came.`)).toBeOnTheScreen()
+  }
+)
+
 it("explains that a move needs a second book", async () => {
   await openBook()
   await selectEarlierNote()

@@ -9,6 +9,8 @@ import { Text } from "@/components/ui/Text"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Note } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
+import { useLibrary } from "@/lib/library/LibraryContext"
+import { chooseSpellings } from "@/lib/notes/chooseSpellings"
 import { updateNote } from "@/lib/notes/repository"
 import { useSelectedNoteIds } from "@/lib/notes/selection"
 import { useRearrangement } from "@/lib/notes/useRearrangement"
@@ -18,20 +20,24 @@ import { applyJoin } from "@/lib/split/rearrangements"
 /** Stands above a note whose first passage continues the last one of the previous page. */
 export function JoinOffer({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation()
+  const { database } = useLibrary()
   const { write } = useWrite()
   const { writeWithUndo } = useRearrangement()
   const selectedNoteIds = useSelectedNoteIds()
   const { id, bookId, page, excerptText, isJoinDeclined } = note
   const previousId = useDatabaseQuery(
     ["continuedNoteId", id, bookId, page, excerptText, isJoinDeclined],
-    database => findContinuedNoteId(database, note)
+    () => findContinuedNoteId(database, note)
   )
   if (previousId === null || selectedNoteIds) return null
 
-  const joinPassages = (): Promise<boolean> =>
-    writeWithUndo("notes.join", library => applyJoin(library, previousId, id))
+  const joinPassages = async (): Promise<void> => {
+    const spellings = await chooseSpellings(database, [previousId, id])
+    if (spellings === null) return
+    await writeWithUndo("notes.join", library => applyJoin(library, previousId, id, spellings))
+  }
   const declineJoin = (): Promise<boolean> =>
-    write("notes.declineJoin", ({ database }) => updateNote(database, id, { isJoinDeclined: true }))
+    write("notes.declineJoin", () => updateNote(database, id, { isJoinDeclined: true }))
 
   return (
     <View className="flex-row items-center gap-2 border-t border-border bg-card py-1.5 pr-1.5 pl-4">

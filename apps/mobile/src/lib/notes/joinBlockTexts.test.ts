@@ -7,7 +7,7 @@ it.each([
   [["I wished", "to live."], "I wished to live."],
   [["Simplify.", "Our life"], "Simplify.\n\nOur life"],
   [["one-", "half"], "one-half"],
-  [["quiet des-", "peration"], "quiet desperation"],
+  [["a wood-", "chopper"], "a wood-chopper"],
   [["a mile from", "Concord"], "a mile from Concord"],
   [["because", "I wished"], "because I wished"],
   [["in March,", "1845"], "in March, 1845"],
@@ -30,6 +30,13 @@ it.each([
   [["", "Simplify."], "Simplify."],
 ])("joins excerpts %j as %j", (texts, expected) => {
   expect(joinBlockTexts("excerpt", texts)).toBe(expected)
+})
+
+it.each([
+  ["Desperation!", "quiet desperation"],
+  ["desperations", "quiet des-peration"],
+])("joins a divided word for the reference %j as %j", (referenceText, expected) => {
+  expect(joinBlockTexts("excerpt", ["quiet des-", "peration"], [referenceText])).toBe(expected)
 })
 
 it("keeps each thought a paragraph of its own", () => {

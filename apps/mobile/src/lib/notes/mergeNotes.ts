@@ -51,7 +51,12 @@ function areSiblings(first: NoteWithImages, second: NoteWithImages): boolean {
 }
 
 /** `texts` has one entry for each part. Siblings hold separate passages, so no sentence continues. */
-function joinPartTexts(parts: NoteWithImages[], kind: BlockKind, texts: string[]): string {
+function joinPartTexts(
+  parts: NoteWithImages[],
+  kind: BlockKind,
+  texts: string[],
+  spellings: string[]
+): string {
   const textsByPhoto: string[][] = []
   for (const [index, part] of parts.entries()) {
     if (index === 0 || !areSiblings(parts[index - 1], part)) textsByPhoto.push([])
@@ -59,17 +64,18 @@ function joinPartTexts(parts: NoteWithImages[], kind: BlockKind, texts: string[]
     if (text !== "") textsByPhoto[textsByPhoto.length - 1].push(text)
   }
   const photoTexts = textsByPhoto.map(siblingTexts => siblingTexts.join("\n\n"))
-  return joinBlockTexts(kind, photoTexts)
+  return joinBlockTexts(kind, photoTexts, spellings)
 }
 
 function mergeBlocks(
   parts: NoteWithImages[],
   kind: BlockKind,
-  images: NoteImage[]
+  images: NoteImage[],
+  spellings: string[]
 ): Partial<NoteBlock> {
   const blocks = parts.map(note => getBlock(note, kind))
   const joinTexts = (getText: (block: NoteBlock) => string): string =>
-    joinPartTexts(parts, kind, blocks.map(getText))
+    joinPartTexts(parts, kind, blocks.map(getText), spellings)
   const joinIfPresent = (key: "draft" | "suggestion"): string | null =>
     blocks.some(block => block[key] !== null) ? joinTexts(block => block[key] ?? block.text) : null
   const conflictingTexts = blocks.flatMap(conflictingBlock =>
@@ -167,8 +173,11 @@ export function getMergeRefusal(database: Database, noteIds: string[]): MergeRef
   return parts.some(isUnrecognized) ? "unrecognizedNote" : null
 }
 
-/** Merges the notes into the first in page order. Throws if `getMergeRefusal` gives a reason. */
-export function mergeNotes(database: Database, noteIds: string[]): void {
+/**
+ * Merges the notes into the first in page order, with the `spellings` from `chooseSpellings`.
+ * Throws if `getMergeRefusal` gives a reason.
+ */
+export function mergeNotes(database: Database, noteIds: string[], spellings: string[] = []): void {
   const refusal = getMergeRefusal(database, noteIds)
   if (refusal) throw new Error(`cannot merge ${noteIds.length} notes: ${refusal}`)
 
@@ -180,7 +189,7 @@ export function mergeNotes(database: Database, noteIds: string[]): void {
     cancelJobs(transaction, target.id)
     replaceNoteImages(transaction, target.id, images)
     for (const kind of BLOCK_KINDS) {
-      updateBlock(transaction, target.id, kind, mergeBlocks(parts, kind, images))
+      updateBlock(transaction, target.id, kind, mergeBlocks(parts, kind, images, spellings))
     }
     updateNote(transaction, target.id, {
       ...getExportStateAfterMerge(parts),

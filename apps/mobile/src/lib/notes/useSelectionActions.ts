@@ -7,6 +7,7 @@ import { showErrorToast, showToast } from "@/lib/feedback/toast"
 import { useLibrary } from "@/lib/library/LibraryContext"
 import { applyMerge } from "@/lib/split/rearrangements"
 
+import { chooseSpellings } from "./chooseSpellings"
 import { getMergeRefusal } from "./mergeNotes"
 import { deleteNotes, moveNotes } from "./repository"
 import { exitSelectionMode } from "./selection"
@@ -53,10 +54,9 @@ export function useSelectionActions(noteIds: string[]): SelectionActions {
       message: t("notes.merge.message"),
       confirmLabel: t("notes.merge.action"),
     })
-    if (
-      isConfirmed &&
-      (await writeWithUndo("notes.merge", library => applyMerge(library, noteIds)))
-    ) {
+    const spellings = isConfirmed ? await chooseSpellings(database, noteIds) : null
+    if (spellings === null) return
+    if (await writeWithUndo("notes.merge", library => applyMerge(library, noteIds, spellings))) {
       exitSelectionMode()
     }
   }

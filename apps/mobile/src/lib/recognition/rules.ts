@@ -44,7 +44,7 @@ export function resolveRecognitionResult(
   recognitions: Recognition[]
 ): Partial<NoteBlock> {
   const pageTexts = recognitions.map(recognition => recognition.text)
-  const text = joinBlockTexts(kind, pageTexts)
+  const text = joinBlockTexts(kind, pageTexts, [block.draft ?? block.text])
   const finished = { ...NO_SUGGESTION, status: "done", isResultEmpty: text === "" } as const
 
   // An empty result can still tell that the script is unreadable.

@@ -111,8 +111,8 @@ describe("a job whose photo file is missing", () => {
 })
 
 describe("a re-run of a merged note", () => {
-  async function rerunMergedNote(kind, responses) {
-    const done = { excerptStatus: "done", thoughtStatus: "done", [`${kind}Text`]: "Old" }
+  async function rerunMergedNote(kind, responses, oldText = "Old") {
+    const done = { excerptStatus: "done", thoughtStatus: "done", [`${kind}Text`]: oldText }
     const fixture = await createQueueFixture([], { ...done, page: 8 })
     const { library, database, server, noteId, bookId } = fixture
     insertNoteImage(database, { noteId, order: 1, localUri: "photos/reference.jpg" })
@@ -125,7 +125,7 @@ describe("a re-run of a merged note", () => {
   }
 
   it.each([
-    ["excerpt", ["quiet des-", "peration"], "quiet desperation"],
+    ["excerpt", ["a wood-", "chopper"], "a wood-chopper"],
     ["thought", ["why", "so true"], "why\n\nso true"],
   ])("suggests the %s of every page", async (kind, texts, expected) => {
     const note = await rerunMergedNote(
@@ -133,6 +133,12 @@ describe("a re-run of a merged note", () => {
       texts.map(text => ({ data: { text } }))
     )
     expect(note[`${kind}Suggestion`]).toBe(expected)
+  })
+
+  it("spells a divided word as the note does", async () => {
+    const responses = ["quiet des-", "peration"].map(text => ({ data: { text } }))
+    const note = await rerunMergedNote("excerpt", responses, "Old desperation")
+    expect(note.excerptSuggestion).toBe("quiet desperation")
   })
 
   it("suggests nothing if a later page fails", async () => {

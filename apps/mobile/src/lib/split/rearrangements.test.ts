@@ -233,7 +233,7 @@ describe("a passage that crosses a page", () => {
     const previousId = await recognizePage(92, [createLine(PASSAGES[0], 0.3), LAST_LINE])
     const nextId = await recognizePage(93, [FIRST_LINE, createLine(PASSAGES[1], 0.6)])
 
-    applyJoin(library, previousId, nextId)
+    applyJoin(library, previousId, nextId, ["desperation"])
 
     expect(listNotes(library).map(note => [formatNotePage(note), note.excerptText])).toEqual([
       ["92", PASSAGES[0]],

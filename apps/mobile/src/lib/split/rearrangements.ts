@@ -29,9 +29,13 @@ export function applySplit(library: Library, noteId: string): Rearrangement {
   })
 }
 
-export function applyMerge(library: Library, noteIds: string[]): Rearrangement {
+export function applyMerge(
+  library: Library,
+  noteIds: string[],
+  spellings?: string[]
+): Rearrangement {
   return rearrangeNotes(library, "merge", noteIds, ({ database }) => {
-    mergeNotes(database, noteIds)
+    mergeNotes(database, noteIds, spellings)
     return noteIds
   })
 }
@@ -45,7 +49,12 @@ function divideText(text: string, index: number): TextRange[] {
 }
 
 /** Merges the last passage of one note with the first of the next. Other passages stay on their pages. */
-export function applyJoin(library: Library, previousId: string, nextId: string): Rearrangement {
+export function applyJoin(
+  library: Library,
+  previousId: string,
+  nextId: string,
+  spellings?: string[]
+): Rearrangement {
   const noteIds = [previousId, nextId]
   return rearrangeNotes(library, "merge", noteIds, (transactionLibrary, [previous, next]) => {
     const previousIds = splitNote(
@@ -54,7 +63,7 @@ export function applyJoin(library: Library, previousId: string, nextId: string):
       divideText(previous.excerptText, -1)
     )
     const nextIds = splitNote(transactionLibrary, next, divideText(next.excerptText, 1))
-    mergeNotes(transactionLibrary.database, [previousIds[1] ?? previous.id, next.id])
+    mergeNotes(transactionLibrary.database, [previousIds[1] ?? previous.id, next.id], spellings)
     return [...previousIds, ...nextIds]
   })
 }

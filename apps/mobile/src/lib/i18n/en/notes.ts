@@ -32,6 +32,8 @@ export const notes = {
     action: "Merge",
     question: "Merge {{noteCount}} notes into one?",
     message: "Their text is joined in page order. All tags and photos are kept.",
+    spellingQuestion: "How is this word spelled?",
+    spellingMessage: "A hyphen divides it at the end of the page.",
     done: "Notes merged",
     undo: "Undo merge",
     undone: "Merge undone",

@@ -33,6 +33,8 @@ export const notes: ChineseCatalog<typeof english> = {
     action: "合并",
     question: "将 {{noteCount}} 条笔记合并为一条？",
     message: "文字按页码顺序连接，所有标签和照片都会保留。",
+    spellingQuestion: "这个单词如何拼写？",
+    spellingMessage: "它在页末被连字符断开了。",
     done: "笔记已合并",
     undo: "撤销合并",
     undone: "已撤销合并",
