@@ -44,6 +44,12 @@ it("shows the page, the first line of each block and the status in a row", async
   )
 })
 
+it("shows a thought without its Markdown syntax in a row", async () => {
+  await openBook([{ page: 12, thoughtText: "## His **main** [[Walden|thesis]]\n\nMore" }])
+
+  expect(await screen.findByText("His main thesis")).toBeOnTheScreen()
+})
+
 it("checks every row after Select all", async () => {
   await openBook()
   await pressButton("Select")

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
 import type { Note } from "@/lib/database/schema"
+import { convertToPlainText } from "@/lib/markdown/plainText"
 import { formatNotePage } from "@/lib/notes/pageLabel"
 
 import { AttentionBadges, FinishedBadge } from "./NoteBadges"
@@ -45,7 +46,7 @@ function PageLabel({ note, isColumn }: { note: Note; isColumn: boolean }): React
 export function NoteRow({ note }: { note: Note }): ReactNode {
   const hasPageColumn = useFontScale() < LARGE_FONT_SCALE
   const excerpt = getFirstLine(note.excerptText)
-  const thought = getFirstLine(note.thoughtText)
+  const thought = getFirstLine(convertToPlainText(note.thoughtText))
   return (
     <NotePressable note={note} texts={[excerpt, thought]} className="flex-row gap-3 py-3">
       <NoteCheckbox noteId={note.id} />

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text"
 import type { Note } from "@/lib/database/schema"
 import { escapeThought } from "@/lib/markdown/escapeThought"
 import { normalizeText } from "@/lib/markdown/normalizeText"
+import { convertToPlainText } from "@/lib/markdown/plainText"
 import { describePage } from "@/lib/notes/describePage"
 import { useSelectedNoteIds } from "@/lib/notes/selection"
 import { findParagraphs } from "@/lib/notes/textSections"
@@ -37,9 +38,10 @@ export function ReadNote({ note }: { note: Note }): ReactNode {
   const excerpt = normalizeText(note.excerptText)
   const thought = normalizeText(note.thoughtText)
   const tags = note.tags.map(tag => `#${tag}`)
+  const screenReaderTexts = [excerpt, convertToPlainText(thought), ...tags]
   return (
     <View>
-      <NotePressable note={note} texts={[excerpt, thought, ...tags]} className="pt-2">
+      <NotePressable note={note} texts={screenReaderTexts} className="pt-2">
         {excerpt !== "" && <Excerpt text={excerpt} />}
         <View className="pl-[15px]">
           <View className="gap-1.5 pt-1.5">

@@ -10,7 +10,7 @@ import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
 import { describePage } from "@/lib/notes/describePage"
 import { useSearchResultNote } from "@/lib/search/queries"
-import { selectSnippetText } from "@/lib/search/snippet"
+import { selectMarkdownSnippetText, selectSnippetText } from "@/lib/search/snippet"
 
 import { MarkedText } from "./MarkedText"
 
@@ -27,7 +27,8 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
 
   const { tags } = note
   const excerptText = selectSnippetText(note.excerptText, note.excerptDraft, terms)
-  const thoughtText = selectSnippetText(note.thoughtText, note.thoughtDraft, terms)
+  const thoughtMarkdown = selectSnippetText(note.thoughtText, note.thoughtDraft, terms)
+  const thoughtText = selectMarkdownSnippetText(thoughtMarkdown, terms)
   return (
     <Pressable
       role="button"

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import { expect, it } from "vitest"
 
 import { getSearchTerms } from "./searchText"
-import { createSnippet, selectSnippetText } from "./snippet"
+import { createSnippet, selectMarkdownSnippetText, selectSnippetText } from "./snippet"
 
 function formatSnippet(text, query) {
   return createSnippet(text, getSearchTerms(query))
@@ -46,4 +46,15 @@ it.each([
   ["text", "A typed text"],
 ])("for %j shows %j of a block with a draft", (term, expected) => {
   expect(selectSnippetText("A saved text", "A typed text", [term])).toBe(expected)
+})
+
+it.each([
+  ["", "His main thesis"],
+  ["main", "His [main] thesis"],
+  ["thesis", "His main [thesis]"],
+  ["kapital", "His **main** [[[Kapital]|thesis]]"],
+])("for %j shows a Markdown thought as %j", (query, expected) => {
+  const text = selectMarkdownSnippetText("His **main** [[Kapital|thesis]]", getSearchTerms(query))
+
+  expect(formatSnippet(text, query)).toBe(expected)
 })

@@ -1,3 +1,5 @@
+import { convertToPlainText } from "@/lib/markdown/plainText"
+
 import { foldCharacter, GAP_PATTERN, normalizeForSearch } from "./searchText"
 
 /** In characters. Keeps the first match within two lines on a small phone, in Chinese too. */
@@ -79,8 +81,18 @@ function countMatchedTerms(text: string, terms: string[]): number {
   return terms.filter(term => normalizedText.includes(term)).length
 }
 
+/** Returns the first of the `texts` that match the most terms. */
+function selectBestMatch(texts: string[], terms: string[]): string {
+  const matchCounts = texts.map(text => countMatchedTerms(text, terms))
+  return texts[matchCounts.indexOf(Math.max(...matchCounts))]
+}
+
 /** Returns a block's unsaved `draft`, unless its saved `text` matches more of the terms. */
 export function selectSnippetText(text: string, draft: string | null, terms: string[]): string {
-  if (!draft) return text
-  return countMatchedTerms(text, terms) > countMatchedTerms(draft, terms) ? text : draft
+  return draft ? selectBestMatch([draft, text], terms) : text
+}
+
+/** Returns the text that `markdown` displays, or its source if that hides a match, as in a URL. */
+export function selectMarkdownSnippetText(markdown: string, terms: string[]): string {
+  return selectBestMatch([convertToPlainText(markdown), markdown], terms)
 }
