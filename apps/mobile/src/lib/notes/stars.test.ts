@@ -6,7 +6,7 @@ import { createArchive, restoreArchive } from "@/lib/backup/test/libraries"
 import { createPhones, finishRecognition, restoreFrom } from "@/lib/backup/test/phones"
 import { listShelfBooks } from "@/lib/books/repository"
 import { listSearchableBooks, searchNotes } from "@/lib/search/repository"
-import { applyMerge, applySplit } from "@/lib/split/rearrangements"
+import { applyJoin, applyMerge, applySplit } from "@/lib/split/rearrangements"
 
 import { getNote, moveNotes, updateNote } from "./repository"
 import { undoRearrangement } from "./undo"
@@ -67,6 +67,52 @@ describe("on one phone", () => {
     const library = await createLibrary()
 
     undoRearrangement(library.database, applyMerge(library, ["plain", "starred"]))
+
+    expect([hasStar(library, "plain"), hasStar(library, "starred")]).toEqual([false, true])
+  })
+
+  it("undoing a merge gives each part a star that was added since", async () => {
+    const library = await createLibrary()
+    setStar(library, "starred", false)
+    const merge = applyMerge(library, ["plain", "starred"])
+    setStar(library, "plain", true)
+
+    undoRearrangement(library.database, merge)
+
+    expect([hasStar(library, "plain"), hasStar(library, "starred")]).toEqual([true, true])
+  })
+
+  it("undoing a merge does not return a star that was removed since", async () => {
+    const library = await createLibrary()
+    const merge = applyMerge(library, ["plain", "starred"])
+    setStar(library, "plain", false)
+
+    undoRearrangement(library.database, merge)
+
+    expect([hasStar(library, "plain"), hasStar(library, "starred")]).toEqual([false, false])
+  })
+
+  it("undoing a split keeps a star that was added to any of its notes", async () => {
+    const library = await createLibrary()
+    setStar(library, "starred", false)
+    const split = applySplit(library, "starred")
+    setStar(library, split.after[1].id, true)
+
+    undoRearrangement(library.database, split)
+
+    expect(getNote(library.database, "starred")).toMatchObject({
+      excerptText: "Woods.\n\nPond.",
+      isStarred: true,
+    })
+  })
+
+  it("undoing a join gives a later star only to the note of the starred passage", async () => {
+    const library = await createLibrary()
+    setStar(library, "starred", false)
+    const join = applyJoin(library, "plain", "starred")
+    setStar(library, join.after[1].id, true)
+
+    undoRearrangement(library.database, join)
 
     expect([hasStar(library, "plain"), hasStar(library, "starred")]).toEqual([false, true])
   })

@@ -25,7 +25,7 @@ export function getSplitRefusal(database: Database, note: NoteWithImages): Split
 export function applySplit(library: Library, noteId: string): Rearrangement {
   return rearrangeNotes(library, "split", [noteId], (transactionLibrary, [note]) => {
     markNoteEdited(transactionLibrary.database, noteId)
-    return splitNote(transactionLibrary, note)
+    return { [noteId]: splitNote(transactionLibrary, note) }
   })
 }
 
@@ -36,7 +36,7 @@ export function applyMerge(
 ): Rearrangement {
   return rearrangeNotes(library, "merge", noteIds, ({ database }) => {
     mergeNotes(database, noteIds, spellings)
-    return noteIds
+    return Object.fromEntries(noteIds.map(id => [id, noteIds]))
   })
 }
 
@@ -63,7 +63,8 @@ export function applyJoin(
       divideText(previous.excerptText, -1)
     )
     const nextIds = splitNote(transactionLibrary, next, divideText(next.excerptText, 1))
-    mergeNotes(transactionLibrary.database, [previousIds[1] ?? previous.id, next.id], spellings)
-    return [...previousIds, ...nextIds]
+    const joinedId = previousIds[1] ?? previous.id
+    mergeNotes(transactionLibrary.database, [joinedId, next.id], spellings)
+    return { [previous.id]: previousIds, [next.id]: [joinedId, ...nextIds] }
   })
 }
