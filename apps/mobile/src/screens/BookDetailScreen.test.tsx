@@ -3,6 +3,7 @@ import { renderApp } from "@test/renderApp"
 import { fireEvent, screen } from "@testing-library/react-native"
 
 import { FIRST_PAGE_NOTE_COUNT, listNoteIds } from "@/lib/notes/repository"
+import { addSampleNote } from "@/lib/sample/sampleNote"
 
 import { pressButton } from "./test/actions"
 
@@ -75,6 +76,17 @@ it("returns to the shelf after the book is deleted", async () => {
   await openBook()
 
   for (const name of ["More options", "Delete", "Delete book"]) await pressButton(name)
+
+  expect(await screen.findByText("Add your first book")).toBeOnTheScreen()
+})
+
+it("returns to the shelf after the editor deletes the sample note", async () => {
+  await renderApp(library => addSampleNote(library, "en"))
+  await pressButton(/^Walden/)
+  await pressButton(/frittered/)
+  await screen.findByLabelText("Excerpt")
+
+  for (const name of ["More options", "Delete note", "Delete"]) await pressButton(name)
 
   expect(await screen.findByText("Add your first book")).toBeOnTheScreen()
 })

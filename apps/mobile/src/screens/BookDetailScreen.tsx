@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native"
 import Camera from "lucide-react-native/icons/camera"
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -28,8 +29,15 @@ export function BookDetailScreen({ route, navigation }: RootScreenProps<"BookDet
   const noteCount = useNoteCount(bookId)
   const selectedNoteIds = useSelectedNoteIds()
   const [isScrolled, setIsScrolled] = useState(false)
+  const isDeleted = book === null
+  const isFocused = useIsFocused()
 
   useEffect(() => exitSelectionMode, [bookId])
+
+  // The editor on top of this screen deletes the sample's book with its note, and closes first.
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack()
+  }, [isDeleted, isFocused, navigation])
 
   if (!book) return null
   const summary = (

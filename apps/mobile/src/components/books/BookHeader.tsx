@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -19,8 +18,7 @@ interface BookHeaderProps {
 /** The top bar of Book Detail outside selection mode. */
 export function BookHeader({ book, isTitleVisible }: BookHeaderProps): ReactNode {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const getBookActions = useBookActions(navigation.goBack)
+  const getBookActions = useBookActions()
   return (
     <Header
       title={isTitleVisible ? book.title : undefined}

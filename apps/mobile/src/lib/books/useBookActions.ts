@@ -10,7 +10,7 @@ import { showToast } from "@/lib/feedback/toast"
 import { deleteBook, type ShelfBook } from "./repository"
 
 /** Returns a function that lists the Edit and Delete actions of a book's menu. */
-export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => MenuAction[] {
+export function useBookActions(): (book: ShelfBook) => MenuAction[] {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { write } = useWrite()
@@ -27,7 +27,6 @@ export function useBookActions(onDeleted?: () => void): (book: ShelfBook) => Men
     })
     if (isConfirmed && (await write("books.delete", library => deleteBook(library, book.id)))) {
       showToast(t("books.deleted"))
-      onDeleted?.()
     }
   }
 

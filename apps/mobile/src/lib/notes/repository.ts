@@ -6,6 +6,8 @@ import { getTimestamp } from "@/lib/database/timestamp"
 import { hasReaderEdit, recordEdits } from "@/lib/edits/fields"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import type { Library } from "@/lib/library/library"
+import { deleteUnusedSampleBooks } from "@/lib/sample/sampleBook"
+import { listSampleNoteIds } from "@/lib/sample/sampleIds"
 import { getSearchText, SEARCHED_COLUMNS } from "@/lib/search/searchText"
 import { getAppendFileKey } from "@/lib/vault/repository"
 import type { Database } from "@/services/services"
@@ -101,10 +103,14 @@ export function markNoteEdited(database: Database, noteId: string): void {
   database.update(notes).set({ updatedAt: getTimestamp() }).where(eq(notes.id, noteId)).run()
 }
 
-/** Deletes the notes with their jobs, images and files. Counts as activity on their books. */
+/**
+ * Deletes the notes with their jobs, images and files, and the sample note with its unused book.
+ * Counts as activity on their books.
+ */
 export async function deleteNotes(library: Library, noteIds: string[]): Promise<void> {
   const { database } = library
   const isSelected = isInList(notes.id, noteIds)
+  const includesSample = listSampleNoteIds(database).some(id => noteIds.includes(id))
   const images = database
     .select({ localUri: noteImages.localUri, maskUri: noteImages.maskUri })
     .from(noteImages)
@@ -123,6 +129,7 @@ export async function deleteNotes(library: Library, noteIds: string[]): Promise<
     library,
     images.flatMap(image => [image.localUri, image.maskUri])
   )
+  if (includesSample) await deleteUnusedSampleBooks(library)
 }
 
 export function moveNotes(database: Database, noteIds: string[], bookId: string): void {

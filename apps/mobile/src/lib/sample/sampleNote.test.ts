@@ -1,11 +1,13 @@
 import { createTestLibrary } from "@test/createTestLibrary"
 import { insertNote } from "@test/factories"
+import { createTestPhoto } from "@test/testPhotos"
 import { describe, expect, it } from "vitest"
 
 import { listShelfBooks, saveBook } from "@/lib/books/repository"
+import { storeUnsavedPhotos } from "@/lib/files/unsavedPhotos"
 import { getDailyNote } from "@/lib/notes/dailyNote"
 import { mergeNotes } from "@/lib/notes/mergeNotes"
-import { getNote, listNoteIds, updateNote } from "@/lib/notes/repository"
+import { deleteNotes, getNote, listNoteIds, updateNote } from "@/lib/notes/repository"
 import { listNewNoteIds } from "@/lib/vault/newNotes"
 
 import { addSampleNote, removeSampleNote } from "./sampleNote"
@@ -104,5 +106,35 @@ describe("removeSampleNote", () => {
     await removeSampleNote(library)
 
     expect(listShelfBooks(database)).toMatchObject([{ title: "Emma", noteCount: 0 }])
+  })
+})
+
+describe("deleteNotes", () => {
+  it("deletes the sample note with its book", async () => {
+    const { library, database, id } = await createLibraryWithSample()
+
+    await deleteNotes(library, [id])
+
+    expect(listShelfBooks(database)).toEqual([])
+  })
+
+  it("keeps the sample's book while it has an unsaved photo", async () => {
+    const { library, database, id, bookId } = await createLibraryWithSample()
+    const uri = library.controls.files.addTemporaryFile(createTestPhoto())
+    await storeUnsavedPhotos(library, { purpose: "page", bookId }, [uri])
+
+    await deleteNotes(library, [id])
+
+    expect(listShelfBooks(database)).toMatchObject([{ id: bookId, noteCount: 0 }])
+  })
+
+  it("keeps the sample's book after the reader's last note in it", async () => {
+    const { library, database, id, bookId } = await createLibraryWithSample()
+    const ownNote = insertNote(database, { bookId, excerptText: "Mine" })
+    await deleteNotes(library, [id])
+
+    await deleteNotes(library, [ownNote.id])
+
+    expect(listShelfBooks(database)).toMatchObject([{ id: bookId, noteCount: 0 }])
   })
 })

@@ -1,7 +1,5 @@
-import { and, eq, inArray, notExists } from "drizzle-orm"
-
 import { getBook, saveBook } from "@/lib/books/repository"
-import { books, noteImages, notes } from "@/lib/database/schema"
+import { noteImages } from "@/lib/database/schema"
 import { deleteUnreferencedFiles } from "@/lib/files/orphanedFiles"
 import { storeImage } from "@/lib/files/storedFiles"
 import { writeTemporaryFile } from "@/lib/files/temporaryFiles"
@@ -11,7 +9,7 @@ import { createRecognition } from "@/lib/notes/recognitions"
 import { createNote, deleteNotes, getNote, updateNote } from "@/lib/notes/repository"
 import type { Database } from "@/services/services"
 
-import { IS_SAMPLE_NOTE, SAMPLE_BOOK_IDS, SAMPLE_NOTE_IDS } from "./sampleIds"
+import { listSampleNoteIds, SAMPLE_BOOK_IDS, SAMPLE_NOTE_IDS } from "./sampleIds"
 // From `npm run generate -w dev/samples`. The photos are base64 and not image assets, which Android
 // compiles into resources that have no file to copy.
 import SAMPLE_PAGES from "./samplePages.json"
@@ -20,11 +18,6 @@ import SAMPLE_PAGES from "./samplePages.json"
 const SAMPLE_BOOKS = {
   en: { title: "Walden", author: "Henry David Thoreau", presetCoverId: 3, tags: ["simplicity"] },
   zh: { title: "匆匆", author: "朱自清", presetCoverId: 1, tags: ["时间"] },
-}
-
-export function listSampleNoteIds(database: Database): string[] {
-  const rows = database.select({ id: notes.id }).from(notes).where(IS_SAMPLE_NOTE).all()
-  return rows.map(row => row.id)
 }
 
 /** Returns the path of the stored photo. */
@@ -91,14 +84,6 @@ export async function addSampleNote(library: Library, language: Language): Promi
   return noteId
 }
 
-/** Deletes the sample note, and its book unless the reader has edited it or put a note in it. */
-export async function removeSampleNote(library: Library): Promise<void> {
-  const { database } = library
-  await deleteNotes(library, listSampleNoteIds(database))
-  const ownNotes = database.select().from(notes).where(eq(notes.bookId, books.id))
-  const isSampleBook = inArray(books.id, Object.values(SAMPLE_BOOK_IDS))
-  database
-    .delete(books)
-    .where(and(isSampleBook, eq(books.editIds, {}), notExists(ownNotes)))
-    .run()
+export function removeSampleNote(library: Library): Promise<void> {
+  return deleteNotes(library, listSampleNoteIds(library.database))
 }

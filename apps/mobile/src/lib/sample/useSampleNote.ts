@@ -7,7 +7,8 @@ import { confirmAction } from "@/lib/feedback/dialog"
 import { showToast } from "@/lib/feedback/toast"
 import { resolveLanguage } from "@/lib/i18n/i18n"
 
-import { addSampleNote, listSampleNoteIds, removeSampleNote } from "./sampleNote"
+import { listSampleNoteIds } from "./sampleIds"
+import { addSampleNote, removeSampleNote } from "./sampleNote"
 
 interface SampleActions {
   /** Adds the sample in the app's language, and opens it in the editor. */
