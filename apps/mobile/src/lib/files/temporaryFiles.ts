@@ -19,8 +19,9 @@ export async function writeTemporaryFile(
 }
 
 /**
- * Keeps the temporary file: on Android the receiving app reads it after the share sheet closes. The
- * file store removes it after the next launch.
+ * Keeps the temporary file: on Android the receiving app reads it after the share sheet closes, and
+ * on iOS expo-sharing keeps its own copies past that point too. The file store removes it after the
+ * next launch.
  */
 export async function shareBytes(
   { files, sharing }: Pick<Services, "files" | "sharing">,
