@@ -25,6 +25,7 @@ it.each([
   ["keeps Chinese quotation marks", "他说：“走吧。”风停了", [2, 3], "“走吧。”"],
   ["leaves out Chinese marks that lead on", "他说：“走吧。”", [0, 1], "他说"],
   ["leaves out a dash to an unselected word", "life—living – dear", [1], "living"],
+  ["keeps the hyphen of a word that the page divides", "quiet des-\n\n8", [0, 1], "quiet des-"],
   ["keeps bullets and lines", "Bring:\n• ropes\n• oars", [1, 2], "• ropes\n• oars"],
   ["takes indexes in any order", "I went home.", [1, 0, 1], "I went"],
   ["is empty without a word", "I went home.", [], ""],

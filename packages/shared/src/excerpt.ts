@@ -99,7 +99,7 @@ function getLeadingPunctuation(page: PageText<TextRange>, index: number): string
 
 function getTrailingPunctuation(page: PageText<TextRange>, index: number): string {
   const gap = getGapBefore(page, index + 1)
-  if (gap.includes("\n")) return gap.slice(0, gap.indexOf("\n")).replace(/^-$/, "")
+  if (gap.includes("\n")) return gap.slice(0, gap.indexOf("\n"))
   if (gap.includes(" ")) return /^\S*(?: [.…;:!?»]\S*(?= ))*/.exec(gap)?.[0] ?? ""
   // Without a space, a dash or a Chinese comma belongs to neither word.
   return gap.replace(/[\p{Ps}\p{Pi}\p{Sc}\p{Pd}/·].*/u, "").replace(/[，、；：.]$/, "")
