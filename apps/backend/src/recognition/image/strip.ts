@@ -1,3 +1,4 @@
+import type { ImagePoint } from "../geometry/coordinates"
 import { getLineFrame, getLineLength, type TextLine } from "../geometry/textLine"
 import type { RasterImage, RgbImage } from "./rasterImage"
 
@@ -7,7 +8,9 @@ export const STRIP_HEIGHT_PX = 48
 const MAX_STRIP_WIDTH_PX = 4800
 /** A thin stroke could fall between samples that are further apart, so large text gets several. */
 const MAX_SAMPLE_DISTANCE_PX = 2
-const GREEN_CHANNEL_INDEX = 1
+/** Positions are fixed-point numbers, which hold up to 32,767 pixels. */
+const FRACTION_BITS = 16
+const ONE = 1 << FRACTION_BITS
 
 /** A straightened line. Its middle row is the centerline. */
 export interface Strip<ChannelCount extends 1 | 3 = 3> extends RasterImage<ChannelCount> {
@@ -65,34 +68,63 @@ function interpolateStrip<ChannelCount extends 1 | 3>(
   image: RgbImage,
   { line, width, height, channels, columnSize, rowSize }: Omit<Strip<ChannelCount>, "data">
 ): RasterImage<ChannelCount> {
-  const source = image.data
-  const [maxX, maxY] = [image.width - 1, image.height - 1]
-  const sourceRowLength = image.width * 3
-  const firstChannel = channels === 1 ? GREEN_CHANNEL_INDEX : 0
-  const data = new Uint8Array(width * height * channels)
+  const strip = { data: new Uint8Array(width * height * channels), width, height, channels }
+  const topDepth = (0.5 - height / 2) * rowSize
   for (let column = 0; column < width; column++) {
     const { origin, direction } = getLineFrame(line, (column + 0.5) * columnSize)
-    for (let row = 0; row < height; row++) {
-      const depth = (row + 0.5 - height / 2) * rowSize
-      const x = clampToEdge(origin.x - direction.y * depth - 0.5, maxX)
-      const y = clampToEdge(origin.y + direction.x * depth - 0.5, maxY)
-      const left = x | 0
-      const top = y | 0
-      const topIndex = top * sourceRowLength + left * 3 + firstChannel
-      const bottomIndex = top < maxY ? topIndex + sourceRowLength : topIndex
-      const rightStep = left < maxX ? 3 : 0
-      const outputIndex = (row * width + column) * channels
-      for (let channel = 0; channel < channels; channel++) {
-        const topLeft = source[topIndex + channel]
-        const bottomLeft = source[bottomIndex + channel]
-        const upper = topLeft + (source[topIndex + rightStep + channel] - topLeft) * (x - left)
-        const lower =
-          bottomLeft + (source[bottomIndex + rightStep + channel] - bottomLeft) * (x - left)
-        data[outputIndex + channel] = upper + (lower - upper) * (y - top) + 0.5
-      }
-    }
+    const top = { x: origin.x - direction.y * topDepth, y: origin.y + direction.x * topDepth }
+    const rowStep = { x: -direction.y * rowSize, y: direction.x * rowSize }
+    interpolateColumn(image, top, rowStep, strip, column)
   }
-  return { data, width, height, channels }
+  return strip
+}
+
+/** Fills one `column` of `strip`. This is the hottest loop outside the networks, so it uses integers. */
+function interpolateColumn(
+  { data: source, width, height }: RgbImage,
+  top: ImagePoint,
+  rowStep: ImagePoint,
+  { data, width: columnCount, channels }: RasterImage<1 | 3>,
+  column: number
+): void {
+  const maxX = (width - 1) * ONE
+  const maxY = (height - 1) * ONE
+  const stepX = Math.round(rowStep.x * ONE) | 0
+  const stepY = Math.round(rowStep.y * ONE) | 0
+  let unclampedX = Math.round((top.x - 0.5) * ONE) | 0
+  let unclampedY = Math.round((top.y - 0.5) * ONE) | 0
+  for (let index = column * channels; index < data.length; index += columnCount * channels) {
+    const x = clampToEdge(unclampedX, maxX)
+    const y = clampToEdge(unclampedY, maxY)
+    const upper = 3 * ((y >> FRACTION_BITS) * width + (x >> FRACTION_BITS))
+    const lower = y < maxY ? upper + 3 * width : upper
+    const right = x < maxX ? 3 : 0
+    const xWeight = (x >> (FRACTION_BITS - 8)) & 255
+    const yWeight = (y >> (FRACTION_BITS - 8)) & 255
+    if (channels === 1) {
+      data[index] = blendLevels(source, upper + 1, lower + 1, right, xWeight, yWeight)
+    } else {
+      data[index] = blendLevels(source, upper, lower, right, xWeight, yWeight)
+      data[index + 1] = blendLevels(source, upper + 1, lower + 1, right, xWeight, yWeight)
+      data[index + 2] = blendLevels(source, upper + 2, lower + 2, right, xWeight, yWeight)
+    }
+    unclampedX += stepX
+    unclampedY += stepY
+  }
+}
+
+/** Blends the levels at `upper`, `lower` and `right` of both. The weights are in 256ths. */
+function blendLevels(
+  levels: Uint8Array,
+  upper: number,
+  lower: number,
+  right: number,
+  xWeight: number,
+  yWeight: number
+): number {
+  const upperLevel = (levels[upper] << 8) + (levels[upper + right] - levels[upper]) * xWeight
+  const lowerLevel = (levels[lower] << 8) + (levels[lower + right] - levels[lower]) * xWeight
+  return ((upperLevel << 8) + Math.imul(lowerLevel - upperLevel, yWeight) + (1 << 15)) >> 16
 }
 
 /** Faster per pixel than `clampNumber`, whose Math.min and Math.max also handle NaN and -0. */
@@ -108,17 +140,25 @@ function averageBlocks<ChannelCount extends 1 | 3>(
 ): RasterImage<ChannelCount> {
   const { channels } = source
   const [width, height] = [source.width / factor, source.height / factor]
-  const sums = new Uint32Array(width * height * channels)
-  for (let y = 0; y < source.height; y++) {
-    for (let x = 0; x < source.width; x++) {
-      const sumIndex = (((y / factor) | 0) * width + ((x / factor) | 0)) * channels
-      const sourceIndex = (y * source.width + x) * channels
+  const data = new Uint8Array(width * height * channels)
+  const rowLength = source.width * channels
+  const columnSums = new Uint32Array(rowLength)
+  for (let row = 0; row < height; row++) {
+    columnSums.fill(0)
+    for (let y = row * factor; y < (row + 1) * factor; y++) {
+      for (let index = 0; index < rowLength; index++) {
+        columnSums[index] += source.data[y * rowLength + index]
+      }
+    }
+    for (let column = 0; column < width; column++) {
       for (let channel = 0; channel < channels; channel++) {
-        sums[sumIndex + channel] += source.data[sourceIndex + channel]
+        let sum = 0
+        for (let x = column * factor; x < (column + 1) * factor; x++) {
+          sum += columnSums[x * channels + channel]
+        }
+        data[(row * width + column) * channels + channel] = sum / (factor * factor) + 0.5
       }
     }
   }
-  const data = new Uint8Array(sums.length)
-  for (let index = 0; index < sums.length; index++) data[index] = sums[index] / factor ** 2 + 0.5
   return { data, width, height, channels }
 }
