@@ -10,6 +10,12 @@ it("gives all tasks of a request one copy of an image", () => {
   expect(sharedImages.share({ image }).image.data).toBe(sharedImages.share({ image }).image.data)
 })
 
+it("shares the image of a page", () => {
+  const { page } = createSharedImages([]).share({ page: { image, lines: [] } })
+
+  expect(page.image.data.buffer).toBeInstanceOf(SharedArrayBuffer)
+})
+
 it("erases the pixels on release", () => {
   const sharedImages = createSharedImages([])
   const { data } = sharedImages.share({ image }).image

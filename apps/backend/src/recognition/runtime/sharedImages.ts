@@ -8,7 +8,7 @@ const SMALL_BYTE_COUNT = MAX_IMAGE_EDGE_PX * MAX_IMAGE_EDGE_PX
 
 /** The shared memory of one request. */
 export interface SharedImages {
-  /** Returns `input` with the pixels of its images in shared memory. Each is copied only once. */
+  /** Returns `input` with the pixels of its images, also of nested ones, in shared memory. */
   share(input: object): object
   /** Erases the pixels and returns the buffers for reuse. */
   release(): void
@@ -27,6 +27,7 @@ export function createSharedImages(freeBuffers: SharedArrayBuffer[]): SharedImag
     return index < 0 ? new SharedArrayBuffer(byteCount) : freeBuffers.splice(index, 1)[0]
   }
 
+  /** Each image is copied only once. */
   function getSharedCopy(data: Uint8Array): Uint8Array {
     let copy = copies.get(data)
     if (!copy) {
@@ -37,14 +38,17 @@ export function createSharedImages(freeBuffers: SharedArrayBuffer[]): SharedImag
     return copy
   }
 
+  function shareImages(value: unknown): unknown {
+    if (value?.constructor !== Object) return value
+    const entries = Object.entries(value).map(([name, field]) => [
+      name,
+      name === "data" && field instanceof Uint8Array ? getSharedCopy(field) : shareImages(field),
+    ])
+    return Object.fromEntries(entries)
+  }
+
   return {
-    share: input =>
-      Object.fromEntries(
-        Object.entries(input).map(([name, value]) => [
-          name,
-          value?.data instanceof Uint8Array ? { ...value, data: getSharedCopy(value.data) } : value,
-        ])
-      ),
+    share: input => shareImages(input) as object,
 
     release() {
       for (const copy of copies.values()) freeBuffers.push(copy.fill(0).buffer)
