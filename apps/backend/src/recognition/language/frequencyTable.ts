@@ -12,21 +12,39 @@ export interface FrequencyTable {
 export function createFrequencyTable(entries: Iterable<FrequencyEntry>): FrequencyTable {
   const { joinedKeys, keyOffsets, cumulativeWeights } = packEntries(entries)
 
-  /** Returns the total weight of the keys that sort before `key`. */
-  function getWeightBefore(key: string): number {
+  /** Compares the start of the key at `index` with `prefix`, without copying it. */
+  function comparePrefix(index: number, prefix: string): number {
+    const keyLength = keyOffsets[index + 1] - keyOffsets[index]
+    for (let position = 0; position < prefix.length; position++) {
+      if (position === keyLength) return -1
+      const difference =
+        joinedKeys.charCodeAt(keyOffsets[index] + position) - prefix.charCodeAt(position)
+      if (difference !== 0) return difference
+    }
+    return 0
+  }
+
+  /** Returns the index of the first key whose comparison with `prefix` is at least `minOrder`. */
+  function findIndex(prefix: string, minOrder: number): number {
     let low = 0
     let high = keyOffsets.length - 1
     while (low < high) {
       const middle = (low + high) >> 1
-      if (joinedKeys.slice(keyOffsets[middle], keyOffsets[middle + 1]) < key) low = middle + 1
+      if (comparePrefix(middle, prefix) < minOrder) low = middle + 1
       else high = middle
     }
-    return cumulativeWeights[low]
+    return low
+  }
+
+  function sumWeights(firstPrefix: string, endPrefix: string, endOrder: number): number {
+    const startIndex = findIndex(firstPrefix, 0)
+    if (comparePrefix(startIndex, firstPrefix) !== 0) return 0
+    return cumulativeWeights[findIndex(endPrefix, endOrder)] - cumulativeWeights[startIndex]
   }
 
   return {
-    getWeight: key => getWeightBefore(`${key}\u0000`) - getWeightBefore(key),
-    getPrefixWeight: prefix => getWeightBefore(`${prefix}\uffff`) - getWeightBefore(prefix),
+    getWeight: key => sumWeights(key, `${key}\u0000`, 0),
+    getPrefixWeight: prefix => sumWeights(prefix, prefix, 1),
   }
 }
 

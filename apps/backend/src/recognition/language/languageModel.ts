@@ -46,14 +46,14 @@ interface EnglishStatistics {
   words: FrequencyTable
   /** The probability of a pair's second word after its first. */
   pairs: FrequencyTable
-  getSpellingProbability(letters: string): number
+  getLetterProbability(letters: string): number
 }
 
 let englishStatistics: EnglishStatistics | undefined
 
 /** The words of `printedText` get a high probability. */
 export function createEnglishModel(printedText: string): LanguageModel {
-  const { words, pairs, getSpellingProbability } = (englishStatistics ??= loadStatistics())
+  const { words, pairs, getLetterProbability } = (englishStatistics ??= loadStatistics())
   const tokens =
     printedText
       .toLowerCase()
@@ -65,6 +65,10 @@ export function createEnglishModel(printedText: string): LanguageModel {
     ...tokens.map((token): FrequencyEntry => [token, tokenProbability]),
     ...NOTE_WORDS.map((word): FrequencyEntry => [word, NOTE_WORD_PROBABILITY]),
   ])
+
+  const getSpellingProbability: (letters: string) => number = memoizeByKey(letters =>
+    letters === "" ? 1 : getSpellingProbability(letters.slice(0, -1)) * getLetterProbability(letters)
+  )
 
   function createScorer(lookUp: keyof FrequencyTable, ending: string): LanguageModel["scoreWord"] {
     const getUnigram = memoizeByKey(letters => {
@@ -102,15 +106,15 @@ function loadStatistics(): EnglishStatistics {
   return {
     words: createFrequencyTable(getWordProbabilities()),
     pairs: createFrequencyTable(pairs),
-    getSpellingProbability: createSpellingModel(getWordProbabilities().keys()),
+    getLetterProbability: createSpellingModel(getWordProbabilities().keys()),
   }
 }
 
 function memoizeByKey(compute: (key: string) => number): (key: string) => number {
   const values = new Map<string, number>()
   return key => {
-    const value = values.get(key) ?? compute(key)
-    values.set(key, value)
+    let value = values.get(key)
+    if (value === undefined) values.set(key, (value = compute(key)))
     return value
   }
 }

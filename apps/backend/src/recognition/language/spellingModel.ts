@@ -7,7 +7,7 @@ const ALPHABET_SIZE = 28
 /** The weight of a shorter context's estimate, as a number of observations. */
 const PRIOR_COUNT = 28
 
-/** Returns a letter n-gram model of `words`: the probability that a word starts with `letters`. */
+/** Returns a letter n-gram model of `words`: the probability of the last of `letters` after the others. */
 export function createSpellingModel(words: Iterable<string>): (letters: string) => number {
   const gramCounts = new Map<string, number>()
   for (const word of words) {
@@ -32,8 +32,7 @@ export function createSpellingModel(words: Iterable<string>): (letters: string) 
     return count / ((contextCounts.get(gram.slice(0, -1)) ?? 0) + PRIOR_COUNT)
   }
 
-  return letters =>
-    listGrams(letters).reduce((product, gram) => product * getLastLetterProbability(gram), 1)
+  return letters => getLastLetterProbability((WORD_START + letters).slice(-CONTEXT_LENGTH - 1))
 }
 
 /** Returns each of `letters` with its context. */
