@@ -23,17 +23,63 @@ export interface Book {
   pen: Pen
   /** Whether the reader draws the side lines of vertical text on the left of a column. */
   hasLeftSideLines: boolean
+  hasNeatWriting: boolean
   capture: "photo" | "blurredPhoto" | "scan"
 }
 
 /** From a spread photographed at a distance to a close-up of a few lines. */
 const EM_RANGES_PX = { small: [11, 16], medium: [15, 31], large: [31, 58] } as const
 
-function pickBodyStyle(scene: Scene, bookKind: Book["kind"], inkColor: Color): TextStyle {
+/** The books of a set of samples. */
+export interface BookMix {
+  kindWeights: Record<Book["kind"], number>
+  sizeWeights: Record<keyof typeof EM_RANGES_PX, number>
+  /** Beside 10 for English. Workbooks have at least 14. */
+  simplifiedWeight: number
+  /** Of Chinese print. */
+  maxLetterSpacingEm: number
+  hasNeatWriting: boolean
+}
+
+const PAGE_MIX: BookMix = {
+  kindWeights: { prose: 66, textbook: 13, workbook: 14, notebook: 7 },
+  sizeWeights: { small: 1.6, medium: 6.7, large: 1.7 },
+  simplifiedWeight: 2,
+  maxLetterSpacingEm: 0.15,
+  hasNeatWriting: false,
+}
+
+const CLOSE_UP_MIX: BookMix = {
+  ...PAGE_MIX,
+  kindWeights: { prose: 30, textbook: 10, workbook: 35, notebook: 25 },
+  sizeWeights: { small: 0, medium: 3, large: 7 },
+  simplifiedWeight: 10,
+}
+
+export const BOOK_MIXES: Partial<Record<string, BookMix>> = {
+  /** At the scale at which the segmentation network sees a page. */
+  pages: PAGE_MIX,
+  /** At the resolution of a photo, with more handwriting and more Chinese. */
+  closeUps: CLOSE_UP_MIX,
+  /** Chinese print and handwriting that resemble each other. */
+  neatChinese: {
+    ...CLOSE_UP_MIX,
+    simplifiedWeight: 200,
+    maxLetterSpacingEm: 0.45,
+    hasNeatWriting: true,
+  },
+}
+
+function pickBodyStyle(
+  scene: Scene,
+  mix: BookMix,
+  bookKind: Book["kind"],
+  inkColor: Color
+): TextStyle {
   const { random } = scene
-  const simplified = bookKind === "workbook" ? 14 : 2
+  const simplified = Math.max(bookKind === "workbook" ? 14 : 0, mix.simplifiedWeight)
   const kind = random.pickKey({ english: 10, simplified, traditional: 1.8 })
-  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey({ small: 1.6, medium: 6.7, large: 1.7 })]
+  const [minEm, maxEm] = EM_RANGES_PX[random.pickKey(mix.sizeWeights)]
   const verticalProbability = kind === "traditional" ? 0.85 : 0.25
   const minLineHeight = isChinese(kind) ? 1.45 : 1.1
   return {
@@ -42,7 +88,8 @@ function pickBodyStyle(scene: Scene, bookKind: Book["kind"], inkColor: Color): T
     variant: "normal",
     em: random.getLogFloat(minEm, maxEm),
     lineHeight: minLineHeight + 0.65 * random.getFloat() ** (isChinese(kind) ? 1.4 : 2),
-    letterSpacingEm: isChinese(kind) && random.getBoolean(0.4) ? random.getFloat(0, 0.15) : 0,
+    letterSpacingEm:
+      isChinese(kind) && random.getBoolean(0.4) ? random.getFloat(0, mix.maxLetterSpacingEm) : 0,
     inkSpreadEm: random.getBoolean(0.2) ? random.getFloat(0.008, 0.03) : 0,
     color: formatColor(inkColor),
     isVertical: bookKind === "prose" && isChinese(kind) && random.getBoolean(verticalProbability),
@@ -71,13 +118,13 @@ function pickPaperColor({ random }: Scene, kind: Book["kind"], capture: Book["ca
   return scaleColor(color, capture === "scan" ? 1 : random.getFloat(0.82, 1))
 }
 
-export function pickBook(scene: Scene): Book {
+export function pickBook(scene: Scene, mix: BookMix): Book {
   const { random } = scene
-  const kind = random.pickKey({ prose: 66, textbook: 13, workbook: 14, notebook: 7 })
+  const kind = random.pickKey(mix.kindWeights)
   const capture = random.pickKey({ photo: 68, blurredPhoto: 9, scan: 23 })
   const inkLevel = random.getLogFloat(15, 140)
   const inkColor = pickLevels(random, [[inkLevel, inkLevel, inkLevel]], random.getLogFloat(2, 25))
-  const style = pickBodyStyle(scene, kind, inkColor)
+  const style = pickBodyStyle(scene, mix, kind, inkColor)
   const pen = pickPen(random, style.em)
   const pickLength = (min: number, max: number): number => style.em * random.getLogFloat(min, max)
   const width = Math.max(0.65 * SCENE_SIZE_PX, pickLength(17, 34))
@@ -109,6 +156,7 @@ export function pickBook(scene: Scene): Book {
     // With ink of the print's own color, only shape tells handwriting from print.
     pen: random.getBoolean(0.22) ? { ...pen, color: inkColor } : pen,
     hasLeftSideLines: random.getBoolean(0.25),
+    hasNeatWriting: mix.hasNeatWriting,
     capture,
   }
 }

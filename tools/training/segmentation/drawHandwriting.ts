@@ -68,7 +68,7 @@ function createPhotographRenderer(scene: Scene, { height, pen }: Hand): SpanRend
 }
 
 /** Returns a renderer of a handwriting typeface in which no two glyphs are alike. */
-function createTypefaceRenderer(scene: Scene, { height, isChinese }: Hand): SpanRenderer {
+function createTypefaceRenderer(scene: Scene, { height, isChinese, isNeat }: Hand): SpanRenderer {
   const { random, typefaces } = scene
   const context = scene.layers.handwriting
   const isJapanese = isChinese && random.getBoolean(0.3)
@@ -76,8 +76,12 @@ function createTypefaceRenderer(scene: Scene, { height, isChinese }: Hand): Span
   const hanCharacters = isJapanese ? JAPANESE_CHARACTERS : SIMPLIFIED_CHARACTERS
   const family = random.pickItem(isChinese ? hanFamilies : typefaces.latinHandwriting)
   const baseline = (isChinese ? 0.33 : 0.22) * height
-  const distortion = random.getFloat(isJapanese ? 0.07 : 0.03, 0.11)
-  const rise = isChinese ? random.getFloat(-0.2, 0.03) : 0
+  const distortion =
+    isNeat && !isJapanese
+      ? random.getFloat(0, 0.05)
+      : random.getFloat(isJapanese ? 0.07 : 0.03, 0.11)
+  const advance = isNeat ? random.getFloat(0.9, 1.2) : 0.95
+  const rise = isChinese && !isNeat ? random.getFloat(-0.2, 0.03) : 0
   const jitter = (): number => random.getJitter(distortion)
   const createWord = random.getBoolean(0.12) ? TOKEN_FACTORIES.capitals : TOKEN_FACTORIES.english
   const createToken = (): string =>
@@ -95,7 +99,7 @@ function createTypefaceRenderer(scene: Scene, { height, isChinese }: Hand): Span
       context.transform(1 + jitter(), rise + jitter(), jitter(), 1 + jitter(), 0, 0)
       context.fillText(character, 0, baseline)
       context.restore()
-      x += Math.max(0.2 * height, context.measureText(character).width) * (0.95 + jitter())
+      x += Math.max(0.2 * height, context.measureText(character).width) * (advance + jitter())
     } while (x + height / 2 < width)
     return x
   }
@@ -103,7 +107,8 @@ function createTypefaceRenderer(scene: Scene, { height, isChinese }: Hand): Span
 
 function createRenderer(scene: Scene, hand: Hand): SpanRenderer {
   if (hand.isVertical) return createHanStrokeRenderer(scene, hand)
-  if (scene.random.getBoolean(hand.isChinese ? 0.25 : 0.3))
+  const typefaceProbability = hand.isChinese ? 0.25 : 0.3
+  if (scene.random.getBoolean(hand.isNeat ? 0.65 : typefaceProbability))
     return createTypefaceRenderer(scene, hand)
   return (hand.isChinese ? createHanStrokeRenderer : createPhotographRenderer)(scene, hand)
 }

@@ -28,6 +28,7 @@ export function pickHand({ random }: Scene, book: Book, height: number): Hand {
     pen: random.getBoolean(0.7) ? book.pen : pickPen(random, Math.max(book.style.em, height / 2)),
     height: Math.max(MIN_WRITING_HEIGHT_PX, height),
     isChinese: writesChinese,
+    isNeat: book.hasNeatWriting,
     isVertical: writesChinese && book.style.isVertical,
   }
 }

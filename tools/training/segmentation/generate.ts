@@ -6,7 +6,7 @@ import { MAP_NAMES } from "@margent/backend/recognition/stages/segmentation/page
 import { createRandom } from "@margent/samples/random"
 
 import { readLineLabels } from "../common/lineLabels"
-import { pickBook } from "./book"
+import { BOOK_MIXES, type BookMix, pickBook } from "./book"
 import { composeScene } from "./composeScene"
 import { drawPage } from "./drawPage"
 import { drawPaper } from "./drawPaper"
@@ -17,13 +17,13 @@ import { type Assets, createScene, isVisible } from "./scene"
 import { loadTypefaces } from "./typefaces"
 
 const USAGE =
-  "usage: generate.ts --lines DIRECTORY --output DIRECTORY [--first-seed N] [--count N] [--fonts DIRECTORY]"
+  "usage: generate.ts --lines DIRECTORY --output DIRECTORY [--first-seed N] [--count N] [--books MIX] [--fonts DIRECTORY]"
 
 /** Returns a part of a photographed page with its labels. Equal seeds give equal samples. */
-function generateSample(assets: Assets, seed: number): Promise<Sample> {
+function generateSample(assets: Assets, mix: BookMix, seed: number): Promise<Sample> {
   const random = createRandom(seed)
   const scene = createScene(assets, random)
-  const book = pickBook(scene)
+  const book = pickBook(scene, mix)
   drawDesk(scene, book)
   if (random.getBoolean(0.7)) drawPageStack(scene, book)
   drawPaper(scene, book)
@@ -38,11 +38,13 @@ const { values } = parseArgs({
     lines: { type: "string" },
     output: { type: "string" },
     fonts: { type: "string" },
+    books: { type: "string", default: "pages" },
     "first-seed": { type: "string", default: "0" },
     count: { type: "string", default: "100" },
   },
 })
-if (!values.lines || !values.output) throw new Error(USAGE)
+const mix = BOOK_MIXES[values.books]
+if (!values.lines || !values.output || !mix) throw new Error(USAGE)
 
 const { training } = await readLineLabels(values.lines)
 const assets = {
@@ -54,7 +56,7 @@ await mkdir(values.output, { recursive: true })
 await writeFile(join(values.output, "mapNames.json"), JSON.stringify(MAP_NAMES))
 const firstSeed = Number(values["first-seed"])
 for (let seed = firstSeed; seed < firstSeed + Number(values.count); seed++) {
-  const { image, labels } = await generateSample(assets, seed)
+  const { image, labels } = await generateSample(assets, mix, seed)
   await writeFile(join(values.output, `${seed}.png`), labels)
   await writeFile(join(values.output, `${seed}.jpg`), image)
 }

@@ -15,6 +15,8 @@ export interface Hand {
   /** From the ascenders to the descenders, in scene pixels. */
   height: number
   isChinese: boolean
+  /** Nearly as regular as print. */
+  isNeat: boolean
   /** Turns each character, so that the line becomes a column when the scene is turned. */
   isVertical: boolean
 }

@@ -1,5 +1,5 @@
 import { type ImageSize, mergeSpans } from "../../geometry/coordinates"
-import { getLineLength, mapLineToImage, type TextLine } from "../../geometry/textLine"
+import { getLineFrame, getLineLength, type TextLine } from "../../geometry/textLine"
 import { findRuns } from "../../statistics"
 import { getProbability, type MapName, type PageMaps } from "../segmentation/pageMaps"
 import type { IndexedLine, MarkedSpan } from "./strokes"
@@ -15,22 +15,27 @@ export interface ImageMaps {
   imageSize: ImageSize
 }
 
-/** Returns, for each position along `line`, the highest probability at `depths` in line heights. */
-export function sampleProfile(
+/** Returns for each map, at each position along `line`, its peak over `depths` in line heights. */
+export function sampleProfiles(
   { maps, imageSize }: ImageMaps,
-  name: MapName,
+  names: readonly MapName[],
   line: TextLine,
   depths: number[] = [0]
-): number[] {
+): number[][] {
   const stepSize = STEP_LENGTH * line.height
-  return Array.from({ length: Math.ceil(getLineLength(line) / stepSize) }, (_, index) => {
-    const probabilities = depths.map(depth => {
-      const point = { offset: (index + 0.5) * stepSize, depth: depth * line.height }
-      const { x, y } = mapLineToImage(line, point)
-      return getProbability(maps, name, { x: x / imageSize.width, y: y / imageSize.height })
-    })
-    return Math.max(...probabilities)
-  })
+  const stepCount = Math.ceil(getLineLength(line) / stepSize)
+  const profiles = names.map(() => new Array<number>(stepCount).fill(0))
+  for (let index = 0; index < stepCount; index++) {
+    const { origin, direction } = getLineFrame(line, (index + 0.5) * stepSize)
+    for (const depth of depths) {
+      const x = (origin.x - direction.y * depth * line.height) / imageSize.width
+      const y = (origin.y + direction.x * depth * line.height) / imageSize.height
+      profiles.forEach((profile, nameIndex) => {
+        profile[index] = Math.max(profile[index], getProbability(maps, names[nameIndex], { x, y }))
+      })
+    }
+  }
+  return profiles
 }
 
 /** Returns the spans of `line` that its `profile` marks. Faint parts count next to certain ones. */

@@ -5,7 +5,7 @@ import { findPageMarks } from "../markClassification/findPageMarks"
 import { estimatePaperChroma } from "../markClassification/paperColor"
 import type { SegmentedPage } from "../page"
 import type { MapName } from "../segmentation/pageMaps"
-import { findCoveredSpans, sampleProfile } from "./coveredSpans"
+import { findCoveredSpans, sampleProfiles } from "./coveredSpans"
 import { type IndexedLine, type MarkedSpan, sampleMapAlongLine } from "./strokes"
 import { MARK_THRESHOLDS } from "./thresholds"
 
@@ -47,9 +47,10 @@ function isInMaps(page: SegmentedPage, span: MarkedSpan): boolean {
 
 /** Where it is certain, the map adds gray highlights and those on steeply curved lines. */
 function readHighlightMap({ maps, image }: SegmentedPage, lines: IndexedLine[]): MarkedSpan[] {
-  return lines.flatMap(line =>
-    findCoveredSpans(line, sampleProfile({ maps, imageSize: image }, "highlightedText", line))
-  )
+  return lines.flatMap(line => {
+    const [profile] = sampleProfiles({ maps, imageSize: image }, ["highlightedText"], line)
+    return findCoveredSpans(line, profile)
+  })
 }
 
 /** Returns the `lines` to classify. The maps can miss a pale highlighter beside a strong one. */

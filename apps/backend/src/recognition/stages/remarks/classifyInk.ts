@@ -1,18 +1,22 @@
 import { getLineLength, type TextLine } from "../../geometry/textLine"
 import type { TaskRunner } from "../../runtime/task"
 import { getSum } from "../../statistics"
-import { sampleProfile } from "../marks/coveredSpans"
+import { sampleProfiles } from "../marks/coveredSpans"
 import type { SegmentedPage, TargetLine } from "../page"
 import { runInkHeadTask } from "./inkHead"
 import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
-import { discardInkMaps, isLoosePaper } from "./loosePaper"
+import { isLoosePaper } from "./loosePaper"
 import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.classifyInk
 
 /** In line heights: the middle of a line, which its neighbors do not reach. */
 const PROFILE_DEPTHS = [-0.15, 0, 0.15]
+const INK_MAP_NAMES = ["print", "handwriting", "page"] as const
+/** Probable handwriting, so that the ink head decides. */
+const LOOSE_PAPER_PRIOR: MapValues = { print: 0, handwriting: 2 / 3, page: 1 }
 
+type MapValues = Record<(typeof INK_MAP_NAMES)[number], number>
 export type SegmentedImage = Pick<SegmentedPage, "image" | "maps">
 
 interface MapStep extends InkStep {
@@ -40,15 +44,12 @@ export async function classifyInk(
   runner: TaskRunner
 ): Promise<InkSpan[]> {
   const stepSize = STEP_LENGTH * line.height
-  const isBookPage = !isLoosePaper(page.maps)
-  const maps = isBookPage ? page.maps : discardInkMaps(page.maps)
-  const spans = segmentInk(await classifySteps({ ...page, maps }, line, runner), stepSize)
-  if (isBookPage) return spans
+  const spans = segmentInk(await classifySteps(page, line, runner), stepSize)
+  if (!isLoosePaper(page.maps)) return spans
+
   // The ink head takes neat words for print, which is improbable on such paper.
-  const mapSpans = segmentInk(
-    sampleMaps({ ...page, maps: { ...page.maps, page: maps.page } }, line),
-    stepSize
-  )
+  const mapSteps = sampleMaps(page, line).map(values => createMapStep({ ...values, page: 1 }))
+  const mapSpans = segmentInk(mapSteps, stepSize)
   const minLength = thresholds.minMapLengthRatio * getHandwrittenLength(spans)
   return getHandwrittenLength(mapSpans) > minLength ? mapSpans : spans
 }
@@ -57,13 +58,16 @@ function getHandwrittenLength(spans: InkSpan[]): number {
   return getSum(spans.filter(isClearHandwriting).map(({ start, end }) => end - start))
 }
 
-/** The ink head checks what the maps call handwriting. */
+/** Returns the class of each step of `line`. The ink head checks what the maps call handwriting. */
 async function classifySteps(
   page: SegmentedImage,
   line: TextLine,
   runner: TaskRunner
 ): Promise<InkStep[]> {
-  const mapSteps = sampleMaps(page, line)
+  const isBookPage = !isLoosePaper(page.maps)
+  const mapSteps = sampleMaps(page, line).map(values =>
+    createMapStep(isBookPage ? values : LOOSE_PAPER_PRIOR)
+  )
   const mapLength = getSum(mapSteps.map(step => step.handwriting)) * STEP_LENGTH
   if (mapLength < thresholds.minMapLength) return mapSteps
 
@@ -73,16 +77,21 @@ async function classifySteps(
   )
 }
 
-function sampleMaps({ image, maps }: SegmentedImage, line: TextLine): MapStep[] {
-  const profiles = (["print", "handwriting", "page"] as const).map(name =>
-    sampleProfile({ maps, imageSize: image }, name, line, PROFILE_DEPTHS)
-  )
+function sampleMaps({ image, maps }: SegmentedImage, line: TextLine): MapValues[] {
+  const profiles = sampleProfiles({ maps, imageSize: image }, INK_MAP_NAMES, line, PROFILE_DEPTHS)
   const stepCount = Math.ceil(getLineLength(line) / (STEP_LENGTH * line.height))
   return Array.from({ length: stepCount }, (_, index) => {
-    const [print, ink, page] = profiles.map(profile => resampleValue(profile, index, stepCount))
-    const handwriting = ink * page
-    return { other: Math.max(0, 1 - print - handwriting), print, handwriting, page }
+    const [print, handwriting, page] = profiles.map(profile =>
+      resampleValue(profile, index, stepCount)
+    )
+    return { print, handwriting, page }
   })
+}
+
+function createMapStep({ print, handwriting, page }: MapValues): MapStep {
+  const handwritingOnPage = handwriting * page
+  const other = Math.max(0, 1 - print - handwritingOnPage)
+  return { other, print, handwriting: handwritingOnPage, page }
 }
 
 /** Returns the value at `index` of `values` stretched to `length`. */

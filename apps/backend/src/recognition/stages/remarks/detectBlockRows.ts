@@ -11,7 +11,7 @@ import {
 import { sampleGreyStrip } from "../../image/strip"
 import type { Models } from "../../runtime/models"
 import { defineTask } from "../../runtime/task"
-import { clampNumber, getQuantile } from "../../statistics"
+import { getQuantile } from "../../statistics"
 import { runDetector } from "../detection/runDetector"
 import type { InkBlock } from "./inkBlocks"
 import { REMARK_THRESHOLDS } from "./thresholds"
@@ -22,6 +22,8 @@ const thresholds = REMARK_THRESHOLDS.detectBlockRows
 const PAPER_SAMPLE_SIZE_PX = 4
 /** In samples. Wider than a pen stroke, so that the median is paper. */
 const PAPER_WINDOW_SIZE = 7
+/** Sorting every pixel would take a third as long as the detector. */
+const INK_SAMPLE_INTERVAL_PX = 7
 
 export interface BlockRowsInput {
   /** The photo without its print. */
@@ -70,19 +72,23 @@ function getBlockFrame({ block, angle, lineHeight }: BlockRowsInput): TextLine {
 /** Returns the ink of `crop` on white, as dark as print even if it is faint pencil. */
 async function normalizeInk(crop: GreyImage): Promise<GreyImage> {
   const paper = await estimatePaper(crop)
-  const absorptions = Float32Array.from(
-    crop.data,
-    (level, index) => 1 - (level + 1) / (paper.data[index] + 1) - thresholds.noiseAbsorption
+  const absorptions = new Float32Array(crop.data.length)
+  for (let index = 0; index < absorptions.length; index++) {
+    const transmission = (crop.data[index] + 1) / (paper.data[index] + 1)
+    absorptions[index] = 1 - transmission - thresholds.noiseAbsorption
+  }
+  const samples = new Float32Array(Math.ceil(absorptions.length / INK_SAMPLE_INTERVAL_PX)).map(
+    (_, index) => absorptions[index * INK_SAMPLE_INTERVAL_PX]
   )
   const inkAbsorption = Math.max(
-    getQuantile(absorptions, thresholds.inkQuantile),
+    getQuantile(samples, thresholds.inkQuantile),
     thresholds.minInkAbsorption
   )
-  const data = Uint8Array.from(
-    absorptions,
-    absorption => 255 * clampNumber(1 - absorption / inkAbsorption, 0, 1)
-  )
-  return { ...crop, data }
+  const levels = new Uint8ClampedArray(absorptions.length)
+  for (let index = 0; index < levels.length; index++) {
+    levels[index] = 255 * (1 - absorptions[index] / inkAbsorption)
+  }
+  return { ...crop, data: new Uint8Array(levels.buffer) }
 }
 
 /** Returns `image` without its ink. */

@@ -51,23 +51,25 @@ function isPrintOnly(maps: PageMaps, x: number, y: number): boolean {
   )
 }
 
-function paintPixel({ data, width }: RgbImage, x: number, y: number, color: number[]): void {
+function paintPixel({ data, width }: RgbImage, x: number, y: number, color: Uint8Array): void {
   for (let channel = 0; channel < 3; channel++) data[3 * (y * width + x) + channel] = color[channel]
 }
 
 /** Returns the red, green and blue of the paper for each line height along `line`. */
-function measurePaperColors(image: RgbImage, line: TextLine): number[][] {
+function measurePaperColors(image: RgbImage, line: TextLine): Uint8Array[] {
   const { data, width } = sampleStrip(image, line, { height: STRIP_ROW_COUNT })
-  return Array.from({ length: Math.ceil(width / STRIP_ROW_COUNT) }, (_, squareIndex) => {
-    const pixelIndexes = Array.from({ length: STRIP_ROW_COUNT ** 2 }, (_, index) => {
-      const column = squareIndex * STRIP_ROW_COUNT + (index % STRIP_ROW_COUNT)
-      return Math.floor(index / STRIP_ROW_COUNT) * width + Math.min(column, width - 1)
+  const levels = new Uint8Array(STRIP_ROW_COUNT ** 2)
+  return Array.from({ length: Math.ceil(width / STRIP_ROW_COUNT) }, (_, squareIndex) =>
+    Uint8Array.of(0, 1, 2).map(channel => {
+      for (let index = 0; index < levels.length; index++) {
+        const row = Math.floor(index / STRIP_ROW_COUNT)
+        const column = Math.min(
+          squareIndex * STRIP_ROW_COUNT + (index % STRIP_ROW_COUNT),
+          width - 1
+        )
+        levels[index] = data[3 * (row * width + column) + channel]
+      }
+      return getQuantile(levels, thresholds.paperQuantile)
     })
-    return [0, 1, 2].map(channel =>
-      getQuantile(
-        pixelIndexes.map(index => data[3 * index + channel]),
-        thresholds.paperQuantile
-      )
-    )
-  })
+  )
 }

@@ -8,7 +8,7 @@ import type { SegmentedImage } from "./classifyInk"
 import { detectBlockRowsTask } from "./detectBlockRows"
 import { erasePrintTask } from "./erasePrint"
 import { type Fragment, splitLines, verifyRows } from "./fragments"
-import { findInkBlocksTask } from "./inkBlocks"
+import { findInkBlocksTask, type InkBlock } from "./inkBlocks"
 import { isCovered } from "./selectRows"
 import { REMARK_THRESHOLDS } from "./thresholds"
 import { traceRowsTask } from "./traceRows"
@@ -41,16 +41,24 @@ export async function findRows(
   runner: TaskRunner
 ): Promise<RowCandidates> {
   const fragments = await splitLines(page, page.lines, runner)
-  const pageRows = fragments.filter(fragment => fragment.isProbablyHandwritten)
+  const pageRows = fragments.filter(
+    fragment =>
+      fragment.isProbablyHandwritten && fragment.confidence >= thresholds.minLineConfidence
+  )
   const printedLines = fragments.filter(fragment => fragment.isPrinted)
   if (printedLines.length === 0) {
     return { image: page.image, printedLines, rows: hasHandwriting(pageRows) ? pageRows : [] }
   }
 
   const { maps } = page
-  const image = await runner.run(erasePrintTask, { image: page.image, maps, printedLines })
+  const imageSize = { width: page.image.width, height: page.image.height }
+  const lineHeight = getMedian(printedLines.map(line => line.height))
   const levelRows = pageRows.filter(row => Math.abs(getLineAngle(row)) <= thresholds.maxLevelAngle)
-  const blockRows = await searchBlocks({ image, maps }, { printedLines, levelRows }, runner)
+  const [image, blocks] = await Promise.all([
+    runner.run(erasePrintTask, { image: page.image, maps, printedLines }),
+    runner.run(findInkBlocksTask, { maps, imageSize, lineHeight, printedLines, levelRows }),
+  ])
+  const blockRows = await searchBlocks({ image, maps }, blocks, lineHeight, runner)
   const freeMapRows = mapRows.filter(row => !isCovered(row, printedLines))
   const addedRows = [...freeMapRows, ...blockRows].filter(
     row => isCertain(row) && !isRepeated(row, levelRows)
@@ -59,23 +67,22 @@ export async function findRows(
   return { image, printedLines, rows: hasHandwriting(rows) ? rows : [] }
 }
 
-/** Detects rows in each direction in the handwritten ink that the given lines do not explain. */
+/** Detects the handwritten rows of `blocks` in each direction. `lineHeight` is that of the print. */
 async function searchBlocks(
   page: SegmentedImage,
-  lines: Record<"printedLines" | "levelRows", TextLine[]>,
+  blocks: InkBlock[],
+  lineHeight: number,
   runner: TaskRunner
 ): Promise<Fragment[]> {
-  const { image, maps } = page
-  const imageSize = { width: image.width, height: image.height }
-  const lineHeight = getMedian(lines.printedLines.map(line => line.height))
-  const blocks = await runner.run(findInkBlocksTask, { maps, imageSize, lineHeight, ...lines })
+  const { image } = page
   const searches = blocks.flatMap(block =>
     thresholds.searchAngles.map(async angle => {
       const rows = await runner.run(detectBlockRowsTask, { image, block, angle, lineHeight })
-      return rows.filter(row => block.some(point => containsPoint(row, point)))
+      const blockRows = rows.filter(row => block.some(point => containsPoint(row, point)))
+      return verifyRows(page, blockRows, runner)
     })
   )
-  return verifyRows(page, (await Promise.all(searches)).flat(), runner)
+  return (await Promise.all(searches)).flat()
 }
 
 /** Whether `row` adds too little to `levelRows`, with their tall letters, to be worth a reading. */

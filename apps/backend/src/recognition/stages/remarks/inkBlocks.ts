@@ -1,6 +1,6 @@
 import type { ImagePoint, ImageSize } from "../../geometry/coordinates"
 import { containsPoint, scaleHeight } from "../../geometry/lineGeometry"
-import type { TextLine } from "../../geometry/textLine"
+import { getLineBounds, type TextLine } from "../../geometry/textLine"
 import { findComponents } from "../../image/components"
 import { defineTask } from "../../runtime/task"
 import type { PageMaps } from "../segmentation/pageMaps"
@@ -32,7 +32,9 @@ export function findInkBlocks(input: InkBlocksInput): InkBlock[] {
   const data = new Uint8Array(width * height)
   for (const point of listInkPoints(input)) {
     const index = Math.floor(point.y / cellSize) * width + Math.floor(point.x / cellSize)
-    pointsByCell.set(index, [...(pointsByCell.get(index) ?? []), point])
+    const cellPoints = pointsByCell.get(index) ?? []
+    cellPoints.push(point)
+    pointsByCell.set(index, cellPoints)
     // Each cell grows into a square of four, which joins ink across a gap of one cell.
     for (const offset of [0, 1, width, width + 1]) data[index + offset] = 1
   }
@@ -57,5 +59,12 @@ function listInkPoints({ maps, imageSize, printedLines, levelRows }: InkBlocksIn
     const y = ((Math.floor(index / maps.width) + 0.5) / maps.height) * imageSize.height
     points.push({ x, y })
   }
-  return points.filter(point => !knownLines.some(line => containsPoint(line, point)))
+  return knownLines.reduce(removeCoveredPoints, points)
+}
+
+function removeCoveredPoints(points: ImagePoint[], line: TextLine): ImagePoint[] {
+  const { top, height } = getLineBounds(line)
+  return points.filter(
+    point => point.y < top || point.y > top + height || !containsPoint(line, point)
+  )
 }

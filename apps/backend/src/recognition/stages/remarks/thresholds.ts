@@ -48,6 +48,8 @@ export const REMARK_THRESHOLDS = {
     maxLevelAngle: 0.25,
     /** Radians. */
     searchAngles: [-60, -30, 0, 30, 60, 90].map(degrees => (degrees * Math.PI) / 180),
+    /** Of a detected line. Blurred print gathers evidence over its length, but is nowhere certain. */
+    minLineConfidence: 0.82,
     /** Above that of a detected line, because each of many candidates is a chance of an error. */
     minCandidateConfidence: 0.96,
     levelRowHeight: 1.3,
@@ -66,7 +68,7 @@ export const REMARK_THRESHOLDS = {
     minEvidence: 8,
     /** In nats. A short line that is less clearly print may be a neat word of a note. */
     minPrintEvidence: 15,
-    /** Blurred print gathers evidence over its length, but is nowhere certain. */
+    /** Low, because the maps frame a row badly, and a page without such a row is not searched. */
     minConfidence: 0.7,
   },
 
