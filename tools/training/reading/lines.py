@@ -13,6 +13,8 @@ from PIL import Image, ImageChops, ImageDraw, ImageFilter, ImageOps
 
 LINE_HEIGHT_PX = 48
 MAX_WORD_COUNT = 5
+WARP_INTERVAL_PX = 22
+MAX_WARP_DEVIATION_PX = 3.2
 # GNHK labels formulas, scribbles and illegible words as %math%, %SC% and %NA%.
 PLACEHOLDERS = ("%math%", "%SC%", "%NA%")
 
@@ -69,7 +71,7 @@ def split_line(line: Line, random: Generator) -> list[Line]:
 
 def render_line(line: Line, random: Generator) -> Image.Image:
     """Returns a grey image whose edges are those of a roughly located line."""
-    image = crop_line(line, random)
+    image = warp_line(crop_line(line, random), random)
     return simulate_photo(add_clutter(image, random), random)
 
 
@@ -106,8 +108,28 @@ def crop_line(line: Line, random: Generator) -> Image.Image:
     return Image.fromarray(pixels[:, is_kept])
 
 
+def warp_line(image: Image.Image, random: Generator) -> Image.Image:
+    """Varies the width, height and slant from letter to letter."""
+    width, height = image.size
+    columns = np.linspace(0, width, max(2, round(width / WARP_INTERVAL_PX) + 1)).astype(int)
+    shifts = random.normal(0, random.uniform(0, MAX_WARP_DEVIATION_PX), (2, len(columns), 2))
+    shifts[:, [0, -1], 0] = 0
+    top, bottom = shifts + np.array([[(x, y) for x in columns] for y in (0, height)])
+    mesh = [
+        (
+            (left, 0, right, height),
+            [*top[index], *bottom[index], *bottom[index + 1], *top[index + 1]],
+        )
+        for index, (left, right) in enumerate(pairwise(columns.tolist()))
+    ]
+    paper_level = int(np.median(np.asarray(image)))
+    return image.transform(
+        image.size, Image.Transform.MESH, mesh, Image.Resampling.BILINEAR, fillcolor=paper_level
+    )
+
+
 def add_clutter(image: Image.Image, random: Generator) -> Image.Image:
-    """Sometimes adds the strokes of touching rows, an underline, or the width of a blunt pencil."""
+    """Sometimes adds touching rows, an underline, a margin line, or a blunt pencil's width."""
     width, height = image.size
     result = image
     for direction in (-1, 1):
@@ -116,20 +138,23 @@ def add_clutter(image: Image.Image, random: Generator) -> Image.Image:
             top = round(direction * height * random.uniform(0.6, 0.85))
             row.paste(ImageChops.offset(image, int(random.integers(width)), 0), (0, top))
             result = ImageChops.darker(result, row)
+    ink_level = int(np.asarray(image).min())
     if random.random() < 0.12:
         left, right = width * random.uniform(-0.3, 1.3, 2)
         left_y, right_y = height * random.uniform(0.72, 0.95, 2)
-        ink_level = int(np.asarray(image).min())
         ImageDraw.Draw(result).line([left, left_y, right, right_y], ink_level, 2)
+    if random.random() < 0.1:
+        x, lean = random.choice([0, width]) + random.normal(0, 6), random.normal(0, height / 2)
+        ImageDraw.Draw(result).line([x - lean, 0, x + lean, height], ink_level, 2)
     if random.random() < 0.25:
         for shift in ((1, 0), (0, 1)):
             result = ImageChops.darker(result, ImageChops.offset(result, *shift))
     return result
 
 
-def simulate_photo(image: Image.Image, random: Generator) -> Image.Image:
+def simulate_photo(image: Image.Image, random: Generator, min_scale: float = 0.34) -> Image.Image:
     """Makes `image` small, blurred, unevenly faint and grainy."""
-    height = round(LINE_HEIGHT_PX * np.exp(random.uniform(np.log(0.34), 0)))
+    height = round(LINE_HEIGHT_PX * np.exp(random.uniform(np.log(min_scale), 0)))
     width = round(image.width * height / image.height)
     image = image.filter(ImageFilter.GaussianBlur(random.uniform(0, 1)))
     pixels = np.asarray(image.resize((width, height)), dtype=np.float32)

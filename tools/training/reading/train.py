@@ -1,8 +1,9 @@
-"""Fine-tunes the fast recognizer on GNHK with the CTC loss."""
+"""Fine-tunes the fast recognizer on GNHK and on handwriting typefaces, with the CTC loss."""
 
 import argparse
 import json
-from collections.abc import Iterator
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from itertools import islice
 from pathlib import Path
 
@@ -23,30 +24,48 @@ from reading.network import (
     export_network,
     read_base_weights,
 )
+from reading.typeset import typeset_line
 
 BATCH_SIZE = 24
 OFFSET_LEARNING_RATE = 0.004
 HEAD_LEARNING_RATE = 0.003
-# Around the width that the backend's stroke pitch gives.
-CHARACTER_WIDTH_RANGE_PX = (13, 25)
+# Of a row along its line. It ignores the text, so that the width does not reveal the text's length.
+STRETCH_RANGE = (1.15, 2.3)
+# CTC needs at least a step for each character.
+MIN_CHARACTER_WIDTH_PX = 10
+# The rows of a batch share one of these widths.
+BATCH_WIDTHS_PX = np.unique(np.geomspace(4, 128, 32).round().astype(int)) * STEP_WIDTH_PX
 VALIDATION_PAGE_INTERVAL = 10
+# Per epoch: about a third of the words.
+TYPESET_LINE_COUNT = 2200
 
 
-def create_batch(rows: list[Line], random: Generator) -> Tensor:
-    """Returns strips in the range -1 to 1, padded with one step of 0 as in the backend."""
-    character_count = np.mean([len(row.text) for row in rows]) + 1
-    size = round(character_count * random.uniform(*CHARACTER_WIDTH_RANGE_PX)), STRIP_HEIGHT_PX
-    images = [render_line(row, random).resize(size, Image.Resampling.BILINEAR) for row in rows]
-    return functional.pad(torch.tensor(np.array(images))[:, None] / 127.5 - 1, (0, STEP_WIDTH_PX))
+def render_strip(row: Line, random: Generator) -> Image.Image:
+    image = render_line(row, random)
+    stretch = np.exp(random.uniform(*np.log(STRETCH_RANGE)))
+    width = stretch * STRIP_HEIGHT_PX * image.width / image.height
+    width = max(width, MIN_CHARACTER_WIDTH_PX * (len(row.text) + 1))
+    size = int(BATCH_WIDTHS_PX[np.abs(BATCH_WIDTHS_PX - width).argmin()]), STRIP_HEIGHT_PX
+    return image.resize(size, Image.Resampling.BILINEAR)
 
 
-def generate_batches(lines: list[Line], random: Generator) -> Iterator[list[Line]]:
-    """Yields rows of similar length without end, split anew in each epoch."""
+def stack_strips(strips: Sequence[Image.Image]) -> Tensor:
+    """Returns levels from -1 to 1, padded with one step of 0 as in the backend."""
+    return functional.pad(torch.tensor(np.array(strips))[:, None] / 127.5 - 1, (0, STEP_WIDTH_PX))
+
+
+def generate_batches(lines: list[Line], random: Generator) -> Iterator[tuple[Tensor, list[str]]]:
+    """Yields strips and their texts without end. Each epoch splits the lines into rows anew."""
+    pending_by_width: dict[int, list[tuple[Image.Image, str]]] = defaultdict(list)
     while True:
-        rows = [row for line in lines for row in split_line(line, random)]
-        rows.sort(key=lambda row: len(row.text) + random.random())
-        for start in random.permutation(range(0, len(rows), BATCH_SIZE)):
-            yield rows[start : start + BATCH_SIZE]
+        typeset_lines = [typeset_line(random) for _ in range(TYPESET_LINE_COUNT)]
+        rows = [row for line in lines + typeset_lines for row in split_line(line, random)]
+        for index in random.permutation(len(rows)):
+            strip = render_strip(rows[index], random)
+            pending_by_width[strip.width].append((strip, rows[index].text))
+            if len(pending_by_width[strip.width]) == BATCH_SIZE:
+                strips, texts = zip(*pending_by_width.pop(strip.width), strict=True)
+                yield stack_strips(strips), list(texts)
 
 
 def train_network(
@@ -55,7 +74,10 @@ def train_network(
     network = LatinNetwork()
     # This first call creates the offsets, which the optimizer needs.
     with torch.no_grad():
-        network(create_batch(lines[::100], random), *base_weights.values())
+        strips = [
+            render_strip(line, random).resize((480, STRIP_HEIGHT_PX)) for line in lines[::100]
+        ]
+        network(stack_strips(strips), *base_weights.values())
     head = [value for name, value in network.named_parameters() if not name.startswith("offsets")]
     optimizer = SOAP(
         [{"params": list(network.offsets.parameters())}, {"params": head}],
@@ -71,14 +93,14 @@ def train_network(
         cycle_momentum=False,
     )
     losses = []
-    for step, rows in enumerate(islice(generate_batches(lines, random), step_count), 1):
-        outputs = network(create_batch(rows, random), *base_weights.values()).transpose(0, 1)
-        labels = [CLASS_TEXTS.index(character) for row in rows for character in row.text]
+    for step, (batch, texts) in enumerate(islice(generate_batches(lines, random), step_count), 1):
+        outputs = network(batch, *base_weights.values()).transpose(0, 1)
+        labels = [CLASS_TEXTS.index(character) for character in "".join(texts)]
         loss = functional.ctc_loss(
             outputs,
             torch.tensor(labels),
-            torch.tensor([len(outputs)] * len(rows)),
-            torch.tensor([len(row.text) for row in rows]),
+            torch.tensor([len(outputs)] * len(texts)),
+            torch.tensor([len(text) for text in texts]),
             reduction="sum",
             zero_infinity=True,
         ) / len(labels)
