@@ -8,6 +8,9 @@ const recognizerModel: RecognizerModel = {
   dictionaryPath: modelPaths.dictionaryPath,
 }
 
+/** There is only one recognizer, so a second reading differs by stretching the line. */
+const stretchedModel: RecognizerModel = { ...recognizerModel, printWidthScale: 1.4 }
+
 /** PP-OCRv4 from npm, for tests and for development without the standard models. */
 export const fallbackModelSet: ModelSet = {
   detector: {
@@ -16,12 +19,12 @@ export const fallbackModelSet: ModelSet = {
     lineThreshold: 0.5,
     unclipRatio: 1.9,
   },
-  // There is only one recognizer, so the second reading differs by stretching the line.
   recognizers: {
     fast: recognizerModel,
     latin: recognizerModel,
-    accurate: { ...recognizerModel, printWidthScale: 1.4 },
+    traditional: stretchedModel,
+    accurate: stretchedModel,
   },
-  latinStrip: { height: 48, accurateStretch: 1.4 },
+  latinStrip: { height: 48, widthScale: 1.3, accurateLetterWidthPx: 29 },
   inkHeadPath: fileURLToPath(new URL("fallbackInkHead.onnx", import.meta.url)),
 }

@@ -22,22 +22,28 @@ export interface RecognizerModel {
   printStripHeight?: number
   /** A fine-tuned graph, which runs instead of that of `modelPath` and refers to its weights. */
   tunedGraphPath?: string
+  /** Extends the graph of `modelPath` by more classes, which follow those of its dictionary. */
+  extension?: { graphPath: string; dictionaryPath: string }
 }
 
-/** "fast" reads print. "accurate" reads handwriting and low-confidence print at a higher cost. */
-export type RecognizerName = "fast" | "accurate"
-/** "latin" is the fast recognizer, fine-tuned on Latin handwriting. */
-export type HandwritingRecognizerName = RecognizerName | "latin"
+/**
+ * "fast" reads print. "accurate" reads handwriting and low-confidence print at a higher cost.
+ * "latin" and "traditional" are the fast recognizer, adapted to Latin handwriting and to Traditional
+ * Chinese print.
+ */
+export type RecognizerName = "fast" | "accurate" | "latin" | "traditional"
 
 /** Plain data, so that it can be sent to worker threads. */
 export interface ModelSet {
   detector: DetectorModel
-  recognizers: Record<HandwritingRecognizerName, RecognizerModel>
+  recognizers: Record<RecognizerName, RecognizerModel>
   latinStrip: {
-    /** The number of rows for the Latin recognizer and the later accurate passes. */
+    /** The number of rows at which Latin handwriting is read. */
     height: number
-    /** The accurate recognizer's stretch over that of the Latin one. */
-    accurateStretch: number
+    /** The Latin recognizer's stretch. Unstretched letters are often narrower than a time step. */
+    widthScale: number
+    /** The strip columns that the accurate recognizer gets for each letter. */
+    accurateLetterWidthPx: number
   }
   /** Extends the fast recognizer's graph to tell handwriting from print. */
   inkHeadPath: string
@@ -64,8 +70,15 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
         tunedGraphPath: getWeightPath("latinRecognizer.onnx"),
         dictionaryPath: getWeightPath("latinRecognizer.txt"),
       },
+      traditional: {
+        ...getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
+        extension: {
+          graphPath: getWeightPath("traditionalHead.onnx"),
+          dictionaryPath: getWeightPath("traditionalHead.txt"),
+        },
+      },
     },
-    latinStrip: { height: 32, accurateStretch: 0.7 },
+    latinStrip: { height: 32, widthScale: 1.6, accurateLetterWidthPx: 16 },
     inkHeadPath: getWeightPath("inkHead.onnx"),
   }
 }

@@ -30,7 +30,10 @@ export function preferTraditional(candidates: CtcCandidate[]): CtcCandidate[] {
       ? /[，。、]/.test(text) && probability >= MIN_PUNCTUATION_PROBABILITY
       : isOnlySimplified && isOnlyTraditional(text) && probability >= MIN_FORM_PROBABILITY
   )
-  return alternative ? [alternative] : candidates
+  if (!alternative) return candidates
+  // Traditional print centers its punctuation, so the dot's probability is that of the mark.
+  const dotProbability = best.text === "·" ? best.probability : 0
+  return [{ ...alternative, probability: alternative.probability + dotProbability }]
 }
 
 /** False for the two scripts' forms of one character, and for a rare variant form. */

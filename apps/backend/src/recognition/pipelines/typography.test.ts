@@ -133,6 +133,12 @@ describe.runIf(hasStandardModels)("text that only the standard models tell", () 
     expect((await readPage(text, { font })).text).toBe(text.replace(LINE_BREAK, ""))
   })
 
+  it("keeps Traditional characters that the fast recognizer lacks", async () => {
+    const text = "從這裡到那邊，總共較遠；請讓我說說這隻船的資料。"
+
+    expect((await readPage(text, { font: FONTS.chineseSerif })).text).toBe(text)
+  })
+
   it("flags a Greek word", async () => {
     const result = await readPage("They called it λόγος and meant reason.")
 

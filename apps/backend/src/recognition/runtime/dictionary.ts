@@ -2,11 +2,20 @@ import { readFile } from "node:fs/promises"
 
 import { parse as parseYaml } from "yaml"
 
-/** Returns the text of each output class of a recognizer: blank, the dictionary, then a space. */
-export async function readClassTexts(dictionaryPath: string): Promise<string[]> {
-  const text = await readFile(dictionaryPath, "utf8")
-  const dictionary: string[] = dictionaryPath.endsWith(".yml")
+import type { RecognizerModel } from "../modelSet"
+
+/** Returns the text of each output class: blank, the dictionary, a space, then the extension's. */
+export async function readClassTexts({
+  dictionaryPath,
+  extension,
+}: RecognizerModel): Promise<string[]> {
+  const addedTexts = extension ? await readDictionary(extension.dictionaryPath) : []
+  return ["", ...(await readDictionary(dictionaryPath)), " ", ...addedTexts]
+}
+
+async function readDictionary(path: string): Promise<string[]> {
+  const text = await readFile(path, "utf8")
+  return path.endsWith(".yml")
     ? parseYaml(text, { schema: "failsafe" }).PostProcess.character_dict
     : text.replace(/\n$/, "").split("\n")
-  return ["", ...dictionary, " "]
 }

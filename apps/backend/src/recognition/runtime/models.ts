@@ -2,15 +2,9 @@ import { readFileSync } from "node:fs"
 
 import { InferenceSession } from "onnxruntime-node"
 
-import type {
-  DetectorModel,
-  HandwritingRecognizerName,
-  ModelSet,
-  RecognizerModel,
-  RecognizerName,
-} from "../modelSet"
+import type { DetectorModel, ModelSet, RecognizerModel, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
-import { decodeModel, encodeModel } from "./graph/onnxModel"
+import { decodeModel, encodeModel, extendGraph } from "./graph/onnxModel"
 import { addPixelInput } from "./graph/pixelInput"
 import { addTopClasses } from "./graph/topClasses"
 import { allowVariableHeight } from "./graph/variableHeight"
@@ -20,7 +14,8 @@ const MAX_CANDIDATE_COUNT = 16
 const DETECTOR_NORMALIZATION = { means: [0.485, 0.456, 0.406], deviations: [0.229, 0.224, 0.225] }
 const RECOGNIZER_NORMALIZATION = { means: [0.5, 0.5, 0.5], deviations: [0.5, 0.5, 0.5] }
 
-export type ModelName = "detector" | RecognizerName
+/** "language" is the word prior of handwriting. */
+export type ModelName = "detector" | "segmentation" | "language" | RecognizerName
 
 export interface LoadedRecognizer {
   session: InferenceSession
@@ -32,20 +27,20 @@ export interface LoadedRecognizer {
 export interface Models {
   modelSet: ModelSet
   getDetector(): Promise<InferenceSession>
-  getRecognizer(name: HandwritingRecognizerName): Promise<LoadedRecognizer>
+  getRecognizer(name: RecognizerName): Promise<LoadedRecognizer>
   /** Protocol Buffers merges concatenated messages, so later files extend the first one's graph. */
   getSession(...modelPaths: string[]): Promise<InferenceSession>
 }
 
 export function createModels(modelSet: ModelSet, threadCount: number): Models {
   let detector: Promise<InferenceSession> | undefined
-  const recognizers: Partial<Record<HandwritingRecognizerName, Promise<LoadedRecognizer>>> = {}
+  const recognizers: Partial<Record<RecognizerName, Promise<LoadedRecognizer>>> = {}
 
-  async function loadRecognizer(name: HandwritingRecognizerName): Promise<LoadedRecognizer> {
+  async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
     const recognizer = modelSet.recognizers[name]
     return {
       session: await createSession(prepareRecognizer(recognizer), threadCount),
-      classTexts: await readClassTexts(recognizer.dictionaryPath),
+      classTexts: await readClassTexts(recognizer),
     }
   }
 
@@ -71,11 +66,12 @@ function prepareDetector({ modelPath }: DetectorModel): Uint8Array {
 }
 
 /** Returns the ONNX model of a recognizer with all edits of its graph. */
-function prepareRecognizer({ modelPath, tunedGraphPath }: RecognizerModel): Uint8Array {
+function prepareRecognizer({ modelPath, tunedGraphPath, extension }: RecognizerModel): Uint8Array {
   const baseModel = decodeModel(readFileSync(modelPath))
   const model = tunedGraphPath ? decodeModel(readFileSync(tunedGraphPath)) : baseModel
   if (tunedGraphPath) model.graph.initializer.push(...baseModel.graph.initializer)
   else allowVariableHeight(model)
+  if (extension) extendGraph(model, decodeModel(readFileSync(extension.graphPath)))
   addPixelInput(model, RECOGNIZER_NORMALIZATION)
   addTopClasses(model, MAX_CANDIDATE_COUNT)
   return encodeModel(model)

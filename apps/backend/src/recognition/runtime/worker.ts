@@ -3,13 +3,13 @@ import { fileURLToPath } from "node:url"
 
 import { workerData } from "piscina"
 
-import type { ModelSet } from "../modelSet"
-import { createModels, type ModelName } from "./models"
+import type { ModelSet, RecognizerName } from "../modelSet"
+import { createModels } from "./models"
 
 export interface WorkerSettings {
   modelSet: ModelSet
   /** The models to load at startup. Others load on first use. */
-  modelNames: ModelName[]
+  modelNames: ("detector" | RecognizerName)[]
   inferenceThreadCount: number
   /** The module to load at startup. A task module that it does not import loads on first use. */
   preloadModuleUrl?: string

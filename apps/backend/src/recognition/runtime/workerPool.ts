@@ -12,6 +12,7 @@ const YOUNG_GENERATION_SIZE_MB = 12
 const OLD_GENERATION_SIZE_MB = 256
 /** One session leaves cores idle during its serial steps, which a second session fills. */
 const LARGE_WORKER_COUNT = 2
+const LARGE_MODEL_NAMES: ModelName[] = ["detector", "segmentation", "language", "accurate"]
 
 export interface RunnerOptions {
   /** Aborting it drops the runner's queued tasks and rejects them with its reason. */
@@ -70,7 +71,7 @@ export async function createWorkerPool({
     modelName: ModelName,
     priority: number
   ): ReturnType<Piscina["run"]> {
-    const { workers, queue } = modelName === "fast" ? groups.fast : groups.large
+    const { workers, queue } = LARGE_MODEL_NAMES.includes(modelName) ? groups.large : groups.fast
     const enqueue = (): Promise<unknown> => queue.add(() => workers.run(message), { priority })
     return modelName === "accurate" && priority === 0 ? backgroundReadings.add(enqueue) : enqueue()
   }

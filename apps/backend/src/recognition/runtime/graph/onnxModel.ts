@@ -81,6 +81,13 @@ export function encodeModel(model: OnnxModel): Uint8Array {
   return ModelProto.encode(model).finish()
 }
 
+/** Appends `extension`, which reads tensors of the model and replaces its outputs. */
+export function extendGraph({ graph }: OnnxModel, extension: OnnxModel): void {
+  graph.node.push(...extension.graph.node)
+  graph.initializer.push(...extension.graph.initializer)
+  graph.output = extension.graph.output
+}
+
 export function createAttributes(values: Record<string, number | number[]>): OnnxAttribute[] {
   return Object.entries(values).map(([name, value]) =>
     typeof value === "number"

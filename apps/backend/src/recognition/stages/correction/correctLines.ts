@@ -1,4 +1,6 @@
-import { getLineLength } from "../../geometry/textLine"
+import { type LineSpan, mergeSpans } from "../../geometry/coordinates"
+import { getTextAngle } from "../../geometry/readingFrame"
+import { getLineLength, isVerticalAngle } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import { hasKana, joinCharacters } from "../../language/characterClasses"
 import { isTraditionalChinese } from "../../language/traditionalChinese"
@@ -10,14 +12,21 @@ import { isLostInRereading, isPlainText, isPoorlyRead } from "./legibility"
 import { findLowConfidenceSpans } from "./lowConfidenceSpans"
 import { preferChineseWords } from "./preferChineseWords"
 import { removeUnclosedQuotes, unifyQuoteStyle } from "./quoteStyle"
-import { limitSpans, rereadSpans } from "./rereadSpans"
+import { limitSpans, type RereadInput, rereadSpans } from "./rereadSpans"
 import { correctSpelling } from "./spelling"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
+import { findUnreadCells } from "./unreadCells"
 
 const thresholds = CORRECTION_THRESHOLDS.correctLines
 
 /** "common" is what the fast recognizer reads: Latin letters and Simplified Chinese. */
 type Script = "common" | "traditional" | "japanese" | "unreadable"
+
+interface Reading {
+  image: RgbImage
+  lines: readonly PrintedLine[]
+  selections: readonly TextSelection[]
+}
 
 /**
  * Reads the low-confidence words of `selections` and of the target spans of `lines` again with the
@@ -30,11 +39,10 @@ export async function correctLines(
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   const script = await findScript(image, lines, runner)
-  const rereadAs = (lineScript: Script): Promise<PrintedLine[]> =>
-    rereadLines({ image, lines, selections }, lineScript, runner)
-  const rereadingLines = await rereadAs(script)
+  const reading = { image, lines, selections }
+  const rereadingLines = await rereadLines(reading, script, runner)
   const accurateLines = rereadingLines.some(hasExcludedKana)
-    ? await rereadAs("japanese")
+    ? await rereadLines(reading, "japanese", runner)
     : rereadingLines
   const correctedLines = accurateLines.map((line, index) => ({
     ...line,
@@ -47,33 +55,65 @@ export async function correctLines(
   return unifyQuoteStyle(removeUnclosedQuotes(correctedLines))
 }
 
-async function rereadLines(
-  {
-    image,
-    lines,
-    selections,
-  }: { image: RgbImage; lines: readonly PrintedLine[]; selections: readonly TextSelection[] },
-  script: Script,
+function rereadLines(reading: Reading, script: Script, runner: TaskRunner): Promise<PrintedLine[]> {
+  const isTraditional = script === "traditional"
+  // Only the accurate recognizer, on a whole column, reads the punctuation of vertical text.
+  if (isTraditional && !isVerticalAngle(getTextAngle(reading.lines.map(({ line }) => line)))) {
+    return rereadTraditionalLines(reading, runner)
+  }
+  const lines = reading.lines.map(line => adaptToScript(line, script))
+  const spansByLine = findSpansToReread(
+    { ...reading, lines },
+    isTraditional || script === "japanese"
+  )
+  const input = { image: reading.image, isTraditional }
+  return rereadLineSpans(input, lines, limitSpans(lines, spansByLine), runner)
+}
+
+/** The fast recognizer lacks a third of the common characters, so its extension reads all first. */
+async function rereadTraditionalLines(
+  reading: Reading,
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
-  const readableLines = lines.map(line => adaptToScript(line, script))
-  const spansByLine = readableLines.map((line, index) => {
+  const input = { image: reading.image, isTraditional: true }
+  const lines = await rereadLineSpans(
+    { ...input, recognizerName: "traditional" },
+    reading.lines,
+    findSpansToReread(reading, true),
+    runner
+  )
+  const spansByLine = findSpansToReread({ ...reading, lines }, false).map((spans, index) =>
+    mergeSpans([...spans, ...findUnreadCells(lines[index])], lines[index].line.height)
+  )
+  return rereadLineSpans(input, lines, limitSpans(lines, spansByLine), runner)
+}
+
+function rereadLineSpans(
+  input: RereadInput,
+  lines: readonly PrintedLine[],
+  spansByLine: LineSpan[][],
+  runner: TaskRunner
+): Promise<PrintedLine[]> {
+  return Promise.all(
+    lines.map((line, index) => rereadSpans(input, line, spansByLine[index], runner))
+  )
+}
+
+function findSpansToReread(
+  { lines, selections }: Reading,
+  hasRareCharacters: boolean
+): LineSpan[][] {
+  return lines.map((line, index) => {
     const selectedSpans = selections
       .filter(selection => selection.lineIndex === line.lineIndex)
       .map(getSelectionSpan)
     return findLowConfidenceSpans(line.characters, {
       targetSpans: [...line.targetSpans, ...selectedSpans],
       lineHeight: line.line.height,
-      hasRareCharacters: script === "traditional" || script === "japanese",
+      hasRareCharacters,
       previousLineText: getLineText(lines, index - 1),
     })
   })
-  const input = { image, isTraditional: script === "traditional" }
-  return Promise.all(
-    limitSpans(readableLines, spansByLine).map((spans, index) =>
-      rereadSpans(input, readableLines[index], spans, runner)
-    )
-  )
 }
 
 /** `findScript` misses Japanese when most of its kana were excluded as handwriting. */

@@ -18,7 +18,7 @@ export interface LowConfidenceOptions {
   /** Words that lie outside these spans are not needed. */
   targetSpans: readonly LineSpan[]
   lineHeight: number
-  /** The fast recognizer lacks kana and many Traditional characters, and confidently substitutes others. */
+  /** The fast recognizer confidently substitutes others for kana and many Traditional characters. */
   hasRareCharacters: boolean
   /** It may end with the first part of this line's first word. */
   previousLineText: string

@@ -23,3 +23,11 @@ it("keeps a comma that the second reading skipped", () => {
 
   expect(joinCharacters(result)).toBe("有路，走的")
 })
+
+it("keeps a comma that the second reading took for a dot", () => {
+  const characters = createCharacters("有路，走的")
+
+  const result = replaceSpan(characters, { start: 0, end: 50 }, createCharacters("有路·走的"), 3)
+
+  expect(joinCharacters(result)).toBe("有路，走的")
+})

@@ -27,17 +27,19 @@ export function replaceSpan(
 
   const start = findCenterInRereading(head.at(-1)) ?? span.start
   const end = findCenterInRereading(tail.at(0)) ?? span.end
-  const middle = rereading.filter(
-    character => getSpanCenter(character) > start && getSpanCenter(character) < end
-  )
-  // The accurate recognizer tends to skip the small punctuation of vertical columns.
-  const skippedMarks = characters
+  // The accurate recognizer tends to skip the small punctuation of vertical columns, and without
+  // much context it reads centered punctuation as a dot.
+  const marks = characters
     .slice(head.length, characters.length - tail.length)
-    .filter(
-      mark =>
-        /[，。、]/.test(mark.text) &&
-        middle.every(other => other.text === " " || getCenterDistance(other, mark) > 2 * tolerance)
-    )
+    .filter(({ text }) => /[，。、「」]/.test(text))
+  const isNear = (first: LineSpan, second: LineSpan): boolean =>
+    getCenterDistance(first, second) <= 2 * tolerance
+  const middle = rereading
+    .filter(character => getSpanCenter(character) > start && getSpanCenter(character) < end)
+    .filter(character => character.text !== "·" || !marks.some(mark => isNear(character, mark)))
+  const skippedMarks = marks.filter(mark =>
+    middle.every(other => other.text === " " || !isNear(other, mark))
+  )
   const replacement = [...middle, ...skippedMarks].sort(
     (first, second) => getSpanCenter(first) - getSpanCenter(second)
   )

@@ -15,6 +15,8 @@ import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.rereadSpans
 
+export type RereadInput = Pick<PrintInput, "image" | "isTraditional" | "recognizerName">
+
 /** Keeps the least confident of the spans of `lines`, as many as one request has time for. */
 export function limitSpans(lines: readonly PrintedLine[], spansByLine: LineSpan[][]): LineSpan[][] {
   const entries = lines.flatMap(({ line, characters }, index) =>
@@ -35,9 +37,9 @@ export function limitSpans(lines: readonly PrintedLine[], spansByLine: LineSpan[
   return spansByLine.map(spans => spans.filter(span => keptSpans.has(span)))
 }
 
-/** Returns `printedLine` with `spans` as the accurate recognizer reads them. */
+/** Returns `printedLine` with `spans` as another recognizer reads them, by default the accurate one. */
 export async function rereadSpans(
-  input: Pick<PrintInput, "image" | "isTraditional">,
+  input: RereadInput,
   printedLine: PrintedLine,
   spans: LineSpan[],
   runner: TaskRunner
@@ -51,7 +53,7 @@ export async function rereadSpans(
       const widthScale = isCompressed(reading, line.height) ? thresholds.compressedWidthScale : 1
       const isFullWidth = hasFullWidth(text) && !/[\p{Script=Latin}\d]{2}/u.test(text)
       return readSpan(
-        { ...input, line, recognizerName: "accurate", isFullWidth, widthScale },
+        { recognizerName: "accurate", ...input, line, isFullWidth, widthScale },
         span,
         runner
       )

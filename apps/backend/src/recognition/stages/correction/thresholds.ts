@@ -67,6 +67,13 @@ export const CORRECTION_THRESHOLDS = {
     maxCompressedLetterWidth: 0.26,
   },
 
+  unreadCells: {
+    /** In cells, from the nearest character. The strokes of a glyph that was read lie nearer. */
+    minDistance: 0.72,
+    /** Relative to the line's glyphs. Pencil and show-through are fainter. */
+    minDensityRatio: 0.45,
+  },
+
   preferChineseWords: {
     /** A character that was read at least this well is never changed. */
     minFinalConfidence: 0.95,

@@ -2,7 +2,7 @@ import type { TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import { sampleStrip, type Strip } from "../../image/strip"
 import { type CtcCandidate, decodeBestPath, type DecodedCharacter } from "../../language/ctc"
-import type { HandwritingRecognizerName, RecognizerName } from "../../modelSet"
+import type { RecognizerName } from "../../modelSet"
 import { createPixelTensor } from "../../runtime/graph/pixelInput"
 import { TOP_CLASSES_NAME, TOP_PROBABILITIES_NAME } from "../../runtime/graph/topClasses"
 import type { LoadedRecognizer, Models } from "../../runtime/models"
@@ -54,10 +54,7 @@ export const runRecognizerTask = defineTask(
 export async function readStrip(
   strip: Strip,
   models: Models,
-  {
-    recognizerName = "fast",
-    candidateCount,
-  }: { recognizerName?: HandwritingRecognizerName; candidateCount?: number } = {}
+  { recognizerName = "fast", candidateCount }: Omit<ReadingOptions, "widthScale"> = {}
 ): Promise<LineReading> {
   const recognizer = await models.getRecognizer(recognizerName)
   const steps = await recognizeSteps(strip, recognizer, candidateCount ?? 1)

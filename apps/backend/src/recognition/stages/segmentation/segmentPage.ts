@@ -69,5 +69,4 @@ export async function runSegmentation(
   return { ...Object.fromEntries(entries), width, height }
 }
 
-/** Runs beside the detector, on the worker that has several inference threads. */
-const runSegmentationTask = defineTask(import.meta.url, runSegmentation, () => "detector")
+const runSegmentationTask = defineTask(import.meta.url, runSegmentation, () => "segmentation")

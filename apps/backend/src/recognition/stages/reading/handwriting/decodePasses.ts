@@ -5,7 +5,7 @@ import { createEnglishModel } from "../../../language/languageModel"
 import { defineTask } from "../../../runtime/task"
 import { getMean } from "../../../statistics"
 import type { LineReading } from "../runRecognizer"
-import { alignText, createEmissions } from "./alignText"
+import { alignText, createEmissions, getLogLikelihood } from "./alignText"
 import { searchTexts } from "./beamSearch"
 import { createEmptyPrefix, extendPrefix, type TextPrefix } from "./textPrefix"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
@@ -45,9 +45,10 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
   const start = extendPrefix(emptyPrefix, `${previousText} `)
   const lineSteps = passes.map(({ steps }) => steps)
   const [best] = rankHypotheses(lineSteps, start, ` ${nextText}`)
-  const alignments = lineSteps.map(steps => alignText(createEmissions(steps), best.text))
+  const passEmissions = lineSteps.map(createEmissions)
+  const alignments = passEmissions.map(emissions => alignText(emissions, best.text))
   const { stepSize } = passes[0]
-  const peaks = alignments[0].stepRanges.map(range => ({
+  const peaks = alignments[0].map(range => ({
     start: range.start * stepSize,
     end: range.end * stepSize,
   }))
@@ -57,7 +58,7 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
     const endIndex = index + text.length
     const precedingText = best.text.slice(0, index)
     // The beams of a line differ in few of its words, so each word gets a search of its own.
-    const wordSteps = alignments.map(({ stepRanges }, passIndex) =>
+    const wordSteps = alignments.map((stepRanges, passIndex) =>
       lineSteps[passIndex].slice(stepRanges[index - 1]?.end, stepRanges[endIndex]?.start)
     )
     const followingText = `${best.text.slice(endIndex)} ${nextText}`
@@ -74,15 +75,31 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
       ),
     }
   })
-  const logLikelihood = Math.max(...alignments.map(alignment => alignment.logLikelihood))
+  const logLikelihood = Math.max(
+    ...passEmissions.map(emissions => getLogLikelihood(emissions, best.text))
+  )
   const confidence = Math.exp(logLikelihood / Math.max(1, best.text.length))
-  const legibility =
-    best.logLikelihood + extendPrefix(emptyPrefix, `${best.text} `).score + getInkBonus(best.text)
+  const legibility = getLegibility(best, emptyPrefix)
   return { text: best.text.trim(), words, confidence, legibility }
 }
 
-/** Runs on the accurate recognizer's worker, so that only one worker holds the language model. */
-export const decodePassesTask = defineTask(import.meta.url, decodePasses, () => "accurate")
+export const decodePassesTask = defineTask(import.meta.url, decodePasses, () => "language")
+
+/** Returns only the `legibility` that `decodePasses` gives a row on its own. */
+export function decodeLegibility({
+  passes,
+  printedText = "",
+}: Pick<DecodingInput, "passes" | "printedText">): number {
+  const emptyPrefix = createEmptyPrefix(createEnglishModel(printedText))
+  const lineSteps = passes.map(({ steps }) => steps)
+  return getLegibility(rankHypotheses(lineSteps, emptyPrefix, "")[0], emptyPrefix)
+}
+
+export const decodeLegibilityTask = defineTask(import.meta.url, decodeLegibility, () => "language")
+
+function getLegibility({ text, logLikelihood }: Hypothesis, emptyPrefix: TextPrefix): number {
+  return logLikelihood + extendPrefix(emptyPrefix, `${text} `).score + getInkBonus(text)
+}
 
 /** A longer text is less probable, but explains more ink. */
 function getInkBonus(text: string): number {
@@ -106,7 +123,7 @@ function rankHypotheses(
   return [...new Map(texts.toReversed().map(text => [text.toLowerCase(), text])).values()]
     .map(text => {
       const logLikelihood = combineLikelihoods(
-        passEmissions.map(emissions => alignText(emissions, text).logLikelihood)
+        passEmissions.map(emissions => getLogLikelihood(emissions, text))
       )
       const score = logLikelihood + extendPrefix(start, text + rightContext).score
       return { text, logLikelihood, score }

@@ -38,6 +38,12 @@ describe("readRemarks", () => {
     expect((await readNote(await drawNote(text, style))).text).toBe(text)
   })
 
+  it("reads a row that is much taller than its letters", async () => {
+    const { image, line } = await drawNote("Ask about this little point", { fontSize: 24 })
+
+    expect((await readNote({ image, line })).text).toBe("Ask about this little point")
+  })
+
   it("yields no Han character when the language is English", async () => {
     expect((await readNote(await drawNote("我不同意"), "en")).text).not.toMatch(/\p{Script=Han}/u)
   })

@@ -1,15 +1,19 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
+import { scaleHeight } from "../../../geometry/lineGeometry"
 import type { TextLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import { hasHan, joinCharacters } from "../../../language/characterClasses"
 import type { TaskRunner } from "../../../runtime/task"
 import { decodePassesTask, type HandwritingReading } from "./decodePasses"
 import {
+  type FirstPass,
   getMeanConfidence,
   type Pass,
-  recognizeAccuratePassesTask,
+  type PassInput,
+  recognizeAccuratePassTask,
   recognizeFirstPassTask,
+  recognizeLatinPassTask,
 } from "./recognizePass"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
@@ -40,14 +44,9 @@ export async function readRemarks(
   )
   const rereadPasses = selectPassesToReread(firstPasses)
   const passesByRow = await Promise.all(
-    firstPasses.map(async (pass, index) => {
-      if (!rereadPasses.includes(pass)) return [pass]
-      const input = { ...inputs[index], widthScale: pass.widthScale }
-      const accuratePasses = await runner.run(recognizeAccuratePassesTask, input)
-      // On Han characters, the first pass adds more errors than it corrects.
-      const isChinese = accuratePasses[0].steps.some(([{ text }]) => hasHan(text))
-      return isChinese ? accuratePasses : [...accuratePasses, pass]
-    })
+    firstPasses.map((pass, index) =>
+      recognizePasses(inputs[index], pass, rereadPasses.includes(pass), runner)
+    )
   )
 
   return Promise.all(
@@ -68,6 +67,34 @@ export async function readRemarks(
       return lines
     })
   )
+}
+
+/** Returns all passes over a row. Strips of different heights lead to different errors. */
+async function recognizePasses(
+  input: PassInput,
+  firstPass: FirstPass,
+  isReread: boolean,
+  runner: TaskRunner
+): Promise<Pass[]> {
+  const { latinLine } = firstPass
+  // On Han characters, the first pass adds more errors than it corrects.
+  if (!latinLine) {
+    return [isReread ? await runner.run(recognizeAccuratePassTask, input) : firstPass]
+  }
+
+  const letterCount = firstPass.characters.length
+  const [latinPass, ...accuratePasses] = await Promise.all([
+    runner.run(recognizeLatinPassTask, {
+      ...input,
+      line: scaleHeight(latinLine, thresholds.latinHeightRatio),
+    }),
+    ...(isReread ? thresholds.accurateHeightRatios : []).map(ratio => {
+      const line = scaleHeight(latinLine, ratio)
+      return runner.run(recognizeAccuratePassTask, { ...input, line, letterCount })
+    }),
+  ])
+  const isMixed = accuratePasses.some(({ steps }) => steps.some(([{ text }]) => hasHan(text)))
+  return isMixed ? accuratePasses : [...accuratePasses, firstPass, latinPass]
 }
 
 /** Returns the least confident of `passes` that fit into the accurate recognizer's budget. */

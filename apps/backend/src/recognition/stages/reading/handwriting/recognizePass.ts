@@ -5,7 +5,7 @@ import { getLineLength, type TextLine } from "../../../geometry/textLine"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleStrip, type StripOptions } from "../../../image/strip"
 import { hasHan, hasLetterOrDigit } from "../../../language/characterClasses"
-import type { HandwritingRecognizerName } from "../../../modelSet"
+import type { RecognizerName } from "../../../modelSet"
 import type { Models } from "../../../runtime/models"
 import { defineTask } from "../../../runtime/task"
 import { clampNumber, getMean, getSum } from "../../../statistics"
@@ -22,48 +22,56 @@ export interface PassInput {
 }
 
 /** One recognizer's reading of a line. Its steps list only the characters of the language. */
-export interface Pass extends LineReading {
-  /** The stretch of its strip. Absent for Chinese, which reads best unstretched. */
-  widthScale?: number
+export type Pass = LineReading
+
+export interface FirstPass extends Pass {
+  /** The band that the Latin recognizer read. Absent for Chinese. */
+  latinLine?: TextLine
 }
 
-/** Reads `line` with the small recognizer of its script, and finds the strip that suits it. */
-export async function recognizeFirstPass(input: PassInput, models: Models): Promise<Pass> {
+/** Reads `line` with the small recognizer of its script. */
+export async function recognizeFirstPass(input: PassInput, models: Models): Promise<FirstPass> {
   if (input.language !== "en") {
     const pass = await recognizePass(input, {}, "fast", models)
     const minHanCount = thresholds.minHanRatio * countConfidentGlyphs(pass)
     if (countConfidentGlyphs(pass, hasHan) > minHanCount) return pass
   }
-  return recognizeLatinPass(input, models)
+  const pass = { ...(await recognizeLatinPass(input, models)), latinLine: input.line }
+  if (pass.steps.length >= thresholds.minLetterStepCount * pass.characters.length) return pass
+
+  const line = scaleHeight(input.line, thresholds.tightHeightRatio)
+  const tightPass = { ...(await recognizeLatinPass({ ...input, line }, models)), latinLine: line }
+  return countConfidentGlyphs(tightPass) > countConfidentGlyphs(pass) ? tightPass : pass
 }
 
 export const recognizeFirstPassTask = defineTask(import.meta.url, recognizeFirstPass)
 
-/** Reads `line` in two or three framings, whose errors differ. Takes the first pass's `widthScale`. */
-export async function recognizeAccuratePasses(
-  { widthScale, ...input }: PassInput & Pick<Pass, "widthScale">,
-  models: Models
-): Promise<Pass[]> {
-  const readFraming = (heightRatio: number, stripOptions: StripOptions): Promise<Pass> => {
-    const line = scaleHeight(input.line, heightRatio)
-    return recognizePass({ ...input, line }, stripOptions, "accurate", models)
-  }
-  const { tallHeightRatio, tightHeightRatio, maxShortLength } = thresholds
-  if (!widthScale) return [await readFraming(1, {}), await readFraming(tallHeightRatio, {})]
-
-  const { height, accurateStretch } = models.modelSet.latinStrip
-  const stretch = accurateStretch * widthScale
-  const passes = [await readFraming(1, { widthScale: stretch })]
-  const isShort = getLineLength(input.line) <= maxShortLength * input.line.height
-  for (const ratio of isShort ? [tallHeightRatio, tightHeightRatio] : [tallHeightRatio]) {
-    passes.push(await readFraming(ratio, { height, widthScale: ratio * stretch }))
-  }
-  return passes
+export function recognizeLatinPass(input: PassInput, models: Models): Promise<Pass> {
+  return recognizePass(input, models.modelSet.latinStrip, "latin", models)
 }
 
-export const recognizeAccuratePassesTask = defineTask(
+export const recognizeLatinPassTask = defineTask(import.meta.url, recognizeLatinPass)
+
+/** A line with a `letterCount` is Latin, and its strip is stretched to fit that many letters. */
+export function recognizeAccuratePass(
+  { letterCount, ...input }: PassInput & { letterCount?: number },
+  models: Models
+): Promise<Pass> {
+  const { chineseWidthScale, minWidthScale, maxWidthScale } = thresholds
+  if (letterCount === undefined) {
+    return recognizePass(input, { widthScale: chineseWidthScale }, "accurate", models)
+  }
+  const { height, accurateLetterWidthPx } = models.modelSet.latinStrip
+  const unstretchedWidthPx = (height * getLineLength(input.line)) / input.line.height
+  // The margins at both ends count as one letter.
+  const targetWidthPx = accurateLetterWidthPx * (letterCount + 1)
+  const widthScale = clampNumber(targetWidthPx / unstretchedWidthPx, minWidthScale, maxWidthScale)
+  return recognizePass(input, { height, widthScale }, "accurate", models)
+}
+
+export const recognizeAccuratePassTask = defineTask(
   import.meta.url,
-  recognizeAccuratePasses,
+  recognizeAccuratePass,
   () => "accurate"
 )
 
@@ -77,33 +85,14 @@ export function getMeanConfidence({ characters }: Pass): number {
   return getMean(characters.map(({ confidence }) => confidence))
 }
 
-/** Each reading counts the characters, and so corrects the stretch for the next one. */
-async function recognizeLatinPass(input: PassInput, models: Models): Promise<Pass> {
-  const { characterWidthPx, minWidthScale, maxWidthScale } = thresholds
-  const { height } = models.modelSet.latinStrip
-  const unstretchedWidthPx = (height * getLineLength(input.line)) / input.line.height
-  let widthScale = thresholds.initialWidthScale
-  for (let readingCount = 1; ; readingCount++) {
-    const pass = await recognizePass(input, { height, widthScale }, "latin", models)
-    // The margins at both ends count as one character.
-    const targetWidthPx = characterWidthPx * (pass.characters.length + 1)
-    const minScale =
-      getMeanConfidence(pass) < thresholds.minCountConfidence ? widthScale : minWidthScale
-    const nextScale = clampNumber(targetWidthPx / unstretchedWidthPx, minScale, maxWidthScale)
-    const hasConverged = Math.abs(nextScale / widthScale - 1) < thresholds.widthScaleTolerance
-    if (hasConverged || readingCount === thresholds.maxReadingCount) return pass
-    widthScale = nextScale
-  }
-}
-
 async function recognizePass(
   { image, line, language }: PassInput,
   stripOptions: StripOptions,
-  recognizerName: HandwritingRecognizerName,
+  recognizerName: RecognizerName,
   models: Models
 ): Promise<Pass> {
   const strip = sampleStrip(image, line, stripOptions)
   const reading = await readStrip(strip, models, { recognizerName, candidateCount: Infinity })
   const steps = reading.steps.map(candidates => restrictCandidates(candidates, language))
-  return { ...reading, steps, widthScale: stripOptions.widthScale }
+  return { ...reading, steps }
 }

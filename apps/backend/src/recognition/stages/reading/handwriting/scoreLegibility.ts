@@ -1,13 +1,15 @@
 import type { TextLine } from "../../../geometry/textLine"
 import type { TaskRunner } from "../../../runtime/task"
-import { type ReadingContext, readRemarks } from "./readRemarks"
+import { decodeLegibilityTask } from "./decodePasses"
+import type { ReadingContext } from "./readRemarks"
+import { recognizeFirstPassTask } from "./recognizePass"
 
-/** Reads `row` on its own, and returns the `legibility` of that reading. */
+/** Returns the `legibility` of the first pass over `line`, which costs a fraction of a reading. */
 export async function scoreLegibility(
-  context: ReadingContext,
-  row: TextLine,
+  { image, language, printedText }: ReadingContext,
+  line: TextLine,
   runner: TaskRunner
 ): Promise<number> {
-  const [[reading]] = await readRemarks({ ...context, remarks: [[row]] }, runner)
-  return reading.legibility
+  const pass = await runner.run(recognizeFirstPassTask, { image, line, language })
+  return runner.run(decodeLegibilityTask, { passes: [pass], printedText })
 }

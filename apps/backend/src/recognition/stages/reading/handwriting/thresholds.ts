@@ -25,32 +25,29 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   readRemarks: {
+    // Of the row's height, for the passes after the first. A tall strip keeps tall letters.
+    latinHeightRatio: 1.25,
+    accurateHeightRatios: [1, 1.4],
     /** The time steps of one page that are reread: about 240 words. */
     maxAccurateStepCount: 3500,
     /** Less confident readings are scribbles, or writing in a script that `language` excludes. */
     minReadingConfidence: 0.1,
     minLegibility: 0.5,
     /** A reading this confident is writing even if its words are unknown. */
-    minCertainConfidence: 0.85,
+    minCertainConfidence: 0.6,
     /** Stray strokes are read as digits more often than as letters. */
     minNumberConfidence: 0.5,
   },
 
   recognizePass: {
-    /** In strip columns. Unstretched letters are often narrower than a time step. */
-    characterWidthPx: 21,
-    initialWidthScale: 1.9,
-    minWidthScale: 1.2,
-    maxWidthScale: 4.2,
-    /** A less confident reading has dropped characters, so it never narrows the strip. */
-    minCountConfidence: 0.8,
-    widthScaleTolerance: 0.1,
-    maxReadingCount: 3,
-    // Of the row's height. A tall strip keeps tall letters, and a tight one keeps out other rows.
-    tallHeightRatio: 1.4,
-    tightHeightRatio: 0.85,
-    /** In line heights. A longer row is not worth the time of the tight pass. */
-    maxShortLength: 9,
+    /** Fewer time steps for each letter suggest a row that is too tall, so a tighter one is tried. */
+    minLetterStepCount: 2.1,
+    tightHeightRatio: 0.7,
+    /** Keeps the parts of a wide character together. */
+    chineseWidthScale: 0.8,
+    // Of a Latin strip for the accurate recognizer.
+    minWidthScale: 0.8,
+    maxWidthScale: 4,
     /** A Han character takes the room of about two letters. */
     minHanRatio: 1 / 3,
     confidenceExponent: 3,
@@ -58,10 +55,10 @@ export const HANDWRITING_THRESHOLDS = {
 
   textPrefix: {
     /** Weight of the language model's log probability against the recognizers'. */
-    languageWeight: 0.95,
+    languageWeight: 0.82,
     /** These offset the language model's cost, which would favor dropping letters and words. */
-    letterBonus: 2.15,
-    wordBonus: 2,
+    letterBonus: 1.95,
+    wordBonus: 1.8,
     /** For a word that adjoins a digit, or follows punctuation, without a space. */
     missingSpacePenalty: 2,
     /** Digits are outside the language model, and would otherwise be cheaper than any word. */
