@@ -50,3 +50,12 @@ it("joins the overlapping parts of a split line", () => {
 
   expect([centerline[0].x, centerline.at(-1).x]).toEqual([100, 700])
 })
+
+it("puts a short last line after the indented first line of its paragraph", () => {
+  const lines = [
+    createLine({ left: 160, right: 700, y: 100 }),
+    createLine({ left: 100, right: 150, y: 145 }),
+  ]
+
+  expect(orderLines({ lines })).toEqual(lines)
+})

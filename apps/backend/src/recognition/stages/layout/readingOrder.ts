@@ -32,9 +32,19 @@ function extendOverDropCap(line: DetectedLine): DetectedLine {
 }
 
 function isSameColumn(first: Row, second: Row): boolean {
+  const minOverlap = thresholds.minOverlapRatio * Math.min(getWidth(first), getWidth(second))
+  return getOverlap(first, second) > minOverlap || isUnderIndent(first, second)
+}
+
+/** The last words of a paragraph of two lines can end before its indented first line starts. */
+function isUnderIndent(upper: Row, lower: Row): boolean {
+  const indent = (upper.left - lower.left) / upper.height
+  const distance = getVerticalDistance(upper, lower) / upper.height
   return (
-    getOverlap(first, second) >
-    thresholds.minOverlapRatio * Math.min(getWidth(first), getWidth(second))
+    indent > 0 &&
+    indent < thresholds.maxIndent &&
+    distance > thresholds.minNextRowDistance &&
+    distance < thresholds.maxNextRowDistance
   )
 }
 

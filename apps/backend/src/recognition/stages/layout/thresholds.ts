@@ -56,6 +56,10 @@ export const LAYOUT_THRESHOLDS = {
   readingOrder: {
     /** Two rows belong to one column when they share this fraction of the shorter one's width. */
     minOverlapRatio: 0.3,
+    // All in line heights. A Chinese paragraph is indented by two characters.
+    maxIndent: 2.3,
+    minNextRowDistance: 0.7,
+    maxNextRowDistance: 2,
   },
 
   rows: {
