@@ -67,7 +67,9 @@ export function createEnglishModel(printedText: string): LanguageModel {
   ])
 
   const getSpellingProbability: (letters: string) => number = memoizeByKey(letters =>
-    letters === "" ? 1 : getSpellingProbability(letters.slice(0, -1)) * getLetterProbability(letters)
+    letters === ""
+      ? 1
+      : getSpellingProbability(letters.slice(0, -1)) * getLetterProbability(letters)
   )
 
   function createScorer(lookUp: keyof FrequencyTable, ending: string): LanguageModel["scoreWord"] {

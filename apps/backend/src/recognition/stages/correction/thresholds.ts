@@ -70,6 +70,8 @@ export const CORRECTION_THRESHOLDS = {
   unreadCells: {
     /** In cells, from the nearest character. The strokes of a glyph that was read lie nearer. */
     minDistance: 0.72,
+    /** In letter heights. Lower ink before the first character is left unread. */
+    maxBulletHeight: 0.6,
     /** Relative to the line's glyphs. Pencil and show-through are fainter. */
     minDensityRatio: 0.45,
   },

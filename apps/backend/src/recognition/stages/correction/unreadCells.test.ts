@@ -35,3 +35,9 @@ it.each([
 ])("skips a cell %s", (_, overrides) => {
   expect(findUnreadCells(createPrintedLine(overrides))).toEqual([])
 })
+
+it("returns a skipped glyph at the start of the line", () => {
+  const printedLine = createPrintedLine({ characters: ALL_CHARACTERS.slice(1) })
+
+  expect(findUnreadCells(printedLine)).toEqual([{ start: 0, end: 10 }])
+})

@@ -30,8 +30,10 @@ export function findUnreadCells({
       top > 0 && bottom < 1 && density >= thresholds.minDensityRatio * ink.density
   )
   const cells = removeSpans(shapes, [...readSpans, ...excludedSpans])
+    .filter(
+      shape => shape.start > centers[0] || shape.top - shape.bottom > thresholds.maxBulletHeight
+    )
     .map(getSpanCenter)
-    .filter(center => center > centers[0])
     .filter(center => targetSpans.some(({ start, end }) => center > start && center < end + pitch))
     .map(center => createSpan(center, 0.5))
   return mergeSpans(cells)
