@@ -7,6 +7,7 @@ import {
   notes,
   PAGE_SOURCES,
   type Recognition,
+  type SplitPart,
 } from "@/lib/database/schema"
 import { uniteLists } from "@/lib/edits/fields"
 import { getStoredSelection } from "@/lib/mask/passages"
@@ -102,16 +103,22 @@ function mergeBlocks(
   }
 }
 
+/** A part is identified by its boxes, and among the passages without boxes by its order. */
+function uniteSplitParts(...partLists: SplitPart[][]): SplitPart[] {
+  const partByKey = new Map<string, SplitPart>()
+  for (const parts of partLists) {
+    const partsWithoutBoxes = parts.filter(part => part.boxes === "")
+    for (const part of parts) {
+      const key = part.boxes || String(partsWithoutBoxes.indexOf(part))
+      if (part.isOwn || !partByKey.has(key)) partByKey.set(key, part)
+    }
+  }
+  return [...partByKey.values()]
+}
+
 /** Reverses a split of the photo. */
 function uniteImages(first: NoteImage, second: NoteImage): NoteImage {
-  const allParts = [...first.splitParts, ...second.splitParts]
-  const newParts = second.splitParts.filter(
-    part => !first.splitParts.some(other => other.boxes === part.boxes)
-  )
-  const splitParts = [...first.splitParts, ...newParts].map(part => ({
-    ...part,
-    isOwn: allParts.some(other => other.isOwn && other.boxes === part.boxes),
-  }))
+  const splitParts = uniteSplitParts(first.splitParts, second.splitParts)
   const selections = [first, second].map(getStoredSelection)
   const maskSelection = {
     passageIndexes: uniteLists(...selections.map(selection => selection.passageIndexes)),

@@ -21,7 +21,6 @@ import {
   copyImage,
   deriveSiblingId,
   insertSibling,
-  isMaskShared,
   listSiblingImages,
   listSinglePageSiblings,
 } from "@/lib/split/siblings"
@@ -44,9 +43,7 @@ function storeBlock(
   const recognitions = note.images.filter(isPageImage).map((image, index) => {
     const result = { ...results[index], text: getResultText(results[index]) }
     const ownResult =
-      kind === "excerpt"
-        ? selectOwnExcerpt(result, image, isMaskShared(database, image))
-        : selectOwnThought(result, image)
+      kind === "excerpt" ? selectOwnExcerpt(result, image) : selectOwnThought(result, image)
     return createRecognition(ownResult, image)
   })
   const changes = resolveRecognitionResult(getBlock(note, kind), kind, recognitions)

@@ -13,7 +13,7 @@ import { listRequestPaths } from "@/lib/recognition/test/fixtures"
 import { createMask } from "@/lib/recognition/test/uniqueContent"
 
 import { countSplitNotes } from "./pairRemarks"
-import { applySplit } from "./rearrangements"
+import { applyMerge, applySplit } from "./rearrangements"
 import { splitNote } from "./splitNote"
 import {
   capturePage,
@@ -258,6 +258,41 @@ describe("a sibling with a server that sends no words", () => {
     await captureDetectedPage(SPLIT)
     await rerunExcerpts()
     expect(listExcerpts()).toEqual(PASSAGES)
+  })
+
+  describe.each([
+    ["detected passages", () => captureDetectedPage(SPLIT)],
+    ["a painted area", () => capturePage(library, "mask", SPLIT).then(() => runDueJobs(library))],
+  ])("from %s", (_, captureSplitPage) => {
+    let noteIds
+
+    beforeEach(async () => {
+      await captureSplitPage()
+      noteIds = listNotes(library).map(note => note.id)
+    })
+
+    it("does not bring back the passages of deleted siblings with a re-run", async () => {
+      await deleteNotes(library, [noteIds[0], noteIds[2]])
+      await rerunExcerpts()
+      expect(listExcerpts()).toEqual([PASSAGES[1]])
+    })
+
+    it("keeps its own passage after each sibling has got another area", async () => {
+      await paintArea(noteIds[0], "One.")
+      await paintArea(noteIds[2], "Three.")
+      setResponses(library, { excerpt: { text: excerpt.text } })
+
+      rerunBlock(library, noteIds[1], "excerpt")
+      await runDueJobs(library)
+
+      expect(listExcerpts()).toEqual(["One.", PASSAGES[1], "Three."])
+    })
+
+    it("is not offered the passage of a third sibling after a merge and a re-run", async () => {
+      applyMerge(library, noteIds.slice(0, 2))
+      await rerunExcerpts()
+      expect(getNote(library.database, noteIds[0]).excerptSuggestion).toBeNull()
+    })
   })
 
   it("keeps its own passage after a second split and a re-run", async () => {

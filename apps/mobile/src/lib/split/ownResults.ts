@@ -10,7 +10,8 @@ import {
 } from "@margent/shared"
 
 import type { NoteImage, SplitPart } from "@/lib/database/schema"
-import { unpackBoxes } from "@/lib/notes/recognitions"
+import { getStoredSelection, listEdits } from "@/lib/mask/passages"
+import { packBoxes, unpackBoxes } from "@/lib/notes/recognitions"
 import { findParagraphs, joinSections, sliceSection } from "@/lib/notes/textSections"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
@@ -77,17 +78,25 @@ function selectOwnParagraphs(result: TextResponse, passages: Part[]): TextRespon
   return selectRanges(result, ownParagraphs)
 }
 
-/** If `isMaskShared`, `result` also has the passages of the other notes. */
-export function selectOwnExcerpt(
-  result: ExcerptResponse,
-  image: NoteImage,
-  isMaskShared: boolean
-): ExcerptResponse {
+/**
+ * Whether a response for `image` has all passages of the split, also those of deleted notes. A split
+ * keeps the mask, and either narrows the selection to the note's words or records passages without
+ * boxes. Edit area replaces all three. An image without a mask is read from the page's marks.
+ */
+function hasAreaOfSplit(image: NoteImage): boolean {
+  if (image.maskUri === null || image.splitParts.some(part => part.boxes === "")) return true
+  const ownBoxes = image.splitParts.filter(part => part.isOwn).map(part => part.boxes)
+  return listEdits(image.detectedBoxes, getStoredSelection(image)).every(
+    edit => "boxes" in edit && ownBoxes.includes(packBoxes(edit.boxes, image))
+  )
+}
+
+export function selectOwnExcerpt(result: ExcerptResponse, image: NoteImage): ExcerptResponse {
   if (image.splitId === null) return result
   const { text, words } = result
   const passages = listParts(image, "passage")
   if (!words || passages.some(passage => passage.boxes.length === 0)) {
-    return isMaskShared ? { ...result, ...selectOwnParagraphs(result, passages) } : result
+    return hasAreaOfSplit(image) ? { ...result, ...selectOwnParagraphs(result, passages) } : result
   }
 
   const ownBoxes = passages.flatMap(passage => (passage.isOwn ? passage.boxes : []))

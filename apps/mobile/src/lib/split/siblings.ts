@@ -8,7 +8,6 @@ import type { Library } from "@/lib/library/library"
 import {
   getImageKey,
   getNotesWithImages,
-  hasSameFiles,
   isPageImage,
   type NoteWithImages,
 } from "@/lib/notes/images"
@@ -28,14 +27,6 @@ export function listSiblingImages(database: Database, { splitId, noteId }: NoteI
     .from(noteImages)
     .where(and(eq(noteImages.splitId, splitId), ne(noteImages.noteId, noteId)))
     .all()
-}
-
-/** Edit area gives a note a mask of its own. An image without a mask is read from the page's marks. */
-export function isMaskShared(database: Database, image: NoteImage): boolean {
-  return (
-    image.maskUri === null ||
-    listSiblingImages(database, image).some(sibling => hasSameFiles(sibling, image))
-  )
 }
 
 /** Returns the siblings for which a response for `image` is complete: they have no other page. */
