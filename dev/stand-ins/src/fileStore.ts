@@ -137,6 +137,8 @@ export function createFileStoreStandIn(
     async deleteTemporaryFile(uri) {
       if (temporaryUris.delete(uri)) unregisterFile(uri)
     },
+    // The sharing stand-in has copied the file by the time its sheet closes.
+    deleteSharedFile: uri => void service.deleteTemporaryFile(uri),
   }
 
   const controls: FileStoreControls = {

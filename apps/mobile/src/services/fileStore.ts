@@ -40,4 +40,6 @@ export interface FileStore {
   createTemporaryFile(fileName: string): Promise<FileWriter>
   /** Like `deleteFile`. Does nothing if `uri` is outside the app's cache. */
   deleteTemporaryFile(uri: string): Promise<void>
+  /** Deletes a temporary file once the app that it was shared with has had time to read it. */
+  deleteSharedFile(uri: string): void
 }

@@ -48,15 +48,24 @@ it("explains that an empty library has nothing to back up", async () => {
   expect(await screen.findByText(/nothing to back up/)).toBeOnTheScreen()
 })
 
-it("keeps only the latest backup among the temporary files", async () => {
+it("deletes the temporary file of a saved backup", async () => {
   const { controls } = await openSettings(await createSmallLibrary())
+
   await saveBackup()
+
   await screen.findByText(/^Last backup/)
+  expect(controls.files.listTemporaryUris()).toEqual([])
+})
 
-  await saveBackup()
+it("deletes the temporary file of a backup that is neither saved nor shared", async () => {
+  const { controls } = await openSettings(await createSmallLibrary())
+  await pressButton(/^Back up/)
+  await screen.findByText("Your backup is ready")
 
-  await waitFor(() => expect(controls.sharing.sharedFiles).toHaveLength(2))
-  expect(controls.files.listTemporaryUris()).toHaveLength(1)
+  await act(async () => closeDialog(null))
+
+  await screen.findByText("Backup canceled")
+  expect(controls.files.listTemporaryUris()).toEqual([])
 })
 
 it("neither shares nor records a canceled backup", async () => {
@@ -96,6 +105,23 @@ describe("after the share sheet has closed", () => {
     await pressButton("Yes, it's saved")
 
     expect(await screen.findByText(/^Last backup/)).toBeOnTheScreen()
+  })
+
+  it("keeps the file for the receiving app", async () => {
+    await pressButton("Yes, it's saved")
+
+    await screen.findByText(/^Last backup/)
+    expect(library.controls.files.listTemporaryUris()).toHaveLength(1)
+  })
+
+  it("deletes the file with the next backup", async () => {
+    await pressButton("Yes, it's saved")
+    await screen.findByText(/^Last backup/)
+
+    await saveBackup()
+
+    await waitFor(() => expect(library.controls.sharing.sharedFiles).toHaveLength(2))
+    await waitFor(() => expect(library.controls.files.listTemporaryUris()).toEqual([]))
   })
 
   it("records no backup if the reader does not confirm it", async () => {

@@ -2,6 +2,8 @@ import { askChoice, confirmAction, type DialogChoice } from "@/lib/feedback/dial
 import { i18n } from "@/lib/i18n/i18n"
 import type { Sharing } from "@/services/sharing"
 
+import { useTransferStore } from "./transferStore"
+
 type ExportMethod = "save" | "share"
 
 function askExportMethod(sharing: Sharing): Promise<ExportMethod | null> {
@@ -18,6 +20,7 @@ function askExportMethod(sharing: Sharing): Promise<ExportMethod | null> {
 
 /** The share sheet reports no result on either platform, so the reader is asked for it. */
 async function shareAndConfirm(sharing: Sharing, uri: string): Promise<boolean> {
+  useTransferStore.setState({ sharedBackupUri: uri })
   await sharing.shareFile(uri, "application/zip")
   return confirmAction({
     title: i18n.t("backup.shared.title"),

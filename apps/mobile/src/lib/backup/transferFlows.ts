@@ -5,6 +5,7 @@ import { deleteTemporaryFiles } from "@/lib/files/temporaryFiles"
 import { i18n } from "@/lib/i18n/i18n"
 import type { Library } from "@/lib/library/library"
 import { updateSettings } from "@/lib/settings/repository"
+import type { FileStore } from "@/services/fileStore"
 
 import { BackupError } from "./backupError"
 import type { RestoreSummary } from "./commitRestore"
@@ -22,15 +23,22 @@ function closeProgressSheet({ system }: Library): void {
   useTransferStore.setState({ controller: null, isSheetOpen: false })
 }
 
+async function deleteUnsharedBackup(files: FileStore, uri: string): Promise<void> {
+  if (uri !== useTransferStore.getState().sharedBackupUri) await files.deleteTemporaryFile(uri)
+}
+
 async function runBackupFlow(library: Library, options: TransferOptions): Promise<void> {
   const { database, files, sharing, system } = library
-  const { backupUri } = useTransferStore.getState()
-  if (backupUri !== null) await files.deleteTemporaryFile(backupUri)
+  const { sharedBackupUri } = useTransferStore.getState()
+  if (sharedBackupUri !== null) await files.deleteTemporaryFile(sharedBackupUri)
 
   const { uri, missingFileCount } = await createBackup(library, options)
-  useTransferStore.setState({ backupUri: uri, progress: 1 })
+  useTransferStore.setState({ progress: 1 })
   closeProgressSheet(library)
-  if (!(await exportBackup(sharing, uri))) {
+  const isExported = await exportBackup(sharing, uri).finally(() =>
+    deleteUnsharedBackup(files, uri)
+  )
+  if (!isExported) {
     showToast(i18n.t("backup.backup.canceled"))
     return
   }

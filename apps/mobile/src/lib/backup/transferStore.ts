@@ -9,8 +9,8 @@ interface TransferState {
   /** From 0 to 1. */
   progress: number
   controller: AbortController | null
-  /** Kept until the next backup: on Android the receiving app reads it after the share sheet closes. */
-  backupUri: string | null
+  /** Kept until the next backup or launch: the receiving app can take hours to upload it. */
+  sharedBackupUri: string | null
 }
 
 export const useTransferStore = create<TransferState>(() => ({
@@ -18,7 +18,7 @@ export const useTransferStore = create<TransferState>(() => ({
   isSheetOpen: false,
   progress: 0,
   controller: null,
-  backupUri: null,
+  sharedBackupUri: null,
 }))
 
 export function cancelTransfer(): void {

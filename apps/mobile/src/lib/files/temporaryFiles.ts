@@ -18,11 +18,6 @@ export async function writeTemporaryFile(
   return writer.close()
 }
 
-/**
- * Keeps the temporary file: on Android the receiving app reads it after the share sheet closes, and
- * on iOS expo-sharing keeps its own copies past that point too. The file store removes it after the
- * next launch.
- */
 export async function shareBytes(
   { files, sharing }: Pick<Services, "files" | "sharing">,
   fileName: string,
@@ -30,7 +25,7 @@ export async function shareBytes(
   mimeType: MimeType
 ): Promise<void> {
   const uri = await writeTemporaryFile(files, fileName, writer => writer.writeBytes(bytes))
-  await sharing.shareFile(uri, mimeType)
+  await sharing.shareFile(uri, mimeType).finally(() => files.deleteSharedFile(uri))
 }
 
 /** Never rejects: the system purges what remains in the cache. */

@@ -26,14 +26,12 @@ describe("sharePassageImage", () => {
     expect(JSON.parse(new TextDecoder().decode(bytes))).toEqual({ width: 1080, height: 1350 })
   })
 
-  it("keeps only the file that the receiving app reads", async () => {
+  it("leaves no file once the receiving app has read the image", async () => {
     const library = await createTestLibrary()
 
     await sharePassageImage(library, PASSAGE, CARD)
 
-    expect(library.controls.files.listTemporaryUris()).toEqual([
-      expect.stringContaining("Either Or.png"),
-    ])
+    expect(library.controls.files.listTemporaryUris()).toEqual([])
   })
 
   it("explains a full disk and leaves no file", async () => {

@@ -1,6 +1,6 @@
-import { beforeEach, expect, it, vi } from "vitest"
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
-import { createFileStore } from "./fileStore"
+import { createFileStore, SHARED_FILE_RETENTION_MS } from "./fileStore"
 import { createAppDirectories, createCacheFile, File } from "./test/expoFileSystem"
 
 vi.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => Infinity }))
@@ -109,6 +109,28 @@ it("does not delete a stored file as a temporary one", async () => {
   await files.deleteTemporaryFile(files.getUri("photos/page.jpg"))
 
   expect(files.hasFile("photos/page.jpg")).toBe(true)
+})
+
+describe("deleteSharedFile", () => {
+  let file
+
+  beforeEach(async () => {
+    file = await writeTemporaryFile(files, "Walden.png")
+    vi.useFakeTimers()
+    files.deleteSharedFile(file.uri)
+  })
+
+  afterEach(() => vi.useRealTimers())
+
+  it("keeps the file for the receiving app during the retention period", () => {
+    vi.advanceTimersByTime(SHARED_FILE_RETENTION_MS - 1)
+    expect(file.exists).toBe(true)
+  })
+
+  it("deletes the file after the retention period", () => {
+    vi.advanceTimersByTime(SHARED_FILE_RETENTION_MS)
+    expect(file.exists).toBe(false)
+  })
 })
 
 it("reads a byte range", async () => {

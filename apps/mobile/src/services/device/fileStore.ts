@@ -6,6 +6,8 @@ import type { ErrorLog } from "../errorLog"
 import type { FileReader, FileStore } from "../fileStore"
 
 const TEMPORARY_DIRECTORY_NAME = "temporary"
+/** The receiving app can read a file after the share sheet has closed, and reports no end. */
+export const SHARED_FILE_RETENTION_MS = 10 * 60 * 1000
 
 /** `uri` is a file URI or an Android document URI. */
 export function openFileReader(uri: string): FileReader {
@@ -64,6 +66,13 @@ export function createFileStore(errorLog: ErrorLog): FileStore {
     }
   }
 
+  async function deleteTemporaryFile(uri: string): Promise<void> {
+    if (!uri.startsWith(Paths.cache.uri)) return
+    const file = new File(uri)
+    const hasOwnDirectory = file.parentDirectory.parentDirectory.name === TEMPORARY_DIRECTORY_NAME
+    tryDelete(hasOwnDirectory ? file.parentDirectory : file)
+  }
+
   return {
     getUri: path => getStoredFile(path).uri,
     hasFile: path => getStoredFile(path).exists,
@@ -120,11 +129,9 @@ export function createFileStore(errorLog: ErrorLog): FileStore {
         },
       }
     },
-    async deleteTemporaryFile(uri) {
-      if (!uri.startsWith(Paths.cache.uri)) return
-      const file = new File(uri)
-      const hasOwnDirectory = file.parentDirectory.parentDirectory.name === TEMPORARY_DIRECTORY_NAME
-      tryDelete(hasOwnDirectory ? file.parentDirectory : file)
+    deleteTemporaryFile,
+    deleteSharedFile(uri) {
+      setTimeout(() => void deleteTemporaryFile(uri), SHARED_FILE_RETENTION_MS)
     },
   }
 }
