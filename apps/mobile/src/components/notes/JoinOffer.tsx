@@ -6,6 +6,7 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
+import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Note } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
@@ -24,6 +25,7 @@ export function JoinOffer({ note }: { note: Note }): ReactNode {
   const { write } = useWrite()
   const { writeWithUndo } = useRearrangement()
   const selectedNoteIds = useSelectedNoteIds()
+  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE
   const { id, bookId, page, excerptText, isJoinDeclined } = note
   const previousId = useDatabaseQuery(
     ["continuedNoteId", id, bookId, page, excerptText, isJoinDeclined],
@@ -40,8 +42,13 @@ export function JoinOffer({ note }: { note: Note }): ReactNode {
     write("notes.declineJoin", () => updateNote(database, id, { isJoinDeclined: true }))
 
   return (
-    <View className="flex-row items-center gap-2 border-t border-border bg-card py-1.5 pr-1.5 pl-4">
-      <Text variant="secondary" color="muted-foreground" className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-border bg-card py-1.5 pr-1.5 pl-4">
+      <Text
+        variant="secondary"
+        color="muted-foreground"
+        className="grow"
+        style={{ flexBasis: hasLargeText ? "100%" : 0 }}
+      >
         {t("notes.join.offer")}
       </Text>
       <Button label={t("notes.join.action")} size="small" onPress={joinPassages} />

@@ -36,6 +36,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
     <View className="border-t border-border">
       <View className="flex-row gap-3 px-4 pt-2">
         <Button
+          isInBar
           size="small"
           icon={FolderInput}
           label={t("notes.move.action")}
@@ -45,6 +46,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
         />
         {noteIds.length === 1 ? (
           <Button
+            isInBar
             size="small"
             icon={Quote}
             label={t("exporting.share")}
@@ -54,6 +56,7 @@ export function SelectionBar({ book, noteIds }: SelectionBarProps): ReactNode {
           />
         ) : (
           <Button
+            isInBar
             size="small"
             icon={Merge}
             label={t("notes.merge.action")}

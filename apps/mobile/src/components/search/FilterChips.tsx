@@ -7,7 +7,7 @@ import { FlatList, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
-import { Text } from "@/components/ui/Text"
+import { MAX_BAR_FONT_SCALE, Text } from "@/components/ui/Text"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 interface ChipProps {
@@ -35,7 +35,13 @@ function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
         )}
       >
         {visibleIcon && <Icon icon={visibleIcon} color={color} size={14} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
+import { MAX_BAR_FONT_SCALE } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
 import { MAX_QUERY_LENGTH } from "@/lib/search/repository"
 
@@ -27,6 +28,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         value={query}
         onChangeText={onChange}
         className="min-h-12 flex-1"

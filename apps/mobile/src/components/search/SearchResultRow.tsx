@@ -8,15 +8,19 @@ import { StarIcon } from "@/components/notes/Star"
 import { Icon } from "@/components/ui/Icon"
 import { Pressable } from "@/components/ui/Pressable"
 import { Text } from "@/components/ui/Text"
+import { useFontScale } from "@/components/ui/useFontScale"
 import { describePage } from "@/lib/notes/describePage"
 import { useSearchResultNote } from "@/lib/search/queries"
 import { selectMarkdownSnippetText, selectSnippetText } from "@/lib/search/snippet"
 
 import { MarkedText } from "./MarkedText"
 
+const THOUGHT_LINE_HEIGHT_PT = 21
+
 export function SearchResultRow({ noteId, terms }: { noteId: string; terms: string[] }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const fontScale = useFontScale()
   const note = useSearchResultNote(noteId)
   if (!note) return null
 
@@ -44,7 +48,7 @@ export function SearchResultRow({ noteId, terms }: { noteId: string; terms: stri
       )}
       {thoughtText !== "" && (
         <View className="flex-row gap-1.5">
-          <View className="pt-[3px]">
+          <View className="justify-center" style={{ height: THOUGHT_LINE_HEIGHT_PT * fontScale }}>
             <Icon icon={PenLine} color="thought-foreground" size={15} />
           </View>
           <Text variant="secondary" color="thought-foreground" numberOfLines={2} className="flex-1">

@@ -4,8 +4,8 @@ import { expect, it } from "vitest"
 import { getSearchTerms } from "./searchText"
 import { createSnippet, selectMarkdownSnippetText, selectSnippetText } from "./snippet"
 
-function formatSnippet(text, query) {
-  return createSnippet(text, getSearchTerms(query))
+function formatSnippet(text, query, fontScale = 1) {
+  return createSnippet(text, getSearchTerms(query), fontScale)
     .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join("")
 }
@@ -27,6 +27,12 @@ it("starts at a word shortly before a late match", () => {
   const text = "I went to the woods because I wished to live deliberately"
 
   expect(formatSnippet(text, "deliberately")).toBe("…I wished to live [deliberately]")
+})
+
+it("starts closer to a late match in large text, whose lines hold fewer words", () => {
+  const text = "I went to the woods because I wished to live deliberately"
+
+  expect(formatSnippet(text, "deliberately", 2)).toBe("…to live [deliberately]")
 })
 
 it("marks a match for any query that is part of the text", () => {

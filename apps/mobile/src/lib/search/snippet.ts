@@ -2,7 +2,7 @@ import { convertToPlainText } from "@/lib/markdown/plainText"
 
 import { foldCharacter, GAP_PATTERN, normalizeForSearch } from "./searchText"
 
-/** In characters. Keeps the first match within two lines on a small phone, in Chinese too. */
+/** In characters at font scale 1. Keeps the first match within two lines on a small phone. */
 const MAX_CONTEXT_LENGTH = 24
 /** In characters. More than three lines on a tablet. */
 const MAX_SNIPPET_LENGTH = 320
@@ -46,15 +46,15 @@ function findMatchedIndexes(characters: string[], terms: string[]): Set<number> 
   return matchedIndexes
 }
 
-function getSnippetStart(characters: string[], firstMatchIndex: number): number {
-  if (firstMatchIndex <= MAX_CONTEXT_LENGTH) return 0
-  const earliestIndex = firstMatchIndex - MAX_CONTEXT_LENGTH
+function getSnippetStart(characters: string[], firstMatchIndex: number, fontScale: number): number {
+  const earliestIndex = firstMatchIndex - Math.floor(MAX_CONTEXT_LENGTH / fontScale)
+  if (earliestIndex <= 0) return 0
   const spaceOffset = characters.slice(earliestIndex, firstMatchIndex).indexOf(" ")
   return earliestIndex + spaceOffset + 1
 }
 
 /** Returns `text` on one line, from shortly before its first match, split at the matches. */
-export function createSnippet(text: string, terms: string[]): SnippetSegment[] {
+export function createSnippet(text: string, terms: string[], fontScale = 1): SnippetSegment[] {
   // A combining accent stays with its letter.
   const characters =
     text
@@ -63,7 +63,7 @@ export function createSnippet(text: string, terms: string[]): SnippetSegment[] {
       .match(/.\p{M}*/gu) ?? []
   const matchedIndexes = terms.length > 0 ? findMatchedIndexes(characters, terms) : new Set()
   const firstMatchIndex = characters.findIndex((_, index) => matchedIndexes.has(index))
-  const startIndex = getSnippetStart(characters, firstMatchIndex)
+  const startIndex = getSnippetStart(characters, firstMatchIndex, fontScale)
   const endIndex = Math.min(characters.length, startIndex + MAX_SNIPPET_LENGTH)
 
   const segments: SnippetSegment[] = startIndex > 0 ? [{ text: "…", isMatch: false }] : []
