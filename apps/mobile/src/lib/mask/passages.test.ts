@@ -21,6 +21,14 @@ describe("groupPassages", () => {
     ])
   })
 
+  it.each([
+    ["我的日", "子滴在", "我的日子滴在"],
+    ["live delib-", "erately", "live deliberately"],
+  ])("joins the lines %s and %s without a space", (firstLine, secondLine, expected) => {
+    const boxes = [createBox(0.1, firstLine, 0), createBox(0.2, secondLine, 0)]
+    expect(groupPassages(boxes)[0].text).toBe(expected)
+  })
+
   it("makes a passage of each box without passageIndex", () => {
     expect(groupPassages([createBox(0.1, "first"), createBox(0.2, "second")])).toHaveLength(2)
   })

@@ -1,4 +1,4 @@
-import type { DetectedBox } from "@margent/shared"
+import { type DetectedBox, joinWrappedLines } from "@margent/shared"
 
 import type { BoxFill, MaskEdit, MaskSelection, NoteImage } from "@/lib/database/schema"
 import type { NormalizedRect, Point, Size } from "@/lib/zoom/zoomTransform"
@@ -28,7 +28,8 @@ export function groupPassages(boxes: DetectedBox[]): Passage[] {
   }
   return [...boxesByPassage.values()].map((passageBoxes, index) => {
     const texts = passageBoxes.map(box => box.text.trim()).filter(text => text !== "")
-    return { index, text: texts.join(" "), boxes: passageBoxes }
+    const text = texts.reduce((start, line) => (start ? joinWrappedLines(start, line) : line), "")
+    return { index, text, boxes: passageBoxes }
   })
 }
 
