@@ -23,8 +23,8 @@ import {
 } from "@/lib/notes/repository"
 import { hasConsent } from "@/lib/recognition/consent"
 import { earlyDetections, type EarlyRequest, earlyThoughts } from "@/lib/recognition/earlyRequests"
-import { cancelJobs, enqueueJobs } from "@/lib/recognition/jobs"
-import { storeExcerpt } from "@/lib/recognition/storeResults"
+import { cancelJobs, enqueueJobs, finishJob } from "@/lib/recognition/jobs"
+import { storeExcerpt, storeThought } from "@/lib/recognition/storeResults"
 import { replaceOwnPassages } from "@/lib/split/siblings"
 import type { NormalizedRect } from "@/lib/zoom/zoomTransform"
 
@@ -45,7 +45,9 @@ export type ExcerptSource =
 export interface ConfirmedMask extends MaskedPhoto {
   excerptSource: ExcerptSource
   page: NotePage
-  /** Its coordinates are normalized to `photo`. */
+  /** The handwriting that the Mask screen shows. Its coordinates are normalized to `photo`. */
+  thought?: ThoughtResponse | null
+  /** The request for `thought`, while it has no response. */
   thoughtRequest?: EarlyRequest<ThoughtResponse>
   /** "A note for each". It applies as soon as the excerpt is known to have several passages. */
   isSplitRequested?: boolean
@@ -133,13 +135,19 @@ function schedulePage(library: Library, noteId: string, mask: ConfirmedMask): vo
   if (!hasDetection && isPageUnknown(mask.page)) enqueueJobs(library, noteId, ["page"])
 }
 
+function completeThoughtJob(library: Library, noteId: string, thought: ThoughtResponse): void {
+  finishJob(library.database, noteId, "thought")
+  const [note] = getNotesWithImages(library.database, [noteId])
+  storeThought(library, note, [thought])
+}
+
 /** Creates a note with its image and jobs. With `isSplitRequested`, it is the first of several. */
 export async function createPhotoNote(
   library: Library,
   { noteId, bookId }: { noteId: string; bookId: string },
   mask: ConfirmedMask
 ): Promise<void> {
-  const { page, excerptSource, isSplitRequested } = mask
+  const { page, excerptSource, isSplitRequested, thought } = mask
   await commitMask(library, mask, null, (transactionLibrary, imageColumns) => {
     const { database, createId } = transactionLibrary
     createNote(database, { id: noteId, bookId, ...page })
@@ -152,6 +160,7 @@ export async function createPhotoNote(
     enqueueJobs(transactionLibrary, noteId, ["thought"])
     schedulePage(transactionLibrary, noteId, mask)
     if (excerptSource.kind === "words") scheduleExcerpt(transactionLibrary, noteId, excerptSource)
+    if (thought) completeThoughtJob(transactionLibrary, noteId, thought)
   })
 }
 

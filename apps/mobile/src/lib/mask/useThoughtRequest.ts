@@ -12,7 +12,7 @@ type ThoughtRequest = EarlyRequest<ThoughtResponse>
 /** Calls `save` with the current request. Once that succeeds, closing the screen does not abort it. */
 type SaveWithRequest = (save: (request?: ThoughtRequest) => Promise<void>) => Promise<void>
 
-/** Adds the photo's handwriting to the draft. The note's thought job reuses the request. */
+/** Adds the photo's handwriting to the draft. The note's thought job reuses a running request. */
 export function useThoughtRequest(
   { photo: { uri: photoUri }, thought }: MaskDraft,
   dispatch: Dispatch<MaskAction>,
@@ -43,9 +43,7 @@ export function useThoughtRequest(
   }, [library, photoUri, isNeeded, dispatch])
 
   return async save => {
-    await save(
-      thought ? { response: Promise.resolve(thought), abort: () => {} } : requestRef.current
-    )
+    await save(requestRef.current)
     requestRef.current = undefined
   }
 }

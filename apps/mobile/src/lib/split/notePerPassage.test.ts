@@ -64,6 +64,19 @@ describe("a note for each passage", () => {
     )
   })
 
+  it("creates every note at Confirm if the handwriting is known", async () => {
+    await capturePage(library, "words", { ...SPLIT, thought: RESPONSES.thought })
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(claimNextJob(library.database)).toBeNull()
+  })
+
+  it("pairs known handwriting with an excerpt that a job reads later", async () => {
+    await capturePage(library, "mask", { ...SPLIT, thought: RESPONSES.thought })
+    await runDueJobs(library)
+    expect(listTexts(library)).toEqual(SPLIT_TEXTS)
+    expect(countRequests("thought")).toBe(0)
+  })
+
   it("stores the photo and the mask once", async () => {
     await capturePage(library, "words", SPLIT)
     await runDueJobs(library)
