@@ -27,6 +27,7 @@ export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm"
         title={t(form.isNewBook ? "books.addBook" : "books.editBook")}
         leading={
           <Button
+            isInBar
             variant="plain"
             size="small"
             label={t("common.cancel")}
@@ -44,6 +45,7 @@ export function BookFormScreen({ route, navigation }: RootScreenProps<"BookForm"
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View className={mergeClassNames("bg-background px-4 pt-2 pb-3", READABLE_WIDTH_CLASSES)}>
           <Button
+            isInBar
             variant="primary"
             label={t("common.save")}
             isBusy={form.isSaving || form.isCoverLoading}

@@ -95,6 +95,7 @@ export function BookFields({ form, scannedIsbn }: BookFieldsProps): ReactNode {
         name="title"
         trailing={
           <Button
+            isInBar
             variant="plain"
             size="small"
             icon={Search}

@@ -25,7 +25,7 @@ const DOT_CLASSES: Record<BrushSize, string> = {
 }
 
 /** Six controls share one row. */
-const MAX_LABEL_FONT_SCALE = 1.2
+const MAX_LABEL_FONT_SCALE = 1.1
 
 interface BrushProps {
   brush: Brush
@@ -131,7 +131,7 @@ export function BrushToolbar({ draft, dispatch, ...brushProps }: BrushToolbarPro
         label={t("mask.useDetected")}
         isDisabled={draft.boxes.length === 0}
         onPress={() => dispatch({ type: "useDetected" })}
-        className="ml-auto shrink px-1"
+        className="ml-auto shrink px-0"
       />
       <TextAction
         label={t("mask.clear")}

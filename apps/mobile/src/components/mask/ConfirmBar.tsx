@@ -9,7 +9,7 @@ import { PAGE_INPUT_PROPS } from "@/components/notes/pageInputProps"
 import { Button } from "@/components/ui/Button"
 import { FieldError } from "@/components/ui/FieldError"
 import { READABLE_WIDTH_CLASSES } from "@/components/ui/Screen"
-import { Text } from "@/components/ui/Text"
+import { MAX_BAR_FONT_SCALE, Text } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
 import { type PageField, parsePageField } from "@/lib/mask/pageField"
 import { mergeClassNames } from "@/lib/theme/classNames"
@@ -84,6 +84,7 @@ export function ConfirmBar({
               onFocus={() => setFieldAtFocus(pageField)}
               onBlur={() => setFieldAtFocus(null)}
               placeholder={t("mask.pagePlaceholder")}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               {...PAGE_INPUT_PROPS}
               className={mergeClassNames(
                 "min-h-13.5 px-3 pt-5 pb-1 font-sans-semibold text-[18px]",
@@ -92,6 +93,7 @@ export function ConfirmBar({
             />
           </View>
           <Button
+            isInBar
             variant="primary"
             icon={noteCount > 1 && isNarrow ? undefined : Check}
             label={noteCount > 1 ? t("mask.confirmNotes", { noteCount }) : t("mask.confirm")}

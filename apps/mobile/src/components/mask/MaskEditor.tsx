@@ -126,7 +126,13 @@ export function MaskEditor({
         trailing={
           <>
             {onSkip && (
-              <Button variant="plain" size="small" label={t("mask.skip")} onPress={onSkip} />
+              <Button
+                isInBar
+                variant="plain"
+                size="small"
+                label={t("mask.skip")}
+                onPress={onSkip}
+              />
             )}
             <IconButton
               icon={RotateCwSquare}

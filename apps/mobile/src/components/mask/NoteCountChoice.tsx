@@ -13,6 +13,7 @@ export function NoteCountChoice(): ReactNode {
   const updateSettings = useUpdateSettings()
   return (
     <SegmentedControl
+      isInBar
       label={t("mask.noteCount.label")}
       options={VALUES.map(value => ({ value, label: t(`mask.noteCount.${value}`) }))}
       value={isNotePerPassage ? "each" : "one"}

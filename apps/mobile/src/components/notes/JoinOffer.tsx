@@ -6,7 +6,7 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
-import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
+import { useHasLargeText } from "@/components/ui/useFontScale"
 import { useDatabaseQuery } from "@/lib/database/queries"
 import type { Note } from "@/lib/database/schema"
 import { useWrite } from "@/lib/database/useWrite"
@@ -25,7 +25,7 @@ export function JoinOffer({ note }: { note: Note }): ReactNode {
   const { write } = useWrite()
   const { writeWithUndo } = useRearrangement()
   const selectedNoteIds = useSelectedNoteIds()
-  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE
+  const hasLargeText = useHasLargeText()
   const { id, bookId, page, excerptText, isJoinDeclined } = note
   const previousId = useDatabaseQuery(
     ["continuedNoteId", id, bookId, page, excerptText, isJoinDeclined],

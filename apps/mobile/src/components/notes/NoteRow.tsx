@@ -5,7 +5,7 @@ import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { LARGE_FONT_SCALE, useFontScale } from "@/components/ui/useFontScale"
+import { useFontScale, useHasLargeText } from "@/components/ui/useFontScale"
 import type { Note } from "@/lib/database/schema"
 import { convertToPlainText } from "@/lib/markdown/plainText"
 import { formatNotePage } from "@/lib/notes/pageLabel"
@@ -44,7 +44,7 @@ function PageLabel({ note, isColumn }: { note: Note; isColumn: boolean }): React
 
 /** A note in the list: its page, the first line of each block and its status. */
 export function NoteRow({ note }: { note: Note }): ReactNode {
-  const hasPageColumn = useFontScale() < LARGE_FONT_SCALE
+  const hasPageColumn = !useHasLargeText()
   const excerpt = getFirstLine(note.excerptText)
   const thought = getFirstLine(convertToPlainText(note.thoughtText))
   return (

@@ -82,7 +82,7 @@ export function AboutSection({ services }: AboutProps): ReactNode {
       <Row
         title={t("settings.about.version")}
         leading={<Icon icon={Info} />}
-        trailing={<Text color="muted-foreground">{APP_VERSION}</Text>}
+        detail={<Text color="muted-foreground">{APP_VERSION}</Text>}
       />
       {privacyPolicyUrl !== null && <PrivacyPolicyRow services={services} url={privacyPolicyUrl} />}
       <CreditsRow />

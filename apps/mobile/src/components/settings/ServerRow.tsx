@@ -23,20 +23,17 @@ export function ServerRow(): ReactNode {
     <Row
       title={t("settings.server.title")}
       subtitle={serverUrl === null ? t("settings.server.notSet") : formatServerName(serverUrl)}
-      trailing={
-        <>
-          {status !== null && (
-            <Text
-              variant="caption"
-              color={status === "connected" ? "success-foreground" : "muted-foreground"}
-              className="max-w-[40%] text-right"
-            >
-              {t(`settings.server.status.${status}`)}
-            </Text>
-          )}
-          <Icon icon={ChevronRight} />
-        </>
+      detail={
+        status !== null && (
+          <Text
+            variant="caption"
+            color={status === "connected" ? "success-foreground" : "muted-foreground"}
+          >
+            {t(`settings.server.status.${status}`)}
+          </Text>
+        )
       }
+      trailing={<Icon icon={ChevronRight} />}
       onPress={() => navigation.navigate("Server")}
     />
   )

@@ -5,12 +5,15 @@ import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { Pressable, type PressHandler } from "./Pressable"
 import { Text, type TextColor } from "./Text"
+import { useHasLargeText } from "./useFontScale"
 
 interface RowProps {
   title: string
   subtitle?: string
   subtitleColor?: TextColor
   leading?: ReactNode
+  /** A text or a button beside the title. With large text it moves under the title. */
+  detail?: ReactNode
   /** Must not be a control if `onPress` is given. */
   trailing?: ReactNode
   onPress?: PressHandler
@@ -26,10 +29,12 @@ export function Row({
   subtitle,
   subtitleColor = "muted-foreground",
   leading,
+  detail,
   trailing,
   onPress,
   children,
 }: RowProps): ReactNode {
+  const hasLargeText = useHasLargeText()
   const line = (
     <>
       {leading}
@@ -40,7 +45,9 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && detail && <View className="items-start pt-1">{detail}</View>}
       </View>
+      {!hasLargeText && detail && <View className="max-w-[50%]">{detail}</View>}
       {trailing}
     </>
   )

@@ -4,7 +4,11 @@ import { View } from "react-native"
 import { mergeClassNames } from "@/lib/theme/classNames"
 
 import { Pressable } from "./Pressable"
-import { Text } from "./Text"
+import { MAX_FONT_SCALE, Text } from "./Text"
+import { useHasLargeText } from "./useFontScale"
+
+/** Keeps two labels on one line of a small phone. */
+const MAX_BAR_LABEL_FONT_SCALE = 1.2
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers. */
@@ -14,6 +18,8 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void
   /** Takes the width of its labels, not of its parent. */
   isCompact?: boolean
+  /** Keeps one row with large text, and scales its labels less. */
+  isInBar?: boolean
 }
 
 export function SegmentedControl<Value extends string>({
@@ -22,9 +28,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isCompact = false,
+  isInBar = false,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isColumn = useHasLargeText() && !isCompact && !isInBar
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-muted">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClassNames("rounded-lg bg-muted", !isColumn && "flex-row")}
+    >
       {options.map(option => {
         const isSelected = option.value === value
         return (
@@ -35,7 +47,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={mergeClassNames(
               "min-h-11 justify-center p-2 active:opacity-60",
-              isCompact ? "min-w-14" : "flex-1"
+              isCompact ? "min-w-14" : !isColumn && "flex-1"
             )}
           >
             {isSelected && (
@@ -43,6 +55,7 @@ export function SegmentedControl<Value extends string>({
             )}
             <Text
               variant="caption"
+              maxFontSizeMultiplier={isInBar ? MAX_BAR_LABEL_FONT_SCALE : MAX_FONT_SCALE}
               className={mergeClassNames("text-center", isSelected && "font-sans-semibold")}
             >
               {option.label}

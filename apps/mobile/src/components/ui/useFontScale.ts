@@ -9,3 +9,7 @@ export const LARGE_FONT_SCALE = 1.5
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
 }
+
+export function useHasLargeText(): boolean {
+  return useFontScale() >= LARGE_FONT_SCALE
+}

@@ -1,7 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
@@ -56,8 +55,7 @@ export function VaultChoiceRow({
     />
   )
   if (menuTitle === null) {
-    const trailing = <View className="max-w-[50%]">{chooseButton}</View>
-    return <Row {...rowProps} subtitleColor={subtitleColor} trailing={trailing} />
+    return <Row {...rowProps} subtitleColor={subtitleColor} detail={chooseButton} />
   }
 
   const menuActions = [chooseAction, ...otherActions].map(action => ({
