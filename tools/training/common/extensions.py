@@ -1,12 +1,36 @@
-"""Reads the inner tensors of a recognizer, and exports networks that extend its graph."""
+"""Reads the inner tensors of a recognizer, and trains and exports networks on them."""
 
 import io
+from collections.abc import Callable
 from pathlib import Path
 
 import onnx
 import onnxruntime
 import torch
 from torch import Tensor, nn
+
+LEARNING_RATE = 0.004
+
+
+def fit_head(
+    head: nn.Module,
+    compute_batch_loss: Callable[[], Tensor],
+    step_count: int,
+    *,
+    weight_decay: float,
+    warmup_ratio: float,
+) -> nn.Module:
+    """Returns `head`, trained for `step_count` batches and in evaluation mode."""
+    optimizer = torch.optim.AdamW(head.parameters(), weight_decay=weight_decay, fused=True)
+    schedule = torch.optim.lr_scheduler.OneCycleLR(
+        optimizer, LEARNING_RATE, step_count, pct_start=warmup_ratio
+    )
+    for _ in range(step_count):
+        optimizer.zero_grad()
+        torch.autograd.backward(compute_batch_loss())
+        optimizer.step()
+        schedule.step()
+    return head.eval()
 
 
 class Backbone:

@@ -7,7 +7,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from common.extensions import Backbone
+from common.extensions import Backbone, fit_head
 from ink.windows import CLASS_COUNT, STEP_WIDTH_PX, WINDOW_STEP_COUNT, load_windows
 
 # Inner tensors of each model set's fast recognizer, with their heights. Early ones describe the
@@ -29,7 +29,6 @@ PROJECTION_SIZE = 96
 HIDDEN_SIZE = 64
 BATCH_SIZE = 48
 MIN_STEP_COUNT = 8
-LEARNING_RATE = 0.004
 VALIDATION_WINDOW_COUNT = 1000
 
 
@@ -58,20 +57,16 @@ def create_head(feature_count: int) -> nn.Module:
 
 def train_head(features: Tensor, labels: Tensor, step_count: int) -> nn.Module:
     head = create_head(features.shape[1])
-    optimizer = torch.optim.AdamW(head.parameters(), weight_decay=0.1)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, LEARNING_RATE, step_count)
-    for _ in range(step_count):
+
+    def compute_batch_loss() -> Tensor:
         indices = torch.randint(len(features), (BATCH_SIZE,))
         # Most strips of notes are shorter than a window, and both of their ends are padded.
         length = int(torch.randint(MIN_STEP_COUNT, WINDOW_STEP_COUNT + 1, ()))
         start = int(torch.randint(WINDOW_STEP_COUNT - length + 1, ()))
         logits = head(features[indices].narrow(2, start, length).float())
-        loss = functional.cross_entropy(logits, labels[indices].narrow(1, start, length))
-        optimizer.zero_grad()
-        torch.autograd.backward(loss)
-        optimizer.step()
-        schedule.step()
-    return head.eval()
+        return functional.cross_entropy(logits, labels[indices].narrow(1, start, length))
+
+    return fit_head(head, compute_batch_loss, step_count, weight_decay=0.1, warmup_ratio=0.3)
 
 
 def print_confusion_matrix(head: nn.Module, features: Tensor, labels: Tensor) -> None:

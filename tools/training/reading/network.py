@@ -10,6 +10,8 @@ from onnx import numpy_helper
 from torch import Tensor, nn
 from torch.nn import functional
 
+from common.contrast import normalize_contrast
+
 # The first entries of the base model's dictionary. The classes are: blank, these, and a space.
 DICTIONARY = (
     string.punctuation + string.digits + string.ascii_uppercase + string.ascii_lowercase + "¢£"
@@ -85,7 +87,7 @@ class LatinNetwork(nn.Module):
     def forward(self, strips: Tensor, *base_weights: Tensor) -> Tensor:
         """Maps [batch, channel, row, column] to log probabilities [batch, step, class]."""
         layers = BaseLayers(iter(base_weights), self.offsets)
-        maps = run_backbone(normalize_contrast(strips), layers)
+        maps = run_backbone(normalize_contrast(strips).repeat(1, 3, 1, 1), layers)
         features, logits = run_base_head(maps, layers)
         inputs = torch.cat([self.projection(maps), features], 1)[:, :, 0].permute(2, 0, 1)
         states, _ = self.recurrence(self.dropout(inputs))
@@ -125,22 +127,6 @@ def read_base_weights(model_path: Path) -> dict[str, Tensor]:
     tensors = {tensor.name: tensor for tensor in graph.initializer if tensor.dims}
     names = [name for node in graph.node for name in node.input if name in tensors]
     return {name: torch.tensor(numpy_helper.to_array(tensors[name])) for name in names}
-
-
-def normalize_contrast(strips: Tensor) -> Tensor:
-    """Gives pencil the contrast of pen. In `strips`, only the padding is exactly 0."""
-    is_image = (strips[:, :1] != 0).float()
-
-    def average_columns(values: Tensor, width: int) -> Tensor:
-        sums = torch.cat([values * is_image, is_image], 1).mean(2)
-        sums = functional.avg_pool1d(sums, width, 1, width // 2)[:, :, None]
-        return sums[:, :1] / (sums[:, 1:] + 1e-6)
-
-    grey = strips.mean(1, keepdim=True)
-    centered = grey - average_columns(grey, 65)
-    deviation = (average_columns(centered**2, 257) + 1e-4).sqrt()
-    levels = (0.5 + 0.3 * centered / deviation).clamp(-1.2, 1)
-    return (levels * is_image).repeat(1, 3, 1, 1)
 
 
 def run_backbone(strips: Tensor, layers: BaseLayers) -> Tensor:

@@ -15,6 +15,7 @@ TRAINING_DIRECTORY = Path(__file__).parents[1]
 WORD_COUNTS_PATH = (
     TRAINING_DIRECTORY.parents[1] / "apps/backend/src/recognition/weights/englishWords.tsv.gz"
 )
+FONTSOURCE_DIRECTORY = TRAINING_DIRECTORY / "assets/node_modules/@fontsource"
 FONTSOURCE_PACKAGES = """
     allison annie-use-your-telescope architects-daughter babylonica bad-script beth-ellen bilbo
     calligraffitti caramel caveat cedarville-cursive comforter covered-by-your-grace damion
@@ -40,9 +41,10 @@ TOKEN_FORMATS = {
 
 @cache
 def load_fonts() -> list[ImageFont.FreeTypeFont]:
-    directory = TRAINING_DIRECTORY / "assets/node_modules/@fontsource"
     return [
-        ImageFont.truetype(directory / f"{name}/files/{name}-latin-400-normal.woff2", FONT_SIZE_PX)
+        ImageFont.truetype(
+            FONTSOURCE_DIRECTORY / f"{name}/files/{name}-latin-400-normal.woff2", FONT_SIZE_PX
+        )
         for name in FONTSOURCE_PACKAGES.split()
     ]
 
@@ -56,9 +58,13 @@ def load_vocabulary() -> tuple[list[str], NDArray[np.float64]]:
     return [word for word, _ in rows], weights.cumsum()
 
 
-def pick_token(random: Generator) -> str:
+def pick_word(random: Generator) -> str:
     words, cumulative_weights = load_vocabulary()
-    word = words[cumulative_weights.searchsorted(random.uniform(0, cumulative_weights[-1]))]
+    return words[int(cumulative_weights.searchsorted(random.uniform(0, cumulative_weights[-1])))]
+
+
+def pick_token(random: Generator) -> str:
+    word = pick_word(random)
     word = random.choice([word, word.capitalize(), word.upper()], p=[0.82, 0.15, 0.03])
     weights = np.array(list(TOKEN_FORMATS.values()))
     token_format = str(random.choice(list(TOKEN_FORMATS), p=weights / weights.sum()))

@@ -8,10 +8,9 @@ from statistics import fmean
 from time import process_time
 
 import torch
-from pytorch_optimizer import SOAP
 from torch import Tensor, distributed, nn
-from torch.distributed.optim import ZeroRedundancyOptimizer
 
+from common.parallel import ParallelOptimizer, join_processes
 from segmentation.checkpoints import export_network, import_network
 from segmentation.loss import compute_dice, compute_loss
 from segmentation.network import MAP_NAMES, SegmentationNetwork
@@ -22,7 +21,6 @@ BATCH_SIZE = 8
 CALIBRATION_SAMPLE_COUNT = 48
 VALIDATION_SAMPLE_COUNT = 160
 VALIDATION_CROP_SIZE = 416
-WARMUP_STEP_COUNT = 60
 EXPORT_INTERVAL_STEPS = 200
 # The exported weights are a moving average, whose maps of real photos vary less between steps.
 AVERAGE_DECAY = 0.995
@@ -40,29 +38,12 @@ def compute_batch_loss(network: SegmentationNetwork, images: Tensor, targets: Te
     return compute_loss(network(images), targets)
 
 
-def average_gradients(parameters: list[nn.Parameter]) -> None:
-    """Replaces the gradients of `parameters` with their mean over the processes."""
-    gradients = [parameter.grad for parameter in parameters if parameter.grad is not None]
-    total = torch.cat([gradient.flatten() for gradient in gradients])
-    distributed.all_reduce(total)
-    parts = torch.split(total / distributed.get_world_size(), [item.numel() for item in gradients])
-    for gradient, part in zip(gradients, parts, strict=True):
-        gradient.copy_(part.view(gradient.shape))
-
-
 def train_network(
     network: SegmentationNetwork, image_paths: list[Path], options: argparse.Namespace
 ) -> SegmentationNetwork:
     """Returns the moving average of `network`, which the first process also exports."""
-    parameters = list(network.parameters())
-    optimizer = ZeroRedundancyOptimizer(
-        parameters, SOAP, lr=options.learning_rate, weight_decay=0.03, precondition_frequency=40
-    )
-    schedule = torch.optim.lr_scheduler.LambdaLR(
-        optimizer,
-        lambda step: min(
-            (step + 1) / WARMUP_STEP_COUNT, 1, (options.steps - step) / options.decay_steps
-        ),
+    optimizer = ParallelOptimizer(
+        network, options.learning_rate, options.steps, options.decay_steps
     )
     average = deepcopy(network).eval()
     compute_compiled_loss = torch.compile(compute_batch_loss, dynamic=False)
@@ -71,12 +52,7 @@ def train_network(
     for step in range(1, options.steps + 1):
         batch = load_batch(random.sample(image_paths, BATCH_SIZE), options.crop_size, random)
         loss = compute_compiled_loss(network, *batch)
-        network.zero_grad()
-        torch.autograd.backward(loss)
-        average_gradients(parameters)
-        nn.utils.clip_grad_norm_(parameters, max_norm=5.0)
-        optimizer.step()
-        schedule.step()
+        optimizer.minimize_loss(loss)
         update_average(average, network)
         losses.append(loss.item())
         is_export_step = step % EXPORT_INTERVAL_STEPS == 0 or step == options.steps
@@ -119,11 +95,7 @@ def create_network(image_paths: list[Path], options: argparse.Namespace) -> Segm
 
 def main() -> None:
     options = parse_options()
-    # One batch per process is faster than splitting the small operators over threads.
-    torch.set_num_threads(1)
-    distributed.init_process_group("gloo")
-    torch.manual_seed(options.seed)
-    torch.set_flush_denormal(True)
+    join_processes(options.seed)
     image_paths = list_samples(options.samples)
     training_paths = image_paths[VALIDATION_SAMPLE_COUNT:]
     network = create_network(training_paths, options)

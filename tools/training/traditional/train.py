@@ -10,7 +10,7 @@ from numpy.random import Generator, default_rng
 from torch import Tensor, nn
 from torch.nn import functional
 
-from common.extensions import Backbone
+from common.extensions import Backbone, fit_head
 from traditional.lines import Typesetter
 
 # The last feature map [1, channel, row, column], and the probabilities [1, step, class].
@@ -25,7 +25,6 @@ EMBEDDING_SIZE = 80
 LINE_LENGTH = 24
 RARE_PROBABILITY = 0.08
 BATCH_SIZE = 512
-LEARNING_RATE = 0.004
 VALIDATION_COUNT = 10_000
 
 
@@ -140,18 +139,12 @@ def create_head(feature_count: int) -> nn.Module:
 
 def train_head(features: Tensor, labels: Tensor, step_count: int) -> nn.Module:
     head = create_head(features.shape[1])
-    optimizer = torch.optim.AdamW(head.parameters(), weight_decay=0.05, fused=True)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(
-        optimizer, LEARNING_RATE, step_count, pct_start=0.1
-    )
-    for _ in range(step_count):
+
+    def compute_batch_loss() -> Tensor:
         indices = torch.randint(len(features), (BATCH_SIZE,))
-        loss = functional.cross_entropy(head(features[indices].float()), labels[indices])
-        optimizer.zero_grad()
-        torch.autograd.backward(loss)
-        optimizer.step()
-        schedule.step()
-    return head.eval()
+        return functional.cross_entropy(head(features[indices].float()), labels[indices])
+
+    return fit_head(head, compute_batch_loss, step_count, weight_decay=0.05, warmup_ratio=0.1)
 
 
 def parse_options() -> argparse.Namespace:
