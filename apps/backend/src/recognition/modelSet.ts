@@ -16,10 +16,14 @@ export interface RecognizerModel {
   modelPath: string
   /** PaddleOCR's inference.yml, or a text file with one character per line. */
   dictionaryPath: string
+  /** Strip columns per CTC time step. */
+  stepWidthPx: number
   /** The stretch along the line at which print is read. Defaults to 1. */
   printWidthScale?: number
   /** The number of strip rows at which print is read. Defaults to 48. */
   printStripHeight?: number
+  /** Set on a PP-OCR graph that reads strips of other heights than the 48 rows of its export. */
+  needsVariableHeight?: boolean
   /** A fine-tuned graph, which runs instead of that of `modelPath` and refers to its weights. */
   tunedGraphPath?: string
   /** Extends the graph of `modelPath` by more classes, which follow those of its dictionary. */
@@ -27,11 +31,12 @@ export interface RecognizerModel {
 }
 
 /**
- * "fast" reads print. "accurate" reads handwriting and low-confidence print at a higher cost.
+ * "draft" reads English print, and "fast" the other print and what the draft leaves in doubt.
+ * "accurate" reads handwriting and low-confidence print at a higher cost.
  * "latin" and "traditional" are the fast recognizer, adapted to Latin handwriting and to Traditional
  * Chinese print.
  */
-export type RecognizerName = "fast" | "accurate" | "latin" | "traditional"
+export type RecognizerName = "draft" | "fast" | "accurate" | "latin" | "traditional"
 
 /** Plain data, so that it can be sent to worker threads. */
 export interface ModelSet {
@@ -49,11 +54,20 @@ export interface ModelSet {
   inkHeadPath: string
 }
 
+/** It does not depend on a downloaded model, so it serves every model set. */
+export const DRAFT_RECOGNIZER: RecognizerModel = {
+  modelPath: getWeightPath("draftRecognizer.onnx"),
+  dictionaryPath: getWeightPath("draftRecognizer.txt"),
+  stepWidthPx: 4,
+  printStripHeight: 32,
+}
+
 /** Describes PP-OCRv6 in `modelDirectory`, which holds one subdirectory per model repository. */
 export function getStandardModelSet(modelDirectory: string): ModelSet {
   const getRecognizerModel = (repositoryName: string): RecognizerModel => ({
     modelPath: join(modelDirectory, repositoryName, "inference.onnx"),
     dictionaryPath: join(modelDirectory, repositoryName, "inference.yml"),
+    stepWidthPx: 8,
   })
   return {
     detector: {
@@ -63,8 +77,13 @@ export function getStandardModelSet(modelDirectory: string): ModelSet {
       unclipRatio: 1.4,
     },
     recognizers: {
+      draft: DRAFT_RECOGNIZER,
       fast: getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
-      accurate: { ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"), printStripHeight: 32 },
+      accurate: {
+        ...getRecognizerModel("PP-OCRv6_medium_rec_onnx"),
+        printStripHeight: 32,
+        needsVariableHeight: true,
+      },
       latin: {
         ...getRecognizerModel("PP-OCRv6_tiny_rec_onnx"),
         tunedGraphPath: getWeightPath("latinRecognizer.onnx"),

@@ -41,6 +41,15 @@ export function getSpanCenter({ start, end }: LineSpan): number {
   return (start + end) / 2
 }
 
+export function getSpanLength({ start, end }: LineSpan): number {
+  return end - start
+}
+
+/** The result has a negative length if the spans do not overlap. */
+export function intersectSpans(first: LineSpan, second: LineSpan): LineSpan {
+  return { start: Math.max(first.start, second.start), end: Math.min(first.end, second.end) }
+}
+
 export function isCenteredIn(item: LineSpan, { start, end }: LineSpan): boolean {
   const center = getSpanCenter(item)
   return center >= start && center <= end

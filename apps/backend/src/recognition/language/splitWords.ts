@@ -1,3 +1,4 @@
+import type { LineSpan } from "../geometry/coordinates"
 import { hasFullWidth } from "./characterClasses"
 import type { RecognizedCharacter } from "./ctc"
 
@@ -21,4 +22,16 @@ export function splitWords(characters: readonly RecognizedCharacter[]): Characte
     }
   })
   return words
+}
+
+/** Returns the span of a word with its adjoining spaces, where a dropped character would lie. */
+export function getSpanWithSpaces(
+  characters: readonly RecognizedCharacter[],
+  { startIndex, endIndex }: CharacterRange
+): LineSpan {
+  const isGlyph = ({ text }: RecognizedCharacter): boolean => text !== " "
+  return {
+    start: characters.slice(0, startIndex).findLast(isGlyph)?.end ?? -Infinity,
+    end: characters.slice(endIndex).find(isGlyph)?.start ?? Infinity,
+  }
 }

@@ -43,3 +43,7 @@ function normalizeEnglish(paragraph: string): string {
 export function convertToHalfWidth(text: string): string {
   return text.replace(/[\uff01-\uff5e]/g, character => character.normalize("NFKC"))
 }
+
+export function straightenQuotes(text: string): string {
+  return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"')
+}

@@ -40,7 +40,7 @@ async function readSpans(
 ): Promise<PrintedLine[]> {
   const refinedLines = await refineTargetLines(page, spansByLine, runner)
   const [printedLines, classifiedLines] = await Promise.all([
-    readPrintedLines(page.image, refinedLines, runner),
+    readPrintedLines(page, refinedLines, runner),
     excludeHandwriting(page, refinedLines, runner),
   ])
   const lines = printedLines.map((line, index) => {

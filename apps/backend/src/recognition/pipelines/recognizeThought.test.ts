@@ -3,6 +3,7 @@ import { FONTS } from "@margent/samples/fonts"
 import { generatePage } from "@margent/samples/generatePage"
 import { readManifest, readSamplePage } from "@margent/samples/samplePages"
 import { TEXTS } from "@margent/samples/texts"
+import sharp from "sharp"
 import { afterAll, beforeAll, describe, expect, it } from "vitest"
 
 import { createRecognizer } from "../createRecognizer"
@@ -34,6 +35,16 @@ it.each(readManifest())("returns exactly the handwriting of the sample $name", a
 
   expect((await recognizer.recognizeThought(image, "mixed")).text).toBe(handwritingText)
 })
+
+it.each([80, 90])(
+  "reads the Chinese sample after compression to JPEG quality %i",
+  async quality => {
+    const { image, handwritingText } = readSamplePage("chinese-highlight")
+    const upload = await sharp(image).jpeg({ quality }).toBuffer()
+
+    expect((await recognizer.recognizeThought(upload, "mixed")).text).toBe(handwritingText)
+  }
+)
 
 it("only segments a page without handwriting", async () => {
   const models = createModels(testModelSet, 1)

@@ -5,6 +5,7 @@ import { InferenceSession } from "onnxruntime-node"
 import type { DetectorModel, ModelSet, RecognizerModel, RecognizerName } from "../modelSet"
 import { readClassTexts } from "./dictionary"
 import { decodeModel, encodeModel, extendGraph } from "./graph/onnxModel"
+import { addPadding } from "./graph/padding"
 import { addPixelInput } from "./graph/pixelInput"
 import { addTopClasses } from "./graph/topClasses"
 import { allowVariableHeight } from "./graph/variableHeight"
@@ -28,13 +29,18 @@ export interface Models {
   modelSet: ModelSet
   getDetector(): Promise<InferenceSession>
   getRecognizer(name: RecognizerName): Promise<LoadedRecognizer>
-  /** Protocol Buffers merges concatenated messages, so later files extend the first one's graph. */
-  getSession(...modelPaths: string[]): Promise<InferenceSession>
+  getInkHead(): Promise<InferenceSession>
+  /** Loads a model whose graph needs no edits. */
+  getSession(modelPath: string): Promise<InferenceSession>
 }
 
 export function createModels(modelSet: ModelSet, threadCount: number): Models {
-  let detector: Promise<InferenceSession> | undefined
+  const sessions: Record<string, Promise<InferenceSession>> = {}
   const recognizers: Partial<Record<RecognizerName, Promise<LoadedRecognizer>>> = {}
+
+  function getCachedSession(key: string, readModel: () => Uint8Array): Promise<InferenceSession> {
+    return (sessions[key] ??= createSession(readModel(), threadCount))
+  }
 
   async function loadRecognizer(name: RecognizerName): Promise<LoadedRecognizer> {
     const recognizer = modelSet.recognizers[name]
@@ -44,19 +50,19 @@ export function createModels(modelSet: ModelSet, threadCount: number): Models {
     }
   }
 
-  const sessions: Record<string, Promise<InferenceSession>> = {}
-
   return {
     modelSet,
-    getSession: (...paths) =>
-      (sessions[paths.join()] ??= createSession(
-        Buffer.concat(paths.map(path => readFileSync(path))),
-        threadCount
-      )),
-    getDetector: () =>
-      (detector ??= createSession(prepareDetector(modelSet.detector), threadCount)),
+    getSession: modelPath => getCachedSession(modelPath, () => readFileSync(modelPath)),
+    getDetector: () => getCachedSession("detector", () => prepareDetector(modelSet.detector)),
+    getInkHead: () => getCachedSession("inkHead", () => prepareInkHead(modelSet)),
     getRecognizer: name => (recognizers[name] ??= loadRecognizer(name)),
   }
+}
+
+function prepareInkHead({ recognizers, inkHeadPath }: ModelSet): Uint8Array {
+  const model = decodeModel(readFileSync(recognizers.fast.modelPath))
+  extendGraph(model, decodeModel(readFileSync(inkHeadPath)))
+  return encodeModel(model)
 }
 
 function prepareDetector({ modelPath }: DetectorModel): Uint8Array {
@@ -66,12 +72,14 @@ function prepareDetector({ modelPath }: DetectorModel): Uint8Array {
 }
 
 /** Returns the ONNX model of a recognizer with all edits of its graph. */
-function prepareRecognizer({ modelPath, tunedGraphPath, extension }: RecognizerModel): Uint8Array {
+function prepareRecognizer(recognizer: RecognizerModel): Uint8Array {
+  const { modelPath, tunedGraphPath, extension, needsVariableHeight } = recognizer
   const baseModel = decodeModel(readFileSync(modelPath))
   const model = tunedGraphPath ? decodeModel(readFileSync(tunedGraphPath)) : baseModel
   if (tunedGraphPath) model.graph.initializer.push(...baseModel.graph.initializer)
-  else allowVariableHeight(model)
+  if (needsVariableHeight) allowVariableHeight(model)
   if (extension) extendGraph(model, decodeModel(readFileSync(extension.graphPath)))
+  addPadding(model)
   addPixelInput(model, RECOGNIZER_NORMALIZATION)
   addTopClasses(model, MAX_CANDIDATE_COUNT)
   return encodeModel(model)

@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url"
 
 import { workerData } from "piscina"
 
+import { getWordProbabilities } from "../language/lexicon"
 import type { ModelSet, RecognizerName } from "../modelSet"
 import { createModels } from "./models"
 
@@ -33,6 +34,7 @@ function loadModule(moduleUrl: string): Record<string, unknown> {
 
 async function initializeWorker(): Promise<void> {
   if (preloadModuleUrl) loadModule(preloadModuleUrl)
+  getWordProbabilities()
   for (const name of modelNames) {
     await (name === "detector" ? models.getDetector() : models.getRecognizer(name))
   }

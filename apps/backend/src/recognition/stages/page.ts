@@ -25,6 +25,8 @@ export interface Page {
   quarterTurnCount: number
   /** Whether the body text runs in vertical columns from right to left. */
   isVertical: boolean
+  /** Whether the body text is Chinese or Japanese. */
+  isFullWidth: boolean
   /** The part of `image` that was searched for lines. */
   band: NormalizedRectangle
   /** Print and handwriting, in reading order. */

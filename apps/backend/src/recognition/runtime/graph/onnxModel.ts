@@ -83,9 +83,21 @@ export function encodeModel(model: OnnxModel): Uint8Array {
 
 /** Appends `extension`, which reads tensors of the model and replaces its outputs. */
 export function extendGraph({ graph }: OnnxModel, extension: OnnxModel): void {
-  graph.node.push(...extension.graph.node)
   graph.initializer.push(...extension.graph.initializer)
   graph.output = extension.graph.output
+  graph.node = selectUsedNodes([...graph.node, ...extension.graph.node], graph.output)
+}
+
+/** ONNX Runtime also runs the nodes on which no output depends. `nodes` are in topological order. */
+function selectUsedNodes(nodes: OnnxNode[], outputs: OnnxValue[]): OnnxNode[] {
+  const usedNames = new Set(outputs.map(({ name }) => name))
+  const usedNodes: OnnxNode[] = []
+  for (const node of nodes.toReversed()) {
+    if (!node.output.some(name => usedNames.has(name))) continue
+    usedNodes.push(node)
+    for (const name of node.input) usedNames.add(name)
+  }
+  return usedNodes.reverse()
 }
 
 export function createAttributes(values: Record<string, number | number[]>): OnnxAttribute[] {

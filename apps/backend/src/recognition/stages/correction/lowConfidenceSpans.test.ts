@@ -84,6 +84,25 @@ it("returns a Chinese character of low confidence", () => {
   expect(findLowConfidenceSpans(characters, OPTIONS)).toEqual([{ start: 20, end: 30 }])
 })
 
+it("skips a Han character whose alternative would break a word", () => {
+  const characters = createCharacters("为什么", {
+    1: { confidence: 0.7, candidates: [{ text: "仟" }] },
+  })
+
+  expect(findLowConfidenceSpans(characters, OPTIONS)).toEqual([])
+})
+
+it.each([
+  ["好！", "!"],
+  ["he said'", "’"],
+])("skips the last mark of %s when its alternative is the other form %s", (text, otherForm) => {
+  const characters = createCharacters(text, {
+    [text.length - 1]: { confidence: 0.5, candidates: [{ text: otherForm, probability: 0.45 }] },
+  })
+
+  expect(findLowConfidenceSpans(characters, OPTIONS)).toEqual([])
+})
+
 it("returns all of a Traditional Chinese line", () => {
   const spans = findLowConfidenceSpans(createCharacters("我們的日子"), {
     ...OPTIONS,

@@ -1,15 +1,12 @@
-import type { LineSpan } from "../../geometry/coordinates"
-import {
-  hasFullWidth,
-  hasHan,
-  hasLetterOrDigit,
-  joinCharacters,
-} from "../../language/characterClasses"
+import { type LineSpan, mergeSpans } from "../../geometry/coordinates"
+import { hasHan, hasLetterOrDigit, joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
+import { listLetterInsertions } from "../../language/droppedLetters"
 import { isKnownWord } from "../../language/lexicon"
-import { splitWords } from "../../language/splitWords"
-import { getMean } from "../../statistics"
-import { listLetterInsertions } from "./droppedLetters"
+import { getSpanWithSpaces, splitWords } from "../../language/splitWords"
+import { convertToHalfWidth, straightenQuotes } from "../../language/typography"
+import { getMean, getSum } from "../../statistics"
+import { getWordCountChange } from "./preferChineseWords"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.lowConfidenceSpans
@@ -40,19 +37,14 @@ export function findLowConfidenceSpans(
       (isTarget && !hasLetterOrDigit(joinCharacters(word))) ||
       targetSpans.some(({ start, end }) => start < word[word.length - 1].end && end > word[0].start)
     if (!isTarget) continue
-    if (
-      !isWholeLineIncluded &&
-      !isLowConfidenceWord(word, startIndex === 0 ? wordHead : "", lineHeight)
-    )
-      continue
-    // The adjoining spaces belong to the span, since a dropped character would lie there.
-    const start = characters.slice(0, startIndex).findLast(isGlyph)?.end ?? -Infinity
-    const end = characters.slice(endIndex).find(isGlyph)?.start ?? Infinity
-    const lastSpan = spans.at(-1)
-    if (lastSpan && start - lastSpan.end < thresholds.minSpanGap * lineHeight) lastSpan.end = end
-    else spans.push({ start, end })
+    const isLowConfidence = hasHan(word[0].text)
+      ? word[0].confidence < getMinHanConfidence(characters, startIndex)
+      : isLowConfidenceWord(word, startIndex === 0 ? wordHead : "", lineHeight)
+    if (isWholeLineIncluded || isLowConfidence) {
+      spans.push(getSpanWithSpaces(characters, { startIndex, endIndex }))
+    }
   }
-  return spans
+  return mergeSpans(spans, thresholds.minSpanGap * lineHeight)
 }
 
 /** Whether `characters` are so narrow that the recognizer may have had no time step for one. */
@@ -64,8 +56,16 @@ export function isCompressed(
   return widths.length > 2 && getMean(widths) < thresholds.maxCompressedLetterWidth * lineHeight
 }
 
-function isGlyph({ text }: RecognizedCharacter): boolean {
-  return text !== " "
+function getMinHanConfidence(characters: readonly RecognizedCharacter[], index: number): number {
+  const isInWord = getWordCountChange(characters, index) > 0
+  return isInWord ? thresholds.minChineseWordConfidence : thresholds.minHanConfidence
+}
+
+/** Later steps choose the width of a mark and the style of a quotation mark, whichever was read. */
+function getMarkConfidence({ text, confidence, candidates = [] }: RecognizedCharacter): number {
+  const normalizeMark = (mark: string): string => straightenQuotes(convertToHalfWidth(mark))
+  const otherForms = candidates.filter(other => normalizeMark(other.text) === normalizeMark(text))
+  return confidence + getSum(otherForms.map(({ probability }) => probability))
 }
 
 /** `wordHead` is the part of `word` that stands on the previous line. */
@@ -75,7 +75,6 @@ function isLowConfidenceWord(
   lineHeight: number
 ): boolean {
   const text = joinCharacters(word)
-  if (hasFullWidth(text)) return word[0].confidence < thresholds.minFullWidthConfidence
   // The accurate recognizer drops the accented Greek letters for which the fast one has look-alikes.
   if (text.length > 3 && /\p{Script=Greek}/u.test(text)) return false
   const unknownParts = findUnknownParts(text, wordHead)
@@ -95,7 +94,8 @@ function isLowConfidenceWord(
     )
   return word.some((character, index) => {
     const { confidence, candidates } = character
-    if (!hasLetterOrDigit(character.text)) return confidence < thresholds.minPunctuationConfidence
+    if (!hasLetterOrDigit(character.text))
+      return getMarkConfidence(character) < thresholds.minPunctuationConfidence
     if (unknownParts.length > 0) return confidence < thresholds.minUnknownWordConfidence
     if (mayLackLetter) return confidence < thresholds.minIncompleteWordConfidence
     const isAmbiguous = isKnownWith(index, candidates?.at(0)?.text ?? "")

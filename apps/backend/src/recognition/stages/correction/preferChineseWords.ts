@@ -6,8 +6,23 @@ import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.preferChineseWords
 
-function countWords(text: string): number {
-  return splitChineseWords(text).length
+/**
+ * Returns how many more words the text around `characters[index]` has with that character's best
+ * alternative. An alternative that completes a word gives a negative number.
+ */
+export function getWordCountChange(
+  characters: readonly RecognizedCharacter[],
+  index: number,
+  previousLineText = "",
+  nextLineText = ""
+): number {
+  const textBefore = previousLineText + joinCharacters(characters.slice(0, index))
+  const textAfter = joinCharacters(characters.slice(index + 1)) + nextLineText
+  const head = textBefore.slice(-thresholds.contextCharacterCount)
+  const tail = textAfter.slice(0, thresholds.contextCharacterCount)
+  const countWords = (text: string): number => splitChineseWords(head + text + tail).length
+  const { text, candidates } = characters[index]
+  return countWords(candidates?.at(0)?.text || text) - countWords(text)
 }
 
 /**
@@ -25,11 +40,7 @@ export function preferChineseWords(
     if (confidence >= thresholds.minFinalConfidence || !isInSameRepertoire(text, alternativeText)) {
       return character
     }
-    const textBefore = previousLineText + joinCharacters(characters.slice(0, index))
-    const textAfter = joinCharacters(characters.slice(index + 1)) + nextLineText
-    const head = textBefore.slice(-thresholds.contextCharacterCount)
-    const tail = textAfter.slice(0, thresholds.contextCharacterCount)
-    const completesWord = countWords(head + alternativeText + tail) < countWords(head + text + tail)
+    const completesWord = getWordCountChange(characters, index, previousLineText, nextLineText) < 0
     return completesWord ? { ...character, text: alternativeText } : character
   })
 }

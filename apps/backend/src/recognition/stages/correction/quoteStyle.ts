@@ -1,6 +1,7 @@
 import { joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
 import { isGermanText } from "../../language/foreignText"
+import { straightenQuotes } from "../../language/typography"
 import type { PrintedLine } from "../page"
 
 /** Makes all quotation marks and apostrophes of `lines` curly or straight, as they are printed. */
@@ -34,7 +35,7 @@ function closeGermanQuote(character: RecognizedCharacter): RecognizedCharacter {
 }
 
 function straightenQuote(character: RecognizedCharacter): RecognizedCharacter {
-  return { ...character, text: character.text.replace(/[‘’]/, "'").replace(/[“”]/, '"') }
+  return { ...character, text: straightenQuotes(character.text) }
 }
 
 function curlQuotes(characters: RecognizedCharacter[]): RecognizedCharacter[] {

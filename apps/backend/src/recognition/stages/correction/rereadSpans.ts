@@ -6,11 +6,11 @@ import type { TaskRunner } from "../../runtime/task"
 import { getMean } from "../../statistics"
 import type { PrintedLine } from "../page"
 import type { PrintInput } from "../reading/print/readPrint"
-import { readSpan } from "../reading/print/readPrintedLines"
+import { readSpanTask } from "../reading/print/readSpan"
+import { replaceSpan } from "../reading/print/replaceSpan"
 import { restoreMarks } from "../reading/print/restoreMarks"
 import { isLostInRereading } from "./legibility"
 import { isCompressed } from "./lowConfidenceSpans"
-import { replaceSpan } from "./replaceSpan"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.rereadSpans
@@ -52,17 +52,19 @@ export async function rereadSpans(
       const text = joinCharacters(reading)
       const widthScale = isCompressed(reading, line.height) ? thresholds.compressedWidthScale : 1
       const isFullWidth = hasFullWidth(text) && !/[\p{Script=Latin}\d]{2}/u.test(text)
-      return readSpan(
-        { recognizerName: "accurate", ...input, line, isFullWidth, widthScale },
+      return runner.run(readSpanTask, {
+        recognizerName: "accurate",
+        ...input,
+        line,
         span,
-        runner
-      )
+        isFullWidth,
+        widthScale,
+      })
     })
   )
-  const tolerance = thresholds.positionTolerance * line.height
   const merged = spans.reduce((result, span, index) => {
     const rereading = rereadings[index].map(character => addCandidates(character, characters))
-    return replaceSpan(result, span, rereading, tolerance)
+    return replaceSpan(result, span, rereading, line.height)
   }, characters)
   return {
     ...printedLine,

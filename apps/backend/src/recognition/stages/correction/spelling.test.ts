@@ -38,3 +38,14 @@ it("leaves out a note number whose middle digit was read as a plain one", () => 
 
   expect(joinCharacters(correctSpelling(createCharacters("it.¹2⁶"), ink))).toBe("it.")
 })
+
+it.each([
+  ["the phone, He left", 0.1, "the phone. He left"],
+  ["the phone, Meg said", 0.001, "the phone, Meg said"],
+  ["the phone, I think", 0.1, "the phone, I think"],
+  ["the phone, he said", 0.1, "the phone, he said"],
+])("turns %s with a period's probability of %d into %s", (text, probability, expected) => {
+  const characters = createCharacters(text, { 9: { candidates: [{ text: ".", probability }] } })
+
+  expect(joinCharacters(correctSpelling(characters, { shapes: [] }))).toBe(expected)
+})

@@ -55,6 +55,7 @@ export function correctSpelling(
     restoreOldStyleNumerals,
     removeNoteNumbers,
     flagRaisedDigits,
+    restorePeriods,
     restoreContractions,
     restoreLigatures,
     restoreGreek,
@@ -119,6 +120,16 @@ function restoreOldStyleNumerals(
     const [left, right] = [index - 1, index + 1].map(other => findGlyphShape(digits[other], ink))
     const advance = left && right ? getSpanCenter(right) - getSpanCenter(left) : Infinity
     return advance < thresholds.maxDigitAdvance * ink.letterHeight ? [] : [space]
+  })
+}
+
+/** A blurred period is often read as a comma, which rarely stands before a capital other than I. */
+function restorePeriods(characters: RecognizedCharacter[]): RecognizedCharacter[] {
+  return replaceMatches(characters, /(?<=\p{Ll}),(?= \p{Lu}\p{Ll})/gu, ([comma]) => {
+    const mayBePeriod = comma.candidates?.some(
+      ({ text, probability }) => text === "." && probability >= thresholds.minPeriodProbability
+    )
+    return [mayBePeriod ? { ...comma, text: "." } : comma]
   })
 }
 

@@ -29,6 +29,9 @@ export const CORRECTION_THRESHOLDS = {
     minRaisedOverhang: 0.22,
     slantRadius: 5,
 
+    /** Of a comma before a capital. That of a real comma before a name stays below it. */
+    minPeriodProbability: 0.05,
+
     /** Italics lean by 0.2 or more. */
     minItalicSlant: 0.11,
     /** That of a real b stays below 0.001. */
@@ -43,8 +46,6 @@ export const CORRECTION_THRESHOLDS = {
     spanOverhead: 2,
     /** Of the fast recognizer's probabilities beside those of the accurate one. */
     firstReadingWeight: 0.2,
-    /** In line heights: how far two readings may disagree on the position of a glyph. */
-    positionTolerance: 0.3,
     compressedWidthScale: 1.5,
   },
 
@@ -57,7 +58,9 @@ export const CORRECTION_THRESHOLDS = {
     minUnknownWordConfidence: 0.95,
     /** For an unknown word in lower case, which is more often misread than a name. */
     minRareWordConfidence: 0.98,
-    minFullWidthConfidence: 0.9,
+    minHanConfidence: 0.9,
+    /** For a Han character that is part of a word, which its alternative is not. */
+    minChineseWordConfidence: 0.65,
     /** For a word that may have lost a letter. */
     minIncompleteWordConfidence: 0.9,
 

@@ -2,9 +2,9 @@ import { MAX_ALTERNATIVE_COUNT, type RecognizedWord } from "@margent/shared"
 
 import { hasFullWidth, joinCharacters } from "../../language/characterClasses"
 import type { RecognizedCharacter } from "../../language/ctc"
+import { listLetterInsertions } from "../../language/droppedLetters"
 import { getWordProbabilities } from "../../language/lexicon"
 import { getSum } from "../../statistics"
-import { listLetterInsertions } from "./droppedLetters"
 import { CORRECTION_THRESHOLDS } from "./thresholds"
 
 const thresholds = CORRECTION_THRESHOLDS.wordConfidence

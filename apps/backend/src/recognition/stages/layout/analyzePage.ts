@@ -21,7 +21,11 @@ export async function analyzePage(
   const photoLines = await detectBandLines(photo, band, runner)
   if (!holdsWholeLines(band, photoLines, photo)) return analyzePage(photo, runner)
 
-  const { quarterTurnCount, isVertical } = await findOrientation(photo, photoLines, runner)
+  const { quarterTurnCount, isVertical, isFullWidth } = await findOrientation(
+    photo,
+    photoLines,
+    runner
+  )
   const image = await rotateRasterImage(photo, quarterTurnCount)
   const uprightBand = rotateCounterclockwise(band, (4 - quarterTurnCount) % 4)
   const uprightLines =
@@ -31,7 +35,7 @@ export async function analyzePage(
       ? uprightLines
       : await runner.run(attachDropCapsTask, { image, lines: uprightLines.map(alignNarrowGlyph) }),
   })
-  return { image, quarterTurnCount, isVertical, band: uprightBand, lines }
+  return { image, quarterTurnCount, isVertical, isFullWidth, band: uprightBand, lines }
 }
 
 /** A lone digit is taller than wide, so it is traced as a vertical line. */

@@ -22,6 +22,8 @@ export interface Orientation {
   quarterTurnCount: number
   /** Whether the upright page is set in vertical columns. */
   isVertical: boolean
+  /** Whether most glyphs are Chinese or Japanese. */
+  isFullWidth: boolean
 }
 
 interface Glyph extends DecodedCharacter {
@@ -36,7 +38,7 @@ export async function findOrientation(
   recognizerName: RecognizerName = "fast"
 ): Promise<Orientation> {
   const samples = selectSamples(lines)
-  if (samples.length === 0) return { quarterTurnCount: 0, isVertical: false }
+  if (samples.length === 0) return { quarterTurnCount: 0, isVertical: false, isFullWidth: false }
 
   const forwardGlyphs = await readGlyphs(image, samples, runner, recognizerName)
   const forwardScore = scoreReading(forwardGlyphs)
@@ -53,12 +55,13 @@ export async function findOrientation(
   ) {
     return findOrientation(image, lines, runner, "accurate")
   }
-  const isVertical = await isSetVertically(image, glyphs, runner)
+  const isFullWidth = glyphs.filter(({ text }) => hasFullWidth(text)).length > glyphs.length / 2
+  const isVertical = isFullWidth && (await isSetVertically(image, glyphs, runner))
 
   // Directions count clockwise quarter turns from rightward.
   const direction = (isVerticalLine(samples[0]) ? 1 : 0) + (isBackward ? 2 : 0)
   const uprightDirection = isVertical ? 1 : 0
-  return { quarterTurnCount: (uprightDirection - direction + 4) % 4, isVertical }
+  return { quarterTurnCount: (uprightDirection - direction + 4) % 4, isVertical, isFullWidth }
 }
 
 /** Returns the middle parts of the longest lines along the axis that most text follows. */
@@ -106,7 +109,6 @@ async function isSetVertically(
   glyphs: Glyph[],
   runner: TaskRunner
 ): Promise<boolean> {
-  if (glyphs.filter(({ text }) => hasFullWidth(text)).length <= glyphs.length / 2) return false
   const samples = glyphs
     .filter(({ text }) => hasHan(text))
     .sort((first, second) => second.confidence - first.confidence)

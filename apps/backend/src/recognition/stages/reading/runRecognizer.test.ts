@@ -24,7 +24,9 @@ it.each([32, 48])("reads a strip of %i rows", async height => {
   })
   const strip = sampleStrip(await decodeImage(page.image), line, { height })
 
-  const { characters } = await readStrip(strip, createModels(testModelSet, 1))
+  const { characters } = await readStrip(strip, createModels(testModelSet, 1), {
+    recognizerName: "accurate",
+  })
 
   expect(joinCharacters(characters)).toBe(TEXT)
 })

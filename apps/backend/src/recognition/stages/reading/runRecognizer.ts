@@ -11,10 +11,6 @@ import { READING_THRESHOLDS } from "./thresholds"
 
 const thresholds = READING_THRESHOLDS.runRecognizer
 
-/** Strip columns per CTC time step. */
-const STEP_WIDTH_PX = 8
-const PADDING_LEVEL = 128
-
 export interface ReadingOptions {
   /** Defaults to "fast". */
   recognizerName?: RecognizerName
@@ -58,7 +54,7 @@ export async function readStrip(
 ): Promise<LineReading> {
   const recognizer = await models.getRecognizer(recognizerName)
   const steps = await recognizeSteps(strip, recognizer, candidateCount ?? 1)
-  const stepSize = STEP_WIDTH_PX * strip.columnSize
+  const stepSize = models.modelSet.recognizers[recognizerName].stepWidthPx * strip.columnSize
   return {
     characters: decodeBestPath(steps, stepSize, strip.line.height),
     steps: candidateCount ? steps : [],
@@ -72,7 +68,7 @@ async function recognizeSteps(
   { session, classTexts }: LoadedRecognizer,
   candidateCount: number
 ): Promise<CtcCandidate[][]> {
-  const inputs = { pixels: createPixelTensor(padStrip(strip)) }
+  const inputs = { pixels: createPixelTensor(strip) }
   const outputs = await session.run(inputs, [TOP_PROBABILITIES_NAME, TOP_CLASSES_NAME])
   const probabilities = outputs[TOP_PROBABILITIES_NAME].data as Float32Array
   const classIndexes = outputs[TOP_CLASSES_NAME].data as BigInt64Array
@@ -87,14 +83,4 @@ async function recognizeSteps(
     }
     return candidates
   })
-}
-
-/** Pads `strip` with mid gray, as in training, to whole time steps and one more. */
-function padStrip({ data, width, height }: RgbImage): RgbImage {
-  const paddedWidth = (Math.ceil(width / STEP_WIDTH_PX) + 1) * STEP_WIDTH_PX
-  const paddedData = new Uint8Array(3 * paddedWidth * height).fill(PADDING_LEVEL)
-  for (let row = 0; row < height; row++) {
-    paddedData.set(data.subarray(3 * row * width, 3 * (row + 1) * width), 3 * row * paddedWidth)
-  }
-  return { data: paddedData, width: paddedWidth, height, channels: 3 }
 }

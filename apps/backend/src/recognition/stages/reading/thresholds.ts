@@ -7,6 +7,18 @@ export const READING_THRESHOLDS = {
     maxBlankDensity: 0.4,
   },
 
+  readDraft: {
+    // A word with a character below its threshold is read again.
+    minConfidence: 0.92,
+    /** No lexicon tells a period from a comma. */
+    minPunctuationConfidence: 0.97,
+    minCommonWordProbability: 1e-4,
+    /** Of a word with one more letter to a less common word that was read. */
+    maxFrequencyRatio: 10,
+    /** In line heights: the margin of a detected line, and the extension with which it is read. */
+    maxUnreadEndLength: 0.65,
+  },
+
   readPrint: {
     /** Enough for a dropped space or punctuation mark to be listed. */
     candidateCount: 6,
@@ -20,12 +32,27 @@ export const READING_THRESHOLDS = {
     /** Unless it has this many characters and this ink density. */
     minForeignLength: 6,
     minPrintDensity: 0.65,
+    /** In line heights: the rest of a half-covered word, and more than a passage is extended by. */
+    surroundingLength: 5,
+  },
+
+  readSpan: {
     /** In line heights: the text on each side of a span that is read with it. */
     contextLength: 1,
     /** In line heights. The detector sometimes ends a line just before its last punctuation mark. */
     endExtension: 0.2,
-    /** In line heights: the rest of a half-covered word, and more than a passage is extended by. */
-    surroundingLength: 5,
+  },
+
+  readWithDraft: {
+    /** In line heights. Nearer words are read together, since their contexts would overlap. */
+    minSpanGap: 2,
+    /** Of a line's length. Above it, one reading of the whole line costs no more than its spans. */
+    maxUnconfirmedRatio: 0.6,
+  },
+
+  replaceSpan: {
+    /** In line heights: how far two readings may disagree on the position of a glyph. */
+    positionTolerance: 0.3,
   },
 
   restorePunctuation: {

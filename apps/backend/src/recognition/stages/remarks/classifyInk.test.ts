@@ -1,6 +1,7 @@
-import { expect, it } from "vitest"
+import { describe, expect, it } from "vitest"
 
-import { combineSteps } from "./classifyInk"
+import { combineSteps, resolveUncertainLine } from "./classifyInk"
+import { parseSteps } from "./test/inkSteps"
 
 const PRINT = { other: 0.01, print: 0.98, handwriting: 0.01 }
 const HANDWRITING = { other: 0.01, print: 0.01, handwriting: 0.98 }
@@ -22,4 +23,24 @@ it("follows the maps where they rule out handwriting", () => {
 
 it("sees no text off the page", () => {
   expect(combineSteps({ ...HANDWRITING, page: 0 }, HANDWRITING).other).toBe(1)
+})
+
+describe("resolveUncertainLine", () => {
+  const UNCERTAIN_STEPS = parseSteps("hhhhhhhh")
+
+  it("raises the odds of handwriting where the maps show no print", () => {
+    const [step] = resolveUncertainLine(UNCERTAIN_STEPS, parseSteps("HHH_HHH_"))
+
+    expect(step.handwriting).toBeGreaterThan(0.9)
+  })
+
+  it("leaves a line on which the maps also show print", () => {
+    expect(resolveUncertainLine(UNCERTAIN_STEPS, parseSteps("HHHHHPPP"))).toEqual(UNCERTAIN_STEPS)
+  })
+
+  it("leaves a printed marker before certain handwriting", () => {
+    const steps = parseSteps("pHHHHHHHHH")
+
+    expect(resolveUncertainLine(steps, parseSteps("HHHHHHHHHH"))).toEqual(steps)
+  })
 })

@@ -4,7 +4,14 @@ import { getSum } from "../../statistics"
 import { sampleProfiles } from "../marks/coveredSpans"
 import type { SegmentedPage, TargetLine } from "../page"
 import { runInkHeadTask } from "./inkHead"
-import { type InkSpan, type InkStep, isClearHandwriting, segmentInk, STEP_LENGTH } from "./inkSpans"
+import {
+  type InkClass,
+  type InkSpan,
+  type InkStep,
+  isClearHandwriting,
+  segmentInk,
+  STEP_LENGTH,
+} from "./inkSpans"
 import { isLoosePaper } from "./loosePaper"
 import { REMARK_THRESHOLDS } from "./thresholds"
 
@@ -68,13 +75,39 @@ async function classifySteps(
   const mapSteps = sampleMaps(page, line).map(values =>
     createMapStep(isBookPage ? values : LOOSE_PAPER_PRIOR)
   )
-  const mapLength = getSum(mapSteps.map(step => step.handwriting)) * STEP_LENGTH
-  if (mapLength < thresholds.minMapLength) return mapSteps
+  if (getClassLength(mapSteps, "handwriting") < thresholds.minMapLength) return mapSteps
 
   const headSteps = await runner.run(runInkHeadTask, { image: page.image, line })
-  return mapSteps.map((mapStep, index) =>
+  const steps = mapSteps.map((mapStep, index) =>
     combineSteps(mapStep, resampleValue(headSteps, index, mapSteps.length))
   )
+  return isBookPage ? resolveUncertainLine(steps, mapSteps) : steps
+}
+
+/**
+ * The head is uncertain of neat characters with few strokes. Returns `steps` with higher odds of
+ * handwriting if it is uncertain of a line on which the maps show handwriting and no print.
+ */
+export function resolveUncertainLine(steps: InkStep[], mapSteps: InkStep[]): InkStep[] {
+  const { minLength, minMapRatio, maxRatio, oddsGain } = thresholds.uncertainLine
+  const isMapCertain =
+    getClassLength(mapSteps, "handwriting") >= minLength &&
+    getHandwritingRatio(mapSteps) >= minMapRatio
+  if (!isMapCertain || getHandwritingRatio(steps) > maxRatio) return steps
+  return steps.map(({ other, print, handwriting }) => {
+    const scale = (print + handwriting) / (print + oddsGain * handwriting || 1)
+    return { other, print: scale * print, handwriting: scale * oddsGain * handwriting }
+  })
+}
+
+/** In line heights. */
+function getClassLength(steps: InkStep[], inkClass: InkClass): number {
+  return STEP_LENGTH * getSum(steps.map(step => step[inkClass]))
+}
+
+function getHandwritingRatio(steps: InkStep[]): number {
+  const handwrittenLength = getClassLength(steps, "handwriting")
+  return handwrittenLength / (handwrittenLength + getClassLength(steps, "print"))
 }
 
 function sampleMaps({ image, maps }: SegmentedImage, line: TextLine): MapValues[] {

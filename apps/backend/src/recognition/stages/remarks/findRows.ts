@@ -1,5 +1,5 @@
 import { containsPoint, extendLine, getCoverage, scaleHeight } from "../../geometry/lineGeometry"
-import { getLineAngle, type TextLine } from "../../geometry/textLine"
+import { getLineAngle, getLineLength, type TextLine } from "../../geometry/textLine"
 import type { RgbImage } from "../../image/rasterImage"
 import type { TaskRunner } from "../../runtime/task"
 import { getMedian } from "../../statistics"
@@ -45,7 +45,7 @@ export async function findRows(
     fragment =>
       fragment.isProbablyHandwritten && fragment.confidence >= thresholds.minLineConfidence
   )
-  const printedLines = fragments.filter(fragment => fragment.isPrinted)
+  const printedLines = fragments.filter(isPrint)
   if (printedLines.length === 0) {
     return { image: page.image, printedLines, rows: hasHandwriting(pageRows) ? pageRows : [] }
   }
@@ -89,6 +89,12 @@ async function searchBlocks(
 function isRepeated(row: TextLine, levelRows: readonly TextLine[]): boolean {
   const bands = levelRows.map(line => scaleHeight(line, thresholds.levelRowHeight))
   return getCoverage(row, bands) > thresholds.maxRepeatedCoverage
+}
+
+/** A long, uncertain line is in an unfamiliar typeface, whose parts pass for handwriting by chance. */
+export function isPrint(fragment: Fragment): boolean {
+  const isLong = getLineLength(fragment) >= thresholds.minLongLineLength * fragment.height
+  return fragment.isPrinted || (isLong && fragment.confidence < thresholds.minLineConfidence)
 }
 
 function isCertain({ isClearlyHandwritten, confidence }: Fragment): boolean {

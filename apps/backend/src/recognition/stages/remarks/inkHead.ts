@@ -17,11 +17,10 @@ export async function runInkHead(
   { image, line }: { image: RgbImage; line: TextLine },
   models: Models
 ): Promise<InkStep[]> {
-  const { recognizers, inkHeadPath } = models.modelSet
-  const session = await models.getSession(recognizers.fast.modelPath, inkHeadPath)
+  const session = await models.getInkHead()
   const strip = sampleInkStrip(image, line)
   const feeds = { [session.inputNames[0]]: createInputTensor(strip) }
-  const data = (await session.run(feeds, ["probabilities"])).probabilities.data as Float32Array
+  const data = (await session.run(feeds)).probabilities.data as Float32Array
   const stepCount = strip.width / STEP_WIDTH_PX
   return Array.from({ length: stepCount }, (_, index) => ({
     other: data[index],

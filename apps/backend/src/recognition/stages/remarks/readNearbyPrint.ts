@@ -13,7 +13,7 @@ import { REMARK_THRESHOLDS } from "./thresholds"
 
 const thresholds = REMARK_THRESHOLDS.readNearbyPrint
 
-/** Returns a quick reading of the `printedLines` that are nearest to the handwritten `rows`. */
+/** Returns a draft of the English in the `printedLines` that are nearest to the handwritten `rows`. */
 export async function readNearbyPrint(
   image: RgbImage,
   { printedLines, rows }: Pick<RowCandidates, "printedLines" | "rows">,
@@ -25,7 +25,7 @@ export async function readNearbyPrint(
     .sort((first, second) => first.distance - second.distance)
     .slice(0, thresholds.lineCount)
     .map(({ line }) => line)
-  const readings = await readLines(image, lines, runner)
+  const readings = await readLines(image, lines, runner, { recognizerName: "draft" })
   return readings.map(({ characters }) => joinCharacters(characters)).join("\n")
 }
 

@@ -11,6 +11,14 @@ export const REMARK_THRESHOLDS = {
     minMapRatio: 0.01,
     /** On loose paper, the maps decide where they find this many times the head's handwriting. */
     minMapLengthRatio: 1.5,
+    uncertainLine: {
+      // The ratios are of handwriting to all text: in the maps, and with the head.
+      minMapRatio: 0.83,
+      maxRatio: 0.85,
+      /** Of the `handwriting` map along the line: about two Han characters. */
+      minLength: 1,
+      oddsGain: 5,
+    },
   },
 
   detectBlockRows: {
@@ -50,6 +58,8 @@ export const REMARK_THRESHOLDS = {
     searchAngles: [-60, -30, 0, 30, 60, 90].map(degrees => (degrees * Math.PI) / 180),
     /** Of a detected line. Blurred print gathers evidence over its length, but is nowhere certain. */
     minLineConfidence: 0.82,
+    /** Handwriting of this length reaches that confidence, so a line that does not is print. */
+    minLongLineLength: 8,
     /** Above that of a detected line, because each of many candidates is a chance of an error. */
     minCandidateConfidence: 0.96,
     levelRowHeight: 1.3,

@@ -1,5 +1,5 @@
 import type { CtcCandidate } from "../../../language/ctc"
-import { extendPrefix, type TextPrefix } from "./textPrefix"
+import { appendCharacter, type TextPrefix } from "./textPrefix"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.beamSearch
@@ -57,7 +57,7 @@ function advanceBeams(beams: Beam[], candidates: CtcCandidate[]): Beam[] {
       // A repeated class is a second character only after a blank.
       const sourceProbability = isRepeated ? beam.blankProbability : getProbability(beam)
       const extension = {
-        prefix: extendPrefix(beam.prefix, character),
+        prefix: appendCharacter(beam.prefix, character),
         text: beam.text + text,
       }
       addAlignments(extension, "characterProbability", sourceProbability * probability)

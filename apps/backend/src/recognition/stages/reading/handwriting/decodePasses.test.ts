@@ -54,6 +54,16 @@ describe("the text", () => {
     expect(decodeSteps([steps], { printedText: "“Queequeg!” I said" }).text).toBe("Queequeg")
   })
 
+  it("prefers the Han character that completes a word", () => {
+    expect(decodeText(createSteps({ 白: 0.6, 自: 0.4 }, "由"))).toBe("自由")
+  })
+
+  it("completes a Chinese word that starts in the row before", () => {
+    const steps = createSteps({ 巳: 0.6, 己: 0.4 })
+
+    expect(decodeSteps([steps], { previousText: "认识自" }).text).toBe("己")
+  })
+
   it("follows the more certain of two passes", () => {
     const passes = [
       createSteps("p. ", { 1: 0.6, 7: 0.4 }),
@@ -119,6 +129,14 @@ describe("the words", () => {
     expect(decodeWords({ n: 0.6, h: 0.4 }, "ow")).toMatchObject([
       { text: "now", isLowConfidence: true, alternatives: ["how"] },
     ])
+  })
+
+  it("are flagged when a Han character's alternative completes a word", () => {
+    expect(decodeWords({ 白: 0.95, 自: 0.05 }, "由")[0]).toMatchObject({
+      text: "白",
+      isLowConfidence: true,
+      alternatives: ["自"],
+    })
   })
 
   it("have at most three alternatives, the most probable first", () => {

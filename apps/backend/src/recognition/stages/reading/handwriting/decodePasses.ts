@@ -1,15 +1,14 @@
 import type { LineSpan } from "../../../geometry/coordinates"
 import { joinCharacters } from "../../../language/characterClasses"
-import { type CtcCandidate, decodeBestPath, widenPeaks } from "../../../language/ctc"
+import { decodeBestPath, widenPeaks } from "../../../language/ctc"
 import { createEnglishModel } from "../../../language/languageModel"
 import { defineTask } from "../../../runtime/task"
-import { getMean } from "../../../statistics"
 import type { LineReading } from "../runRecognizer"
-import { alignText, createEmissions, getLogLikelihood } from "./alignText"
-import { searchTexts } from "./beamSearch"
+import { alignText, createEmissions } from "./alignText"
+import { type Hypothesis, rankHypotheses } from "./rankHypotheses"
 import { createEmptyPrefix, extendPrefix, type TextPrefix } from "./textPrefix"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
-import { assessWord, type Hypothesis, WORD_PATTERN, type WordAssessment } from "./wordConfidence"
+import { assessWord, WORD_PATTERN, type WordAssessment } from "./wordConfidence"
 
 const thresholds = HANDWRITING_THRESHOLDS.decodePasses
 
@@ -42,11 +41,13 @@ interface DecodingInput {
 export function decodePasses(input: DecodingInput): HandwritingReading {
   const { passes, lineHeight, previousText = "", nextText = "", printedText = "" } = input
   const emptyPrefix = createEmptyPrefix(createEnglishModel(printedText))
-  const start = extendPrefix(emptyPrefix, `${previousText} `)
   const lineSteps = passes.map(({ steps }) => steps)
-  const [best] = rankHypotheses(lineSteps, start, ` ${nextText}`)
-  const passEmissions = lineSteps.map(createEmissions)
-  const alignments = passEmissions.map(emissions => alignText(emissions, best.text))
+  const [best] = rankHypotheses(lineSteps, {
+    emptyPrefix,
+    precedingText: `${previousText} `,
+    followingText: ` ${nextText}`,
+  })
+  const alignments = lineSteps.map(steps => alignText(createEmissions(steps), best.text))
   const { stepSize } = passes[0]
   const peaks = alignments[0].map(range => ({
     start: range.start * stepSize,
@@ -61,24 +62,21 @@ export function decodePasses(input: DecodingInput): HandwritingReading {
     const wordSteps = alignments.map((stepRanges, passIndex) =>
       lineSteps[passIndex].slice(stepRanges[index - 1]?.end, stepRanges[endIndex]?.start)
     )
-    const followingText = `${best.text.slice(endIndex)} ${nextText}`
+    const context = {
+      emptyPrefix,
+      precedingText: `${previousText} ${precedingText}`,
+      followingText: `${best.text.slice(endIndex)} ${nextText}`,
+    }
     const bestPaths = wordSteps.map(steps => joinCharacters(decodeBestPath(steps, 1, 1)))
-    const wordStart = extendPrefix(start, precedingText)
     return {
       text,
       textOffset: precedingText.trimStart().length,
       start: spans[index].start,
       end: spans[endIndex - 1].end,
-      ...assessWord(
-        text,
-        rankHypotheses(wordSteps, wordStart, followingText, [text, ...bestPaths])
-      ),
+      ...assessWord(text, rankHypotheses(wordSteps, context, [text, ...bestPaths])),
     }
   })
-  const logLikelihood = Math.max(
-    ...passEmissions.map(emissions => getLogLikelihood(emissions, best.text))
-  )
-  const confidence = Math.exp(logLikelihood / Math.max(1, best.text.length))
+  const confidence = Math.exp(best.maxLogLikelihood / Math.max(1, best.text.length))
   const legibility = getLegibility(best, emptyPrefix)
   return { text: best.text.trim(), words, confidence, legibility }
 }
@@ -92,7 +90,8 @@ export function decodeLegibility({
 }: Pick<DecodingInput, "passes" | "printedText">): number {
   const emptyPrefix = createEmptyPrefix(createEnglishModel(printedText))
   const lineSteps = passes.map(({ steps }) => steps)
-  return getLegibility(rankHypotheses(lineSteps, emptyPrefix, "")[0], emptyPrefix)
+  const [best] = rankHypotheses(lineSteps, { emptyPrefix, precedingText: "", followingText: "" })
+  return getLegibility(best, emptyPrefix)
 }
 
 export const decodeLegibilityTask = defineTask(import.meta.url, decodeLegibility, () => "language")
@@ -108,31 +107,4 @@ function getInkBonus(text: string): number {
     thresholds.letterInkBonus * countMatches(/[a-z\d]/gi) +
     thresholds.hanInkBonus * countMatches(/\p{Script=Han}/gu)
   )
-}
-
-/** Returns the texts that may stand between `start` and `followingText`, the best first. */
-function rankHypotheses(
-  passes: CtcCandidate[][][],
-  start: TextPrefix,
-  followingText: string,
-  knownTexts: string[] = []
-): Hypothesis[] {
-  const rightContext = `${followingText.split(" ", 2).join(" ")} `
-  const passEmissions = passes.map(createEmissions)
-  const texts = [...knownTexts, ...passes.flatMap(steps => searchTexts(steps, start))]
-  return [...new Map(texts.toReversed().map(text => [text.toLowerCase(), text])).values()]
-    .map(text => {
-      const logLikelihood = combineLikelihoods(
-        passEmissions.map(emissions => getLogLikelihood(emissions, text))
-      )
-      const score = logLikelihood + extendPrefix(start, text + rightContext).score
-      return { text, logLikelihood, score }
-    })
-    .sort((first, second) => second.score - first.score)
-}
-
-/** A power mean. Under a geometric mean, a pass that drops a word would veto that word. */
-function combineLikelihoods(logLikelihoods: number[]): number {
-  const scale = thresholds.disagreementScale
-  return scale * Math.log(getMean(logLikelihoods.map(value => Math.exp(value / scale))))
 }

@@ -43,30 +43,39 @@ export async function readRemarks(
     inputs.map(input => runner.run(recognizeFirstPassTask, input))
   )
   const rereadPasses = selectPassesToReread(firstPasses)
-  const passesByRow = await Promise.all(
-    firstPasses.map((pass, index) =>
-      recognizePasses(inputs[index], pass, rereadPasses.includes(pass), runner)
-    )
+  const passesByRow = firstPasses.map((pass, index) =>
+    recognizePasses(inputs[index], pass, rereadPasses.includes(pass), runner)
   )
+  // A row is decoded while later ones are read. Awaiting all rows too handles their rejections.
+  const [, ...lines] = await Promise.all([
+    Promise.all(passesByRow),
+    ...remarks.map(rows =>
+      decodeRemark(rows, passesByRow.splice(0, rows.length), printedText, runner)
+    ),
+  ])
+  return lines
+}
 
-  return Promise.all(
-    remarks.map(async rows => {
-      const remarkPasses = passesByRow.splice(0, rows.length)
-      const lines: HandwrittenLine[] = []
-      for (const [index, passes] of remarkPasses.entries()) {
-        const nextText = joinCharacters(remarkPasses[index + 1]?.[0].characters ?? [])
-        const input = {
-          passes,
-          lineHeight: rows[index].height,
-          previousText: lines.at(-1)?.text,
-          nextText,
-          printedText,
-        }
-        lines.push({ ...rows[index], ...(await runner.run(decodePassesTask, input)) })
-      }
-      return lines
+/** Decodes `rows` in order, because each is the context of the next. */
+async function decodeRemark(
+  rows: readonly TextLine[],
+  passesByRow: Promise<Pass[]>[],
+  printedText: string | undefined,
+  runner: TaskRunner
+): Promise<HandwrittenLine[]> {
+  const lines: HandwrittenLine[] = []
+  for (const [index, row] of rows.entries()) {
+    const [passes, nextPasses = []] = await Promise.all(passesByRow.slice(index, index + 2))
+    const reading = await runner.run(decodePassesTask, {
+      passes,
+      lineHeight: row.height,
+      previousText: lines.at(-1)?.text,
+      nextText: joinCharacters(nextPasses.at(0)?.characters ?? []),
+      printedText,
     })
-  )
+    lines.push({ ...row, ...reading })
+  }
+  return lines
 }
 
 /** Returns all passes over a row. Strips of different heights lead to different errors. */

@@ -1,8 +1,9 @@
 import type { HandwritingLanguage } from "@margent/shared"
 
 import type { CtcCandidate } from "../../../language/ctc"
-import { getSum } from "../../../statistics"
 import { hasLetterOrDigit } from "../../../language/characterClasses"
+import { straightenQuotes } from "../../../language/typography"
+import { getSum } from "../../../statistics"
 
 const ENGLISH_CHARACTERS = [..."abcdefghijklmnopqrstuvwxyz0123456789 .,;:!?'\"()&+=/%$£€#@<>—-"]
 const CHINESE_CHARACTER = /^[\p{Script=Han}，。、；：？！“”（）《》「」…·]$/u
@@ -16,11 +17,9 @@ const LATIN_WEIGHT_IN_CHINESE = 0.2
 function mapCharacter(text: string, language: HandwritingLanguage): string | undefined {
   if (language !== "en" && text.length === 1 && CHINESE_CHARACTER.test(text)) return text
   // A stray dot or a stroke of another line makes the recognizer see an accent.
-  const plainText = text
+  const plainText = straightenQuotes(text)
     .normalize("NFKD")
     .replace(/\p{Mark}/gu, "")
-    .replace(/[‘’]/, "'")
-    .replace(/[“”]/, '"')
     .replace("α", "a")
     .replace("ω", "w")
     .replace("–", "-")

@@ -16,20 +16,33 @@ export interface TextPrefix {
   score: number
   /** `score` without the unfinished word. */
   finishedScore: number
-  children?: Record<string, TextPrefix>
+  children: Map<string, TextPrefix> | undefined
 }
 
 export function createEmptyPrefix(model: LanguageModel): TextPrefix {
-  return { model, lastCharacter: "", word: "", previousWord: "", score: 0, finishedScore: 0 }
+  return {
+    model,
+    lastCharacter: "",
+    word: "",
+    previousWord: "",
+    score: 0,
+    finishedScore: 0,
+    children: undefined,
+  }
 }
 
 /** Returns the same object for the same `prefix` and `text`, in any letter case. */
 export function extendPrefix(prefix: TextPrefix, text: string): TextPrefix {
-  for (const character of text.toLowerCase()) {
-    prefix.children ??= {}
-    prefix = prefix.children[character] ??= createChild(prefix, character)
-  }
+  for (const character of text.toLowerCase()) prefix = appendCharacter(prefix, character)
   return prefix
+}
+
+/** `character` is in lower case. */
+export function appendCharacter(prefix: TextPrefix, character: string): TextPrefix {
+  prefix.children ??= new Map()
+  let child = prefix.children.get(character)
+  if (!child) prefix.children.set(character, (child = createChild(prefix, character)))
+  return child
 }
 
 function createChild(prefix: TextPrefix, character: string): TextPrefix {

@@ -7,10 +7,8 @@ export const HANDWRITING_THRESHOLDS = {
   },
 
   decodePasses: {
-    /** A pass loses its influence on a text that it scores this far below another pass. */
-    disagreementScale: 20,
     letterInkBonus: 1,
-    /** Han characters have no prior. One adds to the legibility above a probability of 0.6. */
+    /** A Han character adds to the legibility above a probability of 0.6. */
     hanInkBonus: 0.5,
   },
 
@@ -22,6 +20,15 @@ export const HANDWRITING_THRESHOLDS = {
     uprightLead: 3,
     /** Below this lead, and for a steep row, both directions are read in full. */
     minFirstPassLead: 2,
+  },
+
+  rankHypotheses: {
+    /** A pass loses its influence on a text that it scores this far below another pass. */
+    disagreementScale: 20,
+    /** For each Han character that continues a word of the dictionary. */
+    chineseWordBonus: 2,
+    /** The characters on each side of a text that such a word can span. */
+    chineseContextLength: 3,
   },
 
   readRemarks: {

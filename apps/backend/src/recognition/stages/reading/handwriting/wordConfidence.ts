@@ -1,20 +1,13 @@
 import { MAX_ALTERNATIVE_COUNT } from "@margent/shared"
 
 import { getSum } from "../../../statistics"
+import type { Hypothesis } from "./rankHypotheses"
 import { HANDWRITING_THRESHOLDS } from "./thresholds"
 
 const thresholds = HANDWRITING_THRESHOLDS.wordConfidence
 
 export const WORD_PATTERN = /\p{Script=Han}|[a-z\d]+(?:'[a-z]+)*/giu
 const OUTER_PUNCTUATION = /^[^\p{L}\d]+|[^\p{L}\d]+$/gu
-
-export interface Hypothesis {
-  text: string
-  /** Under the recognizers alone. */
-  logLikelihood: number
-  /** With the language model. */
-  score: number
-}
 
 export interface WordAssessment {
   /** The probability that the word is right. */

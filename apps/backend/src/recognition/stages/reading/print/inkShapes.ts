@@ -4,7 +4,6 @@ import { findComponents, getComponentBounds, type ValueMap } from "../../../imag
 import { getInkDensity, normalizeBlocks } from "../../../image/inkDensity"
 import type { RgbImage } from "../../../image/rasterImage"
 import { sampleGreyStrip, type Strip } from "../../../image/strip"
-import { defineTask } from "../../../runtime/task"
 import { findRuns, getMedian, getMovingMaximum, getQuantile } from "../../../statistics"
 import type { InkShape, LineInk } from "../../page"
 import { PRINT_THRESHOLDS } from "./thresholds"
@@ -69,8 +68,6 @@ export function findInkShapes({
   })
   return { shapes, letterHeight, density }
 }
-
-export const findInkShapesTask = defineTask(import.meta.url, findInkShapes)
 
 /** Subtracts the density of a highlighter stroke behind the letters, in place. */
 function removeBackground(densities: Float32Array, { width }: Strip<1>): Float32Array {

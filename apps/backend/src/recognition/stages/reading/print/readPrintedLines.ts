@@ -1,42 +1,51 @@
 import type { LineSpan } from "../../../geometry/coordinates"
-import { getLineLength, sliceLine } from "../../../geometry/textLine"
-import type { RgbImage } from "../../../image/rasterImage"
 import type { RecognizedCharacter } from "../../../language/ctc"
-import type { TaskRunner } from "../../../runtime/task"
+import type { Models } from "../../../runtime/models"
+import { defineTask, type TaskRunner } from "../../../runtime/task"
 import { getMean } from "../../../statistics"
-import type { LineInk, PrintedLine, TargetLine } from "../../page"
+import type { LineInk, Page, PrintedLine, TargetLine } from "../../page"
 import { READING_THRESHOLDS } from "../thresholds"
 import { findQuoteStyle } from "./findQuoteStyle"
-import { findInkShapesTask } from "./inkShapes"
-import { type PrintInput, readPrintTask } from "./readPrint"
+import { findInkShapes } from "./inkShapes"
+import { readSpan } from "./readSpan"
+import { readWithDraft } from "./readWithDraft"
 import { restoreMarks } from "./restoreMarks"
-import { restoreSpaces } from "./restoreSpaces"
 
 const thresholds = READING_THRESHOLDS.readPrintedLines
 
-/** Reads the target spans of `lines`, and some words on each side, with the fast recognizer. */
+/** Reads the target spans of `lines`, and some words on each side. */
 export function readPrintedLines(
-  image: RgbImage,
+  { image, isFullWidth }: Page,
   lines: readonly TargetLine[],
   runner: TaskRunner
 ): Promise<PrintedLine[]> {
   return Promise.all(
-    lines.map(async targetLine => {
-      const { line } = targetLine
-      const span = getReadSpan(targetLine)
-      const [characters, ink] = await Promise.all([
-        readSpan({ image, line }, span, runner),
-        runner.run(findInkShapesTask, { image, line, readSpan: span }),
-      ])
-      return {
-        ...targetLine,
-        ink,
-        quoteStyle: findQuoteStyle(characters, ink),
-        characters: isText(characters, ink) ? restoreMarks(characters, ink) : [],
-      }
-    })
+    lines.map(targetLine => runner.run(readPrintedLineTask, { image, isFullWidth, targetLine }))
   )
 }
+
+export async function readPrintedLine(
+  {
+    image,
+    isFullWidth,
+    targetLine,
+  }: Pick<Page, "image" | "isFullWidth"> & { targetLine: TargetLine },
+  models: Models
+): Promise<PrintedLine> {
+  const { line } = targetLine
+  const span = getReadSpan(targetLine)
+  const read = isFullWidth ? readSpan : readWithDraft
+  const characters = await read({ image, line, span }, models)
+  const ink = findInkShapes({ image, line, readSpan: span })
+  return {
+    ...targetLine,
+    ink,
+    quoteStyle: findQuoteStyle(characters, ink),
+    characters: isText(characters, ink) ? restoreMarks(characters, ink) : [],
+  }
+}
+
+const readPrintedLineTask = defineTask(import.meta.url, readPrintedLine)
 
 /** True for the reading of show-through or of a part of a picture. */
 export function isNoise(characters: readonly RecognizedCharacter[]): boolean {
@@ -58,26 +67,4 @@ export function getReadSpan({ line, targetSpans }: TargetLine): LineSpan {
     start: targetSpans[0].start - margin,
     end: targetSpans[targetSpans.length - 1].end + margin,
   }
-}
-
-/** Reads `span` of `input.line` in context. The characters' offsets refer to the whole line. */
-export async function readSpan(
-  input: PrintInput,
-  span: LineSpan,
-  runner: TaskRunner
-): Promise<RecognizedCharacter[]> {
-  const { line } = input
-  const extension = thresholds.endExtension * line.height
-  const contextLength = thresholds.contextLength * line.height
-  const start = Math.max(span.start - contextLength, -extension)
-  const end = Math.min(span.end + contextLength, getLineLength(line) + extension)
-  const characters = await runner.run(readPrintTask, {
-    ...input,
-    line: sliceLine(line, { start, end }),
-  })
-  return restoreSpaces(characters).map(character => ({
-    ...character,
-    start: character.start + start,
-    end: character.end + start,
-  }))
 }

@@ -1,17 +1,19 @@
-import { getSpanCenter, type LineSpan } from "../../geometry/coordinates"
-import type { RecognizedCharacter } from "../../language/ctc"
+import { getSpanCenter, type LineSpan } from "../../../geometry/coordinates"
+import type { RecognizedCharacter } from "../../../language/ctc"
+import { READING_THRESHOLDS } from "../thresholds"
 
 /**
  * Returns `characters` with those in `span` replaced by those of `rereading`, which also covers
  * some text on both sides. Two readings place a glyph slightly differently, so the cuts are made
- * at the neighbors of the span, where both readings have them within `tolerance` pixels.
+ * at the neighbors of the span, where both readings have them at nearly the same offset.
  */
 export function replaceSpan(
   characters: readonly RecognizedCharacter[],
   span: LineSpan,
   rereading: readonly RecognizedCharacter[],
-  tolerance: number
+  lineHeight: number
 ): RecognizedCharacter[] {
+  const tolerance = READING_THRESHOLDS.replaceSpan.positionTolerance * lineHeight
   const head = characters.filter(character => getSpanCenter(character) < span.start)
   const tail = characters.filter(character => getSpanCenter(character) > span.end)
 

@@ -1,0 +1,55 @@
+import { describe, expect, it } from "vitest"
+
+import { createCharacters } from "../../../test/fixtures"
+import { findUnconfirmedWords, findUnreadEnds } from "./readDraft"
+
+describe("findUnconfirmedWords", () => {
+  it("skips known words, contractions and punctuation of high confidence", () => {
+    const draft = createCharacters("“It isn’t far,” I said.", { 4: { confidence: 0.95 } })
+
+    expect(findUnconfirmedWords(draft)).toEqual([])
+  })
+
+  it("returns a word of low confidence with its spaces", () => {
+    const draft = createCharacters("the old mill", { 5: { confidence: 0.6 } })
+
+    expect(findUnconfirmedWords(draft)).toEqual([{ start: 30, end: 80 }])
+  })
+
+  it("returns both words beside a space of low confidence", () => {
+    const draft = createCharacters("a part of it", { 1: { confidence: 0.6 } })
+
+    expect(findUnconfirmedWords(draft)).toHaveLength(2)
+  })
+
+  it("needs a higher confidence for a comma", () => {
+    const draft = createCharacters("the base, then", { 8: { confidence: 0.95 } })
+
+    expect(findUnconfirmedWords(draft)).toHaveLength(1)
+  })
+
+  it.each(["caf\ufffd", "400", "sOlar", "w", "Zilpha", "sen"])(
+    "returns %s at any confidence",
+    word => {
+      expect(findUnconfirmedWords(createCharacters(`the ${word} is`))).toHaveLength(1)
+    }
+  )
+})
+
+describe("findUnreadEnds", () => {
+  const DRAFT = createCharacters("people who a")
+
+  it("returns the last word when the line goes on after it", () => {
+    expect(findUnreadEnds(DRAFT, { start: -5, end: 150 }, 30)).toEqual([
+      { start: 100, end: Infinity },
+    ])
+  })
+
+  it("returns nothing when the text fills the line", () => {
+    expect(findUnreadEnds(DRAFT, { start: -5, end: 130 }, 30)).toEqual([])
+  })
+
+  it("returns the whole span of an empty draft", () => {
+    expect(findUnreadEnds([], { start: -5, end: 130 }, 30)).toEqual([{ start: -5, end: 130 }])
+  })
+})
