@@ -16,7 +16,7 @@ spec:
       terminationGracePeriodSeconds: 40
       containers:
         - name: backend
-          image: registry.example.com/margent-backend:1.2.1
+          image: registry.example.com/margent-backend:1.2.2
           ports:
             - { name: http, containerPort: 8787 }
           env:
