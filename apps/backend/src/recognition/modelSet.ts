@@ -31,7 +31,7 @@ export interface RecognizerModel {
 }
 
 /**
- * "draft" reads English print, and "fast" the other print and what the draft leaves in doubt.
+ * "draft" reads English print, and "fast" the other print and the unconfirmed words of a draft.
  * "accurate" reads handwriting and low-confidence print at a higher cost.
  * "latin" and "traditional" are the fast recognizer, adapted to Latin handwriting and to Traditional
  * Chinese print.

@@ -49,3 +49,9 @@ it.each([
 
   expect(joinCharacters(correctSpelling(characters, { shapes: [] }))).toBe(expected)
 })
+
+it("keeps one of two apostrophes inside a word", () => {
+  expect(joinCharacters(correctSpelling(createCharacters("We'’ll go"), { shapes: [] }))).toBe(
+    "We'll go"
+  )
+})

@@ -56,6 +56,7 @@ export function correctSpelling(
     removeNoteNumbers,
     flagRaisedDigits,
     restorePeriods,
+    removeRepeatedApostrophes,
     restoreContractions,
     restoreLigatures,
     restoreGreek,
@@ -131,6 +132,11 @@ function restorePeriods(characters: RecognizedCharacter[]): RecognizedCharacter[
     )
     return [mayBePeriod ? { ...comma, text: "." } : comma]
   })
+}
+
+/** A recognizer that is unsure of an apostrophe's form can emit both forms. */
+function removeRepeatedApostrophes(characters: RecognizedCharacter[]): RecognizedCharacter[] {
+  return replaceMatches(characters, /(?<=\p{L}['’])['’](?=\p{L})/gu, () => [])
 }
 
 /** The narrow letters of "I’ll" are read as a digit, or merge into one. */

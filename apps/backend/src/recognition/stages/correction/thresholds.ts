@@ -29,7 +29,7 @@ export const CORRECTION_THRESHOLDS = {
     minRaisedOverhang: 0.22,
     slantRadius: 5,
 
-    /** Of a comma before a capital. That of a real comma before a name stays below it. */
+    /** Among the alternatives of a comma before a capital. A sharp comma leaves it less. */
     minPeriodProbability: 0.05,
 
     /** Italics lean by 0.2 or more. */
