@@ -16,7 +16,7 @@ export const READING_THRESHOLDS = {
     /** Of a word with one more letter to a less common word that was read. */
     maxFrequencyRatio: 10,
     /** In line heights: the margin of a detected line, and the extension with which it is read. */
-    maxUnreadEndLength: 0.65,
+    maxUnreadStartLength: 0.65,
   },
 
   readPrint: {

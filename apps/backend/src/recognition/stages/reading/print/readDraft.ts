@@ -14,7 +14,8 @@ const thresholds = READING_THRESHOLDS.readDraft
 
 /** The draft recognizer's class for all that is not English print, such as é, 字 or handwriting. */
 const UNKNOWN_GLYPH = "\ufffd"
-const CONTRACTION_ENDING = /n['’]t\b|['’](?:s|d|m|ll|re|ve)\b/
+/** A digit, a capital inside a word, or a quotation mark, whose form the fast recognizer tells. */
+const UNCONFIRMED_PATTERN = /\d|\p{Ll}\p{Lu}|['"‘’“”]/u
 
 /** Reads `span` of `line` with the draft recognizer. The offsets refer to the whole line. */
 export async function readDraft(
@@ -61,19 +62,19 @@ export function findUnconfirmedWords(draft: readonly RecognizedCharacter[]): Lin
     .map(word => getSpanWithSpaces(draft, word))
 }
 
-/** Letters that curve into the spine are dropped with confidence, which leaves an end of `span` empty. */
-export function findUnreadEnds(
+/**
+ * The draft confidently drops a line's last mark, and letters that curve into the spine. Returns
+ * the last word, and the first one if the start of `span` has no reading.
+ */
+export function findUnconfirmedEnds(
   draft: readonly RecognizedCharacter[],
   span: LineSpan,
   lineHeight: number
 ): LineSpan[] {
   const words = splitWords(draft).map(word => getSpanWithSpaces(draft, word))
   if (words.length === 0) return [span]
-  const maxLength = thresholds.maxUnreadEndLength * lineHeight
-  return [
-    ...(draft[0].start - span.start > maxLength ? words.slice(0, 1) : []),
-    ...(span.end - draft[draft.length - 1].end > maxLength ? words.slice(-1) : []),
-  ]
+  const isStartUnread = draft[0].start - span.start > thresholds.maxUnreadStartLength * lineHeight
+  return [...(isStartUnread ? words.slice(0, 1) : []), ...words.slice(-1)]
 }
 
 export function isConfident({ text, confidence }: RecognizedCharacter): boolean {
@@ -83,8 +84,8 @@ export function isConfident({ text, confidence }: RecognizedCharacter): boolean 
 
 /** Whether the lexicon confirms `text`. It lists all single letters, which are mostly remnants. */
 function isPlainEnglish(text: string): boolean {
-  if (text.includes(UNKNOWN_GLYPH) || /\d|\p{Ll}\p{Lu}/u.test(text)) return false
-  const parts = text.replace(CONTRACTION_ENDING, "").match(/\p{L}+/gu) ?? []
+  if (text.includes(UNKNOWN_GLYPH) || UNCONFIRMED_PATTERN.test(text)) return false
+  const parts = text.match(/\p{L}+/gu) ?? []
   return parts.every(part =>
     part.length > 1 ? isCompleteWord(part.toLowerCase()) : /[aAI]/.test(part)
   )

@@ -11,7 +11,7 @@ import type { Models } from "../../../runtime/models"
 import { getSum } from "../../../statistics"
 import { READING_THRESHOLDS } from "../thresholds"
 import { raiseAgreedConfidences } from "./agreement"
-import { findUnconfirmedWords, findUnreadEnds, isConfident, readDraft } from "./readDraft"
+import { findUnconfirmedWords, findUnconfirmedEnds, isConfident, readDraft } from "./readDraft"
 import { addContext, readSpan, type SpanInput } from "./readSpan"
 import { replaceSpan } from "./replaceSpan"
 
@@ -30,7 +30,7 @@ export async function readWithDraft(
   const draft = await readDraft({ ...input, span: draftSpan }, models)
   const spans = mergeSpans([
     ...findUnconfirmedWords(draft),
-    ...findUnreadEnds(draft, draftSpan, line.height),
+    ...findUnconfirmedEnds(draft, draftSpan, line.height),
   ])
   const unconfirmedLength = getSum(
     spans.map(span => getSpanLength(intersectSpans(span, draftSpan)))
